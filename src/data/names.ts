@@ -1,0 +1,224 @@
+import type { Reckoning } from '../types/calendar';
+import type { GahId } from '../types/times';
+
+type Name = { english: string; gujarati: string; searchAliases: string[] };
+
+/** `hyphenated` is the English name on two lines, for a calendar cell that is too narrow for it. */
+export type DayName = Name & { hyphenated?: string };
+
+export const ROJ_NAMES: readonly DayName[] = [
+  {
+    english: 'Hormazd',
+    gujarati: 'હોરમઝદ',
+    hyphenated: 'Hor-\nmazd',
+    searchAliases: ['Hormuzd', 'Hormuz', 'Ohrmazd', 'Dadar Hormazd', 'Hormasd', 'Hormaz', 'Ahuramazda'],
+  },
+  { english: 'Bahman', gujarati: 'બહમન', searchAliases: ['Behman', 'Boman', 'Vohuman', 'Bamman', 'Bahaman'] },
+  {
+    english: 'Ardibehesht',
+    gujarati: 'અરદીબહેશ્ત',
+    hyphenated: 'Ardi-\nbehesht',
+    searchAliases: [
+      'Ardibehest',
+      'Ardibahesht',
+      'Ardibesht',
+      'Ardebehest',
+      'Ardwahisht',
+      'Ardibahest',
+      'Ordibehesht',
+    ],
+  },
+  {
+    english: 'Shehrevar',
+    gujarati: 'શહેરેવર',
+    hyphenated: 'Shehre-\nvar',
+    searchAliases: [
+      'Shahrevar',
+      'Sherevar',
+      'Seherevar',
+      'Shahrewar',
+      'Shahrivar',
+      'Sheherevar',
+      'Shehrivar',
+    ],
+  },
+  {
+    english: 'Aspandarmad',
+    gujarati: 'અસ્પંદાર્મદ',
+    hyphenated: 'Aspan-\ndarmad',
+    searchAliases: [
+      'Spendarmad',
+      'Asfandarmad',
+      'Aspandard',
+      'Asfandard',
+      'Spandarmad',
+      'Aspandad',
+      'Asfandad',
+      'Esfand',
+    ],
+  },
+  { english: 'Khordad', gujarati: 'ખોરદાદ', searchAliases: ['Hordad', 'Khurdad', 'Khordaad'] },
+  {
+    english: 'Amardad',
+    gujarati: 'અમરદાદ',
+    hyphenated: 'Amar-\ndad',
+    searchAliases: ['Amerdad', 'Amurdad', 'Amordad', 'Amardaad', 'Mordad'],
+  },
+  {
+    english: 'Dae-pa-Adar',
+    gujarati: 'દેપઆદર',
+    hyphenated: 'Dae-pa-\nAdar',
+    searchAliases: ['Daepadar', 'Dae Adar', 'Daepaadar', 'Depadar', 'Dep Adar'],
+  },
+  { english: 'Adar', gujarati: 'આદર', searchAliases: ['Aadar', 'Azar', 'Adur', 'Atash'] },
+  { english: 'Avan', gujarati: 'આવાં', searchAliases: ['Ava', 'Aban', 'Aavaan', 'Awan', 'Avaan'] },
+  {
+    english: 'Khorshed',
+    gujarati: 'ખોરશેદ',
+    hyphenated: 'Khor-\nshed',
+    searchAliases: ['Khurshed', 'Khor', 'Khorshid', 'Khursheed'],
+  },
+  { english: 'Mohor', gujarati: 'મોહોર', searchAliases: ['Mohr', 'Mhor'] },
+  { english: 'Tir', gujarati: 'તીર', searchAliases: ['Teshtar Tir', 'Tishtar', 'Tester Tir', 'Teer'] },
+  { english: 'Gosh', gujarati: 'ગોશ', searchAliases: ['Goash', 'Geush', 'Drvasp'] },
+  {
+    english: 'Dae-pa-Meher',
+    gujarati: 'દએપમેહેર',
+    hyphenated: 'Dae-pa-\nMeher',
+    searchAliases: ['Dae Meher', 'Dae-pa-Mehr', 'Daepmeher', 'Depmeher'],
+  },
+  { english: 'Meher', gujarati: 'મેહેર', searchAliases: ['Mehr', 'Mihr', 'Maher', 'Mehar'] },
+  { english: 'Sarosh', gujarati: 'સરોશ', searchAliases: ['Srosh', 'Saroash', 'Sorush'] },
+  { english: 'Rashne', gujarati: 'રશને', searchAliases: ['Rashna', 'Rashn', 'Rashnu', 'Rasne', 'Rashni'] },
+  {
+    english: 'Farvardin',
+    gujarati: 'ફરવરદીન',
+    hyphenated: 'Farvar-\ndin',
+    searchAliases: ['Fravardin', 'Fravadin', 'Farvarden', 'Frawardin', 'Farvardeen', 'Farwardin'],
+  },
+  { english: 'Behram', gujarati: 'બેહેરાંમ', searchAliases: ['Bahram', 'Baheram', 'Beheram', 'Varahram'] },
+  { english: 'Ram', gujarati: 'રાંમ', searchAliases: ['Raam', 'Mino Ram'] },
+  { english: 'Govad', gujarati: 'ગોવાદ', searchAliases: ['Guvad', 'Gowad'] },
+  {
+    english: 'Dae-pa-Din',
+    gujarati: 'દએપદીન',
+    hyphenated: 'Dae-pa-\nDin',
+    searchAliases: ['Daepdin', 'Dae Deen', 'Dae-pa Deen', 'Depdin', 'Daepadin'],
+  },
+  { english: 'Din', gujarati: 'દીન', searchAliases: ['Deen', 'Den', 'Daen'] },
+  {
+    english: 'Ashishvangh',
+    gujarati: 'અશીશવંઘ',
+    hyphenated: 'Ashish-\nvangh',
+    searchAliases: ['Ashishwangh', 'Ashisvang', 'Ashishavang', 'Ard', 'Ashishvang', 'Ashishwang'],
+  },
+  { english: 'Ashtad', gujarati: 'આશતાદ', searchAliases: ['Astad', 'Aashtad'] },
+  { english: 'Asman', gujarati: 'આસમાન', searchAliases: ['Aasemaan', 'Mino Asman', 'Aasman'] },
+  { english: 'Zamyad', gujarati: 'જમીઆદ', searchAliases: ['Jamyad', 'Zamyat', 'Zamiad'] },
+  {
+    english: 'Mareshpand',
+    gujarati: 'મારેસ્પંદ',
+    hyphenated: 'Maresh-\npand',
+    searchAliases: ['Marespand', 'Mahrespand', 'Manrespand', 'Mahraspand'],
+  },
+  { english: 'Aneran', gujarati: 'અનેરાંન', searchAliases: ['Mino Aneran', 'Anaram', 'Aniran', 'Anagran'] },
+];
+
+function getRojName(english: string): Name {
+  const name = ROJ_NAMES.find(rojName => rojName.english === english);
+  if (!name) {
+    throw new RangeError(`english (${english}) must be the name of a Roj`);
+  }
+  return name;
+}
+
+/** Each Mah but Dae has the name of a Roj. */
+export const MAH_NAMES: readonly Name[] = [
+  getRojName('Farvardin'),
+  getRojName('Ardibehesht'),
+  getRojName('Khordad'),
+  getRojName('Tir'),
+  getRojName('Amardad'),
+  getRojName('Shehrevar'),
+  getRojName('Meher'),
+  getRojName('Avan'),
+  getRojName('Adar'),
+  { english: 'Dae', gujarati: 'દએ', searchAliases: ['Dae Dadar', 'Dae Dadaar', 'Dai', 'Deh', 'Dey', 'Daye'] },
+  getRojName('Bahman'),
+  getRojName('Aspandarmad'),
+];
+
+/** The sixth day exists only in a Fasli leap year. */
+export const GATHA_NAMES: readonly DayName[] = [
+  {
+    english: 'Ahunavad',
+    gujarati: 'અહુનવદ',
+    hyphenated: 'Ahuna-\nvad',
+    searchAliases: ['Ahunvad', 'Ahunavaiti', 'Ahunawad'],
+  },
+  {
+    english: 'Ushtavad',
+    gujarati: 'ઉસ્તવદ',
+    hyphenated: 'Ushta-\nvad',
+    searchAliases: ['Ushtavaiti', 'Ustavad', 'Ushtawad'],
+  },
+  {
+    english: 'Spentomad',
+    gujarati: 'સ્પેનતોમદ',
+    hyphenated: 'Spento-\nmad',
+    searchAliases: ['Spentamad', 'Spentamainyu', 'Spentomard'],
+  },
+  {
+    english: 'Vohukshathra',
+    gujarati: 'વોહુક્ષથ્ર',
+    hyphenated: 'Vohu-\nkshathra',
+    searchAliases: ['Vohukhshathra', 'Vohuxshathra', 'Vohu Khshathra', 'Vohukhshatra'],
+  },
+  {
+    english: 'Vahishtoisht',
+    gujarati: 'વહીશ્તોઇસ્ત',
+    hyphenated: 'Vahish-\ntoisht',
+    searchAliases: ['Vahishtoishti', 'Vahishtoish', 'Vahistoist', 'Vahishtoist'],
+  },
+  {
+    english: 'Avardad-sal-Gah',
+    gujarati: 'અવરદાદ સાલ ગાહ',
+    hyphenated: 'Avardad\nsal-Gah',
+    searchAliases: ['Avardad Sal'],
+  },
+];
+
+export const GAH_NAMES: Record<GahId, Name> = {
+  havan: { english: 'Havan', gujarati: 'હાવન', searchAliases: ['Hawan', 'Haavan'] },
+  rapithwin: {
+    english: 'Rapithwin',
+    gujarati: 'રપિથ્વન',
+    searchAliases: ['Rapithwan', 'Rapithvan', 'Rapthwin', 'Rapithvin', 'Rapitwan'],
+  },
+  uzirin: {
+    english: 'Uzirin',
+    gujarati: 'ઉજીરન',
+    searchAliases: ['Uziran', 'Uzerin', 'Uziren', 'Ujiran', 'Ujirin', 'Uzeerin'],
+  },
+  aiwisruthrem: {
+    english: 'Aiwisruthrem',
+    gujarati: 'અઈવિસ્ત્રુથ્રેમ',
+    searchAliases: [
+      'Aivisruthrem',
+      'Aiwisruthrim',
+      'Aiwishuthrem',
+      'Aevishuthrem',
+      'Avishtrum',
+      'Aivisuthrem',
+      'Aiwisuthrem',
+    ],
+  },
+  ushahin: { english: 'Ushahin', gujarati: 'ઉશહિન', searchAliases: ['Ushahen', 'Ushen', 'Ushain'] },
+  secondHavan: { english: 'Second Havan', gujarati: 'બીજી હાવન', searchAliases: ['Biji Havan'] },
+};
+
+export const RECKONING_NAMES: Record<Reckoning, string> = {
+  shenshai: 'Shenshai',
+  kadmi: 'Kadmi',
+  fasli: 'Fasli',
+};

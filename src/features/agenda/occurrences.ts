@@ -1,0 +1,82 @@
+import type { DateRange, IsoDate } from '../../types/calendar';
+import type { EventContent, EventOccurrence } from '../../types/event';
+import type { FestivalOccurrence } from '../../types/festival';
+import { buildDateRange, compareByDate, listDates } from '../calendar/isoDate';
+import { groupItems } from '../collections';
+import { listEventOccurrences } from '../events/recurrence';
+import { listFestivalOccurrences } from '../festivals/festivalOccurrences';
+import { listCalendarRules, type FestivalSettings } from '../festivals/festivalRules';
+import { parseMinuteOfDay } from '../calendar/clockTime';
+
+export type Occurrence = FestivalOccurrence | EventOccurrence;
+
+/** Everything that falls on one date. */
+export type DayOccurrences = {
+  date: IsoDate;
+  /** Festivals and solemn days. */
+  festivals: FestivalOccurrence[];
+  /** Agiary days, An-roja and the like, which are shown as tags. */
+  observances: FestivalOccurrence[];
+  events: EventOccurrence[];
+};
+
+/** Successively wider search windows, so that a long event list is expanded over few days. */
+const UPCOMING_WINDOW_DAYS = [7, 367];
+
+function getStartMinute({ event }: EventOccurrence): number {
+  return event.time === null ? -1 : parseMinuteOfDay(event.time);
+}
+
+/** Orders by date, with all-day events before timed ones. */
+function compareByStart(first: EventOccurrence, second: EventOccurrence): number {
+  return compareByDate(first, second) || getStartMinute(first) - getStartMinute(second);
+}
+
+function expandEvents(events: readonly EventContent[], range: DateRange): EventOccurrence[] {
+  return events.flatMap(event => listEventOccurrences(event, range));
+}
+
+/** Returns one entry for each date of `range`, in order, empty days included. */
+export function listDayOccurrences(
+  range: DateRange,
+  events: readonly EventContent[],
+  settings: FestivalSettings,
+): DayOccurrences[] {
+  const festivalOccurrences = listCalendarRules(settings).flatMap(rule =>
+    listFestivalOccurrences(rule, range, settings.reckoning),
+  );
+  const festivalsByDate = groupItems(festivalOccurrences, ({ date }) => date);
+  const eventsByDate = groupItems(expandEvents(events, range), ({ date }) => date);
+  return listDates(range).map(date => {
+    const dayFestivals = festivalsByDate.get(date) ?? [];
+    return {
+      date,
+      festivals: dayFestivals.filter(({ rule }) => rule.category !== 'observance'),
+      observances: dayFestivals.filter(({ rule }) => rule.category === 'observance'),
+      events: eventsByDate.get(date)?.sort(compareByStart) ?? [],
+    };
+  });
+}
+
+/** Lists the first `maxCount` event occurrences on or after `startDate`. */
+export function listUpcomingEvents(
+  events: readonly EventContent[],
+  startDate: IsoDate,
+  maxCount: number,
+): EventOccurrence[] {
+  let occurrences: EventOccurrence[] = [];
+  for (const dayCount of UPCOMING_WINDOW_DAYS) {
+    occurrences = expandEvents(events, buildDateRange(startDate, dayCount));
+    if (occurrences.length >= maxCount) {
+      return occurrences.sort(compareByStart).slice(0, maxCount);
+    }
+  }
+  // Each event that has begun recurs within the widest window, so only later first dates are missing.
+  const laterEvents = events.filter(
+    event => event.date >= startDate && !occurrences.some(occurrence => occurrence.event === event),
+  );
+  const firstOccurrences = laterEvents.flatMap(event =>
+    listEventOccurrences(event, buildDateRange(event.date, 1)),
+  );
+  return [...occurrences, ...firstOccurrences].sort(compareByStart).slice(0, maxCount);
+}

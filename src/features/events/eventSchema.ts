@@ -1,0 +1,143 @@
+import { array, boolean, mixed, number, object, string, ValidationError, type ObjectSchema } from 'yup';
+import { RECKONINGS, type IsoDate } from '../../types/calendar';
+import { EVENT_REPEATS, EVENT_TYPES, type EventContent } from '../../types/event';
+import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../calendar/isoDate';
+import { MAH_COUNT, ROJ_COUNT } from '../calendar/parsiDate';
+import { isTimeZone } from '../calendar/timeZone';
+import { countCharacters } from '../text';
+import {
+  MAX_NOTES_LENGTH,
+  MAX_OVERRIDE_COUNT,
+  MAX_REMINDER_COUNT,
+  MAX_REMINDER_MINUTES,
+  MAX_TITLE_LENGTH,
+} from './eventLimits';
+import { isObservanceId } from './observanceNames';
+import { isParsiRepeat } from './recurrence';
+
+/** The values of the fields that an input may omit. */
+export const EVENT_DEFAULTS = {
+  time: null,
+  timeZone: null,
+  reckoning: 'shenshai',
+  rojIndex: null,
+  mahIndex: null,
+  gathaIndex: null,
+  isBeforeSunrise: false,
+  isYearKnown: true,
+  monthlyRojIndex: null,
+  observanceDateOverrides: {},
+  reminders: [],
+  notes: '',
+} satisfies Partial<EventContent>;
+
+export function isPlainObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function isSupportedDate(value: unknown): boolean {
+  return isIsoDate(value) && isInRange(value, SUPPORTED_RANGE);
+}
+
+function isOverrideMap(value: unknown): value is Record<string, IsoDate> {
+  return (
+    isPlainObject(value) &&
+    Object.keys(value).length <= MAX_OVERRIDE_COUNT &&
+    Object.entries(value).every(([id, date]) => isObservanceId(id) && isSupportedDate(date))
+  );
+}
+
+function hasValidParsiDay({ repeat, reckoning, rojIndex, mahIndex, gathaIndex }: EventContent): boolean {
+  if (gathaIndex !== null) {
+    return rojIndex === null && mahIndex === null && (gathaIndex <= 5 || reckoning === 'fasli');
+  }
+  const hasNoIndex = rojIndex === null && mahIndex === null;
+  return hasNoIndex ? !isParsiRepeat(repeat) : rojIndex !== null && mahIndex !== null;
+}
+
+function buildTextSchema(fieldName: string, maxLength: number) {
+  return string()
+    .defined()
+    .test({
+      name: 'maxLength',
+      message: `Keep the ${fieldName} to ${maxLength} characters or fewer.`,
+      skipAbsent: true,
+      test: text => countCharacters(text) <= maxLength,
+    });
+}
+
+function buildIndexSchema(maxIndex: number) {
+  return number().integer().min(1).max(maxIndex).nullable().defined();
+}
+
+/** The rules for an event, shared by the editor, the importers, sync and the server. */
+export const eventContentSchema: ObjectSchema<EventContent> = object({
+  id: string()
+    .required()
+    .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, 'id must be a UUID'),
+  title: buildTextSchema('title', MAX_TITLE_LENGTH).trim().required('Enter a title.'),
+  type: string().oneOf(EVENT_TYPES).required(),
+  date: string()
+    .required('Choose a date.')
+    .test('date', 'Choose a real date from 1700 to 2200.', isSupportedDate),
+  time: string()
+    .matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time from 00:00 to 23:59.')
+    .nullable()
+    .defined(),
+  timeZone: string()
+    .nullable()
+    .defined()
+    .test('timeZone', 'Choose a known time zone.', timeZone => timeZone === null || isTimeZone(timeZone)),
+  repeat: string().oneOf(EVENT_REPEATS).required(),
+  reckoning: string().oneOf(RECKONINGS).required(),
+  rojIndex: buildIndexSchema(ROJ_COUNT).test(
+    'parsiDay',
+    'Choose a Roj and a Mah, or a Gatha day.',
+    (_, { parent }) => hasValidParsiDay(parent),
+  ),
+  mahIndex: buildIndexSchema(MAH_COUNT),
+  gathaIndex: buildIndexSchema(6),
+  isBeforeSunrise: boolean().required(),
+  isYearKnown: boolean().required(),
+  monthlyRojIndex: buildIndexSchema(ROJ_COUNT).test(
+    'monthlyRoj',
+    'Choose the Roj to keep each month.',
+    (rojIndex, { parent }) =>
+      rojIndex !== null || parent.repeat !== 'monthlyRoj' || parent.gathaIndex === null,
+  ),
+  observanceDateOverrides: mixed(isOverrideMap)
+    .required()
+    .typeError('A changed remembrance date is not valid.'),
+  reminders: array(number().integer().min(0).max(MAX_REMINDER_MINUTES).required())
+    .required()
+    .max(MAX_REMINDER_COUNT, `Choose at most ${MAX_REMINDER_COUNT} reminders.`)
+    .test({
+      name: 'distinct',
+      message: 'Choose a different time for each reminder.',
+      skipAbsent: true,
+      test: reminders => new Set(reminders).size === reminders.length,
+    }),
+  notes: buildTextSchema('notes', MAX_NOTES_LENGTH),
+});
+
+const CONTENT_FIELDS = Object.keys(eventContentSchema.fields);
+
+/**
+ * Returns the content fields of `input`, with defaults applied and the title trimmed. Other fields
+ * are dropped and no type is coerced. Throws a yup ValidationError for an invalid event.
+ */
+export function parseEventContent(input: unknown): EventContent {
+  if (!isPlainObject(input)) {
+    throw new ValidationError('event must be an object');
+  }
+  const content: Record<string, unknown> = { ...EVENT_DEFAULTS };
+  for (const field of CONTENT_FIELDS) {
+    if (input[field] !== undefined) {
+      content[field] = input[field];
+    }
+  }
+  if (typeof content.title === 'string') {
+    content.title = content.title.trim();
+  }
+  return eventContentSchema.validateSync(content, { strict: true });
+}

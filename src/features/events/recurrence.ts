@@ -1,0 +1,66 @@
+import type { DateRange, IsoDate } from '../../types/calendar';
+import type { EventContent, EventOccurrence, EventRepeat, OccurrenceBasis } from '../../types/event';
+import { listMonthlyRojDates, listYearlyGregorianDates, listYearlyParsiDates } from '../calendar/dateSeries';
+import { compareByDate, getDayOfMonth, getMonth, isInRange } from '../calendar/isoDate';
+import { getEventParsiDay, getMonthlyRojIndex } from './eventDay';
+import { listObservances } from './remembrance';
+
+export function isGregorianRepeat(repeat: EventRepeat): boolean {
+  return repeat === 'yearlyGregorian' || repeat === 'yearlyGregorianAndParsi';
+}
+
+export function isParsiRepeat(repeat: EventRepeat): boolean {
+  return repeat === 'yearlyParsi' || repeat === 'yearlyGregorianAndParsi' || repeat === 'monthlyRoj';
+}
+
+function buildRepeats(event: EventContent, basis: OccurrenceBasis, dates: IsoDate[]): EventOccurrence[] {
+  return dates.filter(date => date > event.date).map(date => ({ kind: 'event', date, event, basis }));
+}
+
+function listParsiRepeats(event: EventContent, range: DateRange): EventOccurrence[] {
+  if (event.type === 'remembrance') {
+    return listObservances(event, range).map(({ id, date }) => ({
+      kind: 'event',
+      date,
+      event,
+      basis: 'observance',
+      observanceId: id,
+    }));
+  }
+  const rojIndex = getMonthlyRojIndex(event);
+  return event.repeat === 'monthlyRoj' && rojIndex !== null
+    ? buildRepeats(event, 'monthlyRoj', listMonthlyRojDates(rojIndex, event.reckoning, range))
+    : buildRepeats(event, 'parsi', listYearlyParsiDates(getEventParsiDay(event), event.reckoning, range));
+}
+
+function listGregorianRepeats(event: EventContent, range: DateRange): EventOccurrence[] {
+  return buildRepeats(
+    event,
+    'gregorian',
+    listYearlyGregorianDates(getMonth(event.date), getDayOfMonth(event.date), range),
+  );
+}
+
+/** Lists the occurrences of `event` in `range`, in date order. Repeats that coincide are one occurrence. */
+export function listEventOccurrences(event: EventContent, range: DateRange): EventOccurrence[] {
+  const occurrences = isParsiRepeat(event.repeat) ? listParsiRepeats(event, range) : [];
+  if (isGregorianRepeat(event.repeat)) {
+    for (const repeat of listGregorianRepeats(event, range)) {
+      const sameDayOccurrence = occurrences.find(({ date }) => date === repeat.date);
+      if (!sameDayOccurrence) {
+        occurrences.push(repeat);
+      } else if (sameDayOccurrence.basis === 'parsi') {
+        sameDayOccurrence.basis = 'gregorianAndParsi';
+      }
+    }
+  }
+  if (isInRange(event.date, range) && !occurrences.some(({ date }) => date === event.date)) {
+    occurrences.push({ kind: 'event', date: event.date, event, basis: 'first' });
+  }
+  return occurrences.sort(compareByDate);
+}
+
+/** Lists the distinct dates of `event` in `range`, in order. */
+export function listOccurrenceDates(event: EventContent, range: DateRange): IsoDate[] {
+  return [...new Set(listEventOccurrences(event, range).map(({ date }) => date))];
+}

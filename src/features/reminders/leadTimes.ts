@@ -1,0 +1,61 @@
+import type { EventContent } from '../../types/event';
+import { formatCount } from '../text';
+
+const HOUR_MINUTES = 60;
+const DAY_MINUTES = 24 * HOUR_MINUTES;
+const WEEK_MINUTES = 7 * DAY_MINUTES;
+const EVENING_BEFORE_MINUTES = 13 * HOUR_MINUTES;
+
+/** Reminders for all-day events and festivals count back from this time in the phone's zone. */
+export const ALL_DAY_START_MINUTE = 8 * HOUR_MINUTES;
+
+export type Timing = 'allDay' | 'timed';
+
+const WHOLE_DAY_LEAD_TIMES = [
+  DAY_MINUTES,
+  2 * DAY_MINUTES,
+  3 * DAY_MINUTES,
+  WEEK_MINUTES,
+  2 * WEEK_MINUTES,
+  4 * WEEK_MINUTES,
+];
+
+/** The values of `minutesBefore` that pickers offer. An imported event can have others. */
+export const LEAD_TIMES: Record<Timing, number[]> = {
+  allDay: [0, EVENING_BEFORE_MINUTES, ...WHOLE_DAY_LEAD_TIMES],
+  timed: [0, 15, 30, HOUR_MINUTES, 2 * HOUR_MINUTES, ...WHOLE_DAY_LEAD_TIMES],
+};
+
+const UNITS = [
+  { name: 'week', minutes: WEEK_MINUTES },
+  { name: 'day', minutes: DAY_MINUTES },
+  { name: 'hour', minutes: HOUR_MINUTES },
+];
+
+export function getTiming({ time }: Pick<EventContent, 'time'>): Timing {
+  return time === null ? 'allDay' : 'timed';
+}
+
+/** Returns "The evening before", "1 week before" and the like. */
+export function formatLeadTime(minutesBefore: number, timing: Timing): string {
+  if (minutesBefore === 0) {
+    return timing === 'allDay' ? 'That morning' : 'At the time';
+  }
+  if (timing === 'allDay' && minutesBefore === EVENING_BEFORE_MINUTES) {
+    return 'The evening before';
+  }
+  const unit = UNITS.find(({ minutes }) => minutesBefore % minutes === 0) ?? { name: 'minute', minutes: 1 };
+  return `${formatCount(minutesBefore / unit.minutes, unit.name)} before`;
+}
+
+/** Returns the reminders of a new event. A remembrance has one a week ahead, to book prayers. */
+export function getDefaultReminders(
+  { type, time }: Pick<EventContent, 'type' | 'time'>,
+  defaultReminderMinutes: number,
+): number[] {
+  if (time !== null) {
+    return [HOUR_MINUTES];
+  }
+  const reminders = [defaultReminderMinutes, 0];
+  return [...new Set(type === 'remembrance' ? [WEEK_MINUTES, ...reminders] : reminders)];
+}

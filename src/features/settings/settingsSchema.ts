@@ -1,0 +1,65 @@
+import { array, boolean, number, object, string, type ObjectSchema } from 'yup';
+import { NAME_SCRIPTS, RECKONINGS } from '../../types/calendar';
+import { THEME_PREFERENCES, type Settings } from '../../types/settings';
+import { GAH_IDS } from '../../types/times';
+import { isTimeZone } from '../calendar/timeZone';
+import { MAX_REMINDER_MINUTES } from '../events/eventLimits';
+
+export const MIN_READER_TEXT_SCALE = 0.85;
+export const MAX_READER_TEXT_SCALE = 1.8;
+
+export const DEFAULT_SETTINGS: Settings = {
+  hasCompletedOnboarding: false,
+  city: {
+    id: '1275339',
+    name: 'Mumbai',
+    country: 'India',
+    lat: 19.073,
+    lng: 72.883,
+    timeZone: 'Asia/Kolkata',
+  },
+  hasChosenCity: false,
+  theme: 'system',
+  reckoning: 'shenshai',
+  muktadDayCount: 10,
+  nameScript: 'english',
+  readerTextScale: 1,
+  notificationsEnabled: true,
+  // 19:00 on the previous day, counted back from 08:00.
+  defaultReminderMinutes: 780,
+  gahAlertIds: [],
+  festivalReminders: [],
+  followedTempleIds: [],
+};
+
+const minutesBeforeSchema = number().integer().min(0).max(MAX_REMINDER_MINUTES).required();
+
+export const settingsSchema: ObjectSchema<Settings> = object({
+  hasCompletedOnboarding: boolean().required(),
+  city: object({
+    id: string().required(),
+    name: string().required(),
+    region: string(),
+    country: string().required(),
+    lat: number().min(-90).max(90).required(),
+    lng: number().min(-180).max(180).required(),
+    timeZone: string().required().test('timeZone', '${path} must be an IANA time zone', isTimeZone),
+  }).required(),
+  hasChosenCity: boolean().required(),
+  theme: string().oneOf(THEME_PREFERENCES).required(),
+  reckoning: string().oneOf(RECKONINGS).required(),
+  muktadDayCount: number<10 | 18>().oneOf([10, 18]).required(),
+  nameScript: string().oneOf(NAME_SCRIPTS).required(),
+  readerTextScale: number().min(MIN_READER_TEXT_SCALE).max(MAX_READER_TEXT_SCALE).required(),
+  notificationsEnabled: boolean().required(),
+  defaultReminderMinutes: minutesBeforeSchema,
+  gahAlertIds: array(string().oneOf(GAH_IDS).required()).required(),
+  festivalReminders: array(
+    object({
+      festivalId: string().required(),
+      enabled: boolean().required(),
+      minutesBefore: minutesBeforeSchema,
+    }),
+  ).required(),
+  followedTempleIds: array(string().required()).required(),
+});

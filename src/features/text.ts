@@ -1,0 +1,30 @@
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+
+/** Returns "1st", "12th" or "23rd". Hermes has no `Intl.PluralRules`. */
+export function formatOrdinal(count: number): string {
+  const isTeen = Math.floor(count / 10) % 10 === 1;
+  return `${count}${isTeen ? 'th' : (ORDINAL_SUFFIXES[count % 10] ?? 'th')}`;
+}
+
+/** Returns "1 event" or "1,200 events", for a `noun` with a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the non-empty `details` into one secondary line. */
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Counts Unicode code points, so that an emoji is not counted as two UTF-16 code units. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Lowercases `text` and removes Latin diacritics, for matching. Gujarati vowel signs are kept. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}

@@ -1,0 +1,25 @@
+import type { Interval } from '../../types/times';
+import { roundToMinute } from '../calendar/durations';
+
+/** Divides `interval` into `partCount` adjacent parts of equal duration, to the millisecond. */
+export function divideInterval(interval: Interval, partCount: number): Interval[] {
+  const partDurationMs = (interval.endMs - interval.startMs) / partCount;
+  const parts = [];
+  for (let index = 0; index < partCount; index++) {
+    parts.push({
+      startMs: interval.startMs + Math.round(partDurationMs * index),
+      endMs: interval.startMs + Math.round(partDurationMs * (index + 1)),
+    });
+  }
+  return parts;
+}
+
+/** Finds the interval that contains `instantMs`, with boundaries rounded to the minute as displayed. */
+export function findCurrentInterval<Item extends Interval>(
+  intervals: Item[],
+  instantMs: number,
+): Item | undefined {
+  return intervals.find(
+    ({ startMs, endMs }) => instantMs >= roundToMinute(startMs) && instantMs < roundToMinute(endMs),
+  );
+}

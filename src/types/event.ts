@@ -1,0 +1,60 @@
+import type { IsoDate, Reckoning } from './calendar';
+
+export const EVENT_TYPES = ['birthday', 'anniversary', 'navjote', 'remembrance', 'custom'] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+
+export const EVENT_REPEATS = [
+  'none',
+  'yearlyGregorian',
+  'yearlyParsi',
+  'yearlyGregorianAndParsi',
+  'monthlyRoj',
+] as const;
+export type EventRepeat = (typeof EVENT_REPEATS)[number];
+
+/** The fields that the user controls. */
+export type EventContent = {
+  id: string;
+  title: string;
+  type: EventType;
+  /** The first occurrence. */
+  date: IsoDate;
+  /** `HH:mm`, or null for an all-day event. */
+  time: string | null;
+  /** The zone of `time`. Null means the phone's zone. */
+  timeZone: string | null;
+  repeat: EventRepeat;
+  /** The reckoning of `rojIndex`, `mahIndex` and `gathaIndex`, independent of the app's setting. */
+  reckoning: Reckoning;
+  rojIndex: number | null;
+  mahIndex: number | null;
+  gathaIndex: number | null;
+  /** A birth or death before sunrise takes the Roj of the previous date. */
+  isBeforeSunrise: boolean;
+  /** False when only Roj and Mah were entered; `date` is then the latest such day. */
+  isYearKnown: boolean;
+  /** The Roj that is kept each month when the event is on a Gatha day. */
+  monthlyRojIndex: number | null;
+  /** Remembrance dates that differ from the customary ones, by observance id. */
+  observanceDateOverrides: Record<string, IsoDate>;
+  /** Minutes before each occurrence. */
+  reminders: number[];
+  notes: string;
+};
+
+export type PersonalEvent = EventContent & {
+  ownerId: string | null;
+  /** An ISO 8601 instant. */
+  updatedAt: string;
+  deleted: boolean;
+  syncState: 'local' | 'pending' | 'synced' | 'conflict';
+  /** Set on a conflict copy. */
+  originalEventId: string | null;
+};
+
+/** The rule that puts an event on a date. */
+export type OccurrenceBasis = 'first' | 'gregorian' | 'parsi' | 'gregorianAndParsi' | 'monthlyRoj';
+
+export type EventOccurrence = { kind: 'event'; date: IsoDate; event: EventContent } & (
+  { basis: OccurrenceBasis } | { basis: 'observance'; observanceId: string }
+);

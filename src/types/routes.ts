@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { IsoDate, NamedDay } from './calendar';
+import type { EventContent } from './event';
+
+export type TabParamList = {
+  Today: undefined;
+  Calendar: undefined;
+  Agenda: undefined;
+  Prayers: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  DayDetail: { date: IsoDate };
+  Times: { date: IsoDate } | undefined;
+  CityPicker: undefined;
+  Search: undefined;
+  Festivals: undefined;
+  FestivalDetail: { festivalId: string };
+  RojDetail: { day: NamedDay };
+  FireTemples: undefined;
+  PrayerReader: { prayerId: string };
+  EventDetail: { eventId: string };
+  /** Edits `eventId`, or creates an event that starts from `initialValues`. */
+  EventEditor: { eventId?: string; initialValues?: Partial<EventContent> } | undefined;
+  Converter: undefined;
+  Notifications: undefined;
+  Account: undefined;
+  Conflicts: undefined;
+  Transfer: undefined;
+  About: undefined;
+  Privacy: undefined;
+};
