@@ -1,0 +1,58 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { radius, spacing } from '../../theme/metrics';
+import { typography } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+import { Row } from './Row';
+
+export type InputProps = Omit<TextInputProps, 'style' | 'onFocus'> & {
+  ref?: Ref<TextInput>;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+};
+
+export function Input({ leading, trailing, isInvalid, onBlur, ...inputProps }: InputProps) {
+  const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.brand : colors.surface;
+  return (
+    <Row
+      style={[
+        styles.frame,
+        { backgroundColor: colors.surface, borderColor: isInvalid ? colors.negative : validBorderColor },
+      ]}
+    >
+      {leading}
+      <TextInput
+        keyboardAppearance={colorScheme}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.brand}
+        {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+      />
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingLeft: spacing.md, paddingRight: spacing.xxs, borderWidth: 2, borderRadius: radius.md },
+  // The frame shows focus, so the input needs no outline of its own.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    paddingVertical: spacing.sm,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+});

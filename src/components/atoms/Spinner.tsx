@@ -1,0 +1,7 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../../theme/useTheme';
+
+export function Spinner({ label }: { label: string }) {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={label} size="large" color={colors.brand} />;
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import { AppText } from '../atoms/AppText';
+
+export type FieldProps = { label: string; hint?: string; error?: string };
+
+/** Puts a label above a form control, and its error or hint below it. */
+export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <View style={styles.field}>
+      <AppText variant="secondaryStrong" color="textSecondary">
+        {label}
+      </AppText>
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="secondary" color="negative">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="secondary" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.xxs } });

@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import { AppText } from '../atoms/AppText';
+import { Button, type ButtonProps } from '../atoms/Button';
+import { Card } from '../atoms/Card';
+import { Icon } from '../atoms/Icon';
+import { Row } from '../atoms/Row';
+
+type Props = { message: string; isError?: boolean; icon?: LucideIcon; action?: ButtonProps };
+
+/** An inline banner, with an optional next step. */
+export function Notice({ message, isError, icon = isError ? CircleAlert : Info, action }: Props) {
+  return (
+    <Card fill="surfaceRaised" style={styles.card}>
+      <Row style={styles.row}>
+        <Icon icon={icon} color={isError ? 'negative' : 'accent'} />
+        <AppText
+          role={isError ? 'alert' : undefined}
+          aria-live="polite"
+          variant="secondary"
+          color={isError ? 'negative' : 'text'}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </Row>
+      {action && <Button variant="secondary" {...action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: { alignItems: 'flex-start', gap: spacing.sm },
+  message: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { Icon } from '../atoms/Icon';
+import { IconButton } from '../atoms/IconButton';
+import { Input } from '../atoms/Input';
+
+type Props = { label: string; query: string; onChange(query: string): void; autoFocus?: boolean };
+
+const MAX_QUERY_LENGTH = 100;
+
+export function SearchField({ label, query, onChange, autoFocus }: Props) {
+  return (
+    <Input
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={query}
+      onChangeText={onChange}
+      maxLength={MAX_QUERY_LENGTH}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      leading={<Icon icon={Search} color="textSecondary" />}
+      trailing={query !== '' && <IconButton icon={X} label="Clear search" onPress={() => onChange('')} />}
+    />
+  );
+}

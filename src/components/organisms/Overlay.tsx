@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../theme/useTheme';
+
+type Props = { label: string; alignment: 'center' | 'flex-end'; onClose(): void; children: ReactNode };
+
+/** A modal layer over a dimmed backdrop. The backdrop and Android's Back both call `onClose`. */
+export function Overlay({ label, alignment, onClose, children }: Props) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.container,
+          { justifyContent: alignment, paddingTop: insets.top, backgroundColor: colors.backdrop },
+        ]}
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1, alignItems: 'center' } });

@@ -1,0 +1,7 @@
+export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+
+export const radius = { sm: 8, md: 24, lg: 32, pill: 999 } as const;
+
+export const TOUCH_TARGET_SIZE = 48;
+export const MAX_CONTENT_WIDTH = 640;
+export const MOTION_DURATION_MS = 220;
