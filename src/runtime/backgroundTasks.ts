@@ -1,0 +1,3 @@
+import type { AppRuntime } from './createAppRuntime';
+
+export const registerBackgroundTasks: (runtime: AppRuntime) => void = () => {};

@@ -1,0 +1,14 @@
+import type { ComponentType } from 'react';
+
+/** `value` is `YYYY-MM-DD` in date mode and `HH:mm` in time mode. */
+export type PickerRequest = { mode: 'date' | 'time'; value: string };
+
+export type InlinePickerProps = PickerRequest & { onChange(value: string): void };
+
+/** Android opens a system dialog; iOS supplies a control that the app shows in its own sheet. */
+export type DateTimePicker =
+  | {
+      kind: 'dialog';
+      /** Resolves to null when cancelled. */ open(request: PickerRequest): Promise<string | null>;
+    }
+  | { kind: 'inline'; Picker: ComponentType<InlinePickerProps> };

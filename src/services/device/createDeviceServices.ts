@@ -1,0 +1,42 @@
+import { getBuildNumber, getVersion } from 'react-native-device-info';
+import type { Services } from '../services';
+import { createDeviceAccountServices } from './deviceAccount';
+import { createDeviceBackgroundScheduler } from './deviceBackgroundScheduler';
+import { createDeviceDateTimePicker } from './deviceDateTimePicker';
+import { createDeviceFileExchange } from './deviceFileExchange';
+import { deviceLocation } from './deviceLocation';
+import { createDeviceStorage } from './deviceStorage';
+import {
+  deviceAppState,
+  deviceClock,
+  deviceHaptics,
+  deviceLinks,
+  deviceNetwork,
+  deviceSettings,
+  deviceSharing,
+  deviceSplash,
+} from './deviceSystem';
+import { createDeviceWidgetBridge } from './deviceWidgetBridge';
+import { createNotifeePushGateway } from './notifeePushGateway';
+
+export function createDeviceServices(): Services {
+  return {
+    appVersion: `${getVersion()} (${getBuildNumber()})`,
+    appState: deviceAppState,
+    backgroundScheduler: createDeviceBackgroundScheduler(),
+    clock: deviceClock,
+    dateTimePicker: createDeviceDateTimePicker(),
+    deviceSettings,
+    fileExchange: createDeviceFileExchange(),
+    haptics: deviceHaptics,
+    links: deviceLinks,
+    location: deviceLocation,
+    network: deviceNetwork,
+    pushGateway: createNotifeePushGateway(),
+    sharing: deviceSharing,
+    splash: deviceSplash,
+    storage: createDeviceStorage(),
+    widgetBridge: createDeviceWidgetBridge(),
+    account: createDeviceAccountServices(),
+  };
+}

@@ -1,0 +1,3 @@
+export function createDeviceAccountServices() {
+  return null;
+}

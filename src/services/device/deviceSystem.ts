@@ -1,0 +1,70 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState, Linking, Share } from 'react-native';
+import BackgroundTimer from 'react-native-background-timer';
+import BootSplash from 'react-native-bootsplash';
+import { trigger } from 'react-native-haptic-feedback';
+import { getTimeZone, uses24HourClock } from 'react-native-localize';
+import type {
+  AppStateService,
+  Clock,
+  DeviceSettings,
+  Haptics,
+  LinkService,
+  NetworkStatus,
+  Sharing,
+  Splash,
+} from '../system';
+
+export const deviceClock: Clock = {
+  getNowMs: () => Date.now(),
+  startTimer(callback, delayMs) {
+    const timerId = BackgroundTimer.setTimeout(callback, delayMs);
+    return () => BackgroundTimer.clearTimeout(timerId);
+  },
+};
+
+export const deviceAppState: AppStateService = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', state => {
+      // iOS reports 'inactive' under a system dialog, while the app is still visible.
+      if (state !== 'inactive') {
+        listener(state === 'active');
+      }
+    });
+    return () => subscription.remove();
+  },
+};
+
+export const deviceSettings: DeviceSettings = {
+  getTimeZone,
+  getHourFormat: () => (uses24HourClock() ? '24h' : '12h'),
+};
+
+export const deviceNetwork: NetworkStatus = {
+  subscribe(listener) {
+    // The default reachability check would poll a third-party URL.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener(state => listener(state.isConnected !== false));
+  },
+};
+
+export const deviceLinks: LinkService = {
+  subscribe(listener) {
+    Linking.getInitialURL().then(url => url && listener(url), console.error);
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};
+
+export const deviceHaptics: Haptics = {
+  playSelection: () => trigger('impactLight'),
+  playSuccess: () => trigger('notificationSuccess'),
+};
+
+export const deviceSharing: Sharing = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+};
+
+export const deviceSplash: Splash = { hide: () => void BootSplash.hide({ fade: true }) };

@@ -1,0 +1,5 @@
+import type { PushGateway } from '../pushGateway';
+
+export function createNotifeePushGateway(): PushGateway {
+  return { subscribeToTaps: () => () => {} };
+}

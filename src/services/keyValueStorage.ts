@@ -1,0 +1,7 @@
+/** The subset of AsyncStorage that Divo uses. Each call is one transaction, and rejects on failure. */
+export type KeyValueStorage = {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+};

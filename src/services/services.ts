@@ -1,0 +1,40 @@
+import type { AccountServices } from './account';
+import type { BackgroundScheduler } from './backgroundScheduler';
+import type { DateTimePicker } from './dateTimePicker';
+import type { FileExchange } from './fileExchange';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { LocationService } from './location';
+import type { PushGateway } from './pushGateway';
+import type {
+  AppStateService,
+  Clock,
+  DeviceSettings,
+  Haptics,
+  LinkService,
+  NetworkStatus,
+  Sharing,
+  Splash,
+} from './system';
+import type { WidgetBridge } from './widgetBridge';
+
+/** Everything that Divo needs from outside JavaScript. An entry point passes it to `createAppRuntime`. */
+export type Services = {
+  appVersion: string;
+  appState: AppStateService;
+  backgroundScheduler: BackgroundScheduler;
+  clock: Clock;
+  dateTimePicker: DateTimePicker;
+  deviceSettings: DeviceSettings;
+  fileExchange: FileExchange;
+  haptics: Haptics;
+  links: LinkService;
+  location: LocationService;
+  network: NetworkStatus;
+  pushGateway: PushGateway;
+  sharing: Sharing;
+  splash: Splash;
+  storage: KeyValueStorage;
+  widgetBridge: WidgetBridge;
+  /** Null in a build with no Firebase configuration. */
+  account: AccountServices | null;
+};

@@ -1,0 +1,26 @@
+import type { Services } from '../services/services';
+import { createDeviceStore } from './deviceStore';
+import { createEventStore } from './eventStore';
+import { createNoticeStore } from './noticeStore';
+import { createRecordStorage } from './recordStorage';
+import { createSettingsStore } from './settingsStore';
+import { createSunTimesStore } from './sunTimesStore';
+
+/** The services and stores that every task and screen can use. */
+export type Core = ReturnType<typeof createCore>;
+
+export function createCore(services: Services) {
+  const noticeStore = createNoticeStore();
+  const recordStorage = createRecordStorage(services.storage, keys => {
+    noticeStore.setState(({ quarantinedKeys }) => ({ quarantinedKeys: [...quarantinedKeys, ...keys] }));
+  });
+  return {
+    services,
+    recordStorage,
+    noticeStore,
+    deviceStore: createDeviceStore(services),
+    settingsStore: createSettingsStore(recordStorage),
+    sunTimesStore: createSunTimesStore(recordStorage),
+    eventStore: createEventStore(recordStorage, services.clock),
+  };
+}

@@ -1,0 +1,76 @@
+import { v4 as createUuid } from 'uuid';
+import type { KeyValueStorage } from '../services/keyValueStorage';
+
+/** `parse` throws when `data` is not a valid record of this `version`. */
+export type RecordFormat<Value> = { version: number; parse(data: unknown): Value };
+
+export type RecordStorage = KeyValueStorage & {
+  /**
+   * Reads the records at `keys`, omitting absent ones. An unreadable record is moved to a quarantine
+   * key. Rejects when the read fails, or with NewerSchemaError when a later release wrote a record.
+   */
+  readRecords<Value>(keys: string[], format: RecordFormat<Value>): Promise<Value[]>;
+};
+
+export class NewerSchemaError extends Error {}
+
+export function encodeRecord<Value>(value: Value, format: RecordFormat<Value>): string {
+  return JSON.stringify({ version: format.version, data: value });
+}
+
+function decodeRecord<Value>(text: string, format: RecordFormat<Value>): Value {
+  const { version, data } = JSON.parse(text);
+  if (version > format.version) {
+    throw new NewerSchemaError(
+      `version (${version}) is newer than the supported version (${format.version})`,
+    );
+  }
+  if (version !== format.version) {
+    throw new RangeError(`version (${version}) must be ${format.version}`);
+  }
+  return format.parse(data);
+}
+
+export function createRecordStorage(
+  storage: KeyValueStorage,
+  onQuarantine: (keys: string[]) => void,
+): RecordStorage {
+  async function quarantineRecords(entries: [key: string, text: string][]): Promise<void> {
+    const keys = entries.map(([key]) => key);
+    await storage.setMany(
+      Object.fromEntries(entries.map(([key, text]) => [`quarantine:${key}:${createUuid()}`, text])),
+    );
+    await storage.removeMany(keys);
+    onQuarantine(keys);
+  }
+
+  async function readRecords<Value>(keys: string[], format: RecordFormat<Value>): Promise<Value[]> {
+    const values: Value[] = [];
+    const unreadableEntries: [string, string][] = [];
+    for (const [key, text] of Object.entries(await storage.getMany(keys))) {
+      if (text === null) {
+        continue;
+      }
+      try {
+        values.push(decodeRecord(text, format));
+      } catch (error) {
+        if (error instanceof NewerSchemaError) {
+          throw error;
+        }
+        unreadableEntries.push([key, text]);
+      }
+    }
+    if (unreadableEntries.length > 0) {
+      await quarantineRecords(unreadableEntries);
+    }
+    return values;
+  }
+
+  return {
+    getAllKeys: () => storage.getAllKeys(),
+    getMany: keys => storage.getMany(keys),
+    setMany: entries => storage.setMany(entries),
+    removeMany: keys => storage.removeMany(keys),
+    readRecords,
+  };
+}

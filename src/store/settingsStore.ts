@@ -1,0 +1,12 @@
+import { DEFAULT_SETTINGS, settingsSchema } from '../features/settings/settingsSchema';
+import type { Settings } from '../types/settings';
+import { createPersistedStore, type PersistedStore } from './persistedStore';
+import type { RecordStorage } from './recordStorage';
+
+export function createSettingsStore(storage: RecordStorage): PersistedStore<Settings> {
+  return createPersistedStore<Settings>(storage, {
+    key: 'settings',
+    format: { version: 1, parse: data => settingsSchema.required().validateSync(data, { strict: true }) },
+    initialState: DEFAULT_SETTINGS,
+  });
+}
