@@ -1,0 +1,41 @@
+import type { AccountServices } from '../../src/services/account';
+import type { Services } from '../../src/services/services';
+import { createEmitter } from './emitter';
+import { createFakeBackgroundScheduler } from './fakeBackgroundScheduler';
+import { createFakeClock } from './fakeClock';
+import { createFakeFileExchange } from './fakeFileExchange';
+import { createFakePushGateway } from './fakePushGateway';
+import { createFakeStorage } from './fakeStorage';
+import {
+  createFakeDateTimePicker,
+  createFakeDeviceSettings,
+  createFakeLocation,
+  createFakeSharing,
+} from './fakeSystem';
+import { createFakeWidgetBridge } from './fakeWidgetBridge';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Creates one phone in memory, with no backend. `now` is an ISO instant. */
+export function createFakeServices({ now = '2024-08-15T10:00:00+05:30', timeZone = 'Asia/Kolkata' } = {}) {
+  const clock = createFakeClock(Date.parse(now));
+  return {
+    appVersion: '1.0 (1)',
+    appState: createEmitter<boolean>(),
+    backgroundScheduler: createFakeBackgroundScheduler(),
+    clock,
+    dateTimePicker: createFakeDateTimePicker(),
+    deviceSettings: createFakeDeviceSettings(timeZone),
+    fileExchange: createFakeFileExchange(),
+    haptics: { playSelection() {}, playSuccess() {} },
+    links: createEmitter<string>(),
+    location: createFakeLocation(),
+    network: createEmitter<boolean>(),
+    pushGateway: createFakePushGateway(clock),
+    sharing: createFakeSharing(),
+    splash: { hide() {} },
+    storage: createFakeStorage(),
+    widgetBridge: createFakeWidgetBridge(),
+    account: null as AccountServices | null,
+  } satisfies Services;
+}

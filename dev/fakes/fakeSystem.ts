@@ -1,0 +1,24 @@
+import type { HourFormat } from '../../src/features/calendar/clockTime';
+import type { LocationResult } from '../../src/services/location';
+
+export function createFakeDeviceSettings(timeZone: string) {
+  const state = { timeZone, hourFormat: '12h' as HourFormat };
+  return { state, getTimeZone: () => state.timeZone, getHourFormat: () => state.hourFormat };
+}
+
+/** Reports a position in Navsari until `state.result` is replaced. */
+export function createFakeLocation() {
+  const state = { result: { status: 'found', coordinates: { lat: 20.95, lng: 72.92 } } as LocationResult };
+  return { state, requestLocation: async () => state.result };
+}
+
+/** Each `open` resolves to the next of `queuedValues`, or is cancelled when there is none. */
+export function createFakeDateTimePicker() {
+  const queuedValues: string[] = [];
+  return { kind: 'dialog' as const, queuedValues, open: async () => queuedValues.shift() ?? null };
+}
+
+export function createFakeSharing() {
+  const sharedTexts: string[] = [];
+  return { sharedTexts, shareText: async (text: string) => void sharedTexts.push(text) };
+}

@@ -1,0 +1,7 @@
+// The entry point of a debug build: the device services, with the Firebase emulators as the backend.
+import 'react-native-get-random-values';
+import { registerApp } from '../src/app/registerApp';
+import { createAppRuntime } from '../src/runtime/createAppRuntime';
+import { createDeviceServices } from '../src/services/device/createDeviceServices';
+
+registerApp(createAppRuntime(createDeviceServices()));

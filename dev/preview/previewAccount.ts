@@ -1,0 +1,3 @@
+import type { NetworkStatus } from '../../src/services/system';
+
+export const createPreviewAccountServices: (network: NetworkStatus) => null = () => null;

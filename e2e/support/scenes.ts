@@ -1,0 +1,42 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import { openApp, type AppOptions } from './app';
+
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 430, height: 932 },
+];
+const LAYOUT_DELAY_MS = 300;
+
+async function saveScreenshots(page: Page, name: string) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({ path: `build/screenshots/${name}-${viewport.width}-${colorScheme}.png` });
+    }
+  }
+}
+
+async function checkAccessibility(page: Page) {
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const seriousViolations = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
+    expect(seriousViolations, `axe violations in ${colorScheme}`).toEqual([]);
+  }
+}
+
+/** Declares one state of one screen. `npm run screenshots` captures it, and `npm test` checks it with axe. */
+export function defineScene(name: string, options: AppOptions, openScene?: (page: Page) => Promise<void>) {
+  test(name, async ({ page }, { project }) => {
+    await openApp(page, options);
+    await openScene?.(page);
+    await (project.name === 'screenshots' ? saveScreenshots(page, name) : checkAccessibility(page));
+  });
+}

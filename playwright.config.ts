@@ -1,0 +1,34 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const port = Number(process.env.PREVIEW_PORT ?? 4173);
+const baseURL = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: 'build/playwright',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Asia/Kolkata',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    { name: 'flows', testMatch: '*.flow.ts' },
+    { name: 'accessibility', testMatch: '*.scenes.ts' },
+    { name: 'screenshots', testMatch: '*.scenes.ts' },
+  ],
+  webServer: {
+    command: `vite build dev/ --logLevel error && vite preview dev/ --port ${port} --strictPort`,
+    url: baseURL,
+    timeout: 240_000,
+  },
+});

@@ -1,0 +1,23 @@
+import { Component, type ReactNode } from 'react';
+import { FailureScreen } from './FailureScreen';
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <FailureScreen
+        title="Something went wrong"
+        message="Divo could not show this screen. Your saved events have not been changed."
+        onRetry={() => this.setState({ hasError: false })}
+      />
+    );
+  }
+}

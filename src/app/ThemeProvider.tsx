@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { useSetting } from '../hooks/useSettings';
+import { ColorSchemeContext } from '../theme/useTheme';
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const preference = useSetting('theme');
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = preference === 'system' ? systemScheme : preference;
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      {children}
+    </ColorSchemeContext>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { AppText } from '../components/atoms/AppText';
+import { Card } from '../components/atoms/Card';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { spacing } from '../theme/metrics';
+
+const TOAST_DURATION_MS = 6000;
+const TAB_BAR_CLEARANCE = 84;
+
+export function Toast() {
+  const { noticeStore, services } = useRuntime();
+  const message = useStore(noticeStore, state => state.toastMessage);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (message === null) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(message);
+    return services.clock.startTimer(() => noticeStore.setState({ toastMessage: null }), TOAST_DURATION_MS);
+  }, [message, noticeStore, services]);
+
+  if (message === null) {
+    return null;
+  }
+  return (
+    <Card fill="text" style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
+      <AppText role="alert" variant="secondaryStrong" color="background" isCentered>
+        {message}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'none' },
+});

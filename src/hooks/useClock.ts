@@ -1,0 +1,37 @@
+import { useStore } from 'zustand';
+import { formatClockTime, type HourFormat } from '../features/calendar/clockTime';
+import { getLocalDate } from '../features/calendar/timeZone';
+import { useRuntime } from '../runtime/RuntimeContext';
+import type { IsoDate } from '../types/calendar';
+import { useSetting } from './useSettings';
+
+/** Derives a value from the clock each minute, and renders only when its identity changes. */
+export function useClockValue<Value>(selectValue: (nowMs: number) => Value): Value {
+  return useStore(useRuntime().deviceStore, ({ nowMs }) => selectValue(nowMs));
+}
+
+/** Renders every minute, so use it only in the component that shows the time. */
+export function useNowMs(): number {
+  return useClockValue(nowMs => nowMs);
+}
+
+/** Returns the Gregorian date in the selected city. */
+export function useToday(): IsoDate {
+  const { timeZone } = useSetting('city');
+  return useClockValue(nowMs => getLocalDate(nowMs, timeZone));
+}
+
+export function useHourFormat(): HourFormat {
+  return useStore(useRuntime().deviceStore, state => state.hourFormat);
+}
+
+export function useDeviceTimeZone(): string {
+  return useStore(useRuntime().deviceStore, state => state.timeZone);
+}
+
+/** Returns a function that formats an instant as the clock time in the selected city. */
+export function useCityTimeFormatter(): (instantMs: number) => string {
+  const { timeZone } = useSetting('city');
+  const hourFormat = useHourFormat();
+  return instantMs => formatClockTime(instantMs, timeZone, hourFormat);
+}

@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { listDayOccurrences, type DayOccurrences } from '../features/agenda/occurrences';
+import { useRuntime } from '../runtime/RuntimeContext';
+import type { DateRange } from '../types/calendar';
+import type { PersonalEvent } from '../types/event';
+import { useFestivalSettings } from './useSettings';
+
+export function useEvents(): PersonalEvent[] {
+  return useStore(useRuntime().eventStore, state => state.events);
+}
+
+export function useDayOccurrences({ startDate, endDate }: DateRange): DayOccurrences[] {
+  const events = useEvents();
+  const settings = useFestivalSettings();
+  return useMemo(
+    () => listDayOccurrences({ startDate, endDate }, events, settings),
+    [startDate, endDate, events, settings],
+  );
+}

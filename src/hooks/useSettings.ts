@@ -1,0 +1,38 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { FestivalSettings } from '../features/festivals/festivalRules';
+import { useRuntime } from '../runtime/RuntimeContext';
+import type { StateUpdate } from '../store/persistedStore';
+import type { Settings } from '../types/settings';
+import { useToast } from './useToast';
+
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+  return useStore(useRuntime().settingsStore, settings => settings[key]);
+}
+
+export function useFestivalSettings(): FestivalSettings {
+  return useStore(
+    useRuntime().settingsStore,
+    useShallow(({ reckoning, muktadDayCount, followedTempleIds }) => ({
+      reckoning,
+      muktadDayCount,
+      followedTempleIds,
+    })),
+  );
+}
+
+/** Returns a function that saves a change. After a failed write it tells the user and resolves to false. */
+export function useUpdateSettings(): (change: StateUpdate<Settings>) => Promise<boolean> {
+  const { settingsStore, services } = useRuntime();
+  const showToast = useToast();
+  return async function updateSettings(change) {
+    try {
+      await settingsStore.update(change);
+    } catch {
+      showToast('That change could not be saved. Check that your phone has free space, then try again.');
+      return false;
+    }
+    services.haptics.playSelection();
+    return true;
+  };
+}

@@ -1,0 +1,59 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { PrivacyScreen } from '../screens/about/PrivacyScreen';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { ConflictsScreen } from '../screens/account/ConflictsScreen';
+import { DayDetailScreen } from '../screens/calendar/DayDetailScreen';
+import { CityPickerScreen } from '../screens/city/CityPickerScreen';
+import { ConverterScreen } from '../screens/converter/ConverterScreen';
+import { EventEditorScreen } from '../screens/eventEditor/EventEditorScreen';
+import { EventDetailScreen } from '../screens/events/EventDetailScreen';
+import { FestivalDetailScreen } from '../screens/festivals/FestivalDetailScreen';
+import { FestivalsScreen } from '../screens/festivals/FestivalsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PrayerReaderScreen } from '../screens/prayers/PrayerReaderScreen';
+import { RojDetailScreen } from '../screens/roj/RojDetailScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { FireTemplesScreen } from '../screens/temples/FireTemplesScreen';
+import { TimesScreen } from '../screens/times/TimesScreen';
+import { TransferScreen } from '../screens/transfer/TransferScreen';
+import type { RootStackParamList } from '../types/routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** With inline requires, `getComponent` defers each screen's module until the screen opens. */
+export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: boolean }) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+      {hasCompletedOnboarding ? (
+        <>
+          <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+          <Stack.Screen name="DayDetail" getComponent={() => DayDetailScreen} />
+          <Stack.Screen name="Times" getComponent={() => TimesScreen} />
+          <Stack.Screen name="CityPicker" getComponent={() => CityPickerScreen} />
+          <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+          <Stack.Screen name="Festivals" getComponent={() => FestivalsScreen} />
+          <Stack.Screen name="FestivalDetail" getComponent={() => FestivalDetailScreen} />
+          <Stack.Screen name="RojDetail" getComponent={() => RojDetailScreen} />
+          <Stack.Screen name="FireTemples" getComponent={() => FireTemplesScreen} />
+          <Stack.Screen name="PrayerReader" getComponent={() => PrayerReaderScreen} />
+          <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
+          <Stack.Screen name="EventEditor" getComponent={() => EventEditorScreen} />
+          <Stack.Screen name="Converter" getComponent={() => ConverterScreen} />
+          <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+          <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+          <Stack.Screen name="Conflicts" getComponent={() => ConflictsScreen} />
+          <Stack.Screen name="Transfer" getComponent={() => TransferScreen} />
+          <Stack.Screen name="About" getComponent={() => AboutScreen} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

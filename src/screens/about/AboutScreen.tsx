@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function AboutScreen() {
+  return <StackScreen title="About">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function PrivacyScreen() {
+  return <StackScreen title="Privacy">{null}</StackScreen>;
+}

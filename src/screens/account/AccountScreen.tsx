@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function AccountScreen() {
+  return <StackScreen title="Account">{null}</StackScreen>;
+}

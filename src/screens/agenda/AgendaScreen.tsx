@@ -1,0 +1,5 @@
+import { TabScreen } from '../shared/TabScreen';
+
+export function AgendaScreen() {
+  return <TabScreen>{null}</TabScreen>;
+}

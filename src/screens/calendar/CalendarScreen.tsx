@@ -1,0 +1,5 @@
+import { TabScreen } from '../shared/TabScreen';
+
+export function CalendarScreen() {
+  return <TabScreen>{null}</TabScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function DayDetailScreen() {
+  return <StackScreen title="DayDetail">{null}</StackScreen>;
+}

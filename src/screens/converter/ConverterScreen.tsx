@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function ConverterScreen() {
+  return <StackScreen title="Converter">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function EventEditorScreen() {
+  return <StackScreen title="EventEditor">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function EventDetailScreen() {
+  return <StackScreen title="EventDetail">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function FestivalDetailScreen() {
+  return <StackScreen title="FestivalDetail">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function FestivalsScreen() {
+  return <StackScreen title="Festivals">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '../shared/TabScreen';
+
+export function PrayersScreen() {
+  return <TabScreen>{null}</TabScreen>;
+}

@@ -1,0 +1,40 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Icon } from '../../components/atoms/Icon';
+import { Touchable } from '../../components/atoms/Touchable';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSetting } from '../../hooks/useSettings';
+import { radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
+
+export function CityButton() {
+  const navigation = useAppNavigation();
+  const city = useSetting('city');
+  return (
+    <Touchable
+      aria-label={`City: ${city.name}`}
+      accessibilityHint="Changes the city"
+      fill="surface"
+      onPress={() => navigation.navigate('CityPicker')}
+      style={styles.button}
+    >
+      <Icon icon={MapPin} />
+      <AppText variant="bodyStrong" color="brand" maxFontSizeMultiplier={1.4} style={styles.name}>
+        {city.name}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.md,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,67 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Cake from 'lucide-react-native/icons/cake';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Flame from 'lucide-react-native/icons/flame';
+import Flower from 'lucide-react-native/icons/flower-2';
+import Heart from 'lucide-react-native/icons/heart';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sun from 'lucide-react-native/icons/sun';
+import { memo } from 'react';
+import { DateBadge, IconBadge } from '../../components/atoms/Badge';
+import { ListRow } from '../../components/molecules/ListRow';
+import type { Occurrence } from '../../features/agenda/occurrences';
+import { formatOccurrenceDetails, getOccurrenceTitle } from '../../features/agenda/occurrenceText';
+import { joinDetails } from '../../features/text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useHourFormat } from '../../hooks/useClock';
+import type { EventType } from '../../types/event';
+import type { FestivalRule } from '../../types/festival';
+
+export const EVENT_ICONS: Record<EventType, LucideIcon> = {
+  birthday: Cake,
+  anniversary: Heart,
+  navjote: Sun,
+  remembrance: Flower,
+  custom: CalendarHeart,
+};
+
+export const FESTIVAL_ICONS: Record<FestivalRule['category'], LucideIcon> = {
+  festival: Sparkles,
+  solemn: Flame,
+  observance: Flame,
+};
+
+type Props = {
+  occurrence: Occurrence;
+  /** Shows the date in place of the icon, for a list without date headers. */
+  showsDate?: boolean;
+  /** Appended to the secondary line, such as "in 4 days". */
+  note?: string;
+};
+
+/** A festival or a personal event on one date. A tap opens its detail. */
+export const OccurrenceRow = memo(function OccurrenceRow({ occurrence, showsDate, note }: Props) {
+  const navigation = useAppNavigation();
+  const hourFormat = useHourFormat();
+  const isFestival = occurrence.kind === 'festival';
+  const color = isFestival ? 'accent' : 'personalEvent';
+  const icon = isFestival ? FESTIVAL_ICONS[occurrence.rule.category] : EVENT_ICONS[occurrence.event.type];
+  return (
+    <ListRow
+      title={getOccurrenceTitle(occurrence)}
+      subtitle={joinDetails(formatOccurrenceDetails(occurrence, hourFormat), note)}
+      leading={
+        showsDate ? (
+          <DateBadge date={occurrence.date} color={color} />
+        ) : (
+          <IconBadge icon={icon} color={color} />
+        )
+      }
+      onPress={() =>
+        isFestival
+          ? navigation.navigate('FestivalDetail', { festivalId: occurrence.rule.id })
+          : navigation.navigate('EventDetail', { eventId: occurrence.event.id })
+      }
+    />
+  );
+});

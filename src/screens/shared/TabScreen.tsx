@@ -1,0 +1,30 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Row } from '../../components/atoms/Row';
+import { ScreenFrame } from '../../components/organisms/ScreenFrame';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { spacing } from '../../theme/metrics';
+import { CityButton } from './CityButton';
+
+/** The frame of a tab: the city and Search above a ScrollContent or a ListContent. */
+export function TabScreen({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
+  const navigation = useAppNavigation();
+  return (
+    <ScreenFrame isAboveTabBar>
+      <Row style={styles.header}>
+        <CityButton />
+        <Row>
+          <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
+          {actions}
+        </Row>
+      </Row>
+      {children}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between', paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+});

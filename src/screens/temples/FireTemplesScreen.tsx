@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function FireTemplesScreen() {
+  return <StackScreen title="FireTemples">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function TimesScreen() {
+  return <StackScreen title="Times">{null}</StackScreen>;
+}

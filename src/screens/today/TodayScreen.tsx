@@ -1,0 +1,5 @@
+import { TabScreen } from '../shared/TabScreen';
+
+export function TodayScreen() {
+  return <TabScreen>{null}</TabScreen>;
+}

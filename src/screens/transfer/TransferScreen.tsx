@@ -1,0 +1,5 @@
+import { StackScreen } from '../shared/StackScreen';
+
+export function TransferScreen() {
+  return <StackScreen title="Transfer">{null}</StackScreen>;
+}

@@ -1,0 +1,57 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { seedStorage } from '../../dev/seedStorage';
+import { App } from '../../src/app/App';
+import { createAppRuntime } from '../../src/runtime/createAppRuntime';
+
+/** Runs `action`, and then every render and resolved promise that it causes. */
+export async function runAndSettle(action) {
+  await act(async () => {
+    await action();
+    await new Promise(resolve => setTimeout(resolve));
+  });
+}
+
+/** Renders the whole app on whatever `services` has stored. */
+export async function renderApp(services) {
+  const runtime = createAppRuntime(services);
+  render(<App runtime={runtime} />);
+  await runAndSettle(() => {});
+  await runAndSettle(() => {});
+  return { runtime, services };
+}
+
+/** Stores `settings` and `events`, and opens the app on Today. */
+export async function launchApp({
+  now,
+  timeZone,
+  settings,
+  events,
+  services = createFakeServices({ now, timeZone }),
+} = {}) {
+  await seedStorage(services, { settings, events });
+  return renderApp(services);
+}
+
+export function restartApp(services) {
+  screen.unmount();
+  return renderApp(services);
+}
+
+export function pressControl(role, name) {
+  const control = screen.getByRole(role, { name });
+  return runAndSettle(() => void fireEvent.press(control));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export function openTab(name) {
+  return pressControl('tab', name);
+}
+
+export function enterText(label, text) {
+  const input = screen.getByLabelText(label);
+  return runAndSettle(() => void fireEvent.changeText(input, text));
+}
