@@ -1,0 +1,114 @@
+import { GAH_NAMES } from '../../data/names';
+import { YATHA_AHU_VAIRYO_COUNTS, type PrayerCount } from '../../data/prayerCounts';
+import PRAYER_TEXTS from '../../data/prayers.json';
+import type { NamedDay } from '../../types/calendar';
+import { GAH_IDS, type GahId } from '../../types/times';
+import { getDayNameRecord } from '../calendar/parsiNames';
+
+/** An entry of prayers.json. */
+export type PrayerText = {
+  id: string;
+  title: string;
+  occasion: string;
+  rojIndexes: number[];
+  searchAliases: string[];
+  recitationNote: string;
+  /** The format is defined by `parsePrayerBody`. */
+  body: string;
+  meaning: string;
+};
+
+/** What the reader opens: one text, a sequence of texts, or one text that is repeated. */
+export type Prayer = Omit<PrayerText, 'body'> & { texts: PrayerText[]; count?: PrayerCount };
+
+export const KUSTI_SEQUENCE_ID = 'kusti';
+
+export function getPrayerText(textId: string): PrayerText {
+  const text = PRAYER_TEXTS.find(({ id }) => id === textId);
+  if (!text) {
+    throw new RangeError(`textId (${textId}) must be an id in prayers.json`);
+  }
+  return text;
+}
+
+function getRojInvocationId(rojIndex: number): string {
+  return `siroza-${String(rojIndex).padStart(2, '0')}`;
+}
+
+/** Second Havan repeats the dedication of Havan. */
+function getGahDedicationId(gahId: GahId): string {
+  return `gah-${gahId === 'secondHavan' ? 'havan' : gahId}`;
+}
+
+/** Returns the Roj whose invocation `prayer` is. */
+export function findInvokedRoj(prayer: Pick<Prayer, 'id' | 'rojIndexes'>): NamedDay | undefined {
+  const rojIndex = prayer.rojIndexes.find(index => getRojInvocationId(index) === prayer.id);
+  return rojIndex === undefined ? undefined : { kind: 'roj', rojIndex };
+}
+
+/** Returns the Gah whose dedication `prayer` is. */
+export function findDedicatedGahId(prayer: Pick<Prayer, 'id'>): GahId | undefined {
+  return GAH_IDS.find(gahId => getGahDedicationId(gahId) === prayer.id);
+}
+
+/** Lists the other spellings of the Roj or Gah name in the title of `text`. */
+function listNameAliases(text: PrayerText): string[] {
+  const roj = findInvokedRoj(text);
+  const gahId = findDedicatedGahId(text);
+  const name = roj ? getDayNameRecord(roj) : gahId && GAH_NAMES[gahId];
+  return name ? [name.gujarati, ...name.searchAliases] : [];
+}
+
+function buildSinglePrayer(text: PrayerText): Prayer {
+  return { ...text, searchAliases: [...text.searchAliases, ...listNameAliases(text)], texts: [text] };
+}
+
+function buildKustiSequence(): Prayer {
+  return {
+    id: KUSTI_SEQUENCE_ID,
+    title: 'Kusti prayers',
+    occasion: 'Tying the kusti',
+    rojIndexes: [],
+    searchAliases: ['Kushti', 'Kasti', 'Padyab', 'Sudreh'],
+    recitationNote: 'Wash your hands and face. Stand facing the sun or, after dark, a light.',
+    texts: ['kem-na-mazda', 'nirang-kusti', 'jasa-me-avanghe-mazda'].map(getPrayerText),
+    meaning:
+      'Retying the kusti renews the promise of the Navjote. The worshipper asks for protection, rejects evil, repents of wrongdoing and declares the faith.',
+  };
+}
+
+function buildRepeatedPrayer(count: PrayerCount): Prayer {
+  const text = getPrayerText('yatha-ahu-vairyo');
+  return {
+    ...text,
+    id: `${text.id}-${count.repetitionCount}`,
+    title: `${count.repetitionCount} ${text.title} ${count.purpose}`,
+    occasion: count.occasion,
+    recitationNote: 'Tap the counter each time you finish the prayer.',
+    texts: [text],
+    count,
+  };
+}
+
+const PRAYERS: readonly Prayer[] = [
+  buildKustiSequence(),
+  ...PRAYER_TEXTS.map(buildSinglePrayer),
+  ...YATHA_AHU_VAIRYO_COUNTS.map(buildRepeatedPrayer),
+];
+
+/** Lists everything that the reader can open. */
+export function listPrayers(): readonly Prayer[] {
+  return PRAYERS;
+}
+
+export function findPrayer(prayerId: string): Prayer | undefined {
+  return PRAYERS.find(({ id }) => id === prayerId);
+}
+
+export function findRojInvocation(rojIndex: number): Prayer | undefined {
+  return findPrayer(getRojInvocationId(rojIndex));
+}
+
+export function findGahDedication(gahId: GahId): Prayer | undefined {
+  return findPrayer(getGahDedicationId(gahId));
+}
