@@ -10,8 +10,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 1, mahIndex: 1 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The Parsi New Year',
+    description:
+      'The year begins on Roj Hormazd of Mah Farvardin. Homes are cleaned, torans are hung and chalk patterns are laid at the door. Families visit the Agiary in new clothes, share sev or ravo, and wish each other Saal Mubarak. Many people call this day Pateti, though that name belongs to the day before.',
   },
   {
     id: 'rapithwin-consecration',
@@ -22,8 +23,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 3, mahIndex: 1 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'A Jashan welcomes back the midday Geh',
+    description:
+      'Rapithwin, the Geh of midday and of summer warmth, returns with the new year after five Mah in which Second Havan took its place. It is prayed again from Roj Hormazd. The ceremony that consecrates it is held two days later, on Roj Ardibehesht, because Ardibehesht presides over this Geh.',
   },
   {
     id: 'khordad-sal',
@@ -34,8 +36,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 6, mahIndex: 1 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The birthday of Zarathushtra',
+    description:
+      'Parsis honour the birth of the prophet Zarathushtra on the sixth day of the year. It is kept much like Navroze, with flowers at the door, prayers of thanks at the Agiary and a festive meal with the family.',
   },
   {
     id: 'amardad-sal',
@@ -46,8 +49,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 7, mahIndex: 1 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The close of the New Year holidays',
+    description:
+      'The day after Khordad Sal belongs to Amardad, who stands for immortality and is always named together with Khordad. It is a quiet holiday that ends the New Year season, and it is the last day of Muktad for those who keep eighteen days.',
   },
   {
     id: 'parab-farvardin',
@@ -58,8 +62,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 19, mahIndex: 1 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Prayers for the Fravashis of the departed',
+    description:
+      'Both the Roj and the Mah are dedicated to the Fravashis, the guardian spirits. Families go to the grounds of the Dokhma or the Aramgah, where a Jashan is held for all the departed, and offer sandalwood and flowers in their memory. The day is also called Farvardegan.',
   },
   {
     id: 'kukadaru-baj',
@@ -70,8 +75,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 20, mahIndex: 1 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'In memory of a saintly priest',
+    description:
+      'Dastur Jamshedji Sorabji Kukadaru, born in 1831, served as a priest in Bombay. He is remembered for his simple life, his learning and the power of his prayers. This is the anniversary of his passing, when many Parsis have prayers recited in his name.',
   },
   {
     id: 'parab-ardibehesht',
@@ -82,8 +88,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 3, mahIndex: 2 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'In honour of truth and fire',
+    description:
+      'Both the Roj and the Mah are dedicated to Ardibehesht Ameshaspand, who stands for truth and right order and watches over fire. People offer sandalwood at the Agiary and recite the Ardibehesht Yasht, which is also prayed for good health.',
   },
   {
     id: 'gahambar-maidyozarem',
@@ -94,8 +101,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 11, mahIndex: 2 },
     durationDays: 5,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Thanksgiving for the sky',
+    description:
+      'The first of the six Gahambars gives thanks for the creation of the sky. Its name means mid-spring, the season in which it fell in ancient Iran. A Gahambar is kept with a Jashan and a community meal, at which rich and poor sit together.',
   },
   {
     id: 'parab-khordad',
@@ -106,8 +114,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 6, mahIndex: 3 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'In honour of wholeness and water',
+    description:
+      'Both the Roj and the Mah are dedicated to Khordad Ameshaspand, who stands for wholeness and well-being and watches over water. It is a day for a Jashan and the Khordad Yasht. Khordad Sal, the birthday of Zarathushtra, is a different day, in Mah Farvardin.',
   },
   {
     id: 'gahambar-maidyoshahem',
@@ -118,8 +127,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 11, mahIndex: 4 },
     durationDays: 5,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Thanksgiving for the waters',
+    description:
+      'The second of the six Gahambars gives thanks for the creation of water. Its name means midsummer, the season in which it fell in ancient Iran. A Gahambar is kept with a Jashan and a community meal, at which rich and poor sit together.',
   },
   {
     id: 'parab-tir',
@@ -130,8 +140,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 13, mahIndex: 4 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Tirgan, the festival of rain',
+    description:
+      'Both the Roj and the Mah are dedicated to Teshtar Tir, the bright star that overcomes drought and brings the rain. Iranian Zoroastrians keep the day as Tirgan: they splash one another with water, wear bands of coloured thread, and recall the archer Arash, whose arrow settled the border of Iran.',
   },
   {
     id: 'parab-amardad',
@@ -142,8 +153,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 7, mahIndex: 5 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'In honour of plants and lasting life',
+    description:
+      'Both the Roj and the Mah are dedicated to Amardad Ameshaspand, who stands for immortality and watches over plants. The Jashan on this day gives thanks for the trees, crops and herbs that feed and heal us.',
   },
   {
     id: 'parab-shehrevar',
@@ -154,8 +166,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 4, mahIndex: 6 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'In honour of strength used for good',
+    description:
+      'Both the Roj and the Mah are dedicated to Shehrevar Ameshaspand, who stands for just rule and watches over metals and the sky. The Jashan on this day is a reminder that strength and wealth are given for the care of those in need.',
   },
   {
     id: 'gahambar-paitishahem',
@@ -166,8 +179,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 26, mahIndex: 6 },
     durationDays: 5,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Thanksgiving for the earth',
+    description:
+      'The third of the six Gahambars gives thanks for the creation of the earth. In ancient Iran it marked the bringing in of the grain. A Gahambar is kept with a Jashan and a community meal, at which rich and poor sit together.',
   },
   {
     id: 'parab-meher',
@@ -178,8 +192,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 16, mahIndex: 7 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Mehergan, the festival of light and friendship',
+    description:
+      'Both the Roj and the Mah are dedicated to Meher Yazad, who guards light, friendship and the given word. As Mehergan it was the great autumn festival of ancient Iran. Tradition also remembers it as the day on which Faridun overcame the tyrant Zohak.',
   },
   {
     id: 'gahambar-ayathrem',
@@ -190,8 +205,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 26, mahIndex: 7 },
     durationDays: 5,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Thanksgiving for the plants',
+    description:
+      'The fourth of the six Gahambars gives thanks for the creation of plants. In ancient Iran it marked the return of the herds from their summer pastures. A Gahambar is kept with a Jashan and a community meal, at which rich and poor sit together.',
   },
   {
     id: 'second-havan-start',
@@ -202,8 +218,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 1, mahIndex: 8 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Havan is prayed in place of Rapithwin',
+    description:
+      'From Roj Hormazd of Mah Avan to the last Gatha day, the Havan Geh is prayed a second time after noon, in place of Rapithwin. These five Mah were the winter of the old year, when Rapithwin is said to go below the earth to keep roots and springs warm. Rapithwin returns on Navroze.',
   },
   {
     id: 'parab-avan',
@@ -214,8 +231,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 10, mahIndex: 8 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The birthday of the waters',
+    description:
+      'Both the Roj and the Mah are dedicated to Avan Ardvisur, the Yazad of the waters. Parsis gather by the sea, a river or a well, recite the Avan Niyayesh or Yasht, and offer flowers, sugar and coconut. Dar ni pori is the sweet of the day.',
   },
   {
     id: 'chulah-nu-varas',
@@ -226,8 +244,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 8, mahIndex: 9 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The birthday of the hearth fire',
+    description:
+      'On the eve of Atash nu Parab, the household thanks the fire that cooks its food all year. The kitchen is cleaned, and the stove is garlanded and decorated with chalk, turmeric and kumkum. The stove then rests from the Uzirin Geh until the next morning.',
   },
   {
     id: 'parab-adar',
@@ -238,8 +257,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 9, mahIndex: 9 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The birthday of fire',
+    description:
+      'Both the Roj and the Mah are dedicated to Adar, the Yazad of fire. Agiaries are full from early morning, as people offer sandalwood and recite the Atash Niyayesh. It is also the Salgreh of the Iranshah at Udvada, and of several other sacred fires.',
   },
   {
     id: 'farvardegan-adar',
@@ -250,8 +270,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 19, mahIndex: 9 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'A second day for the Fravashis',
+    description:
+      'Some Parsis keep Roj Farvardin of Mah Adar as a second Farvardegan, with a Jashan for the Fravashis of the departed. It is less widely known than the one in Mah Farvardin, so ask your Agiary whether it holds prayers.',
   },
   {
     id: 'parab-dae-1',
@@ -262,8 +283,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 1, mahIndex: 10 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The chief Jashan of the Creator’s Mah',
+    description:
+      'Mah Dae is dedicated to Dadar Hormazd, the Creator. Four Roj carry His name, so this Mah has four Parabs. The first, on Roj Hormazd, is the principal one. Many families and workplaces hold a Jashan of thanks during this Mah.',
   },
   {
     id: 'parab-dae-8',
@@ -274,8 +296,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 8, mahIndex: 10 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The second Jashan for the Creator',
+    description:
+      'Roj Dae-pa-Adar, the Creator’s day before Adar, is the second of the four Parabs of Mah Dae. Like the others, it is a day for a Jashan of thanks to Dadar Hormazd, at home or at the Agiary.',
   },
   {
     id: 'zarthost-no-diso',
@@ -286,8 +309,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 11, mahIndex: 10 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Remembering the prophet Zarathushtra',
+    description:
+      'This is the anniversary of the passing of Zarathushtra. It is kept quietly, with prayers at the Agiary and talks on his life and on his teaching of good thoughts, good words and good deeds.',
   },
   {
     id: 'parab-dae-15',
@@ -298,8 +322,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 15, mahIndex: 10 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The third Jashan for the Creator',
+    description:
+      'Roj Dae-pa-Meher, the Creator’s day before Meher, is the third of the four Parabs of Mah Dae. Like the others, it is a day for a Jashan of thanks to Dadar Hormazd, at home or at the Agiary.',
   },
   {
     id: 'gahambar-maidyarem',
@@ -310,8 +335,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 16, mahIndex: 10 },
     durationDays: 5,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Thanksgiving for the animals',
+    description:
+      'The fifth of the six Gahambars gives thanks for the creation of animals. Its name means mid-year, and in ancient Iran it fell in the depth of winter. A Gahambar is kept with a Jashan and a community meal, at which rich and poor sit together.',
   },
   {
     id: 'homaji-ni-baj',
@@ -322,8 +348,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 22, mahIndex: 10 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'In memory of Homaji of Bharuch',
+    description:
+      'Homa Jamshed belonged to a family of weavers in Bharuch. During the calendar dispute of the 1780s he was put to death on a false charge, and he declared his innocence to the end. Prayers are recited in his name on this day, and people who are wrongly accused look to him for help.',
   },
   {
     id: 'parab-dae-23',
@@ -334,8 +361,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 23, mahIndex: 10 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The fourth Jashan for the Creator',
+    description:
+      'Roj Dae-pa-Din, the Creator’s day before Din, is the last of the four Parabs of Mah Dae. Like the others, it is a day for a Jashan of thanks to Dadar Hormazd, at home or at the Agiary.',
   },
   {
     id: 'bahman-mah',
@@ -346,8 +374,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 1, mahIndex: 11 },
     durationDays: 30,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'A month of kindness to animals',
+    description:
+      'Bahman Ameshaspand protects animals, so many Parsis eat no meat in his Mah. Some keep this for all thirty days. Most keep four: Roj Bahman, Mohor, Gosh and Ram.',
   },
   {
     id: 'parab-bahman',
@@ -358,8 +387,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 2, mahIndex: 11 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'In honour of the Good Mind and of animals',
+    description:
+      'Both the Roj and the Mah are dedicated to Bahman Ameshaspand, the Good Mind, who watches over animals. Most families eat no meat on this day, and it is a day to be gentle with every living creature.',
   },
   {
     id: 'kadmi-navroze',
@@ -370,8 +400,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 1, mahIndex: 1 },
     durationDays: 1,
     reckoning: 'kadmi',
-    summary: '',
-    description: '',
+    summary: 'Navroze in the Kadmi reckoning',
+    description:
+      'The Kadmi year begins thirty days before the Shenshai year. Kadmi Parsis and many Iranis celebrate their Navroze on this day, with prayers at the Agiary and a festive meal at home.',
   },
   {
     id: 'parab-aspandarmad',
@@ -382,8 +413,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 5, mahIndex: 12 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'In honour of devotion and the earth',
+    description:
+      'Both the Roj and the Mah are dedicated to Spendarmad Ameshaspand, who stands for devotion and watches over the earth. It is a day of thanks for the ground that carries and feeds us. In Iran it has long been a day to honour women.',
   },
   {
     id: 'mareshpand-jashan',
@@ -394,8 +426,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 29, mahIndex: 12 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'In honour of the Holy Word',
+    description:
+      'The last Roj Mareshpand of the year honours the Holy Word. Tradition links it with the day on which Zarathushtra’s message was accepted at the court of King Gushtasp, and a Jashan gives thanks for the religion.',
   },
   {
     id: 'gahambar-hamaspathmaidyem',
@@ -406,8 +439,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'gatha', gathaIndex: 1 },
     durationDays: 5,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'Thanksgiving for humankind',
+    description:
+      'The last of the six Gahambars gives thanks for the creation of humankind. It falls on the five Gatha days, during Muktad, when the Fravashis are welcomed and one of Zarathushtra’s Gathas is recited each day.',
   },
   {
     id: 'pateti',
@@ -418,8 +452,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'gatha', gathaIndex: 5 },
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'A day of repentance before the new year',
+    description:
+      'On the fifth Gatha day, Parsis look back over the year that is ending. The name comes from Patet, the prayer of repentance, which is recited to own one’s faults in thought, word and deed and to begin the new year afresh. Greetings are kept for Navroze.',
   },
   {
     id: 'jamshedi-navroz',
@@ -431,8 +466,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     gregorianDay: 21,
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The spring festival of King Jamshed',
+    description:
+      'At the spring equinox, day and night are equal and the earth renews itself. The festival is named after King Jamshed, who began it according to the Shahnameh. Parsis visit the Agiary and share falooda and a family meal, and Iranis lay a Navroz table. It is also the Fasli New Year.',
   },
   {
     id: 'behram-roj',
@@ -443,8 +479,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     rojIndexes: [20],
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'The day of the Yazad of victory',
+    description:
+      'The twentieth Roj of every Mah belongs to Behram, the Yazad of victory, who helps people through difficulty and protects travellers. Many Parsis visit an Atash Behram or Agiary and recite the Behram Yasht on this day.',
   },
   {
     id: 'fire-temple-days',
@@ -455,8 +492,9 @@ export const FESTIVALS: readonly FestivalRule[] = [
     rojIndexes: [1, 3, 9, 17, 20],
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'A customary day to visit the fire temple',
+    description:
+      'Five Roj in every Mah are the customary days to pray before the sacred fire: Hormazd, Ardibehesht, Adar, Sarosh and Behram. They are known as the Hamkara days, and printed Parsi calendars show them in red.',
   },
   {
     id: 'an-roja',
@@ -467,35 +505,37 @@ export const FESTIVALS: readonly FestivalRule[] = [
     rojIndexes: [2, 12, 14, 21],
     durationDays: 1,
     reckoning: null,
-    summary: '',
-    description: '',
+    summary: 'A customary day without meat',
+    description:
+      'Bahman, who protects animals, has three helpers: Mohor, Gosh and Ram. On these four Roj it is customary to eat no meat. Some families do so in every Mah, and many more in Mah Bahman.',
   },
 ];
 
 /** Both forms have one id, so that a Muktad reminder follows the setting. */
+const MUKTAD = {
+  id: 'muktad',
+  name: 'Muktad',
+  searchAliases: ['Mukhtad', 'Muktat', 'Farvardegan', 'Fravardegan'],
+  category: 'solemn',
+  kind: 'parsiDate',
+  reckoning: null,
+  summary: 'Welcoming the Fravashis of the departed',
+} satisfies Partial<FestivalRule>;
+
+const MUKTAD_CUSTOMS =
+  'As the year ends, the Fravashis of the departed visit their families and are welcomed as honoured guests. A vase of fresh flowers stands for each of them at the Agiary or at home, and prayers are offered every day.';
+
 export const MUKTAD_BY_DAY_COUNT: Record<10 | 18, FestivalRule> = {
   10: {
-    id: 'muktad',
-    name: 'Muktad',
-    searchAliases: ['Mukhtad', 'Muktat', 'Farvardegan', 'Fravardegan'],
-    category: 'solemn',
-    kind: 'parsiDate',
+    ...MUKTAD,
     day: { kind: 'roj', rojIndex: 26, mahIndex: 12 },
     durationDays: 10,
-    reckoning: null,
-    summary: '',
-    description: '',
+    description: `${MUKTAD_CUSTOMS} The ten days are the last five Roj of the year and the five Gatha days.`,
   },
   18: {
-    id: 'muktad',
-    name: 'Muktad (18 days)',
-    searchAliases: [],
-    category: 'solemn',
-    kind: 'parsiDate',
+    ...MUKTAD,
     day: { kind: 'roj', rojIndex: 25, mahIndex: 12 },
     durationDays: 18,
-    reckoning: null,
-    summary: '',
-    description: '',
+    description: `${MUKTAD_CUSTOMS} The eighteen days run from Roj Ashishvangh to Roj Amardad of the new year.`,
   },
 };
