@@ -1,7 +1,9 @@
-import type { IsoDate, ParsiDay } from '../../types/calendar';
+import type { IsoDate, ParsiDay, Reckoning } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
+import { listYearlyParsiDates } from '../calendar/dateSeries';
 import { addDays } from '../calendar/isoDate';
 import { convertToParsiDate } from '../calendar/parsiDate';
+import { getItemAt } from '../collections';
 
 type EventStart = Pick<EventContent, 'date' | 'isBeforeSunrise' | 'reckoning'>;
 type ParsiIndexes = Pick<EventContent, 'rojIndex' | 'mahIndex' | 'gathaIndex'>;
@@ -11,12 +13,43 @@ export function getSunriseDate({ date, isBeforeSunrise }: Omit<EventStart, 'reck
   return isBeforeSunrise ? addDays(date, -1) : date;
 }
 
-/** Computes the Roj and Mah, or the Gatha, to store for an event. */
-export function computeParsiIndexes(start: EventStart): ParsiIndexes {
-  const day = convertToParsiDate(getSunriseDate(start), start.reckoning);
+export function convertToParsiIndexes(day: ParsiDay): ParsiIndexes {
   return day.kind === 'roj'
     ? { rojIndex: day.rojIndex, mahIndex: day.mahIndex, gathaIndex: null }
     : { rojIndex: null, mahIndex: null, gathaIndex: day.gathaIndex };
+}
+
+/** Computes the Roj and Mah, or the Gatha, to store for an event. */
+export function computeParsiIndexes(start: EventStart): ParsiIndexes {
+  return convertToParsiIndexes(convertToParsiDate(getSunriseDate(start), start.reckoning));
+}
+
+/** Returns the date fields of an event of which only `day` is known: it starts on the latest such day. */
+export function buildYearlessStart(
+  day: ParsiDay,
+  reckoning: Reckoning,
+  today: IsoDate,
+): EventStart & ParsiIndexes & { isYearKnown: false } {
+  const dates = listYearlyParsiDates(day, reckoning, { startDate: addDays(today, -366), endDate: today });
+  return {
+    ...convertToParsiIndexes(clampParsiDay(day, reckoning)),
+    date: getItemAt(dates, dates.length - 1),
+    reckoning,
+    isBeforeSunrise: false,
+    isYearKnown: false,
+  };
+}
+
+/** Only Fasli has a sixth Gatha day. */
+export function getMaxGathaIndex(reckoning: Reckoning): number {
+  return reckoning === 'fasli' ? 6 : 5;
+}
+
+/** Replaces a Gatha day that `reckoning` lacks with its last one. */
+export function clampParsiDay(day: ParsiDay, reckoning: Reckoning): ParsiDay {
+  return day.kind === 'gatha'
+    ? { kind: 'gatha', gathaIndex: Math.min(day.gathaIndex, getMaxGathaIndex(reckoning)) }
+    : day;
 }
 
 /** Returns the stored Parsi day, or that of `date` for an event that stores none. */

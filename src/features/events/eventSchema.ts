@@ -5,6 +5,7 @@ import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../calendar/isoDate';
 import { MAH_COUNT, ROJ_COUNT } from '../calendar/parsiDate';
 import { isTimeZone } from '../calendar/timeZone';
 import { countCharacters } from '../text';
+import { getMaxGathaIndex } from './eventDay';
 import {
   MAX_NOTES_LENGTH,
   MAX_OVERRIDE_COUNT,
@@ -49,7 +50,7 @@ function isOverrideMap(value: unknown): value is Record<string, IsoDate> {
 
 function hasValidParsiDay({ repeat, reckoning, rojIndex, mahIndex, gathaIndex }: EventContent): boolean {
   if (gathaIndex !== null) {
-    return rojIndex === null && mahIndex === null && (gathaIndex <= 5 || reckoning === 'fasli');
+    return rojIndex === null && mahIndex === null && gathaIndex <= getMaxGathaIndex(reckoning);
   }
   const hasNoIndex = rojIndex === null && mahIndex === null;
   return hasNoIndex ? !isParsiRepeat(repeat) : rojIndex !== null && mahIndex !== null;
@@ -62,7 +63,8 @@ function buildTextSchema(fieldName: string, maxLength: number) {
       name: 'maxLength',
       message: `Keep the ${fieldName} to ${maxLength} characters or fewer.`,
       skipAbsent: true,
-      test: text => countCharacters(text) <= maxLength,
+      // A character is at most two UTF-16 code units, so longer text is refused without counting.
+      test: text => text.length <= 2 * maxLength && countCharacters(text) <= maxLength,
     });
 }
 
@@ -138,6 +140,10 @@ export function parseEventContent(input: unknown): EventContent {
   }
   if (typeof content.title === 'string') {
     content.title = content.title.trim();
+  }
+  if (Array.isArray(content.reminders)) {
+    // yup validates every item of an oversized array, and one surplus item is enough to refuse it.
+    content.reminders = content.reminders.slice(0, MAX_REMINDER_COUNT + 1);
   }
   return eventContentSchema.validateSync(content, { strict: true });
 }

@@ -1,8 +1,6 @@
 import type { EventOccurrence, EventType } from '../../types/event';
-import { getYear } from '../calendar/isoDate';
-import { getParsiYear } from '../calendar/parsiDate';
+import { countDaysBetween } from '../calendar/isoDate';
 import { formatOrdinal, joinDetails } from '../text';
-import { getSunriseDate } from './eventDay';
 import { getObservanceName } from './observanceNames';
 
 type YearlyBasis = 'gregorian' | 'parsi' | 'gregorianAndParsi';
@@ -22,21 +20,23 @@ const BIRTHDAY_NAMES = {
 };
 const BASIS_SUFFIXES = { gregorian: '', parsi: ' by Roj', gregorianAndParsi: ' by date and Roj' };
 
-/** Counts years in the calendar that the occurrence follows. */
-function countYears({ event, date, basis }: EventOccurrence): number {
-  return basis === 'parsi'
-    ? getParsiYear(date, event.reckoning) - getParsiYear(getSunriseDate(event), event.reckoning)
-    : getYear(date) - getYear(event.date);
+/**
+ * Counts years in the calendar that the occurrence follows. Rounding absorbs the leap days of the
+ * supported range (at most 122), and a stored Roj that is a few days from the Roj of `event.date`.
+ */
+function countYears({ event, date }: EventOccurrence): number {
+  return Math.round(countDaysBetween(event.date, date) / 365);
 }
 
 function formatYearlyLabel(occurrence: EventOccurrence, basis: YearlyBasis): string {
   const { type, isYearKnown } = occurrence.event;
+  const yearCount = isYearKnown ? countYears(occurrence) : 0;
   if (type === 'birthday') {
-    return joinDetails(BIRTHDAY_NAMES[basis], isYearKnown && `turns ${countYears(occurrence)}`);
+    return joinDetails(BIRTHDAY_NAMES[basis], yearCount > 0 && `turns ${yearCount}`);
   }
-  if (isYearKnown && (type === 'anniversary' || type === 'navjote')) {
+  if (yearCount > 0 && (type === 'anniversary' || type === 'navjote')) {
     const name = type === 'navjote' ? 'Navjote anniversary' : 'anniversary';
-    return `${formatOrdinal(countYears(occurrence))} ${name}${BASIS_SUFFIXES[basis]}`;
+    return `${formatOrdinal(yearCount)} ${name}${BASIS_SUFFIXES[basis]}`;
   }
   return `${type === 'custom' ? 'Yearly' : EVENT_TYPE_NAMES[type]}${BASIS_SUFFIXES[basis]}`;
 }

@@ -1,7 +1,7 @@
 import type { DateRange, IsoDate } from '../../types/calendar';
 import type { EventContent, EventOccurrence, EventRepeat, OccurrenceBasis } from '../../types/event';
 import { listMonthlyRojDates, listYearlyGregorianDates, listYearlyParsiDates } from '../calendar/dateSeries';
-import { compareByDate, getDayOfMonth, getMonth, isInRange } from '../calendar/isoDate';
+import { buildDateRange, compareByDate, getDayOfMonth, getMonth, isInRange } from '../calendar/isoDate';
 import { getEventParsiDay, getMonthlyRojIndex } from './eventDay';
 import { listObservances } from './remembrance';
 
@@ -63,4 +63,14 @@ export function listEventOccurrences(event: EventContent, range: DateRange): Eve
 /** Lists the distinct dates of `event` in `range`, in order. */
 export function listOccurrenceDates(event: EventContent, range: DateRange): IsoDate[] {
   return [...new Set(listEventOccurrences(event, range).map(({ date }) => date))];
+}
+
+/** Lists the first `maxCount` occurrences of `event` on or after `startDate`. */
+export function listNextOccurrences(
+  event: EventContent,
+  startDate: IsoDate,
+  maxCount: number,
+): EventOccurrence[] {
+  const range = buildDateRange(startDate > event.date ? startDate : event.date, maxCount * 366);
+  return listEventOccurrences(event, range).slice(0, maxCount);
 }
