@@ -1,15 +1,23 @@
 import type { Core } from '../store/coreStores';
+import { createNotificationPermissionStore } from '../store/notificationPermissionStore';
 import type { Trigger } from '../tasks/trigger';
 
-type ReminderRuntime = {
-  load(): Promise<void>;
-  run(trigger: Trigger): Promise<void>;
-  /** Shows the system prompt when the user has not yet answered it. Never rejects. */
-  requestPermission(): Promise<void>;
-};
+export function createReminderRuntime(core: Core) {
+  const permissionStore = createNotificationPermissionStore(core.recordStorage, core.services.pushGateway);
 
-export const createReminderRuntime: (core: Core) => ReminderRuntime = () => ({
-  load: async () => {},
-  run: async () => {},
-  requestPermission: async () => {},
-});
+  async function run(trigger: Trigger): Promise<void> {
+    const isOpeningApp = trigger === 'launch' || trigger === 'foreground';
+    await Promise.all([
+      permissionStore.refreshPermission(),
+      isOpeningApp && permissionStore.refreshRestrictions(),
+    ]);
+  }
+
+  /** Shows the system prompt when the user has not yet answered it. Never rejects. */
+  async function requestPermission(): Promise<void> {
+    await permissionStore.requestPermission().catch(console.error);
+    await permissionStore.refreshPermission().catch(console.error);
+  }
+
+  return { permissionStore, load: permissionStore.load, run, requestPermission };
+}

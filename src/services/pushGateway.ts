@@ -1,6 +1,26 @@
+import type { NotificationPayload, NotificationPermission } from '../types/notification';
 import type { Unsubscribe } from './system';
 
+/** An Android setting that can block or delay a reminder although permission is granted. */
+export type DeliveryRestriction = 'reminderChannel' | 'exactAlarms' | 'battery' | 'powerManager';
+
+export type SystemSettingsPage = 'notifications' | DeliveryRestriction;
+
+/** Android does not distinguish a refusal from a prompt that was never shown. */
+export type SystemPermission = NotificationPermission | 'deniedOrUndetermined';
+
 export type PushGateway = {
+  /** Shows the permission prompt, if the system still allows one, and resolves after the answer. */
+  register(): Promise<void>;
+  /** Replaces a pending notification with the same `id`. A past `fireAtMs` fires within seconds. */
+  schedule(id: string, fireAtMs: number, payload: NotificationPayload): Promise<void>;
+  /** Cancels a pending notification. One that was delivered stays in the tray. */
+  cancel(id: string): Promise<void>;
+  display(payload: NotificationPayload): Promise<void>;
+  listPendingIds(): Promise<string[]>;
+  getPermission(): Promise<SystemPermission>;
+  listRestrictions(): Promise<DeliveryRestriction[]>;
+  openSettings(page: SystemSettingsPage): Promise<void>;
   /** Reports the `divo://` URL of each tapped notification, including the one that launched the app. */
   subscribeToTaps(listener: (url: string) => void): Unsubscribe;
 };

@@ -1,0 +1,13 @@
+import { useToast } from '../../hooks/useToast';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import type { SystemSettingsPage } from '../../services/pushGateway';
+
+/** Returns a function that opens a page of the system settings, and tells the user when that fails. */
+export function useOpenSystemSettings(): (page: SystemSettingsPage) => void {
+  const { pushGateway } = useRuntime().services;
+  const showToast = useToast();
+  return page =>
+    void pushGateway
+      .openSettings(page)
+      .catch(() => showToast('Settings did not open. Open your phone’s Settings and look for Divo.'));
+}

@@ -1,0 +1,22 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export const NOTIFICATION_CHANNELS = ['reminders', 'gahAlerts'] as const;
+
+export type NotificationPayload = {
+  /** Android lets the user choose a sound for each channel. */
+  channel: (typeof NOTIFICATION_CHANNELS)[number];
+  title: string;
+  body: string;
+  /** The `divo://` URL that a tap opens. */
+  url: string;
+};
+
+export type ScheduledNotification = {
+  id: string;
+  /** The id of the event, festival or Gah. Null for a summary and for the renewal notice. */
+  sourceId: string | null;
+  /** The reminders that it delivers: several for a summary, and none for the renewal notice. */
+  reminderIds: string[];
+  fireAtMs: number;
+  payload: NotificationPayload;
+};
