@@ -1,5 +1,30 @@
+import { AppText } from '../../components/atoms/AppText';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import type { City } from '../../types/city';
 import { StackScreen } from '../shared/StackScreen';
+import { CitySearch } from './CitySearch';
+import { LocateButton } from './LocateButton';
 
-export function CityPickerScreen() {
-  return <StackScreen title="CityPicker">{null}</StackScreen>;
+export function CityPickerScreen({ navigation }: ScreenProps<'CityPicker'>) {
+  const currentCity = useSetting('city');
+  const updateSettings = useUpdateSettings();
+
+  async function selectCity(city: City): Promise<void> {
+    if ((await updateSettings({ city, hasChosenCity: true })) && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <StackScreen title="Your city">
+      <ScrollContent>
+        <AppText color="textSecondary">{`The Roj and the Gehs now follow the sun in ${currentCity.name}.`}</AppText>
+        <CitySearch onSelect={selectCity}>
+          <LocateButton onSelect={selectCity} />
+        </CitySearch>
+      </ScrollContent>
+    </StackScreen>
+  );
 }
