@@ -62,6 +62,7 @@ export function createAppRuntime(services: Services) {
       }
     });
     const stopAccount = account.start();
+    core.quarantineStore.load().catch(console.error);
     void runTasks('launch');
     return () => {
       unsubscribe();

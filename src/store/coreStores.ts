@@ -2,6 +2,7 @@ import type { Services } from '../services/services';
 import { createDeviceStore } from './deviceStore';
 import { createEventStore } from './eventStore';
 import { createNoticeStore } from './noticeStore';
+import { createQuarantineStore } from './quarantineStore';
 import { createRecordStorage } from './recordStorage';
 import { createSettingsStore } from './settingsStore';
 import { createSunTimesStore } from './sunTimesStore';
@@ -10,14 +11,12 @@ import { createSunTimesStore } from './sunTimesStore';
 export type Core = ReturnType<typeof createCore>;
 
 export function createCore(services: Services) {
-  const noticeStore = createNoticeStore();
-  const recordStorage = createRecordStorage(services.storage, keys => {
-    noticeStore.setState(({ quarantinedKeys }) => ({ quarantinedKeys: [...quarantinedKeys, ...keys] }));
-  });
+  const recordStorage = createRecordStorage(services.storage);
   return {
     services,
     recordStorage,
-    noticeStore,
+    noticeStore: createNoticeStore(),
+    quarantineStore: createQuarantineStore(services.storage),
     deviceStore: createDeviceStore(services),
     settingsStore: createSettingsStore(recordStorage),
     sunTimesStore: createSunTimesStore(recordStorage),

@@ -12,6 +12,8 @@ export type RecordStorage = KeyValueStorage & {
   readRecords<Value>(keys: string[], format: RecordFormat<Value>): Promise<Value[]>;
 };
 
+export const QUARANTINE_KEY_PREFIX = 'quarantine:';
+
 export class NewerSchemaError extends Error {}
 
 export function encodeRecord<Value>(value: Value, format: RecordFormat<Value>): string {
@@ -31,17 +33,15 @@ function decodeRecord<Value>(text: string, format: RecordFormat<Value>): Value {
   return format.parse(data);
 }
 
-export function createRecordStorage(
-  storage: KeyValueStorage,
-  onQuarantine: (keys: string[]) => void,
-): RecordStorage {
+export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
   async function quarantineRecords(entries: [key: string, text: string][]): Promise<void> {
     const keys = entries.map(([key]) => key);
     await storage.setMany(
-      Object.fromEntries(entries.map(([key, text]) => [`quarantine:${key}:${createUuid()}`, text])),
+      Object.fromEntries(
+        entries.map(([key, text]) => [`${QUARANTINE_KEY_PREFIX}${key}:${createUuid()}`, text]),
+      ),
     );
     await storage.removeMany(keys);
-    onQuarantine(keys);
   }
 
   async function readRecords<Value>(keys: string[], format: RecordFormat<Value>): Promise<Value[]> {

@@ -3,9 +3,11 @@ import type { Settings } from '../types/settings';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
 import type { RecordStorage } from './recordStorage';
 
+export const SETTINGS_KEY = 'settings';
+
 export function createSettingsStore(storage: RecordStorage): PersistedStore<Settings> {
   return createPersistedStore<Settings>(storage, {
-    key: 'settings',
+    key: SETTINGS_KEY,
     format: { version: 1, parse: data => settingsSchema.required().validateSync(data, { strict: true }) },
     initialState: DEFAULT_SETTINGS,
   });

@@ -1,0 +1,34 @@
+import { createStore } from 'zustand/vanilla';
+import type { KeyValueStorage } from '../services/keyValueStorage';
+import { EVENT_KEY_PREFIX } from './eventRecords';
+import { QUARANTINE_KEY_PREFIX } from './recordStorage';
+import { SETTINGS_KEY } from './settingsStore';
+
+/** An empty record at this prefix plus a quarantine key means that the user has seen the report. */
+const REPORTED_KEY_PREFIX = 'reported:';
+
+/**
+ * Counts the quarantined records of the user's own data that have not been reported. The count comes
+ * from storage, because a headless task may have quarantined them in another process.
+ */
+export function createQuarantineStore(storage: KeyValueStorage) {
+  const { setState, ...store } = createStore(() => ({ eventCount: 0, includesSettings: false }));
+  let unreportedKeys: string[] = [];
+
+  async function load(): Promise<void> {
+    const keys = await storage.getAllKeys();
+    unreportedKeys = keys.filter(
+      key => key.startsWith(QUARANTINE_KEY_PREFIX) && !keys.includes(REPORTED_KEY_PREFIX + key),
+    );
+    const countKeys = (prefix: string) =>
+      unreportedKeys.filter(key => key.startsWith(QUARANTINE_KEY_PREFIX + prefix)).length;
+    setState({ eventCount: countKeys(EVENT_KEY_PREFIX), includesSettings: countKeys(SETTINGS_KEY) > 0 });
+  }
+
+  async function acknowledge(): Promise<void> {
+    setState(store.getInitialState());
+    await storage.setMany(Object.fromEntries(unreportedKeys.map(key => [REPORTED_KEY_PREFIX + key, ''])));
+  }
+
+  return { ...store, load, acknowledge };
+}
