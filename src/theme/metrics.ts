@@ -5,3 +5,6 @@ export const radius = { sm: 8, md: 24, lg: 32, pill: 999 } as const;
 export const TOUCH_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
 export const MOTION_DURATION_MS = 220;
+
+/** From this system text size, side-by-side layouts stack and Calendar opens on the week view. */
+export const LARGE_FONT_SCALE = 1.3;

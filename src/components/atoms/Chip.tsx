@@ -3,18 +3,24 @@ import { radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-type Props = { label: string; isSelected: boolean; onPress(): void };
+type Props = {
+  label: string;
+  /** With a value the chip is a radio option, and without one a button. */ isSelected?: boolean;
+  onPress(): void;
+};
 
 export function Chip({ label, isSelected, onPress }: Props) {
+  const isButton = isSelected === undefined;
+  const unselectedColor = isButton ? 'brand' : 'textSecondary';
   return (
     <Touchable
-      role="radio"
+      role={isButton ? 'button' : 'radio'}
       aria-checked={isSelected}
       fill={isSelected ? 'brandFill' : 'surface'}
-      onPress={onPress}
+      onPress={() => onPress()}
       style={styles.chip}
     >
-      <AppText variant="secondaryStrong" color={isSelected ? 'onBrandFill' : 'textSecondary'}>
+      <AppText variant="secondaryStrong" color={isSelected ? 'onBrandFill' : unselectedColor}>
         {label}
       </AppText>
     </Touchable>
@@ -24,11 +30,11 @@ export function Chip({ label, isSelected, onPress }: Props) {
 const styles = StyleSheet.create({
   chip: {
     minHeight: TOUCH_TARGET_SIZE,
-    minWidth: TOUCH_TARGET_SIZE,
+    minWidth: 64,
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.md,
   },
 });

@@ -5,6 +5,7 @@ import { HOUR_MS, roundToMinute } from '../calendar/durations';
 import { addDays, getWeekdayIndex } from '../calendar/isoDate';
 import { convertToParsiDate } from '../calendar/parsiDate';
 import { getLocalDate } from '../calendar/timeZone';
+import { getItemAt } from '../collections';
 import { listChoghadiyas } from './choghadiya';
 import { listGahs } from './gah';
 import type { SunTimes } from './sunTimes';
@@ -65,6 +66,11 @@ export function buildDaySchedule(
     gahs,
     choghadiyas: listChoghadiyas(solarDay, getWeekdayIndex(date)),
   };
+}
+
+/** Returns the start of Aiwisruthrem, the fourth Gah. Throws a RangeError for a polar day. */
+export function getSunsetMs({ gahs }: DaySchedule): number {
+  return getItemAt(gahs, 3).startMs;
 }
 
 /** Returns the Parsi day that contains `instantMs`. */

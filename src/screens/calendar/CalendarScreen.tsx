@@ -1,5 +1,73 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Section } from '../../components/molecules/Section';
+import { ListContent } from '../../components/organisms/ScrollContent';
+import { SwipePager } from '../../components/organisms/SwipePager';
+import type { Occurrence } from '../../features/agenda/occurrences';
+import { formatMahSpan, listPageOccurrences } from '../../features/calendarPage/calendarDays';
+import { addPages, getPageRange, type PageUnit } from '../../features/calendarPage/pageRange';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCalendarDays } from '../../hooks/useCalendarDays';
+import { useToday } from '../../hooks/useClock';
+import { useSetting } from '../../hooks/useSettings';
+import { LARGE_FONT_SCALE } from '../../theme/metrics';
+import type { IsoDate } from '../../types/calendar';
+import { OccurrenceRow } from '../shared/OccurrenceRow';
 import { TabScreen } from '../shared/TabScreen';
+import { CalendarHeader } from './CalendarHeader';
+import { MonthGrid } from './MonthGrid';
+import { WeekList } from './WeekList';
+
+function renderOccurrence({ item }: { item: Occurrence }) {
+  return <OccurrenceRow occurrence={item} showsDate />;
+}
 
 export function CalendarScreen() {
-  return <TabScreen>{null}</TabScreen>;
+  const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
+  const today = useToday();
+  const script = useSetting('nameScript');
+  const [unit, setUnit] = useState<PageUnit>(fontScale >= LARGE_FONT_SCALE ? 'week' : 'month');
+  const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
+  const date = selectedDate ?? today;
+  const days = useCalendarDays(getPageRange(date, unit));
+  // The list is below the grid, so it renders after it.
+  const occurrences = useDeferredValue(
+    useMemo(() => (unit === 'month' ? listPageOccurrences(days) : []), [days, unit]),
+    [],
+  );
+  const stepPage = (pageCount: number) => setSelectedDate(addPages(date, pageCount, unit));
+  const Page = unit === 'month' ? MonthGrid : WeekList;
+
+  return (
+    <TabScreen>
+      <ListContent
+        data={occurrences}
+        renderItem={renderOccurrence}
+        initialNumToRender={3}
+        windowSize={3}
+        ListHeaderComponent={
+          <>
+            <CalendarHeader
+              date={date}
+              mahSpan={formatMahSpan(days, script)}
+              unit={unit}
+              onChangeUnit={setUnit}
+              onChangeDate={setSelectedDate}
+              onStep={stepPage}
+            />
+            <SwipePager onSwipe={stepPage}>
+              <Page
+                days={days}
+                today={today}
+                script={script}
+                onOpen={dayDate => navigation.navigate('DayDetail', { date: dayDate })}
+              />
+            </SwipePager>
+            {occurrences.length > 0 && <Section title="This month" />}
+          </>
+        }
+      />
+    </TabScreen>
+  );
 }

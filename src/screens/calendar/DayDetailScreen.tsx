@@ -1,5 +1,86 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share-2';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Pill } from '../../components/atoms/Pill';
+import { Row } from '../../components/atoms/Row';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Section } from '../../components/molecules/Section';
+import { HeroCard } from '../../components/organisms/HeroCard';
+import { ListContent } from '../../components/organisms/ScrollContent';
+import { RECKONING_NAMES } from '../../data/names';
+import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
+import { formatDate } from '../../features/calendar/dateFormat';
+import { formatParsiDate } from '../../features/calendar/parsiNames';
+import { getItemAt } from '../../features/collections';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useCalendarDays } from '../../hooks/useCalendarDays';
+import { useSetting } from '../../hooks/useSettings';
+import { useShareText } from '../../hooks/useShareText';
+import { spacing } from '../../theme/metrics';
+import { ObservanceTags } from '../shared/ObservanceTags';
+import { OccurrenceRow } from '../shared/OccurrenceRow';
+import { ParsiDateHeading } from '../shared/ParsiDateHeading';
 import { StackScreen } from '../shared/StackScreen';
 
-export function DayDetailScreen() {
-  return <StackScreen title="DayDetail">{null}</StackScreen>;
+const MOON_DAY_LABELS = { amas: 'Amas · no moon', poonam: 'Poonam · full moon' };
+
+export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>) {
+  const { date } = route.params;
+  const day = getItemAt(useCalendarDays({ startDate: date, endDate: date }), 0);
+  const script = useSetting('nameScript');
+  const reckoning = useSetting('reckoning');
+  const shareText = useShareText();
+
+  function shareDate(): void {
+    const parsiDateText = `${formatParsiDate(day.parsiDate, script)} (${RECKONING_NAMES[reckoning]})`;
+    shareText(
+      [formatDate(date, 'full'), parsiDateText, ...day.festivals.map(({ rule }) => rule.name)].join('\n'),
+    );
+  }
+
+  return (
+    <StackScreen
+      title={formatDate(date, 'medium')}
+      actions={<IconButton icon={Share} label="Share this date" onPress={shareDate} />}
+      footer={
+        <Button
+          icon={Plus}
+          label="Add event"
+          onPress={() => navigation.navigate('EventEditor', { initialValues: { date } })}
+        />
+      }
+    >
+      <ListContent
+        data={[...day.festivals, ...day.events]}
+        keyExtractor={getOccurrenceKey}
+        renderItem={({ item }) => <OccurrenceRow occurrence={item} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <HeroCard>
+              <ParsiDateHeading parsiDate={day.parsiDate} />
+              {day.moonDay && (
+                <Row>
+                  <Pill label={MOON_DAY_LABELS[day.moonDay]} />
+                </Row>
+              )}
+            </HeroCard>
+            <ObservanceTags observances={day.observances} />
+            <ListRow
+              icon={Clock}
+              title="Geh and Choghadiya times"
+              onPress={() => navigation.navigate('Times', { date })}
+            />
+            <Section title="On this day" />
+          </View>
+        }
+        ListEmptyComponent={<AppText color="textSecondary">No festivals or events.</AppText>}
+      />
+    </StackScreen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.xs } });

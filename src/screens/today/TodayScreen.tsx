@@ -1,5 +1,35 @@
+import { AppText } from '../../components/atoms/AppText';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { formatDate } from '../../features/calendar/dateFormat';
+import { useToday } from '../../hooks/useClock';
+import { useCurrentSchedule } from '../../hooks/useDaySchedule';
 import { TabScreen } from '../shared/TabScreen';
+import { RojMeaning } from './RojMeaning';
+import { SkyCards } from './SkyCards';
+import { NextRoj, TodayFestivals } from './TodayFestivals';
+import { TodayHero } from './TodayHero';
+import { CityNotice, QuarantineNotice } from './TodayNotices';
+import { UpcomingEvents } from './UpcomingEvents';
 
 export function TodayScreen() {
-  return <TabScreen>{null}</TabScreen>;
+  const today = useToday();
+  const schedule = useCurrentSchedule();
+  const isBeforeSunrise = schedule.date < today;
+  return (
+    <TabScreen>
+      <ScrollContent>
+        <QuarantineNotice />
+        <CityNotice />
+        <AppText role="heading" variant="heading">
+          {formatDate(today, 'full')}
+        </AppText>
+        <TodayHero schedule={schedule} />
+        {isBeforeSunrise && <NextRoj schedule={schedule} />}
+        <SkyCards schedule={schedule} />
+        <TodayFestivals date={schedule.date} title={isBeforeSunrise ? 'Until sunrise' : 'Observed today'} />
+        <UpcomingEvents today={today} />
+        <RojMeaning day={schedule.parsiDate} />
+      </ScrollContent>
+    </TabScreen>
+  );
 }

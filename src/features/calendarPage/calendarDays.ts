@@ -1,0 +1,63 @@
+import type { DateRange, NameScript, ParsiDate } from '../../types/calendar';
+import type { EventContent } from '../../types/event';
+import { listDayOccurrences, type DayOccurrences, type Occurrence } from '../agenda/occurrences';
+import { formatDate } from '../calendar/dateFormat';
+import { convertToParsiDate } from '../calendar/parsiDate';
+import { formatParsiDay, getMahName } from '../calendar/parsiNames';
+import { groupItems } from '../collections';
+import type { FestivalSettings } from '../festivals/festivalRules';
+import { formatCount } from '../text';
+import { findMoonDay, MOON_DAY_NAMES, type MoonDay } from '../times/moon';
+
+export type CalendarDay = DayOccurrences & { parsiDate: ParsiDate; moonDay: MoonDay | null };
+
+/** Builds the view model of a month, a week or a day. `timeZone` is that of the selected city. */
+export function listCalendarDays(
+  range: DateRange,
+  events: readonly EventContent[],
+  settings: FestivalSettings & { timeZone: string },
+): CalendarDay[] {
+  return listDayOccurrences(range, events, settings).map(day => ({
+    ...day,
+    parsiDate: convertToParsiDate(day.date, settings.reckoning),
+    moonDay: findMoonDay(day.date, settings.timeZone),
+  }));
+}
+
+/** Lists the festivals and events of `days`. A multi-day festival appears once, on its first day among them. */
+export function listPageOccurrences(days: CalendarDay[]): Occurrence[] {
+  return days.flatMap((day, index) => [
+    ...day.festivals.filter(({ dayNumber }) => dayNumber === 1 || index === 0),
+    ...day.events,
+  ]);
+}
+
+export function isAgiaryDay({ observances }: CalendarDay): boolean {
+  return observances.some(({ rule }) => rule.id === 'fire-temple-days');
+}
+
+/** Returns "Amardad – Shehrevar 1396", or "Aspandarmad – Gathas 1393 · Farvardin 1394" across a new year. */
+export function formatMahSpan(days: CalendarDay[], script: NameScript): string {
+  const daysByYear = groupItems(days, day => day.parsiDate.year);
+  const yearTexts = [...daysByYear].map(([year, yearDays]) => {
+    const names = yearDays.map(({ parsiDate }) =>
+      parsiDate.kind === 'roj' ? getMahName(parsiDate.mahIndex, script) : 'Gathas',
+    );
+    return `${[...new Set(names)].join(' – ')} ${year}`;
+  });
+  return yearTexts.join(' · ');
+}
+
+/** Returns everything that a day's cell shows, in words, for a screen reader. */
+export function formatDaySummary(day: CalendarDay, script: NameScript): string {
+  return [
+    formatDate(day.date, 'full'),
+    formatParsiDay(day.parsiDate, script),
+    ...day.festivals.map(({ rule }) => rule.name),
+    isAgiaryDay(day) && 'Agiary day',
+    day.moonDay && MOON_DAY_NAMES[day.moonDay],
+    day.events.length > 0 && formatCount(day.events.length, 'event'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

@@ -1,0 +1,58 @@
+import { getMoonIllumination } from 'suncalc';
+import type { IsoDate } from '../../types/calendar';
+import { computeModulo } from '../arithmetic';
+import { DAY_MS } from '../calendar/durations';
+import { addDays, convertToEpochDay } from '../calendar/isoDate';
+import { convertToInstantMs } from '../calendar/timeZone';
+import { getItemAt } from '../collections';
+
+export type MoonDay = 'amas' | 'poonam';
+
+export const MOON_DAY_NAMES: Record<MoonDay, string> = { amas: 'Amas', poonam: 'Poonam' };
+
+const REFERENCE_CONJUNCTION_MS = Date.parse('2000-01-06T18:14:00Z');
+const SYNODIC_MONTH_DAYS = 29.530588;
+
+/** Covers the error of the mean age (18 hours), the zone offset (14 hours) and half a day. */
+const MOON_DAY_MARGIN_DAYS = 2;
+
+// To Parsis the "new moon" is Chandrat, the first crescent, so the dark phase is "No moon".
+const PHASE_NAMES = [
+  'No moon',
+  'Waxing crescent',
+  'First quarter',
+  'Waxing gibbous',
+  'Full moon',
+  'Waning gibbous',
+  'Last quarter',
+  'Waning crescent',
+];
+
+/** Returns the mean age of the moon as a fraction of its cycle: 0 is no moon and 0.5 is full. */
+export function computeMoonPhase(instantMs: number): number {
+  return (
+    computeModulo((instantMs - REFERENCE_CONJUNCTION_MS) / DAY_MS, SYNODIC_MONTH_DAYS) / SYNODIC_MONTH_DAYS
+  );
+}
+
+/** Each of the eight names is centred on its nominal `phase`. */
+export function getMoonPhaseName(phase: number): string {
+  return getItemAt(PHASE_NAMES, Math.round(phase * PHASE_NAMES.length) % PHASE_NAMES.length);
+}
+
+function isWaxingAtMidnight(date: IsoDate, timeZone: string): boolean {
+  return getMoonIllumination(new Date(convertToInstantMs(date, 0, timeZone))).waxing;
+}
+
+/** Returns whether the true conjunction (Amas) or opposition (Poonam) falls on `date` in `timeZone`. */
+export function findMoonDay(date: IsoDate, timeZone: string): MoonDay | null {
+  const halfCyclePhase = computeMoonPhase((convertToEpochDay(date) + 0.5) * DAY_MS) % 0.5;
+  if (Math.min(halfCyclePhase, 0.5 - halfCyclePhase) * SYNODIC_MONTH_DAYS > MOON_DAY_MARGIN_DAYS) {
+    return null;
+  }
+  const isWaxingAtEnd = isWaxingAtMidnight(addDays(date, 1), timeZone);
+  if (isWaxingAtMidnight(date, timeZone) === isWaxingAtEnd) {
+    return null;
+  }
+  return isWaxingAtEnd ? 'amas' : 'poonam';
+}

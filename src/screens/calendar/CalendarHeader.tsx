@@ -1,0 +1,74 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Chip } from '../../components/atoms/Chip';
+import { Icon } from '../../components/atoms/Icon';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Row } from '../../components/atoms/Row';
+import { Touchable } from '../../components/atoms/Touchable';
+import { ChipGroup, type Option } from '../../components/molecules/ChipGroup';
+import { formatDate } from '../../features/calendar/dateFormat';
+import type { PageUnit } from '../../features/calendarPage/pageRange';
+import { radius, spacing } from '../../theme/metrics';
+import type { IsoDate } from '../../types/calendar';
+import { MonthSheet } from './MonthSheet';
+
+type Props = {
+  date: IsoDate;
+  mahSpan: string;
+  unit: PageUnit;
+  onChangeUnit(unit: PageUnit): void;
+  /** Null returns to today. */
+  onChangeDate(date: IsoDate | null): void;
+  onStep(pageCount: number): void;
+};
+
+const UNIT_OPTIONS: Option<PageUnit>[] = [
+  { value: 'month', label: 'Month' },
+  { value: 'week', label: 'Week' },
+];
+
+export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate, onStep }: Props) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <View style={styles.header}>
+      <Touchable
+        accessibilityHint="Goes to another month"
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.titleButton}
+      >
+        <Row>
+          <AppText aria-live="polite" variant="title" color="brand" style={styles.title}>
+            {formatDate(date, 'monthAndYear')}
+          </AppText>
+          <Icon icon={ChevronDown} />
+        </Row>
+        <AppText variant="secondaryStrong" color="accent">
+          {mahSpan}
+        </AppText>
+      </Touchable>
+      <Row canWrap style={styles.controls}>
+        <ChipGroup label="View" options={UNIT_OPTIONS} value={unit} onChange={onChangeUnit} />
+        <Row style={styles.stepper}>
+          <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => onStep(-1)} />
+          <Chip label="Today" onPress={() => onChangeDate(null)} />
+          <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => onStep(1)} />
+        </Row>
+      </Row>
+      {isSheetOpen && (
+        <MonthSheet date={date} onSelect={onChangeDate} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, marginBottom: spacing.sm },
+  titleButton: { borderRadius: radius.sm },
+  title: { flexShrink: 1 },
+  controls: { justifyContent: 'space-between' },
+  stepper: { gap: spacing.xxs },
+});

@@ -1,0 +1,99 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Card } from '../../components/atoms/Card';
+import { Row } from '../../components/atoms/Row';
+import { getWeekdayIndex } from '../../features/calendar/isoDate';
+import type { CalendarDay } from '../../features/calendarPage/calendarDays';
+import { DAYS_PER_WEEK } from '../../features/calendarPage/pageRange';
+import { getItemAt } from '../../features/collections';
+import { MOON_DAY_NAMES } from '../../features/times/moon';
+import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import type { IsoDate } from '../../types/calendar';
+import { DayCell, type DayProps } from './DayCell';
+import { DayMarker, type MarkerKind } from './DayMarker';
+
+export type PageProps = Pick<DayProps, 'script' | 'onOpen'> & { days: CalendarDay[]; today: IsoDate };
+
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+const LEGEND_ENTRIES: [MarkerKind, string][] = [
+  ['festival', 'Festival'],
+  ['event', 'Your event'],
+  ['amas', MOON_DAY_NAMES.amas],
+  ['poonam', MOON_DAY_NAMES.poonam],
+];
+
+const Legend = memo(function Legend() {
+  const { colors } = useTheme();
+  return (
+    <Row canWrap aria-hidden style={styles.legend}>
+      {LEGEND_ENTRIES.map(([kind, label]) => (
+        <Row key={kind}>
+          <DayMarker kind={kind} />
+          <AppText variant="label" color="textSecondary">
+            {label}
+          </AppText>
+        </Row>
+      ))}
+      <Row>
+        <View style={[styles.tint, { backgroundColor: colors.surfacePressed }]} />
+        <AppText variant="label" color="textSecondary">
+          Agiary day
+        </AppText>
+      </Row>
+    </Row>
+  );
+});
+
+export function MonthGrid({ days, today, ...dayProps }: PageProps) {
+  const leadingCellCount = getWeekdayIndex(getItemAt(days, 0).date);
+  const weekCount = Math.ceil((leadingCellCount + days.length) / DAYS_PER_WEEK);
+  return (
+    <Card fill="surfaceRaised" style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAY_NAMES.map(name => (
+          <AppText
+            key={name}
+            variant="label"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={1.3}
+            style={styles.column}
+          >
+            {name}
+          </AppText>
+        ))}
+      </View>
+      {Array.from({ length: weekCount }, (_, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {WEEKDAY_NAMES.map((name, weekdayIndex) => {
+            const day = days[weekIndex * DAYS_PER_WEEK + weekdayIndex - leadingCellCount];
+            // Keyed by position, so that a change of month updates the cells and mounts few.
+            return day ? (
+              <DayCell key={name} day={day} isToday={day.date === today} {...dayProps} />
+            ) : (
+              <View key={name} style={styles.column} />
+            );
+          })}
+        </View>
+      ))}
+      <Legend />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: spacing.xxs, marginHorizontal: -spacing.xs, paddingHorizontal: spacing.xxs },
+  week: { flexDirection: 'row' },
+  column: { flex: 1 },
+  legend: {
+    justifyContent: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xxs,
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  tint: { width: 14, height: 14, borderRadius: 4 },
+});

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
+import { Field } from '../../components/molecules/Field';
+import { TextField } from '../../components/molecules/TextField';
+import { Button } from '../../components/atoms/Button';
+import { Sheet } from '../../components/organisms/Sheet';
+import { formatDate } from '../../features/calendar/dateFormat';
+import { buildIsoDate, getMonth, getYear, SELECTABLE_RANGE } from '../../features/calendar/isoDate';
+import type { IsoDate } from '../../types/calendar';
+
+type Props = { date: IsoDate; onSelect(date: IsoDate): void; onClose(): void };
+
+const MIN_YEAR = getYear(SELECTABLE_RANGE.startDate);
+const MAX_YEAR = getYear(SELECTABLE_RANGE.endDate);
+const MONTH_OPTIONS = Array.from({ length: 12 }, (_, index) => ({
+  value: index + 1,
+  label: formatDate(buildIsoDate(MIN_YEAR, index + 1, 1), 'shortMonth'),
+}));
+
+export function MonthSheet({ date, onSelect, onClose }: Props) {
+  const [month, setMonth] = useState(getMonth(date));
+  const [yearText, setYearText] = useState(String(getYear(date)));
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const year = Number(yearText);
+  const isYearValid = Number.isInteger(year) && year >= MIN_YEAR && year <= MAX_YEAR;
+
+  function submitMonth(): void {
+    setHasSubmitted(true);
+    if (isYearValid) {
+      onClose();
+      onSelect(buildIsoDate(year, month, 1));
+    }
+  }
+
+  return (
+    <Sheet title="Go to a month" onClose={onClose}>
+      <Field label="Month">
+        <ChipGroup label="Month" options={MONTH_OPTIONS} value={month} onChange={setMonth} />
+      </Field>
+      <TextField
+        label="Year"
+        value={yearText}
+        onChangeText={setYearText}
+        onSubmitEditing={submitMonth}
+        inputMode="numeric"
+        selectTextOnFocus
+        error={hasSubmitted && !isYearValid ? `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}.` : undefined}
+      />
+      <Button label="Show month" onPress={submitMonth} />
+    </Sheet>
+  );
+}

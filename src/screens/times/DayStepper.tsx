@@ -1,0 +1,56 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Card } from '../../components/atoms/Card';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Row } from '../../components/atoms/Row';
+import { formatDate } from '../../features/calendar/dateFormat';
+import { addDays, SELECTABLE_RANGE } from '../../features/calendar/isoDate';
+import { formatNamedDay } from '../../features/calendar/parsiNames';
+import type { DaySchedule } from '../../features/times/daySchedule';
+import { useSetting } from '../../hooks/useSettings';
+import { spacing } from '../../theme/metrics';
+import type { IsoDate } from '../../types/calendar';
+import { useDateTimePicker } from '../shared/useDateTimePicker';
+
+type Props = { schedule: DaySchedule; onChange(date: IsoDate): void };
+
+export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
+  const script = useSetting('nameScript');
+  const { openPicker, pickerSheet } = useDateTimePicker({
+    title: 'Choose a date',
+    mode: 'date',
+    value: date,
+    onPick: onChange,
+  });
+  return (
+    <>
+      <Row>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous day"
+          isDisabled={date <= SELECTABLE_RANGE.startDate}
+          onPress={() => onChange(addDays(date, -1))}
+        />
+        <Card accessibilityHint="Chooses another date" onPress={openPicker} style={styles.date}>
+          <AppText variant="bodyStrong" isCentered>
+            {formatDate(date, 'medium')}
+          </AppText>
+          <AppText variant="secondary" color="accent" isCentered>
+            {formatNamedDay(parsiDate, script)}
+          </AppText>
+        </Card>
+        <IconButton
+          icon={ChevronRight}
+          label="Next day"
+          isDisabled={date >= SELECTABLE_RANGE.endDate}
+          onPress={() => onChange(addDays(date, 1))}
+        />
+      </Row>
+      {pickerSheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ date: { flex: 1, gap: 0, padding: spacing.xs } });

@@ -1,0 +1,98 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Moon from 'lucide-react-native/icons/moon';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import { StyleSheet, View } from 'react-native';
+import { Pill } from '../../components/atoms/Pill';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Section } from '../../components/molecules/Section';
+import { getGahName } from '../../features/calendar/parsiNames';
+import {
+  CHOGHADIYA_DETAILS,
+  SLOTS_PER_HALF_DAY,
+  type ChoghadiyaQuality,
+} from '../../features/times/choghadiya';
+import type { DaySchedule } from '../../features/times/daySchedule';
+import { useCityTimeFormatter } from '../../hooks/useClock';
+import { useCurrentInterval } from '../../hooks/useDaySchedule';
+import { useSetting } from '../../hooks/useSettings';
+import type { Choghadiya, GahId, Interval } from '../../types/times';
+import { QUALITY_STYLES, QualityLabel } from './QualityLabel';
+
+const GAH_ICONS: Record<GahId, LucideIcon> = {
+  havan: Sunrise,
+  rapithwin: Sun,
+  secondHavan: Sun,
+  uzirin: Sunset,
+  aiwisruthrem: Moon,
+  ushahin: MoonStar,
+};
+
+type RowProps = {
+  name: string;
+  interval: Interval;
+  isCurrent: boolean;
+  icon?: LucideIcon;
+  quality?: ChoghadiyaQuality;
+};
+
+function PeriodRow({ name, interval, isCurrent, icon, quality }: RowProps) {
+  const formatTime = useCityTimeFormatter();
+  const times = [formatTime(interval.startMs), formatTime(interval.endMs)];
+  return (
+    <ListRow
+      accessible
+      role="group"
+      aria-label={[name, times.join(' to '), quality && QUALITY_STYLES[quality].label, isCurrent && 'now']
+        .filter(Boolean)
+        .join(', ')}
+      icon={icon}
+      iconColor="accent"
+      title={name}
+      subtitle={times.join(' – ')}
+      isHighlighted={isCurrent}
+      trailing={
+        <View style={styles.status}>
+          {isCurrent && <Pill label="Now" />}
+          {quality && <QualityLabel quality={quality} isHighlighted={isCurrent} />}
+        </View>
+      }
+    />
+  );
+}
+
+/** The five Gahs, and the day and night Choghadiya. */
+export function PeriodList({ schedule: { gahs, choghadiyas } }: { schedule: DaySchedule }) {
+  const script = useSetting('nameScript');
+  const currentGah = useCurrentInterval(gahs);
+  const currentSlot = useCurrentInterval(choghadiyas);
+  const renderSlot = (slot: Choghadiya, index: number) => (
+    <PeriodRow
+      key={index}
+      {...CHOGHADIYA_DETAILS[slot.id]}
+      interval={slot}
+      isCurrent={slot === currentSlot}
+    />
+  );
+  return (
+    <>
+      <Section title="The five Gehs">
+        {gahs.map(gah => (
+          <PeriodRow
+            key={gah.id}
+            name={getGahName(gah.id, script)}
+            icon={GAH_ICONS[gah.id]}
+            interval={gah}
+            isCurrent={gah === currentGah}
+          />
+        ))}
+      </Section>
+      <Section title="Day Choghadiya">{choghadiyas.slice(0, SLOTS_PER_HALF_DAY).map(renderSlot)}</Section>
+      <Section title="Night Choghadiya">{choghadiyas.slice(SLOTS_PER_HALF_DAY).map(renderSlot)}</Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ status: { alignItems: 'center' } });

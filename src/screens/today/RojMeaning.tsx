@@ -1,0 +1,43 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { Section } from '../../components/molecules/Section';
+import { GATHA_MEANINGS, ROJ_MEANINGS } from '../../data/rojMeanings';
+import { formatNamedDay } from '../../features/calendar/parsiNames';
+import { getItemAt } from '../../features/collections';
+import { findRojInvocation } from '../../features/prayers/prayerCatalog';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSetting } from '../../hooks/useSettings';
+import type { NamedDay } from '../../types/calendar';
+
+export function RojMeaning({ day }: { day: NamedDay }) {
+  const navigation = useAppNavigation();
+  const script = useSetting('nameScript');
+  const { meaning, significance } =
+    day.kind === 'roj'
+      ? getItemAt(ROJ_MEANINGS, day.rojIndex - 1)
+      : getItemAt(GATHA_MEANINGS, day.gathaIndex - 1);
+
+  // The lookup is in the handler, so that the prayer texts are not loaded at launch.
+  function openPrayer(): void {
+    const invocation = day.kind === 'roj' ? findRojInvocation(day.rojIndex) : undefined;
+    if (invocation) {
+      navigation.navigate('PrayerReader', { prayerId: invocation.id });
+    } else {
+      navigation.navigate('RojDetail', { day });
+    }
+  }
+
+  return (
+    <Section title={`About ${formatNamedDay(day, script)}`}>
+      <Card>
+        <AppText variant="bodyStrong" color="accent">
+          {meaning}
+        </AppText>
+        <AppText>{significance}</AppText>
+        <Button variant="secondary" icon={BookOpen} label="Today’s prayer" onPress={openPrayer} />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,88 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { IconBadge } from '../../components/atoms/Badge';
+import { Card } from '../../components/atoms/Card';
+import { Moon } from '../../components/atoms/Moon';
+import { Row } from '../../components/atoms/Row';
+import { CHOGHADIYA_DETAILS } from '../../features/times/choghadiya';
+import type { DaySchedule } from '../../features/times/daySchedule';
+import { computeMoonPhase, getMoonPhaseName } from '../../features/times/moon';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCityTimeFormatter, useClockValue } from '../../hooks/useClock';
+import { useCurrentInterval } from '../../hooks/useDaySchedule';
+import { useSetting } from '../../hooks/useSettings';
+import { LARGE_FONT_SCALE, spacing } from '../../theme/metrics';
+import type { Choghadiya } from '../../types/times';
+import { QUALITY_STYLES, QualityLabel } from '../times/QualityLabel';
+
+/** The moon is redrawn this many times in each cycle. */
+const MOON_FRAME_COUNT = 200;
+
+function MoonSummary() {
+  const { lat } = useSetting('city');
+  const phase = useClockValue(
+    nowMs => Math.round(computeMoonPhase(nowMs) * MOON_FRAME_COUNT) / MOON_FRAME_COUNT,
+  );
+  const phaseName = useClockValue(nowMs => getMoonPhaseName(computeMoonPhase(nowMs)));
+  return (
+    <>
+      <Moon phase={phase} isSouthernHemisphere={lat < 0} />
+      <View>
+        <AppText variant="secondary" color="textSecondary">
+          Moon
+        </AppText>
+        <AppText variant="bodyStrong">{phaseName}</AppText>
+      </View>
+    </>
+  );
+}
+
+function ChoghadiyaSummary({ choghadiya }: { choghadiya: Choghadiya }) {
+  const formatTime = useCityTimeFormatter();
+  const { name, quality } = CHOGHADIYA_DETAILS[choghadiya.id];
+  return (
+    <>
+      <Row style={styles.badgeRow}>
+        <IconBadge icon={Hourglass} color={QUALITY_STYLES[quality].color} />
+        <QualityLabel quality={quality} />
+      </Row>
+      <View>
+        <AppText variant="secondary" color="textSecondary">
+          Choghadiya
+        </AppText>
+        <Row canWrap style={styles.nameRow}>
+          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="secondary" color="textSecondary">{`to ${formatTime(choghadiya.endMs)}`}</AppText>
+        </Row>
+      </View>
+    </>
+  );
+}
+
+/** The moon beside the current Choghadiya. */
+export function SkyCards({ schedule }: { schedule: DaySchedule }) {
+  const navigation = useAppNavigation();
+  const choghadiya = useCurrentInterval(schedule.choghadiyas);
+  const isSideBySide = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
+  return (
+    <View style={[styles.cards, isSideBySide && styles.row]}>
+      <Card accessible style={isSideBySide && styles.column}>
+        <MoonSummary />
+      </Card>
+      {choghadiya && (
+        <Card onPress={() => navigation.navigate('Times')} style={isSideBySide && styles.column}>
+          <ChoghadiyaSummary choghadiya={choghadiya} />
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.xs },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  badgeRow: { justifyContent: 'space-between' },
+  nameRow: { alignItems: 'baseline', rowGap: 0 },
+});

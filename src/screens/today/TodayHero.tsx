@@ -1,0 +1,70 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Pill } from '../../components/atoms/Pill';
+import { Row } from '../../components/atoms/Row';
+import { HeroCard } from '../../components/organisms/HeroCard';
+import { formatDuration } from '../../features/calendar/clockTime';
+import { getGahName } from '../../features/calendar/parsiNames';
+import type { DaySchedule } from '../../features/times/daySchedule';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCityTimeFormatter, useNowMs } from '../../hooks/useClock';
+import { useCurrentInterval } from '../../hooks/useDaySchedule';
+import { useSetting } from '../../hooks/useSettings';
+import { spacing } from '../../theme/metrics';
+import type { Gah } from '../../types/times';
+import { ParsiDateHeading } from '../shared/ParsiDateHeading';
+import { DayArc } from './DayArc';
+
+function Countdown({ endMs }: { endMs: number }) {
+  return <Pill label={`${formatDuration(endMs - useNowMs())} left`} />;
+}
+
+function CurrentGah({ schedule, gah }: { schedule: DaySchedule; gah: Gah }) {
+  const navigation = useAppNavigation();
+  const formatTime = useCityTimeFormatter();
+  const title = `${getGahName(gah.id, useSetting('nameScript'))} Geh`;
+  const endText = `until ${formatTime(gah.endMs)}`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${title}, ${endText}`}
+      accessibilityHint="Opens the times of the day"
+      onPress={() => navigation.navigate('Times')}
+      style={({ pressed }) => [styles.gah, pressed && styles.pressed]}
+    >
+      <DayArc schedule={schedule} currentGah={gah} />
+      <Row canWrap style={styles.summary}>
+        <View style={styles.text}>
+          <AppText variant="heading" color="onBrandFill">
+            {title}
+          </AppText>
+          <AppText color="onBrandFill">{endText}</AppText>
+        </View>
+        <Countdown endMs={gah.endMs} />
+      </Row>
+    </Pressable>
+  );
+}
+
+export function TodayHero({ schedule }: { schedule: DaySchedule }) {
+  const gah = useCurrentInterval(schedule.gahs);
+  return (
+    <HeroCard gahId={gah?.id}>
+      <ParsiDateHeading parsiDate={schedule.parsiDate} />
+      {gah ? (
+        <CurrentGah schedule={schedule} gah={gah} />
+      ) : (
+        <AppText variant="bodyStrong" color="onBrandFill">
+          Sun times unavailable
+        </AppText>
+      )}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  gah: { gap: spacing.xxs },
+  pressed: { opacity: 0.7 },
+  summary: { justifyContent: 'space-between' },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,40 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Section } from '../../components/molecules/Section';
+import { listUpcomingEvents } from '../../features/agenda/occurrences';
+import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
+import { formatRelativeDate } from '../../features/calendar/dateFormat';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useEvents } from '../../hooks/useEvents';
+import type { IsoDate } from '../../types/calendar';
+import { OccurrenceRow } from '../shared/OccurrenceRow';
+
+const EVENT_COUNT = 3;
+
+export function UpcomingEvents({ today }: { today: IsoDate }) {
+  const navigation = useAppNavigation();
+  const events = useEvents();
+  const occurrences = useMemo(() => listUpcomingEvents(events, today, EVENT_COUNT), [events, today]);
+  return (
+    <Section title="Your next events">
+      {occurrences.map(occurrence => (
+        <OccurrenceRow
+          key={getOccurrenceKey(occurrence)}
+          occurrence={occurrence}
+          showsDate
+          note={formatRelativeDate(occurrence.date, today)}
+        />
+      ))}
+      {occurrences.length === 0 && (
+        <ListRow
+          icon={Plus}
+          iconColor="personalEvent"
+          title="Add a family date"
+          subtitle="A birthday, an anniversary or a remembrance, by Roj or by date"
+          onPress={() => navigation.navigate('EventEditor')}
+        />
+      )}
+    </Section>
+  );
+}
