@@ -1,10 +1,8 @@
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-export const NOTIFICATION_CHANNELS = ['reminders', 'gahAlerts'] as const;
-
 export type NotificationPayload = {
   /** Android lets the user choose a sound for each channel. */
-  channel: (typeof NOTIFICATION_CHANNELS)[number];
+  channel: 'reminders' | 'gahAlerts';
   title: string;
   body: string;
   /** The `divo://` URL that a tap opens. */
@@ -19,4 +17,13 @@ export type ScheduledNotification = {
   reminderIds: string[];
   fireAtMs: number;
   payload: NotificationPayload;
+};
+
+export type DeliveredReminder = { id: string; fireAtMs: number };
+
+export type NotificationLog = {
+  /** The latest plan. */
+  notifications: ScheduledNotification[];
+  /** Recent deliveries, which travel westwards would otherwise schedule again. */
+  deliveredReminders: DeliveredReminder[];
 };

@@ -2,7 +2,7 @@ import type { EventContent } from '../../types/event';
 import { formatCount } from '../text';
 
 const HOUR_MINUTES = 60;
-const DAY_MINUTES = 24 * HOUR_MINUTES;
+export const DAY_MINUTES = 24 * HOUR_MINUTES;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 const EVENING_BEFORE_MINUTES = 13 * HOUR_MINUTES;
 

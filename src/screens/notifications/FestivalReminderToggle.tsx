@@ -1,3 +1,49 @@
-import type { FC } from 'react';
+import Bell from 'lucide-react-native/icons/bell';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { SwitchRow } from '../../components/molecules/SwitchRow';
+import { SelectField } from '../../components/organisms/SelectField';
+import { applyFestivalReminder, getFestivalReminder } from '../../features/reminders/festivalReminders';
+import { useHourFormat } from '../../hooks/useClock';
+import { useUpdateSettings } from '../../hooks/useSettings';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { spacing } from '../../theme/metrics';
+import type { FestivalReminder } from '../../types/settings';
+import { formatFireTime, listLeadTimeOptions } from './leadTimeOptions';
+import { PermissionNotice } from './PermissionNotice';
 
-export const FestivalReminderToggle: FC<{ festivalId: string; title: string }> = () => null;
+/** `title` is the label of the switch. */
+export function FestivalReminderToggle({ festivalId, title }: { festivalId: string; title: string }) {
+  const reminder = getFestivalReminder(useStore(useRuntime().settingsStore), festivalId);
+  const hourFormat = useHourFormat();
+  const updateSettings = useUpdateSettings();
+
+  function updateReminder(change: Partial<FestivalReminder>): void {
+    void updateSettings(settings => applyFestivalReminder(settings, { ...reminder, ...change }));
+  }
+
+  return (
+    <View style={styles.group}>
+      <SwitchRow
+        icon={Bell}
+        title={title}
+        value={reminder.enabled}
+        onChange={enabled => updateReminder({ enabled })}
+      />
+      {reminder.enabled && (
+        <>
+          <PermissionNotice />
+          <SelectField
+            label="When to remind"
+            hint={formatFireTime(reminder.minutesBefore, hourFormat)}
+            options={listLeadTimeOptions(hourFormat)}
+            value={reminder.minutesBefore}
+            onChange={minutesBefore => updateReminder({ minutesBefore })}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: spacing.xs } });

@@ -1,5 +1,62 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/atoms/AppText';
+import { Notice } from '../../components/molecules/Notice';
+import { Section } from '../../components/molecules/Section';
+import { SwitchRow } from '../../components/molecules/SwitchRow';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { useHourFormat } from '../../hooks/useClock';
+import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { SettingRow } from '../more/SettingRow';
 import { StackScreen } from '../shared/StackScreen';
+import { DeliverySection } from './DeliverySection';
+import { GahAlertSection } from './GahAlertSection';
+import { listLeadTimeOptions } from './leadTimeOptions';
+import { PermissionNotice } from './PermissionNotice';
+import { UpcomingSection } from './UpcomingSection';
 
 export function NotificationsScreen() {
-  return <StackScreen title="Notifications">{null}</StackScreen>;
+  const { reminders, runTasks } = useRuntime();
+  const isEnabled = useSetting('notificationsEnabled');
+  const isGranted = useStore(reminders.permissionStore, state => state.permission === 'granted');
+  const hasFailed = useStore(reminders.lastRunStore, state => state.hasFailed);
+  const hourFormat = useHourFormat();
+  const updateSettings = useUpdateSettings();
+  const canNotify = isEnabled && isGranted;
+  return (
+    <StackScreen title="Notifications">
+      <ScrollContent>
+        <SwitchRow
+          icon={Bell}
+          title="Reminders and alerts"
+          value={isEnabled}
+          onChange={notificationsEnabled => void updateSettings({ notificationsEnabled })}
+        />
+        <PermissionNotice />
+        {hasFailed && (
+          <Notice
+            isError
+            message="Some reminders may not be set. Check that your phone has free space."
+            action={{ label: 'Try again', onPress: () => void runTasks('dataChange') }}
+          />
+        )}
+        {canNotify && <UpcomingSection />}
+        <Section title="Events and festivals">
+          <AppText variant="secondary" color="textSecondary">
+            Used for new reminders and for the fire temples that you follow.
+          </AppText>
+          <SettingRow
+            icon={CalendarClock}
+            title="Usual reminder"
+            settingKey="defaultReminderMinutes"
+            options={listLeadTimeOptions(hourFormat)}
+          />
+        </Section>
+        <GahAlertSection />
+        {canNotify && <DeliverySection />}
+      </ScrollContent>
+    </StackScreen>
+  );
 }

@@ -31,7 +31,7 @@ function buildChannel({ channel }: NotificationPayload): AndroidChannel {
 /** notifee parses titles and bodies as HTML on Android. */
 function encodeText(text: string): string {
   return Platform.OS === 'android'
-    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;').replaceAll('\n', '<br>')
     : text;
 }
 

@@ -1,0 +1,50 @@
+import type { DeliveredReminder, NotificationLog, ScheduledNotification } from '../../types/notification';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../calendar/durations';
+import { LOOKBACK_MS } from './reminder';
+
+const MAX_DELIVERY_DELAY_MS = DAY_MS;
+
+/** A force-stop on Android cancels alarms that notifee still lists. An inexact alarm is at most this late. */
+const MAX_UNCONFIRMED_DELAY_MS = HOUR_MS;
+
+export type DeliveryState = {
+  /** Pending notifications that are due or nearly due, which the system is expected to deliver. */
+  inFlight: ScheduledNotification[];
+  pendingReminderIds: ReadonlySet<string>;
+  deliveredReminders: DeliveredReminder[];
+};
+
+type SystemState = {
+  nowMs: number;
+  pendingIds: ReadonlySet<string>;
+  /** The notifications that this process scheduled in the phone's current zone. */
+  confirmedIds: ReadonlySet<string>;
+};
+
+/** Infers what became of each logged notification. One that is due and no longer pending was delivered. */
+export function computeDeliveryState(
+  log: NotificationLog,
+  { nowMs, pendingIds, confirmedIds }: SystemState,
+): DeliveryState {
+  function isInFlight({ id, fireAtMs }: ScheduledNotification): boolean {
+    const maxDelayMs = confirmedIds.has(id) ? MAX_DELIVERY_DELAY_MS : MAX_UNCONFIRMED_DELAY_MS;
+    return fireAtMs >= nowMs - maxDelayMs && fireAtMs <= nowMs + MINUTE_MS;
+  }
+
+  const pendingNotifications = log.notifications.filter(({ id }) => pendingIds.has(id));
+  const newDeliveries = log.notifications
+    .filter(({ id, fireAtMs }) => fireAtMs <= nowMs && !pendingIds.has(id))
+    .flatMap(({ reminderIds, fireAtMs }) => reminderIds.map(id => ({ id, fireAtMs })));
+  return {
+    inFlight: pendingNotifications.filter(isInFlight),
+    // A single reminder has the id of its notification, so it is recognized even when the log was not written.
+    pendingReminderIds: new Set([
+      ...pendingIds,
+      ...pendingNotifications.flatMap(({ reminderIds }) => reminderIds),
+    ]),
+    // A delivery in the far future was recorded while the clock was wrong, and must not block the real one.
+    deliveredReminders: [...log.deliveredReminders, ...newDeliveries].filter(
+      ({ fireAtMs }) => Math.abs(nowMs - fireAtMs) <= LOOKBACK_MS,
+    ),
+  };
+}

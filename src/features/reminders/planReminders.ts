@@ -1,0 +1,85 @@
+import type { ScheduledNotification } from '../../types/notification';
+import { DAY_MS, MINUTE_MS } from '../calendar/durations';
+import type { DeliveryState } from './deliveryState';
+import { listGahAlerts } from './gahAlerts';
+import { listOccurrenceReminders } from './occurrenceReminders';
+import {
+  compareByFireTime,
+  LOOKAHEAD_DAYS,
+  LOOKBACK_MS,
+  type OccurrenceReminder,
+  type Reminder,
+  type ReminderContext,
+} from './reminder';
+import { allocateSlots, RESERVED_PERIOD_MS } from './slotAllocation';
+
+/** notifee's documented limit on Android. iOS keeps 64. */
+const MAX_PENDING_COUNT = 50;
+
+const MIN_WINDOW_DAYS = 3;
+const WINDOW_GROWTH_FACTOR = 3;
+
+export type ReminderPlan = {
+  /** Pending notifications that the system may deliver at any moment. They must not be touched. */
+  inFlight: ScheduledNotification[];
+  /** In order of `fireAtMs`. */
+  upcoming: ScheduledNotification[];
+};
+
+/** Returns the first window that is likely to fill the plan, if each event reminder fires once a year. */
+function estimateWindowDays({ events }: ReminderContext): number {
+  const countPerDay = events.reduce((count, event) => count + event.reminders.length, 0) / LOOKAHEAD_DAYS;
+  let dayCount = MIN_WINDOW_DAYS;
+  while (dayCount < LOOKAHEAD_DAYS && dayCount * countPerDay <= MAX_PENDING_COUNT) {
+    dayCount *= WINDOW_GROWTH_FACTOR;
+  }
+  return dayCount;
+}
+
+/** Lists recent and future reminders, in a window that widens until more are upcoming than can be pending. */
+function listSoonestReminders(
+  context: ReminderContext,
+  isUpcoming: (reminder: Reminder) => boolean,
+): OccurrenceReminder[] {
+  for (let dayCount = estimateWindowDays(context); ; dayCount *= WINDOW_GROWTH_FACTOR) {
+    const reminders = listOccurrenceReminders(context, {
+      startMs: context.nowMs - LOOKBACK_MS,
+      endMs: context.nowMs + Math.min(dayCount, LOOKAHEAD_DAYS) * DAY_MS,
+    });
+    // The last instant is not counted: a summary could hold it, and the plan would then appear complete.
+    const fireTimesMs = reminders.filter(isUpcoming).map(({ fireAtMs }) => fireAtMs);
+    const lastFireAtMs = fireTimesMs.reduce((first, second) => Math.max(first, second), 0);
+    const earlierCount = fireTimesMs.filter(fireAtMs => fireAtMs < lastFireAtMs).length;
+    const isFull = earlierCount >= MAX_PENDING_COUNT && lastFireAtMs >= context.nowMs + RESERVED_PERIOD_MS;
+    if (isFull || dayCount >= LOOKAHEAD_DAYS) {
+      return reminders;
+    }
+  }
+}
+
+/** Decides which notifications should be pending. */
+export function planReminders(context: ReminderContext, delivery: DeliveryState): ReminderPlan {
+  const { nowMs } = context;
+  const handledIds = new Set([
+    ...delivery.deliveredReminders.map(({ id }) => id),
+    ...delivery.inFlight.flatMap(({ reminderIds }) => reminderIds),
+  ]);
+  const isUpcoming = ({ id, fireAtMs }: Reminder) => fireAtMs > nowMs && !handledIds.has(id);
+  const isOverdue = ({ id, fireAtMs }: Reminder) =>
+    fireAtMs <= nowMs && !handledIds.has(id) && delivery.pendingReminderIds.has(id);
+
+  const reminders = listSoonestReminders(context, isUpcoming);
+  const gahAlerts = listGahAlerts(context, alerts => alerts.filter(isUpcoming).length > MAX_PENDING_COUNT);
+  const existingIds = new Set([...reminders, ...gahAlerts].map(({ id }) => id));
+  const inFlight = delivery.inFlight.filter(({ reminderIds }) => reminderIds.some(id => existingIds.has(id)));
+
+  const overdueReminders = reminders
+    .filter(isOverdue)
+    .map(reminder => ({ ...reminder, fireAtMs: nowMs + MINUTE_MS }));
+  const candidates = {
+    reminders: [...overdueReminders, ...reminders.filter(isUpcoming)].sort(compareByFireTime),
+    gahAlerts: gahAlerts.filter(isUpcoming),
+  };
+  const upcoming = allocateSlots(candidates, MAX_PENDING_COUNT - inFlight.length, context);
+  return { inFlight, upcoming: upcoming.sort(compareByFireTime) };
+}

@@ -1,0 +1,41 @@
+import type { IsoDate } from '../../types/calendar';
+import type { EventContent } from '../../types/event';
+import type { Settings } from '../../types/settings';
+import type { Gah } from '../../types/times';
+import type { Occurrence } from '../agenda/occurrences';
+import type { HourFormat } from '../calendar/clockTime';
+import { DAY_MS } from '../calendar/durations';
+import { isTimeZone } from '../calendar/timeZone';
+import type { ScheduleOptions } from '../times/daySchedule';
+
+export const LOOKAHEAD_DAYS = 366;
+
+/** How long a past reminder stays relevant: 24 hours of late delivery plus 26 hours between zones. */
+export const LOOKBACK_MS = 3 * DAY_MS;
+
+export type ReminderContext = {
+  nowMs: number;
+  /** The phone's zone. */
+  timeZone: string;
+  hourFormat: HourFormat;
+  settings: Settings;
+  events: readonly EventContent[];
+  getSunTimes: ScheduleOptions['getSunTimes'];
+};
+
+/** `id` does not depend on the phone's zone, so a reminder keeps its identity when the phone travels. */
+type ReminderTime = { id: string; fireAtMs: number };
+
+export type OccurrenceReminder = ReminderTime & { kind: 'occurrence'; occurrence: Occurrence };
+export type GahAlert = ReminderTime & { kind: 'gah'; gah: Gah; date: IsoDate };
+export type Reminder = OccurrenceReminder | GahAlert;
+
+/** A synced event, or the phone itself, can name a zone that this phone's `Intl` does not know. */
+export function selectKnownTimeZone(timeZone: string | null, fallbackTimeZone: string): string {
+  return timeZone !== null && isTimeZone(timeZone) ? timeZone : fallbackTimeZone;
+}
+
+/** Orders by time and then by id, so that a plan does not depend on the order of the events. */
+export function compareByFireTime(first: ReminderTime, second: ReminderTime): number {
+  return first.fireAtMs - second.fireAtMs || Number(first.id > second.id) - Number(first.id < second.id);
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/atoms/AppText';
+import { DateBadge } from '../../components/atoms/Badge';
+import { Button } from '../../components/atoms/Button';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Notice } from '../../components/molecules/Notice';
+import { Section } from '../../components/molecules/Section';
+import { formatClockTime } from '../../features/calendar/clockTime';
+import { formatDate } from '../../features/calendar/dateFormat';
+import { getLocalDate } from '../../features/calendar/timeZone';
+import { parseLink } from '../../features/links/appLinks';
+import { RENEWAL_NOTICE_ID } from '../../features/reminders/notificationContent';
+import { selectKnownTimeZone } from '../../features/reminders/reminder';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDeviceTimeZone, useHourFormat, useNowMs } from '../../hooks/useClock';
+import { useSetting } from '../../hooks/useSettings';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import type { ScheduledNotification } from '../../types/notification';
+
+const INITIAL_ROW_COUNT = 3;
+const PAGE_ROW_COUNT = 10;
+
+function NotificationRow({ notification: { fireAtMs, payload } }: { notification: ScheduledNotification }) {
+  const { navigate } = useAppNavigation();
+  const timeZone = selectKnownTimeZone(useDeviceTimeZone(), useSetting('city').timeZone);
+  const hourFormat = useHourFormat();
+  const date = getLocalDate(fireAtMs, timeZone);
+  const target = parseLink(payload.url);
+  const isEvent = target.screen === 'event';
+
+  function openSource(id: string): void {
+    return isEvent
+      ? navigate('EventDetail', { eventId: id })
+      : navigate('FestivalDetail', { festivalId: id });
+  }
+
+  return (
+    <ListRow
+      leading={<DateBadge date={date} color={isEvent ? 'personalEvent' : 'accent'} />}
+      title={payload.title}
+      subtitle={payload.body.split('\n')[0]}
+      onPress={'id' in target ? () => openSource(target.id) : undefined}
+    >
+      <AppText variant="secondaryStrong" color="brand">
+        Reminds {formatDate(date, 'shortWeekday')}, {formatClockTime(fireAtMs, timeZone, hourFormat)}
+      </AppText>
+    </ListRow>
+  );
+}
+
+export function UpcomingSection() {
+  const { navigate } = useAppNavigation();
+  const notifications = useStore(useRuntime().reminders.logStore, log => log.notifications);
+  const nowMs = useNowMs();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const upcoming = notifications.filter(({ id, fireAtMs }) => fireAtMs > nowMs && id !== RENEWAL_NOTICE_ID);
+  return (
+    <Section title="Coming up">
+      {upcoming.slice(0, rowCount).map(notification => (
+        <NotificationRow key={notification.id} notification={notification} />
+      ))}
+      {upcoming.length > rowCount && (
+        <Button variant="text" label="Show more" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />
+      )}
+      {upcoming.length === 0 && (
+        <Notice
+          message="No reminders yet. Add an event, or turn on the reminder of a festival."
+          action={{ label: 'Choose festivals', onPress: () => navigate('Festivals') }}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,98 @@
+import { computeDeliveryState } from '../features/reminders/deliveryState';
+import { planReminders, type ReminderPlan } from '../features/reminders/planReminders';
+import { selectKnownTimeZone, type ReminderContext } from '../features/reminders/reminder';
+import type { Core } from '../store/coreStores';
+import type { NotificationLogStore } from '../store/notificationLogStore';
+import type { NotificationPermissionStore } from '../store/notificationPermissionStore';
+import type { ScheduledNotification } from '../types/notification';
+import { createSerialTask } from './serialTask';
+
+type Stores = { logStore: NotificationLogStore; permissionStore: NotificationPermissionStore };
+
+const EMPTY_PLAN: ReminderPlan = { inFlight: [], upcoming: [] };
+
+/** Reads the clock and the zone from the services, because `deviceStore` is not refreshed in the background. */
+function readContext({ services, settingsStore, eventStore, sunTimesStore }: Core): ReminderContext {
+  const settings = settingsStore.getState();
+  return {
+    nowMs: services.clock.getNowMs(),
+    timeZone: selectKnownTimeZone(services.deviceSettings.getTimeZone(), settings.city.timeZone),
+    hourFormat: services.deviceSettings.getHourFormat(),
+    settings,
+    events: eventStore.getState().events,
+    getSunTimes: sunTimesStore.getSunTimes,
+  };
+}
+
+/** Runs every operation in order, even after one fails, and then rejects if any failed. */
+async function runAllOperations(operations: (() => Promise<void>)[]): Promise<void> {
+  const errors: unknown[] = [];
+  for (const runOperation of operations) {
+    await runOperation().catch(error => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new Error(
+      `${errors.length} of ${operations.length} reminder operations failed; the first: ${errors[0]}`,
+    );
+  }
+}
+
+/** Returns the task that makes the system's pending notifications equal the plan. */
+export function createReminderReconciler(
+  core: Core,
+  { logStore, permissionStore }: Stores,
+): () => Promise<void> {
+  const { pushGateway } = core.services;
+  // What this process has scheduled, as JSON by id. It starts empty, so a cold start reschedules everything.
+  const confirmedJsonById = new Map<string, string>();
+  let confirmedTimeZone: string | null = null;
+
+  function pruneConfirmations(pendingIds: ReadonlySet<string>, timeZone: string): void {
+    for (const id of [...confirmedJsonById.keys()]) {
+      // An iOS trigger keeps its wall-clock time, so a change of zone moves all of them.
+      if (!pendingIds.has(id) || timeZone !== confirmedTimeZone) {
+        confirmedJsonById.delete(id);
+      }
+    }
+    confirmedTimeZone = timeZone;
+  }
+
+  function isConfirmed(notification: ScheduledNotification): boolean {
+    return confirmedJsonById.get(notification.id) === JSON.stringify(notification);
+  }
+
+  async function scheduleNotification(notification: ScheduledNotification): Promise<void> {
+    await pushGateway.schedule(notification.id, notification.fireAtMs, notification.payload);
+    confirmedJsonById.set(notification.id, JSON.stringify(notification));
+  }
+
+  async function reconcileReminders(): Promise<void> {
+    const permission = await permissionStore.refreshPermission();
+    const pendingIds = new Set(await pushGateway.listPendingIds());
+    const context = readContext(core);
+    pruneConfirmations(pendingIds, context.timeZone);
+
+    const delivery = computeDeliveryState(logStore.getState(), {
+      nowMs: context.nowMs,
+      pendingIds,
+      confirmedIds: new Set(confirmedJsonById.keys()),
+    });
+    const isEnabled = permission === 'granted' && context.settings.notificationsEnabled;
+    const { inFlight, upcoming } = isEnabled ? planReminders(context, delivery) : EMPTY_PLAN;
+    const notifications = [...inFlight, ...upcoming];
+    const obsoleteIds = [...pendingIds].filter(
+      pendingId => !notifications.some(({ id }) => id === pendingId),
+    );
+    const changedNotifications = upcoming.filter(notification => !isConfirmed(notification));
+
+    // The log is written first, so that no delivery goes unrecorded when the process is killed part-way.
+    // Cancelling precedes scheduling, so that the system's limit is never exceeded.
+    await runAllOperations([
+      () => logStore.saveLog({ notifications, deliveredReminders: delivery.deliveredReminders }),
+      ...obsoleteIds.map(id => () => pushGateway.cancel(id)),
+      ...changedNotifications.map(notification => () => scheduleNotification(notification)),
+    ]);
+  }
+
+  return createSerialTask(reconcileReminders);
+}
