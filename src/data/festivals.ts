@@ -1,5 +1,7 @@
 import type { FestivalRule } from '../types/festival';
 
+const GAHAMBAR_ALIASES = ['Gambhar', 'Ghambar', 'Gahanbar'];
+
 export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'navroze',
@@ -95,7 +97,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'gahambar-maidyozarem',
     name: 'Maidyozarem Gahambar',
-    searchAliases: ['Mediozarem', 'Gambhar', 'Ghambar'],
+    searchAliases: ['Mediozarem', ...GAHAMBAR_ALIASES],
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex: 11, mahIndex: 2 },
@@ -121,7 +123,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'gahambar-maidyoshahem',
     name: 'Maidyoshahem Gahambar',
-    searchAliases: [],
+    searchAliases: GAHAMBAR_ALIASES,
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex: 11, mahIndex: 4 },
@@ -173,7 +175,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'gahambar-paitishahem',
     name: 'Paitishahem Gahambar',
-    searchAliases: [],
+    searchAliases: GAHAMBAR_ALIASES,
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex: 26, mahIndex: 6 },
@@ -199,7 +201,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'gahambar-ayathrem',
     name: 'Ayathrem Gahambar',
-    searchAliases: [],
+    searchAliases: GAHAMBAR_ALIASES,
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex: 26, mahIndex: 7 },
@@ -329,7 +331,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'gahambar-maidyarem',
     name: 'Maidyarem Gahambar',
-    searchAliases: [],
+    searchAliases: GAHAMBAR_ALIASES,
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex: 16, mahIndex: 10 },
@@ -420,7 +422,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'mareshpand-jashan',
     name: 'Mareshpand Jashan',
-    searchAliases: ['Mahrespand'],
+    searchAliases: ['Mahrespand', 'Din-beh Mino Marespand'],
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex: 29, mahIndex: 12 },
@@ -433,7 +435,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'gahambar-hamaspathmaidyem',
     name: 'Hamaspathmaidyem Gahambar',
-    searchAliases: ['Hamaspathmaedem', 'Gatha days'],
+    searchAliases: ['Hamaspathmaedem', 'Gatha days', ...GAHAMBAR_ALIASES],
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'gatha', gathaIndex: 1 },

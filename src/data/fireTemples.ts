@@ -10,6 +10,13 @@ export type FireTemple = {
   mahIndex: number;
 };
 
+export const FORMER_CITY_NAMES: Record<string, string> = {
+  Bharuch: 'Broach',
+  Mumbai: 'Bombay',
+  Pune: 'Poona',
+  Vadodara: 'Baroda',
+};
+
 export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'iranshah-atash-behram-udvada',

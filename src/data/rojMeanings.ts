@@ -1,5 +1,6 @@
 export type DayMeaning = {
-  avestanName: string;
+  /** Null for the Fasli leap day. */
+  avestanName: string | null;
   /** Null for a Gatha day. */
   yazad: string | null;
   meaning: string;
@@ -293,7 +294,7 @@ export const GATHA_MEANINGS: readonly DayMeaning[] = [
     customaryPrayers: ['Vahishtoisht Gatha (Yasna 53)', 'Patet Pashemani'],
   },
   {
-    avestanName: 'Avardad-sal-Gah',
+    avestanName: null,
     yazad: null,
     meaning: 'The Fasli leap day',
     significance:

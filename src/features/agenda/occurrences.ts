@@ -1,27 +1,31 @@
 import type { DateRange, IsoDate } from '../../types/calendar';
 import type { EventContent, EventOccurrence } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
+import { parseMinuteOfDay } from '../calendar/clockTime';
 import { buildDateRange, compareByDate, listDates } from '../calendar/isoDate';
 import { groupItems } from '../collections';
 import { listEventOccurrences } from '../events/recurrence';
 import { listFestivalOccurrences } from '../festivals/festivalOccurrences';
 import { listCalendarRules, type FestivalSettings } from '../festivals/festivalRules';
-import { parseMinuteOfDay } from '../calendar/clockTime';
 
 export type Occurrence = FestivalOccurrence | EventOccurrence;
 
 /** Everything that falls on one date. */
 export type DayOccurrences = {
   date: IsoDate;
-  /** Festivals and solemn days. */
+  /** Festivals and solemn days, the shortest first. */
   festivals: FestivalOccurrence[];
   /** Agiary days, An-roja and the like, which are shown as tags. */
   observances: FestivalOccurrence[];
   events: EventOccurrence[];
 };
 
-/** Successively wider search windows, so that a long event list is expanded over few days. */
-const UPCOMING_WINDOW_DAYS = [7, 367];
+/**
+ * Successively wider search windows, so that a long event list is expanded over few days.
+ * The widest holds a yearly repeat at most once.
+ */
+const UPCOMING_WINDOW_DAYS = [7, 365];
+const MAX_DAYS_BETWEEN_REPEATS = 366;
 
 function getStartMinute({ event }: EventOccurrence): number {
   return event.time === null ? -1 : parseMinuteOfDay(event.time);
@@ -42,9 +46,9 @@ export function listDayOccurrences(
   events: readonly EventContent[],
   settings: FestivalSettings,
 ): DayOccurrences[] {
-  const festivalOccurrences = listCalendarRules(settings).flatMap(rule =>
-    listFestivalOccurrences(rule, range, settings.reckoning),
-  );
+  const festivalOccurrences = listCalendarRules(settings)
+    .sort((first, second) => first.durationDays - second.durationDays)
+    .flatMap(rule => listFestivalOccurrences(rule, range, settings.reckoning));
   const festivalsByDate = groupItems(festivalOccurrences, ({ date }) => date);
   const eventsByDate = groupItems(expandEvents(events, range), ({ date }) => date);
   return listDates(range).map(date => {
@@ -56,6 +60,12 @@ export function listDayOccurrences(
       events: eventsByDate.get(date)?.sort(compareByStart) ?? [],
     };
   });
+}
+
+/** Returns the first occurrence of `event` on or after `startDate`, or undefined when it is over. */
+export function findNextOccurrence(event: EventContent, startDate: IsoDate): EventOccurrence | undefined {
+  const searchStartDate = event.date > startDate ? event.date : startDate;
+  return listEventOccurrences(event, buildDateRange(searchStartDate, MAX_DAYS_BETWEEN_REPEATS))[0];
 }
 
 /** Lists the first `maxCount` event occurrences on or after `startDate`. */
@@ -71,12 +81,9 @@ export function listUpcomingEvents(
       return occurrences.sort(compareByStart).slice(0, maxCount);
     }
   }
-  // Each event that has begun recurs within the widest window, so only later first dates are missing.
-  const laterEvents = events.filter(
-    event => event.date >= startDate && !occurrences.some(occurrence => occurrence.event === event),
-  );
-  const firstOccurrences = laterEvents.flatMap(event =>
-    listEventOccurrences(event, buildDateRange(event.date, 1)),
-  );
-  return [...occurrences, ...firstOccurrences].sort(compareByStart).slice(0, maxCount);
+  const listedEvents = new Set(occurrences.map(({ event }) => event));
+  const laterOccurrences = events
+    .filter(event => !listedEvents.has(event))
+    .flatMap(event => findNextOccurrence(event, startDate) ?? []);
+  return [...occurrences, ...laterOccurrences].sort(compareByStart).slice(0, maxCount);
 }

@@ -25,7 +25,14 @@ function buildRojCelebration(rojIndex: number): FestivalRule {
   };
 }
 
-function buildTempleSalgreh({ id, name, city, reckoning, rojIndex, mahIndex }: FireTemple): FestivalRule {
+export function buildTempleSalgreh({
+  id,
+  name,
+  city,
+  reckoning,
+  rojIndex,
+  mahIndex,
+}: FireTemple): FestivalRule {
   return {
     id,
     name: `${name} Salgreh`,
@@ -42,31 +49,57 @@ function buildTempleSalgreh({ id, name, city, reckoning, rojIndex, mahIndex }: F
 
 const TEMPLE_SALGREHS = FIRE_TEMPLES.map(buildTempleSalgreh);
 
-/** The Roj celebrations that are not festivals in their own right, as Behram Roj is. */
-const ORDINARY_ROJ_CELEBRATIONS = ROJ_NAMES.map((_, index) => buildRojCelebration(index + 1)).filter(
-  celebration => !FESTIVALS.some(festival => festival.id === celebration.id),
-);
+/** One for each Roj, in order. Behram Roj is also a festival, and keeps that rule. */
+export const ROJ_CELEBRATIONS: readonly FestivalRule[] = ROJ_NAMES.map((_, index) => {
+  const celebration = buildRojCelebration(index + 1);
+  return FESTIVALS.find(({ id }) => id === celebration.id) ?? celebration;
+});
 
 /** Lists the rules that mark days in Today, Calendar and Agenda. */
-export function listCalendarRules({ muktadDayCount, followedTempleIds }: FestivalSettings): FestivalRule[] {
+export function listCalendarRules({
+  reckoning,
+  muktadDayCount,
+  followedTempleIds,
+}: FestivalSettings): FestivalRule[] {
   return [
-    ...FESTIVALS,
+    // In the Kadmi reckoning, Kadmi New Year would repeat Navroze.
+    ...FESTIVALS.filter(({ id }) => reckoning !== 'kadmi' || id !== 'kadmi-navroze'),
     MUKTAD_BY_DAY_COUNT[muktadDayCount],
-    ...TEMPLE_SALGREHS.filter(rule => followedTempleIds.includes(rule.id)),
+    ...TEMPLE_SALGREHS.filter(({ id }) => followedTempleIds.includes(id)),
   ];
 }
 
 /** Finds a festival, a Roj celebration or a temple Salgreh, whether or not it marks the calendar. */
-export function findFestivalRule(festivalId: string, settings: FestivalSettings): FestivalRule | undefined {
-  return [...listCalendarRules(settings), ...ORDINARY_ROJ_CELEBRATIONS, ...TEMPLE_SALGREHS].find(
-    rule => rule.id === festivalId,
+export function findFestivalRule(
+  festivalId: string,
+  { muktadDayCount }: FestivalSettings,
+): FestivalRule | undefined {
+  return [...FESTIVALS, MUKTAD_BY_DAY_COUNT[muktadDayCount], ...ROJ_CELEBRATIONS, ...TEMPLE_SALGREHS].find(
+    ({ id }) => id === festivalId,
   );
+}
+
+export function isTempleSalgreh(rule: FestivalRule): boolean {
+  return TEMPLE_SALGREHS.some(({ id }) => id === rule.id);
+}
+
+export function getRojCelebration(rojIndex: number): FestivalRule {
+  return getItemAt(ROJ_CELEBRATIONS, rojIndex - 1);
+}
+
+/** Returns the Roj that a Parab or a Roj celebration honours, and undefined for any other rule. */
+export function findCelebratedRojIndex(rule: FestivalRule): number | undefined {
+  if (rule.kind === 'rojEqualsMah' && rule.day.kind === 'roj') {
+    return rule.day.rojIndex;
+  }
+  return rule.kind === 'everyMonthRoj' && rule.rojIndexes.length === 1 ? rule.rojIndexes[0] : undefined;
+}
+
+export function findParab(rojIndex: number): FestivalRule | undefined {
+  return FESTIVALS.find(rule => rule.kind === 'rojEqualsMah' && findCelebratedRojIndex(rule) === rojIndex);
 }
 
 /** Returns the Parab of the Roj, or its monthly celebration when it has no Parab. */
 export function getSalgrehRule(rojIndex: number): FestivalRule {
-  const parab = FESTIVALS.find(
-    rule => rule.kind === 'rojEqualsMah' && rule.day.kind === 'roj' && rule.day.rojIndex === rojIndex,
-  );
-  return parab ?? buildRojCelebration(rojIndex);
+  return findParab(rojIndex) ?? getRojCelebration(rojIndex);
 }

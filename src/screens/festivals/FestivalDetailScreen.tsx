@@ -1,5 +1,102 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Landmark from 'lucide-react-native/icons/landmark';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Prompt } from '../../components/molecules/Prompt';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { getItemAt } from '../../features/collections';
+import { listNextFestivalRanges } from '../../features/festivals/festivalOccurrences';
+import {
+  findCelebratedRojIndex,
+  findFestivalRule,
+  isTempleSalgreh,
+} from '../../features/festivals/festivalRules';
+import { formatDateRule, formatFestivalName } from '../../features/festivals/festivalText';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
+import type { FestivalRule } from '../../types/festival';
+import { FestivalReminderToggle } from '../notifications/FestivalReminderToggle';
+import { PermissionNotice } from '../notifications/PermissionNotice';
+import { NamedDayRow } from '../roj/NamedDayRow';
+import { FESTIVAL_ICONS } from '../shared/OccurrenceRow';
 import { StackScreen } from '../shared/StackScreen';
+import { FollowTempleSwitch } from '../temples/FollowTempleSwitch';
+import { DetailHero } from './DetailHero';
+import { NEXT_DATE_COUNT, NextDatesSection } from './NextDatesSection';
+import { useUpcomingOptions } from './useUpcomingOptions';
 
-export function FestivalDetailScreen() {
-  return <StackScreen title="FestivalDetail">{null}</StackScreen>;
+const CATEGORY_TITLES: Record<FestivalRule['category'], string> = {
+  festival: 'Festival',
+  solemn: 'Holy day',
+  observance: 'Observance',
+};
+
+function ReminderControl({ rule }: { rule: FestivalRule }) {
+  const isFollowed = useSetting('followedTempleIds').includes(rule.id);
+  if (!isTempleSalgreh(rule)) {
+    return <FestivalReminderToggle festivalId={rule.id} title="Remind me" />;
+  }
+  return (
+    <>
+      <FollowTempleSwitch
+        templeId={rule.id}
+        title="Follow this temple"
+        subtitle="Its Salgreh appears in your calendar, with a reminder"
+      />
+      {isFollowed && <PermissionNotice />}
+    </>
+  );
+}
+
+function FestivalDetail({ rule }: { rule: FestivalRule }) {
+  const nameScript = useSetting('nameScript');
+  const upcomingOptions = useUpcomingOptions();
+  const nextRanges = listNextFestivalRanges(rule, NEXT_DATE_COUNT, upcomingOptions);
+  const rojIndex = findCelebratedRojIndex(rule);
+  const isTemple = isTempleSalgreh(rule);
+  return (
+    <StackScreen title={isTemple ? 'Fire temple' : CATEGORY_TITLES[rule.category]}>
+      <ScrollContent>
+        <DetailHero
+          icon={isTemple ? Landmark : FESTIVAL_ICONS[rule.category]}
+          name={formatFestivalName(rule, nameScript)}
+          summary={rule.summary}
+          nextRange={getItemAt(nextRanges, 0)}
+        />
+        <AppText>{rule.description}</AppText>
+        <ListRow
+          icon={CalendarDays}
+          title="When"
+          subtitle={formatDateRule(rule, nameScript, upcomingOptions.reckoning)}
+        />
+        <ReminderControl rule={rule} />
+        {rojIndex !== undefined && (
+          <NamedDayRow day={{ kind: 'roj', rojIndex }} subtitle="Its meaning and prayers" />
+        )}
+        <NextDatesSection ranges={nextRanges} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+export function FestivalDetailScreen({ route, navigation }: ScreenProps<'FestivalDetail'>) {
+  const rule = findFestivalRule(route.params.festivalId, useFestivalSettings());
+  if (rule) {
+    return <FestivalDetail rule={rule} />;
+  }
+  return (
+    <StackScreen title={CATEGORY_TITLES.festival}>
+      <ScrollContent>
+        <Prompt
+          icon={SearchX}
+          title="Festival not found"
+          message="This link leads to a day that Divo does not list."
+        >
+          <Button label="See all festivals" onPress={() => navigation.replace('Festivals')} />
+        </Prompt>
+      </ScrollContent>
+    </StackScreen>
+  );
 }

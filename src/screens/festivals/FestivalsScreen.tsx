@@ -1,5 +1,67 @@
+import { useState } from 'react';
+import { ChipGroup, type Option } from '../../components/molecules/ChipGroup';
+import { Section } from '../../components/molecules/Section';
+import { listCalendarRules, ROJ_CELEBRATIONS } from '../../features/festivals/festivalRules';
+import { listFestivalsByMonth, type FestivalListRow } from '../../features/festivals/festivalsByMonth';
+import { searchFestivals } from '../../features/search/search';
+import { useFestivalSettings } from '../../hooks/useSettings';
+import { NoResults } from '../search/NoResults';
+import { SearchableList } from '../search/SearchableList';
 import { StackScreen } from '../shared/StackScreen';
+import { FestivalRow } from './FestivalRow';
+import { useUpcomingOptions } from './useUpcomingOptions';
+
+type Collection = 'holyDays' | 'roj';
+
+const COLLECTION_OPTIONS: Option<Collection>[] = [
+  { value: 'holyDays', label: 'Holy days' },
+  { value: 'roj', label: 'The 30 Roj' },
+];
+
+function getRowKey(row: FestivalListRow): string {
+  return row.kind === 'monthHeader' ? row.title : row.id;
+}
+
+function renderRow({ item }: { item: FestivalListRow }) {
+  return item.kind === 'monthHeader' ? <Section title={item.title} /> : <FestivalRow rule={item} />;
+}
 
 export function FestivalsScreen() {
-  return <StackScreen title="Festivals">{null}</StackScreen>;
+  const settings = useFestivalSettings();
+  const upcomingOptions = useUpcomingOptions();
+  const [query, setQuery] = useState('');
+  const [collection, setCollection] = useState<Collection>('holyDays');
+
+  function listRows(): readonly FestivalListRow[] {
+    if (query !== '') {
+      return searchFestivals(query, settings);
+    }
+    return collection === 'roj'
+      ? ROJ_CELEBRATIONS
+      : listFestivalsByMonth(listCalendarRules(settings), upcomingOptions);
+  }
+
+  return (
+    <StackScreen title="Festivals">
+      <SearchableList
+        label="Search festivals"
+        query={query}
+        onQueryChange={setQuery}
+        data={listRows()}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          query === '' ? (
+            <ChipGroup
+              label="Show"
+              options={COLLECTION_OPTIONS}
+              value={collection}
+              onChange={setCollection}
+            />
+          ) : null
+        }
+        ListEmptyComponent={<NoResults />}
+      />
+    </StackScreen>
+  );
 }

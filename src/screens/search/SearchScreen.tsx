@@ -1,5 +1,74 @@
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
+import { Button } from '../../components/atoms/Button';
+import { Spinner } from '../../components/atoms/Spinner';
+import { Prompt } from '../../components/molecules/Prompt';
+import { Section } from '../../components/molecules/Section';
+import { searchEverything } from '../../features/search/search';
+import { buildSearchRows, type SearchRow } from '../../features/search/searchRows';
+import { formatCount } from '../../features/text';
 import { StackScreen } from '../shared/StackScreen';
+import { NoResults } from './NoResults';
+import { SearchableList } from './SearchableList';
+import { SearchResultRow } from './SearchResultRow';
+import { useEventIndex } from './useEventIndex';
+
+function EmptyState({ query }: { query: string }) {
+  return query === '' ? (
+    <Prompt
+      icon={Search}
+      title="Spell it your way"
+      message="Find a festival, a Roj, a prayer, a fire temple or one of your own events."
+    />
+  ) : (
+    <NoResults />
+  );
+}
 
 export function SearchScreen() {
-  return <StackScreen title="Search">{null}</StackScreen>;
+  const eventIndex = useEventIndex();
+  const [query, setQuery] = useState('');
+  const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
+  const results = useMemo(
+    () => (query === '' ? [] : searchEverything(query, eventIndex)),
+    [query, eventIndex],
+  );
+  const isAwaitingEvents = query !== '' && eventIndex === null;
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    setExpandedTitles([]);
+  }
+
+  function renderRow({ item }: { item: SearchRow }) {
+    switch (item.kind) {
+      case 'groupHeader':
+        return <Section title={item.groupTitle} />;
+      case 'result':
+        return <SearchResultRow result={item.result} />;
+      case 'expandButton':
+        return (
+          <Button
+            variant="text"
+            label={`Show all ${formatCount(item.resultCount, 'result')}`}
+            onPress={() => setExpandedTitles([...expandedTitles, item.groupTitle])}
+          />
+        );
+    }
+  }
+
+  return (
+    <StackScreen title="Search">
+      <SearchableList
+        autoFocus
+        label="Search Divo"
+        query={query}
+        onQueryChange={changeQuery}
+        data={buildSearchRows(results, expandedTitles)}
+        renderItem={renderRow}
+        ListEmptyComponent={isAwaitingEvents ? null : <EmptyState query={query} />}
+        ListFooterComponent={isAwaitingEvents ? <Spinner label="Searching your events" /> : null}
+      />
+    </StackScreen>
+  );
 }

@@ -1,5 +1,93 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Section } from '../../components/molecules/Section';
+import { FIRE_TEMPLES, type FireTemple } from '../../data/fireTemples';
+import { getNextFestivalRange } from '../../features/festivals/festivalOccurrences';
+import { buildTempleSalgreh } from '../../features/festivals/festivalRules';
+import { formatDateRule, formatFestivalDates } from '../../features/festivals/festivalText';
+import { listTemplesByCity, sortTemples, type TempleListRow } from '../../features/festivals/templesByCity';
+import { searchTemples } from '../../features/search/search';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSetting } from '../../hooks/useSettings';
+import { spacing } from '../../theme/metrics';
+import type { EventContent } from '../../types/event';
+import { useUpcomingOptions } from '../festivals/useUpcomingOptions';
+import { PermissionNotice } from '../notifications/PermissionNotice';
+import { NoResults } from '../search/NoResults';
+import { SearchableList } from '../search/SearchableList';
 import { StackScreen } from '../shared/StackScreen';
+import { FollowTempleSwitch } from './FollowTempleSwitch';
+
+const AGIARY_EVENT_VALUES: Partial<EventContent> = {
+  type: 'custom',
+  repeat: 'yearlyParsi',
+  isYearKnown: false,
+};
+
+const TempleRow = memo(function TempleRow({ temple }: { temple: FireTemple }) {
+  const nameScript = useSetting('nameScript');
+  const upcomingOptions = useUpcomingOptions();
+  const rule = buildTempleSalgreh(temple);
+  const ruleText = formatDateRule(rule, nameScript, upcomingOptions.reckoning);
+  const dateText = formatFestivalDates(getNextFestivalRange(rule, upcomingOptions));
+  return (
+    <FollowTempleSwitch templeId={temple.id} title={temple.name} subtitle={`${ruleText}\n${dateText}`} />
+  );
+});
+
+function getRowKey(row: TempleListRow): string {
+  return row.kind === 'cityHeader' ? row.city : row.temple.id;
+}
+
+function renderRow({ item }: { item: TempleListRow }) {
+  return item.kind === 'cityHeader' ? <Section title={item.city} /> : <TempleRow temple={item.temple} />;
+}
 
 export function FireTemplesScreen() {
-  return <StackScreen title="FireTemples">{null}</StackScreen>;
+  const { navigate } = useAppNavigation();
+  const city = useSetting('city');
+  const isAnyFollowed = useSetting('followedTempleIds').length > 0;
+  const [query, setQuery] = useState('');
+  const temples = query === '' ? sortTemples(FIRE_TEMPLES, city.name) : searchTemples(query);
+  return (
+    <StackScreen
+      title="Fire temples"
+      footer={
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label="Add my Agiary"
+          onPress={() => navigate('EventEditor', { initialValues: AGIARY_EVENT_VALUES })}
+        />
+      }
+    >
+      <SearchableList
+        label="Search by name or city"
+        query={query}
+        onQueryChange={setQuery}
+        data={listTemplesByCity(temples)}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {query === '' && (
+              <AppText color="textSecondary">
+                Switch on a temple to have its Salgreh in your calendar and reminders. If yours is missing,
+                add it below.
+              </AppText>
+            )}
+            {isAnyFollowed && <PermissionNotice />}
+          </View>
+        }
+        ListEmptyComponent={
+          <NoResults message="This list is not complete. Tap “Add my Agiary” to keep its Salgreh by Roj and Mah." />
+        }
+      />
+    </StackScreen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.sm } });

@@ -1,0 +1,68 @@
+import { getItemAt } from '../collections';
+import { listAlmanacEntries, type AlmanacEntry, type AlmanacResult } from './almanacEntries';
+import { splitTerms } from './searchTerms';
+import { createTextIndex, searchTextIndex, type SearchDocument, type TypoTolerance } from './textIndex';
+
+type AlmanacIndex = { search(query: string, tolerance: TypoTolerance): AlmanacResult[] };
+
+/** A joined name has no spaces: "khordadsal" for "Khordad Sal". */
+type IndexedEntry = AlmanacEntry & { joinedName: string; joinedAliases: string[]; terms: Set<string> };
+
+function buildIndexedEntry(entry: AlmanacEntry): IndexedEntry {
+  const { name, aliases, keywords } = entry;
+  return {
+    ...entry,
+    joinedName: splitTerms(name).join(''),
+    joinedAliases: aliases.map(alias => splitTerms(alias).join('')),
+    terms: new Set(splitTerms([name, ...aliases, ...keywords].join(' '))),
+  };
+}
+
+function buildDocument(
+  { name, aliases, keywords, joinedName }: IndexedEntry,
+  entryIndex: number,
+): SearchDocument {
+  return {
+    id: String(entryIndex),
+    name,
+    aliases: aliases.join(' '),
+    keywords: [...keywords, joinedName].join(' '),
+  };
+}
+
+/** Lists matches of a whole name, then of a whole alias, then of whole words. An entry can repeat. */
+function listExactMatches(entries: IndexedEntry[], query: string): IndexedEntry[] {
+  const queryTerms = splitTerms(query);
+  if (queryTerms.length === 0) {
+    return [];
+  }
+  const joinedQuery = queryTerms.join('');
+  return [
+    ...entries.filter(({ joinedName }) => joinedName === joinedQuery),
+    ...entries.filter(({ joinedAliases }) => joinedAliases.includes(joinedQuery)),
+    ...entries.filter(({ terms }) => queryTerms.every(term => terms.has(term))),
+  ];
+}
+
+export function buildAlmanacIndex(): AlmanacIndex {
+  const entries = listAlmanacEntries().map(buildIndexedEntry);
+  const textIndex = createTextIndex();
+  textIndex.addAll(entries.map(buildDocument));
+  return {
+    search(query, tolerance) {
+      const scoredMatches = searchTextIndex(textIndex, query, tolerance).map(id =>
+        getItemAt(entries, Number(id)),
+      );
+      const matches = new Set([...listExactMatches(entries, query), ...scoredMatches]);
+      return Array.from(matches, ({ result }) => result);
+    },
+  };
+}
+
+let memoizedIndex: AlmanacIndex | undefined;
+
+/** Returns the index of the bundled content, which is built on the first call. */
+export function getAlmanacIndex(): AlmanacIndex {
+  memoizedIndex ??= buildAlmanacIndex();
+  return memoizedIndex;
+}

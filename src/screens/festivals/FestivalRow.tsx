@@ -1,0 +1,31 @@
+import { memo } from 'react';
+import { AppText } from '../../components/atoms/AppText';
+import { DateBadge } from '../../components/atoms/Badge';
+import { ListRow } from '../../components/molecules/ListRow';
+import { getNextFestivalRange } from '../../features/festivals/festivalOccurrences';
+import { formatCountdown, formatFestivalName } from '../../features/festivals/festivalText';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useClock';
+import { useSetting } from '../../hooks/useSettings';
+import type { FestivalRule } from '../../types/festival';
+import { useUpcomingOptions } from './useUpcomingOptions';
+
+/** A festival with its next occurrence. A tap opens its detail. */
+export const FestivalRow = memo(function FestivalRow({ rule }: { rule: FestivalRule }) {
+  const { navigate } = useAppNavigation();
+  const today = useToday();
+  const nameScript = useSetting('nameScript');
+  const nextRange = getNextFestivalRange(rule, useUpcomingOptions());
+  return (
+    <ListRow
+      leading={<DateBadge date={nextRange.startDate} color="accent" />}
+      title={formatFestivalName(rule, nameScript)}
+      subtitle={rule.summary}
+      onPress={() => navigate('FestivalDetail', { festivalId: rule.id })}
+    >
+      <AppText variant="secondaryStrong" color="accent">
+        {formatCountdown(nextRange, today)}
+      </AppText>
+    </ListRow>
+  );
+});

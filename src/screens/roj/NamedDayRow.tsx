@@ -1,0 +1,30 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { ListRow } from '../../components/molecules/ListRow';
+import { formatNamedDay } from '../../features/calendar/parsiNames';
+import { getDayMeaning } from '../../features/festivals/dayMeaning';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSetting } from '../../hooks/useSettings';
+import type { NamedDay } from '../../types/calendar';
+
+export const NAMED_DAY_ICONS = { roj: Sunrise, gatha: ScrollText };
+
+/** A link to Roj Detail. `subtitle` defaults to the meaning of `day`. */
+export function NamedDayRow({
+  day,
+  subtitle = getDayMeaning(day).meaning,
+}: {
+  day: NamedDay;
+  subtitle?: string;
+}) {
+  const { navigate } = useAppNavigation();
+  const nameScript = useSetting('nameScript');
+  return (
+    <ListRow
+      icon={NAMED_DAY_ICONS[day.kind]}
+      title={formatNamedDay(day, nameScript)}
+      subtitle={subtitle}
+      onPress={() => navigate('RojDetail', { day })}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Clock from 'lucide-react-native/icons/clock';
+import { ListRow } from '../../components/molecules/ListRow';
+import { findNextOccurrence } from '../../features/agenda/occurrences';
+import { getYear } from '../../features/calendar/isoDate';
+import { getGahName, getMahName } from '../../features/calendar/parsiNames';
+import { getNextMahRange } from '../../features/festivals/festivalOccurrences';
+import { findFestivalRule } from '../../features/festivals/festivalRules';
+import { formatFestivalDates } from '../../features/festivals/festivalText';
+import type { SearchResult } from '../../features/search/search';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useClock';
+import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
+import type { EventContent } from '../../types/event';
+import { FestivalRow } from '../festivals/FestivalRow';
+import { useUpcomingOptions } from '../festivals/useUpcomingOptions';
+import { NamedDayRow } from '../roj/NamedDayRow';
+import { OccurrenceRow } from '../shared/OccurrenceRow';
+
+/** Shows the next occurrence, or the only one of an event that is over. */
+function EventResultRow({ event }: { event: EventContent }) {
+  const today = useToday();
+  const occurrence = findNextOccurrence(event, today) ?? {
+    kind: 'event',
+    date: event.date,
+    event,
+    basis: 'first',
+  };
+  const year = getYear(occurrence.date);
+  return (
+    <OccurrenceRow
+      showsDate
+      occurrence={occurrence}
+      note={year === getYear(today) ? undefined : `in ${year}`}
+    />
+  );
+}
+
+function FestivalResultRow({ festivalId }: { festivalId: string }) {
+  const rule = findFestivalRule(festivalId, useFestivalSettings());
+  return rule ? <FestivalRow rule={rule} /> : null;
+}
+
+function MahResultRow({ mahIndex }: { mahIndex: number }) {
+  const { navigate } = useAppNavigation();
+  const nameScript = useSetting('nameScript');
+  const range = getNextMahRange(mahIndex, useUpcomingOptions());
+  return (
+    <ListRow
+      icon={CalendarRange}
+      title={`Mah ${getMahName(mahIndex, nameScript)}`}
+      subtitle={formatFestivalDates(range)}
+      onPress={() => navigate('DayDetail', { date: range.startDate })}
+    />
+  );
+}
+
+function TimesResultRow({ title }: { title: string }) {
+  const { navigate } = useAppNavigation();
+  return (
+    <ListRow icon={Clock} title={title} subtitle="See today’s times" onPress={() => navigate('Times')} />
+  );
+}
+
+export function SearchResultRow({ result }: { result: SearchResult }) {
+  const { navigate } = useAppNavigation();
+  const nameScript = useSetting('nameScript');
+  switch (result.kind) {
+    case 'event':
+      return <EventResultRow event={result.event} />;
+    case 'festival':
+      return <FestivalResultRow festivalId={result.festivalId} />;
+    case 'temple':
+      return <FestivalResultRow festivalId={result.temple.id} />;
+    case 'day':
+      return <NamedDayRow day={result.day} />;
+    case 'mah':
+      return <MahResultRow mahIndex={result.mahIndex} />;
+    case 'gah':
+      return <TimesResultRow title={`${getGahName(result.gahId, nameScript)} Geh`} />;
+    case 'choghadiya':
+      return <TimesResultRow title="Choghadiya" />;
+    case 'prayer': {
+      const { id, title, occasion } = result.prayer;
+      return (
+        <ListRow
+          icon={BookOpen}
+          title={title}
+          subtitle={occasion}
+          onPress={() => navigate('PrayerReader', { prayerId: id })}
+        />
+      );
+    }
+  }
+}
