@@ -1,67 +1,67 @@
+import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
-import { EventLimitError, MAX_EVENT_COUNT } from '../features/events/eventLimits';
+import {
+  planConflictResolution,
+  planDelete,
+  planEdit,
+  planSave,
+  type ConflictChoice,
+} from '../features/sync/editChanges';
+import { applyReplicaChange, buildEventState, type EventState } from '../features/sync/eventState';
+import type { AccountUser, Replica, ReplicaChange, SignedInReplica } from '../features/sync/replica';
+import { planSignIn, planSignOut, type PendingEditPolicy } from '../features/sync/sessionChanges';
 import type { Clock } from '../services/system';
-import type { EventContent, PersonalEvent } from '../types/event';
-import { EVENT_FORMAT, EVENT_KEY_PREFIX } from './eventRecords';
+import type { EventContent } from '../types/event';
 import type { ReadonlyStore } from './persistedStore';
-import { encodeRecord, type RecordStorage } from './recordStorage';
+import type { RecordStorage } from './recordStorage';
+import { readReplica, writeReplicaChange } from './replicaStorage';
 import { createWriteQueue } from './writeQueue';
 
-type EventState = {
-  /** The events that appear in the calendar: no tombstones and no conflict copies. */
-  events: PersonalEvent[];
-};
-
+/** Each change is one atomic write. Its promise resolves after the write, or rejects with nothing changed. */
 export type EventStore = ReadonlyStore<EventState> & {
   load(): Promise<void>;
   /**
-   * Creates or replaces events in one atomic write, and resolves after it. Each of `contents` must
-   * come from `parseEventContent`. Rejects with EventLimitError, or the storage error, and changes nothing.
+   * Creates or replaces events. Each of `contents` must come from `parseEventContent`. Rejects with
+   * EventLimitError or the storage error.
    */
   saveEvents(contents: EventContent[]): Promise<void>;
+  /** Saves a form that was opened on `original`, without losing a version that sync has brought since. */
+  saveEditedEvent(content: EventContent, original: EventContent): Promise<void>;
   deleteEvent(eventId: string): Promise<void>;
+  resolveConflict(copyId: string, choice: ConflictChoice): Promise<void>;
+  startSession(user: AccountUser): Promise<void>;
+  endSession(policy: PendingEditPolicy): Promise<void>;
+  /** Commits the result of `planChange`, unless the session `sessionId` has ended. */
+  commitInSession(sessionId: string, planChange: (replica: SignedInReplica) => ReplicaChange): Promise<void>;
 };
 
 export function createEventStore(storage: RecordStorage, clock: Clock): EventStore {
-  const { setState, ...store } = createStore<EventState>(() => ({ events: [] }));
+  const { setState, ...store } = createStore(() => buildEventState({ session: null, records: new Map() }));
   const enqueueWrite = createWriteQueue();
 
-  async function load(): Promise<void> {
-    const keys = (await storage.getAllKeys()).filter(key => key.startsWith(EVENT_KEY_PREFIX));
-    setState({ events: await storage.readRecords(keys, EVENT_FORMAT) });
-  }
-
-  async function saveEvents(contents: EventContent[]): Promise<void> {
-    const updatedAt = new Date(clock.getNowMs()).toISOString();
-    const savedEvents = contents.map((content): PersonalEvent => ({
-      ...content,
-      ownerId: null,
-      updatedAt,
-      deleted: false,
-      syncState: 'local',
-      originalEventId: null,
-    }));
-    const eventsById = new Map([...store.getState().events, ...savedEvents].map(event => [event.id, event]));
-    if (eventsById.size > MAX_EVENT_COUNT) {
-      throw new EventLimitError(eventsById.size);
-    }
-    await storage.setMany(
-      Object.fromEntries(
-        savedEvents.map(event => [EVENT_KEY_PREFIX + event.id, encodeRecord(event, EVENT_FORMAT)]),
-      ),
-    );
-    setState({ events: [...eventsById.values()] });
-  }
-
-  async function deleteEvent(eventId: string): Promise<void> {
-    await storage.removeMany([EVENT_KEY_PREFIX + eventId]);
-    setState(({ events }) => ({ events: events.filter(event => event.id !== eventId) }));
+  function commitChange(planChange: (replica: Replica, nowMs: number) => ReplicaChange): Promise<void> {
+    return enqueueWrite(async () => {
+      const state = store.getState();
+      const change = planChange(state, clock.getNowMs());
+      await writeReplicaChange(storage, change, state.session);
+      setState(applyReplicaChange(state, change));
+    });
   }
 
   return {
     ...store,
-    load,
-    saveEvents: contents => enqueueWrite(() => saveEvents(contents)),
-    deleteEvent: eventId => enqueueWrite(() => deleteEvent(eventId)),
+    load: () => enqueueWrite(async () => setState(buildEventState(await readReplica(storage)))),
+    saveEvents: contents => commitChange((replica, nowMs) => planSave(replica, contents, nowMs)),
+    saveEditedEvent: (content, original) =>
+      commitChange((replica, nowMs) => planEdit(replica, { content, original }, nowMs)),
+    deleteEvent: eventId => commitChange((replica, nowMs) => planDelete(replica, eventId, nowMs)),
+    resolveConflict: (copyId, choice) =>
+      commitChange((replica, nowMs) => planConflictResolution(replica, { copyId, choice }, nowMs)),
+    startSession: user => commitChange(replica => planSignIn(replica, user, createUuid)),
+    endSession: policy => commitChange(replica => planSignOut(replica, policy)),
+    commitInSession: (sessionId, planChange) =>
+      commitChange(({ session, records }) =>
+        session?.id === sessionId ? planChange({ session, records }) : { session },
+      ),
   };
 }

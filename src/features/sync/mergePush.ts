@@ -1,0 +1,118 @@
+// The server's merge rules. The Cloud Function runs them inside a Firestore transaction.
+import { MAX_EVENT_COUNT } from '../events/eventLimits';
+import { formatCount } from '../text';
+import { deriveConflictCopyId, type EditId } from './derivedIds';
+import { hasSameContent } from './eventContent';
+import type { EventVersion, PushedEvent, PushRequest, PushResponse, SyncRecord } from './protocol';
+
+export type ServerEvent = {
+  record: SyncRecord;
+  /** The edit that produced `record`. */
+  writer: EditId;
+  /** The highest `editSequence` handled for each device. */
+  handledEdits: EditId[];
+};
+
+export type AccountCounters = { lastRevision: number; liveEventCount: number };
+
+export const INITIAL_COUNTERS: AccountCounters = { lastRevision: 0, liveEventCount: 0 };
+
+type MergeInput = {
+  ownerId: string;
+  nowMs: number;
+  counters: AccountCounters;
+  /** Must contain every stored event whose id is in the request. */
+  storedEvents: ReadonlyMap<string, ServerEvent>;
+};
+
+type MergeResult = { counters: AccountCounters; changedEvents: ServerEvent[]; response: PushResponse };
+
+/** The account as it stands partway through one push. */
+type Draft = MergeInput & { changedEvents: Map<string, ServerEvent>; conflictCopies: SyncRecord[] };
+
+function findEvent(draft: Draft, id: string): ServerEvent | undefined {
+  return draft.changedEvents.get(id) ?? draft.storedEvents.get(id);
+}
+
+function isLive(event: ServerEvent | undefined): boolean {
+  return event !== undefined && !event.record.deleted && event.record.originalEventId === null;
+}
+
+function writeEvent(draft: Draft, event: ServerEvent): void {
+  const { id } = event.record;
+  draft.counters.liveEventCount += Number(isLive(event)) - Number(isLive(findEvent(draft, id)));
+  draft.changedEvents.set(id, event);
+}
+
+function createRecord(draft: Draft, version: EventVersion, originalEventId: string | null): SyncRecord {
+  const revision = Math.max(draft.nowMs, draft.counters.lastRevision + 1);
+  draft.counters.lastRevision = revision;
+  const syncState = originalEventId === null ? 'synced' : 'conflict';
+  return { ...version, ownerId: draft.ownerId, revision, originalEventId, syncState };
+}
+
+function writeConflictCopy(draft: Draft, loser: EventVersion, writer: EditId): void {
+  if (!loser.deleted) {
+    const record = createRecord(draft, { ...loser, id: deriveConflictCopyId(loser.id, writer) }, loser.id);
+    writeEvent(draft, { record, writer, handledEdits: [] });
+    draft.conflictCopies.push(record);
+  }
+}
+
+function isConflict({ record, writer }: ServerEvent, pushed: PushedEvent, deviceId: string): boolean {
+  const isEquivalent =
+    record.deleted || pushed.deleted ? record.deleted === pushed.deleted : hasSameContent(record, pushed);
+  return pushed.baseRevision !== record.revision && writer.deviceId !== deviceId && !isEquivalent;
+}
+
+function isHandled({ handledEdits }: ServerEvent, pushed: PushedEvent, deviceId: string): boolean {
+  return handledEdits.some(edit => edit.deviceId === deviceId && edit.editSequence >= pushed.editSequence);
+}
+
+/** Returns the record that is stored afterwards, or null when the account has no room for the event. */
+function mergeEvent(draft: Draft, pushed: PushedEvent, deviceId: string): SyncRecord | null {
+  const stored = findEvent(draft, pushed.id);
+  if (stored && isHandled(stored, pushed, deviceId)) {
+    return stored.record;
+  }
+  if (!pushed.deleted && !isLive(stored) && draft.counters.liveEventCount >= MAX_EVENT_COUNT) {
+    return null;
+  }
+
+  const { baseRevision, editSequence, ...pushedVersion } = pushed;
+  const updatedAtMs = Math.min(Date.parse(pushed.updatedAt), draft.nowMs);
+  const version = { ...pushedVersion, updatedAt: new Date(updatedAtMs).toISOString() };
+  const writer = { deviceId, editSequence };
+  const otherEdits = stored?.handledEdits.filter(edit => edit.deviceId !== deviceId) ?? [];
+  const handledEdits = [...otherEdits, writer];
+
+  if (stored && isConflict(stored, pushed, deviceId)) {
+    if (updatedAtMs <= Date.parse(stored.record.updatedAt)) {
+      writeConflictCopy(draft, version, writer);
+      writeEvent(draft, { ...stored, handledEdits });
+      return stored.record;
+    }
+    writeConflictCopy(draft, stored.record, stored.writer);
+  }
+  const record = createRecord(draft, version, null);
+  writeEvent(draft, { record, writer, handledEdits });
+  return record;
+}
+
+/** Merges a validated push into an account, and returns what to store and what to answer. */
+export function mergePush({ deviceId, events }: PushRequest, input: MergeInput): MergeResult {
+  const counters = { ...input.counters };
+  const draft: Draft = { ...input, counters, changedEvents: new Map(), conflictCopies: [] };
+  const response: PushResponse = { events: [], rejectedEvents: [] };
+  for (const event of events) {
+    const record = mergeEvent(draft, event, deviceId);
+    if (record) {
+      response.events.push(record);
+    } else {
+      const reason = `An account holds at most ${formatCount(MAX_EVENT_COUNT, 'event')}.`;
+      response.rejectedEvents.push({ id: event.id, reason });
+    }
+  }
+  response.events.push(...draft.conflictCopies);
+  return { counters, changedEvents: [...draft.changedEvents.values()], response };
+}

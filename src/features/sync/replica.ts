@@ -1,0 +1,90 @@
+// The phone's copy of the events. Pure functions plan each change, and the event store commits it atomically.
+import type { PersonalEvent } from '../../types/event';
+
+export type PendingEdit = {
+  /** The session in which the event became pending. It determines the `deviceId` of the push. */
+  sessionId: string;
+  editSequence: number;
+  /** Set when the server has refused the edit. */
+  rejectionReason: string | null;
+};
+
+export type StoredEvent = PersonalEvent & {
+  /** The server's revision of a synced record, or the one that a pending edit started from. */
+  revision: number | null;
+  pendingEdit: PendingEdit | null;
+};
+
+export type PendingEvent = StoredEvent & { pendingEdit: PendingEdit };
+
+export type AccountUser = { userId: string; email: string };
+
+/** Lasts from a sign-in to the next sign-out. */
+export type Session = AccountUser & {
+  id: string;
+  cursor: number;
+  editSequence: number;
+  /** The latest `updatedAt` received. New edits are stamped after it, even when the phone's clock is behind. */
+  latestUpdatedAtMs: number;
+  lastSyncedAtMs: number | null;
+  /** True when a pull skipped a record that this release cannot read. */
+  hasUnreadableEvents: boolean;
+};
+
+export type Replica = {
+  session: Session | null;
+  /** Every record by `getRecordKey`, including the pending edits of accounts that are signed out. */
+  records: ReadonlyMap<string, StoredEvent>;
+};
+
+export type SignedInReplica = Replica & { session: Session };
+
+export type ReplicaChange = {
+  session: Session | null;
+  savedRecords?: StoredEvent[];
+  removedRecords?: StoredEvent[];
+};
+
+/** The key includes the owner, because a backup or an import can put one id into two accounts. */
+export function getRecordKey({ id, ownerId }: Pick<StoredEvent, 'id' | 'ownerId'>): string {
+  return ownerId === null ? id : `${ownerId}:${id}`;
+}
+
+function getCurrentOwnerId({ session }: Replica): string | null {
+  return session?.userId ?? null;
+}
+
+export function findRecord(replica: Replica, id: string): StoredEvent | undefined {
+  return replica.records.get(getRecordKey({ id, ownerId: getCurrentOwnerId(replica) }));
+}
+
+/** Lists the records of `ownerId`, which defaults to the signed-in user, or to null while signed out. */
+export function listRecords(replica: Replica, ownerId = getCurrentOwnerId(replica)): StoredEvent[] {
+  return [...replica.records.values()].filter(record => record.ownerId === ownerId);
+}
+
+export function isPending(record: StoredEvent): record is PendingEvent {
+  return record.pendingEdit !== null;
+}
+
+export function isCalendarEvent(record: StoredEvent): boolean {
+  return !record.deleted && record.originalEventId === null;
+}
+
+export function isConflictCopy(record: StoredEvent): boolean {
+  return !record.deleted && record.originalEventId !== null;
+}
+
+/** Returns the sync fields of an edit that `session` makes on top of `previous`. */
+export function buildPendingFields(session: Session, previous: StoredEvent | undefined) {
+  return {
+    ownerId: session.userId,
+    syncState: 'pending',
+    revision: previous?.revision ?? null,
+    pendingEdit: {
+      sessionId: previous?.pendingEdit?.sessionId ?? session.id,
+      editSequence: session.editSequence,
+      rejectionReason: null,
+    },
+  } satisfies Partial<StoredEvent>;
+}

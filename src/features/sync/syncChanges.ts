@@ -1,0 +1,94 @@
+// Plans the changes that the server's responses cause.
+import { getEventContent } from './eventContent';
+import type { PullResponse, PushedEvent, PushResponse, SyncRecord } from './protocol';
+import {
+  findRecord,
+  isPending,
+  listRecords,
+  type PendingEvent,
+  type ReplicaChange,
+  type SignedInReplica,
+} from './replica';
+
+export type PullPage = PullResponse & { hasUnreadableEvents: boolean };
+
+const UNREADABLE_RECORD_REASON = 'Update Divo to sync this event.';
+
+export function buildPushedEvent(record: PendingEvent): PushedEvent {
+  const { id, updatedAt, revision, pendingEdit } = record;
+  const editFields = { updatedAt, baseRevision: revision, editSequence: pendingEdit.editSequence };
+  return record.deleted
+    ? { id, deleted: true, ...editFields }
+    : { ...getEventContent(record), deleted: false, ...editFields };
+}
+
+function setRejectionReason(record: PendingEvent, rejectionReason: string | null): PendingEvent {
+  return { ...record, pendingEdit: { ...record.pendingEdit, rejectionReason } };
+}
+
+/** Stores `received`. A pending record is replaced only when its id is in `confirmedIds`. */
+function planReceipt(
+  replica: SignedInReplica,
+  received: SyncRecord[],
+  confirmedIds: ReadonlySet<string>,
+): Required<ReplicaChange> & Pick<SignedInReplica, 'session'> {
+  const applicableRecords = received.filter(
+    ({ id }) => confirmedIds.has(id) || !findRecord(replica, id)?.pendingEdit,
+  );
+  const latestUpdatedAtMs = Math.max(
+    replica.session.latestUpdatedAtMs,
+    ...received.map(({ updatedAt }) => Date.parse(updatedAt)),
+  );
+  return {
+    session: { ...replica.session, latestUpdatedAtMs },
+    savedRecords: applicableRecords.flatMap(record =>
+      record.deleted ? [] : { ...record, pendingEdit: null },
+    ),
+    removedRecords: applicableRecords
+      .filter(record => record.deleted)
+      .flatMap(({ id }) => findRecord(replica, id) ?? []),
+  };
+}
+
+/** Settles each of `pushedRecords` as stored or rejected, unless it was edited again during the request. */
+export function planPushResult(
+  replica: SignedInReplica,
+  pushedRecords: PendingEvent[],
+  { events, rejectedEvents }: PushResponse,
+): ReplicaChange {
+  const settledRecords = pushedRecords.filter(
+    ({ id, pendingEdit }) => findRecord(replica, id)?.pendingEdit?.editSequence === pendingEdit.editSequence,
+  );
+  const storedIds = new Set(events.map(({ id }) => id));
+  const reasonsById = new Map(rejectedEvents.map(({ id, reason }) => [id, reason]));
+  const rejectedRecords = settledRecords
+    .filter(({ id }) => !storedIds.has(id))
+    .map(record => setRejectionReason(record, reasonsById.get(record.id) ?? UNREADABLE_RECORD_REASON));
+  const change = planReceipt(replica, events, new Set(settledRecords.map(({ id }) => id)));
+  return { ...change, savedRecords: [...change.savedRecords, ...rejectedRecords] };
+}
+
+export function planPullResult(replica: SignedInReplica, page: PullPage, nowMs: number): ReplicaChange {
+  const { session, ...recordChanges } = planReceipt(replica, page.events, new Set());
+  return {
+    ...recordChanges,
+    session: {
+      ...session,
+      cursor: page.cursor,
+      lastSyncedAtMs: page.hasMore ? session.lastSyncedAtMs : nowMs,
+      hasUnreadableEvents: session.hasUnreadableEvents || page.hasUnreadableEvents,
+    },
+  };
+}
+
+/** Makes the next sync push the rejected edits again, and pull the skipped records again. */
+export function planRetry(replica: SignedInReplica): ReplicaChange {
+  const { session } = replica;
+  return {
+    session: session.hasUnreadableEvents ? { ...session, cursor: 0, hasUnreadableEvents: false } : session,
+    savedRecords: listRecords(replica)
+      .filter(isPending)
+      .filter(({ pendingEdit }) => pendingEdit.rejectionReason !== null)
+      .map(record => setRejectionReason(record, null)),
+  };
+}
