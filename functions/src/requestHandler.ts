@@ -1,0 +1,90 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { HttpsFunction, Request } from 'firebase-functions/https';
+import { isPlainObject } from '../../src/features/events/eventSchema';
+import { RequestError } from './requestError';
+
+/** About twice the size of a full batch of the largest valid events. */
+const MAX_BODY_BYTES = 5_000_000;
+
+/** Any other failure of the verification is an outage, which must not look like a revoked sign-in. */
+const INVALID_TOKEN_CODES: unknown[] = [
+  'auth/argument-error',
+  'auth/id-token-expired',
+  'auth/id-token-revoked',
+  'auth/invalid-id-token',
+  'auth/user-disabled',
+  'auth/user-not-found',
+];
+
+type Dependencies = {
+  auth: Pick<Auth, 'verifyIdToken'>;
+  logError(message: string, details: object): void;
+};
+
+export type Operation = (userId: string, body: object) => Promise<object>;
+
+export function getErrorCode(error: unknown): unknown {
+  return isPlainObject(error) ? error.code : undefined;
+}
+
+async function authenticateUser(request: Request, auth: Dependencies['auth']): Promise<string> {
+  const idToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  if (idToken === undefined) {
+    throw new RequestError(401, 'unauthenticated', 'the Authorization header must be "Bearer <ID token>"');
+  }
+  try {
+    const checkRevoked = true;
+    return (await auth.verifyIdToken(idToken, checkRevoked)).uid;
+  } catch (error) {
+    throw INVALID_TOKEN_CODES.includes(getErrorCode(error))
+      ? new RequestError(401, 'unauthenticated', 'the ID token is invalid, expired or revoked')
+      : error;
+  }
+}
+
+function readBody(request: Request): object {
+  if (!request.is('application/json') || !isPlainObject(request.body)) {
+    throw new RequestError(
+      400,
+      'invalid-request',
+      'the body must be a JSON object, sent as application/json',
+    );
+  }
+  const byteCount = request.rawBody?.length ?? 0;
+  if (byteCount > MAX_BODY_BYTES) {
+    const message = `the body (${byteCount} bytes) must not exceed ${MAX_BODY_BYTES} bytes`;
+    throw new RequestError(413, 'body-too-large', message);
+  }
+  return request.body;
+}
+
+/** Omits the error's message, which can quote a title or a note. */
+function describeFailure(error: unknown): object {
+  const { name, stack = '' } = error instanceof Error ? error : { name: typeof error };
+  return {
+    name,
+    code: getErrorCode(error),
+    frames: stack.split('\n').filter(line => line.startsWith('    at ')),
+  };
+}
+
+/** Wraps `operation` as an authenticated JSON POST endpoint. */
+export function createRequestHandler(operation: Operation, { auth, logError }: Dependencies) {
+  return async function handleRequest(request: Request, response: Parameters<HttpsFunction>[1]) {
+    try {
+      if (request.method !== 'POST') {
+        response.set('Allow', 'POST');
+        throw new RequestError(405, 'method-not-allowed', `method (${request.method}) must be POST`);
+      }
+      const userId = await authenticateUser(request, auth);
+      response.json(await operation(userId, readBody(request)));
+    } catch (error) {
+      if (error instanceof RequestError) {
+        response.status(error.status).json({ error: { code: error.code, message: error.message } });
+      } else {
+        logError('Request failed', describeFailure(error));
+        response.status(500).json({ error: { code: 'internal', message: 'the request failed; retry it' } });
+      }
+    }
+  };
+}

@@ -1,0 +1,79 @@
+/// <reference lib="es2024.string" />
+import { array, object, string, ValidationError, type Schema } from 'yup';
+import { isPlainObject } from '../../src/features/events/eventSchema';
+import {
+  MAX_PUSH_EVENT_COUNT,
+  type PushedEvent,
+  type PushRequest,
+  type PushResponse,
+  type RejectedEvent,
+} from '../../src/features/sync/protocol';
+import { counterSchema, parseEventVersion } from '../../src/features/sync/wireSchemas';
+import { RequestError } from './requestError';
+
+const pushSchema = object({
+  deviceId: string()
+    .required()
+    .matches(/^[\w-]{1,128}$/, 'deviceId must be 1 to 128 letters, digits, hyphens or underscores'),
+  events: array().required(),
+});
+const editSchema = object({ baseRevision: counterSchema.nullable(), editSequence: counterSchema });
+const pullSchema = object({ sinceRevision: counterSchema });
+
+/** yup's own message for a wrong type repeats the value, which can be of any size. */
+function describeValidationError({ type, path, params, message }: ValidationError): string {
+  return type === 'typeError' && params?.type !== 'mixed'
+    ? `${path || 'event'} must be of type ${params?.type}`
+    : message;
+}
+
+function parseBody<Body>(schema: Schema<Body>, body: object): Body {
+  try {
+    return schema.validateSync(body, { strict: true });
+  } catch (error) {
+    throw ValidationError.isError(error)
+      ? new RequestError(400, 'invalid-request', describeValidationError(error))
+      : error;
+  }
+}
+
+function parsePushedEvent(input: unknown): PushedEvent {
+  const version = parseEventVersion(input);
+  const { baseRevision, editSequence } = editSchema.validateSync(input, { strict: true });
+  const event = { ...version, baseRevision, editSequence };
+  // Firestore stores UTF-8, which cannot encode a lone surrogate.
+  return event.deleted
+    ? event
+    : { ...event, title: event.title.toWellFormed(), notes: event.notes.toWellFormed() };
+}
+
+/** Validates a push, passes its valid events to `storeEvents`, and rejects each invalid event alone. */
+export async function handlePush(
+  body: object,
+  storeEvents: (request: PushRequest) => Promise<PushResponse>,
+): Promise<PushResponse> {
+  const { deviceId, events: inputs } = parseBody(pushSchema, body);
+  if (inputs.length > MAX_PUSH_EVENT_COUNT) {
+    const message = `events.length (${inputs.length}) must not exceed ${MAX_PUSH_EVENT_COUNT}`;
+    throw new RequestError(413, 'too-many-events', message);
+  }
+  const events: PushedEvent[] = [];
+  const invalidEvents: RejectedEvent[] = [];
+  for (const input of inputs) {
+    try {
+      events.push(parsePushedEvent(input));
+    } catch (error) {
+      if (!ValidationError.isError(error)) {
+        throw error;
+      }
+      const id = isPlainObject(input) && typeof input.id === 'string' ? input.id : null;
+      invalidEvents.push({ id, reason: describeValidationError(error) });
+    }
+  }
+  const response = await storeEvents({ deviceId, events });
+  return { ...response, rejectedEvents: [...invalidEvents, ...response.rejectedEvents] };
+}
+
+export function parseSinceRevision(body: object): number {
+  return parseBody(pullSchema, body).sinceRevision;
+}
