@@ -1,1 +1,57 @@
-export type AccountServices = object;
+import type { FunctionName } from '../features/sync/protocol';
+import type { AccountUser } from '../features/sync/replica';
+
+export type Credentials = { email: string; password: string };
+
+export type AccountErrorCode =
+  | 'unreachable'
+  | 'serverError'
+  | 'unauthenticated'
+  | 'deletionStarted'
+  | 'invalidCredentials'
+  | 'invalidEmail'
+  | 'emailInUse'
+  | 'weakPassword'
+  | 'tooManyAttempts'
+  | 'userDisabled'
+  | 'userMismatch';
+
+export class AccountError extends Error {
+  readonly code: AccountErrorCode;
+
+  constructor(code: AccountErrorCode, message: string = code) {
+    super(message);
+    this.code = code;
+  }
+}
+
+/** `deviceError` is a failure on the phone itself, such as a failed write. */
+export type FailureCode = AccountErrorCode | 'deviceError';
+
+export function getFailureCode(error: unknown): FailureCode {
+  return error instanceof AccountError ? error.code : 'deviceError';
+}
+
+/** A refusal or a network failure rejects with AccountError. */
+export type AuthService = {
+  signIn(credentials: Credentials): Promise<AccountUser>;
+  signUp(credentials: Credentials): Promise<AccountUser>;
+  /** Also resolves when no account has that address. */
+  sendPasswordReset(email: string): Promise<void>;
+  /** Works offline. */
+  signOut(): Promise<void>;
+  /** Rejects with the code `unauthenticated` unless `userId` is signed in. */
+  getIdToken(userId: string, options: { forceRefresh: boolean }): Promise<string>;
+};
+
+export type SyncApi = {
+  /** Resolves to the JSON object of a successful response, and otherwise rejects with AccountError. */
+  callFunction(name: FunctionName, body: object, idToken: string): Promise<object>;
+};
+
+export type AccountServices = {
+  auth: AuthService;
+  syncApi: SyncApi;
+  /** Returns a random id that is kept outside the system's backups. A change of it is harmless. */
+  getInstallationId(): Promise<string>;
+};

@@ -1,3 +1,30 @@
-export function createDeviceAccountServices() {
-  return null;
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import { v4 as createUuid, validate as isUuid } from 'uuid';
+import { readFirebaseConfig } from '../../config/firebaseConfig';
+import type { AccountServices } from '../account';
+import { createFirebaseAuth } from '../firebase/firebaseAuth';
+import { createFunctionsClient } from '../firebase/functionsClient';
+
+/** Neither system backs up or transfers the cache directory, so a restored phone gets an id of its own. */
+async function getInstallationId(): Promise<string> {
+  const path = `${Dirs.CacheDir}/installation-id`;
+  const storedId = (await FileSystem.exists(path)) ? await FileSystem.readFile(path) : '';
+  if (isUuid(storedId)) {
+    return storedId;
+  }
+  const id = createUuid();
+  await FileSystem.writeFile(path, id);
+  return id;
+}
+
+export function createDeviceAccountServices(config = readFirebaseConfig()): AccountServices | null {
+  return (
+    config && {
+      auth: createFirebaseAuth(config, () => getReactNativePersistence(createAsyncStorage('divo-auth'))),
+      syncApi: createFunctionsClient(config.functionsUrl),
+      getInstallationId,
+    }
+  );
 }

@@ -1,0 +1,83 @@
+import { v4 as createUuid } from 'uuid';
+import type { FunctionName } from '../../src/features/sync/protocol';
+import { AccountError, type AccountServices, type Credentials } from '../../src/services/account';
+import type { FakeBackend, FakeUser } from './fakeBackend';
+
+/** Stands between the phone and the backend for one request. `send` delivers it. */
+type Interceptor = (send: () => Promise<object>) => Promise<object>;
+
+type FakeAccountState = {
+  installationId: string;
+  idToken: string | null;
+  /** Each request consumes the first interceptor, if any. */
+  interceptors: Interceptor[];
+  requestNames: FunctionName[];
+};
+
+/** The token includes the password, so that a change of password revokes it. */
+function buildIdToken({ userId, password }: FakeUser): string {
+  return `${userId}:${password}`;
+}
+
+function cloneThroughJson(body: object): object {
+  return JSON.parse(JSON.stringify(body));
+}
+
+/** One phone's connection to `backend`. */
+export function createFakeAccountServices(
+  backend: FakeBackend,
+): AccountServices & { state: FakeAccountState } {
+  const state: FakeAccountState = {
+    installationId: createUuid(),
+    idToken: null,
+    interceptors: [],
+    requestNames: [],
+  };
+
+  function verifyIdToken(idToken: string | null): FakeUser {
+    const user = [...backend.usersByEmail.values()].find(candidate => buildIdToken(candidate) === idToken);
+    if (!user) {
+      throw new AccountError('unauthenticated');
+    }
+    return user;
+  }
+
+  async function signIn({ email, password }: Credentials) {
+    const user = backend.usersByEmail.get(email);
+    if (user?.password !== password) {
+      throw new AccountError('invalidCredentials');
+    }
+    state.idToken = buildIdToken(user);
+    return { userId: user.userId, email };
+  }
+
+  async function getIdToken(userId: string): Promise<string> {
+    if (!state.idToken?.startsWith(userId)) {
+      throw new AccountError('unauthenticated');
+    }
+    return state.idToken;
+  }
+
+  async function callFunction(name: FunctionName, body: object, idToken: string): Promise<object> {
+    const send = async () =>
+      cloneThroughJson(await backend.handleRequest(verifyIdToken(idToken), name, cloneThroughJson(body)));
+    state.requestNames.push(name);
+    const intercept = state.interceptors.shift();
+    return intercept ? intercept(send) : send();
+  }
+
+  return {
+    state,
+    auth: {
+      signIn,
+      signUp: async credentials => signIn(backend.createUser(credentials)),
+      sendPasswordReset: async () => {},
+      async signOut() {
+        state.idToken = null;
+      },
+      getIdToken,
+    },
+    syncApi: { callFunction },
+    getInstallationId: async () => state.installationId,
+  };
+}

@@ -1,0 +1,97 @@
+import { createStore } from 'zustand/vanilla';
+import { MINUTE_MS } from '../features/calendar/durations';
+import type { Session } from '../features/sync/replica';
+import { planRetry } from '../features/sync/syncChanges';
+import { getFailureCode, type AccountServices, type FailureCode } from '../services/account';
+import type { Core } from '../store/coreStores';
+import { createSerialTask } from './serialTask';
+import { syncEvents } from './syncEvents';
+
+/** `failureCode` describes the last sync that finished. */
+export type SyncStatus = { isSyncing: boolean; failureCode: FailureCode | null };
+
+const IDLE_STATUS: SyncStatus = { isSyncing: false, failureCode: null };
+const INITIAL_RETRY_DELAY_MS = 5_000;
+const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
+
+/** Only the user can correct these, so they are not retried on a timer. */
+const PERMANENT_FAILURE_CODES: FailureCode[] = ['unauthenticated', 'deletionStarted', 'userDisabled'];
+
+/** Runs one sync at a time, publishes its status, and retries with exponential backoff in the foreground. */
+export function createSyncScheduler({ services, eventStore }: Core) {
+  const { clock } = services;
+  const { setState: setStatus, ...statusStore } = createStore(() => IDLE_STATUS);
+  let isForeground = false;
+  let isManualRunRequested = false;
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let cancelRetry: (() => void) | undefined;
+
+  async function attemptSync(account: AccountServices, session: Session): Promise<FailureCode | null> {
+    try {
+      if (isManualRunRequested) {
+        isManualRunRequested = false;
+        await eventStore.commitInSession(session.id, planRetry);
+      }
+      await syncEvents({ account, session, eventStore, clock });
+      return null;
+    } catch (error) {
+      return getFailureCode(error);
+    }
+  }
+
+  function scheduleRetry(failureCode: FailureCode | null): void {
+    if (failureCode === null) {
+      retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    } else if (isForeground && !PERMANENT_FAILURE_CODES.includes(failureCode)) {
+      cancelRetry = clock.startTimer(() => void runSync(), retryDelayMs);
+      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+    }
+  }
+
+  /** Never rejects: being offline is normal, so a failure is reported through `statusStore`. */
+  const runSync = createSerialTask(async () => {
+    cancelRetry?.();
+    const { session } = eventStore.getState();
+    if (!services.account || !session) {
+      return;
+    }
+    setStatus({ isSyncing: true });
+    const failureCode = await attemptSync(services.account, session);
+    if (eventStore.getState().session?.id === session.id) {
+      setStatus({ isSyncing: false, failureCode });
+      scheduleRetry(failureCode);
+    }
+  });
+
+  /** Also sends the edits that the server has rejected before. */
+  function runManualSync(): Promise<void> {
+    isManualRunRequested = true;
+    return runSync();
+  }
+
+  function setForeground(isNowForeground: boolean): void {
+    isForeground = isNowForeground;
+    if (!isForeground) {
+      cancelRetry?.();
+    }
+  }
+
+  function start(): () => void {
+    setForeground(true);
+    let wasOnline = true;
+    const unsubscribeFromAppState = services.appState.subscribe(setForeground);
+    const unsubscribeFromNetwork = services.network.subscribe(isOnline => {
+      if (isOnline && !wasOnline) {
+        void runSync();
+      }
+      wasOnline = isOnline;
+    });
+    return () => {
+      unsubscribeFromAppState();
+      unsubscribeFromNetwork();
+      setForeground(false);
+    };
+  }
+
+  return { statusStore, runSync, runManualSync, start, resetStatus: () => setStatus(IDLE_STATUS) };
+}
