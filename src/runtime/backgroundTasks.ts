@@ -1,3 +1,31 @@
+import { DAY_MS } from '../features/calendar/durations';
+import { parseWidgetContent } from '../features/widgets/widgetSnapshot';
+import type { WidgetUpdateRequest } from '../services/widgetBridge';
 import type { AppRuntime } from './createAppRuntime';
 
-export const registerBackgroundTasks: (runtime: AppRuntime) => void = () => {};
+const MIN_SNAPSHOT_LIFETIME_MS = 30 * DAY_MS;
+
+/** Draws from the stored snapshot, and loads the user's data only when the snapshot must be rebuilt. */
+async function handleWidgetUpdate(runtime: AppRuntime, request: WidgetUpdateRequest): Promise<void> {
+  const { backgroundScheduler, clock } = runtime.services;
+  const nowMs = clock.getNowMs();
+  const content = parseWidgetContent(request.snapshotText, nowMs);
+  request.drawWidget(content);
+  if (content) {
+    await backgroundScheduler.scheduleRun(content.todayEntry.endMs);
+  }
+  if (!content || content.snapshotExpiresAtMs - nowMs < MIN_SNAPSHOT_LIFETIME_MS) {
+    await runtime.load();
+    await runtime.widgets.rebuild();
+  }
+}
+
+/** Registers the work that the system starts while the app is closed. */
+export function registerBackgroundTasks(runtime: AppRuntime): void {
+  const { backgroundScheduler, widgetBridge } = runtime.services;
+  backgroundScheduler.registerTask(runtime.runBackgroundFetch);
+  widgetBridge.registerUpdateHandler(request =>
+    // React Native keeps a rejected headless task running until its timeout.
+    handleWidgetUpdate(runtime, request).catch(error => console.error('Widget update failed', error)),
+  );
+}

@@ -1,1 +1,18 @@
-export type WidgetBridge = object;
+import type { WidgetContent } from '../features/widgets/widgetSnapshot';
+
+/** The system's request to draw one widget, when it is placed, resized or due for its periodic update. */
+export type WidgetUpdateRequest = {
+  /** Null when no snapshot is stored, or the read failed. */
+  snapshotText: string | null;
+  /** Draws "Open the app" for null `content`. */
+  drawWidget(content: WidgetContent | null): void;
+};
+
+/** On iOS, WidgetKit selects and draws the snapshot's entries, so only `writeSnapshot` has an effect. */
+export type WidgetBridge = {
+  writeSnapshot(snapshotText: string): Promise<void>;
+  /** Draws every placed widget. */
+  drawWidgets(content: WidgetContent): Promise<void>;
+  /** Call it while the bundle loads, because a request can start the process with no UI. */
+  registerUpdateHandler(handler: (request: WidgetUpdateRequest) => Promise<void>): void;
+};

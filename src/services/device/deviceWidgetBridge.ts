@@ -1,3 +1,14 @@
-export function createDeviceWidgetBridge() {
-  return {};
+import { NativeModules, Platform } from 'react-native';
+import type { WidgetBridge } from '../widgetBridge';
+import { createAndroidWidgetBridge } from './androidWidgetBridge';
+
+const iosWidgetBridge: WidgetBridge = {
+  // Implemented in ios/Divo/WidgetSnapshotModule.swift.
+  writeSnapshot: snapshotText => NativeModules.WidgetSnapshotModule.writeSnapshot(snapshotText),
+  async drawWidgets() {},
+  registerUpdateHandler() {},
+};
+
+export function createDeviceWidgetBridge(): WidgetBridge {
+  return Platform.OS === 'android' ? createAndroidWidgetBridge() : iosWidgetBridge;
 }

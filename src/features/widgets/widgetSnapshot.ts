@@ -1,0 +1,79 @@
+// The format that the app writes and the widgets read. ios/DivoWidgets/WidgetSnapshot.swift mirrors it.
+import { array, number, object, string, type InferType } from 'yup';
+import { findCurrentInterval } from '../times/interval';
+
+export const SNAPSHOT_VERSION = 1;
+
+const requiredText = string().defined();
+const nullableText = string().defined().nullable();
+const intervalSchema = object({ startMs: number().defined(), endMs: number().defined() }).required();
+
+const todayEntrySchema = intervalSchema.shape({
+  /** "Thu, 15 Aug" */
+  dateText: requiredText,
+  /** "Roj" or "Gatha" */
+  dayKindText: requiredText,
+  /** "Hormazd" */
+  dayName: requiredText,
+  /** "Mah Farvardin" or "Gatha day 5" */
+  mahText: requiredText,
+  /** "1394 YZ", or "1394 YZ Kadmi" in a reckoning other than Shenshai */
+  yearText: requiredText,
+  cityName: requiredText,
+  /** "Havan", or "No Geh" on a polar day */
+  gahName: requiredText,
+  /** "until 12:43 pm", or the reason that there is no Gah */
+  gahDetailText: requiredText,
+  festivalText: nullableText,
+  /** "Hormazd from 6:20 am", between midnight and the start of the Parsi day */
+  nextDayText: nullableText,
+});
+
+const eventRowSchema = object({
+  title: requiredText,
+  /** "Tomorrow" or "Tue, 20 Aug" */
+  dateText: requiredText,
+  /** "Roj birthday · turns 60" */
+  detailText: requiredText,
+  link: requiredText,
+});
+
+const eventsEntrySchema = intervalSchema.shape({ rows: array(eventRowSchema).defined() });
+
+export type TodayEntry = InferType<typeof todayEntrySchema>;
+export type EventRow = InferType<typeof eventRowSchema>;
+export type EventsEntry = InferType<typeof eventsEntrySchema>;
+
+/** Each list is in order and has no gaps. Both end at `expiresAtMs`. */
+export type WidgetSnapshot = {
+  version: number;
+  expiresAtMs: number;
+  todayEntries: TodayEntry[];
+  eventsEntries: EventsEntry[];
+};
+
+/** What the two widgets show at one instant. It holds until `todayEntry.endMs`. */
+export type WidgetContent = { todayEntry: TodayEntry; eventsEntry: EventsEntry; snapshotExpiresAtMs: number };
+
+/** Returns null when `snapshot` does not cover `instantMs`. */
+export function findWidgetContent(snapshot: WidgetSnapshot, instantMs: number): WidgetContent | null {
+  const todayEntry = findCurrentInterval(snapshot.todayEntries, instantMs);
+  const eventsEntry = findCurrentInterval(snapshot.eventsEntries, instantMs);
+  return todayEntry && eventsEntry
+    ? { todayEntry, eventsEntry, snapshotExpiresAtMs: snapshot.expiresAtMs }
+    : null;
+}
+
+/** Returns null when `snapshotText` is null, unreadable, of another version, or does not cover `instantMs`. */
+export function parseWidgetContent(snapshotText: string | null, instantMs: number): WidgetContent | null {
+  try {
+    const snapshot: WidgetSnapshot | null = JSON.parse(snapshotText ?? 'null');
+    const content = snapshot?.version === SNAPSHOT_VERSION ? findWidgetContent(snapshot, instantMs) : null;
+    // Only the two entries to be drawn are validated, out of more than 400.
+    todayEntrySchema.validateSync(content?.todayEntry, { strict: true });
+    eventsEntrySchema.validateSync(content?.eventsEntry, { strict: true });
+    return content;
+  } catch {
+    return null;
+  }
+}

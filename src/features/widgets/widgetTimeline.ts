@@ -1,0 +1,23 @@
+import type { IsoDate } from '../../types/calendar';
+import { addDays } from '../calendar/isoDate';
+import { getItemAt } from '../collections';
+import { listEventsEntries, type EventsOptions } from './eventsEntries';
+import { listTodayEntries, type TodayOptions } from './todayEntries';
+import { SNAPSHOT_VERSION, type WidgetSnapshot } from './widgetSnapshot';
+
+/** `today` is the Gregorian date in `city`. */
+export type TimelineOptions = TodayOptions & EventsOptions & { today: IsoDate };
+
+const TIMELINE_DAYS_AHEAD = 60;
+
+/** Builds what the widgets show from the start of `today` through the next 60 days. */
+export function buildWidgetTimeline(options: TimelineOptions): WidgetSnapshot {
+  const range = { startDate: options.today, endDate: addDays(options.today, TIMELINE_DAYS_AHEAD) };
+  const eventsEntries = listEventsEntries(range, options);
+  return {
+    version: SNAPSHOT_VERSION,
+    expiresAtMs: getItemAt(eventsEntries, TIMELINE_DAYS_AHEAD).endMs,
+    todayEntries: listTodayEntries(range, options),
+    eventsEntries,
+  };
+}

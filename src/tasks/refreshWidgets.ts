@@ -1,0 +1,65 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { getLocalDate } from '../features/calendar/timeZone';
+import {
+  findWidgetContent,
+  type WidgetContent,
+  type WidgetSnapshot,
+} from '../features/widgets/widgetSnapshot';
+import { buildWidgetTimeline, type TimelineOptions } from '../features/widgets/widgetTimeline';
+import type { Core } from '../store/coreStores';
+
+type Publication = { options: TimelineOptions; snapshot: WidgetSnapshot; snapshotText: string };
+
+function readTimelineOptions(core: Core, nowMs: number): TimelineOptions {
+  const { city, reckoning, muktadDayCount, followedTempleIds, nameScript } = core.settingsStore.getState();
+  return {
+    city,
+    reckoning,
+    muktadDayCount,
+    followedTempleIds,
+    nameScript,
+    today: getLocalDate(nowMs, city.timeZone),
+    events: core.eventStore.getState().events,
+    hourFormat: core.services.deviceSettings.getHourFormat(),
+    getSunTimes: core.sunTimesStore.getSunTimes,
+  };
+}
+
+/**
+ * Creates the task that stores the snapshot, draws the widgets and schedules a run for their next change.
+ * Each step is skipped when its input is the same as at its last success.
+ */
+export function createRefreshWidgetsTask(core: Core): () => Promise<void> {
+  const { backgroundScheduler, clock, widgetBridge } = core.services;
+  let publication: Publication | undefined;
+  let drawnContent: WidgetContent | undefined;
+
+  async function publishSnapshot(options: TimelineOptions): Promise<Publication> {
+    if (publication && shallow(options, publication.options)) {
+      return publication;
+    }
+    const snapshot = buildWidgetTimeline(options);
+    const snapshotText = JSON.stringify(snapshot);
+    if (snapshotText === publication?.snapshotText) {
+      return { ...publication, options };
+    }
+    await widgetBridge.writeSnapshot(snapshotText);
+    return { options, snapshot, snapshotText };
+  }
+
+  return async function refreshWidgets() {
+    if (!core.settingsStore.getState().hasCompletedOnboarding) {
+      return;
+    }
+    const nowMs = clock.getNowMs();
+    publication = await publishSnapshot(readTimelineOptions(core, nowMs));
+    const content = findWidgetContent(publication.snapshot, nowMs);
+    if (content && !shallow(content, drawnContent)) {
+      await Promise.all([
+        widgetBridge.drawWidgets(content),
+        backgroundScheduler.scheduleRun(content.todayEntry.endMs),
+      ]);
+      drawnContent = content;
+    }
+  };
+}
