@@ -1,0 +1,10 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 12 and later. Only the database of events and settings is backed up. -->
+<data-extraction-rules>
+    <cloud-backup>
+        <include domain="database" path="async-storage/databases/divo" />
+    </cloud-backup>
+    <device-transfer>
+        <include domain="database" path="async-storage/databases/divo" />
+    </device-transfer>
+</data-extraction-rules>
