@@ -1,29 +1,28 @@
 import { GAH_NAMES } from '../../data/names';
 import { YATHA_AHU_VAIRYO_COUNTS, type PrayerCount } from '../../data/prayerCounts';
 import PRAYER_TEXTS from '../../data/prayers.json';
-import type { NamedDay } from '../../types/calendar';
+import type { NamedDay, NameScript } from '../../types/calendar';
 import { GAH_IDS, type GahId } from '../../types/times';
-import { getDayNameRecord } from '../calendar/parsiNames';
+import { formatNamedDay, getDayNameRecord, getGahName } from '../calendar/parsiNames';
 
 /** An entry of prayers.json. */
 export type PrayerText = {
   id: string;
   title: string;
+  subtitle: string;
   occasion: string;
   rojIndexes: number[];
   searchAliases: string[];
   recitationNote: string;
-  /** The format is defined by `parsePrayerBody`. */
+  /** Paragraphs, separated by an empty line: lines to recite, an `[Instruction]` or `Ashem Vohu (3)`. */
   body: string;
   meaning: string;
 };
 
 /** What the reader opens: one text, a sequence of texts, or one text that is repeated. */
-export type Prayer = Omit<PrayerText, 'body'> & { texts: PrayerText[]; count?: PrayerCount };
+export type Prayer = Omit<PrayerText, 'body'> & { texts: PrayerText[]; repetitionCount?: number };
 
-export const KUSTI_SEQUENCE_ID = 'kusti';
-
-export function getPrayerText(textId: string): PrayerText {
+function getPrayerText(textId: string): PrayerText {
   const text = PRAYER_TEXTS.find(({ id }) => id === textId);
   if (!text) {
     throw new RangeError(`textId (${textId}) must be an id in prayers.json`);
@@ -41,13 +40,13 @@ function getGahDedicationId(gahId: GahId): string {
 }
 
 /** Returns the Roj whose invocation `prayer` is. */
-export function findInvokedRoj(prayer: Pick<Prayer, 'id' | 'rojIndexes'>): NamedDay | undefined {
+function findInvokedRoj(prayer: Pick<Prayer, 'id' | 'rojIndexes'>): NamedDay | undefined {
   const rojIndex = prayer.rojIndexes.find(index => getRojInvocationId(index) === prayer.id);
   return rojIndex === undefined ? undefined : { kind: 'roj', rojIndex };
 }
 
 /** Returns the Gah whose dedication `prayer` is. */
-export function findDedicatedGahId(prayer: Pick<Prayer, 'id'>): GahId | undefined {
+function findDedicatedGahId(prayer: Pick<Prayer, 'id'>): GahId | undefined {
   return GAH_IDS.find(gahId => getGahDedicationId(gahId) === prayer.id);
 }
 
@@ -59,14 +58,20 @@ function listNameAliases(text: PrayerText): string[] {
   return name ? [name.gujarati, ...name.searchAliases] : [];
 }
 
+/** Returns "once" or "3 times". */
+function formatRepetitions(repetitionCount: number): string {
+  return repetitionCount === 1 ? 'once' : `${repetitionCount} times`;
+}
+
 function buildSinglePrayer(text: PrayerText): Prayer {
   return { ...text, searchAliases: [...text.searchAliases, ...listNameAliases(text)], texts: [text] };
 }
 
 function buildKustiSequence(): Prayer {
   return {
-    id: KUSTI_SEQUENCE_ID,
+    id: 'kusti',
     title: 'Kusti prayers',
+    subtitle: 'All three, in order',
     occasion: 'Tying the kusti',
     rojIndexes: [],
     searchAliases: ['Kushti', 'Kasti', 'Padyab', 'Sudreh'],
@@ -77,16 +82,17 @@ function buildKustiSequence(): Prayer {
   };
 }
 
-function buildRepeatedPrayer(count: PrayerCount): Prayer {
-  const text = getPrayerText('yatha-ahu-vairyo');
+function buildRepeatedPrayer({ repetitionCount, purpose, occasion }: PrayerCount): Prayer {
+  const prayer = buildSinglePrayer(getPrayerText('yatha-ahu-vairyo'));
+  const instruction = `Recite ${formatRepetitions(repetitionCount)}`;
   return {
-    ...text,
-    id: `${text.id}-${count.repetitionCount}`,
-    title: `${count.repetitionCount} ${text.title} ${count.purpose}`,
-    occasion: count.occasion,
-    recitationNote: 'Tap the counter each time you finish the prayer.',
-    texts: [text],
-    count,
+    ...prayer,
+    id: `${prayer.id}-${repetitionCount}`,
+    title: `${prayer.title} ${purpose}`,
+    subtitle: instruction,
+    occasion,
+    recitationNote: `${instruction}.`,
+    repetitionCount,
   };
 }
 
@@ -109,6 +115,20 @@ export function findRojInvocation(rojIndex: number): Prayer | undefined {
   return findPrayer(getRojInvocationId(rojIndex));
 }
 
-export function findGahDedication(gahId: GahId): Prayer | undefined {
-  return findPrayer(getGahDedicationId(gahId));
+export function getGahDedication(gahId: GahId): PrayerText {
+  return getPrayerText(getGahDedicationId(gahId));
+}
+
+export function findTextByTitle(title: string | undefined): PrayerText | undefined {
+  return PRAYER_TEXTS.find(text => text.title === title);
+}
+
+/** Returns the title of `prayer`, with a Roj or Gah name in `script`. */
+export function formatPrayerTitle(prayer: Prayer | PrayerText, script: NameScript): string {
+  const roj = findInvokedRoj(prayer);
+  if (roj) {
+    return `${formatNamedDay(roj, script)} invocation`;
+  }
+  const gahId = findDedicatedGahId(prayer);
+  return gahId ? `${getGahName(gahId, script)} Geh dedication` : prayer.title;
 }

@@ -1,4 +1,8 @@
-import type { FC } from 'react';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { listDayPrayers } from '../../features/prayers/prayerGroups';
 import type { NamedDay } from '../../types/calendar';
+import { PrayerRow } from './PrayerRow';
 
-export const DayPrayerList: FC<{ day: NamedDay }> = () => null;
+export function DayPrayerList({ day }: { day: NamedDay }) {
+  return listDayPrayers(day).map(prayer => <PrayerRow key={prayer.id} prayer={prayer} icon={BookOpen} />);
+}

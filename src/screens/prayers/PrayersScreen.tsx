@@ -1,5 +1,65 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Compass from 'lucide-react-native/icons/compass';
+import Flame from 'lucide-react-native/icons/flame';
+import Flower from 'lucide-react-native/icons/flower-2';
+import Heart from 'lucide-react-native/icons/heart';
+import InfinityLoop from 'lucide-react-native/icons/infinity';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Sparkle from 'lucide-react-native/icons/sparkle';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { AppText } from '../../components/atoms/AppText';
+import { Section } from '../../components/molecules/Section';
+import { ListContent } from '../../components/organisms/ScrollContent';
+import { listPrayerGroups, type Occasion, type PrayerGroup } from '../../features/prayers/prayerGroups';
 import { TabScreen } from '../shared/TabScreen';
+import { CurrentPrayers } from './CurrentPrayers';
+import { PrayerRow } from './PrayerRow';
+
+const OCCASION_ICONS: Record<Occasion, LucideIcon> = {
+  'Tying the kusti': InfinityLoop,
+  'Every day': BookOpen,
+  'Work and travel': Compass,
+  Worship: Flame,
+  'Blessings and marriage': Heart,
+  'Remembering the departed': Flower,
+  'In nature': Leaf,
+  'Closing prayers': Sparkle,
+  'Geh dedications': SunMoon,
+  'Roj invocations': CalendarDays,
+};
+
+const GROUPS_PER_BATCH = 3;
+
+function OccasionSection({ occasion, prayers }: PrayerGroup) {
+  return (
+    <Section title={occasion}>
+      {prayers.map(prayer => (
+        <PrayerRow key={prayer.id} prayer={prayer} icon={OCCASION_ICONS[occasion]} />
+      ))}
+    </Section>
+  );
+}
 
 export function PrayersScreen() {
-  return <TabScreen>{null}</TabScreen>;
+  return (
+    <TabScreen>
+      <ListContent
+        data={listPrayerGroups()}
+        keyExtractor={group => group.occasion}
+        renderItem={({ item }) => <OccasionSection {...item} />}
+        initialNumToRender={GROUPS_PER_BATCH}
+        maxToRenderPerBatch={GROUPS_PER_BATCH}
+        ListHeaderComponent={
+          <>
+            <AppText role="heading" variant="title" color="brand">
+              Prayers
+            </AppText>
+            <CurrentPrayers />
+          </>
+        }
+      />
+    </TabScreen>
+  );
 }

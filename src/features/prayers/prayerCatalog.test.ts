@@ -1,0 +1,36 @@
+import { findPrayer, findRojInvocation, getGahDedication, listPrayers } from './prayerCatalog';
+
+test('lists the traditional counts of Yatha Ahu Vairyo', () => {
+  const repeatedPrayers = listPrayers().filter(prayer => prayer.repetitionCount);
+
+  expect(repeatedPrayers.map(prayer => [prayer.repetitionCount, prayer.title])).toEqual([
+    [1, 'Yatha Ahu Vairyo before business or a request'],
+    [2, 'Yatha Ahu Vairyo for a blessing'],
+    [4, 'Yatha Ahu Vairyo at a Gahambar'],
+    [5, 'Yatha Ahu Vairyo for atonement'],
+    [7, 'Yatha Ahu Vairyo when going to worship'],
+    [8, 'Yatha Ahu Vairyo at a ceremony for the departed'],
+    [10, 'Yatha Ahu Vairyo when seeking marriage'],
+    [13, 'Yatha Ahu Vairyo when lost or crossing a river'],
+    [21, 'Yatha Ahu Vairyo for a journey'],
+  ]);
+});
+
+test.each([
+  ['havan', 'Havanee'],
+  ['rapithwin', 'Rapithwinai'],
+  ['secondHavan', 'Havanee'],
+  ['uzirin', 'Uzayeirinai'],
+  ['aiwisruthrem', 'Aiwisruthremai'],
+  ['ushahin', 'Ushahinai'],
+])('the dedication of %s starts with %s', (gahId, expectedWord) => {
+  expect(getGahDedication(gahId).body.split(' ')[0]).toBe(expectedWord);
+});
+
+test('an invocation has the other spellings of its Roj as search aliases', () => {
+  expect(findRojInvocation(9).searchAliases).toEqual(expect.arrayContaining(['Azar', 'આદર']));
+});
+
+test('a dedication has the other spellings of its Gah as search aliases', () => {
+  expect(findPrayer('gah-uzirin').searchAliases).toEqual(expect.arrayContaining(['Gah', 'Ujiran']));
+});

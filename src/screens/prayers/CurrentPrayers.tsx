@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { Pill } from '../../components/atoms/Pill';
+import { ListRow } from '../../components/molecules/ListRow';
+import { formatNamedDay, getGahName } from '../../features/calendar/parsiNames';
+import { findRojInvocation, getGahDedication } from '../../features/prayers/prayerCatalog';
+import { joinDetails } from '../../features/text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCityTimeFormatter } from '../../hooks/useClock';
+import { useCurrentInterval, useCurrentSchedule } from '../../hooks/useDaySchedule';
+import { useSetting } from '../../hooks/useSettings';
+import { spacing } from '../../theme/metrics';
+import type { NamedDay } from '../../types/calendar';
+import type { Gah } from '../../types/times';
+import { PrayerRow } from './PrayerRow';
+
+function GahDedicationRow({ gah }: { gah: Gah }) {
+  const nameScript = useSetting('nameScript');
+  const formatTime = useCityTimeFormatter();
+  return (
+    <PrayerRow
+      isHighlighted
+      prayer={getGahDedication(gah.id)}
+      subtitle={joinDetails(
+        gah.id === 'secondHavan' && getGahName(gah.id, nameScript),
+        `Until ${formatTime(gah.endMs)}`,
+      )}
+      trailing={<Pill label="Now" />}
+    />
+  );
+}
+
+/** A Gatha day has no invocation, so its row opens the page that names its prayers. */
+function DayInvocationRow({ day }: { day: NamedDay }) {
+  const navigation = useAppNavigation();
+  const nameScript = useSetting('nameScript');
+  const invocation = day.kind === 'roj' ? findRojInvocation(day.rojIndex) : undefined;
+  const todayPill = <Pill label="Today" tone="neutral" />;
+  return invocation ? (
+    <PrayerRow prayer={invocation} trailing={todayPill} />
+  ) : (
+    <ListRow
+      title={formatNamedDay(day, nameScript)}
+      subtitle="See this day’s prayers"
+      trailing={todayPill}
+      onPress={() => navigation.navigate('RojDetail', { day })}
+    />
+  );
+}
+
+/** The dedication of the running Gah and the invocation of the running Roj. */
+export function CurrentPrayers() {
+  const { gahs, parsiDate } = useCurrentSchedule();
+  const gah = useCurrentInterval(gahs);
+  return (
+    <View style={styles.rows}>
+      {gah && <GahDedicationRow gah={gah} />}
+      <DayInvocationRow day={parsiDate} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { gap: spacing.xs, marginTop: spacing.md } });

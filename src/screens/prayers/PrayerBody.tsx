@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/atoms/Card';
+import { listPassages, type Passage } from '../../features/prayers/passages';
+import { formatPrayerTitle, type Prayer, type PrayerText } from '../../features/prayers/prayerCatalog';
+import { useCurrentInterval, useCurrentSchedule } from '../../hooks/useDaySchedule';
+import { useSetting } from '../../hooks/useSettings';
+import { spacing } from '../../theme/metrics';
+import { CountedPrayer } from './CountedPrayer';
+import { Ornament } from './Ornament';
+import { ReaderText } from './ReaderText';
+import { Verse } from './Verse';
+
+function Instruction({ children }: { children: string }) {
+  return (
+    <ReaderText variant="bodyStrong" color="accent" isCentered>
+      {children}
+    </ReaderText>
+  );
+}
+
+function TextHeading({ text }: { text: PrayerText }) {
+  const nameScript = useSetting('nameScript');
+  return (
+    <ReaderText role="heading" variant="heading" color="brand" isCentered style={styles.heading}>
+      {formatPrayerTitle(text, nameScript)}
+    </ReaderText>
+  );
+}
+
+function PassageList({ passages }: { passages: Passage[] }) {
+  return passages.map((passage, index) => <PassageView key={index} passage={passage} />);
+}
+
+function PassageView({ passage }: { passage: Passage }) {
+  switch (passage.kind) {
+    case 'heading':
+      return <TextHeading text={passage.text} />;
+    case 'instruction':
+      return <Instruction>{passage.instruction}</Instruction>;
+    case 'verse':
+      return <Verse lines={passage.lines} />;
+    case 'counted':
+      return <CountedPrayer {...passage} />;
+    case 'reference':
+      return (
+        <Card fill="surfaceRaised" style={styles.reference}>
+          <TextHeading text={passage.text} />
+          <PassageList passages={passage.passages} />
+        </Card>
+      );
+  }
+}
+
+/** The recitation note and the text of `prayer`. */
+export function PrayerBody({ prayer }: { prayer: Prayer }) {
+  const gah = useCurrentInterval(useCurrentSchedule().gahs);
+  return (
+    <>
+      <Instruction>{prayer.recitationNote}</Instruction>
+      <Ornament />
+      <PassageList passages={listPassages(prayer, gah?.id)} />
+      <Ornament />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.md, marginBottom: -spacing.xs },
+  reference: { padding: spacing.xs },
+});
