@@ -26,7 +26,7 @@ test('shows the dedication of the current Gah with its end time', async () => {
 test('changes the dedication when the Gah changes', async () => {
   const { services } = await openPrayers();
 
-  await runAndSettle(() => services.clock.advanceTime(3 * HOUR_MS));
+  await runAndSettle(() => services.clock.advanceBy(3 * HOUR_MS));
 
   expect(queryGahRow()).toHaveTextContent(/Rapithwin Geh dedication/);
 });
