@@ -10,6 +10,7 @@ const MAX_UNCONFIRMED_DELAY_MS = HOUR_MS;
 export type DeliveryState = {
   /** Pending notifications that are due or nearly due, which the system is expected to deliver. */
   inFlight: ScheduledNotification[];
+  /** Reminders that the system has not delivered, and that are not too late to deliver. */
   pendingReminderIds: ReadonlySet<string>;
   deliveredReminders: DeliveredReminder[];
 };
@@ -28,20 +29,24 @@ export function computeDeliveryState(
 ): DeliveryState {
   function isInFlight({ id, fireAtMs }: ScheduledNotification): boolean {
     const maxDelayMs = confirmedIds.has(id) ? MAX_DELIVERY_DELAY_MS : MAX_UNCONFIRMED_DELAY_MS;
-    return fireAtMs >= nowMs - maxDelayMs && fireAtMs <= nowMs + MINUTE_MS;
+    return pendingIds.has(id) && fireAtMs >= nowMs - maxDelayMs && fireAtMs <= nowMs + MINUTE_MS;
   }
 
-  const pendingNotifications = log.notifications.filter(({ id }) => pendingIds.has(id));
+  function listDeliverableReminderIds(pendingId: string): string[] {
+    const notification = log.notifications.find(({ id }) => id === pendingId);
+    if (!notification) {
+      // The log was not written. A single reminder has the id of its notification.
+      return [pendingId];
+    }
+    return notification.fireAtMs >= nowMs - MAX_DELIVERY_DELAY_MS ? notification.reminderIds : [];
+  }
+
   const newDeliveries = log.notifications
     .filter(({ id, fireAtMs }) => fireAtMs <= nowMs && !pendingIds.has(id))
     .flatMap(({ reminderIds, fireAtMs }) => reminderIds.map(id => ({ id, fireAtMs })));
   return {
-    inFlight: pendingNotifications.filter(isInFlight),
-    // A single reminder has the id of its notification, so it is recognized even when the log was not written.
-    pendingReminderIds: new Set([
-      ...pendingIds,
-      ...pendingNotifications.flatMap(({ reminderIds }) => reminderIds),
-    ]),
+    inFlight: log.notifications.filter(isInFlight),
+    pendingReminderIds: new Set([...pendingIds].flatMap(listDeliverableReminderIds)),
     // A delivery in the far future was recorded while the clock was wrong, and must not block the real one.
     deliveredReminders: [...log.deliveredReminders, ...newDeliveries].filter(
       ({ fireAtMs }) => Math.abs(nowMs - fireAtMs) <= LOOKBACK_MS,

@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+import { buildEvent } from '../dev/sampleEvents';
+import { getButton, pressButton, type AppOptions } from './support/app';
+import { openNotifications, setSystemState } from './support/notifications';
+import { defineScene } from './support/scenes';
+
+const LONG_TITLE = 'Dinshawji and Shirinbai Sodabottleopenerwala’s wedding at Colaba Agiary, Mumbai.';
+
+const options: AppOptions = {
+  settings: { festivalReminders: [{ festivalId: 'khordad-sal', enabled: true, minutesBefore: 0 }] },
+  events: [
+    buildEvent({ date: '1964-08-17', repeat: 'yearlyGregorian', reminders: [780] }),
+    buildEvent({ title: LONG_TITLE, type: 'anniversary', date: '1999-08-25', reminders: [780] }),
+    buildEvent({ title: 'Freny', type: 'remembrance', date: '2010-01-23', reminders: [10_080] }),
+  ],
+};
+
+async function showRestrictions(page: Page) {
+  await setSystemState(page, { restrictions: ['exactAlarms', 'battery', 'powerManager'] });
+  await openNotifications(page);
+  await getButton(page, 'Send a test').scrollIntoViewIfNeeded();
+}
+
+defineScene('notifications', options, openNotifications);
+
+defineScene('notifications-empty', {}, openNotifications);
+
+defineScene('notifications-off', { settings: { notificationsEnabled: false } }, openNotifications);
+
+defineScene(
+  'notifications-gujarati',
+  { settings: { nameScript: 'gujarati', gahAlertIds: ['havan', 'aiwisruthrem'] } },
+  openNotifications,
+);
+
+defineScene('notifications-denied', options, async page => {
+  await setSystemState(page, { permission: 'denied' });
+  await openNotifications(page);
+});
+
+defineScene('notifications-restrictions', options, showRestrictions);
+
+defineScene('notifications-lead-time', {}, async page => {
+  await openNotifications(page);
+  await pressButton(page, /^Usual reminder/);
+});

@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import { openFromMore } from './app';
+
+export async function openNotifications(page: Page) {
+  await openFromMore(page, /^Notifications/);
+}
+
+/** Changes the phone's notification settings, and returns to the app. */
+export async function setSystemState(page: Page, state: Partial<FakeServices['pushGateway']['state']>) {
+  await page.evaluate(change => {
+    Object.assign(window.divo.fakes.pushGateway.state, change);
+    window.divo.fakes.appState.emit(true);
+  }, state);
+}

@@ -1,0 +1,84 @@
+import { buildEvent } from '../../../dev/sampleEvents';
+import { buildFestivalSettings, buildPlan } from '../../../tests/support/reminderPlan';
+
+function getFirstPayload(options) {
+  return buildPlan(options)[0].payload;
+}
+
+test('names the day, the age and the Roj of a birthday, and links to the event', () => {
+  const event = buildEvent({ date: '1964-08-20', repeat: 'yearlyGregorian', reminders: [780] });
+
+  expect(getFirstPayload({ events: [event] })).toEqual({
+    channel: 'reminders',
+    title: 'Rustom',
+    body: 'Tuesday, 20 August · Birthday · turns 60\nRoj Khordad, Mah Farvardin',
+    url: `divo://event/${event.id}`,
+  });
+});
+
+test('names the time and the zone of a timed event', () => {
+  const event = buildEvent({
+    type: 'navjote',
+    date: '2024-08-20',
+    time: '18:30',
+    timeZone: 'Europe/London',
+    reminders: [60],
+  });
+
+  expect(getFirstPayload({ events: [event] }).body).toContain(
+    'Tuesday, 20 August · 6:30 pm London time · Navjote',
+  );
+});
+
+test('gives the Roj in the reckoning of the event', () => {
+  const event = buildEvent({ date: '2023-08-21', reckoning: 'kadmi', reminders: [0] });
+
+  expect(getFirstPayload({ events: [event] }).body).toContain('Roj Khordad, Mah Ardibehesht (Kadmi)');
+});
+
+test('gives the previous Roj for an event before sunrise', () => {
+  const event = buildEvent({ date: '2024-08-20', repeat: 'none', isBeforeSunrise: true, reminders: [780] });
+
+  expect(getFirstPayload({ events: [event] }).body).toContain('Roj Aspandarmad');
+});
+
+test('names the observance of a remembrance, with no age', () => {
+  const event = buildEvent({ type: 'remembrance', date: '2010-01-23', reminders: [0] });
+
+  expect(getFirstPayload({ events: [event] }).body).toBe(
+    'Sunday, 19 January · Baj\nRoj Dae-pa-Adar, Mah Shehrevar',
+  );
+});
+
+test('gives a solemn festival its dates and no greeting', () => {
+  expect(getFirstPayload({ settings: buildFestivalSettings('muktad') })).toEqual({
+    channel: 'reminders',
+    title: 'Muktad',
+    body: '10 days from Tuesday, 5 August\nRoj Ashtad, Mah Aspandarmad',
+    url: 'divo://festival/muktad',
+  });
+});
+
+test('names the period, the city and the Roj of a Gah', () => {
+  expect(getFirstPayload({ settings: { gahAlertIds: ['rapithwin'] } })).toEqual({
+    channel: 'gahAlerts',
+    title: 'Rapithwin Geh',
+    body: '12:43 pm to 3:43 pm in Mumbai\nThursday, 15 August · Roj Hormazd, Mah Farvardin',
+    url: 'divo://times',
+  });
+});
+
+test('gives Ushahin the date after midnight and the Roj that is still running', () => {
+  expect(getFirstPayload({ settings: { gahAlertIds: ['ushahin'] } }).body).toContain(
+    'Friday, 16 August · Roj Hormazd',
+  );
+});
+
+test('writes the Gah, the Roj and the Mah in Gujarati', () => {
+  const settings = { gahAlertIds: ['havan'], nameScript: 'gujarati' };
+
+  expect(getFirstPayload({ now: '2024-08-15T05:00+05:30', settings })).toMatchObject({
+    title: 'હાવન Geh',
+    body: expect.stringContaining('Roj હોરમઝદ, Mah ફરવરદીન'),
+  });
+});

@@ -1,0 +1,113 @@
+import fc from 'fast-check';
+import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
+import { buildPlan, expectFireTimes } from '../../../tests/support/reminderPlan';
+import { GAH_IDS } from '../../types/times';
+import { formatMinuteOfDay } from '../calendar/clockTime';
+import { MINUTE_MS } from '../calendar/durations';
+import { addDays } from '../calendar/isoDate';
+import { RENEWAL_NOTICE_ID } from './notificationContent';
+
+const ALL_GAH_ALERTS = { gahAlertIds: GAH_IDS };
+const isNotice = ({ id }) => id === RENEWAL_NOTICE_ID;
+const isGahAlert = ({ payload }) => payload.channel === 'gahAlerts';
+const listReminderIds = notifications => notifications.flatMap(({ reminderIds }) => reminderIds).sort();
+
+/** Builds one-off events, by default on successive days from 1 September 2024. */
+function buildEvents(eventCount, getOverrides = () => ({})) {
+  return Array.from({ length: eventCount }, (_, index) =>
+    buildEvent({
+      repeat: 'none',
+      date: addDays('2024-09-01', index),
+      reminders: [0],
+      ...getOverrides(index),
+    }),
+  );
+}
+
+test('adds no notice when exactly 50 reminders exist', () => {
+  const plan = buildPlan({ events: buildEvents(50) });
+
+  expect(plan).toHaveLength(50);
+  expect(plan.filter(isNotice)).toEqual([]);
+});
+
+test('puts the notice 24 hours before the first omitted reminder', () => {
+  const plan = buildPlan({ events: buildEvents(51) });
+
+  expect(listReminderIds(plan)).toHaveLength(49);
+  expectFireTimes(plan.filter(isNotice), ['2024-10-19T08:00+05:30']);
+});
+
+test.each([
+  [100, 20],
+  [10, 39],
+])('leaves, beside %i reminders, %i slots for Gah alerts', (eventCount, expectedAlertCount) => {
+  const plan = buildPlan({ settings: ALL_GAH_ALERTS, events: buildEvents(eventCount) });
+
+  expect(plan).toHaveLength(50);
+  expect(plan.filter(isGahAlert)).toHaveLength(expectedAlertCount);
+});
+
+test('puts the notice just after the last Gah alert when that comes first', () => {
+  const plan = buildPlan({ settings: ALL_GAH_ALERTS, events: buildEvents(100) });
+
+  expectFireTimes(plan.filter(isNotice), [plan.findLast(isGahAlert).fireAtMs + MINUTE_MS]);
+});
+
+test('puts the reminders of one instant that do not fit into a summary', () => {
+  const plan = buildPlan({ events: buildEvents(60, () => ({ date: '2024-09-01' })) });
+
+  expect(listReminderIds(plan)).toHaveLength(60);
+  expect(plan.at(-1).payload).toMatchObject({
+    title: '12 reminders',
+    body: `${'Rustom · Sun, 1 Sep\n'.repeat(5)}and 7 more in your Agenda`,
+    url: 'divo://agenda',
+  });
+});
+
+test('keeps a slot for tomorrow morning when 60 reminders are due this evening', () => {
+  const plan = buildPlan({ events: buildEvents(60, () => ({ date: '2024-08-16', reminders: [780, 0] })) });
+
+  expect(plan.length).toBeLessThanOrEqual(50);
+  expect(listReminderIds(plan)).toHaveLength(120);
+});
+
+test('adds a notice for a distant reminder that follows a summary', () => {
+  const plan = buildPlan({
+    events: buildEvents(600, index => ({ date: index === 0 ? '2025-08-01' : '2024-08-20' })),
+  });
+
+  expectFireTimes(plan.filter(isNotice), ['2025-07-31T08:00+05:30']);
+});
+
+test('puts the notice after the last reminder when the first omitted one is less than 24 hours away', () => {
+  const events = buildEvents(60, index => ({
+    date: '2024-08-15',
+    time: formatMinuteOfDay(12 * 60 + index * 10, '24h'),
+  }));
+
+  expectFireTimes(buildPlan({ events }).slice(-2), ['2024-08-15T20:00+05:30', '2024-08-15T20:01+05:30']);
+});
+
+test('keeps a prefix of the reminders that the events have when each is planned alone', () => {
+  const inputs = fc.record({
+    eventCount: fc.integer({ min: 1, max: 1500 }),
+    now: fc
+      .date({ min: new Date('2024-01-01'), max: new Date('2029-01-01'), noInvalidDate: true })
+      .map(date => date.toISOString()),
+    timeZone: fc.constantFrom('Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Europe/London'),
+  });
+  const property = fc.property(inputs, ({ eventCount, ...options }) => {
+    const events = buildSampleEvents(eventCount);
+
+    const plan = buildPlan({ ...options, events });
+
+    const allNotifications = events.flatMap(event => buildPlan({ ...options, events: [event] }));
+    const lastFireAtMs = plan.findLast(notification => !isNotice(notification)).fireAtMs;
+    const expectedNotifications = allNotifications.filter(({ fireAtMs }) => fireAtMs <= lastFireAtMs);
+    expect(listReminderIds(plan)).toEqual(listReminderIds(expectedNotifications));
+    expect(plan.some(isNotice)).toBe(expectedNotifications.length < allNotifications.length);
+  });
+
+  fc.assert(property, { seed: 1394, numRuns: 40 });
+});

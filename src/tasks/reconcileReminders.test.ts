@@ -1,0 +1,273 @@
+import { buildEvent } from '../../dev/sampleEvents';
+import { launchReminders, startReminders } from '../../tests/support/reminderPhone';
+import { expectFireTimes } from '../../tests/support/reminderPlan';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../features/calendar/durations';
+import { addDays } from '../features/calendar/isoDate';
+import { GAH_IDS } from '../types/times';
+
+const DUE_MS = Date.parse('2024-08-20T08:00+05:30');
+
+function buildOneOffEvent(overrides) {
+  return buildEvent({ date: '2024-08-20', repeat: 'none', reminders: [0], ...overrides });
+}
+
+const event = buildOneOffEvent();
+const fortyEvents = Array.from({ length: 40 }, (_, index) =>
+  buildOneOffEvent({ date: addDays('2024-08-20', index * 3), reminders: [1440, 780, 0] }),
+);
+
+/** Schedules the reminder of `event`, and then moves the clock to `offsetMs` after it is due. */
+async function launchAndAdvance(offsetMs) {
+  const phone = await launchReminders({ events: [event] });
+  phone.clock.setNowMs(DUE_MS + offsetMs);
+  phone.pushGateway.calls.length = 0;
+  return phone;
+}
+
+function changeTimeZone(phone, timeZone) {
+  phone.deviceSettings.state.timeZone = timeZone;
+  return phone.reconcile();
+}
+
+describe('changes', () => {
+  test('makes no call when nothing has changed', async () => {
+    const phone = await launchReminders({ settings: { gahAlertIds: GAH_IDS }, events: fortyEvents });
+    phone.pushGateway.calls.length = 0;
+    const setMany = jest.spyOn(phone.storage, 'setMany');
+
+    for (let runIndex = 0; runIndex < 20; runIndex++) {
+      phone.clock.advanceBy(MINUTE_MS);
+      await phone.reconcile();
+    }
+
+    expect(phone.pushGateway.calls).toEqual([]);
+    expect(setMany).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    [0, 0],
+    [60, 19],
+  ])('keeps the soonest of 120 reminders pending after %i days', async (dayCount, firstEventIndex) => {
+    const phone = await launchReminders({ events: fortyEvents });
+
+    phone.clock.advanceBy(dayCount * DAY_MS);
+    phone.pushGateway.fireDueNotifications();
+    await phone.reconcile();
+
+    const urls = phone.pushGateway.listPending().map(({ payload }) => payload.url);
+    const expectedUrls = fortyEvents
+      .slice(firstEventIndex)
+      .flatMap(({ id }) => Array(3).fill(`divo://event/${id}`));
+    expect(urls).toHaveLength(50);
+    expect(urls.filter(url => url !== 'divo://today')).toEqual(expectedUrls.slice(0, 49));
+  });
+
+  test('reschedules only the reminder whose text changed', async () => {
+    const phone = await launchReminders({ events: [event, buildOneOffEvent()] });
+    phone.pushGateway.calls.length = 0;
+
+    await phone.eventStore.saveEvents([{ ...event, title: 'Freny' }]);
+    await phone.reconcile();
+
+    const { id } = phone.pushGateway.listPending().find(({ payload }) => payload.title === 'Freny');
+    expect(phone.pushGateway.calls).toEqual([{ method: 'schedule', id }]);
+  });
+
+  test('reminds again when an event moves to later in the day after its reminder', async () => {
+    const phone = await launchReminders({ events: [{ ...event, time: '08:00' }] });
+    phone.clock.setNowMs(DUE_MS);
+    phone.pushGateway.fireDueNotifications();
+
+    await phone.eventStore.saveEvents([{ ...event, time: '18:00' }]);
+    await phone.reconcile();
+
+    expectFireTimes(phone.pushGateway.listPending(), ['2024-08-20T18:00+05:30']);
+  });
+
+  test.each([
+    ['the master switch', (phone, isOn) => phone.settingsStore.update({ notificationsEnabled: isOn })],
+    ['the permission', (phone, isOn) => (phone.pushGateway.state.permission = isOn ? 'granted' : 'denied')],
+  ])('cancels while %s is off, and schedules again when it is on', async (_, setEnabled) => {
+    const phone = await launchReminders({ events: [event] });
+
+    await setEnabled(phone, false);
+    await phone.reconcile();
+    expect(phone.pushGateway.listPending()).toEqual([]);
+
+    await setEnabled(phone, true);
+    await phone.reconcile();
+    expectFireTimes(phone.pushGateway.listPending(), [DUE_MS]);
+  });
+});
+
+describe('cold start', () => {
+  test('schedules again after the pending list was emptied', async () => {
+    const { services, pushGateway } = await launchReminders({ events: [event] });
+    pushGateway.pending.clear();
+
+    await startReminders(services);
+
+    expectFireTimes(pushGateway.listPending(), [DUE_MS]);
+  });
+
+  test('reschedules a reminder that the system still lists', async () => {
+    const { services, pushGateway } = await launchAndAdvance(-HOUR_MS);
+
+    await startReminders(services);
+
+    expect(pushGateway.calls).toMatchObject([{ method: 'schedule' }]);
+  });
+
+  test('leaves alone a reminder that is 5 seconds late', async () => {
+    const { services, pushGateway } = await launchAndAdvance(5000);
+
+    await startReminders(services);
+
+    expect(pushGateway.calls).toEqual([]);
+  });
+
+  test('fires in one minute a reminder that a force-stop lost hours ago', async () => {
+    const { services, pushGateway } = await launchAndAdvance(4 * HOUR_MS);
+
+    await startReminders(services);
+
+    expectFireTimes(pushGateway.listPending(), ['2024-08-20T12:01+05:30']);
+  });
+
+  test('schedules again when the log is corrupt', async () => {
+    const { services, pushGateway, storage } = await launchAndAdvance(-HOUR_MS);
+    storage.entries.set(
+      'notificationLog',
+      '{"version":1,"data":{"notifications":[{}],"deliveredReminders":[]}}',
+    );
+
+    await startReminders(services);
+
+    expect(pushGateway.calls).toMatchObject([{ method: 'schedule' }]);
+  });
+});
+
+describe('late delivery', () => {
+  test.each([-30_000, 5000, 23 * HOUR_MS])(
+    'leaves alone a pending reminder %i ms after it is due',
+    async offsetMs => {
+      const phone = await launchAndAdvance(offsetMs);
+
+      await phone.reconcile();
+
+      expect(phone.pushGateway.calls).toEqual([]);
+    },
+  );
+
+  test('cancels a late reminder whose event was deleted', async () => {
+    const phone = await launchAndAdvance(5000);
+
+    await phone.eventStore.deleteEvent(event.id);
+    await phone.reconcile();
+
+    expect(phone.pushGateway.listPending()).toEqual([]);
+  });
+
+  test('cancels a reminder that is more than 24 hours late', async () => {
+    const phone = await launchAndAdvance(25 * HOUR_MS);
+
+    await phone.reconcile();
+
+    expect(phone.pushGateway.listPending()).toEqual([]);
+  });
+});
+
+describe('travel', () => {
+  test('delivers once when the phone flies east past 08:00', async () => {
+    const phone = await launchAndAdvance(-HOUR_MS);
+
+    await changeTimeZone(phone, 'Asia/Singapore');
+    phone.clock.advanceBy(MINUTE_MS);
+    phone.pushGateway.fireDueNotifications();
+    await changeTimeZone(phone, 'Asia/Kolkata');
+
+    expect(phone.pushGateway.delivered).toHaveLength(1);
+    expect(phone.pushGateway.listPending()).toEqual([]);
+  });
+
+  test('does not deliver again when the phone flies west and restarts', async () => {
+    const phone = await launchAndAdvance(0);
+    phone.pushGateway.fireDueNotifications();
+
+    await changeTimeZone(phone, 'Europe/London');
+    await startReminders(phone.services);
+
+    expect(phone.pushGateway.calls).toEqual([]);
+  });
+
+  test('reschedules a reminder whose instant is unchanged, because iOS moves its trigger', async () => {
+    const phone = await launchReminders({ events: [{ ...event, time: '08:00', timeZone: 'Asia/Kolkata' }] });
+    phone.pushGateway.calls.length = 0;
+
+    await changeTimeZone(phone, 'Europe/London');
+
+    expect(phone.pushGateway.calls).toMatchObject([{ method: 'schedule' }]);
+  });
+
+  test('uses the zone of the city when Intl does not know that of the phone', async () => {
+    const { pushGateway } = await launchReminders({ timeZone: 'Mars/Olympus', events: [event] });
+
+    expectFireTimes(pushGateway.listPending(), [DUE_MS]);
+  });
+});
+
+describe('failures', () => {
+  test('schedules the other reminders when one fails', async () => {
+    const phone = await launchReminders();
+    jest.spyOn(phone.pushGateway, 'schedule').mockRejectedValueOnce(new Error('Simulated failure'));
+    await phone.eventStore.saveEvents([{ ...event, reminders: [780, 0] }]);
+
+    await expect(phone.reconcile()).rejects.toThrow('Simulated failure');
+
+    expectFireTimes(phone.pushGateway.listPending(), [DUE_MS]);
+  });
+
+  test('retries a failed change of text on the next run', async () => {
+    const phone = await launchReminders({ events: [event] });
+    jest.spyOn(phone.pushGateway, 'schedule').mockRejectedValueOnce(new Error('Simulated failure'));
+    await phone.eventStore.saveEvents([{ ...event, title: 'Freny' }]);
+    await expect(phone.reconcile()).rejects.toThrow();
+
+    await phone.reconcile();
+
+    expect(phone.pushGateway.listPending()).toMatchObject([{ payload: { title: 'Freny' } }]);
+  });
+
+  test('does not repeat a delivery after a kill that followed scheduling', async () => {
+    const phone = await launchReminders();
+    const { schedule } = phone.pushGateway;
+    await phone.eventStore.saveEvents([event]);
+    await new Promise(resolveScheduled => {
+      jest.spyOn(phone.pushGateway, 'schedule').mockImplementationOnce((...args) => {
+        resolveScheduled(schedule(...args));
+        return new Promise(() => {});
+      });
+      phone.reconcile();
+    });
+    phone.clock.setNowMs(DUE_MS);
+    phone.pushGateway.fireDueNotifications();
+    phone.deviceSettings.state.timeZone = 'Europe/London';
+
+    await startReminders(phone.services);
+
+    expect(phone.pushGateway.listPending()).toEqual([]);
+  });
+
+  test('keeps a late reminder across a restart although the log could not be written', async () => {
+    const phone = await launchReminders();
+    await phone.eventStore.saveEvents([event]);
+    phone.storage.failures.write = true;
+    await expect(phone.reconcile()).rejects.toThrow('storage write failure');
+    phone.storage.failures.write = false;
+    phone.clock.setNowMs(DUE_MS + MINUTE_MS);
+
+    await startReminders(phone.services);
+
+    expectFireTimes(phone.pushGateway.listPending(), ['2024-08-20T08:02+05:30']);
+  });
+});
