@@ -1,4 +1,5 @@
-import { buildYearlessStart, computeParsiIndexes } from './eventDay';
+import { buildEvent } from '../../../dev/sampleEvents';
+import { buildYearlessStart, computeParsiIndexes, getEventParsiYear } from './eventDay';
 
 test.each([
   { date: '1980-07-16', isBeforeSunrise: false, expected: { rojIndex: 25, mahIndex: 11, gathaIndex: null } },
@@ -27,4 +28,8 @@ test.each([
   expect(buildYearlessStart({ kind: 'gatha', gathaIndex: 6 }, reckoning, '2025-08-15').gathaIndex).toBe(
     expectedIndex,
   );
+});
+
+test('gives a birth before sunrise on Navroze the previous year', () => {
+  expect(getEventParsiYear(buildEvent({ date: '2024-08-15', isBeforeSunrise: true }))).toBe(1393);
 });

@@ -1,8 +1,8 @@
 import type { IsoDate, ParsiDay, Reckoning } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import { listYearlyParsiDates } from '../calendar/dateSeries';
-import { addDays } from '../calendar/isoDate';
-import { convertToParsiDate } from '../calendar/parsiDate';
+import { addDays, convertToEpochDay } from '../calendar/isoDate';
+import { convertToParsiDate, getEpochDayInYear, getParsiYear } from '../calendar/parsiDate';
 import { getItemAt } from '../collections';
 
 type EventStart = Pick<EventContent, 'date' | 'isBeforeSunrise' | 'reckoning'>;
@@ -61,6 +61,13 @@ export function getEventParsiDay(event: EventStart & ParsiIndexes): ParsiDay {
   return gathaIndex !== null
     ? { kind: 'gatha', gathaIndex }
     : convertToParsiDate(getSunriseDate(event), event.reckoning);
+}
+
+/** Returns the Yazdegardi year in which the event's Parsi day is nearest to `date`. */
+export function getEventParsiYear(event: EventStart & ParsiIndexes): number {
+  const year = getParsiYear(event.date, event.reckoning);
+  const epochDayInYear = getEpochDayInYear(getEventParsiDay(event), year, event.reckoning);
+  return year + Math.round((convertToEpochDay(event.date) - epochDayInYear) / 365);
 }
 
 /** Returns the Roj that is kept each Mah, or null for a Gatha day with no chosen Roj. */

@@ -1,5 +1,99 @@
+import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Notice } from '../../components/molecules/Notice';
+import { EventLimitError, MAX_EVENT_COUNT } from '../../features/events/eventLimits';
+import { formatCount } from '../../features/text';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useToast } from '../../hooks/useToast';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import type { EventContent } from '../../types/event';
+import { MissingEventScreen } from '../events/MissingEventScreen';
+import { useEvent } from '../events/useEvent';
 import { StackScreen } from '../shared/StackScreen';
+import { DeleteEventButton } from './DeleteEventButton';
+import { EditorFooter } from './EditorFooter';
+import { EventFields } from './EventFields';
+import { useEventForm } from './useEventForm';
+import { useLeaveGuard } from './useLeaveGuard';
 
-export function EventEditorScreen() {
-  return <StackScreen title="EventEditor">{null}</StackScreen>;
+function formatSaveError(error: unknown): string {
+  return error instanceof EventLimitError
+    ? `Divo holds up to ${formatCount(MAX_EVENT_COUNT, 'event')}. Delete one to make room for this.`
+    : 'This event could not be saved. Check that your phone has free space, then try again.';
+}
+
+/** Keeps the last stored version after sync deletes the event, so that the form loses nothing. */
+function useLastStoredEvent(eventId: string | undefined) {
+  const currentEvent = useEvent(eventId);
+  const [storedEvent, setStoredEvent] = useState(currentEvent);
+  if (currentEvent && currentEvent !== storedEvent) {
+    setStoredEvent(currentEvent);
+  }
+  return { storedEvent, isDeleted: storedEvent !== undefined && currentEvent === undefined };
+}
+
+export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>) {
+  const { eventId, initialValues } = route.params ?? {};
+  const { eventStore, reminders, services } = useRuntime();
+  const showToast = useToast();
+  const [writeError, setWriteError] = useState<string | null>(null);
+  const { storedEvent, isDeleted } = useLastStoredEvent(eventId);
+  const form = useEventForm({ storedEvent, initialValues, onSubmit: saveEvent });
+  const { leaveScreen, discardDialog } = useLeaveGuard(form.hasChanges);
+
+  async function saveEvent(event: EventContent): Promise<void> {
+    try {
+      await eventStore.saveEvents([event]);
+    } catch (error) {
+      setWriteError(formatSaveError(error));
+      return;
+    }
+    services.haptics.playSuccess();
+    if (event.reminders.length > 0) {
+      void reminders.requestPermission();
+    }
+    const buildAction = storedEvent ? StackActions.popTo : StackActions.replace;
+    leaveScreen(buildAction('EventDetail', { eventId: event.id }));
+  }
+
+  async function deleteEvent({ id }: EventContent): Promise<void> {
+    try {
+      await eventStore.deleteEvent(id);
+    } catch {
+      setWriteError('This event could not be deleted. Please try again.');
+      return;
+    }
+    showToast('Event deleted.');
+    const { routes, index } = navigation.getState();
+    leaveScreen(StackActions.pop(routes[index - 1]?.name === 'EventDetail' ? 2 : 1));
+  }
+
+  function submitForm(): void {
+    Keyboard.dismiss();
+    setWriteError(null);
+    void form.submitForm();
+  }
+
+  if (eventId !== undefined && !storedEvent) {
+    return <MissingEventScreen />;
+  }
+  return (
+    <StackScreen
+      title={storedEvent ? 'Edit event' : 'New event'}
+      footer={
+        <EditorFooter isSaving={form.isSubmitting} onSave={submitForm} onCancel={navigation.goBack}>
+          {writeError !== null && <Notice isError message={writeError} />}
+          {isDeleted && <Notice message="This event has been deleted. Saving brings it back." />}
+        </EditorFooter>
+      }
+    >
+      <EventFields form={form}>
+        {storedEvent && !isDeleted && (
+          <DeleteEventButton title={storedEvent.title} onConfirm={() => void deleteEvent(storedEvent)} />
+        )}
+      </EventFields>
+      {discardDialog}
+    </StackScreen>
+  );
 }

@@ -1,5 +1,70 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Section } from '../../components/molecules/Section';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { EVENT_TYPE_NAMES } from '../../features/events/occurrenceLabel';
+import { hasSchedule } from '../../features/events/remembranceSchedule';
+import { describeRepeat } from '../../features/events/repeatLabel';
+import { formatLeadTime, getTiming } from '../../features/reminders/leadTimes';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import type { EventContent } from '../../types/event';
+import { PermissionNotice } from '../notifications/PermissionNotice';
 import { StackScreen } from '../shared/StackScreen';
+import { EventSummary } from './EventSummary';
+import { MissingEventScreen } from './MissingEventScreen';
+import { NextOccurrences } from './NextOccurrences';
+import { RemembranceSchedule } from './RemembranceSchedule';
+import { useEvent } from './useEvent';
 
-export function EventDetailScreen() {
-  return <StackScreen title="EventDetail">{null}</StackScreen>;
+function EventFacts({ event }: { event: EventContent }) {
+  const repeatText = describeRepeat(event.repeat, event.type);
+  const reminderLabels = event.reminders.map(minutes => formatLeadTime(minutes, getTiming(event)));
+  return (
+    <Section title="Details">
+      <ListRow icon={Repeat} title={repeatText.label} subtitle={repeatText.description} />
+      {reminderLabels.length > 0 ? (
+        <ListRow icon={Bell} title="Reminders" subtitle={reminderLabels.join('\n')} />
+      ) : (
+        <ListRow icon={BellOff} title="No reminders" />
+      )}
+    </Section>
+  );
+}
+
+export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetail'>) {
+  const event = useEvent(route.params.eventId);
+  if (!event) {
+    return <MissingEventScreen />;
+  }
+  const openEditor = () => navigation.navigate('EventEditor', { eventId: event.id });
+  return (
+    <StackScreen
+      title={EVENT_TYPE_NAMES[event.type]}
+      footer={<Button label="Edit" icon={Pencil} variant="secondary" onPress={openEditor} />}
+    >
+      <ScrollContent key={event.id}>
+        {event.reminders.length > 0 && <PermissionNotice />}
+        <EventSummary event={event} />
+        {event.notes.trim() !== '' && (
+          <Section title="Notes">
+            <Card>
+              <AppText selectable>{event.notes}</AppText>
+            </Card>
+          </Section>
+        )}
+        {hasSchedule(event) ? (
+          <RemembranceSchedule event={event} onEdit={openEditor} />
+        ) : (
+          <NextOccurrences event={event} />
+        )}
+        <EventFacts event={event} />
+      </ScrollContent>
+    </StackScreen>
+  );
 }

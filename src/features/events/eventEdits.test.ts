@@ -1,0 +1,122 @@
+import fc from 'fast-check';
+import { buildEvent } from '../../../dev/sampleEvents';
+import { RECKONINGS } from '../../types/calendar';
+import { EVENT_REPEATS, EVENT_TYPES } from '../../types/event';
+import { applyEdits, buildNewEvent, isSunriseAnswerMissing } from './eventEdits';
+import { parseEventContent } from './eventSchema';
+
+const TODAY = '2024-08-15';
+const EVENT = buildEvent({ date: '1980-07-16' });
+const NAVROZE = { kind: 'roj', rojIndex: 1, mahIndex: 1 };
+
+function editNewEvent(edits, initialValues) {
+  const options = {
+    id: EVENT.id,
+    today: TODAY,
+    reckoning: 'shenshai',
+    defaultReminderMinutes: 780,
+    initialValues,
+  };
+  return applyEdits(buildNewEvent(options, edits), edits, TODAY);
+}
+
+describe('a new event', () => {
+  test('takes the defaults of its type', () => {
+    expect(editNewEvent({ type: 'remembrance' })).toMatchObject({
+      repeat: 'yearlyParsi',
+      reminders: [10_080, 780, 0],
+    });
+  });
+
+  test('keeps a chosen repeat and chosen reminders when its type changes', () => {
+    const choices = { repeat: 'monthlyRoj', reminders: [] };
+
+    expect(editNewEvent({ ...choices, type: 'custom' })).toMatchObject(choices);
+  });
+
+  test('keeps the repeat of its initial values', () => {
+    expect(editNewEvent({ type: 'custom' }, { repeat: 'yearlyParsi' }).repeat).toBe('yearlyParsi');
+  });
+});
+
+test.each([
+  [{ date: '1980-07-17' }, { rojIndex: 26, mahIndex: 11 }],
+  [{ isBeforeSunrise: true }, { rojIndex: 24, mahIndex: 11 }],
+  [{ reckoning: 'kadmi' }, { rojIndex: 25, mahIndex: 12 }],
+  [{ date: '2024-08-12' }, { rojIndex: null, mahIndex: null, gathaIndex: 3 }],
+])('recomputes the Parsi day after %j', (edits, expected) => {
+  expect(applyEdits(EVENT, edits, TODAY)).toMatchObject(expected);
+});
+
+test('keeps a stored Roj when the same date is picked again', () => {
+  expect(applyEdits({ ...EVENT, rojIndex: 7 }, { date: EVENT.date }, TODAY).rojIndex).toBe(7);
+});
+
+test('restores the date after a switch to Roj entry and back', () => {
+  expect(applyEdits(EVENT, { parsiDay: null }, TODAY)).toEqual(EVENT);
+});
+
+test('keeps the Roj and moves the date when the reckoning of a yearless event changes', () => {
+  const event = buildEvent({ date: TODAY, isYearKnown: false });
+
+  expect(applyEdits(event, { reckoning: 'kadmi' }, TODAY)).toMatchObject({
+    date: '2024-07-16',
+    rojIndex: 1,
+    mahIndex: 1,
+  });
+});
+
+test('gives a one-time event the yearly Baj when it becomes a remembrance', () => {
+  expect(applyEdits({ ...EVENT, repeat: 'none' }, { type: 'remembrance' }, TODAY).repeat).toBe('yearlyParsi');
+});
+
+test.each([
+  { name: 'a stored birthday', stored: EVENT, expected: true },
+  {
+    name: 'a stored remembrance with no year',
+    stored: { ...EVENT, type: 'remembrance', isYearKnown: false },
+    expected: true,
+  },
+  { name: 'a stored remembrance', stored: { ...EVENT, type: 'remembrance' }, expected: false },
+])('isSunriseAnswerMissing is $expected for a date of death on $name', ({ stored, expected }) => {
+  expect(isSunriseAnswerMissing({ ...EVENT, type: 'remembrance' }, {}, stored)).toBe(expected);
+});
+
+describe('for any stored event', () => {
+  const fields = {
+    type: fc.constantFrom(...EVENT_TYPES),
+    repeat: fc.constantFrom(...EVENT_REPEATS),
+    reckoning: fc.constantFrom(...RECKONINGS),
+    date: fc.constantFrom('1980-07-16', '2024-03-20', '2024-08-12', TODAY),
+    isBeforeSunrise: fc.boolean(),
+  };
+  const storedEvent = fc.oneof(
+    fc.record({ ...fields, isYearKnown: fc.boolean(), monthlyRojIndex: fc.constant(19) }).map(buildEvent),
+    fc.constant(
+      buildEvent({ repeat: 'none', rojIndex: null, mahIndex: null, gathaIndex: null, monthlyRojIndex: 19 }),
+    ),
+  );
+  const parsiDay = fc.constantFrom(null, NAVROZE, { kind: 'gatha', gathaIndex: 6 });
+  const parameters = { seed: 1394, numRuns: 2000 };
+
+  test('no edit changes nothing', () => {
+    fc.assert(
+      fc.property(storedEvent, event => void expect(applyEdits(event, {}, TODAY)).toEqual(event)),
+      parameters,
+    );
+  });
+
+  test('any edits give a valid event', () => {
+    const property = fc.property(
+      storedEvent,
+      fc.record({ ...fields, parsiDay }, { requiredKeys: [] }),
+      (event, edits) => {
+        const editedEvent = applyEdits(event, edits, TODAY);
+
+        expect(parseEventContent(editedEvent)).toEqual(editedEvent);
+      },
+    );
+
+    fc.assert(property, parameters);
+  });
+});

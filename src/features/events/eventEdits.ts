@@ -1,0 +1,111 @@
+import type { IsoDate, ParsiDay } from '../../types/calendar';
+import { EVENT_REPEATS, type EventContent, type EventRepeat, type EventType } from '../../types/event';
+import type { Settings } from '../../types/settings';
+import { getDefaultReminders } from '../reminders/leadTimes';
+import { buildYearlessStart, computeParsiIndexes, convertToParsiIndexes, getEventParsiDay } from './eventDay';
+import { EVENT_DEFAULTS } from './eventSchema';
+import { isGregorianRepeat, isParsiRepeat } from './recurrence';
+
+type DerivedField = 'id' | 'rojIndex' | 'mahIndex' | 'gathaIndex' | 'isYearKnown' | 'observanceDateOverrides';
+
+/**
+ * Only the fields that the user has set in the editor. Every other field comes from the base event,
+ * so it keeps its stored value and follows a change that sync makes in the meantime.
+ */
+export type EventEdits = Partial<Omit<EventContent, DerivedField>> & {
+  /** The day when it is entered by Roj and Mah, or null when it is entered by Gregorian date. */
+  parsiDay?: ParsiDay | null;
+};
+
+type NewEventOptions = Pick<Settings, 'reckoning' | 'defaultReminderMinutes'> & {
+  id: string;
+  today: IsoDate;
+  initialValues?: Partial<EventContent>;
+};
+
+const DEFAULT_REPEATS: Record<EventType, EventRepeat> = {
+  birthday: 'yearlyGregorianAndParsi',
+  anniversary: 'yearlyGregorian',
+  navjote: 'yearlyGregorian',
+  remembrance: 'yearlyParsi',
+  custom: 'none',
+};
+
+/** Builds the base of a new event. Its repeat and reminders follow the type and time in `edits`. */
+export function buildNewEvent(options: NewEventOptions, edits: EventEdits): EventContent {
+  const { id, today, reckoning, defaultReminderMinutes, initialValues } = options;
+  const { type = 'birthday', time = null } = { ...initialValues, ...edits };
+  const event: EventContent = {
+    ...EVENT_DEFAULTS,
+    id,
+    title: '',
+    type: 'birthday',
+    date: today,
+    reckoning,
+    repeat: DEFAULT_REPEATS[type],
+    reminders: getDefaultReminders({ type, time }, defaultReminderMinutes),
+    ...initialValues,
+  };
+  return { ...event, ...convertToParsiIndexes(getEventParsiDay(event)) };
+}
+
+function isRojOnlyRepeat(repeat: EventRepeat): boolean {
+  return isParsiRepeat(repeat) && !isGregorianRepeat(repeat);
+}
+
+/** An imported Gregorian birthday can also lack its year, but it has a day and month. */
+export function isEnteredByRoj(event: EventContent): boolean {
+  return !event.isYearKnown && isRojOnlyRepeat(event.repeat);
+}
+
+/** Lists the repeats that suit `event`, and the one that `base` already has for the same kind of event. */
+export function listRepeatChoices(event: EventContent, base: EventContent): EventRepeat[] {
+  const followsRoj = event.type === 'remembrance' || !event.isYearKnown;
+  const isSameKind = event.type === base.type && event.isYearKnown === base.isYearKnown;
+  return EVENT_REPEATS.filter(
+    repeat => !followsRoj || isRojOnlyRepeat(repeat) || (isSameKind && repeat === base.repeat),
+  );
+}
+
+/** Returns the date fields that follow from `edits`. A stored Roj is kept until one of its inputs changes. */
+function deriveDateFields(base: EventContent, edits: EventEdits, today: IsoDate): Partial<EventContent> {
+  const { parsiDay, ...event } = { ...base, ...edits };
+  if (parsiDay) {
+    const repeat = isRojOnlyRepeat(event.repeat) ? event.repeat : 'yearlyParsi';
+    return { ...buildYearlessStart(parsiDay, event.reckoning, today), repeat };
+  }
+  const hasSameReckoning = event.reckoning === base.reckoning;
+  if (parsiDay === undefined && isEnteredByRoj(base)) {
+    return hasSameReckoning ? {} : buildYearlessStart(getEventParsiDay(base), event.reckoning, today);
+  }
+  const hasSameDay = event.date === base.date && event.isBeforeSunrise === base.isBeforeSunrise;
+  return {
+    isYearKnown: base.isYearKnown || parsiDay === null || event.date !== base.date,
+    ...(hasSameDay && hasSameReckoning ? {} : computeParsiIndexes(event)),
+  };
+}
+
+/** Returns `base` with `edits` and the fields that depend on them. The result is not yet validated. */
+export function applyEdits(base: EventContent, edits: EventEdits, today: IsoDate): EventContent {
+  const { parsiDay, ...event } = { ...base, ...edits, ...deriveDateFields(base, edits, today) };
+  const repeat = listRepeatChoices(event, base).includes(event.repeat) ? event.repeat : 'yearlyParsi';
+  return {
+    ...event,
+    repeat,
+    ...(isParsiRepeat(repeat) ? convertToParsiIndexes(getEventParsiDay(event)) : {}),
+  };
+}
+
+/** Every observance depends on whether a death was before sunrise, so the editor assumes no answer. */
+export function isSunriseAnswerMissing(
+  event: EventContent,
+  edits: EventEdits,
+  storedEvent?: EventContent,
+): boolean {
+  const hasDateOfDeath = ({ type, isYearKnown }: EventContent) => type === 'remembrance' && isYearKnown;
+  const isAnswered =
+    edits.isBeforeSunrise !== undefined ||
+    event.isBeforeSunrise ||
+    (storedEvent !== undefined && hasDateOfDeath(storedEvent));
+  return hasDateOfDeath(event) && !isAnswered;
+}

@@ -1,0 +1,89 @@
+import { Button } from '../../components/atoms/Button';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
+import { Field } from '../../components/molecules/Field';
+import { getEventParsiDay } from '../../features/events/eventDay';
+import { isEnteredByRoj } from '../../features/events/eventEdits';
+import { useSetting } from '../../hooks/useSettings';
+import type { EventType } from '../../types/event';
+import { DateField } from '../shared/DateField';
+import { ParsiDayFields, ReckoningField } from '../shared/ParsiDayFields';
+import { SunriseSwitch } from '../shared/SunriseSwitch';
+import { DayPreview } from './DayPreview';
+import type { EventForm } from './useEventForm';
+
+const DATE_LABELS: Partial<Record<EventType, string>> = {
+  birthday: 'Date of birth',
+  remembrance: 'Date of passing',
+};
+
+const SUNRISE_QUESTION = 'Was it before sunrise?';
+const SUNRISE_OPTIONS = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
+
+function GregorianFields({ form: { event, base, errors, sunriseAnswer, editFields } }: { form: EventForm }) {
+  const isRemembrance = event.type === 'remembrance';
+  const isSunriseRelevant = event.type === 'birthday' || event.isBeforeSunrise || base.isBeforeSunrise;
+  const setBeforeSunrise = (isBeforeSunrise: boolean) => editFields({ isBeforeSunrise });
+  return (
+    <>
+      <DateField
+        label={DATE_LABELS[event.type] ?? 'Date'}
+        hint={isRemembrance ? 'The date in the place where it happened.' : undefined}
+        error={errors.date}
+        value={event.date}
+        onChange={date => editFields({ date })}
+      />
+      {isRemembrance ? (
+        <Field
+          label={SUNRISE_QUESTION}
+          hint="Between midnight and sunrise, it is still the previous day’s Roj."
+          error={errors.isBeforeSunrise}
+        >
+          <ChipGroup
+            label={SUNRISE_QUESTION}
+            options={SUNRISE_OPTIONS}
+            value={sunriseAnswer}
+            onChange={setBeforeSunrise}
+          />
+        </Field>
+      ) : (
+        isSunriseRelevant && <SunriseSwitch value={event.isBeforeSunrise} onChange={setBeforeSunrise} />
+      )}
+    </>
+  );
+}
+
+/** The day of the event, entered by Gregorian date or by Roj and Mah. */
+export function DayFields({ form }: { form: EventForm }) {
+  const { event, base, errors, sunriseAnswer, editFields } = form;
+  const appReckoning = useSetting('reckoning');
+  const isByRoj = isEnteredByRoj(event);
+  const usesOtherReckoning = [appReckoning, base.reckoning, event.reckoning].some(
+    reckoning => reckoning !== 'shenshai',
+  );
+  return (
+    <>
+      {isByRoj ? (
+        <ParsiDayFields
+          value={getEventParsiDay(event)}
+          reckoning={event.reckoning}
+          error={errors.rojIndex}
+          onChange={parsiDay => editFields({ parsiDay })}
+        />
+      ) : (
+        <GregorianFields form={form} />
+      )}
+      {(isByRoj || usesOtherReckoning) && (
+        <ReckoningField value={event.reckoning} onChange={reckoning => editFields({ reckoning })} />
+      )}
+      {sunriseAnswer !== null && <DayPreview event={event} />}
+      <Button
+        label={isByRoj ? 'Enter by date' : 'Enter by Roj and Mah'}
+        variant="secondary"
+        onPress={() => editFields({ parsiDay: isByRoj ? null : getEventParsiDay(event) })}
+      />
+    </>
+  );
+}

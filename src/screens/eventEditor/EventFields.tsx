@@ -1,0 +1,102 @@
+import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
+import { TextField } from '../../components/molecules/TextField';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { EVENT_TYPE_NAMES } from '../../features/events/occurrenceLabel';
+import { spacing } from '../../theme/metrics';
+import { EVENT_TYPES, type EventContent, type EventType } from '../../types/event';
+import { DayFields } from './DayFields';
+import { RemindersField } from './RemindersField';
+import { RepeatFields } from './RepeatFields';
+import { TimeFields } from './TimeFields';
+import type { EventForm } from './useEventForm';
+import { useScrollToError } from './useScrollToError';
+
+type FieldGroup = { fields: (keyof EventContent)[]; Component: ComponentType<{ form: EventForm }> };
+
+const TYPE_OPTIONS = EVENT_TYPES.map(value => ({
+  value,
+  label: value === 'custom' ? 'Custom' : EVENT_TYPE_NAMES[value],
+}));
+
+const TITLE_PLACEHOLDERS: Record<EventType, string> = {
+  birthday: 'Whose birthday?',
+  anniversary: 'Whose anniversary?',
+  navjote: 'Whose Navjote?',
+  remembrance: 'Name of the departed',
+  custom: 'What is the occasion?',
+};
+
+function TitleField({ form: { event, errors, editFields } }: { form: EventForm }) {
+  return (
+    <TextField
+      label="Title"
+      placeholder={TITLE_PLACEHOLDERS[event.type]}
+      autoCapitalize="words"
+      autoCorrect={false}
+      returnKeyType="done"
+      value={event.title}
+      error={errors.title}
+      onChangeText={title => editFields({ title })}
+    />
+  );
+}
+
+function NotesField({ form: { event, errors, editFields } }: { form: EventForm }) {
+  return (
+    <TextField
+      label="Notes"
+      placeholder="Optional"
+      multiline
+      value={event.notes}
+      error={errors.notes}
+      onChangeText={notes => editFields({ notes })}
+    />
+  );
+}
+
+/** In screen order. `fields` are those whose errors the group shows. */
+const FIELD_GROUPS: FieldGroup[] = [
+  { fields: ['title'], Component: TitleField },
+  { fields: ['date', 'rojIndex', 'isBeforeSunrise'], Component: DayFields },
+  { fields: ['monthlyRojIndex'], Component: RepeatFields },
+  { fields: ['time', 'timeZone'], Component: TimeFields },
+  { fields: ['reminders'], Component: RemindersField },
+  { fields: ['notes'], Component: NotesField },
+];
+
+/** The scrolling body of the editor. `children` follow the last field. */
+export function EventFields({ form, children }: { form: EventForm; children: ReactNode }) {
+  const { event, errors, editFields } = form;
+  const { scrollRef, contentRef, errorRef } = useScrollToError(form);
+  // The observances of a remembrance are at different times of day, so one time would mislead.
+  const hidesTime = event.type === 'remembrance' && event.time === null;
+  const groups = FIELD_GROUPS.filter(({ fields }) => !(hidesTime && fields.includes('time')));
+  const firstInvalidGroup = groups.find(({ fields }) => fields.some(field => errors[field]));
+  return (
+    <ScrollContent ref={scrollRef}>
+      <View ref={contentRef} collapsable={false} style={styles.fields}>
+        <ChipGroup
+          label="Type"
+          options={TYPE_OPTIONS}
+          value={event.type}
+          onChange={type => editFields({ type })}
+        />
+        {groups.map(group => (
+          <View
+            key={group.fields[0]}
+            ref={group === firstInvalidGroup ? errorRef : undefined}
+            collapsable={false}
+            style={styles.fields}
+          >
+            <group.Component form={form} />
+          </View>
+        ))}
+      </View>
+      {children}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: spacing.md } });

@@ -1,0 +1,73 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { IconButton } from '../../components/atoms/IconButton';
+import { Field } from '../../components/molecules/Field';
+import { OptionSheet } from '../../components/organisms/OptionSheet';
+import { MAX_REMINDER_COUNT } from '../../features/events/eventLimits';
+import { formatLeadTime, getTiming, LEAD_TIMES } from '../../features/reminders/leadTimes';
+import { spacing } from '../../theme/metrics';
+import { PermissionNotice } from '../notifications/PermissionNotice';
+import type { EventForm } from './useEventForm';
+
+export function RemindersField({ form: { event, errors, editFields } }: { form: EventForm }) {
+  const [isAdding, setIsAdding] = useState(false);
+  const { reminders } = event;
+  const timing = getTiming(event);
+  const buildOption = (value: number) => ({ value, label: formatLeadTime(value, timing) });
+  return (
+    <>
+      <Field
+        label="Reminders"
+        hint={
+          reminders.length === MAX_REMINDER_COUNT
+            ? `An event has up to ${MAX_REMINDER_COUNT} reminders.`
+            : undefined
+        }
+        error={errors.reminders}
+      >
+        {reminders.map(buildOption).map(({ value, label }) => (
+          <Card key={value} style={styles.reminder}>
+            <AppText variant="bodyStrong" style={styles.label}>
+              {label}
+            </AppText>
+            <IconButton
+              icon={X}
+              label={`Remove reminder: ${label}`}
+              onPress={() => editFields({ reminders: reminders.filter(minutes => minutes !== value) })}
+            />
+          </Card>
+        ))}
+        {reminders.length < MAX_REMINDER_COUNT && (
+          <Button label="Add a reminder" icon={Plus} variant="text" onPress={() => setIsAdding(true)} />
+        )}
+      </Field>
+      {reminders.length > 0 && <PermissionNotice />}
+      {isAdding && (
+        <OptionSheet
+          title="Remind me"
+          options={LEAD_TIMES[timing].filter(minutes => !reminders.includes(minutes)).map(buildOption)}
+          value={null}
+          onSelect={minutes =>
+            editFields({ reminders: [...reminders, minutes].sort((first, second) => second - first) })
+          }
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reminder: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xxs,
+    paddingRight: spacing.xxs,
+  },
+  label: { flex: 1 },
+});

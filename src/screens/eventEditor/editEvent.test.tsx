@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+import { buildEvent } from '../../../dev/sampleEvents';
+import { getStoredEvents, launchOnEvent } from '../../../tests/support/eventActions';
+import { enterText, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+
+const EVENT = buildEvent();
+
+async function startEditing(event = EVENT) {
+  const app = await launchOnEvent(event);
+  await pressButton('Edit');
+  return app;
+}
+
+test('keeps every field that was not touched', async () => {
+  const event = buildEvent({
+    type: 'remembrance',
+    reckoning: 'kadmi',
+    rojIndex: 7,
+    mahIndex: 3,
+    time: '05:15',
+    timeZone: 'Europe/London',
+    reminders: [7, 4321],
+    notes: ' Book the Agiary\n',
+    observanceDateOverrides: { dasmu: '1964-08-30' },
+  });
+  const { runtime } = await startEditing(event);
+
+  await enterText('Title', 'Rustom Mama');
+  await pressButton('Save');
+
+  expect(getStoredEvents(runtime)).toMatchObject([{ ...event, title: 'Rustom Mama' }]);
+});
+
+test('merges a change that was stored while the editor was open', async () => {
+  const { runtime } = await startEditing();
+  const syncedEvent = buildEvent({ id: EVENT.id, date: '1965-01-02', notes: 'From the other phone' });
+
+  await enterText('Title', 'Rustom Mama');
+  await runAndSettle(() => runtime.eventStore.saveEvents([syncedEvent]));
+  await pressButton('Save');
+
+  expect(getStoredEvents(runtime)).toMatchObject([{ ...syncedEvent, title: 'Rustom Mama' }]);
+});
+
+test('restores an event that was deleted while the editor was open', async () => {
+  const { runtime } = await startEditing();
+  await enterText('Title', 'Rustom Mama');
+  await runAndSettle(() => runtime.eventStore.deleteEvent(EVENT.id));
+  expect(screen.getByText(/Saving brings it back/)).toBeOnTheScreen();
+
+  await pressButton('Save');
+
+  expect(getStoredEvents(runtime)).toMatchObject([{ ...EVENT, title: 'Rustom Mama' }]);
+});
+
+test('removes the zone with the time', async () => {
+  const { runtime } = await startEditing(buildEvent({ time: '18:30', timeZone: 'Europe/London' }));
+
+  await pressButton('Remove the time');
+  await pressButton('Save');
+
+  expect(getStoredEvents(runtime)).toMatchObject([{ time: null, timeZone: null }]);
+});
+
+test('leaves without asking after a change is undone', async () => {
+  await startEditing();
+
+  await enterText('Title', 'Other');
+  await enterText('Title', EVENT.title);
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+});
+
+test('keeps the event when deletion is not confirmed', async () => {
+  const { runtime } = await startEditing();
+
+  await pressButton('Delete event');
+  await pressButton('Keep it');
+
+  expect(getStoredEvents(runtime)).toHaveLength(1);
+});
+
+test('reports a failed deletion', async () => {
+  const { runtime, services } = await startEditing();
+  services.storage.failures.write = true;
+
+  await pressButton('Delete event');
+  await pressButton('Delete');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be deleted/);
+  expect(getStoredEvents(runtime)).toHaveLength(1);
+});

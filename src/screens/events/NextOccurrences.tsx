@@ -1,0 +1,37 @@
+import { AppText } from '../../components/atoms/AppText';
+import { DateBadge } from '../../components/atoms/Badge';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Section } from '../../components/molecules/Section';
+import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
+import { formatUpcomingDate } from '../../features/events/eventText';
+import { formatOccurrenceLabel } from '../../features/events/occurrenceLabel';
+import { listNextOccurrences } from '../../features/events/recurrence';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useClock';
+import type { EventContent } from '../../types/event';
+
+const OCCURRENCE_COUNT = 5;
+
+export function NextOccurrences({ event }: { event: EventContent }) {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const occurrences = listNextOccurrences(event, today, OCCURRENCE_COUNT);
+  return (
+    <Section title="Next dates">
+      {occurrences.map(occurrence => (
+        <ListRow
+          key={getOccurrenceKey(occurrence)}
+          leading={<DateBadge date={occurrence.date} color="personalEvent" />}
+          title={formatOccurrenceLabel(occurrence)}
+          subtitle={formatUpcomingDate(occurrence.date, today)}
+          onPress={() => navigation.navigate('DayDetail', { date: occurrence.date })}
+        />
+      ))}
+      {occurrences.length === 0 && (
+        <AppText color="textSecondary">
+          This day has passed. To mark it every year, tap Edit and choose a repeat.
+        </AppText>
+      )}
+    </Section>
+  );
+}

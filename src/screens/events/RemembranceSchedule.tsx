@@ -1,0 +1,52 @@
+import Share from 'lucide-react-native/icons/share-2';
+import { useMemo } from 'react';
+import { Notice } from '../../components/molecules/Notice';
+import { Section } from '../../components/molecules/Section';
+import { getMonthlyRojIndex } from '../../features/events/eventDay';
+import { buildSchedule, formatScheduleText, PRIEST_ADVICE } from '../../features/events/remembranceSchedule';
+import { useToday } from '../../hooks/useClock';
+import { useSetting } from '../../hooks/useSettings';
+import { useShareText } from '../../hooks/useShareText';
+import type { EventContent } from '../../types/event';
+import { ObservanceRow } from './ObservanceRow';
+
+export function RemembranceSchedule({ event, onEdit }: { event: EventContent; onEdit(): void }) {
+  const today = useToday();
+  const script = useSetting('nameScript');
+  const shareText = useShareText();
+  const sections = useMemo(() => buildSchedule(event, today), [event, today]);
+  const nextDate = sections
+    .flatMap(({ observances }) => observances.map(({ date }) => date))
+    .sort()
+    .find(date => date >= today);
+  return (
+    <>
+      {event.isYearKnown && getMonthlyRojIndex(event) === null && (
+        <Notice
+          message="A Gatha day has no Roj. Choose the Roj that your family keeps, to see Masiso, Chhamsi and the monthly Roj."
+          action={{ label: 'Choose the Roj', onPress: onEdit }}
+        />
+      )}
+      <Notice
+        message={`${PRIEST_ADVICE} Tap a date to change it.`}
+        action={{
+          label: 'Share the dates',
+          icon: Share,
+          onPress: () => shareText(formatScheduleText(event, today, script)),
+        }}
+      />
+      {sections.map(({ title, observances }) => (
+        <Section key={title} title={title}>
+          {observances.map(observance => (
+            <ObservanceRow
+              key={observance.id}
+              event={event}
+              observance={observance}
+              isNext={observance.date === nextDate}
+            />
+          ))}
+        </Section>
+      ))}
+    </>
+  );
+}

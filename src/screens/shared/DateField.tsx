@@ -1,0 +1,28 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { FieldProps } from '../../components/molecules/Field';
+import { PickerField } from '../../components/molecules/PickerField';
+import { formatDate } from '../../features/calendar/dateFormat';
+import type { IsoDate } from '../../types/calendar';
+import { useDateTimePicker } from './useDateTimePicker';
+
+type Props = FieldProps & { value: IsoDate; onChange(date: IsoDate): void };
+
+export function DateField({ value, onChange, ...fieldProps }: Props) {
+  const { openPicker, pickerSheet } = useDateTimePicker({
+    title: fieldProps.label,
+    mode: 'date',
+    value,
+    onPick: onChange,
+  });
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        icon={CalendarDays}
+        valueText={formatDate(value, 'long')}
+        onPress={openPicker}
+      />
+      {pickerSheet}
+    </>
+  );
+}
