@@ -1,5 +1,61 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { Button } from '../../components/atoms/Button';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Section } from '../../components/molecules/Section';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { RECKONING_NAMES } from '../../data/names';
+import { formatDate } from '../../features/calendar/dateFormat';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { StackScreen } from '../shared/StackScreen';
+import { ToGregorianPanel } from './ToGregorianPanel';
+import { ToParsiPanel } from './ToParsiPanel';
+import { useConverter } from './useConverter';
+
+const DIRECTION_OPTIONS = [
+  { value: 'toParsi', label: 'Date to Roj' },
+  { value: 'toGregorian', label: 'Roj to date' },
+] as const;
 
 export function ConverterScreen() {
-  return <StackScreen title="Converter">{null}</StackScreen>;
+  const { navigate } = useAppNavigation();
+  const converter = useConverter();
+  const { input, nextDates, eventStart, updateInput } = converter;
+  return (
+    <StackScreen
+      title="Date converter"
+      footer={
+        <Button
+          label="Save as event"
+          icon={CalendarPlus}
+          isDisabled={eventStart === null}
+          onPress={() => navigate('EventEditor', { initialValues: { ...eventStart, repeat: 'yearlyParsi' } })}
+        />
+      }
+    >
+      <ScrollContent keyboardDismissMode="on-drag">
+        <ChipGroup
+          label="Direction"
+          options={DIRECTION_OPTIONS}
+          value={input.direction}
+          onChange={direction => updateInput({ direction })}
+        />
+        {input.direction === 'toParsi' ? (
+          <ToParsiPanel converter={converter} />
+        ) : (
+          <ToGregorianPanel converter={converter} />
+        )}
+        <Section title={`Next five ${RECKONING_NAMES[input.reckoning]} dates`}>
+          {nextDates.map(date => (
+            <ListRow
+              key={date}
+              title={formatDate(date, 'long')}
+              subtitle={formatDate(date, 'weekday')}
+              onPress={() => navigate('DayDetail', { date })}
+            />
+          ))}
+        </Section>
+      </ScrollContent>
+    </StackScreen>
+  );
 }

@@ -1,0 +1,62 @@
+import { AppText } from '../../components/atoms/AppText';
+import { Card } from '../../components/atoms/Card';
+import { TextField } from '../../components/molecules/TextField';
+import { formatDate } from '../../features/calendar/dateFormat';
+import { convertToParsiDate, countGathaDays } from '../../features/calendar/parsiDate';
+import { formatParsiDate } from '../../features/calendar/parsiNames';
+import { GREGORIAN_YEARS, PARSI_YEARS } from '../../features/calendar/yearLookup';
+import { useSetting } from '../../hooks/useSettings';
+import type { IsoDate, ParsiDay, Reckoning } from '../../types/calendar';
+import { ParsiDayFields, ReckoningField } from '../shared/ParsiDayFields';
+import type { Converter } from './useConverter';
+
+const YEAR_ERROR = `Enter a year from ${GREGORIAN_YEARS.min} to ${GREGORIAN_YEARS.max}, or from ${PARSI_YEARS.min} to ${PARSI_YEARS.max} YZ.`;
+
+function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; reckoning: Reckoning }) {
+  const script = useSetting('nameScript');
+  const parsiDate = convertToParsiDate(date, reckoning);
+  const isDayMissing = day.kind === 'gatha' && day.gathaIndex > countGathaDays(parsiDate.year, reckoning);
+  return (
+    <Card accessible aria-live="polite" fill="accentFill">
+      <AppText variant="heading" color="onAccentFill">
+        {formatDate(date, 'full')}
+      </AppText>
+      <AppText variant="secondary" color="onAccentFill">
+        {formatParsiDate(parsiDate, script)}
+      </AppText>
+      {isDayMissing && (
+        <AppText variant="secondaryStrong" color="onAccentFill">
+          That year has no sixth Gatha day, so the fifth is kept.
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+export function ToGregorianPanel({ converter }: { converter: Converter }) {
+  const { input, day, datesInYear, nextDates, updateInput } = converter;
+  const resultDates = datesInYear?.length === 0 ? nextDates.slice(0, 1) : datesInYear;
+  return (
+    <>
+      <ParsiDayFields
+        value={day}
+        reckoning={input.reckoning}
+        onChange={nextDay => updateInput({ day: nextDay })}
+      />
+      <TextField
+        label="Year"
+        placeholder="Optional"
+        hint="Gregorian or Parsi, such as 1964 or 1334."
+        error={datesInYear === null ? YEAR_ERROR : undefined}
+        inputMode="numeric"
+        returnKeyType="done"
+        value={input.yearText}
+        onChangeText={yearText => updateInput({ yearText })}
+      />
+      {resultDates?.map(date => (
+        <DateResult key={date} date={date} day={day} reckoning={input.reckoning} />
+      ))}
+      <ReckoningField value={input.reckoning} onChange={reckoning => updateInput({ reckoning })} />
+    </>
+  );
+}

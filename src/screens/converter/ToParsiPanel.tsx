@@ -1,0 +1,49 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/atoms/Icon';
+import { ListRow } from '../../components/molecules/ListRow';
+import { RECKONING_NAMES } from '../../data/names';
+import { convertToParsiDate } from '../../features/calendar/parsiDate';
+import { formatParsiDay } from '../../features/calendar/parsiNames';
+import { getSunriseDate } from '../../features/events/eventDay';
+import { joinDetails } from '../../features/text';
+import { useSetting } from '../../hooks/useSettings';
+import { spacing } from '../../theme/metrics';
+import { RECKONINGS } from '../../types/calendar';
+import { DateField } from '../shared/DateField';
+import { SunriseSwitch } from '../shared/SunriseSwitch';
+import type { Converter } from './useConverter';
+
+/** Shows a Gregorian date in every reckoning. The selected one gives the next dates and the saved event. */
+export function ToParsiPanel({ converter: { input, updateInput } }: { converter: Converter }) {
+  const script = useSetting('nameScript');
+  return (
+    <>
+      <DateField label="Date" value={input.date} onChange={date => updateInput({ date })} />
+      <SunriseSwitch
+        value={input.isBeforeSunrise}
+        onChange={isBeforeSunrise => updateInput({ isBeforeSunrise })}
+      />
+      <View role="radiogroup" aria-label="Reckoning" style={styles.results}>
+        {RECKONINGS.map(reckoning => {
+          const parsiDate = convertToParsiDate(getSunriseDate(input), reckoning);
+          const isSelected = reckoning === input.reckoning;
+          return (
+            <ListRow
+              key={reckoning}
+              role="radio"
+              aria-checked={isSelected}
+              title={formatParsiDay(parsiDate, script)}
+              subtitle={joinDetails(`${parsiDate.year} YZ`, RECKONING_NAMES[reckoning])}
+              isHighlighted={isSelected}
+              trailing={isSelected && <Icon icon={Check} color="onBrandFill" />}
+              onPress={() => updateInput({ reckoning })}
+            />
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ results: { gap: spacing.xs } });
