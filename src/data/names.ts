@@ -10,7 +10,6 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Hormazd',
     gujarati: 'હોરમઝદ',
-    hyphenated: 'Hor-\nmazd',
     searchAliases: ['Hormuzd', 'Hormuz', 'Ohrmazd', 'Dadar Hormazd', 'Hormasd', 'Hormaz', 'Ahuramazda'],
   },
   { english: 'Bahman', gujarati: 'બહમન', searchAliases: ['Behman', 'Boman', 'Vohuman', 'Bamman', 'Bahaman'] },
@@ -61,7 +60,6 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Amardad',
     gujarati: 'અમરદાદ',
-    hyphenated: 'Amar-\ndad',
     searchAliases: ['Amerdad', 'Amurdad', 'Amordad', 'Amardaad', 'Mordad'],
   },
   {

@@ -12,7 +12,7 @@ export const typography = {
   secondary: { ...MEDIUM, fontSize: 15, lineHeight: 22 },
   secondaryStrong: { ...BOLD, fontSize: 15, lineHeight: 22 },
   label: { ...BOLD, fontSize: 12, lineHeight: 18 },
-  cell: { ...MEDIUM, fontSize: 10, lineHeight: 13 },
+  cell: { ...MEDIUM, fontSize: 10, lineHeight: 15 },
 };
 
 export type TextVariant = keyof typeof typography;

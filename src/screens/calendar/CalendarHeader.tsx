@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
-import { Chip } from '../../components/atoms/Chip';
+
 import { Icon } from '../../components/atoms/Icon';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
@@ -21,8 +21,7 @@ type Props = {
   mahSpan: string;
   unit: PageUnit;
   onChangeUnit(unit: PageUnit): void;
-  /** Null returns to today. */
-  onChangeDate(date: IsoDate | null): void;
+  onChangeDate(date: IsoDate): void;
   onStep(pageCount: number): void;
 };
 
@@ -52,9 +51,9 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
       </Touchable>
       <Row canWrap style={styles.controls}>
         <ChipGroup label="View" options={UNIT_OPTIONS} value={unit} onChange={onChangeUnit} />
-        <Row style={styles.stepper}>
+        <Row>
           <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => onStep(-1)} />
-          <Chip label="Today" onPress={() => onChangeDate(null)} />
+
           <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => onStep(1)} />
         </Row>
       </Row>
@@ -70,5 +69,4 @@ const styles = StyleSheet.create({
   titleButton: { borderRadius: radius.sm },
   title: { flexShrink: 1 },
   controls: { justifyContent: 'space-between' },
-  stepper: { gap: spacing.xxs },
 });

@@ -1,9 +1,11 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { Chip } from '../../components/atoms/Chip';
 import { Section } from '../../components/molecules/Section';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import { SwipePager } from '../../components/organisms/SwipePager';
 import type { Occurrence } from '../../features/agenda/occurrences';
+import { isInRange } from '../../features/calendar/isoDate';
 import { formatMahSpan, listPageOccurrences } from '../../features/calendarPage/calendarDays';
 import { addPages, getPageRange, type PageUnit } from '../../features/calendarPage/pageRange';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -30,7 +32,8 @@ export function CalendarScreen() {
   const [unit, setUnit] = useState<PageUnit>(fontScale >= LARGE_FONT_SCALE ? 'week' : 'month');
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const date = selectedDate ?? today;
-  const days = useCalendarDays(getPageRange(date, unit));
+  const range = getPageRange(date, unit);
+  const days = useCalendarDays(range);
   // The list is below the grid, so it renders after it.
   const occurrences = useDeferredValue(
     useMemo(() => (unit === 'month' ? listPageOccurrences(days) : []), [days, unit]),
@@ -40,7 +43,9 @@ export function CalendarScreen() {
   const Page = unit === 'month' ? MonthGrid : WeekList;
 
   return (
-    <TabScreen>
+    <TabScreen
+      actions={!isInRange(today, range) && <Chip label="Today" onPress={() => setSelectedDate(null)} />}
+    >
       <ListContent
         data={occurrences}
         renderItem={renderOccurrence}

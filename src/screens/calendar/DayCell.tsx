@@ -15,7 +15,7 @@ export type DayProps = {
   onOpen(date: IsoDate): void;
 };
 
-export function DayCell({ day, isToday, script, onOpen }: DayProps) {
+export function DayCell({ day, isToday, script, onOpen, nameSize }: DayProps & { nameSize: number }) {
   const name = getDayNameRecord(day.parsiDate);
   const tint = isAgiaryDay(day) ? 'surfacePressed' : undefined;
   return (
@@ -34,7 +34,7 @@ export function DayCell({ day, isToday, script, onOpen }: DayProps) {
         color={isToday ? 'onBrandFill' : 'textSecondary'}
         isCentered
         maxFontSizeMultiplier={1}
-        style={styles.name}
+        style={[styles.name, { fontSize: nameSize }]}
       >
         {script === 'english' ? (name.hyphenated ?? name.english) : name[script]}
       </AppText>
@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs,
     borderRadius: radius.sm,
   },
-  name: { flexGrow: 1, alignSelf: 'stretch', letterSpacing: -0.2 },
+  name: { flexGrow: 1, alignSelf: 'stretch', marginHorizontal: -1, letterSpacing: -0.2 },
   markers: { height: 12, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

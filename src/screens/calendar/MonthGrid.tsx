@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Row';
@@ -47,7 +47,15 @@ const Legend = memo(function Legend() {
   );
 });
 
+/** The longest line of a Roj name fits its cell at font size 10 on a screen that is 320 wide. */
+const SCREEN_WIDTH_PER_FONT_SIZE = 32;
+const MAX_NAME_SIZE = 12;
+
 export function MonthGrid({ days, today, ...dayProps }: PageProps) {
+  const nameSize = Math.min(
+    MAX_NAME_SIZE,
+    Math.floor(useWindowDimensions().width / SCREEN_WIDTH_PER_FONT_SIZE),
+  );
   const leadingCellCount = getWeekdayIndex(getItemAt(days, 0).date);
   const weekCount = Math.ceil((leadingCellCount + days.length) / DAYS_PER_WEEK);
   return (
@@ -72,7 +80,7 @@ export function MonthGrid({ days, today, ...dayProps }: PageProps) {
             const day = days[weekIndex * DAYS_PER_WEEK + weekdayIndex - leadingCellCount];
             // Keyed by position, so that a change of month updates the cells and mounts few.
             return day ? (
-              <DayCell key={name} day={day} isToday={day.date === today} {...dayProps} />
+              <DayCell key={name} day={day} isToday={day.date === today} nameSize={nameSize} {...dayProps} />
             ) : (
               <View key={name} style={styles.column} />
             );

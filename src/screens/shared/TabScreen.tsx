@@ -16,8 +16,8 @@ export function TabScreen({ actions, children }: { actions?: ReactNode; children
       <Row style={styles.header}>
         <CityButton />
         <Row>
-          <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
           {actions}
+          <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
         </Row>
       </Row>
       {children}
