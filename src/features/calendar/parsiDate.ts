@@ -1,6 +1,6 @@
 import type { IsoDate, ParsiDate, ParsiDay, Reckoning } from '../../types/calendar';
 import { DAY_MS } from './durations';
-import { convertFromEpochDay, convertToEpochDay, getYear } from './isoDate';
+import { convertFromEpochDay, convertToEpochDay, getYear, isIsoDate } from './isoDate';
 
 export const ROJ_COUNT = 30;
 export const MAH_COUNT = 12;
@@ -39,11 +39,11 @@ export function countGathaDays(year: number, reckoning: Reckoning): number {
 
 /** Returns the Parsi date that begins at sunrise on `date`. */
 export function convertToParsiDate(date: IsoDate, reckoning: Reckoning): ParsiDate {
+  if (!isIsoDate(date)) {
+    throw new RangeError(`date (${date}) must be an existing date in the form YYYY-MM-DD`);
+  }
   const year = getParsiYear(date, reckoning);
   const dayOffset = convertToEpochDay(date) - getNewYearEpochDay(year, reckoning);
-  if (!Number.isInteger(dayOffset)) {
-    throw new RangeError(`date (${date}) must have the form YYYY-MM-DD`);
-  }
   if (dayOffset >= ROJ_DAYS_PER_YEAR) {
     return { kind: 'gatha', year, gathaIndex: dayOffset - ROJ_DAYS_PER_YEAR + 1 };
   }

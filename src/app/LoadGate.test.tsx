@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { buildEvent } from '../../dev/sampleEvents';
+import { seedStorage } from '../../dev/seedStorage';
+import { pressButton, renderApp, restartApp } from '../../tests/support/launchApp';
+import { createAppRuntime } from '../runtime/createAppRuntime';
+
+async function createSeededServices() {
+  const services = createFakeServices();
+  await seedStorage(services, { events: [buildEvent({ title: 'Freny' })] });
+  return services;
+}
+
+test('shows a failed read as an error, and the events after a retry', async () => {
+  const services = await createSeededServices();
+  services.storage.failures.read = true;
+  await renderApp(services);
+  expect(screen.getByText('Divo could not open your data')).toBeOnTheScreen();
+
+  services.storage.failures.read = false;
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Freny')).toBeOnTheScreen();
+});
+
+test('asks for an update and writes nothing when the data has a newer version', async () => {
+  const services = await createSeededServices();
+  services.storage.entries.set('settings', '{"version":2,"data":{}}');
+  const expectedEntries = new Map(services.storage.entries);
+
+  await renderApp(services);
+
+  expect(screen.getByText('Please update Divo')).toBeOnTheScreen();
+  expect(services.storage.entries).toEqual(expectedEntries);
+});
+
+test('reports an event that a headless task quarantined', async () => {
+  const services = await createSeededServices();
+  services.storage.entries.set('event:corrupt', '{"version":1,"da');
+  await createAppRuntime(services).runBackgroundFetch();
+
+  await renderApp(services);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/1 saved event could not be read/);
+});
+
+test('does not repeat an acknowledged quarantine report', async () => {
+  const services = await createSeededServices();
+  services.storage.entries.set('event:corrupt', '{"version":1,"da');
+  await renderApp(services);
+  await pressButton('OK');
+
+  await restartApp(services);
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});

@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { buildEvent } from '../../../dev/sampleEvents';
+import { setFontScale } from '../../../tests/support/fontScale';
+import {
+  enterText,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '../../../tests/support/launchApp';
+
+async function openCalendar(options) {
+  const app = await launchApp(options);
+  await openTab('Calendar');
+  return app;
+}
+
+function listDayButtons() {
+  return screen.getAllByLabelText(/^\w+day, \d+ \w+ \d{4}/);
+}
+
+async function submitMonth(month, year) {
+  await pressButton(/^August 2024/);
+  await pressControl('radio', month);
+  await enterText('Year', year);
+  await pressButton('Show month');
+}
+
+test('acceptance check 2: shows Vahishtoisht and Pateti in Day Detail for 2025-08-14', async () => {
+  await openCalendar({ now: '2025-08-01T10:00+05:30' });
+
+  await pressButton(/^Thursday, 14 August 2025/);
+
+  expect(screen.getByRole('button', { name: 'Gatha Vahishtoisht, 1394 YZ' })).toBeOnTheScreen();
+  expect(screen.getByText('Pateti')).toBeOnTheScreen();
+});
+
+test('labels a cell with its Roj, festivals and events', async () => {
+  await openCalendar({ events: [buildEvent({ date: '2024-08-15' })] });
+
+  expect(
+    screen.getByLabelText(
+      'Thursday, 15 August 2024, Roj Hormazd, Mah Farvardin, Navroze, Agiary day, 1 event, today',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('marks Amas and Poonam', async () => {
+  await openCalendar();
+
+  expect(screen.getByLabelText(/^Sunday, 4 August.*Amas$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Monday, 19 August.*Poonam$/)).toBeOnTheScreen();
+});
+
+test('lists a multi-day festival once under the grid', async () => {
+  await openCalendar();
+
+  expect(screen.getAllByText('Muktad')).toHaveLength(1);
+});
+
+test.each([
+  [-120, 'September 2024'],
+  [120, 'July 2024'],
+  [-20, 'August 2024'],
+])('after a swipe of %i shows %s', async (translationX, expectedTitle) => {
+  await openCalendar();
+
+  await runAndSettle(() => fireGestureHandler(getByGestureTestId('page-swipe'), [{ translationX }]));
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('steps the week view by seven days from Sunday', async () => {
+  await openCalendar();
+  await pressControl('radio', 'Week');
+
+  await pressButton('Next week');
+
+  expect(listDayButtons()).toHaveLength(7);
+  expect(listDayButtons()[0]).toHaveAccessibleName(/^Sunday, 18 August 2024/);
+});
+
+test('opens on the week view at a large text size', async () => {
+  setFontScale(2);
+
+  await openCalendar();
+
+  expect(listDayButtons()).toHaveLength(7);
+});
+
+test('jumps to a chosen month and back to today', async () => {
+  await openCalendar();
+
+  await submitMonth('Jul', ' 1969 ');
+  expect(screen.getByLabelText(/^Sunday, 27 July 1969, Roj Ardibehesht, Mah Aspandarmad/)).toBeOnTheScreen();
+
+  await pressButton('Today');
+  expect(screen.getByText('August 2024')).toBeOnTheScreen();
+});
+
+test('rejects a year outside the selectable range', async () => {
+  await openCalendar();
+
+  await submitMonth('Jul', '69');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a year from 1900 to 2100.');
+});
+
+test('shares a day as text, without personal events', async () => {
+  const { services } = await openCalendar({ events: [buildEvent({ date: '2024-08-15' })] });
+  await pressButton(/^Thursday, 15 August 2024/);
+
+  await pressButton('Share this date');
+
+  expect(services.sharing.sharedTexts).toEqual([
+    'Thursday, 15 August 2024\nRoj Hormazd, Mah Farvardin, 1394 YZ (Shenshai)\nNavroze',
+  ]);
+});

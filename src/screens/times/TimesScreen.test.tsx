@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { TROMSO } from '../../../tests/support/cities';
+import { launchApp, openTab, pressButton } from '../../../tests/support/launchApp';
+
+async function openTimes(options) {
+  const app = await launchApp(options);
+  await pressButton(/ Geh, until/);
+  return app;
+}
+
+async function openTimesForNewCity() {
+  const { services } = await launchApp();
+  services.network.emit(false);
+  await pressButton(/^City/);
+  await pressButton(/^Pune/);
+  await pressButton(/ Geh, until/);
+}
+
+function listSlotLabels() {
+  return screen.getAllByLabelText(/, (Good|Neutral|Bad)/).map(row => row.props['aria-label']);
+}
+
+test('acceptance check 5: highlights Havan at 10:00, with eight day slots from sunrise to sunset', async () => {
+  await openTimes({ now: '2024-08-15T10:00+05:30' });
+
+  expect(screen.getByLabelText('Havan, 6:20 am to 12:43 pm, now')).toHaveTextContent(/Now$/);
+  expect(screen.getByLabelText('Sunrise 6:20 am')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sunset 7:06 pm')).toBeOnTheScreen();
+  expect(listSlotLabels()[0]).toContain('6:20 am to');
+  expect(listSlotLabels()[7]).toContain('to 7:06 pm');
+  expect(screen.queryByText('Approximate')).toBeNull();
+});
+
+test('acceptance check 6: starts a Wednesday with Labh, marked good', async () => {
+  await openTimes({ now: '2024-08-21T10:00+05:30' });
+
+  expect(listSlotLabels()[0]).toMatch(/^Labh, .*, Good$/);
+});
+
+test('acceptance check 7: labels the times of a new city approximate while offline', async () => {
+  await openTimesForNewCity();
+
+  expect(screen.getByText('Approximate')).toBeOnTheScreen();
+  expect(listSlotLabels()).toHaveLength(16);
+});
+
+test('drops the approximate label on the next visit', async () => {
+  await openTimesForNewCity();
+
+  await pressButton('Back');
+  await pressButton(/ Geh, until/);
+
+  expect(screen.queryByText('Approximate')).toBeNull();
+});
+
+test('opens on the running Parsi day after midnight', async () => {
+  await openTimes({ now: '2024-08-15T02:00+05:30' });
+
+  expect(screen.getByText('Wed, 14 Aug 2024')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Ushahin.*now$/)).toBeOnTheScreen();
+});
+
+test('highlights nothing on another date', async () => {
+  await openTimes();
+
+  await pressButton('Next day');
+
+  expect(screen.getByText('Fri, 16 Aug 2024')).toBeOnTheScreen();
+  expect(screen.queryByText('Now')).toBeNull();
+});
+
+test('shows Second Havan on a picked date in Mah Avan', async () => {
+  const { services } = await openTimes();
+  services.dateTimePicker.queuedValues.push('2025-03-13');
+
+  await pressButton(/^Thu, 15 Aug 2024/);
+
+  expect(screen.getByText('Second Havan')).toBeOnTheScreen();
+});
+
+test.each(['2026-06-21', '2026-12-21'])('hides the periods in Tromsø on %s', async date => {
+  await launchApp({ now: `${date}T11:00Z`, settings: { city: TROMSO } });
+  await openTab('More');
+
+  await pressButton(/^Times/);
+
+  expect(screen.getByText('Sun times unavailable')).toBeOnTheScreen();
+  expect(screen.queryByText('Day Choghadiya')).toBeNull();
+});

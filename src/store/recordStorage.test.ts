@@ -1,0 +1,37 @@
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { DEFAULT_SETTINGS } from '../features/settings/settingsSchema';
+import { createCore } from './coreStores';
+import { NewerSchemaError } from './recordStorage';
+
+function createSettingsWithText(text) {
+  const services = createFakeServices();
+  services.storage.entries.set('settings', text);
+  return { storage: services.storage, settingsStore: createCore(services).settingsStore };
+}
+
+test.each(['{"version":1,"data":{"the', 'null', '{"version":1}', '{"version":1,"data":{"theme":7}}'])(
+  'moves the unreadable record %s to a quarantine key',
+  async text => {
+    const { storage, settingsStore } = createSettingsWithText(text);
+
+    await settingsStore.load();
+
+    expect([...storage.entries]).toEqual([[expect.stringMatching(/^quarantine:settings:/), text]]);
+  },
+);
+
+test('rejects and keeps a record of a newer version', async () => {
+  const { storage, settingsStore } = createSettingsWithText('{"version":2,"data":{}}');
+
+  await expect(settingsStore.load()).rejects.toThrow(NewerSchemaError);
+  expect(storage.entries.get('settings')).toBe('{"version":2,"data":{}}');
+});
+
+test('keeps both of two concurrent updates', async () => {
+  const { settingsStore } = createSettingsWithText(JSON.stringify({ version: 1, data: DEFAULT_SETTINGS }));
+
+  await Promise.all([settingsStore.update({ theme: 'dark' }), settingsStore.update({ reckoning: 'kadmi' })]);
+  await settingsStore.load();
+
+  expect(settingsStore.getState()).toMatchObject({ theme: 'dark', reckoning: 'kadmi' });
+});
