@@ -1,6 +1,6 @@
 export type PrayerCount = {
   repetitionCount: number;
-  /** Completes the sentence "Recite it 21 times …". */
+  /** Follows "Yatha Ahu Vairyo" in a title. */
   purpose: string;
   occasion: string;
 };

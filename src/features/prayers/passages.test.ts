@@ -1,5 +1,5 @@
 import { listPassages } from './passages';
-import { findPrayer } from './prayerCatalog';
+import { getPrayer } from './prayerCatalog';
 
 const GAH_INSTRUCTION = 'Recite the dedication of the present Geh';
 
@@ -34,7 +34,7 @@ test('attaches the full text to a counted prayer', () => {
 test('replaces a reference with the whole referenced text', () => {
   const [reference] = parseBody('[Recite Hazangrem]');
 
-  expect(reference.passages).toEqual(listPassages(findPrayer('hazangrem')));
+  expect(reference.passages).toEqual(listPassages(getPrayer('hazangrem')));
 });
 
 test('omits the Ashem Vohu of a referenced text when the instruction says so', () => {

@@ -1,4 +1,4 @@
-import { findPrayer, findRojInvocation, getGahDedication, listPrayers } from './prayerCatalog';
+import { getPrayer, findRojInvocation, getGahDedication, listPrayers } from './prayerCatalog';
 
 test('lists the traditional counts of Yatha Ahu Vairyo', () => {
   const repeatedPrayers = listPrayers().filter(prayer => prayer.repetitionCount);
@@ -24,7 +24,7 @@ test.each([
   ['aiwisruthrem', 'Aiwisruthremai'],
   ['ushahin', 'Ushahinai'],
 ])('the dedication of %s starts with %s', (gahId, expectedWord) => {
-  expect(getGahDedication(gahId).body.split(' ')[0]).toBe(expectedWord);
+  expect(getGahDedication(gahId).body.split(/\s/)[0]).toBe(expectedWord);
 });
 
 test('an invocation has the other spellings of its Roj as search aliases', () => {
@@ -32,5 +32,9 @@ test('an invocation has the other spellings of its Roj as search aliases', () =>
 });
 
 test('a dedication has the other spellings of its Gah as search aliases', () => {
-  expect(findPrayer('gah-uzirin').searchAliases).toEqual(expect.arrayContaining(['Gah', 'Ujiran']));
+  expect(getPrayer('gah-uzirin').searchAliases).toEqual(expect.arrayContaining(['Gah', 'Ujiran']));
+});
+
+test('getPrayer rejects an unknown prayerId', () => {
+  expect(() => getPrayer('unknown')).toThrow('prayerId (unknown)');
 });

@@ -107,8 +107,16 @@ export function listPrayers(): readonly Prayer[] {
   return PRAYERS;
 }
 
-export function findPrayer(prayerId: string): Prayer | undefined {
+function findPrayer(prayerId: string): Prayer | undefined {
   return PRAYERS.find(({ id }) => id === prayerId);
+}
+
+export function getPrayer(prayerId: string): Prayer {
+  const prayer = findPrayer(prayerId);
+  if (!prayer) {
+    throw new RangeError(`prayerId (${prayerId}) must be an id from listPrayers`);
+  }
+  return prayer;
 }
 
 export function findRojInvocation(rojIndex: number): Prayer | undefined {

@@ -1,5 +1,5 @@
 import type { NamedDay } from '../../types/calendar';
-import { findPrayer, findRojInvocation, listPrayers, type Prayer } from './prayerCatalog';
+import { findRojInvocation, getPrayer, listPrayers, type Prayer } from './prayerCatalog';
 
 /** In display order. */
 const OCCASIONS = [
@@ -32,8 +32,7 @@ export function listPrayerGroups(): PrayerGroup[] {
 /** Lists the invocation of a Roj and then its other prayers, or the Muktad homage for a Gatha day. */
 export function listDayPrayers(day: NamedDay): Prayer[] {
   if (day.kind === 'gatha') {
-    const homage = findPrayer('namaskar-muktad');
-    return homage && day.gathaIndex <= LAST_MUKTAD_GATHA_INDEX ? [homage] : [];
+    return day.gathaIndex <= LAST_MUKTAD_GATHA_INDEX ? [getPrayer('namaskar-muktad')] : [];
   }
   const invocation = findRojInvocation(day.rojIndex);
   const otherPrayers = listPrayers().filter(

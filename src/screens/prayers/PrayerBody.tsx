@@ -12,7 +12,7 @@ import { Verse } from './Verse';
 
 function Instruction({ children }: { children: string }) {
   return (
-    <ReaderText variant="bodyStrong" color="accent" isCentered>
+    <ReaderText variant="body" color="accent" isCentered>
       {children}
     </ReaderText>
   );

@@ -45,7 +45,7 @@ describe('text', () => {
   test('shows the dedication of the current Gah inside the Sarosh Baj', async () => {
     await openPrayer(/^Sarosh Baj/, { now: '2024-08-15T17:00:00+05:30' });
 
-    expect(screen.getByText('Uzayeirinai ashaone ashahe rathwe,')).toBeOnTheScreen();
+    expect(screen.getByText('Uzayeirinai')).toBeOnTheScreen();
   });
 });
 

@@ -84,3 +84,12 @@ test('groups the prayers under a heading for each occasion', async () => {
   expect(screen.getByRole('heading', { name: 'Tying the kusti' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Work and travel' })).toBeOnTheScreen();
 });
+
+test('opens the prayer of a Gatha day through its detail page', async () => {
+  await openPrayers({ now: '2025-08-14T10:00:00+05:30' });
+  await pressButton(/Today$/);
+
+  await pressButton(/^Muktad no Namaskar/);
+
+  expect(screen.getByText('fravashayo yazamaide.')).toBeOnTheScreen();
+});
