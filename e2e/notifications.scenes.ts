@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildEvent } from '../dev/sampleEvents';
 import { getButton, pressButton, type AppOptions } from './support/app';
-import { openNotifications, setSystemState } from './support/notifications';
+import { openFestival, openNotifications, setSystemState } from './support/notifications';
 import { defineScene } from './support/scenes';
 
 const LONG_TITLE = 'Dinshawji and Shirinbai Sodabottleopenerwala’s wedding at Colaba Agiary, Mumbai.';
@@ -15,15 +15,16 @@ const options: AppOptions = {
   ],
 };
 
-async function showRestrictions(page: Page) {
-  await setSystemState(page, { restrictions: ['exactAlarms', 'battery', 'powerManager'] });
+async function openEndOfScreen(page: Page) {
   await openNotifications(page);
   await getButton(page, 'Send a test').scrollIntoViewIfNeeded();
 }
 
 defineScene('notifications', options, openNotifications);
 
-defineScene('notifications-empty', {}, openNotifications);
+defineScene('notifications-upcoming', options, openEndOfScreen);
+
+defineScene('notifications-empty', {}, openEndOfScreen);
 
 defineScene('notifications-off', { settings: { notificationsEnabled: false } }, openNotifications);
 
@@ -38,7 +39,16 @@ defineScene('notifications-denied', options, async page => {
   await openNotifications(page);
 });
 
-defineScene('notifications-restrictions', options, showRestrictions);
+defineScene('notifications-restrictions', options, async page => {
+  await setSystemState(page, { restrictions: ['exactAlarms', 'battery', 'powerManager'] });
+  await openEndOfScreen(page);
+});
+
+defineScene('notifications-festival-toggle', options, async page => {
+  await setSystemState(page, { permission: 'undetermined' });
+  await openFestival(page, /Khordad Sal/);
+  await getButton(page, /^When to remind/).scrollIntoViewIfNeeded();
+});
 
 defineScene('notifications-lead-time', {}, async page => {
   await openNotifications(page);

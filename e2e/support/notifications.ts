@@ -1,9 +1,14 @@
 import type { Page } from '@playwright/test';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { openFromMore } from './app';
+import { getButton, openFromMore } from './app';
 
 export async function openNotifications(page: Page) {
   await openFromMore(page, /^Notifications/);
+}
+
+export async function openFestival(page: Page, name: RegExp) {
+  await openFromMore(page, /^Festivals/);
+  await getButton(page, name).first().click();
 }
 
 /** Changes the phone's notification settings, and returns to the app. */

@@ -11,7 +11,6 @@ import { groupItems } from '../collections';
 import { listEventOccurrences } from '../events/recurrence';
 import { listFestivalStartDates } from '../festivals/festivalOccurrences';
 import { findFestivalRule } from '../festivals/festivalRules';
-import { listEnabledFestivalReminders } from './festivalReminders';
 import { ALL_DAY_START_MINUTE } from './leadTimes';
 import { selectKnownTimeZone, type OccurrenceReminder, type ReminderContext } from './reminder';
 
@@ -87,7 +86,14 @@ function listFestivalReminders(
   { settings, timeZone }: ReminderContext,
   interval: Interval,
 ): OccurrenceReminder[] {
-  return listEnabledFestivalReminders(settings).flatMap(({ festivalId, minutesBefore }) => {
+  const subscriptions = [
+    ...settings.festivalReminders.filter(({ enabled }) => enabled),
+    ...settings.followedTempleIds.map(festivalId => ({
+      festivalId,
+      minutesBefore: settings.defaultReminderMinutes,
+    })),
+  ];
+  return subscriptions.flatMap(({ festivalId, minutesBefore }) => {
     const rule = findFestivalRule(festivalId, settings);
     if (!rule) {
       return [];

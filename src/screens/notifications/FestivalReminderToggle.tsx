@@ -1,12 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { SelectField } from '../../components/organisms/SelectField';
-import { applyFestivalReminder, getFestivalReminder } from '../../features/reminders/festivalReminders';
 import { useHourFormat } from '../../hooks/useClock';
-import { useUpdateSettings } from '../../hooks/useSettings';
-import { useRuntime } from '../../runtime/RuntimeContext';
+import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme/metrics';
 import type { FestivalReminder } from '../../types/settings';
 import { formatFireTime, listLeadTimeOptions } from './leadTimeOptions';
@@ -14,12 +11,19 @@ import { PermissionNotice } from './PermissionNotice';
 
 /** `title` is the label of the switch. */
 export function FestivalReminderToggle({ festivalId, title }: { festivalId: string; title: string }) {
-  const reminder = getFestivalReminder(useStore(useRuntime().settingsStore), festivalId);
+  const defaultReminder = { festivalId, enabled: false, minutesBefore: useSetting('defaultReminderMinutes') };
+  const reminder =
+    useSetting('festivalReminders').find(stored => stored.festivalId === festivalId) ?? defaultReminder;
   const hourFormat = useHourFormat();
   const updateSettings = useUpdateSettings();
 
   function updateReminder(change: Partial<FestivalReminder>): void {
-    void updateSettings(settings => applyFestivalReminder(settings, { ...reminder, ...change }));
+    void updateSettings(({ festivalReminders }) => ({
+      festivalReminders: [
+        ...festivalReminders.filter(stored => stored.festivalId !== festivalId),
+        { ...reminder, ...change },
+      ],
+    }));
   }
 
   return (

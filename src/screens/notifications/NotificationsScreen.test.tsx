@@ -23,7 +23,7 @@ describe('coming up', () => {
   test('shows when a reminder fires and what it is for', async () => {
     await openNotifications();
 
-    expect(screen.getByRole('button', { name: /Reminds Mon, 7:00 pm/ })).toHaveTextContent(
+    expect(screen.getByRole('button', { name: /Reminds Mon, 19 Aug, 7:00 pm/ })).toHaveTextContent(
       /Rustom.*turns 60/,
     );
   });
@@ -39,7 +39,7 @@ describe('coming up', () => {
   test('says what to do when there is no reminder', async () => {
     await openNotifications({ events: [] });
 
-    expect(screen.getByText(/^No reminders yet/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No event or festival reminders yet/)).toBeOnTheScreen();
   });
 });
 
@@ -69,7 +69,7 @@ describe('settings', () => {
     await pressButton(/^Usual reminder/);
     await pressControl('radio', 'That morning');
 
-    expect(screen.getByText('Reminds Fri, 8:00 am')).toBeOnTheScreen();
+    expect(screen.getByText('Reminds Fri, 1 Aug, 8:00 am')).toBeOnTheScreen();
   });
 
   test('alerts for Second Havan with the Rapithwin switch', async () => {

@@ -42,10 +42,9 @@ export function NotificationsScreen() {
             action={{ label: 'Try again', onPress: () => void runTasks('dataChange') }}
           />
         )}
-        {canNotify && <UpcomingSection />}
         <Section title="Events and festivals">
           <AppText variant="secondary" color="textSecondary">
-            Used for new reminders and for the fire temples that you follow.
+            For new reminders and followed fire temples.
           </AppText>
           <SettingRow
             icon={CalendarClock}
@@ -55,6 +54,7 @@ export function NotificationsScreen() {
           />
         </Section>
         <GahAlertSection />
+        {canNotify && <UpcomingSection />}
         {canNotify && <DeliverySection />}
       </ScrollContent>
     </StackScreen>

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/atoms/AppText';
-import { DateBadge } from '../../components/atoms/Badge';
 import { Button } from '../../components/atoms/Button';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Notice } from '../../components/molecules/Notice';
@@ -25,36 +24,38 @@ function NotificationRow({ notification: { fireAtMs, payload } }: { notification
   const { navigate } = useAppNavigation();
   const timeZone = selectKnownTimeZone(useDeviceTimeZone(), useSetting('city').timeZone);
   const hourFormat = useHourFormat();
-  const date = getLocalDate(fireAtMs, timeZone);
+  const dateText = formatDate(getLocalDate(fireAtMs, timeZone), 'short');
   const target = parseLink(payload.url);
-  const isEvent = target.screen === 'event';
 
   function openSource(id: string): void {
-    return isEvent
+    return target.screen === 'event'
       ? navigate('EventDetail', { eventId: id })
       : navigate('FestivalDetail', { festivalId: id });
   }
 
   return (
     <ListRow
-      leading={<DateBadge date={date} color={isEvent ? 'personalEvent' : 'accent'} />}
       title={payload.title}
       subtitle={payload.body.split('\n')[0]}
       onPress={'id' in target ? () => openSource(target.id) : undefined}
     >
-      <AppText variant="secondaryStrong" color="brand">
-        Reminds {formatDate(date, 'shortWeekday')}, {formatClockTime(fireAtMs, timeZone, hourFormat)}
+      <AppText variant="secondaryStrong" color="accent">
+        Reminds {dateText}, {formatClockTime(fireAtMs, timeZone, hourFormat)}
       </AppText>
     </ListRow>
   );
 }
 
+/** Omits Gah alerts, which at five a day would fill the list. */
 export function UpcomingSection() {
   const { navigate } = useAppNavigation();
   const notifications = useStore(useRuntime().reminders.logStore, log => log.notifications);
   const nowMs = useNowMs();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const upcoming = notifications.filter(({ id, fireAtMs }) => fireAtMs > nowMs && id !== RENEWAL_NOTICE_ID);
+  const upcoming = notifications.filter(
+    ({ id, fireAtMs, payload }) =>
+      fireAtMs > nowMs && payload.channel === 'reminders' && id !== RENEWAL_NOTICE_ID,
+  );
   return (
     <Section title="Coming up">
       {upcoming.slice(0, rowCount).map(notification => (
@@ -65,7 +66,7 @@ export function UpcomingSection() {
       )}
       {upcoming.length === 0 && (
         <Notice
-          message="No reminders yet. Add an event, or turn on the reminder of a festival."
+          message="No event or festival reminders yet. Add an event, or choose a festival and turn on its reminder."
           action={{ label: 'Choose festivals', onPress: () => navigate('Festivals') }}
         />
       )}
