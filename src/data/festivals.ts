@@ -25,7 +25,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 3, mahIndex: 1 },
     durationDays: 1,
     reckoning: null,
-    summary: 'A Jashan welcomes back the midday Geh',
+    summary: 'Welcoming the midday Geh',
     description:
       'Rapithwin, the Geh of midday and of summer warmth, returns with the new year after five Mah in which Second Havan took its place. It is prayed again from Roj Hormazd. The ceremony that consecrates it is held two days later, on Roj Ardibehesht, because Ardibehesht presides over this Geh.',
   },
@@ -51,7 +51,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 7, mahIndex: 1 },
     durationDays: 1,
     reckoning: null,
-    summary: 'The close of the New Year holidays',
+    summary: 'The last New Year holiday',
     description:
       'The day after Khordad Sal belongs to Amardad, who stands for immortality and is always named together with Khordad. It is a quiet holiday that ends the New Year season, and it is the last day of Muktad for those who keep eighteen days.',
   },
@@ -64,7 +64,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 19, mahIndex: 1 },
     durationDays: 1,
     reckoning: null,
-    summary: 'Prayers for the Fravashis of the departed',
+    summary: 'Prayers for all the departed',
     description:
       'Both the Roj and the Mah are dedicated to the Fravashis, the guardian spirits. Families go to the grounds of the Dokhma or the Aramgah, where a Jashan is held for all the departed, and offer sandalwood and flowers in their memory. The day is also called Farvardegan.',
   },
@@ -116,7 +116,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 6, mahIndex: 3 },
     durationDays: 1,
     reckoning: null,
-    summary: 'In honour of wholeness and water',
+    summary: 'In honour of wholeness',
     description:
       'Both the Roj and the Mah are dedicated to Khordad Ameshaspand, who stands for wholeness and well-being and watches over water. It is a day for a Jashan and the Khordad Yasht. Khordad Sal, the birthday of Zarathushtra, is a different day, in Mah Farvardin.',
   },
@@ -155,7 +155,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 7, mahIndex: 5 },
     durationDays: 1,
     reckoning: null,
-    summary: 'In honour of plants and lasting life',
+    summary: 'In honour of plant life',
     description:
       'Both the Roj and the Mah are dedicated to Amardad Ameshaspand, who stands for immortality and watches over plants. The Jashan on this day gives thanks for the trees, crops and herbs that feed and heal us.',
   },
@@ -168,7 +168,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 4, mahIndex: 6 },
     durationDays: 1,
     reckoning: null,
-    summary: 'In honour of strength used for good',
+    summary: 'In honour of just rule',
     description:
       'Both the Roj and the Mah are dedicated to Shehrevar Ameshaspand, who stands for just rule and watches over metals and the sky. The Jashan on this day is a reminder that strength and wealth are given for the care of those in need.',
   },
@@ -194,7 +194,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 16, mahIndex: 7 },
     durationDays: 1,
     reckoning: null,
-    summary: 'Mehergan, the festival of light and friendship',
+    summary: 'Mehergan, a day of friendship',
     description:
       'Both the Roj and the Mah are dedicated to Meher Yazad, who guards light, friendship and the given word. As Mehergan it was the great autumn festival of ancient Iran. Tradition also remembers it as the day on which Faridun overcame the tyrant Zohak.',
   },
@@ -220,7 +220,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 1, mahIndex: 8 },
     durationDays: 1,
     reckoning: null,
-    summary: 'Havan is prayed in place of Rapithwin',
+    summary: 'Havan replaces Rapithwin',
     description:
       'From Roj Hormazd of Mah Avan to the last Gatha day, the Havan Geh is prayed a second time after noon, in place of Rapithwin. These five Mah were the winter of the old year, when Rapithwin is said to go below the earth to keep roots and springs warm. Rapithwin returns on Navroze.',
   },
@@ -285,7 +285,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 1, mahIndex: 10 },
     durationDays: 1,
     reckoning: null,
-    summary: 'The chief Jashan of the Creator’s Mah',
+    summary: 'The first Jashan for the Creator',
     description:
       'Mah Dae is dedicated to Dadar Hormazd, the Creator. Four Roj carry His name, so this Mah has four Parabs. The first, on Roj Hormazd, is the principal one. Many families and workplaces hold a Jashan of thanks during this Mah.',
   },
@@ -311,7 +311,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 11, mahIndex: 10 },
     durationDays: 1,
     reckoning: null,
-    summary: 'Remembering the prophet Zarathushtra',
+    summary: 'Remembering Zarathushtra',
     description:
       'This is the anniversary of the passing of Zarathushtra. It is kept quietly, with prayers at the Agiary and talks on his life and on his teaching of good thoughts, good words and good deeds.',
   },
@@ -389,7 +389,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 2, mahIndex: 11 },
     durationDays: 1,
     reckoning: null,
-    summary: 'In honour of the Good Mind and of animals',
+    summary: 'In honour of the Good Mind',
     description:
       'Both the Roj and the Mah are dedicated to Bahman Ameshaspand, the Good Mind, who watches over animals. Most families eat no meat on this day, and it is a day to be gentle with every living creature.',
   },
@@ -415,7 +415,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'roj', rojIndex: 5, mahIndex: 12 },
     durationDays: 1,
     reckoning: null,
-    summary: 'In honour of devotion and the earth',
+    summary: 'In honour of the earth',
     description:
       'Both the Roj and the Mah are dedicated to Spendarmad Ameshaspand, who stands for devotion and watches over the earth. It is a day of thanks for the ground that carries and feeds us. In Iran it has long been a day to honour women.',
   },
@@ -454,7 +454,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     day: { kind: 'gatha', gathaIndex: 5 },
     durationDays: 1,
     reckoning: null,
-    summary: 'A day of repentance before the new year',
+    summary: 'The day of repentance',
     description:
       'On the fifth Gatha day, Parsis look back over the year that is ending. The name comes from Patet, the prayer of repentance, which is recited to own one’s faults in thought, word and deed and to begin the new year afresh. Greetings are kept for Navroze.',
   },
@@ -468,7 +468,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     gregorianDay: 21,
     durationDays: 1,
     reckoning: null,
-    summary: 'The spring festival of King Jamshed',
+    summary: 'The festival of spring',
     description:
       'At the spring equinox, day and night are equal and the earth renews itself. The festival is named after King Jamshed, who began it according to the Shahnameh. Parsis visit the Agiary and share falooda and a family meal, and Iranis lay a Navroz table. It is also the Fasli New Year.',
   },
@@ -481,7 +481,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     rojIndexes: [20],
     durationDays: 1,
     reckoning: null,
-    summary: 'The day of the Yazad of victory',
+    summary: 'For the Yazad of victory',
     description:
       'The twentieth Roj of every Mah belongs to Behram, the Yazad of victory, who helps people through difficulty and protects travellers. Many Parsis visit an Atash Behram or Agiary and recite the Behram Yasht on this day.',
   },
@@ -494,7 +494,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     rojIndexes: [1, 3, 9, 17, 20],
     durationDays: 1,
     reckoning: null,
-    summary: 'A customary day to visit the fire temple',
+    summary: 'A day to visit the fire temple',
     description:
       'Five Roj in every Mah are the customary days to pray before the sacred fire: Hormazd, Ardibehesht, Adar, Sarosh and Behram. They are known as the Hamkara days, and printed Parsi calendars show them in red.',
   },
@@ -507,7 +507,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     rojIndexes: [2, 12, 14, 21],
     durationDays: 1,
     reckoning: null,
-    summary: 'A customary day without meat',
+    summary: 'A day without meat',
     description:
       'Bahman, who protects animals, has three helpers: Mohor, Gosh and Ram. On these four Roj it is customary to eat no meat. Some families do so in every Mah, and many more in Mah Bahman.',
   },
@@ -521,7 +521,7 @@ const MUKTAD = {
   category: 'solemn',
   kind: 'parsiDate',
   reckoning: null,
-  summary: 'Welcoming the Fravashis of the departed',
+  summary: 'Welcoming the departed',
 } satisfies Partial<FestivalRule>;
 
 const MUKTAD_CUSTOMS =

@@ -4,7 +4,7 @@ import type { FestivalOccurrence } from '../../types/festival';
 import { parseMinuteOfDay } from '../calendar/clockTime';
 import { buildDateRange, compareByDate, listDates } from '../calendar/isoDate';
 import { groupItems } from '../collections';
-import { listEventOccurrences } from '../events/recurrence';
+import { listEventOccurrences, listNextOccurrences } from '../events/recurrence';
 import { listFestivalOccurrences } from '../festivals/festivalOccurrences';
 import { listCalendarRules, type FestivalSettings } from '../festivals/festivalRules';
 
@@ -25,7 +25,6 @@ export type DayOccurrences = {
  * The widest holds a yearly repeat at most once.
  */
 const UPCOMING_WINDOW_DAYS = [7, 365];
-const MAX_DAYS_BETWEEN_REPEATS = 366;
 
 function getStartMinute({ event }: EventOccurrence): number {
   return event.time === null ? -1 : parseMinuteOfDay(event.time);
@@ -62,12 +61,6 @@ export function listDayOccurrences(
   });
 }
 
-/** Returns the first occurrence of `event` on or after `startDate`, or undefined when it is over. */
-export function findNextOccurrence(event: EventContent, startDate: IsoDate): EventOccurrence | undefined {
-  const searchStartDate = event.date > startDate ? event.date : startDate;
-  return listEventOccurrences(event, buildDateRange(searchStartDate, MAX_DAYS_BETWEEN_REPEATS))[0];
-}
-
 /** Lists the first `maxCount` event occurrences on or after `startDate`. */
 export function listUpcomingEvents(
   events: readonly EventContent[],
@@ -84,6 +77,6 @@ export function listUpcomingEvents(
   const listedEvents = new Set(occurrences.map(({ event }) => event));
   const laterOccurrences = events
     .filter(event => !listedEvents.has(event))
-    .flatMap(event => findNextOccurrence(event, startDate) ?? []);
+    .flatMap(event => listNextOccurrences(event, startDate, 1));
   return [...occurrences, ...laterOccurrences].sort(compareByStart).slice(0, maxCount);
 }

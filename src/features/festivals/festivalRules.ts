@@ -42,7 +42,7 @@ export function buildTempleSalgreh({
     day: { kind: 'roj', rojIndex, mahIndex },
     durationDays: 1,
     reckoning,
-    summary: `Fire temple anniversary in ${city}`,
+    summary: `Fire temple in ${city}`,
     description: `The anniversary of the enthronement of the sacred fire at ${name}, ${city}. It is usually marked with a Jashan; ask the temple for its timings.`,
   };
 }
@@ -95,11 +95,10 @@ export function findCelebratedRojIndex(rule: FestivalRule): number | undefined {
   return rule.kind === 'everyMonthRoj' && rule.rojIndexes.length === 1 ? rule.rojIndexes[0] : undefined;
 }
 
-export function findParab(rojIndex: number): FestivalRule | undefined {
-  return FESTIVALS.find(rule => rule.kind === 'rojEqualsMah' && findCelebratedRojIndex(rule) === rojIndex);
-}
-
 /** Returns the Parab of the Roj, or its monthly celebration when it has no Parab. */
 export function getSalgrehRule(rojIndex: number): FestivalRule {
-  return findParab(rojIndex) ?? getRojCelebration(rojIndex);
+  const parab = FESTIVALS.find(
+    rule => rule.kind === 'rojEqualsMah' && findCelebratedRojIndex(rule) === rojIndex,
+  );
+  return parab ?? getRojCelebration(rojIndex);
 }

@@ -22,7 +22,7 @@ export function formatDateRule(rule: FestivalRule, script: NameScript, userRecko
       return `Every ${formatDate(buildIsoDate(LEAP_YEAR, rule.gregorianMonth, rule.gregorianDay), 'dayAndMonth')}`;
     case 'everyMonthRoj': {
       const rojNames = rule.rojIndexes.map(rojIndex => getDayName({ kind: 'roj', rojIndex }, script));
-      return `Every Mah on Roj ${rojNames.join(', ')}`;
+      return rojNames.length > 1 ? `Roj ${rojNames.join(', ')}` : 'Every Mah';
     }
     default: {
       const prefix = rule.durationDays > 1 ? `${rule.durationDays} days from ` : '';

@@ -26,7 +26,7 @@ const KEYWORDS = {
   roj: ['Roj', 'Roz', 'રોજ'],
   gatha: ['Gatha', 'day', 'ગાથા'],
   mah: ['Mah', 'Mahino', 'month', 'માહ', 'મહિનો'],
-  gah: ['Geh', 'Gah', 'times', 'timings', 'ગેહ'],
+  gah: ['times', 'timings'],
   parab: ['Parab', 'Parabh', 'nu', 'Jashan', 'Salgreh', 'પરબ'],
   temple: ['fire temple', 'Agiary', 'Agiyari', 'Salgreh', 'અગિયારી'],
   prayer: ['prayers'],
@@ -45,6 +45,12 @@ function listOtherSpellings({ gujarati, searchAliases }: DayName): string[] {
 
 function buildNameEntry(result: AlmanacResult, name: DayName, keywords: string[]): AlmanacEntry {
   return { result, name: name.english, aliases: listOtherSpellings(name), keywords };
+}
+
+/** "Geh" is an alias, so that the times rank above the prayers that have the same alias. */
+function buildGahEntry(gahId: GahId): AlmanacEntry {
+  const entry = buildNameEntry({ kind: 'gah', gahId }, GAH_NAMES[gahId], KEYWORDS.gah);
+  return { ...entry, aliases: [...entry.aliases, 'Geh', 'Gah', 'ગેહ'] };
 }
 
 function buildDayEntry(day: NamedDay): AlmanacEntry {
@@ -93,7 +99,7 @@ function buildTempleEntry(temple: FireTemple): AlmanacEntry {
 /** The order of the entries breaks ties between exact matches. */
 export function listAlmanacEntries(): AlmanacEntry[] {
   return [
-    ...GAH_IDS.map(gahId => buildNameEntry({ kind: 'gah', gahId }, GAH_NAMES[gahId], KEYWORDS.gah)),
+    ...GAH_IDS.map(buildGahEntry),
     // Both forms of Muktad have the same id, name and aliases.
     ...[...FESTIVALS, MUKTAD_BY_DAY_COUNT[10]].map(buildFestivalEntry),
     ...ROJ_NAMES.map((_, index) => buildDayEntry({ kind: 'roj', rojIndex: index + 1 })),

@@ -79,7 +79,7 @@ export function AgendaScreen() {
         ListEmptyComponent={
           <Prompt
             icon={CalendarHeart}
-            title="Nothing of yours coming up"
+            title="Nothing of yours is coming up"
             message="Tap + to add a birthday, an anniversary or a Navjote, by Roj or by date."
           />
         }

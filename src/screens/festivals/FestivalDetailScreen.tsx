@@ -1,9 +1,6 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Landmark from 'lucide-react-native/icons/landmark';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
-import { ListRow } from '../../components/molecules/ListRow';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { getItemAt } from '../../features/collections';
@@ -20,7 +17,6 @@ import type { FestivalRule } from '../../types/festival';
 import { FestivalReminderToggle } from '../notifications/FestivalReminderToggle';
 import { PermissionNotice } from '../notifications/PermissionNotice';
 import { NamedDayRow } from '../roj/NamedDayRow';
-import { FESTIVAL_ICONS } from '../shared/OccurrenceRow';
 import { StackScreen } from '../shared/StackScreen';
 import { FollowTempleSwitch } from '../temples/FollowTempleSwitch';
 import { DetailHero } from './DetailHero';
@@ -43,7 +39,7 @@ function ReminderControl({ rule }: { rule: FestivalRule }) {
       <FollowTempleSwitch
         templeId={rule.id}
         title="Follow this temple"
-        subtitle="Its Salgreh appears in your calendar, with a reminder"
+        subtitle="In your calendar, with a reminder"
       />
       {isFollowed && <PermissionNotice />}
     </>
@@ -55,22 +51,16 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
   const upcomingOptions = useUpcomingOptions();
   const nextRanges = listNextFestivalRanges(rule, NEXT_DATE_COUNT, upcomingOptions);
   const rojIndex = findCelebratedRojIndex(rule);
-  const isTemple = isTempleSalgreh(rule);
   return (
-    <StackScreen title={isTemple ? 'Fire temple' : CATEGORY_TITLES[rule.category]}>
+    <StackScreen title={isTempleSalgreh(rule) ? 'Fire temple' : CATEGORY_TITLES[rule.category]}>
       <ScrollContent>
         <DetailHero
-          icon={isTemple ? Landmark : FESTIVAL_ICONS[rule.category]}
+          caption={formatDateRule(rule, nameScript, upcomingOptions.reckoning)}
           name={formatFestivalName(rule, nameScript)}
           summary={rule.summary}
           nextRange={getItemAt(nextRanges, 0)}
         />
         <AppText>{rule.description}</AppText>
-        <ListRow
-          icon={CalendarDays}
-          title="When"
-          subtitle={formatDateRule(rule, nameScript, upcomingOptions.reckoning)}
-        />
         <ReminderControl rule={rule} />
         {rojIndex !== undefined && (
           <NamedDayRow day={{ kind: 'roj', rojIndex }} subtitle="Its meaning and prayers" />

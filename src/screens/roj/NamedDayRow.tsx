@@ -1,5 +1,5 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sun from 'lucide-react-native/icons/sun';
 import { ListRow } from '../../components/molecules/ListRow';
 import { formatNamedDay } from '../../features/calendar/parsiNames';
 import { getDayMeaning } from '../../features/festivals/dayMeaning';
@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
 import type { NamedDay } from '../../types/calendar';
 
-export const NAMED_DAY_ICONS = { roj: Sunrise, gatha: ScrollText };
+const NAMED_DAY_ICONS = { roj: Sun, gatha: ScrollText };
 
 /** A link to Roj Detail. `subtitle` defaults to the meaning of `day`. */
 export function NamedDayRow({

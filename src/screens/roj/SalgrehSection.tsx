@@ -1,26 +1,24 @@
 import { AppText } from '../../components/atoms/AppText';
 import { Section } from '../../components/molecules/Section';
-import { findParab, getRojCelebration } from '../../features/festivals/festivalRules';
+import { getSalgrehRule } from '../../features/festivals/festivalRules';
 import { FestivalRow } from '../festivals/FestivalRow';
 import { FestivalReminderToggle } from '../notifications/FestivalReminderToggle';
 
 export function SalgrehSection({ rojIndex }: { rojIndex: number }) {
-  const parab = findParab(rojIndex);
-  return parab ? (
+  const rule = getSalgrehRule(rojIndex);
+  const isParab = rule.kind === 'rojEqualsMah';
+  return (
     <Section title="Salgreh">
       <AppText color="textSecondary">
-        Its Salgreh is its Parab, the day when the Roj and the Mah share a dedication.
+        {isParab
+          ? 'The Salgreh is the Parab: the day when this Roj falls in its own Mah.'
+          : 'This Roj has no Mah of its own, and so no yearly Salgreh. Its day is kept in every Mah.'}
       </AppText>
-      <FestivalRow rule={parab} />
-      <FestivalReminderToggle festivalId={parab.id} title="Remind me of the Salgreh" />
-    </Section>
-  ) : (
-    <Section title="Salgreh">
-      <AppText color="textSecondary">
-        No Mah shares the name of this Roj, so it has no yearly date. It is honoured on its own day in every
-        Mah.
-      </AppText>
-      <FestivalReminderToggle festivalId={getRojCelebration(rojIndex).id} title="Remind me every Mah" />
+      {isParab && <FestivalRow rule={rule} />}
+      <FestivalReminderToggle
+        festivalId={rule.id}
+        title={isParab ? 'Remind me of the Salgreh' : 'Remind me every Mah'}
+      />
     </Section>
   );
 }

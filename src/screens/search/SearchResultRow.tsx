@@ -2,9 +2,9 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import { ListRow } from '../../components/molecules/ListRow';
-import { findNextOccurrence } from '../../features/agenda/occurrences';
 import { getYear } from '../../features/calendar/isoDate';
 import { getGahName, getMahName } from '../../features/calendar/parsiNames';
+import { listNextOccurrences } from '../../features/events/recurrence';
 import { getNextMahRange } from '../../features/festivals/festivalOccurrences';
 import { findFestivalRule } from '../../features/festivals/festivalRules';
 import { formatFestivalDates } from '../../features/festivals/festivalText';
@@ -15,13 +15,14 @@ import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
 import type { EventContent } from '../../types/event';
 import { FestivalRow } from '../festivals/FestivalRow';
 import { useUpcomingOptions } from '../festivals/useUpcomingOptions';
+import { PrayerRow } from '../prayers/PrayerRow';
 import { NamedDayRow } from '../roj/NamedDayRow';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
 
 /** Shows the next occurrence, or the only one of an event that is over. */
 function EventResultRow({ event }: { event: EventContent }) {
   const today = useToday();
-  const occurrence = findNextOccurrence(event, today) ?? {
+  const occurrence = listNextOccurrences(event, today, 1)[0] ?? {
     kind: 'event',
     date: event.date,
     event,
@@ -64,7 +65,6 @@ function TimesResultRow({ title }: { title: string }) {
 }
 
 export function SearchResultRow({ result }: { result: SearchResult }) {
-  const { navigate } = useAppNavigation();
   const nameScript = useSetting('nameScript');
   switch (result.kind) {
     case 'event':
@@ -81,16 +81,7 @@ export function SearchResultRow({ result }: { result: SearchResult }) {
       return <TimesResultRow title={`${getGahName(result.gahId, nameScript)} Geh`} />;
     case 'choghadiya':
       return <TimesResultRow title="Choghadiya" />;
-    case 'prayer': {
-      const { id, title, occasion } = result.prayer;
-      return (
-        <ListRow
-          icon={BookOpen}
-          title={title}
-          subtitle={occasion}
-          onPress={() => navigate('PrayerReader', { prayerId: id })}
-        />
-      );
-    }
+    case 'prayer':
+      return <PrayerRow icon={BookOpen} prayer={result.prayer} />;
   }
 }

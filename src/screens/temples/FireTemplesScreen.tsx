@@ -65,7 +65,7 @@ export function FireTemplesScreen() {
       }
     >
       <SearchableList
-        label="Search by name or city"
+        label="Name or city"
         query={query}
         onQueryChange={setQuery}
         data={listTemplesByCity(temples)}
@@ -75,8 +75,7 @@ export function FireTemplesScreen() {
           <View style={styles.header}>
             {query === '' && (
               <AppText color="textSecondary">
-                Switch on a temple to have its Salgreh in your calendar and reminders. If yours is missing,
-                add it below.
+                Follow a temple to have its Salgreh in your calendar and reminders.
               </AppText>
             )}
             {isAnyFollowed && <PermissionNotice />}

@@ -8,9 +8,13 @@ export function FollowTempleSwitch({ templeId, title, subtitle }: Props) {
   const updateSettings = useUpdateSettings();
 
   function setFollowed(shouldFollow: boolean): void {
-    void updateSettings(({ followedTempleIds }) => {
+    void updateSettings(({ followedTempleIds, festivalReminders }) => {
       const otherIds = followedTempleIds.filter(id => id !== templeId);
-      return { followedTempleIds: shouldFollow ? [...otherIds, templeId] : otherIds };
+      return {
+        followedTempleIds: shouldFollow ? [...otherIds, templeId] : otherIds,
+        // Without a stored choice, a temple reminds exactly while it is followed.
+        festivalReminders: festivalReminders.filter(({ festivalId }) => festivalId !== templeId),
+      };
     });
   }
 

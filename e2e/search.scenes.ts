@@ -1,0 +1,13 @@
+import { buildEvent, buildSampleEvents } from '../dev/sampleEvents';
+import { defineScene } from './support/scenes';
+import { openSearch } from './support/search';
+
+defineScene('search', {}, page => openSearch(page, ''));
+
+defineScene('search-results', { events: [buildEvent({ title: 'Meher Daruwalla' })] }, page =>
+  openSearch(page, 'meher'),
+);
+
+defineScene('search-many-events', { events: buildSampleEvents(100) }, page => openSearch(page, 'rustam'));
+
+defineScene('search-no-results', {}, page => openSearch(page, 'qqqqqq'));

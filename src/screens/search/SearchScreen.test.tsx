@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
+import { enterText, launchApp, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+
+async function launchAndSearch(query, options) {
+  const app = await launchApp(options);
+  await pressButton('Search');
+  await enterText('Search Divo', query);
+  return app;
+}
+
+test('groups the results, with personal events first', async () => {
+  await launchAndSearch('papeti', { events: [buildEvent({ title: 'Papeti lunch' })] });
+
+  const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
+
+  expect(headings.slice(0, 3)).toEqual(['Search', 'Your events', 'Festivals']);
+});
+
+test.each([
+  ['papeti', /^Pateti$/, 'Pateti'],
+  ['આદર', /^Roj Adar$/, 'Roj 9 of 30'],
+  ['adar mahino', /^Mah Adar$/, 'Sat, 12 Apr 2025'],
+  ['uziran gah', /^Uzirin Geh$/, 'Times'],
+  ['iranshah', /Iranshah/, 'Fire temple'],
+  ['ashem vohu', /^Ashem Vohu$/, 'Ashem Vohu'],
+  ['rustam', /Rustom/, 'Rustom'],
+])('opens the result for %s', async (query, rowName, expectedHeading) => {
+  await launchAndSearch(query, { events: [buildEvent({ title: 'Rustom' })] });
+
+  await pressButton(rowName);
+
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeVisible();
+});
+
+test.each([
+  ['yearlyGregorian', /^20AugRustomBirthday · turns 60$/],
+  ['none', /^20AugRustomBirthday · in 1964$/],
+])('dates an event whose repeat is %s', async (repeat, expectedText) => {
+  await launchAndSearch('rustom', { events: [buildEvent({ title: 'Rustom', date: '1964-08-20', repeat })] });
+
+  expect(screen.getByRole('button', { name: /Rustom/ })).toHaveTextContent(expectedText);
+});
+
+test('shows six results of a group until it is expanded', async () => {
+  await launchAndSearch('rustom', {
+    events: Array.from({ length: 8 }, () => buildEvent({ title: 'Rustom' })),
+  });
+  expect(screen.getAllByText('Rustom')).toHaveLength(6);
+
+  await pressButton('Show all 8 results');
+
+  expect(screen.getAllByText('Rustom')).toHaveLength(8);
+});
+
+test('drops an event that is deleted while its result shows', async () => {
+  const event = buildEvent({ title: 'Rustom' });
+  const { runtime } = await launchAndSearch('rustom', { events: [event] });
+
+  await runAndSettle(() => runtime.eventStore.deleteEvent(event.id));
+
+  expect(await screen.findByRole('heading', { name: 'Nothing found' })).toBeVisible();
+});
+
+test('finds the last of 2,000 events, which take several batches to index', async () => {
+  await launchAndSearch('tehmina', {
+    events: [...buildSampleEvents(1999), buildEvent({ title: 'Tehmina' })],
+  });
+
+  expect(await screen.findByText('Tehmina')).toBeVisible();
+});
+
+test('returns to the introduction when the field is cleared', async () => {
+  await launchAndSearch('navroz');
+
+  await pressButton('Clear search');
+
+  expect(screen.getByRole('heading', { name: 'Spell it your way' })).toBeVisible();
+});
+
+test('limits the field to 100 characters', async () => {
+  await launchAndSearch('');
+
+  expect(screen.getByLabelText('Search Divo')).toHaveProp('maxLength', 100);
+});
