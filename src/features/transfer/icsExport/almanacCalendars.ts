@@ -1,0 +1,91 @@
+import { RECKONING_NAMES } from '../../../data/names';
+import type { IsoDate, Reckoning } from '../../../types/calendar';
+import type { FestivalRule } from '../../../types/festival';
+import type { Settings } from '../../../types/settings';
+import { addDays, buildDateRange, getYear, listDates } from '../../calendar/isoDate';
+import { convertToParsiDate } from '../../calendar/parsiDate';
+import { formatParsiDay } from '../../calendar/parsiNames';
+import { getLocalDate } from '../../calendar/timeZone';
+import { listFestivalStartDates } from '../../festivals/festivalOccurrences';
+import { findFestivalRule, listCalendarRules } from '../../festivals/festivalRules';
+import { listEnabledFestivalReminders } from '../../reminders/festivalReminders';
+import { buildUid } from '../icsIdentity';
+import { mapWithProgress, type Job } from '../job';
+import { serializeCalendar, serializeEntry } from './icsWriter';
+import {
+  buildParsiRecurrence,
+  buildGregorianRecurrence,
+  findReferenceYear,
+  getParsiDayKey,
+  groupIntoSeries,
+  type Series,
+} from './series';
+
+const DAILY_ROJ_DAY_COUNT = 366;
+
+function listFestivalSeries(rule: FestivalRule, today: IsoDate, userReckoning: Reckoning): Series[] {
+  const reckoning = rule.reckoning ?? userReckoning;
+  const referenceYear = findReferenceYear(getYear(today) + 1, reckoning);
+  const range = { startDate: addDays(today, 1 - rule.durationDays), endDate: referenceYear.endDate };
+  const summary = rule.name;
+  const candidates = listFestivalStartDates(rule, referenceYear, reckoning).map(date => ({
+    key: rule.kind === 'everyMonthRoj' ? getParsiDayKey(date, reckoning) : 'yearly',
+    summary,
+    ...(rule.kind === 'gregorianFixed'
+      ? buildGregorianRecurrence(date, range)
+      : buildParsiRecurrence(date, reckoning, range)),
+  }));
+  const instances = listFestivalStartDates(rule, range, reckoning).map(date => ({
+    key: date,
+    summary,
+    date,
+  }));
+  return groupIntoSeries(instances, candidates);
+}
+
+/** Lists the festivals of Agenda, and any other day that has a reminder. */
+function listExportedRules(settings: Settings): FestivalRule[] {
+  const agendaRules = listCalendarRules(settings).filter(rule => rule.category !== 'observance');
+  const remindedRules = listEnabledFestivalReminders(settings).flatMap(
+    reminder => findFestivalRule(reminder.festivalId, settings) ?? [],
+  );
+  return [...new Map([...agendaRules, ...remindedRules].map(rule => [rule.id, rule])).values()];
+}
+
+function serializeFestival(rule: FestivalRule, settings: Settings, nowMs: number): string {
+  const today = getLocalDate(nowMs, settings.city.timeZone);
+  const reminders = listEnabledFestivalReminders(settings)
+    .filter(reminder => reminder.festivalId === rule.id)
+    .map(reminder => reminder.minutesBefore);
+  const entries = listFestivalSeries(rule, today, settings.reckoning).map(series => ({
+    ...series,
+    uid: buildUid('festival', rule.id, series.key),
+    description: rule.summary,
+    durationDays: rule.durationDays,
+    reminders,
+  }));
+  return entries.map(entry => serializeEntry(entry, nowMs)).join('');
+}
+
+function serializeRoj(date: IsoDate, { reckoning, nameScript }: Settings, nowMs: number): string {
+  const parsiDate = convertToParsiDate(date, reckoning);
+  const entry = {
+    uid: buildUid('roj', date, 'day'),
+    date,
+    summary: formatParsiDay(parsiDate, nameScript),
+    description: `${parsiDate.year} YZ, ${RECKONING_NAMES[reckoning]}. The day begins at sunrise.`,
+  };
+  return serializeEntry(entry, nowMs);
+}
+
+export function* buildFestivalCalendar(settings: Settings, nowMs: number): Job<string> {
+  const rules = listExportedRules(settings);
+  const texts = yield* mapWithProgress(rules, rule => serializeFestival(rule, settings, nowMs));
+  return serializeCalendar('Parsi festivals', texts);
+}
+
+export function* buildDailyRojCalendar(settings: Settings, nowMs: number): Job<string> {
+  const dates = listDates(buildDateRange(getLocalDate(nowMs, settings.city.timeZone), DAILY_ROJ_DAY_COUNT));
+  const texts = yield* mapWithProgress(dates, date => serializeRoj(date, settings, nowMs));
+  return serializeCalendar('Daily Roj', texts);
+}

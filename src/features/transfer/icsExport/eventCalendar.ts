@@ -1,0 +1,49 @@
+import type { EventContent } from '../../../types/event';
+import { DAY_MS } from '../../calendar/durations';
+import { getYear } from '../../calendar/isoDate';
+import { groupItems } from '../../collections';
+import { compactEvent } from '../compactEvent';
+import { buildUid } from '../icsIdentity';
+import { mapWithProgress, type Job } from '../job';
+import { listEventSeries } from './eventSeries';
+import { serializeCalendar, serializeComponent, serializeEntry } from './icsWriter';
+import type { Series } from './series';
+import { buildTimeZoneComponent } from './timeZoneComponent';
+
+const TIME_ZONE_YEARS_AHEAD = 30;
+
+/** Two days after its start in UTC, a date has passed in every zone. */
+function hasEnded({ rule, date }: Series, nowMs: number): boolean {
+  return rule === undefined && Date.parse(date) + 2 * DAY_MS < nowMs;
+}
+
+function serializeEvent(event: EventContent, nowMs: number): string {
+  const entries = listEventSeries(event).map((series, index) => ({
+    ...series,
+    uid: buildUid('event', event.id, series.key),
+    description: event.notes,
+    time: event.time,
+    timeZone: event.timeZone,
+    reminders: hasEnded(series, nowMs) ? [] : event.reminders,
+    eventJson: index === 0 ? JSON.stringify(compactEvent(event)) : undefined,
+  }));
+  return entries.map(entry => serializeEntry(entry, nowMs)).join('');
+}
+
+function* serializeTimeZones(events: readonly EventContent[], nowMs: number): Job<string[]> {
+  const texts = [];
+  for (const [timeZone, zoneEvents] of groupItems(events, event => event.time && event.timeZone)) {
+    if (timeZone) {
+      const years = zoneEvents.map(event => getYear(event.date));
+      const endYear = Math.max(new Date(nowMs).getUTCFullYear(), ...years) + TIME_ZONE_YEARS_AHEAD;
+      texts.push(serializeComponent(yield* buildTimeZoneComponent(timeZone, Math.min(...years), endYear)));
+    }
+  }
+  return texts;
+}
+
+export function* buildEventCalendar(events: readonly EventContent[], nowMs: number): Job<string> {
+  const timeZoneTexts = yield* serializeTimeZones(events, nowMs);
+  const eventTexts = yield* mapWithProgress(events, event => serializeEvent(event, nowMs));
+  return serializeCalendar('Divo events', [...timeZoneTexts, ...eventTexts]);
+}

@@ -1,0 +1,98 @@
+import ICAL from 'ical.js';
+import type { IsoDate } from '../../../types/calendar';
+import { parseMinuteOfDay } from '../../calendar/clockTime';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../calendar/durations';
+import { addDays } from '../../calendar/isoDate';
+import { ALL_DAY_START_MINUTE } from '../../reminders/leadTimes';
+import { EVENT_PROPERTY_NAME } from '../icsIdentity';
+import { removeControlCharacters, type JcalComponent, type JcalProperty } from '../jcal';
+import type { Series } from './series';
+
+type Entry = Omit<Series, 'key'> & {
+  uid: string;
+  description: string;
+  durationDays?: number;
+  time?: string | null;
+  timeZone?: string | null;
+  reminders?: number[];
+  eventJson?: string;
+};
+
+const LINE_ENDING = '\r\n';
+
+// ical.js does not count the space that starts a continuation line, and the limit is 75 octets.
+ICAL.foldLength = 74;
+
+function buildTextProperty(name: string, text: string): JcalProperty {
+  return [name, {}, 'text', removeControlCharacters(text)];
+}
+
+function buildDurationProperty(name: string, durationMs: number): JcalProperty {
+  return [name, {}, 'duration', ICAL.Duration.fromSeconds(durationMs / 1000).toString()];
+}
+
+/** A time with no zone is a floating time, which follows the phone as it does in Divo. */
+function buildDateProperty(name: string, date: IsoDate, { time, timeZone }: Entry): JcalProperty {
+  return time
+    ? [name, timeZone ? { tzid: timeZone } : {}, 'date-time', `${date}T${time}:00`]
+    : [name, {}, 'date', date];
+}
+
+/** Divo stores no end time, so a timed event lasts an hour, or until midnight if that is sooner. */
+function buildEndProperty({ date, time, durationDays = 1 }: Entry): JcalProperty {
+  return time
+    ? buildDurationProperty('duration', Math.min(HOUR_MS, DAY_MS - parseMinuteOfDay(time) * MINUTE_MS))
+    : ['dtend', {}, 'date', addDays(date, durationDays)];
+}
+
+/** An all-day trigger is relative to midnight, whereas `minutesBefore` is relative to 08:00. */
+function buildAlarm(minutesBefore: number, { time, summary }: Entry): JcalComponent {
+  const offsetMinutes = (time ? 0 : ALL_DAY_START_MINUTE) - minutesBefore;
+  const properties = [
+    buildTextProperty('action', 'DISPLAY'),
+    buildTextProperty('description', summary),
+    buildDurationProperty('trigger', offsetMinutes * MINUTE_MS),
+  ];
+  return ['valarm', properties, []];
+}
+
+export function serializeComponent(component: JcalComponent): string {
+  return ICAL.stringify(component);
+}
+
+export function serializeEntry(entry: Entry, nowMs: number): string {
+  const { rule, excludedDates = [], reminders = [] } = entry;
+  const properties: JcalProperty[] = [
+    buildTextProperty('uid', entry.uid),
+    ['dtstamp', {}, 'date-time', `${new Date(nowMs).toISOString().slice(0, 19)}Z`],
+    buildTextProperty('summary', entry.summary),
+    buildDateProperty('dtstart', entry.date, entry),
+    buildEndProperty(entry),
+  ];
+  if (rule) {
+    properties.push(['rrule', {}, 'recur', rule]);
+    properties.push(...excludedDates.map(date => buildDateProperty('exdate', date, entry)));
+  }
+  if (!entry.time) {
+    properties.push(buildTextProperty('transp', 'TRANSPARENT'));
+  }
+  if (entry.description) {
+    properties.push(buildTextProperty('description', entry.description));
+  }
+  if (entry.eventJson) {
+    properties.push(buildTextProperty(EVENT_PROPERTY_NAME, entry.eventJson));
+  }
+  return serializeComponent(['vevent', properties, reminders.map(minutes => buildAlarm(minutes, entry))]);
+}
+
+/** Wraps components that were serialized one at a time, which lets a long export be suspended. */
+export function serializeCalendar(name: string, componentTexts: string[]): string {
+  const headerLines = [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//Divo//Parsi calendar//EN',
+    'CALSCALE:GREGORIAN',
+    `X-WR-CALNAME:${name}`,
+  ];
+  return `${headerLines.join(LINE_ENDING)}${LINE_ENDING}${componentTexts.join('')}END:VCALENDAR${LINE_ENDING}`;
+}

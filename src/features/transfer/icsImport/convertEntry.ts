@@ -1,0 +1,107 @@
+import type { IsoDate } from '../../../types/calendar';
+import type { EventType } from '../../../types/event';
+import type { Interval } from '../../../types/times';
+import { DAY_MS, HOUR_MS } from '../../calendar/durations';
+import { getYear, isInRange, isIsoDate, SUPPORTED_RANGE } from '../../calendar/isoDate';
+import { computeParsiIndexes } from '../../events/eventDay';
+import { parseEventContent } from '../../events/eventSchema';
+import { getTiming } from '../../reminders/leadTimes';
+import { getText, type JcalComponent } from '../jcal';
+import { convertReminders } from './entryReminders';
+import { convertRepeat } from './entryRepeat';
+import { convertText } from './entryText';
+import { parseDurationMs, readDateTime, type DateTime, type ZoneResolver } from './entryTimes';
+import type { Addition, ImportOptions, SkipReason } from './importTypes';
+
+export type EntryContext = Pick<ImportOptions, 'today' | 'reckoning'> & { zones: ZoneResolver };
+
+/** The length of the day on which daylight saving ends. */
+const MAX_DAY_MS = DAY_MS + HOUR_MS;
+
+/** The first match wins, so a death anniversary is never counted like a wedding's. */
+const TYPE_PATTERNS: [EventType, RegExp][] = [
+  ['remembrance', /\b(death|remembrance|baj|varsi)\b/i],
+  ['navjote', /\bnavjote?\b/i],
+  ['birthday', /\b(birthday|b'?day)\b/i],
+  ['anniversary', /\banniversary\b/i],
+];
+
+/** A series that starts in the year of its creation may not start at the birth, so it gets no type with an age. */
+function inferYearlyType(entry: JcalComponent, startDate: IsoDate): EventType {
+  const text = `${getText(entry, 'summary')} ${getText(entry, 'categories')}`;
+  const [type = 'custom'] = TYPE_PATTERNS.find(([, pattern]) => pattern.test(text)) ?? [];
+  const creationDate = readDateTime(entry, 'created')?.date;
+  const startsAtCreation = creationDate && [0, 1].includes(getYear(startDate) - getYear(creationDate));
+  return startsAtCreation ? 'custom' : type;
+}
+
+/** Returns the latest date up to `today` that has the month and day of `date`. */
+function findLatestAnniversary(date: IsoDate, today: IsoDate): IsoDate {
+  for (let year = getYear(today); ; year--) {
+    const anniversary = `${year}${date.slice(4)}`;
+    if (anniversary <= today && isIsoDate(anniversary)) {
+      return anniversary;
+    }
+  }
+}
+
+/** Outlook can write an all-day event as a local midnight with a flag. */
+function readStart(entry: JcalComponent): DateTime | null {
+  const start = readDateTime(entry, 'dtstart');
+  const isFlaggedAllDay = start?.time === '00:00' && getText(entry, 'x-microsoft-cdo-alldayevent') === 'TRUE';
+  return isFlaggedAllDay ? { ...start, time: null } : start;
+}
+
+function readInterval(entry: JcalComponent, start: DateTime, zones: ZoneResolver): Interval {
+  const startMs = zones.getInstantMs(start);
+  const end = readDateTime(entry, 'dtend');
+  const endMs = end
+    ? zones.getInstantMs({ ...end, time: start.time && end.time })
+    : startMs + parseDurationMs(getText(entry, 'duration') || 'PT0S');
+  return { startMs, endMs };
+}
+
+/** Converts a VEVENT of another calendar app to the event `id`, or returns why it cannot be. */
+export function convertEntry(entry: JcalComponent, id: string, context: EntryContext): Addition | SkipReason {
+  const { today, zones } = context;
+  const fileStart = readStart(entry);
+  if (fileStart === null) {
+    return 'invalidDate';
+  }
+  const recurrence = convertRepeat(entry, fileStart.date, today);
+  if (typeof recurrence === 'string') {
+    return recurrence;
+  }
+  const { repeat } = recurrence;
+  // Apple writes the year 1604 for a birthday with no year.
+  const isYearKnown = repeat !== 'yearlyGregorian' || fileStart.date >= SUPPORTED_RANGE.startDate;
+  const date = isYearKnown ? fileStart.date : findLatestAnniversary(fileStart.date, today);
+  if (!isInRange(date, SUPPORTED_RANGE)) {
+    return 'invalidDate';
+  }
+
+  const start = zones.convertStart({ ...fileStart, date });
+  const interval = readInterval(entry, fileStart, zones);
+  const text = convertText(entry);
+  const alarms = convertReminders(entry, interval, getTiming(start));
+  // A Fasli year has a leap day, so a Fasli Roj does not recur every 365 days.
+  const reckoning =
+    repeat === 'yearlyParsi' && context.reckoning === 'fasli' ? 'shenshai' : context.reckoning;
+  const event = parseEventContent({
+    ...text,
+    ...start,
+    ...computeParsiIndexes({ date: start.date, reckoning, isBeforeSunrise: false }),
+    id,
+    type: repeat === 'yearlyGregorian' ? inferYearlyType(entry, fileStart.date) : 'custom',
+    repeat,
+    reckoning,
+    isYearKnown,
+    reminders: alarms.reminders,
+  });
+
+  const adjustments = [text, start, recurrence, alarms].flatMap(part => part.adjustments);
+  if (interval.endMs - interval.startMs > MAX_DAY_MS) {
+    adjustments.push('firstDayOnly');
+  }
+  return { event, adjustments };
+}

@@ -1,0 +1,210 @@
+import { buildEvent, buildSampleEvents } from '../../../../dev/sampleEvents';
+import { buildIcs, finishJob, importIcs, NOW_MS, readFixture } from '../../../../tests/support/transfer';
+import { RECKONINGS } from '../../../types/calendar';
+import { EventLimitError } from '../../events/eventLimits';
+import { listOccurrenceDates } from '../../events/recurrence';
+import { buildEventCalendar } from '../icsExport/eventCalendar';
+
+const GOOGLE_TEXT = readFixture('google-style.ics');
+
+function importEvents(text, options) {
+  return importIcs(text, options).additions.map(addition => addition.event);
+}
+
+test('reads a file in the style of Google Calendar', () => {
+  expect(importIcs(GOOGLE_TEXT)).toMatchObject({
+    additions: [
+      {
+        event: {
+          title: "Rustom's birthday",
+          type: 'birthday',
+          date: '1964-08-20',
+          repeat: 'yearlyGregorian',
+          reminders: [900],
+        },
+        adjustments: [],
+      },
+      {
+        event: {
+          title: 'ઝરીનની નવજોત',
+          date: '2024-09-21',
+          time: '18:30',
+          notes: 'Albless Baug\nCeremony at sunset, dinner afterwards.\nBring the ses and the silver tray.',
+        },
+        adjustments: [],
+      },
+      { event: { title: 'Trip to Udvada', date: '2024-11-01' }, adjustments: ['firstDayOnly'] },
+    ],
+    skippedEntries: [
+      { title: 'Yoga', reason: 'unsupportedRepeat' },
+      { title: 'Yoga (moved)', reason: 'unsupportedRepeat' },
+      { title: 'Lunch at the café', reason: 'cancelled' },
+    ],
+  });
+});
+
+test('reads a file in the style of Apple Calendar', () => {
+  expect(importIcs(readFixture('apple-style.ics')).additions).toMatchObject([
+    {
+      event: {
+        type: 'birthday',
+        date: '2024-02-29',
+        isYearKnown: false,
+        repeat: 'yearlyGregorian',
+        reminders: [1380],
+      },
+      adjustments: [],
+    },
+    {
+      event: { date: '2024-10-12', time: '19:00', timeZone: 'America/Toronto', reminders: [] },
+      adjustments: [],
+    },
+  ]);
+});
+
+test('reads a file in the style of Outlook', () => {
+  expect(importIcs(readFixture('outlook-style.ics')).additions).toMatchObject([
+    {
+      event: { date: '2024-09-15', time: '01:30', timeZone: 'Asia/Kolkata', reminders: [15], notes: '' },
+      adjustments: [],
+    },
+    { event: { date: '2024-12-14', time: '19:30', timeZone: 'Asia/Kolkata' }, adjustments: [] },
+    {
+      event: {
+        type: 'anniversary',
+        date: '1991-12-27',
+        time: null,
+        repeat: 'yearlyGregorian',
+        reminders: [1560],
+      },
+      adjustments: [],
+    },
+  ]);
+});
+
+test.each([
+  ['LF line endings', GOOGLE_TEXT.replaceAll('\r\n', '\n')],
+  ['a byte order mark', `\uFEFF${GOOGLE_TEXT}`],
+  ['surrounding blank lines', `\r\n${GOOGLE_TEXT}\r\n\r\n`],
+  ['lowercase component names', GOOGLE_TEXT.replace(/(BEGIN|END):\w+/g, line => line.toLowerCase())],
+  ['spaces at the ends of lines', GOOGLE_TEXT.replace(/\r\n(?! )/g, '  \r\n')],
+  ['a no-break space and a NUL in a title', GOOGLE_TEXT.replace('Trip to Udvada', 'Trip\u00A0to Udvada\0')],
+  ['the calendar twice', GOOGLE_TEXT + GOOGLE_TEXT],
+])('a file with %s gives the same events', (_, text) => {
+  expect(importEvents(text)).toEqual(importEvents(GOOGLE_TEXT));
+});
+
+test.each(['google-style.ics', 'apple-style.ics', 'outlook-style.ics'])(
+  'importing %s twice adds nothing, even after the events were renamed',
+  name => {
+    const existingEvents = importEvents(readFixture(name)).map(event => ({ ...event, title: 'Renamed' }));
+
+    expect(importEvents(readFixture(name), { existingEvents, today: '2029-01-01' })).toEqual([]);
+  },
+);
+
+test('skips an event that the user also entered in Divo', () => {
+  const existingEvents = [buildEvent({ title: "Rustom's Birthday", repeat: 'yearlyGregorianAndParsi' })];
+
+  expect(importIcs(GOOGLE_TEXT, { existingEvents }).skippedEntries[0].reason).toBe('duplicate');
+});
+
+test('reports an imported event that has since moved in the other calendar', () => {
+  const movedText = GOOGLE_TEXT.replace('19640820', '19640819');
+
+  const { skippedEntries } = importIcs(movedText, { existingEvents: importEvents(GOOGLE_TEXT) });
+
+  expect(skippedEntries[0].reason).toBe('duplicateWithOtherStart');
+});
+
+describe.each([
+  ['no UID', []],
+  ['one shared UID', ['UID:shared@example.com']],
+])('events with %s', (_, uidLines) => {
+  const text = buildIcs(
+    [...uidLines, 'SUMMARY:First', 'DTSTART;VALUE=DATE:20250101'],
+    [...uidLines, 'SUMMARY:Second', 'DTSTART;VALUE=DATE:20250101'],
+  );
+
+  test('are all added', () => {
+    expect(importEvents(text)).toHaveLength(2);
+  });
+
+  test('get the same ids on each import', () => {
+    expect(importEvents(text)).toEqual(importEvents(text));
+  });
+});
+
+describe('an instance of a yearly event with a RECURRENCE-ID', () => {
+  function importInstance(...lines) {
+    const master = ['UID:a', 'SUMMARY:Picnic', 'DTSTART;VALUE=DATE:20200126', 'RRULE:FREQ=YEARLY'];
+    return importIcs(
+      buildIcs(['UID:a', 'SUMMARY:Picnic', 'RECURRENCE-ID;VALUE=DATE:20250126', ...lines], master),
+    );
+  }
+
+  test('is added as a one-off event when it was moved', () => {
+    expect(importInstance('DTSTART;VALUE=DATE:20250202').additions).toMatchObject([
+      { event: { date: '2025-02-02', repeat: 'none' } },
+      { event: { date: '2020-01-26' }, adjustments: ['ignoredExceptions'] },
+    ]);
+  });
+
+  test('is skipped when it kept its date', () => {
+    expect(importInstance('DTSTART;VALUE=DATE:20250126').skippedEntries).toMatchObject([
+      { reason: 'editedInstance' },
+    ]);
+  });
+});
+
+describe('an export of Divo that another app has written again', () => {
+  const event = buildEvent({ date: '1980-07-16', isBeforeSunrise: true, repeat: 'yearlyGregorianAndParsi' });
+  const exportedText = finishJob(buildEventCalendar([event], NOW_MS));
+  const strippedText = exportedText.replaceAll('\r\n ', '').replace(/X-DIVO.*\r\n/g, '');
+
+  test('adds nothing on the same phone', () => {
+    expect(importEvents(strippedText, { existingEvents: [event] })).toEqual([]);
+  });
+
+  test.each(RECKONINGS)('keeps its dates on a phone set to %s', reckoning => {
+    const range = { startDate: '2024-01-01', endDate: '2044-12-31' };
+
+    const dates = importEvents(strippedText, { reckoning }).flatMap(part => listOccurrenceDates(part, range));
+
+    expect(dates.sort()).toEqual(listOccurrenceDates(event, range));
+  });
+
+  test('takes a date that was changed there, and not the embedded one', () => {
+    const movedText = exportedText.replace('DTSTART;VALUE=DATE:19800716', 'DTSTART;VALUE=DATE:19800717');
+
+    expect(importEvents(movedText)[0].date).toBe('1980-07-17');
+  });
+});
+
+test('skips one malformed event and reads the others', () => {
+  const plan = importIcs(GOOGLE_TEXT.replace('FREQ=YEARLY', 'FREQ=SOMETIMES'));
+
+  expect(plan.skippedEntries[0]).toEqual({ title: "Rustom's birthday", date: null, reason: 'unreadable' });
+  expect(plan.additions).toHaveLength(2);
+});
+
+test('does not expand a time zone rule that repeats each second', () => {
+  const text = readFixture('outlook-style.ics').replace('FREQ=YEARLY;BYDAY=1SU;BYMONTH=11', 'FREQ=SECONDLY');
+
+  expect(importIcs(text).additions[0].adjustments).toEqual(['unknownTimeZone']);
+});
+
+test.each([
+  ['an empty file', '', 'notCalendar'],
+  ['a contact card', 'BEGIN:VCARD\r\nFN:Rustom\r\nEND:VCARD', 'notCalendar'],
+  ['a truncated file', GOOGLE_TEXT.slice(0, 700), 'damagedCalendar'],
+  ['an event with no end line', GOOGLE_TEXT.replace('END:VEVENT', ''), 'damagedCalendar'],
+  ['an event with no begin line', GOOGLE_TEXT.replace('BEGIN:VEVENT', ''), 'damagedCalendar'],
+  ['a calendar with no event', buildIcs(), 'emptyCalendar'],
+])('refuses %s', (_, text, reason) => {
+  expect(() => importIcs(text)).toThrow(reason);
+});
+
+test('refuses a file that would exceed the event limit', () => {
+  expect(() => importIcs(GOOGLE_TEXT, { existingEvents: buildSampleEvents(9_998) })).toThrow(EventLimitError);
+});

@@ -1,0 +1,46 @@
+// jCal (RFC 7265) is the array form that ical.js parses to and serializes from. Its dates are ISO strings.
+
+export type JcalProperty = [
+  name: string,
+  parameters: Record<string, string>,
+  type: string,
+  ...values: unknown[],
+];
+export type JcalComponent = [name: string, properties: JcalProperty[], components: JcalComponent[]];
+
+export type RecurrenceRule = {
+  freq: string;
+  interval?: number;
+  bymonth?: number | number[];
+  bymonthday?: number | number[];
+  count?: number;
+  until?: string;
+  wkst?: number;
+};
+
+export function findProperty(component: JcalComponent, name: string): JcalProperty | undefined {
+  return component[1].find(property => property[0] === name);
+}
+
+/** Lists the values of every property called `name`. */
+export function listValues(component: JcalComponent, name: string): unknown[] {
+  return component[1].filter(property => property[0] === name).flatMap(property => property.slice(3));
+}
+
+/** Returns the trimmed value of the first property called `name`, or an empty string. */
+export function getText(component: JcalComponent, name: string): string {
+  return String(findProperty(component, name)?.[3] ?? '').trim();
+}
+
+export function getParameter(component: JcalComponent, name: string, parameter: string): string | undefined {
+  return findProperty(component, name)?.[1][parameter];
+}
+
+export function listSubcomponents(component: JcalComponent): JcalComponent[] {
+  return component[2];
+}
+
+/** RFC 5545 allows no control character in text other than a tab and a line feed. */
+export function removeControlCharacters(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(/[^\t\n -~\u0080-\uffff]/g, '');
+}

@@ -1,0 +1,43 @@
+import { getLocalDate } from '../features/calendar/timeZone';
+import { serializeBackup } from '../features/transfer/backup/backupFile';
+import {
+  buildDailyRojCalendar,
+  buildFestivalCalendar,
+} from '../features/transfer/icsExport/almanacCalendars';
+import { buildEventCalendar } from '../features/transfer/icsExport/eventCalendar';
+import type { Job } from '../features/transfer/job';
+import type { TextFile } from '../services/fileExchange';
+import type { Core } from '../store/coreStores';
+import { runJob, type JobControl } from './runJob';
+
+/** Each kind is also a part of the file's name. */
+export type ExportKind = 'backup' | 'events' | 'festivals' | 'roj';
+
+const JSON_TYPE = { extension: 'json', mimeType: 'application/json' };
+const ICS_TYPE = { extension: 'ics', mimeType: 'text/calendar' };
+
+function createExportJob({ eventStore, settingsStore }: Core, kind: ExportKind, nowMs: number): Job<string> {
+  const { events } = eventStore.getState();
+  const settings = settingsStore.getState();
+  switch (kind) {
+    case 'backup':
+      return serializeBackup(events, settings, nowMs);
+    case 'events':
+      return buildEventCalendar(events, nowMs);
+    case 'festivals':
+      return buildFestivalCalendar(settings, nowMs);
+    case 'roj':
+      return buildDailyRojCalendar(settings, nowMs);
+  }
+}
+
+export async function buildExportFile(core: Core, kind: ExportKind, control: JobControl): Promise<TextFile> {
+  const { clock, deviceSettings } = core.services;
+  const nowMs = clock.getNowMs();
+  const { extension, mimeType } = kind === 'backup' ? JSON_TYPE : ICS_TYPE;
+  return {
+    name: `divo-${kind}-${getLocalDate(nowMs, deviceSettings.getTimeZone())}.${extension}`,
+    mimeType,
+    text: await runJob(createExportJob(core, kind, nowMs), control),
+  };
+}

@@ -1,0 +1,89 @@
+import { getLocalDate } from '../features/calendar/timeZone';
+import { mergeSettings, type PreferenceKey } from '../features/transfer/backup/mergeSettings';
+import {
+  isNewerEdit,
+  isWritten,
+  planRestore,
+  type RestorePlan,
+} from '../features/transfer/backup/planRestore';
+import { assertFileSize, FileRefusalError } from '../features/transfer/fileRefusal';
+import { applyImportChoices, type ImportChoices } from '../features/transfer/icsImport/importChoices';
+import type { ImportPlan } from '../features/transfer/icsImport/importTypes';
+import { planImport } from '../features/transfer/icsImport/planImport';
+import { mapWithProgress } from '../features/transfer/job';
+import type { PickedFile } from '../services/fileExchange';
+import type { Core } from '../store/coreStores';
+import type { EventContent, PersonalEvent } from '../types/event';
+import { runJob, type JobControl } from './runJob';
+
+async function readPickedFile(file: PickedFile): Promise<string> {
+  // Google Calendar exports its .ics files in a zip archive.
+  if (/\.zip$/i.test(file.name)) {
+    throw new FileRefusalError('zipArchive');
+  }
+  assertFileSize(file.byteCount ?? 0);
+  const text = await file.readText().catch(() => {
+    throw new FileRefusalError('unreadable');
+  });
+  // Covers a file of unreported size: its length in code units is a lower bound of its size in bytes.
+  assertFileSize(text.length);
+  return text;
+}
+
+/** A sync can store events while a preview is open, so each write is checked against the current events. */
+function getStoredEventsById({ eventStore }: Core): Map<string, PersonalEvent> {
+  return new Map(eventStore.getState().events.map(event => [event.id, event]));
+}
+
+export async function previewImport(core: Core, file: PickedFile, control: JobControl): Promise<ImportPlan> {
+  const text = await readPickedFile(file);
+  const deviceTimeZone = core.services.deviceSettings.getTimeZone();
+  const options = {
+    existingEvents: core.eventStore.getState().events,
+    today: getLocalDate(core.services.clock.getNowMs(), deviceTimeZone),
+    deviceTimeZone,
+    reckoning: core.settingsStore.getState().reckoning,
+  };
+  return runJob(planImport(text, options), control);
+}
+
+/** Stores the additions of `plan` in one write, and returns them. */
+export async function applyImport(
+  core: Core,
+  plan: ImportPlan,
+  choices: ImportChoices,
+  control: JobControl,
+): Promise<EventContent[]> {
+  const { defaultReminderMinutes } = core.settingsStore.getState();
+  const job = mapWithProgress(plan.additions, ({ event }) =>
+    applyImportChoices(event, choices, defaultReminderMinutes),
+  );
+  const events = await runJob(job, control);
+  const storedEventsById = getStoredEventsById(core);
+  const newEvents = events.filter(event => !storedEventsById.has(event.id));
+  await core.eventStore.saveEvents(newEvents);
+  return newEvents;
+}
+
+export async function previewRestore(
+  core: Core,
+  file: PickedFile,
+  control: JobControl,
+): Promise<RestorePlan> {
+  const text = await readPickedFile(file);
+  return runJob(planRestore(text, core.eventStore.getState().events), control);
+}
+
+/** Stores the events of `plan` and then its settings. It is safe to repeat after a failure. */
+export async function applyRestore(
+  core: Core,
+  plan: RestorePlan,
+  preferenceKeys: PreferenceKey[],
+): Promise<void> {
+  const storedEventsById = getStoredEventsById(core);
+  const events = plan.items
+    .filter(item => isWritten(item) && isNewerEdit(item.event, storedEventsById.get(item.event.id)))
+    .map(item => item.event);
+  await core.eventStore.saveEvents(events);
+  await core.settingsStore.update(settings => mergeSettings(settings, plan.settings, preferenceKeys));
+}
