@@ -1,5 +1,45 @@
-import { StackScreen } from '../shared/StackScreen';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileX from 'lucide-react-native/icons/file-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { Button } from '../../components/atoms/Button';
+import { FileReadyStep } from './FileReadyStep';
+import { ImportPreview } from './ImportPreview';
+import { ProgressBar } from './ProgressBar';
+import { PromptStep } from './PromptStep';
+import { RestorePreview } from './RestorePreview';
+import { TransferMenu } from './TransferMenu';
+import { useTransferFlow } from './useTransferFlow';
 
 export function TransferScreen() {
-  return <StackScreen title="Transfer">{null}</StackScreen>;
+  const { step, percentStore, startExport, startImport, showResult, returnToMenu } = useTransferFlow();
+  switch (step.name) {
+    case 'menu':
+      return <TransferMenu onExport={startExport} onImport={startImport} />;
+    case 'working':
+      return (
+        <PromptStep icon={Hourglass} title={step.title} message="Please keep Divo open.">
+          <ProgressBar percentStore={percentStore} />
+          <Button variant="text" label="Cancel" onPress={returnToMenu} />
+        </PromptStep>
+      );
+    case 'failed':
+      return (
+        <PromptStep icon={FileX} title="Nothing was changed" message={step.message}>
+          <Button label={step.retryLabel} onPress={step.onRetry} />
+          <Button variant="text" label="Cancel" onPress={returnToMenu} />
+        </PromptStep>
+      );
+    case 'fileReady':
+      return <FileReadyStep kind={step.kind} file={step.file} onSaved={showResult} onClose={returnToMenu} />;
+    case 'importPreview':
+      return <ImportPreview plan={step.plan} onSaved={showResult} onClose={returnToMenu} />;
+    case 'restorePreview':
+      return <RestorePreview plan={step.plan} onSaved={showResult} onClose={returnToMenu} />;
+    case 'finished':
+      return (
+        <PromptStep icon={CircleCheck} title={step.title} message={step.message}>
+          <Button label="Done" onPress={returnToMenu} />
+        </PromptStep>
+      );
+  }
 }

@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+import { openFromMore, pressButton } from './support/app';
+
+export function openTransfer(page: Page) {
+  return openFromMore(page, /^Backup, export and import/);
+}
+
+/** Presses a button that opens the file picker, and picks a file that holds `text`. */
+export async function pickFile(page: Page, buttonName: RegExp, text: string) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
+  await fileChooser.setFiles({
+    name: 'file',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(text),
+  });
+}

@@ -1,0 +1,131 @@
+import { useMemo, useState } from 'react';
+import { Button } from '../../components/atoms/Button';
+import { SwitchRow } from '../../components/molecules/SwitchRow';
+import { formatDate } from '../../features/calendar/dateFormat';
+import { formatParsiDay } from '../../features/calendar/parsiNames';
+import { getEventParsiDay } from '../../features/events/eventDay';
+import { formatCount } from '../../features/text';
+import { canAddReminders, canAddRojRepeat } from '../../features/transfer/icsImport/importChoices';
+import type { Addition, ImportPlan, SkippedEntry } from '../../features/transfer/icsImport/importTypes';
+import { useToday } from '../../hooks/useClock';
+import { useSetting } from '../../hooks/useSettings';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { applyImport } from '../../tasks/importFiles';
+import type { JobControl } from '../../tasks/runJob';
+import type { IsoDate } from '../../types/calendar';
+import { StackScreen } from '../shared/StackScreen';
+import { ConfirmFooter } from './ConfirmFooter';
+import { EventPreviewRow } from './EventPreviewRow';
+import { PreviewList, PreviewRow } from './PreviewList';
+import { ADJUSTMENT_MESSAGES, SKIP_MESSAGES } from './transferText';
+import type { StepCallbacks } from './useTransferFlow';
+
+function classifyAdditions({ additions }: ImportPlan, today: IsoDate) {
+  const events = additions.map(addition => addition.event);
+  return {
+    adjustedAdditions: additions.filter(addition => addition.adjustments.length > 0),
+    rojCandidateIds: events.filter(canAddRojRepeat).map(event => event.id),
+    reminderCandidateIds: events.filter(event => canAddReminders(event, today)).map(event => event.id),
+  };
+}
+
+export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan: ImportPlan }) {
+  const runtime = useRuntime();
+  const today = useToday();
+  const nameScript = useSetting('nameScript');
+  const { adjustedAdditions, rojCandidateIds, reminderCandidateIds } = useMemo(
+    () => classifyAdditions(plan, today),
+    [plan, today],
+  );
+  // Null while the Roj birthday is not offered event by event.
+  const [rojRepeatIds, setRojRepeatIds] = useState<string[] | null>(null);
+  const [addsReminders, setAddsReminders] = useState(false);
+  const hasAdditions = plan.additions.length > 0;
+  const countText = formatCount(plan.additions.length, 'event');
+
+  async function saveAdditions(control: JobControl): Promise<void> {
+    const choices = {
+      rojRepeatIds: new Set(rojRepeatIds),
+      defaultReminderIds: new Set(addsReminders ? reminderCandidateIds : []),
+    };
+    const events = await applyImport(runtime, plan, choices, control);
+    if (events.some(event => event.reminders.length > 0)) {
+      void runtime.reminders.requestPermission();
+    }
+    onSaved(
+      `${formatCount(events.length, 'event')} added`,
+      'Look in Calendar and Agenda, where you can change any event.',
+    );
+  }
+
+  function renderItem(item: Addition | SkippedEntry) {
+    if ('reason' in item) {
+      return <PreviewRow title={item.title} date={item.date} remarks={[SKIP_MESSAGES[item.reason]]} />;
+    }
+    const { event } = item;
+    const remarks = item.adjustments.map(adjustment => ADJUSTMENT_MESSAGES[adjustment]);
+    if (rojRepeatIds === null || !canAddRojRepeat(event)) {
+      return <EventPreviewRow event={event} remarks={remarks} />;
+    }
+    const rojText = `${formatDate(event.date, 'long')} is ${formatParsiDay(getEventParsiDay(event), nameScript)}.`;
+    return (
+      <SwitchRow
+        title={event.title}
+        subtitle={[rojText, ...remarks].join(' ')}
+        value={rojRepeatIds.includes(event.id)}
+        onChange={isOn =>
+          setRojRepeatIds(isOn ? [...rojRepeatIds, event.id] : rojRepeatIds.filter(id => id !== event.id))
+        }
+      />
+    );
+  }
+
+  return (
+    <StackScreen
+      title="Import a calendar"
+      footer={
+        hasAdditions ? (
+          <ConfirmFooter label={`Add ${countText}`} onConfirm={saveAdditions} />
+        ) : (
+          <Button label="Done" onPress={onClose} />
+        )
+      }
+    >
+      <PreviewList<Addition | SkippedEntry>
+        title={hasAdditions ? `${countText} to add` : 'Nothing new to add'}
+        message={
+          plan.skippedEntries.length > 0
+            ? `${formatCount(plan.skippedEntries.length, 'event')} will be skipped. The list below says why.`
+            : 'No event in the file is skipped.'
+        }
+        groups={[
+          { name: 'To add', items: plan.additions },
+          { name: 'With changes', items: adjustedAdditions },
+          { name: 'Skipped', items: plan.skippedEntries },
+        ]}
+        renderItem={renderItem}
+      >
+        {rojCandidateIds.length > 0 && (
+          <SwitchRow
+            title="Add the Roj birthday"
+            subtitle={
+              rojRepeatIds === null
+                ? 'Yearly events also repeat on their Roj'
+                : 'The Roj depends on the year. Switch off any event below whose year is not the real one.'
+            }
+            value={rojRepeatIds !== null}
+            onChange={isOn => setRojRepeatIds(isOn ? rojCandidateIds : null)}
+          />
+        )}
+        {reminderCandidateIds.length > 0 && (
+          <SwitchRow
+            title="Add your usual reminders"
+            subtitle={`For ${formatCount(reminderCandidateIds.length, 'event')} with none`}
+            value={addsReminders}
+            onChange={setAddsReminders}
+          />
+        )}
+      </PreviewList>
+    </StackScreen>
+  );
+}

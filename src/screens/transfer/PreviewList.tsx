@@ -1,0 +1,86 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { DateBadge, IconBadge } from '../../components/atoms/Badge';
+import { Card } from '../../components/atoms/Card';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
+import { ListRow } from '../../components/molecules/ListRow';
+import { ListContent } from '../../components/organisms/ScrollContent';
+import { radius, spacing } from '../../theme/metrics';
+import type { IsoDate } from '../../types/calendar';
+
+type Props<Item> = {
+  title: string;
+  message: string;
+  /** The user sees one group at a time. Empty groups are hidden. */
+  groups: { name: string; items: Item[] }[];
+  renderItem(item: Item): ReactElement;
+  /** The choices, between the summary and the list. */
+  children: ReactNode;
+};
+
+/** Shows what an import or a restore will do, before anything is stored. */
+export function PreviewList<Item>({ title, message, groups, renderItem, children }: Props<Item>) {
+  const visibleGroups = groups.filter(group => group.items.length > 0);
+  const [groupIndex, setGroupIndex] = useState(0);
+  const options = visibleGroups.map(({ name, items }, index) => ({
+    value: index,
+    label: `${name} (${items.length.toLocaleString('en-US')})`,
+  }));
+  return (
+    <ListContent
+      tabIndex={0}
+      data={visibleGroups[groupIndex]?.items}
+      renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <Card fill="brandFill" style={styles.summary}>
+            <AppText role="heading" variant="heading" color="onBrandFill">
+              {title}
+            </AppText>
+            <AppText variant="secondary" color="onBrandFill">
+              {message}
+            </AppText>
+          </Card>
+          {children}
+          {options.length > 0 && (
+            <View style={styles.groups}>
+              <ChipGroup
+                label="Events to show"
+                options={options}
+                value={groupIndex}
+                onChange={setGroupIndex}
+              />
+            </View>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+type RowProps = { title: string; date: IsoDate | null; details?: string; remarks?: string[] };
+
+export function PreviewRow({ title, date, details, remarks = [] }: RowProps) {
+  const badge = date ? (
+    <DateBadge date={date} color="personalEvent" />
+  ) : (
+    <IconBadge icon={FileX} color="textSecondary" />
+  );
+  return (
+    <ListRow accessible title={title} subtitle={details} leading={badge}>
+      {remarks.map(remark => (
+        <AppText key={remark} variant="secondary" color="accent">
+          {remark}
+        </AppText>
+      ))}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
+  summary: { padding: spacing.lg, gap: spacing.xxs, borderRadius: radius.lg },
+  groups: { marginVertical: spacing.xs },
+});

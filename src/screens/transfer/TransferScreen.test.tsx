@@ -1,0 +1,210 @@
+import { screen } from '@testing-library/react-native';
+import { buildEvent } from '../../../dev/sampleEvents';
+import {
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '../../../tests/support/launchApp';
+import { readFixture } from '../../../tests/support/transfer';
+
+async function openTransfer(options) {
+  const { runtime, services } = await launchApp(options);
+  await openTab('More');
+  await pressButton(/^Backup, export and import/);
+  return {
+    runtime,
+    services,
+    files: services.fileExchange,
+    getEvents: () => runtime.eventStore.getState().events,
+  };
+}
+
+async function openImportPreview(fixtureName = 'google-style.ics') {
+  const app = await openTransfer();
+  app.files.queueFile(readFixture(fixtureName));
+  await pressButton(/^Import a calendar/);
+  await screen.findByText(/events to add$/);
+  return app;
+}
+
+async function openRestorePreview(options) {
+  const app = await openTransfer(options);
+  app.files.queueFile(readFixture('backup-v1.json'));
+  await pressButton(/^Restore a backup/);
+  await screen.findByText('Backup of 1 August 2024');
+  return app;
+}
+
+async function prepareBackup() {
+  const app = await openTransfer({ events: [buildEvent()] });
+  await pressButton(/^Make a backup/);
+  await screen.findByText('Now save your backup');
+  return app;
+}
+
+test('saves a backup under a dated name', async () => {
+  const { files } = await prepareBackup();
+
+  await pressButton('Save to files');
+
+  expect(files.savedFiles).toEqual([
+    {
+      name: 'divo-backup-2024-08-15.json',
+      mimeType: 'application/json',
+      text: expect.stringContaining('Rustom'),
+    },
+  ]);
+  expect(screen.getByText('File saved')).toBeVisible();
+});
+
+test('a cancelled save is neither a success nor an error', async () => {
+  const { files } = await prepareBackup();
+  files.state.saveOutcome = 'cancelled';
+
+  await pressButton('Save to files');
+
+  expect(screen.getByRole('button', { name: 'Save to files' })).toBeEnabled();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('reports a failed save', async () => {
+  const { files } = await prepareBackup();
+  files.state.saveOutcome = 'failed';
+
+  await pressButton('Save to files');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be written/);
+});
+
+test('a cancelled picker leaves the menu open', async () => {
+  await openTransfer();
+
+  await pressButton(/^Import a calendar/);
+
+  expect(screen.getByRole('button', { name: /^Make a backup/ })).toBeVisible();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a file that finishes loading after Cancel opens no preview', async () => {
+  const { files } = await openTransfer();
+  let finishRead;
+  files.queueFile('', { readText: () => new Promise(resolve => (finishRead = resolve)) });
+  await pressButton(/^Import a calendar/);
+
+  await pressButton('Cancel');
+  await runAndSettle(() => finishRead(readFixture('google-style.ics')));
+
+  expect(screen.getByRole('button', { name: /^Make a backup/ })).toBeVisible();
+});
+
+test('says why a file is refused', async () => {
+  const { files } = await openTransfer();
+  files.queueFile('', { byteCount: 30_000_000 });
+
+  await pressButton(/^Restore a backup/);
+
+  expect(screen.getByText(/larger than 20 MB/)).toBeVisible();
+});
+
+test('the import preview says why an event is skipped', async () => {
+  await openImportPreview();
+
+  await pressControl('radio', 'Skipped (3)');
+
+  expect(screen.getByText('This event was cancelled.')).toBeVisible();
+});
+
+test('Back from a preview returns to the menu and stores nothing', async () => {
+  const { getEvents } = await openImportPreview();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /^Make a backup/ })).toBeVisible();
+  expect(getEvents()).toEqual([]);
+});
+
+test('a widget link leaves an open preview', async () => {
+  const { services } = await openImportPreview();
+
+  await runAndSettle(() => services.links.emit('divo://today'));
+
+  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+});
+
+test('adds the Roj birthday to yearly events on request', async () => {
+  const { getEvents } = await openImportPreview();
+
+  await pressControl('switch', 'Add the Roj birthday');
+  await pressButton('Add 3 events');
+
+  await screen.findByText('3 events added');
+  expect(getEvents().map(event => event.repeat)).toEqual(['yearlyGregorianAndParsi', 'none', 'none']);
+});
+
+test('adds no Roj birthday to an event that is switched off', async () => {
+  const { getEvents } = await openImportPreview();
+  await pressControl('switch', 'Add the Roj birthday');
+
+  await pressControl('switch', "Rustom's birthday");
+  await pressButton('Add 3 events');
+
+  await screen.findByText('3 events added');
+  expect(getEvents()[0].repeat).toBe('yearlyGregorian');
+});
+
+test('offers no Roj birthday for a birthday with no year', async () => {
+  await openImportPreview('apple-style.ics');
+
+  expect(screen.queryByRole('switch', { name: 'Add the Roj birthday' })).toBeNull();
+});
+
+test('adds the usual reminders only to events that have none', async () => {
+  const { getEvents } = await openImportPreview();
+
+  await pressControl('switch', 'Add your usual reminders');
+  await pressButton('Add 3 events');
+
+  await screen.findByText('3 events added');
+  expect(getEvents().map(event => event.reminders)).toEqual([[900], [60], [780, 0]]);
+});
+
+test('a failed write keeps the preview open for another try', async () => {
+  const { services } = await openImportPreview();
+  services.storage.failures.write = true;
+
+  await pressButton('Add 3 events');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Saving did not finish/);
+  expect(screen.getByRole('button', { name: 'Add 3 events' })).toBeEnabled();
+});
+
+test('the restore preview lists each kind of change', async () => {
+  await openRestorePreview();
+
+  expect(
+    screen.getByText('3 events to add 2 reminder choices to add 1 fire temple to follow 1 setting to change'),
+  ).toBeVisible();
+});
+
+test('a restore keeps the events of this phone', async () => {
+  const { getEvents } = await openRestorePreview({ events: [buildEvent()] });
+
+  await pressButton('Restore');
+
+  expect(getEvents().map(event => event.title)).toEqual([
+    'Rustom',
+    'Freny Mistry',
+    'Homi Daruwalla',
+    'ઝરીનની નવજોત',
+  ]);
+});
+
+test('a restore replaces a default setting, and keeps one that was chosen on this phone', async () => {
+  const { runtime } = await openRestorePreview();
+
+  await pressButton('Restore');
+
+  expect(runtime.settingsStore.getState()).toMatchObject({ muktadDayCount: 18, city: { name: 'Mumbai' } });
+});

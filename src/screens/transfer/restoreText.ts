@@ -1,0 +1,58 @@
+import { RECKONING_NAMES } from '../../data/names';
+import { formatLeadTime } from '../../features/reminders/leadTimes';
+import { formatCount } from '../../features/text';
+import { findMissingChoices, type PreferenceKey } from '../../features/transfer/backup/mergeSettings';
+import type { RestoreAction, RestorePlan } from '../../features/transfer/backup/planRestore';
+import type { Settings } from '../../types/settings';
+import { NAME_SCRIPT_OPTIONS, THEME_OPTIONS } from '../more/settingOptions';
+
+type PreferenceText = { name: string; formatValue(settings: Settings): string | undefined };
+
+export const PREFERENCE_TEXTS: Record<PreferenceKey, PreferenceText> = {
+  city: { name: 'City', formatValue: ({ city }) => city.name },
+  reckoning: { name: 'Reckoning', formatValue: ({ reckoning }) => RECKONING_NAMES[reckoning] },
+  muktadDayCount: { name: 'Muktad', formatValue: ({ muktadDayCount }) => formatCount(muktadDayCount, 'day') },
+  nameScript: {
+    name: 'Roj and Geh names',
+    formatValue: ({ nameScript }) => NAME_SCRIPT_OPTIONS.find(option => option.value === nameScript)?.label,
+  },
+  theme: {
+    name: 'Theme',
+    formatValue: ({ theme }) => THEME_OPTIONS.find(option => option.value === theme)?.label,
+  },
+  readerTextScale: {
+    name: 'Prayer text size',
+    formatValue: ({ readerTextScale }) => `${Math.round(readerTextScale * 100)}%`,
+  },
+  notificationsEnabled: {
+    name: 'Notifications',
+    formatValue: ({ notificationsEnabled }) => (notificationsEnabled ? 'On' : 'Off'),
+  },
+  defaultReminderMinutes: {
+    name: 'Usual reminder',
+    formatValue: ({ defaultReminderMinutes }) => formatLeadTime(defaultReminderMinutes, 'allDay'),
+  },
+};
+
+export const ACTION_REMARKS: Record<RestoreAction, string[]> = {
+  add: [],
+  update: ['The backup has a later edit, which replaces the one on this phone.'],
+  keepIdentical: ['Already on this phone.'],
+  keepNewer: ['This phone has a later edit, which is kept.'],
+};
+
+/** Returns one line for each kind of change, such as "3 events to add". */
+export function listRestoreChanges(plan: RestorePlan, current: Settings, preferenceCount: number): string[] {
+  const countItems = (action: RestoreAction) => plan.items.filter(item => item.action === action).length;
+  const { festivalReminders, gahAlertIds, followedTempleIds } = findMissingChoices(current, plan.settings);
+  const changes = [
+    { count: countItems('add'), noun: 'event', verb: 'add' },
+    { count: countItems('update'), noun: 'event', verb: 'update' },
+    { count: festivalReminders.length + gahAlertIds.length, noun: 'reminder choice', verb: 'add' },
+    { count: followedTempleIds.length, noun: 'fire temple', verb: 'follow' },
+    { count: preferenceCount, noun: 'setting', verb: 'change' },
+  ];
+  return changes
+    .filter(({ count }) => count > 0)
+    .map(({ count, noun, verb }) => `${formatCount(count, noun)} to ${verb}`);
+}

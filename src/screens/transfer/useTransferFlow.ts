@@ -1,0 +1,116 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import type { RestorePlan } from '../../features/transfer/backup/planRestore';
+import type { ImportPlan } from '../../features/transfer/icsImport/importTypes';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToast } from '../../hooks/useToast';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import type { PickedFile, TextFile } from '../../services/fileExchange';
+import { buildExportFile, type ExportKind } from '../../tasks/exportFiles';
+import { previewImport, previewRestore } from '../../tasks/importFiles';
+import type { JobControl } from '../../tasks/runJob';
+import { formatTransferError } from './transferText';
+import { useJobControl } from './useJobControl';
+
+export type ImportKind = 'calendar' | 'backup';
+
+export type StepCallbacks = { onSaved(title: string, message: string): void; onClose(): void };
+
+type Step =
+  | { name: 'menu' }
+  | { name: 'working'; title: string }
+  | { name: 'failed'; message: string; retryLabel: string; onRetry(): void }
+  | { name: 'fileReady'; kind: ExportKind; file: TextFile }
+  | { name: 'importPreview'; plan: ImportPlan }
+  | { name: 'restorePreview'; plan: RestorePlan }
+  | { name: 'finished'; title: string; message: string };
+
+type Operation = {
+  title: string;
+  retryLabel: string;
+  onRetry(): void;
+  run(control: JobControl): Promise<Step>;
+};
+
+/** The steps are views of one screen and not modals, so that iOS is always free to present its own dialogs. */
+export function useTransferFlow() {
+  const runtime = useRuntime();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { percentStore, startJob, abortJob } = useJobControl();
+  const [step, setStep] = useState<Step>({ name: 'menu' });
+  const isPickerOpenRef = useRef(false);
+
+  function returnToMenu(): void {
+    abortJob();
+    setStep({ name: 'menu' });
+  }
+
+  function showResult(title: string, message: string): void {
+    runtime.services.haptics.playSuccess();
+    setStep({ name: 'finished', title, message });
+  }
+
+  // Back leaves the step. A widget link or a notification tap still leaves the screen.
+  usePreventRemove(step.name !== 'menu', ({ data: { action } }) =>
+    action.type === 'NAVIGATE' ? navigation.dispatch(action) : returnToMenu(),
+  );
+
+  async function runOperation({ title, run, ...retry }: Operation): Promise<void> {
+    const control = startJob();
+    setStep({ name: 'working', title });
+    const nextStep = await run(control).catch((error): Step => ({
+      name: 'failed',
+      message: formatTransferError(error, 'Something went wrong.'),
+      ...retry,
+    }));
+    if (!control.signal.aborted) {
+      setStep(nextStep);
+    }
+  }
+
+  function startExport(kind: ExportKind): Promise<void> {
+    return runOperation({
+      title: 'Preparing your file',
+      retryLabel: 'Try again',
+      onRetry: () => void startExport(kind),
+      run: async control => ({
+        name: 'fileReady',
+        kind,
+        file: await buildExportFile(runtime, kind, control),
+      }),
+    });
+  }
+
+  /** Ignores a second tap, which the system picker would reject as an error. */
+  async function pickFile(): Promise<PickedFile | null> {
+    if (isPickerOpenRef.current) {
+      return null;
+    }
+    isPickerOpenRef.current = true;
+    const file = await runtime.services.fileExchange.pickFile().catch(() => {
+      showToast('Your files did not open. Please try again.');
+      return null;
+    });
+    isPickerOpenRef.current = false;
+    return file;
+  }
+
+  async function startImport(kind: ImportKind): Promise<void> {
+    const file = await pickFile();
+    if (file === null) {
+      return;
+    }
+    await runOperation({
+      title: 'Reading your file',
+      retryLabel: 'Choose another file',
+      onRetry: () => void startImport(kind),
+      run: async control =>
+        kind === 'calendar'
+          ? { name: 'importPreview', plan: await previewImport(runtime, file, control) }
+          : { name: 'restorePreview', plan: await previewRestore(runtime, file, control) },
+    });
+  }
+
+  return { step, percentStore, startExport, startImport, showResult, returnToMenu };
+}
