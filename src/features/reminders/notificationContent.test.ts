@@ -82,3 +82,9 @@ test('writes the Gah, the Roj and the Mah in Gujarati', () => {
     body: expect.stringContaining('Roj હોરમઝદ, Mah ફરવરદીન'),
   });
 });
+
+test('writes the name of a Roj celebration in Gujarati', () => {
+  const settings = { ...buildFestivalSettings('hormazd-roj'), nameScript: 'gujarati' };
+
+  expect(getFirstPayload({ settings }).title).toBe('હોરમઝદ Roj');
+});

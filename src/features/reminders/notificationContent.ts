@@ -4,7 +4,8 @@ import type { EventOccurrence } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import type { NotificationPayload, ScheduledNotification } from '../../types/notification';
 import type { Settings } from '../../types/settings';
-import { formatEventTime, getOccurrenceTitle } from '../agenda/occurrenceText';
+import type { Occurrence } from '../agenda/occurrences';
+import { formatEventTime } from '../agenda/occurrenceText';
 import { formatClockTime } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { convertToParsiDate } from '../calendar/parsiDate';
@@ -14,6 +15,7 @@ import { getItemAt } from '../collections';
 import { getSunriseDate } from '../events/eventDay';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import { isParsiRepeat } from '../events/recurrence';
+import { formatFestivalName } from '../festivals/festivalText';
 import { buildLink } from '../links/appLinks';
 import { formatCount, joinDetails } from '../text';
 import type { GahAlert, OccurrenceReminder, ReminderContext } from './reminder';
@@ -28,6 +30,12 @@ export const TEST_PAYLOAD: NotificationPayload = {
   body: 'Your reminders will look and sound like this.',
   url: buildLink({ screen: 'notifications' }),
 };
+
+function formatTitle(occurrence: Occurrence, { settings }: ReminderContext): string {
+  return occurrence.kind === 'festival'
+    ? formatFestivalName(occurrence.rule, settings.nameScript)
+    : occurrence.event.title;
+}
 
 /** A notification can be read days later, so it never says "today" or "tomorrow". */
 function formatDay(date: IsoDate): string {
@@ -65,7 +73,7 @@ export function buildOccurrenceNotification(
   const lines = isEvent ? listEventLines(occurrence, context) : listFestivalLines(occurrence, context);
   const payload: NotificationPayload = {
     channel: 'reminders',
-    title: getOccurrenceTitle(occurrence),
+    title: formatTitle(occurrence, context),
     body: lines.join('\n'),
     url: buildLink({ screen: occurrence.kind, id: sourceId }),
   };
@@ -92,12 +100,15 @@ export function buildGahNotification(
 }
 
 /** Builds one notification for several `reminders` that have the same `fireAtMs`. */
-export function buildSummaryNotification(reminders: OccurrenceReminder[]): ScheduledNotification {
+export function buildSummaryNotification(
+  reminders: OccurrenceReminder[],
+  context: ReminderContext,
+): ScheduledNotification {
   const { id, fireAtMs } = getItemAt(reminders, 0);
   const lines = reminders
     .slice(0, MAX_SUMMARY_LINE_COUNT)
     .map(({ occurrence }) =>
-      joinDetails(getOccurrenceTitle(occurrence), formatDate(occurrence.date, 'short')),
+      joinDetails(formatTitle(occurrence, context), formatDate(occurrence.date, 'short')),
     );
   if (reminders.length > lines.length) {
     lines.push(`and ${reminders.length - lines.length} more in your Agenda`);

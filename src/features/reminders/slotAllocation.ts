@@ -35,7 +35,7 @@ function fitGroup(
     .slice(0, singleCount)
     .map(reminder => buildOccurrenceNotification(reminder, context));
   return singleCount < group.length
-    ? [...notifications, buildSummaryNotification(group.slice(singleCount))]
+    ? [...notifications, buildSummaryNotification(group.slice(singleCount), context)]
     : notifications;
 }
 
