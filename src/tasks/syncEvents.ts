@@ -1,6 +1,6 @@
 import { deriveDeviceId } from '../features/sync/derivedIds';
 import { MAX_PUSH_EVENT_COUNT, type FunctionName, type PushRequest } from '../features/sync/protocol';
-import type { Session } from '../features/sync/replica';
+import { isRejected, type Session } from '../features/sync/replica';
 import { buildPushedEvent, planPullResult, planPushResult } from '../features/sync/syncChanges';
 import { parsePullResponse, parsePushResponse } from '../features/sync/wireSchemas';
 import { getFailureCode, type AccountServices } from '../services/account';
@@ -28,7 +28,7 @@ export async function callAsUser({ account, session }: Caller, name: FunctionNam
 /** Resolves to false when there was nothing to push. */
 async function pushNextBatch(context: SyncContext, installationId: string): Promise<boolean> {
   const { session, pendingRecords } = context.eventStore.getState();
-  const pushableRecords = pendingRecords.filter(({ pendingEdit }) => pendingEdit.rejectionReason === null);
+  const pushableRecords = pendingRecords.filter(record => !isRejected(record));
   const editSessionId = pushableRecords[0]?.pendingEdit.sessionId;
   if (session?.id !== context.session.id || editSessionId === undefined) {
     return false;

@@ -14,8 +14,12 @@ const IDLE_STATUS: SyncStatus = { isSyncing: false, failureCode: null };
 const INITIAL_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
-/** Only the user can correct these, so they are not retried on a timer. */
-const PERMANENT_FAILURE_CODES: FailureCode[] = ['unauthenticated', 'deletionStarted', 'userDisabled'];
+/** Only the user can correct these failures, so they are not retried on a timer. */
+export function needsUserAction(failureCode: FailureCode | null): boolean {
+  return (
+    failureCode === 'unauthenticated' || failureCode === 'deletionStarted' || failureCode === 'userDisabled'
+  );
+}
 
 /** Runs one sync at a time, publishes its status, and retries with exponential backoff in the foreground. */
 export function createSyncScheduler({ services, eventStore }: Core) {
@@ -42,7 +46,7 @@ export function createSyncScheduler({ services, eventStore }: Core) {
   function scheduleRetry(failureCode: FailureCode | null): void {
     if (failureCode === null) {
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
-    } else if (isForeground && !PERMANENT_FAILURE_CODES.includes(failureCode)) {
+    } else if (isForeground && !needsUserAction(failureCode)) {
       cancelRetry = clock.startTimer(() => void runSync(), retryDelayMs);
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
     }

@@ -5,6 +5,7 @@ import { deriveKeptEventId } from './derivedIds';
 import { hasSameContent } from './eventContent';
 import {
   buildPendingFields,
+  findCalendarEvent,
   findRecord,
   isCalendarEvent,
   listRecords,
@@ -16,11 +17,6 @@ import {
 export type ConflictChoice = 'useCopy' | 'keepBoth' | 'dismiss';
 
 const LOCAL_FIELDS = { ownerId: null, syncState: 'local', revision: null, pendingEdit: null } as const;
-
-function findCalendarEvent(replica: Replica, id: string): StoredEvent | undefined {
-  const record = findRecord(replica, id);
-  return record && isCalendarEvent(record) ? record : undefined;
-}
 
 function planWrite(
   replica: Replica,

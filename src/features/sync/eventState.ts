@@ -9,6 +9,7 @@ import {
   type PendingEvent,
   type Replica,
   type ReplicaChange,
+  type StoredEvent,
 } from './replica';
 
 /** The replica, and the lists that the current user sees of it. */
@@ -18,7 +19,7 @@ export type EventState = Replica & {
    * only when their content changes, so read up-to-date sync fields from `records`.
    */
   events: PersonalEvent[];
-  conflictCopies: PersonalEvent[];
+  conflictCopies: StoredEvent[];
   /** The edits and deletions that the server has not accepted yet. */
   pendingRecords: PendingEvent[];
 };

@@ -67,8 +67,17 @@ export function isPending(record: StoredEvent): record is PendingEvent {
   return record.pendingEdit !== null;
 }
 
+export function isRejected({ pendingEdit }: PendingEvent): boolean {
+  return pendingEdit.rejectionReason !== null;
+}
+
 export function isCalendarEvent(record: StoredEvent): boolean {
   return !record.deleted && record.originalEventId === null;
+}
+
+export function findCalendarEvent(replica: Replica, id: string): StoredEvent | undefined {
+  const record = findRecord(replica, id);
+  return record && isCalendarEvent(record) ? record : undefined;
 }
 
 export function isConflictCopy(record: StoredEvent): boolean {

@@ -4,6 +4,7 @@ import type { PullResponse, PushedEvent, PushResponse, SyncRecord } from './prot
 import {
   findRecord,
   isPending,
+  isRejected,
   listRecords,
   type PendingEvent,
   type ReplicaChange,
@@ -88,7 +89,7 @@ export function planRetry(replica: SignedInReplica): ReplicaChange {
     session: session.hasUnreadableEvents ? { ...session, cursor: 0, hasUnreadableEvents: false } : session,
     savedRecords: listRecords(replica)
       .filter(isPending)
-      .filter(({ pendingEdit }) => pendingEdit.rejectionReason !== null)
+      .filter(isRejected)
       .map(record => setRejectionReason(record, null)),
   };
 }

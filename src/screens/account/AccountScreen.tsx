@@ -1,5 +1,46 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { Button } from '../../components/atoms/Button';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Prompt } from '../../components/molecules/Prompt';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { useEventState } from '../../hooks/useAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRuntime } from '../../runtime/RuntimeContext';
 import { StackScreen } from '../shared/StackScreen';
+import { SignedInView } from './SignedInView';
+import { SignedOutView } from './SignedOutView';
+
+function UnavailableView() {
+  const { navigate } = useAppNavigation();
+  return (
+    <Prompt
+      icon={CloudOff}
+      title="Sync is unavailable"
+      message="This copy of Divo keeps your events on this phone only. A backup can move them to another."
+    >
+      <Button label="Make a backup" onPress={() => navigate('Transfer')} />
+    </Prompt>
+  );
+}
 
 export function AccountScreen() {
-  return <StackScreen title="Account">{null}</StackScreen>;
+  const { navigate } = useAppNavigation();
+  const isAvailable = useRuntime().services.account !== null;
+  const session = useEventState(state => state.session);
+  const accountView = session ? <SignedInView session={session} /> : <SignedOutView />;
+  return (
+    <StackScreen title="Account">
+      {/* The key returns the scroll position to the top after a sign-in or a sign-out. */}
+      <ScrollContent key={session?.id}>
+        {isAvailable ? accountView : <UnavailableView />}
+        <ListRow
+          icon={ShieldCheck}
+          title="Privacy"
+          subtitle="What is stored, and where"
+          onPress={() => navigate('Privacy')}
+        />
+      </ScrollContent>
+    </StackScreen>
+  );
 }
