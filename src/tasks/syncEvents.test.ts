@@ -1,0 +1,329 @@
+import { buildEvent, buildSampleEvents } from '../../dev/sampleEvents';
+import { TEST_LOGIN } from '../../dev/testLogin';
+import {
+  crashAfterWrites,
+  createBackend,
+  createPhone,
+  createPhonePair,
+  delayRequest,
+  failWith,
+  listServerRecords,
+  listTitles,
+  loseResponse,
+  openPhone,
+  runBeforeResponse,
+  summarizePhone,
+  syncInOrder,
+} from '../../tests/support/syncPhone';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../features/calendar/durations';
+
+const EVENT = buildEvent({ title: 'Original' });
+const EDIT_A = { ...EVENT, title: 'Edit A' };
+const EDIT_B = { ...EVENT, title: 'Edit B' };
+
+/** B edits first and A a minute later; both then hold Edit A, with Edit B as a conflict copy. */
+async function createConflict() {
+  const { phoneA, phoneB } = await createPhonePair([EVENT]);
+  await phoneB.saveEvent(EDIT_B);
+  phoneA.services.clock.advanceBy(MINUTE_MS);
+  await phoneA.saveEvent(EDIT_A);
+  await syncInOrder(phoneB, phoneA, phoneB);
+  return { phoneA, phoneB, copyId: phoneB.getState().conflictCopies[0].id };
+}
+
+describe('edge cases', () => {
+  test('a later deletion wins over an offline edit, which becomes one conflict copy', async () => {
+    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+    await phoneB.saveEvent(EDIT_B);
+    phoneA.services.clock.advanceBy(5 * MINUTE_MS);
+    await phoneA.eventStore.deleteEvent(EVENT.id);
+
+    await syncInOrder(phoneA, phoneB, phoneA);
+
+    expect(summarizePhone(phoneA)).toEqual({ events: [], copies: ['Edit B'] });
+    expect(summarizePhone(phoneB)).toEqual({ events: [], copies: ['Edit B'] });
+  });
+
+  test('pulls an event that was created before the last pull and pushed after it', async () => {
+    const { phoneA, phoneB } = await createPhonePair();
+    await phoneB.saveEvent(EVENT);
+    phoneA.services.clock.advanceBy(HOUR_MS);
+    await phoneA.saveEvent(buildEvent({ title: 'Later' }));
+    await phoneA.sync();
+
+    await syncInOrder(phoneB, phoneA);
+
+    expect(summarizePhone(phoneA).events).toEqual(['Later', 'Original']);
+  });
+
+  test('a push does not advance the cursor past the event of another phone', async () => {
+    const { phoneA, phoneB } = await createPhonePair();
+    await phoneB.saveEvent(buildEvent({ title: 'X' }));
+    await phoneA.saveEvent(buildEvent({ title: 'Y' }));
+
+    await syncInOrder(phoneB, phoneA);
+
+    expect(summarizePhone(phoneA).events).toEqual(['X', 'Y']);
+  });
+
+  test('a push that arrives after a later edit changes nothing', async () => {
+    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+    const lateRequests = [];
+    phoneA.interceptRequests(delayRequest(lateRequests));
+    await phoneA.saveEvent(EDIT_A);
+    await phoneA.sync();
+    await phoneA.saveEvent({ ...EVENT, title: 'Second edit' });
+    await phoneA.sync();
+
+    await lateRequests[0]();
+    await phoneB.sync();
+
+    expect(summarizePhone(phoneB)).toEqual({ events: ['Second edit'], copies: [] });
+  });
+
+  test('pulls after a push fails with a server error, and keeps the new event pending', async () => {
+    const { phoneA, phoneB } = await createPhonePair();
+    await phoneB.saveEvent(buildEvent({ title: 'From B' }));
+    await phoneB.sync();
+    await phoneA.saveEvent(EVENT);
+    phoneA.interceptRequests(failWith('serverError'));
+
+    await phoneA.sync();
+
+    expect(summarizePhone(phoneA).events).toEqual(['From B', 'Original']);
+    expect(phoneA.getState().pendingRecords).toMatchObject([{ title: 'Original', syncState: 'pending' }]);
+    expect(phoneA.getFailureCode()).toBe('serverError');
+  });
+});
+
+describe('push and pull', () => {
+  test('syncs a change of observanceDateOverrides alone', async () => {
+    const remembrance = buildEvent({ type: 'remembrance', observanceDateOverrides: { dasmu: '1964-08-30' } });
+    const { phoneA, phoneB } = await createPhonePair([remembrance]);
+    await phoneA.saveEvent({ ...remembrance, observanceDateOverrides: { dasmu: '1964-08-31' } });
+
+    await syncInOrder(phoneA, phoneB);
+
+    expect(phoneB.getState().events[0].observanceDateOverrides).toEqual({ dasmu: '1964-08-31' });
+  });
+
+  test('transfers more events than one batch or page holds', async () => {
+    const { phoneB } = await createPhonePair(buildSampleEvents(501));
+
+    expect(phoneB.getState().events).toHaveLength(501);
+  });
+
+  test('makes one request when nothing is new', async () => {
+    const { phoneA } = await createPhonePair([EVENT]);
+    const { requestNames } = phoneA.services.account.state;
+    requestNames.length = 0;
+
+    await phoneA.sync();
+
+    expect(requestNames).toEqual(['pullEvents']);
+  });
+
+  test('keeps the identity of events when the server only confirms an edit', async () => {
+    const { phoneA } = await createPhonePair();
+    await phoneA.saveEvent(EVENT);
+    const { events } = phoneA.getState();
+
+    await phoneA.sync();
+
+    expect(phoneA.getState().pendingRecords).toEqual([]);
+    expect(phoneA.getState().events).toBe(events);
+  });
+
+  test('removes a tombstone from storage once the server confirms it', async () => {
+    const { phoneA } = await createPhonePair([EVENT]);
+    await phoneA.eventStore.deleteEvent(EVENT.id);
+
+    await phoneA.sync();
+
+    expect(await phoneA.services.storage.getAllKeys()).toEqual(['session']);
+  });
+
+  test('pushes an edit that was made during a push', async () => {
+    const { phoneA, phoneB } = await createPhonePair();
+    await phoneA.saveEvent(EVENT);
+    phoneA.interceptRequests(runBeforeResponse(() => phoneA.saveEvent(EDIT_A)));
+
+    await syncInOrder(phoneA, phoneB);
+
+    expect(summarizePhone(phoneB)).toEqual({ events: ['Edit A'], copies: [] });
+  });
+
+  test('a pull does not overwrite an edit that was made during it', async () => {
+    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+    await phoneB.saveEvent(EDIT_B);
+    phoneA.interceptRequests(runBeforeResponse(() => phoneA.saveEvent(EDIT_A)));
+
+    await syncInOrder(phoneB, phoneA);
+
+    expect(summarizePhone(phoneA).events).toEqual(['Edit A']);
+  });
+
+  test('refreshes the ID token once after a 401', async () => {
+    const { phoneA } = await createPhonePair();
+    const getIdToken = jest.spyOn(phoneA.services.account.auth, 'getIdToken');
+    phoneA.interceptRequests(failWith('unauthenticated'));
+
+    await phoneA.sync();
+
+    expect(getIdToken.mock.calls.map(([, { forceRefresh }]) => forceRefresh)).toEqual([false, true]);
+    expect(phoneA.getFailureCode()).toBeNull();
+  });
+
+  test.each([0, 1, 2, 3])('completes a pull that crashed after %i writes', async writeCount => {
+    const events = buildSampleEvents(4);
+    const { phoneA, phoneB } = await createPhonePair(events, createBackend({ pageSize: 2 }));
+    await Promise.all(events.slice(1).map(({ id }) => phoneA.eventStore.deleteEvent(id)));
+    await phoneA.saveEvent(EVENT);
+    await phoneA.sync();
+    const restoreStorage = crashAfterWrites(phoneB.services.storage, writeCount);
+    await phoneB.sync();
+    restoreStorage();
+
+    const restartedPhone = await openPhone(phoneB.services);
+    await restartedPhone.sync();
+
+    expect(summarizePhone(restartedPhone).events).toEqual(listTitles([EVENT, events[0]]));
+  });
+
+  test('pulls a quarantined event again', async () => {
+    const { phoneB } = await createPhonePair([EVENT]);
+    const { entries } = phoneB.services.storage;
+    const eventKey = [...entries.keys()].find(key => key.endsWith(EVENT.id));
+    entries.set(eventKey, '{"vers');
+
+    const restartedPhone = await openPhone(phoneB.services);
+    await restartedPhone.sync();
+
+    expect(summarizePhone(restartedPhone).events).toEqual(['Original']);
+  });
+});
+
+describe('rejected and unreadable events', () => {
+  const INVALID_EVENT = buildEvent({ title: 'Invalid', time: '10:00', timeZone: 'Mars/Olympus' });
+
+  test('keeps a rejected event on the phone with its reason, and syncs the others', async () => {
+    const { phoneA, phoneB } = await createPhonePair([INVALID_EVENT, EVENT]);
+
+    expect(summarizePhone(phoneA).events).toEqual(['Invalid', 'Original']);
+    expect(phoneA.getState().pendingRecords).toMatchObject([
+      { title: 'Invalid', pendingEdit: { rejectionReason: 'Choose a known time zone.' } },
+    ]);
+    expect(summarizePhone(phoneB).events).toEqual(['Original']);
+  });
+
+  test('syncs a rejected event after it is corrected', async () => {
+    const { phoneA, phoneB } = await createPhonePair([INVALID_EVENT]);
+    await phoneA.saveEvent({ ...INVALID_EVENT, title: 'Corrected', timeZone: null });
+
+    await syncInOrder(phoneA, phoneB);
+
+    expect(summarizePhone(phoneB).events).toEqual(['Corrected']);
+  });
+
+  test('a manual sync sends an event that a full account rejected', async () => {
+    const backend = createBackend();
+    const user = backend.usersByEmail.get(TEST_LOGIN.email);
+    user.counters = { lastRevision: 0, liveEventCount: 10_000 };
+    const { phoneA } = await createPhonePair([EVENT], backend);
+    expect(listServerRecords(backend)).toEqual([]);
+    user.counters.liveEventCount -= 1;
+
+    await phoneA.account.syncNow();
+
+    expect(listTitles(listServerRecords(backend))).toEqual(['Original']);
+  });
+
+  test('skips and reports a record that it cannot read, and reads it again on a manual sync', async () => {
+    const { backend, phoneA, phoneB } = await createPhonePair();
+    await phoneA.eventStore.saveEvents([buildEvent({ title: 'Newer' }), EVENT]);
+    await phoneA.sync();
+    const [newerRecord] = listServerRecords(backend);
+    newerRecord.type = 'wedding';
+
+    await phoneB.sync();
+    expect(phoneB.getState()).toMatchObject({ events: [EVENT], session: { hasUnreadableEvents: true } });
+
+    newerRecord.type = 'custom';
+    await phoneB.account.syncNow();
+    expect(summarizePhone(phoneB).events).toEqual(['Newer', 'Original']);
+  });
+});
+
+describe('conflicts', () => {
+  test('a lost response leaves one conflict copy', async () => {
+    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+    await phoneA.saveEvent(EDIT_A);
+    await phoneB.saveEvent(EDIT_B);
+    phoneB.interceptRequests(loseResponse);
+
+    await syncInOrder(phoneA, phoneB, phoneB);
+
+    expect(summarizePhone(phoneB)).toEqual({ events: ['Edit A'], copies: ['Edit B'] });
+  });
+
+  test.each([
+    ['useCopy', ['Edit B']],
+    ['keepBoth', ['Edit A', 'Edit B']],
+    ['dismiss', ['Edit A']],
+  ])('the choice %s on both phones leaves %j and no copy', async (choice, expectedTitles) => {
+    const { phoneA, phoneB, copyId } = await createConflict();
+
+    await phoneA.eventStore.resolveConflict(copyId, choice);
+    await phoneB.eventStore.resolveConflict(copyId, choice);
+    await syncInOrder(phoneA, phoneB, phoneA);
+
+    expect(summarizePhone(phoneA)).toEqual({ events: expectedTitles, copies: [] });
+  });
+
+  test('keeps a version that was pulled while the editor was open as a conflict copy', async () => {
+    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+    await phoneB.saveEvent(EDIT_B);
+    await syncInOrder(phoneB, phoneA);
+
+    await phoneA.eventStore.saveEditedEvent(EDIT_A, EVENT);
+    await phoneA.sync();
+
+    expect(summarizePhone(phoneA)).toEqual({ events: ['Edit A'], copies: ['Edit B'] });
+  });
+
+  test('saving an unchanged form does not undo a version that was pulled meanwhile', async () => {
+    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+    await phoneB.saveEvent(EDIT_B);
+    await syncInOrder(phoneB, phoneA);
+
+    await phoneA.eventStore.saveEditedEvent(EVENT, EVENT);
+
+    expect(summarizePhone(phoneA).events).toEqual(['Edit B']);
+  });
+
+  test('restores a deleted event from a phone whose clock is behind', async () => {
+    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+    await phoneA.eventStore.deleteEvent(EVENT.id);
+    await syncInOrder(phoneA, phoneB);
+    phoneB.services.clock.advanceBy(-DAY_MS);
+
+    await phoneB.saveEvent(EVENT);
+    await syncInOrder(phoneB, phoneA);
+
+    expect(summarizePhone(phoneA)).toEqual({ events: ['Original'], copies: [] });
+  });
+
+  test('treats a phone restored from a system backup as another device', async () => {
+    const { backend, phoneA } = await createPhonePair([EVENT]);
+    const { services } = await createPhone(backend);
+    await services.storage.setMany(Object.fromEntries(phoneA.services.storage.entries));
+    services.account.state.idToken = phoneA.services.account.state.idToken;
+    const restoredPhone = await openPhone(services);
+
+    await phoneA.saveEvent(EDIT_A);
+    await restoredPhone.saveEvent(EDIT_B);
+    await syncInOrder(phoneA, restoredPhone);
+
+    expect(summarizePhone(restoredPhone)).toEqual({ events: ['Edit A'], copies: ['Edit B'] });
+  });
+});
