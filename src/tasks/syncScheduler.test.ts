@@ -20,7 +20,7 @@ async function startRuntime(services) {
 }
 
 /** `recordRequests` runs an action, and resolves to the names of the functions that it caused to be called. */
-async function launchSignedIn() {
+async function startSignedIn() {
   const { phoneA } = await createPhonePair();
   const { services, interceptRequests } = phoneA;
   const runtime = await startRuntime(services);
@@ -60,7 +60,7 @@ test('syncs in a background fetch with no UI', async () => {
 });
 
 test('syncs once after an edit', async () => {
-  const { runtime, recordRequests } = await launchSignedIn();
+  const { runtime, recordRequests } = await startSignedIn();
 
   const requestNames = await recordRequests(() => runtime.eventStore.saveEvents([buildEvent()]));
 
@@ -68,26 +68,26 @@ test('syncs once after an edit', async () => {
 });
 
 test('syncs on foreground', async () => {
-  const { services, recordRequests } = await launchSignedIn();
+  const { services, recordRequests } = await startSignedIn();
 
   expect(await recordRequests(() => services.appState.emit(true))).toEqual(['pullEvents']);
 });
 
 test('syncs on regaining the network', async () => {
-  const { services, recordRequests } = await launchSignedIn();
+  const { services, recordRequests } = await startSignedIn();
   services.network.emit(false);
 
   expect(await recordRequests(() => services.network.emit(true))).toEqual(['pullEvents']);
 });
 
 test('does not sync after a change of settings', async () => {
-  const { runtime, recordRequests } = await launchSignedIn();
+  const { runtime, recordRequests } = await startSignedIn();
 
   expect(await recordRequests(() => runtime.settingsStore.update({ theme: 'dark' }))).toEqual([]);
 });
 
 test('doubles the delay between retries', async () => {
-  const { runtime, services, interceptRequests, recordRequests } = await launchSignedIn();
+  const { runtime, services, interceptRequests, recordRequests } = await startSignedIn();
   interceptRequests(...Array(3).fill(failWith('serverError')));
   await runtime.account.syncNow();
 
@@ -101,7 +101,7 @@ test('doubles the delay between retries', async () => {
 });
 
 test('does not retry in the background', async () => {
-  const { runtime, services, interceptRequests, recordRequests } = await launchSignedIn();
+  const { runtime, services, interceptRequests, recordRequests } = await startSignedIn();
   interceptRequests(failWith('serverError'));
   await runtime.account.syncNow();
   services.appState.emit(false);
@@ -110,7 +110,7 @@ test('does not retry in the background', async () => {
 });
 
 test('does not retry a revoked sign-in', async () => {
-  const { runtime, services, interceptRequests, recordRequests } = await launchSignedIn();
+  const { runtime, services, interceptRequests, recordRequests } = await startSignedIn();
   interceptRequests(failWith('unauthenticated'), failWith('unauthenticated'));
   await runtime.account.syncNow();
 
@@ -118,7 +118,7 @@ test('does not retry a revoked sign-in', async () => {
 });
 
 test('reports an offline edit in the status and logs no error', async () => {
-  const { runtime, services, recordRequests } = await launchSignedIn();
+  const { runtime, services, recordRequests } = await startSignedIn();
   const logError = jest.spyOn(console, 'error');
   services.network.emit(false);
 

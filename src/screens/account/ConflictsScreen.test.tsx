@@ -1,0 +1,85 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { buildEvent } from '../../../dev/sampleEvents';
+import { launchSignedIn } from '../../../tests/support/accountApp';
+import { openTab, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+
+const EVENT = buildEvent({ title: 'Dinner', date: '2024-08-16', repeat: 'none' });
+
+async function openOwnAgenda() {
+  await openTab('Agenda');
+  await pressControl('radio', 'Mine');
+}
+
+async function launchWithConflict() {
+  const { otherPhone, runtime, services } = await launchSignedIn([EVENT]);
+  await otherPhone.saveEvent({ ...EVENT, title: 'Dinner in Navsari' });
+  await otherPhone.sync();
+  await runAndSettle(() =>
+    runtime.eventStore.saveEvents([{ ...EVENT, title: 'Dinner in Udvada', time: '19:30', reminders: [60] }]),
+  );
+  await openOwnAgenda();
+  return { services };
+}
+
+test('a conflict copy is not in Agenda and schedules no reminder', async () => {
+  const { services } = await launchWithConflict();
+
+  expect(screen.getByText(/^Dinner/)).toHaveTextContent('Dinner in Navsari');
+  expect(services.pushGateway.pending.size).toBe(0);
+});
+
+test('shows the fields in which the two versions differ', async () => {
+  await launchWithConflict();
+
+  await pressButton('Compare versions');
+
+  expect(screen.getByLabelText('In your calendar')).toHaveTextContent(/Navsari.*Time \(differs\)None/);
+  expect(screen.getByLabelText('Set aside')).toHaveTextContent(/Udvada.*Time \(differs\)7:30 pm/);
+});
+
+test.each([
+  ['In your calendar', 'Dinner in Navsari'],
+  ['Set aside', 'Dinner in Udvada'],
+])('"Use this one" under "%s" leaves only "%s"', async (versionName, expectedTitle) => {
+  await launchWithConflict();
+  await pressButton('Compare versions');
+  const button = within(screen.getByLabelText(versionName)).getByRole('button', { name: 'Use this one' });
+
+  await runAndSettle(() => void fireEvent.press(button));
+  await pressButton('Done');
+
+  expect(screen.getByText(/^Dinner/)).toHaveTextContent(expectedTitle);
+});
+
+test('reports a choice that could not be saved, and keeps both versions', async () => {
+  const { services } = await launchWithConflict();
+  await pressButton('Compare versions');
+  services.storage.failures.write = true;
+
+  await pressButton('Dismiss');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not save/);
+  expect(screen.getByLabelText('Set aside')).toBeVisible();
+});
+
+test('shows a rejected event with the reason', async () => {
+  await launchSignedIn([{ ...EVENT, notes: 'x'.repeat(501) }]);
+  await openOwnAgenda();
+
+  await pressButton('See why');
+
+  expect(screen.getByRole('button', { name: /^Dinner/ })).toHaveTextContent(
+    /Keep the notes to 500 characters/,
+  );
+});
+
+test('pull to refresh in Agenda brings an event from another phone', async () => {
+  const { otherPhone } = await launchSignedIn([]);
+  await openOwnAgenda();
+  await otherPhone.saveEvent(EVENT);
+  await otherPhone.sync();
+
+  await runAndSettle(() => fireEvent(screen.getByRole('radio', { name: 'Mine' }), 'refresh'));
+
+  expect(screen.getByText('Dinner')).toBeVisible();
+});
