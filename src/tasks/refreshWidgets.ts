@@ -5,7 +5,11 @@ import {
   type WidgetContent,
   type WidgetSnapshot,
 } from '../features/widgets/widgetSnapshot';
-import { buildWidgetTimeline, type TimelineOptions } from '../features/widgets/widgetTimeline';
+import {
+  buildWidgetTimeline,
+  replaceEventsEntries,
+  type TimelineOptions,
+} from '../features/widgets/widgetTimeline';
 import type { Core } from '../store/coreStores';
 
 type Publication = { options: TimelineOptions; snapshot: WidgetSnapshot; snapshotText: string };
@@ -25,6 +29,12 @@ function readTimelineOptions(core: Core, nowMs: number): TimelineOptions {
   };
 }
 
+function buildSnapshot(options: TimelineOptions, previous: Publication | undefined): WidgetSnapshot {
+  return previous && shallow(options, { ...previous.options, events: options.events })
+    ? replaceEventsEntries(previous.snapshot, options)
+    : buildWidgetTimeline(options);
+}
+
 /**
  * Creates the task that stores the snapshot, draws the widgets and schedules a run for their next change.
  * Each step is skipped when its input is the same as at its last success.
@@ -38,7 +48,7 @@ export function createRefreshWidgetsTask(core: Core): () => Promise<void> {
     if (publication && shallow(options, publication.options)) {
       return publication;
     }
-    const snapshot = buildWidgetTimeline(options);
+    const snapshot = buildSnapshot(options, publication);
     const snapshotText = JSON.stringify(snapshot);
     if (snapshotText === publication?.snapshotText) {
       return { ...publication, options };

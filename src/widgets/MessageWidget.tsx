@@ -16,7 +16,7 @@ export function MessageWidget({ layout, title, detailText, link }: Props) {
       layout={layout}
       link={link}
       labelParts={[title, detailText]}
-      style={{ justifyContent: 'center' }}
+      style={{ justifyContent: 'center', alignItems: 'center' }}
     >
       <FlexWidget
         style={{
@@ -28,8 +28,8 @@ export function MessageWidget({ layout, title, detailText, link }: Props) {
       >
         <SvgWidget svg={LAMP_SVG} style={{ width: LAMP_SIZE * scale, height: LAMP_SIZE * scale }} />
       </FlexWidget>
-      <WidgetText layout={layout} text={title} variant="title" color="brand" />
-      <WidgetText layout={layout} text={detailText} variant="detail" color="textSecondary" />
+      <WidgetText layout={layout} text={title} variant="title" color="brand" isCentered />
+      <WidgetText layout={layout} text={detailText} variant="detail" color="textSecondary" isCentered />
     </WidgetCard>
   );
 }

@@ -13,20 +13,22 @@ type Props = { layout: WidgetLayout; entry: TodayEntry };
 
 const GAH_PANEL_WIDTH = 116;
 const LAMP_SIZE = 80;
+const MAX_DISPLAY_NAME_LENGTH = 10;
 
 function DateColumn({ layout, entry }: Props) {
   // The small size has one line for a note. Before sunrise, it explains why the Roj is still yesterday's.
   const festivalText = layout.isMedium || entry.nextDayText === null ? entry.festivalText : null;
+  const nameVariant = entry.dayName.length > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display';
   return (
     <FlexWidget
       style={
         layout.isMedium
-          ? { flex: 1, width: 0, paddingHorizontal: spacing.xxs * layout.scale }
+          ? { flex: 1, width: 0, paddingLeft: spacing.xxs, paddingRight: spacing.xs }
           : { width: 'match_parent' }
       }
     >
       <WidgetText layout={layout} text={entry.dateText} variant="label" color="textSecondary" />
-      <WidgetText layout={layout} text={entry.dayName} variant="display" color="brand" />
+      <WidgetText layout={layout} text={entry.dayName} variant={nameVariant} color="brand" />
       <WidgetText layout={layout} text={entry.mahText} variant="title" color="text" />
       <WidgetText
         layout={layout}
@@ -50,31 +52,25 @@ function GahPanel({ layout, entry }: Props) {
   return (
     <WidgetLink
       link={buildLink({ screen: 'times' })}
-      labelParts={['Geh times', entry.gahName, entry.gahDetailText]}
+      labelParts={['Geh', entry.gahName, entry.gahDetailText]}
       style={{
         width: isMedium ? GAH_PANEL_WIDTH * scale : 'match_parent',
         height: isMedium ? 'match_parent' : 'wrap_content',
         justifyContent: 'center',
-        paddingHorizontal: spacing.sm * scale,
+        paddingHorizontal: spacing.xs * scale,
         paddingVertical: spacing.xxs * scale,
         borderRadius: spacing.md,
         backgroundColor: colors.brandFill,
       }}
     >
       {isMedium && <SvgWidget svg={LAMP_SVG} style={{ width: 'match_parent', height: LAMP_SIZE * scale }} />}
-      <WidgetText
-        layout={layout}
-        text={entry.gahName}
-        variant="title"
-        color="accentFill"
-        isCentered={isMedium}
-      />
+      <WidgetText layout={layout} text={entry.gahName} variant="title" color="accentFill" isCentered />
       <WidgetText
         layout={layout}
         text={entry.gahDetailText}
         variant="detail"
         color="onBrandFill"
-        isCentered={isMedium}
+        isCentered
       />
     </WidgetLink>
   );

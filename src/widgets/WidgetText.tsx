@@ -6,6 +6,7 @@ import type { WidgetLayout } from './widgetLayout';
 // `fontWeight` selects the weight of the system's fallback font, which draws Gujarati.
 const VARIANTS = {
   display: { fontFamily: typography.display.fontFamily, fontWeight: '800', fontSize: 28 },
+  heading: { fontFamily: typography.display.fontFamily, fontWeight: '800', fontSize: 22 },
   title: { fontFamily: typography.bodyStrong.fontFamily, fontWeight: '700', fontSize: 15 },
   label: { fontFamily: typography.label.fontFamily, fontWeight: '700', fontSize: 13 },
   detail: { fontFamily: typography.secondary.fontFamily, fontWeight: 'normal', fontSize: 13 },

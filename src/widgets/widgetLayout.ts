@@ -9,7 +9,7 @@ export type WidgetLayout = {
 };
 
 /** The dimensions, in dp, that the content of each size fills at a scale of 1. */
-const BASE_SIZES = { small: { width: 150, height: 184 }, medium: { width: 310, height: 156 } };
+const BASE_SIZES = { small: { width: 168, height: 184 }, medium: { width: 310, height: 156 } };
 const MIN_MEDIUM_ASPECT_RATIO = 1.2;
 
 export function buildWidgetLayout({ width, height }: WidgetInfo, colorScheme: ColorScheme): WidgetLayout {

@@ -5,7 +5,7 @@ import { listDayOccurrences, listUpcomingEvents } from '../agenda/occurrences';
 import { formatOccurrenceDetails } from '../agenda/occurrenceText';
 import type { HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
-import { addDays, countDaysBetween } from '../calendar/isoDate';
+import { addDays, countDaysBetween, getDayOfMonth, getYear } from '../calendar/isoDate';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { buildLink } from '../links/appLinks';
 import { listTimelineDays } from './timelineDays';
@@ -20,6 +20,7 @@ export type EventsOptions = FestivalSettings & {
 const ROW_COUNT = 3;
 /** With many events, these days after the range fill its last entries and save a second pass. */
 const LOOKAHEAD_DAYS = 7;
+/** A later date could be mistaken for one of this year. */
 const MAX_DAYS_WITHOUT_YEAR = 330;
 const NEAR_DATE_TEXTS = ['Today', 'Tomorrow'];
 
@@ -29,15 +30,30 @@ function listCandidateOccurrences(range: DateRange, options: EventsOptions): Eve
   const occurrences = listDayOccurrences({ ...range, endDate }, options.events, options).flatMap(day =>
     day.events.slice(0, ROW_COUNT),
   );
-  const missingCount = ROW_COUNT - occurrences.filter(({ date }) => date >= range.endDate).length;
-  return missingCount > 0
-    ? [...occurrences, ...listUpcomingEvents(options.events, addDays(endDate, 1), missingCount)]
-    : occurrences;
+  const isLastEntryFull = occurrences.filter(({ date }) => date >= range.endDate).length >= ROW_COUNT;
+  // Twice the row count is requested, because `selectOccurrences` can omit repeats.
+  return isLastEntryFull
+    ? occurrences
+    : [...occurrences, ...listUpcomingEvents(options.events, addDays(endDate, 1), 2 * ROW_COUNT)];
+}
+
+/** Returns what `listUpcomingEvents` would for all events, without expanding them for each date. */
+function selectOccurrences(candidates: EventOccurrence[], today: IsoDate): EventOccurrence[] {
+  const occurrences = candidates.filter(({ date }) => date >= today);
+  const lastOccurrence = occurrences[ROW_COUNT - 1];
+  if (lastOccurrence && countDaysBetween(today, lastOccurrence.date) <= MAX_DAYS_WITHOUT_YEAR) {
+    return occurrences.slice(0, ROW_COUNT);
+  }
+  // Only a few events remain, and `listUpcomingEvents` decides which of their distant repeats to list.
+  return listUpcomingEvents([...new Set(occurrences.map(({ event }) => event))], today, ROW_COUNT);
 }
 
 function formatRowDate(date: IsoDate, today: IsoDate): string {
   const dayCount = countDaysBetween(today, date);
-  return NEAR_DATE_TEXTS[dayCount] ?? formatDate(date, dayCount > MAX_DAYS_WITHOUT_YEAR ? 'medium' : 'short');
+  if (dayCount > MAX_DAYS_WITHOUT_YEAR) {
+    return `${getDayOfMonth(date)} ${formatDate(date, 'shortMonth')} ${getYear(date)}`;
+  }
+  return NEAR_DATE_TEXTS[dayCount] ?? formatDate(date, 'short');
 }
 
 function buildRow(occurrence: EventOccurrence, today: IsoDate, hourFormat: HourFormat): EventRow {
@@ -51,13 +67,12 @@ function buildRow(occurrence: EventOccurrence, today: IsoDate, hourFormat: HourF
 
 /** Lists one entry for each date of `range`, with the next three personal events as of that date. */
 export function listEventsEntries(range: DateRange, options: EventsOptions): EventsEntry[] {
-  const occurrences = listCandidateOccurrences(range, options);
+  const candidates = listCandidateOccurrences(range, options);
   return listTimelineDays(range, options.city.timeZone).map(({ date, startMs, endMs }) => ({
     startMs,
     endMs,
-    rows: occurrences
-      .filter(occurrence => occurrence.date >= date)
-      .slice(0, ROW_COUNT)
-      .map(occurrence => buildRow(occurrence, date, options.hourFormat)),
+    rows: selectOccurrences(candidates, date).map(occurrence =>
+      buildRow(occurrence, date, options.hourFormat),
+    ),
   }));
 }

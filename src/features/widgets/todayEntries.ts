@@ -1,3 +1,4 @@
+import { RECKONING_NAMES } from '../../data/names';
 import type { DateRange, NameScript } from '../../types/calendar';
 import type { Gah } from '../../types/times';
 import { listDayOccurrences, type DayOccurrences } from '../agenda/occurrences';
@@ -18,19 +19,14 @@ export type TodayOptions = ScheduleOptions &
 
 type FormattedParsiDay = ReturnType<typeof formatParsiDayTexts>;
 
-const YEAR_SUFFIXES = { shenshai: '', kadmi: ' Kadmi', fasli: ' Fasli' };
-
 function formatCityTime(instantMs: number, { city, hourFormat }: TodayOptions): string {
   return formatClockTime(instantMs, city.timeZone, hourFormat);
 }
 
-/** Returns "Muktad · Day 3 of 10" for one festival. Several are listed by name, the briefest first. */
+/** Returns "Muktad · Day 3 of 10" for one festival, and only the names of several. */
 function formatFestivals({ festivals }: DayOccurrences): string | null {
-  const rules = festivals
-    .map(({ rule }) => rule)
-    .sort((first, second) => first.durationDays - second.durationDays);
   const dayText = festivals.length === 1 && formatFestivalDay(getItemAt(festivals, 0));
-  return joinDetails(...rules.map(rule => rule.name), dayText) || null;
+  return joinDetails(...festivals.map(({ rule }) => rule.name), dayText) || null;
 }
 
 function formatGahPeriod({ id, startMs, endMs }: Gah, options: TodayOptions) {
@@ -45,7 +41,8 @@ function formatGahPeriod({ id, startMs, endMs }: Gah, options: TodayOptions) {
 function formatParsiDayTexts(occurrences: DayOccurrences, options: TodayOptions) {
   const { parsiDate, startMs, endMs, gahs } = buildDaySchedule(occurrences.date, options);
   const mahAndYearTexts = formatMahAndYear(parsiDate, options.nameScript).split(' · ');
-  const polarPeriod = { startMs, endMs, gahName: 'No Geh', gahDetailText: 'Sun times unavailable' };
+  const reckoningSuffix = options.reckoning === 'shenshai' ? '' : ` ${RECKONING_NAMES[options.reckoning]}`;
+  const polarPeriod = { startMs, endMs, gahName: 'Sun times', gahDetailText: 'unavailable' };
   return {
     startMs,
     periods: gahs.length > 0 ? gahs.map(gah => formatGahPeriod(gah, options)) : [polarPeriod],
@@ -53,7 +50,7 @@ function formatParsiDayTexts(occurrences: DayOccurrences, options: TodayOptions)
       dayKindText: parsiDate.kind === 'roj' ? 'Roj' : 'Gatha',
       dayName: getDayName(parsiDate, options.nameScript),
       mahText: getItemAt(mahAndYearTexts, 0),
-      yearText: getItemAt(mahAndYearTexts, 1) + YEAR_SUFFIXES[options.reckoning],
+      yearText: getItemAt(mahAndYearTexts, 1) + reckoningSuffix,
       cityName: options.city.name,
       festivalText: formatFestivals(occurrences),
     },

@@ -20,9 +20,9 @@ const todayEntrySchema = intervalSchema.shape({
   /** "1394 YZ", or "1394 YZ Kadmi" in a reckoning other than Shenshai */
   yearText: requiredText,
   cityName: requiredText,
-  /** "Havan", or "No Geh" on a polar day */
+  /** "Havan", or "Sun times" on a polar day */
   gahName: requiredText,
-  /** "until 12:43 pm", or the reason that there is no Gah */
+  /** "until 12:43 pm", or "unavailable" on a polar day */
   gahDetailText: requiredText,
   festivalText: nullableText,
   /** "Hormazd from 6:20 am", between midnight and the start of the Parsi day */

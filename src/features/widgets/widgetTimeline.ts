@@ -1,4 +1,4 @@
-import type { IsoDate } from '../../types/calendar';
+import type { DateRange, IsoDate } from '../../types/calendar';
 import { addDays } from '../calendar/isoDate';
 import { getItemAt } from '../collections';
 import { listEventsEntries, type EventsOptions } from './eventsEntries';
@@ -10,9 +10,13 @@ export type TimelineOptions = TodayOptions & EventsOptions & { today: IsoDate };
 
 const TIMELINE_DAYS_AHEAD = 60;
 
+function buildTimelineRange(today: IsoDate): DateRange {
+  return { startDate: today, endDate: addDays(today, TIMELINE_DAYS_AHEAD) };
+}
+
 /** Builds what the widgets show from the start of `today` through the next 60 days. */
 export function buildWidgetTimeline(options: TimelineOptions): WidgetSnapshot {
-  const range = { startDate: options.today, endDate: addDays(options.today, TIMELINE_DAYS_AHEAD) };
+  const range = buildTimelineRange(options.today);
   const eventsEntries = listEventsEntries(range, options);
   return {
     version: SNAPSHOT_VERSION,
@@ -20,4 +24,9 @@ export function buildWidgetTimeline(options: TimelineOptions): WidgetSnapshot {
     todayEntries: listTodayEntries(range, options),
     eventsEntries,
   };
+}
+
+/** Equals `buildWidgetTimeline(options)` when only `options.events` has changed since `snapshot` was built. */
+export function replaceEventsEntries(snapshot: WidgetSnapshot, options: TimelineOptions): WidgetSnapshot {
+  return { ...snapshot, eventsEntries: listEventsEntries(buildTimelineRange(options.today), options) };
 }
