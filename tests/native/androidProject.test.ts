@@ -1,0 +1,42 @@
+import path from 'node:path';
+import { WIDGET_NAMES } from '../../src/widgets/widgetNames';
+import { ANDROID_SOURCE_DIRECTORY, listCaptures, listFiles, readText } from './projectFiles';
+
+const RESOURCE_DIRECTORY = `${ANDROID_SOURCE_DIRECTORY}/res`;
+const manifest = readText(`${ANDROID_SOURCE_DIRECTORY}/AndroidManifest.xml`);
+
+/** Returns names such as "drawable/ic_notification" and "string/app_name". */
+function listDefinedResources(filePath) {
+  const [resourceType] = path.basename(path.dirname(filePath)).split('-');
+  return resourceType === 'values'
+    ? Array.from(readText(filePath).matchAll(/<(\w+) name="(\w+)"/g), ([, type, name]) => `${type}/${name}`)
+    : [`${resourceType}/${path.parse(filePath).name}`];
+}
+
+test.each(Object.values(WIDGET_NAMES))('%s is a provider class that the manifest declares', widgetName => {
+  const source = readText(`${ANDROID_SOURCE_DIRECTORY}/java/com/divocalendar/widgets/${widgetName}.kt`);
+
+  expect(source).toContain(`class ${widgetName} : RNWidgetProvider()`);
+  expect(listCaptures(manifest, /<receiver\s+android:name="([^"]+)"/g)).toContain(`.widgets.${widgetName}`);
+});
+
+test('every resource that the XML files reference exists', () => {
+  const definedResources = listFiles([RESOURCE_DIRECTORY], /\.(xml|png)$/).flatMap(listDefinedResources);
+  // The prefix abc_ marks a resource of AppCompat.
+  const references = listFiles([ANDROID_SOURCE_DIRECTORY], /\.xml$/).flatMap(filePath =>
+    listCaptures(readText(filePath), /@(\w+\/(?!abc_)\w+)/g),
+  );
+
+  expect(definedResources).toEqual(expect.arrayContaining(references));
+});
+
+test.each(['backup_rules', 'data_extraction_rules'])('%s.xml backs up only the event database', fileName => {
+  const [databaseName] = listCaptures(
+    readText('src/services/device/deviceStorage.ts'),
+    /createAsyncStorage\('(.+)'\)/g,
+  );
+
+  const includedPaths = listCaptures(readText(`${RESOURCE_DIRECTORY}/xml/${fileName}.xml`), /path="(.+)"/g);
+
+  expect(new Set(includedPaths)).toEqual(new Set([`async-storage/databases/${databaseName}`]));
+});

@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs';
+import { Language, Parser } from 'web-tree-sitter';
+import { ANDROID_SOURCE_DIRECTORY, IOS_SOURCE_DIRECTORIES, listFiles, readText } from './projectFiles';
+
+function listErrorLines(node) {
+  return node.isError || node.isMissing
+    ? [node.startPosition.row + 1]
+    : node.children.flatMap(listErrorLines);
+}
+
+describe.each([
+  ['swift', listFiles(IOS_SOURCE_DIRECTORIES, /\.swift$/)],
+  ['kotlin', listFiles([ANDROID_SOURCE_DIRECTORY], /\.kt$/)],
+])('%s', (languageName, filePaths) => {
+  let parser;
+
+  beforeAll(async () => {
+    await Parser.init();
+    const grammar = readFileSync(require.resolve(`tree-sitter-wasms/out/tree-sitter-${languageName}.wasm`));
+    parser = new Parser().setLanguage(await Language.load(new Uint8Array(grammar)));
+  });
+
+  test.each(filePaths)('%s has no syntax error', filePath => {
+    expect(listErrorLines(parser.parse(readText(filePath)).rootNode)).toEqual([]);
+  });
+
+  test('the parser reports a syntax error', () => {
+    expect(listErrorLines(parser.parse('class Lamp { ) ').rootNode)).toContain(1);
+  });
+});
