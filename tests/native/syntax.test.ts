@@ -9,14 +9,22 @@ function listErrorLines(node) {
 }
 
 describe.each([
-  ['swift', listFiles(IOS_SOURCE_DIRECTORIES, /\.swift$/)],
-  ['kotlin', listFiles([ANDROID_SOURCE_DIRECTORY], /\.kt$/)],
-])('%s', (languageName, filePaths) => {
+  [
+    'Swift',
+    require.resolve('tree-sitter-wasms/out/tree-sitter-swift.wasm'),
+    listFiles(IOS_SOURCE_DIRECTORIES, /\.swift$/),
+  ],
+  [
+    'Kotlin',
+    require.resolve('tree-sitter-wasms/out/tree-sitter-kotlin.wasm'),
+    listFiles([ANDROID_SOURCE_DIRECTORY], /\.kt$/),
+  ],
+])('%s', (_, grammarPath, filePaths) => {
   let parser;
 
   beforeAll(async () => {
     await Parser.init();
-    const grammar = readFileSync(require.resolve(`tree-sitter-wasms/out/tree-sitter-${languageName}.wasm`));
+    const grammar = readFileSync(grammarPath);
     parser = new Parser().setLanguage(await Language.load(new Uint8Array(grammar)));
   });
 
