@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getStoredEvents, pickValue, selectFieldOption } from '../../../tests/support/eventActions';
 import { enterText, launchApp, openTab, pressButton, pressControl } from '../../../tests/support/launchApp';
 
@@ -113,6 +113,16 @@ describe('Roj to date', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/from 1700 to 2200/);
     expect(screen.getByRole('button', { name: 'Save as event' })).toBeDisabled();
+  });
+
+  test('reports a short year only after the user leaves the field', async () => {
+    await enterRojAndMah();
+    await enterText('Year', '64');
+    expect(screen.queryByRole('alert')).toBeNull();
+
+    fireEvent(screen.getByLabelText('Year'), 'blur');
+
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
   });
 
   test('explains a sixth Gatha day that the year lacks', async () => {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { TextField } from '../../components/molecules/TextField';
@@ -10,6 +11,7 @@ import type { IsoDate, ParsiDay, Reckoning } from '../../types/calendar';
 import { ParsiDayFields, ReckoningField } from '../shared/ParsiDayFields';
 import type { Converter } from './useConverter';
 
+const YEAR_DIGIT_COUNT = 4;
 const YEAR_ERROR = `Enter a year from ${GREGORIAN_YEARS.min} to ${GREGORIAN_YEARS.max}, or from ${PARSI_YEARS.min} to ${PARSI_YEARS.max} YZ.`;
 
 function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; reckoning: Reckoning }) {
@@ -17,15 +19,15 @@ function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; re
   const parsiDate = convertToParsiDate(date, reckoning);
   const isDayMissing = day.kind === 'gatha' && day.gathaIndex > countGathaDays(parsiDate.year, reckoning);
   return (
-    <Card accessible aria-live="polite" fill="accentFill">
-      <AppText variant="heading" color="onAccentFill">
+    <Card accessible aria-live="polite" fill="brandFill">
+      <AppText variant="heading" color="onBrandFill">
         {formatDate(date, 'full')}
       </AppText>
-      <AppText variant="secondary" color="onAccentFill">
+      <AppText variant="secondary" color="onBrandFill">
         {formatParsiDate(parsiDate, script)}
       </AppText>
       {isDayMissing && (
-        <AppText variant="secondaryStrong" color="onAccentFill">
+        <AppText variant="secondaryStrong" color="onBrandFill">
           That year has no sixth Gatha day, so the fifth is kept.
         </AppText>
       )}
@@ -35,6 +37,8 @@ function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; re
 
 export function ToGregorianPanel({ converter }: { converter: Converter }) {
   const { input, day, datesInYear, nextDates, updateInput } = converter;
+  const [isTyping, setIsTyping] = useState(false);
+  const isYearIncomplete = isTyping && input.yearText.length < YEAR_DIGIT_COUNT;
   const resultDates = datesInYear?.length === 0 ? nextDates.slice(0, 1) : datesInYear;
   return (
     <>
@@ -47,11 +51,15 @@ export function ToGregorianPanel({ converter }: { converter: Converter }) {
         label="Year"
         placeholder="Optional"
         hint="Gregorian or Parsi, such as 1964 or 1334."
-        error={datesInYear === null ? YEAR_ERROR : undefined}
+        error={datesInYear === null && !isYearIncomplete ? YEAR_ERROR : undefined}
         inputMode="numeric"
         returnKeyType="done"
         value={input.yearText}
-        onChangeText={yearText => updateInput({ yearText })}
+        onChangeText={yearText => {
+          setIsTyping(true);
+          updateInput({ yearText });
+        }}
+        onBlur={() => setIsTyping(false)}
       />
       {resultDates?.map(date => (
         <DateResult key={date} date={date} day={day} reckoning={input.reckoning} />

@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { Button } from '../../components/atoms/Button';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Field } from '../../components/molecules/Field';
@@ -22,37 +23,38 @@ const SUNRISE_OPTIONS = [
   { value: false, label: 'No' },
 ];
 
-function GregorianFields({ form: { event, base, errors, sunriseAnswer, editFields } }: { form: EventForm }) {
-  const isRemembrance = event.type === 'remembrance';
-  const isSunriseRelevant = event.type === 'birthday' || event.isBeforeSunrise || base.isBeforeSunrise;
-  const setBeforeSunrise = (isBeforeSunrise: boolean) => editFields({ isBeforeSunrise });
+function EntryModeButton({ form: { event, editFields } }: { form: EventForm }) {
+  const isByRoj = isEnteredByRoj(event);
   return (
-    <>
-      <DateField
-        label={DATE_LABELS[event.type] ?? 'Date'}
-        hint={isRemembrance ? 'The date in the place where it happened.' : undefined}
-        error={errors.date}
-        value={event.date}
-        onChange={date => editFields({ date })}
-      />
-      {isRemembrance ? (
-        <Field
-          label={SUNRISE_QUESTION}
-          hint="Between midnight and sunrise, it is still the previous day’s Roj."
-          error={errors.isBeforeSunrise}
-        >
-          <ChipGroup
-            label={SUNRISE_QUESTION}
-            options={SUNRISE_OPTIONS}
-            value={sunriseAnswer}
-            onChange={setBeforeSunrise}
-          />
-        </Field>
-      ) : (
-        isSunriseRelevant && <SunriseSwitch value={event.isBeforeSunrise} onChange={setBeforeSunrise} />
-      )}
-    </>
+    <Button
+      label={isByRoj ? 'Enter by date' : 'Enter by Roj and Mah'}
+      icon={ArrowLeftRight}
+      variant="text"
+      onPress={() => editFields({ parsiDay: isByRoj ? null : getEventParsiDay(event) })}
+    />
   );
+}
+
+function SunriseField({ form: { event, base, errors, sunriseAnswer, editFields } }: { form: EventForm }) {
+  const setBeforeSunrise = (isBeforeSunrise: boolean) => editFields({ isBeforeSunrise });
+  if (event.type === 'remembrance') {
+    return (
+      <Field
+        label={SUNRISE_QUESTION}
+        hint="Between midnight and sunrise, it is still the previous day’s Roj."
+        error={errors.isBeforeSunrise}
+      >
+        <ChipGroup
+          label={SUNRISE_QUESTION}
+          options={SUNRISE_OPTIONS}
+          value={sunriseAnswer}
+          onChange={setBeforeSunrise}
+        />
+      </Field>
+    );
+  }
+  const isRelevant = event.type === 'birthday' || event.isBeforeSunrise || base.isBeforeSunrise;
+  return isRelevant && <SunriseSwitch value={event.isBeforeSunrise} onChange={setBeforeSunrise} />;
 }
 
 /** The day of the event, entered by Gregorian date or by Roj and Mah. */
@@ -73,17 +75,20 @@ export function DayFields({ form }: { form: EventForm }) {
           onChange={parsiDay => editFields({ parsiDay })}
         />
       ) : (
-        <GregorianFields form={form} />
+        <DateField
+          label={DATE_LABELS[event.type] ?? 'Date'}
+          hint={event.type === 'remembrance' ? 'The date in the place where it happened.' : undefined}
+          error={errors.date}
+          value={event.date}
+          onChange={date => editFields({ date })}
+        />
       )}
+      <EntryModeButton form={form} />
+      {!isByRoj && <SunriseField form={form} />}
       {(isByRoj || usesOtherReckoning) && (
         <ReckoningField value={event.reckoning} onChange={reckoning => editFields({ reckoning })} />
       )}
       {sunriseAnswer !== null && <DayPreview event={event} />}
-      <Button
-        label={isByRoj ? 'Enter by date' : 'Enter by Roj and Mah'}
-        variant="secondary"
-        onPress={() => editFields({ parsiDay: isByRoj ? null : getEventParsiDay(event) })}
-      />
     </>
   );
 }

@@ -9,13 +9,13 @@ import { useToast } from '../../hooks/useToast';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventContent } from '../../types/event';
 import { MissingEventScreen } from '../events/MissingEventScreen';
-import { useEvent } from '../events/useEvent';
 import { StackScreen } from '../shared/StackScreen';
 import { DeleteEventButton } from './DeleteEventButton';
 import { EditorFooter } from './EditorFooter';
 import { EventFields } from './EventFields';
 import { useEventForm } from './useEventForm';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useStoredEvent } from './useStoredEvent';
 
 function formatSaveError(error: unknown): string {
   return error instanceof EventLimitError
@@ -23,28 +23,19 @@ function formatSaveError(error: unknown): string {
     : 'This event could not be saved. Check that your phone has free space, then try again.';
 }
 
-/** Keeps the last stored version after sync deletes the event, so that the form loses nothing. */
-function useLastStoredEvent(eventId: string | undefined) {
-  const currentEvent = useEvent(eventId);
-  const [storedEvent, setStoredEvent] = useState(currentEvent);
-  if (currentEvent && currentEvent !== storedEvent) {
-    setStoredEvent(currentEvent);
-  }
-  return { storedEvent, isDeleted: storedEvent !== undefined && currentEvent === undefined };
-}
-
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>) {
   const { eventId, initialValues } = route.params ?? {};
   const { eventStore, reminders, services } = useRuntime();
   const showToast = useToast();
   const [writeError, setWriteError] = useState<string | null>(null);
-  const { storedEvent, isDeleted } = useLastStoredEvent(eventId);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { storedEvent, isDeleted, writeEvent } = useStoredEvent(eventId);
   const form = useEventForm({ storedEvent, initialValues, onSubmit: saveEvent });
   const { leaveScreen, discardDialog } = useLeaveGuard(form.hasChanges);
 
   async function saveEvent(event: EventContent): Promise<void> {
     try {
-      await eventStore.saveEvents([event]);
+      await writeEvent(event);
     } catch (error) {
       setWriteError(formatSaveError(error));
       return;
@@ -58,9 +49,11 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   }
 
   async function deleteEvent({ id }: EventContent): Promise<void> {
+    setIsDeleting(true);
     try {
       await eventStore.deleteEvent(id);
     } catch {
+      setIsDeleting(false);
       setWriteError('This event could not be deleted. Please try again.');
       return;
     }
@@ -84,7 +77,9 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
       footer={
         <EditorFooter isSaving={form.isSubmitting} onSave={submitForm} onCancel={navigation.goBack}>
           {writeError !== null && <Notice isError message={writeError} />}
-          {isDeleted && <Notice message="This event has been deleted. Saving brings it back." />}
+          {isDeleted && !isDeleting && (
+            <Notice message="This event was deleted on another phone. Saving brings it back." />
+          )}
         </EditorFooter>
       }
     >

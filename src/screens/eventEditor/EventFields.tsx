@@ -1,5 +1,5 @@
-import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentType, ReactNode, Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { TextField } from '../../components/molecules/TextField';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
@@ -11,9 +11,10 @@ import { RemindersField } from './RemindersField';
 import { RepeatFields } from './RepeatFields';
 import { TimeFields } from './TimeFields';
 import type { EventForm } from './useEventForm';
-import { useScrollToError } from './useScrollToError';
+import { useFormScroll } from './useFormScroll';
 
-type FieldGroup = { fields: (keyof EventContent)[]; Component: ComponentType<{ form: EventForm }> };
+type GroupProps = { form: EventForm; notesRef: Ref<TextInput> };
+type FieldGroup = { fields: (keyof EventContent)[]; Component: ComponentType<GroupProps> };
 
 const TYPE_OPTIONS = EVENT_TYPES.map(value => ({
   value,
@@ -43,9 +44,10 @@ function TitleField({ form: { event, errors, editFields } }: { form: EventForm }
   );
 }
 
-function NotesField({ form: { event, errors, editFields } }: { form: EventForm }) {
+function NotesField({ form: { event, errors, editFields }, notesRef }: GroupProps) {
   return (
     <TextField
+      ref={notesRef}
       label="Notes"
       placeholder="Optional"
       multiline
@@ -69,13 +71,13 @@ const FIELD_GROUPS: FieldGroup[] = [
 /** The scrolling body of the editor. `children` follow the last field. */
 export function EventFields({ form, children }: { form: EventForm; children: ReactNode }) {
   const { event, errors, editFields } = form;
-  const { scrollRef, contentRef, errorRef } = useScrollToError(form);
+  const { scrollRef, contentRef, errorRef, notesRef, revealFocusedNotes } = useFormScroll(form);
   // The observances of a remembrance are at different times of day, so one time would mislead.
   const hidesTime = event.type === 'remembrance' && event.time === null;
   const groups = FIELD_GROUPS.filter(({ fields }) => !(hidesTime && fields.includes('time')));
   const firstInvalidGroup = groups.find(({ fields }) => fields.some(field => errors[field]));
   return (
-    <ScrollContent ref={scrollRef}>
+    <ScrollContent ref={scrollRef} onLayout={revealFocusedNotes}>
       <View ref={contentRef} collapsable={false} style={styles.fields}>
         <ChipGroup
           label="Type"
@@ -90,7 +92,7 @@ export function EventFields({ form, children }: { form: EventForm; children: Rea
             collapsable={false}
             style={styles.fields}
           >
-            <group.Component form={form} />
+            <group.Component form={form} notesRef={notesRef} />
           </View>
         ))}
       </View>

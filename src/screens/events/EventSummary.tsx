@@ -1,26 +1,21 @@
-import { View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { formatEventTime } from '../../features/agenda/occurrenceText';
-import { formatParsiDay } from '../../features/calendar/parsiNames';
-import { getEventParsiDay } from '../../features/events/eventDay';
 import { isEnteredByRoj } from '../../features/events/eventEdits';
-import { formatFirstDate, formatYearAndReckoning } from '../../features/events/eventText';
-import { joinDetails } from '../../features/text';
+import { formatFirstDate } from '../../features/events/eventText';
 import { useHourFormat } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
 import type { EventContent } from '../../types/event';
+import { EventParsiDate } from './EventParsiDate';
 
-const MAX_LARGE_TITLE_LENGTH = 24;
+/** At title size, a longer word would break in two on a narrow phone. */
+const MAX_LARGE_TITLE_LENGTH = 14;
 
 /** The title, and the first date in both calendars. */
 export function EventSummary({ event }: { event: EventContent }) {
-  const script = useSetting('nameScript');
   const hourFormat = useHourFormat();
-  const gregorianText = joinDetails(
-    !isEnteredByRoj(event) && formatFirstDate(event),
-    formatEventTime(event, hourFormat),
-  );
+  const gregorianText = [!isEnteredByRoj(event) && formatFirstDate(event), formatEventTime(event, hourFormat)]
+    .filter(Boolean)
+    .join('\n');
   return (
     <HeroCard gahId={event.type === 'remembrance' ? 'aiwisruthrem' : 'havan'}>
       <AppText
@@ -31,14 +26,7 @@ export function EventSummary({ event }: { event: EventContent }) {
         {event.title}
       </AppText>
       {gregorianText !== '' && <AppText color="onBrandFill">{gregorianText}</AppText>}
-      <View>
-        <AppText variant="bodyStrong" color="accentFill">
-          {formatParsiDay(getEventParsiDay(event), script)}
-        </AppText>
-        <AppText variant="secondary" color="onBrandFill">
-          {formatYearAndReckoning(event)}
-        </AppText>
-      </View>
+      <EventParsiDate event={event} isOnHero />
     </HeroCard>
   );
 }

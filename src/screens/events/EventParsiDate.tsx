@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { formatParsiDay } from '../../features/calendar/parsiNames';
+import { getEventParsiDay } from '../../features/events/eventDay';
+import { formatYearAndReckoning } from '../../features/events/eventText';
+import { useSetting } from '../../hooks/useSettings';
+import type { EventContent } from '../../types/event';
+
+export function EventParsiDate({ event, isOnHero }: { event: EventContent; isOnHero?: boolean }) {
+  const script = useSetting('nameScript');
+  return (
+    <View>
+      <AppText variant={isOnHero ? 'bodyStrong' : 'heading'} color={isOnHero ? 'accentFill' : 'brand'}>
+        {formatParsiDay(getEventParsiDay(event), script)}
+      </AppText>
+      <AppText variant="secondary" color={isOnHero ? 'onBrandFill' : 'textSecondary'}>
+        {formatYearAndReckoning(event)}
+      </AppText>
+    </View>
+  );
+}
