@@ -8,7 +8,6 @@ import { formatParsiDay } from '../../calendar/parsiNames';
 import { getLocalDate } from '../../calendar/timeZone';
 import { listFestivalStartDates } from '../../festivals/festivalOccurrences';
 import { findFestivalRule, listCalendarRules } from '../../festivals/festivalRules';
-import { listEnabledFestivalReminders } from '../../reminders/festivalReminders';
 import { buildUid } from '../icsIdentity';
 import { mapWithProgress, type Job } from '../job';
 import { serializeCalendar, serializeEntry } from './icsWriter';
@@ -46,16 +45,16 @@ function listFestivalSeries(rule: FestivalRule, today: IsoDate, userReckoning: R
 /** Lists the festivals of Agenda, and any other day that has a reminder. */
 function listExportedRules(settings: Settings): FestivalRule[] {
   const agendaRules = listCalendarRules(settings).filter(rule => rule.category !== 'observance');
-  const remindedRules = listEnabledFestivalReminders(settings).flatMap(
-    reminder => findFestivalRule(reminder.festivalId, settings) ?? [],
-  );
+  const remindedRules = settings.festivalReminders
+    .filter(reminder => reminder.enabled)
+    .flatMap(reminder => findFestivalRule(reminder.festivalId, settings) ?? []);
   return [...new Map([...agendaRules, ...remindedRules].map(rule => [rule.id, rule])).values()];
 }
 
 function serializeFestival(rule: FestivalRule, settings: Settings, nowMs: number): string {
   const today = getLocalDate(nowMs, settings.city.timeZone);
-  const reminders = listEnabledFestivalReminders(settings)
-    .filter(reminder => reminder.festivalId === rule.id)
+  const reminders = settings.festivalReminders
+    .filter(reminder => reminder.enabled && reminder.festivalId === rule.id)
     .map(reminder => reminder.minutesBefore);
   const entries = listFestivalSeries(rule, today, settings.reckoning).map(series => ({
     ...series,
