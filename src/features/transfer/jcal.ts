@@ -18,7 +18,7 @@ export type RecurrenceRule = {
   wkst?: number;
 };
 
-export function findProperty(component: JcalComponent, name: string): JcalProperty | undefined {
+function findProperty(component: JcalComponent, name: string): JcalProperty | undefined {
   return component[1].find(property => property[0] === name);
 }
 

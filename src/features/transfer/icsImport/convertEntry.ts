@@ -1,7 +1,6 @@
 import type { IsoDate } from '../../../types/calendar';
 import type { EventType } from '../../../types/event';
-import type { Interval } from '../../../types/times';
-import { DAY_MS, HOUR_MS } from '../../calendar/durations';
+import { DAY_MS } from '../../calendar/durations';
 import { getYear, isInRange, isIsoDate, SUPPORTED_RANGE } from '../../calendar/isoDate';
 import { computeParsiIndexes } from '../../events/eventDay';
 import { parseEventContent } from '../../events/eventSchema';
@@ -14,9 +13,6 @@ import { parseDurationMs, readDateTime, type DateTime, type ZoneResolver } from 
 import type { Addition, ImportOptions, SkipReason } from './importTypes';
 
 export type EntryContext = Pick<ImportOptions, 'today' | 'reckoning'> & { zones: ZoneResolver };
-
-/** The length of the day on which daylight saving ends. */
-const MAX_DAY_MS = DAY_MS + HOUR_MS;
 
 /** The first match wins, so a death anniversary is never counted like a wedding's. */
 const TYPE_PATTERNS: [EventType, RegExp][] = [
@@ -52,13 +48,18 @@ function readStart(entry: JcalComponent): DateTime | null {
   return isFlaggedAllDay ? { ...start, time: null } : start;
 }
 
-function readInterval(entry: JcalComponent, start: DateTime, zones: ZoneResolver): Interval {
-  const startMs = zones.getInstantMs(start);
+function getWallClockMs({ date, time }: DateTime): number {
+  return Date.parse(`${date}T${time ?? '00:00'}:00Z`);
+}
+
+/** Within one zone, clock times are subtracted directly, which avoids two slow `Intl` lookups. */
+function readDurationMs(entry: JcalComponent, start: DateTime, zones: ZoneResolver): number {
   const end = readDateTime(entry, 'dtend');
-  const endMs = end
-    ? zones.getInstantMs({ ...end, time: start.time && end.time })
-    : startMs + parseDurationMs(getText(entry, 'duration') || 'PT0S');
-  return { startMs, endMs };
+  if (end === null) {
+    return parseDurationMs(getText(entry, 'duration') || 'PT0S');
+  }
+  const getMs = end.timeZone === start.timeZone ? getWallClockMs : zones.getInstantMs;
+  return getMs(end) - getMs(start);
 }
 
 /** Converts a VEVENT of another calendar app to the event `id`, or returns why it cannot be. */
@@ -81,9 +82,13 @@ export function convertEntry(entry: JcalComponent, id: string, context: EntryCon
   }
 
   const start = zones.convertStart({ ...fileStart, date });
-  const interval = readInterval(entry, fileStart, zones);
+  const durationMs = readDurationMs(entry, fileStart, zones);
   const text = convertText(entry);
-  const alarms = convertReminders(entry, interval, getTiming(start));
+  const alarms = convertReminders(entry, {
+    timing: getTiming(start),
+    durationMs,
+    getStartMs: () => zones.getInstantMs(fileStart),
+  });
   // A Fasli year has a leap day, so a Fasli Roj does not recur every 365 days.
   const reckoning =
     repeat === 'yearlyParsi' && context.reckoning === 'fasli' ? 'shenshai' : context.reckoning;
@@ -100,7 +105,7 @@ export function convertEntry(entry: JcalComponent, id: string, context: EntryCon
   });
 
   const adjustments = [text, start, recurrence, alarms].flatMap(part => part.adjustments);
-  if (interval.endMs - interval.startMs > MAX_DAY_MS) {
+  if (durationMs > DAY_MS) {
     adjustments.push('firstDayOnly');
   }
   return { event, adjustments };

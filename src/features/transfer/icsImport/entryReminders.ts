@@ -1,4 +1,3 @@
-import type { Interval } from '../../../types/times';
 import { MINUTE_MS } from '../../calendar/durations';
 import { MAX_REMINDER_COUNT, MAX_REMINDER_MINUTES } from '../../events/eventLimits';
 import { ALL_DAY_START_MINUTE, type Timing } from '../../reminders/leadTimes';
@@ -6,13 +5,15 @@ import { getParameter, getText, listSubcomponents, type JcalComponent } from '..
 import { parseDurationMs } from './entryTimes';
 import type { Adjustment, Converted } from './importTypes';
 
-/** Returns NaN for an unreadable trigger. */
-function getTriggerMs(alarm: JcalComponent, { startMs, endMs }: Interval): number {
+type EventTimes = { timing: Timing; durationMs: number; getStartMs(): number };
+
+/** Returns the time from the start of the event to `alarm`, or NaN for an unreadable trigger. */
+function getTriggerOffsetMs(alarm: JcalComponent, { durationMs, getStartMs }: EventTimes): number {
   const trigger = getText(alarm, 'trigger');
   if (trigger.endsWith('Z')) {
-    return Date.parse(trigger);
+    return Date.parse(trigger) - getStartMs();
   }
-  return (getParameter(alarm, 'trigger', 'related') === 'END' ? endMs : startMs) + parseDurationMs(trigger);
+  return (getParameter(alarm, 'trigger', 'related') === 'END' ? durationMs : 0) + parseDurationMs(trigger);
 }
 
 /** Apple Calendar writes an alarm with `ACTION:NONE` on an event that has no alert. */
@@ -23,13 +24,12 @@ function isActiveAlarm(component: JcalComponent): boolean {
 /** Converts alarms to minutes before the start, or before 08:00 for an all-day event. */
 export function convertReminders(
   entry: JcalComponent,
-  interval: Interval,
-  timing: Timing,
+  times: EventTimes,
 ): Converted<{ reminders: number[] }> {
-  const referenceMs = interval.startMs + (timing === 'allDay' ? ALL_DAY_START_MINUTE * MINUTE_MS : 0);
+  const referenceMinute = times.timing === 'allDay' ? ALL_DAY_START_MINUTE : 0;
   const leadMinutes = listSubcomponents(entry)
     .filter(isActiveAlarm)
-    .map(alarm => Math.round((referenceMs - getTriggerMs(alarm, interval)) / MINUTE_MS));
+    .map(alarm => referenceMinute - Math.round(getTriggerOffsetMs(alarm, times) / MINUTE_MS));
   const distinctMinutes = [...new Set(leadMinutes.map(minutes => Math.max(minutes, 0)))];
   const reminders = distinctMinutes
     .filter(minutes => minutes <= MAX_REMINDER_MINUTES)
