@@ -6,6 +6,7 @@ import { DateBadge, IconBadge } from '../../components/atoms/Badge';
 import { Card } from '../../components/atoms/Card';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { ListRow } from '../../components/molecules/ListRow';
+import { Section } from '../../components/molecules/Section';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import { radius, spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
@@ -44,7 +45,8 @@ export function PreviewList<Item>({ title, message, groups, renderItem, children
             </AppText>
           </Card>
           {children}
-          {options.length > 0 && (
+          {options.length === 1 && options.map(({ label }) => <Section key={label} title={label} />)}
+          {options.length > 1 && (
             <View style={styles.groups}>
               <ChipGroup
                 label="Events to show"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
+import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getLocalDate } from '../../features/calendar/timeZone';
@@ -75,6 +76,7 @@ export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { pla
             message={`${formatCount(plan.unreadableTitles.length, 'damaged event')} cannot be restored.`}
           />
         )}
+        {differingKeys.length > 0 && <Section title="Settings to restore" />}
         {differingKeys.map(key => {
           const { name, formatValue } = PREFERENCE_TEXTS[key];
           return (

@@ -56,7 +56,7 @@ export function TransferMenu({ onExport, onImport }: Props) {
             icon={Sparkles}
             iconColor="accent"
             title="Export festivals"
-            subtitle="Holy days, for every year"
+            subtitle="Holy days, every year"
             onPress={() => onExport('festivals')}
           />
           <ListRow
@@ -72,7 +72,7 @@ export function TransferMenu({ onExport, onImport }: Props) {
             icon={CalendarPlus}
             iconColor="personalEvent"
             title="Import a calendar"
-            subtitle="Birthdays and other dates from an .ics file"
+            subtitle="Dates from an .ics file"
             onPress={() => onImport('calendar')}
           />
         </Section>

@@ -13,7 +13,7 @@ import {
 } from '../../features/transfer/fileRefusal';
 import type { Adjustment, SkipReason } from '../../features/transfer/icsImport/importTypes';
 
-export const SCREEN_TITLE = 'Backup, export and import';
+export const SCREEN_TITLE = 'Backup and export';
 
 const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   tooLarge: `This file is larger than ${MAX_FILE_MEGABYTES} MB, which is the most that Divo can open.`,
@@ -33,7 +33,7 @@ export const SKIP_MESSAGES: Record<SkipReason, string> = {
   duplicateWithOtherStart: 'Already in Divo with another date or time, which is kept.',
   builtIn: 'Divo already shows this day.',
   cancelled: 'This event was cancelled.',
-  unsupportedRepeat: 'It repeats, but not on the same date each year.',
+  unsupportedRepeat: 'Divo imports only repeats that fall on one date each year.',
   endedRepeat: 'It has stopped repeating.',
   editedInstance: 'This is one year of a yearly event in the same file.',
   invalidDate: 'Its date is missing, or is not a real date from 1700 to 2200.',
