@@ -21,6 +21,11 @@ import { useInstantFormatter } from './useInstantFormatter';
 
 type VersionCardProps = { event: PersonalEvent; otherVersion?: PersonalEvent; children: ReactNode };
 
+const RESULT_MESSAGES: Record<ConflictChoice, string> = {
+  useCopy: 'That version is now in your calendar.',
+  keepBoth: 'Both versions are in your calendar.',
+  dismiss: 'Your calendar stays as it was.',
+};
 const LIMIT_MESSAGE = 'Your calendar is full. Delete an event to make room for this one.';
 
 function VersionCard({ event, otherVersion, children }: VersionCardProps) {
@@ -60,6 +65,7 @@ export function ConflictReview({ copy }: { copy: PersonalEvent }) {
     try {
       await eventStore.resolveConflict(copy.id, choice);
       services.haptics.playSuccess();
+      showToast(RESULT_MESSAGES[choice]);
     } catch (error) {
       showToast(error instanceof EventLimitError ? LIMIT_MESSAGE : FAILURE_MESSAGES.deviceError);
     }

@@ -11,12 +11,13 @@ import { getFailureCode } from '../../services/account';
 import { FAILURE_MESSAGES } from './failureMessages';
 
 function formatSignOutMessage(pendingCount: number, isRevoked: boolean): string {
-  if (pendingCount > 0) {
-    return `${formatCount(pendingCount, 'change')} could not be synced. Such changes stay on this phone, hidden, until you sign in to this account again.`;
-  }
-  return isRevoked
+  const eventsText = isRevoked
     ? 'Your events will leave this phone. If the account was deleted and you want to keep them, make a backup first.'
-    : 'Your events and their reminders will leave this phone. They come back when you sign in again.';
+    : 'Your events and their reminders will leave this phone until you sign in again.';
+  if (pendingCount === 0) {
+    return eventsText;
+  }
+  return `${formatCount(pendingCount, 'change')} could not be synced, and will wait here, hidden. ${eventsText}`;
 }
 
 function SignOutDialog({ isSyncing, onClose }: { isSyncing: boolean; onClose(): void }) {
@@ -50,7 +51,7 @@ function SignOutDialog({ isSyncing, onClose }: { isSyncing: boolean; onClose(): 
       {/* A deleted account never signs in again, so its held edits could not be erased later. */}
       {!isSyncing && isRevoked && pendingCount > 0 && (
         <Button
-          label="Erase them and sign out"
+          label="Erase and sign out"
           variant="destructive"
           isBusy={runningPolicy === 'erase'}
           onPress={() => signOut('erase')}

@@ -28,7 +28,7 @@ function Introduction() {
       <AppText variant="secondary" color="onBrandFill">
         {eventCount > 0
           ? `An account is optional. Signing in adds your ${formatCount(eventCount, 'event')} to it.`
-          : 'An account is optional. It keeps your events safe if you change your phone.'}
+          : 'An account is optional. It keeps your events safe.'}
       </AppText>
     </HeroCard>
   );

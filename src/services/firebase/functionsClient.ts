@@ -1,4 +1,5 @@
-import axios, { type AxiosError } from 'axios';
+// Metro defers named imports, so axios is evaluated at the first request.
+import { create as createHttpClient, isAxiosError, type AxiosError } from 'axios';
 import { isPlainObject } from '../../features/events/eventSchema';
 import { ACCOUNT_DELETED_CODE, type FunctionName } from '../../features/sync/protocol';
 import { AccountError, type AccountErrorCode, type SyncApi } from '../account';
@@ -23,8 +24,7 @@ export function createFunctionsClient(functionsUrl: string): SyncApi {
   return {
     async callFunction(name, body, idToken) {
       try {
-        const { data } = await axios.post(name, body, {
-          baseURL: functionsUrl,
+        const { data } = await createHttpClient({ baseURL: functionsUrl }).post(name, body, {
           headers: { Authorization: `Bearer ${idToken}` },
           timeout: TIMEOUTS_MS[name],
         });
@@ -34,7 +34,7 @@ export function createFunctionsClient(functionsUrl: string): SyncApi {
         return data;
       } catch (error) {
         // An AxiosError holds the token and the request body, so only its message is kept.
-        throw axios.isAxiosError(error) ? new AccountError(classifyError(error), error.message) : error;
+        throw isAxiosError(error) ? new AccountError(classifyError(error), error.message) : error;
       }
     },
   };
