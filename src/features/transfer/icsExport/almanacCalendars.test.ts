@@ -37,6 +37,12 @@ test('only a festival with a reminder has an alarm', () => {
   expect(alarmedEvents.map(vevent => vevent.summary)).toEqual(['Navroze']);
 });
 
+test('the Salgreh of a followed temple has an alarm at the default time', () => {
+  const text = exportCalendar(buildFestivalCalendar, { followedTempleIds: ['iranshah-atash-behram-udvada'] });
+
+  expect(text.match(/TRIGGER:.*/g)).toEqual(['TRIGGER:-PT5H']);
+});
+
 test('the daily Roj runs from today to the same date next year', () => {
   const instances = expandIcs(exportCalendar(buildDailyRojCalendar), '2030-01-01');
 

@@ -51,11 +51,18 @@ function listExportedRules(settings: Settings): FestivalRule[] {
   return [...new Map([...agendaRules, ...remindedRules].map(rule => [rule.id, rule])).values()];
 }
 
+function listReminderMinutes({ id }: FestivalRule, settings: Settings): number[] {
+  if (settings.followedTempleIds.includes(id)) {
+    return [settings.defaultReminderMinutes];
+  }
+  return settings.festivalReminders
+    .filter(reminder => reminder.enabled && reminder.festivalId === id)
+    .map(reminder => reminder.minutesBefore);
+}
+
 function serializeFestival(rule: FestivalRule, settings: Settings, nowMs: number): string {
   const today = getLocalDate(nowMs, settings.city.timeZone);
-  const reminders = settings.festivalReminders
-    .filter(reminder => reminder.enabled && reminder.festivalId === rule.id)
-    .map(reminder => reminder.minutesBefore);
+  const reminders = listReminderMinutes(rule, settings);
   const entries = listFestivalSeries(rule, today, settings.reckoning).map(series => ({
     ...series,
     uid: buildUid('festival', rule.id, series.key),
