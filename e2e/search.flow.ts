@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { buildEvent, buildSampleEvents } from '../dev/sampleEvents';
 import { getButton, getVisibleText, openApp, pressButton } from './support/app';
-import { enterQuery, openSearchResult } from './support/search';
+import { enterQuery, openSearch, openSearchResult } from './support/search';
 
 const RESULT_NAMES_BY_QUERY = {
   navroz: /Navroze The Parsi New Year/,
@@ -21,6 +21,18 @@ test('finds each entry by another spelling', async ({ page }) => {
     await enterQuery(page, query);
     await expect(getButton(page, resultName)).toBeInViewport();
   }
+});
+
+test('shows the results of a new query from their top', async ({ page }) => {
+  await openApp(page);
+  await openSearch(page, 'meher');
+  await getButton(page, /^Roj Meher Light/).hover();
+  await page.mouse.wheel(0, 600);
+  await expect(getButton(page, /^Roj Meher Light/)).not.toBeInViewport();
+
+  await enterQuery(page, 'adar');
+
+  await expect(getButton(page, /^Roj Adar Fire/)).toBeInViewport();
 });
 
 test('opens one of 1,000 events by an emoji in its notes', async ({ page }) => {

@@ -45,7 +45,6 @@ export function FestivalsScreen() {
     <StackScreen title="Festivals">
       <SearchableList
         label="Search festivals"
-        query={query}
         onQueryChange={setQuery}
         data={listRows()}
         keyExtractor={getRowKey}

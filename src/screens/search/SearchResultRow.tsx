@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
+import { memo } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
 import { getYear } from '../../features/calendar/isoDate';
 import { getGahName, getMahName } from '../../features/calendar/parsiNames';
@@ -64,7 +65,7 @@ function TimesResultRow({ title }: { title: string }) {
   );
 }
 
-export function SearchResultRow({ result }: { result: SearchResult }) {
+export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }) {
   const nameScript = useSetting('nameScript');
   switch (result.kind) {
     case 'event':
@@ -84,4 +85,4 @@ export function SearchResultRow({ result }: { result: SearchResult }) {
     case 'prayer':
       return <PrayerRow icon={BookOpen} prayer={result.prayer} />;
   }
-}
+});

@@ -62,7 +62,6 @@ export function SearchScreen() {
       <SearchableList
         autoFocus
         label="Search Divo"
-        query={query}
         onQueryChange={changeQuery}
         data={buildSearchRows(results, expandedTitles)}
         renderItem={renderRow}

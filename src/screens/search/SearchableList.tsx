@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { StyleSheet, View, type FlatListProps } from 'react-native';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListContent } from '../../components/organisms/ScrollContent';
@@ -7,19 +7,26 @@ import { spacing } from '../../theme/metrics';
 type Props<Item> = FlatListProps<Item> & {
   label: string;
   autoFocus?: boolean;
-  /** The query that `data` answers. The list returns to its top when it changes. */
-  query: string;
   /** Receives the trimmed text in a transition, so that rendering the results never delays typing. */
   onQueryChange(query: string): void;
 };
 
 /** A search field that stays above a virtualized list. */
-export function SearchableList<Item>({ label, autoFocus, query, onQueryChange, ...listProps }: Props<Item>) {
+export function SearchableList<Item>({ label, autoFocus, onQueryChange, ...listProps }: Props<Item>) {
   const [text, setText] = useState('');
+  const [listKey, setListKey] = useState(0);
+  const hasScrolledRef = useRef(false);
 
   function changeText(nextText: string): void {
     setText(nextText);
-    startTransition(() => onQueryChange(nextText.trim()));
+    startTransition(() => {
+      onQueryChange(nextText.trim());
+      // A new key shows the new results from their top. An unscrolled list keeps its rows, which is faster.
+      if (hasScrolledRef.current) {
+        hasScrolledRef.current = false;
+        setListKey(key => key + 1);
+      }
+    });
   }
 
   return (
@@ -27,7 +34,7 @@ export function SearchableList<Item>({ label, autoFocus, query, onQueryChange, .
       <View style={styles.field}>
         <SearchField label={label} query={text} onChange={changeText} autoFocus={autoFocus} />
       </View>
-      <ListContent key={query} {...listProps} />
+      <ListContent key={listKey} onScroll={() => (hasScrolledRef.current = true)} {...listProps} />
     </>
   );
 }

@@ -66,7 +66,6 @@ export function FireTemplesScreen() {
     >
       <SearchableList
         label="Name or city"
-        query={query}
         onQueryChange={setQuery}
         data={listTemplesByCity(temples)}
         keyExtractor={getRowKey}
