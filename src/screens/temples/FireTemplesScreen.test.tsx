@@ -54,9 +54,8 @@ test.each(['Agenda', 'Calendar'])('shows a followed temple in %s after a restart
 });
 
 test('cancels the reminder of a temple that is no longer followed', async () => {
-  const festivalReminders = [{ festivalId: TEMPLE_ID, enabled: true, minutesBefore: 0 }];
   const { pushGateway } = await openTemples({
-    settings: { followedTempleIds: [TEMPLE_ID], festivalReminders },
+    settings: { followedTempleIds: [TEMPLE_ID] },
   });
   expect(pushGateway.listPending()[0].id).toContain(TEMPLE_ID);
 

@@ -8,13 +8,9 @@ export function FollowTempleSwitch({ templeId, title, subtitle }: Props) {
   const updateSettings = useUpdateSettings();
 
   function setFollowed(shouldFollow: boolean): void {
-    void updateSettings(({ followedTempleIds, festivalReminders }) => {
+    void updateSettings(({ followedTempleIds }) => {
       const otherIds = followedTempleIds.filter(id => id !== templeId);
-      return {
-        followedTempleIds: shouldFollow ? [...otherIds, templeId] : otherIds,
-        // Without a stored choice, a temple reminds exactly while it is followed.
-        festivalReminders: festivalReminders.filter(({ festivalId }) => festivalId !== templeId),
-      };
+      return { followedTempleIds: shouldFollow ? [...otherIds, templeId] : otherIds };
     });
   }
 
