@@ -9,6 +9,7 @@ import { createFakeStorage } from './fakeStorage';
 import {
   createFakeDateTimePicker,
   createFakeDeviceSettings,
+  createFakeDisplay,
   createFakeLocation,
   createFakeSharing,
 } from './fakeSystem';
@@ -26,6 +27,7 @@ export function createFakeServices({ now = '2024-08-15T10:00:00+05:30', timeZone
     clock,
     dateTimePicker: createFakeDateTimePicker(),
     deviceSettings: createFakeDeviceSettings(timeZone),
+    display: createFakeDisplay(),
     fileExchange: createFakeFileExchange(),
     haptics: { playSelection() {}, playSuccess() {} },
     links: createEmitter<string>(),

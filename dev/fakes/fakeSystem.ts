@@ -18,6 +18,22 @@ export function createFakeDateTimePicker() {
   return { kind: 'dialog' as const, queuedValues, open: async () => queuedValues.shift() ?? null };
 }
 
+export function createFakeDisplay() {
+  const state = { theme: 'system', isKeptAwake: false };
+  return {
+    state,
+    setTheme(theme: string) {
+      state.theme = theme;
+    },
+    keepAwake() {
+      state.isKeptAwake = true;
+      return () => {
+        state.isKeptAwake = false;
+      };
+    },
+  };
+}
+
 export function createFakeSharing() {
   const sharedTexts: string[] = [];
   return { sharedTexts, shareText: async (text: string) => void sharedTexts.push(text) };

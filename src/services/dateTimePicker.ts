@@ -1,7 +1,12 @@
 import type { ComponentType } from 'react';
 
 /** `value` is `YYYY-MM-DD` in date mode and `HH:mm` in time mode. */
-export type PickerRequest = { mode: 'date' | 'time'; value: string };
+export type PickerRequest = {
+  mode: 'date' | 'time';
+  value: string;
+  /** Opens Android's calendar on its list of years, for a date that is usually decades away. */
+  startsOnYear?: boolean;
+};
 
 export type InlinePickerProps = PickerRequest & { onChange(value: string): void };
 

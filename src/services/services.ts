@@ -9,6 +9,7 @@ import type {
   AppStateService,
   Clock,
   DeviceSettings,
+  Display,
   Haptics,
   LinkService,
   NetworkStatus,
@@ -25,6 +26,7 @@ export type Services = {
   clock: Clock;
   dateTimePicker: DateTimePicker;
   deviceSettings: DeviceSettings;
+  display: Display;
   fileExchange: FileExchange;
   haptics: Haptics;
   links: LinkService;

@@ -1,4 +1,5 @@
 import type { HourFormat } from '../features/calendar/clockTime';
+import type { ThemePreference } from '../types/settings';
 
 export type Unsubscribe = () => void;
 
@@ -23,6 +24,13 @@ export type NetworkStatus = {
 export type LinkService = {
   /** Reports the URL that launched the app, if any, and each URL that is opened later. */
   subscribe(listener: (url: string) => void): Unsubscribe;
+};
+
+export type Display = {
+  /** Makes native controls, such as the date dialog and the navigation bar, follow the app's theme. */
+  setTheme(theme: ThemePreference): void;
+  /** Prevents the screen from locking until the returned function is called. */
+  keepAwake(): () => void;
 };
 
 export type Haptics = { playSelection(): void; playSuccess(): void };

@@ -102,12 +102,10 @@ async function simulateYear({ platform, hasBackgroundFetch }) {
 
   let maxPendingCount = 0;
   for (;;) {
-    const deliveries = pushGateway
-      .listPending()
-      .map(({ id, fireAtMs }) => ({
-        atMs: fireAtMs + getDeliveryDelayMs(id),
-        run: () => deliverNotification(id),
-      }));
+    const deliveries = pushGateway.listPending().map(({ id, fireAtMs }) => ({
+      atMs: fireAtMs + getDeliveryDelayMs(id),
+      run: () => deliverNotification(id),
+    }));
     const [action] = [...actions, ...deliveries].sort((first, second) => first.atMs - second.atMs);
     if (!action || action.atMs >= END_MS) {
       return { delivered: pushGateway.delivered, maxPendingCount };

@@ -17,8 +17,15 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-export function getGujaratiFontFamily(variant: TextVariant): string {
-  return typography[variant].fontFamily === MEDIUM.fontFamily
-    ? 'NotoSansGujarati-Medium'
-    : 'NotoSansGujarati-Bold';
+const GUJARATI_PATTERN = /[\u0A80-\u0AFF]/;
+
+/** Returns the style of `variant`, with the Gujarati font of the same weight when `text` contains that script. */
+export function getTextStyle(variant: TextVariant, text: string) {
+  const style = typography[variant];
+  if (!GUJARATI_PATTERN.test(text)) {
+    return style;
+  }
+  const fontFamily =
+    style.fontFamily === MEDIUM.fontFamily ? 'NotoSansGujarati-Medium' : 'NotoSansGujarati-Bold';
+  return { ...style, fontFamily, letterSpacing: 0 };
 }

@@ -1,30 +1,27 @@
 import { Children } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { getGujaratiFontFamily, typography, type TextVariant } from '../../theme/typography';
+import { getTextStyle, type TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 export type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
-
-const GUJARATI_PATTERN = /[\u0A80-\u0AFF]/;
 
 /** Text that is already large grows less with the system text size, so that a long word still fits a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1, title: 1.2, heading: 1.6 };
 
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }: AppTextProps) {
   const { colors } = useTheme();
-  const hasGujarati = Children.toArray(textProps.children).some(
-    child => typeof child === 'string' && GUJARATI_PATTERN.test(child),
-  );
+  const text = Children.toArray(textProps.children)
+    .filter(child => typeof child === 'string')
+    .join('');
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
-        typography[variant],
+        getTextStyle(variant, text),
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
-        hasGujarati && { fontFamily: getGujaratiFontFamily(variant), letterSpacing: 0 },
         style,
       ]}
     />

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { radius, spacing } from '../../theme/metrics';
-import { typography } from '../../theme/typography';
+import { getTextStyle } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import { Row } from './Row';
 
@@ -15,6 +15,7 @@ export type InputProps = Omit<TextInputProps, 'style' | 'onFocus'> & {
 export function Input({ leading, trailing, isInvalid, onBlur, ...inputProps }: InputProps) {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily, fontSize } = getTextStyle('body', inputProps.value ?? '');
   const validBorderColor = isFocused ? colors.brand : colors.surface;
   return (
     <Row
@@ -34,7 +35,11 @@ export function Input({ leading, trailing, isInvalid, onBlur, ...inputProps }: I
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          { color: colors.text, fontFamily, fontSize },
+        ]}
       />
       {trailing}
     </Row>
@@ -49,8 +54,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 52,
     paddingVertical: spacing.sm,
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

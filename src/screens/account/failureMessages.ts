@@ -4,7 +4,8 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
   unreachable: 'Divo could not connect. Check your internet connection, then try again.',
   serverError: 'The service is having trouble. Please try again in a few minutes.',
   deviceError: 'Divo could not save on this phone. Check that it has free space, then try again.',
-  unauthenticated: 'Your sign-in has ended, perhaps after a change of password or phone. Your events are safe.',
+  unauthenticated:
+    'Your sign-in has ended, perhaps after a change of password or phone. Your events are safe.',
   deletionStarted: 'This account is partly deleted. Choose “Delete account” to finish.',
   invalidCredentials: 'That e-mail address and password do not match. Check them and try again.',
   invalidEmail: 'That e-mail address does not look right. Check it and try again.',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { launchApp, openTab, pressButton, pressControl, restartApp } from '../../../tests/support/launchApp';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
 
@@ -25,4 +26,41 @@ test('reports a failed write and keeps the previous setting', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
   expect(screen.getByRole('button', { name: /^Theme/ })).toHaveTextContent(/System/);
+});
+
+test('applies the theme to native controls', async () => {
+  const { services } = await launchApp();
+
+  await selectDarkTheme();
+
+  expect(services.display.state.theme).toBe('dark');
+});
+
+test.each(['Today', 'Calendar', 'Agenda', 'Prayers', 'More'])(
+  'acceptance check 12: %s renders the dark palette',
+  async tabName => {
+    await launchApp();
+    await selectDarkTheme();
+
+    await openTab(tabName);
+
+    const styles = screen.root
+      .findAll(node => typeof node.type === 'string')
+      .map(node => StyleSheet.flatten(node.props.style) ?? {});
+    const usedColors = new Set(styles.flatMap(style => [style.color, style.backgroundColor]));
+    const { light, dark } = COLORS_BY_SCHEME;
+    expect(usedColors).toContain(dark.background);
+    expect(
+      Object.keys(light).filter(name => light[name] !== dark[name] && usedColors.has(light[name])),
+    ).toEqual([]);
+  },
+);
+
+test('states in About that no priest has proofread the prayers', async () => {
+  await launchApp();
+  await openTab('More');
+
+  await pressButton(/^About/);
+
+  expect(screen.getByText(/checked by program.*No priest has proofread them/)).toBeOnTheScreen();
 });

@@ -136,3 +136,12 @@ describe('tap counter', () => {
     expect(screen.getByText('2 of 21')).toBeOnTheScreen();
   });
 });
+
+test('keeps the screen awake only while a prayer is open', async () => {
+  const { services } = await openPrayer(/^Kusti prayers/);
+  expect(services.display.state.isKeptAwake).toBe(true);
+
+  await pressButton('Back');
+
+  expect(services.display.state.isKeptAwake).toBe(false);
+});

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
@@ -5,6 +6,7 @@ import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { formatPrayerTitle, getPrayer } from '../../features/prayers/prayerCatalog';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
+import { useRuntime } from '../../runtime/RuntimeContext';
 import { spacing } from '../../theme/metrics';
 import { StackScreen } from '../shared/StackScreen';
 import { PrayerBody } from './PrayerBody';
@@ -13,6 +15,7 @@ import { TapCounter } from './TapCounter';
 import { TextSizeButtons } from './TextSizeButtons';
 
 export function PrayerReaderScreen({ route }: ScreenProps<'PrayerReader'>) {
+  useFocusEffect(useRuntime().services.display.keepAwake);
   const nameScript = useSetting('nameScript');
   const prayer = getPrayer(route.params.prayerId);
   const { repetitionCount } = prayer;

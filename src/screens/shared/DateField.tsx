@@ -12,6 +12,7 @@ export function DateField({ value, onChange, ...fieldProps }: Props) {
     title: fieldProps.label,
     mode: 'date',
     value,
+    startsOnYear: true,
     onPick: onChange,
   });
   return (

@@ -8,7 +8,7 @@ import type { PickerRequest } from '../../services/dateTimePicker';
 type Options = PickerRequest & { title: string; onPick(value: string): void };
 
 /** Returns a function that opens the platform's picker, and a sheet that the caller must render. */
-export function useDateTimePicker({ title, mode, value, onPick }: Options): {
+export function useDateTimePicker({ title, mode, value, startsOnYear, onPick }: Options): {
   openPicker(): void;
   pickerSheet: ReactNode;
 } {
@@ -21,7 +21,7 @@ export function useDateTimePicker({ title, mode, value, onPick }: Options): {
       setDraftValue(value);
       return;
     }
-    const pickedValue = await picker.open({ mode, value });
+    const pickedValue = await picker.open({ mode, value, startsOnYear });
     if (pickedValue !== null) {
       onPick(pickedValue);
     }

@@ -9,6 +9,7 @@ import { createDeviceStorage } from './deviceStorage';
 import {
   deviceAppState,
   deviceClock,
+  deviceDisplay,
   deviceHaptics,
   deviceLinks,
   deviceNetwork,
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
     clock: deviceClock,
     dateTimePicker: createDeviceDateTimePicker(),
     deviceSettings,
+    display: deviceDisplay,
     fileExchange: createDeviceFileExchange(),
     haptics: deviceHaptics,
     links: deviceLinks,

@@ -29,6 +29,7 @@ function openAndroidDialog(request: PickerRequest): Promise<string | null> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       ...buildNativeProps(request),
+      startOnYearSelection: request.startsOnYear ?? false,
       is24Hour: uses24HourClock(),
       onValueChange: (_, date) => resolve(convertFromNativeDate(date, request.mode)),
       onDismiss: () => resolve(null),

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, Linking, Share } from 'react-native';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Appearance, AppState, Linking, Share } from 'react-native';
 import BackgroundTimer from 'react-native-background-timer';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
@@ -8,6 +9,7 @@ import type {
   AppStateService,
   Clock,
   DeviceSettings,
+  Display,
   Haptics,
   LinkService,
   NetworkStatus,
@@ -53,6 +55,14 @@ export const deviceLinks: LinkService = {
     Linking.getInitialURL().then(url => url && listener(url), console.error);
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
+  },
+};
+
+export const deviceDisplay: Display = {
+  setTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  keepAwake() {
+    activateKeepAwake();
+    return deactivateKeepAwake;
   },
 };
 
