@@ -4,12 +4,15 @@ import { seedStorage } from '../../dev/seedStorage';
 import { App } from '../../src/app/App';
 import { createAppRuntime } from '../../src/runtime/createAppRuntime';
 
-/** Runs `action`, and then every render and resolved promise that it causes. */
+/** Longer than the timers with which the navigator and virtualized lists finish a render. */
+const SETTLE_DURATION_MS = 100;
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+
+/** Runs `action`, and then every render, promise and short timer that it causes. */
 export async function runAndSettle(action) {
-  await act(async () => {
-    await action();
-    await new Promise(resolve => setTimeout(resolve));
-  });
+  await act(async () => void (await action()));
+  await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS));
 }
 
 /** Renders the whole app on whatever `services` has stored. */

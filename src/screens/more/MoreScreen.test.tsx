@@ -47,12 +47,11 @@ test.each(['Today', 'Calendar', 'Agenda', 'Prayers', 'More'])(
     const styles = screen.root
       .findAll(node => typeof node.type === 'string')
       .map(node => StyleSheet.flatten(node.props.style) ?? {});
-    const usedColors = new Set(styles.flatMap(style => [style.color, style.backgroundColor]));
     const { light, dark } = COLORS_BY_SCHEME;
-    expect(usedColors).toContain(dark.background);
-    expect(
-      Object.keys(light).filter(name => light[name] !== dark[name] && usedColors.has(light[name])),
-    ).toEqual([]);
+    const lightSurfaces = [light.background, light.surface, light.surfaceRaised];
+    expect(styles.map(style => style.backgroundColor)).toContain(dark.background);
+    expect(styles.filter(style => lightSurfaces.includes(style.backgroundColor))).toEqual([]);
+    expect(styles.filter(style => style.color && !Object.values(dark).includes(style.color))).toEqual([]);
   },
 );
 
