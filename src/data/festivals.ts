@@ -487,7 +487,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   },
   {
     id: 'fire-temple-days',
-    name: 'Agiary days',
+    name: 'Agiary day',
     searchAliases: ['Hamkara', 'Hamkar'],
     category: 'observance',
     kind: 'everyMonthRoj',

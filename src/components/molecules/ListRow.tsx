@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../atoms/AppText';
@@ -25,6 +25,10 @@ type Props = AccessibilityProps & {
   children?: ReactNode;
 };
 
+// Below these screen widths, divided by the system text scale, a long word needs the room of the decoration.
+const MIN_WIDTH_FOR_CHEVRON = 350;
+const MIN_WIDTH_FOR_ICON = 250;
+
 export function ListRow({
   title,
   subtitle,
@@ -37,6 +41,9 @@ export function ListRow({
   children,
   ...accessibilityProps
 }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasChevron = onPress !== undefined && width / fontScale >= MIN_WIDTH_FOR_CHEVRON;
+  const hasIcon = icon !== undefined && width / fontScale >= MIN_WIDTH_FOR_ICON;
   const secondaryColor = isHighlighted ? 'onBrandFill' : 'textSecondary';
   return (
     <Card
@@ -45,7 +52,7 @@ export function ListRow({
       onPress={onPress}
       style={styles.row}
     >
-      {icon ? <IconBadge icon={icon} color={isHighlighted ? 'onBrandFill' : iconColor} /> : leading}
+      {hasIcon ? <IconBadge icon={icon} color={isHighlighted ? 'onBrandFill' : iconColor} /> : leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isHighlighted ? 'onBrandFill' : 'text'}>
           {title}
@@ -57,7 +64,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon icon={ChevronRight} color={secondaryColor} />)}
+      {trailing ?? (hasChevron && <Icon icon={ChevronRight} color={secondaryColor} />)}
     </Card>
   );
 }

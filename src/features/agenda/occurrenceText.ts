@@ -1,7 +1,9 @@
+import type { NameScript } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import { formatMinuteOfDay, parseMinuteOfDay, type HourFormat } from '../calendar/clockTime';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
+import { formatFestivalName } from '../festivals/festivalText';
 import { joinDetails } from '../text';
 import type { Occurrence } from './occurrences';
 
@@ -14,8 +16,14 @@ export function getOccurrenceKey(occurrence: Occurrence): string {
   return occurrence.basis === 'observance' ? `${key}:${occurrence.observanceId}` : key;
 }
 
-export function getOccurrenceTitle(occurrence: Occurrence): string {
-  return occurrence.kind === 'festival' ? occurrence.rule.name : occurrence.event.title;
+export function getOccurrenceTitle(occurrence: Occurrence, script: NameScript): string {
+  return occurrence.kind === 'festival'
+    ? formatFestivalName(occurrence.rule, script)
+    : occurrence.event.title;
+}
+
+export function listOccurrenceTitles(occurrences: Occurrence[], script: NameScript): string[] {
+  return occurrences.map(occurrence => getOccurrenceTitle(occurrence, script));
 }
 
 /** Returns "Day 3 of 10", or null for a one-day festival. */

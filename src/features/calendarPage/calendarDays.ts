@@ -1,6 +1,7 @@
 import type { DateRange, NameScript, ParsiDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import { listDayOccurrences, type DayOccurrences, type Occurrence } from '../agenda/occurrences';
+import { listOccurrenceTitles } from '../agenda/occurrenceText';
 import { formatDate } from '../calendar/dateFormat';
 import { convertToParsiDate } from '../calendar/parsiDate';
 import { formatParsiDay, getMahName } from '../calendar/parsiNames';
@@ -53,7 +54,7 @@ export function formatDaySummary(day: CalendarDay, script: NameScript): string {
   return [
     formatDate(day.date, 'full'),
     formatParsiDay(day.parsiDate, script),
-    ...day.festivals.map(({ rule }) => rule.name),
+    ...listOccurrenceTitles(day.festivals, script),
     isAgiaryDay(day) && 'Agiary day',
     day.moonDay && MOON_DAY_NAMES[day.moonDay],
     day.events.length > 0 && formatCount(day.events.length, 'event'),

@@ -4,8 +4,7 @@ import type { EventOccurrence } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import type { NotificationPayload, ScheduledNotification } from '../../types/notification';
 import type { Settings } from '../../types/settings';
-import type { Occurrence } from '../agenda/occurrences';
-import { formatEventTime } from '../agenda/occurrenceText';
+import { formatEventTime, getOccurrenceTitle } from '../agenda/occurrenceText';
 import { formatClockTime } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { convertToParsiDate } from '../calendar/parsiDate';
@@ -15,7 +14,6 @@ import { getItemAt } from '../collections';
 import { getSunriseDate } from '../events/eventDay';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import { isParsiRepeat } from '../events/recurrence';
-import { formatFestivalName } from '../festivals/festivalText';
 import { buildLink } from '../links/appLinks';
 import { formatCount, joinDetails } from '../text';
 import type { GahAlert, OccurrenceReminder, ReminderContext } from './reminder';
@@ -30,12 +28,6 @@ export const TEST_PAYLOAD: NotificationPayload = {
   body: 'Your reminders will look and sound like this.',
   url: buildLink({ screen: 'notifications' }),
 };
-
-function formatTitle(occurrence: Occurrence, { settings }: ReminderContext): string {
-  return occurrence.kind === 'festival'
-    ? formatFestivalName(occurrence.rule, settings.nameScript)
-    : occurrence.event.title;
-}
 
 /** A notification can be read days later, so it never says "today" or "tomorrow". */
 function formatDay(date: IsoDate): string {
@@ -73,7 +65,7 @@ export function buildOccurrenceNotification(
   const lines = isEvent ? listEventLines(occurrence, context) : listFestivalLines(occurrence, context);
   const payload: NotificationPayload = {
     channel: 'reminders',
-    title: formatTitle(occurrence, context),
+    title: getOccurrenceTitle(occurrence, context.settings.nameScript),
     body: lines.join('\n'),
     url: buildLink({ screen: occurrence.kind, id: sourceId }),
   };
@@ -108,7 +100,10 @@ export function buildSummaryNotification(
   const lines = reminders
     .slice(0, MAX_SUMMARY_LINE_COUNT)
     .map(({ occurrence }) =>
-      joinDetails(formatTitle(occurrence, context), formatDate(occurrence.date, 'short')),
+      joinDetails(
+        getOccurrenceTitle(occurrence, context.settings.nameScript),
+        formatDate(occurrence.date, 'short'),
+      ),
     );
   if (reminders.length > lines.length) {
     lines.push(`and ${reminders.length - lines.length} more in your Agenda`);

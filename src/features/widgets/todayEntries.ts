@@ -2,7 +2,7 @@ import { RECKONING_NAMES } from '../../data/names';
 import type { DateRange, NameScript } from '../../types/calendar';
 import type { Gah } from '../../types/times';
 import { listDayOccurrences, type DayOccurrences } from '../agenda/occurrences';
-import { formatFestivalDay } from '../agenda/occurrenceText';
+import { formatFestivalDay, listOccurrenceTitles } from '../agenda/occurrenceText';
 import { formatClockTime, type HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { addDays } from '../calendar/isoDate';
@@ -24,9 +24,9 @@ function formatCityTime(instantMs: number, { city, hourFormat }: TodayOptions): 
 }
 
 /** Returns "Muktad · Day 3 of 10" for one festival, and only the names of several. */
-function formatFestivals({ festivals }: DayOccurrences): string | null {
+function formatFestivals({ festivals }: DayOccurrences, script: NameScript): string | null {
   const dayText = festivals.length === 1 && formatFestivalDay(getItemAt(festivals, 0));
-  return joinDetails(...festivals.map(({ rule }) => rule.name), dayText) || null;
+  return joinDetails(...listOccurrenceTitles(festivals, script), dayText) || null;
 }
 
 function formatGahPeriod({ id, startMs, endMs }: Gah, options: TodayOptions) {
@@ -52,7 +52,7 @@ function formatParsiDayTexts(occurrences: DayOccurrences, options: TodayOptions)
       mahText: getItemAt(mahAndYearTexts, 0),
       yearText: getItemAt(mahAndYearTexts, 1) + reckoningSuffix,
       cityName: options.city.name,
-      festivalText: formatFestivals(occurrences),
+      festivalText: formatFestivals(occurrences, options.nameScript),
     },
   };
 }

@@ -12,7 +12,7 @@ import { Section } from '../../components/molecules/Section';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import { RECKONING_NAMES } from '../../data/names';
-import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
+import { getOccurrenceKey, listOccurrenceTitles } from '../../features/agenda/occurrenceText';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { formatParsiDate } from '../../features/calendar/parsiNames';
 import { getItemAt } from '../../features/collections';
@@ -38,7 +38,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
   function shareDate(): void {
     const parsiDateText = `${formatParsiDate(day.parsiDate, script)} (${RECKONING_NAMES[reckoning]})`;
     shareText(
-      [formatDate(date, 'full'), parsiDateText, ...day.festivals.map(({ rule }) => rule.name)].join('\n'),
+      [formatDate(date, 'full'), parsiDateText, ...listOccurrenceTitles(day.festivals, script)].join('\n'),
     );
   }
 

@@ -3,19 +3,23 @@ import { AppText } from '../../components/atoms/AppText';
 import { DateBadge } from '../../components/atoms/Badge';
 import { Row } from '../../components/atoms/Row';
 import { ListRow } from '../../components/molecules/ListRow';
-import { formatFestivalDay } from '../../features/agenda/occurrenceText';
+import { formatFestivalDay, getOccurrenceTitle } from '../../features/agenda/occurrenceText';
 import { formatNamedDay, getMahName } from '../../features/calendar/parsiNames';
 import { formatDaySummary, isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
 import { joinDetails } from '../../features/text';
 import { MOON_DAY_NAMES } from '../../features/times/moon';
 import { spacing } from '../../theme/metrics';
+import type { NameScript } from '../../types/calendar';
 import type { DayProps } from './DayCell';
 import { DayMarker, type MarkerKind } from './DayMarker';
 import type { PageProps } from './MonthGrid';
 
 const MAX_EVENT_LINE_COUNT = 3;
 
-function listLines({ festivals, events }: CalendarDay): { kind: MarkerKind; text: string }[] {
+function listLines(
+  { festivals, events }: CalendarDay,
+  script: NameScript,
+): { kind: MarkerKind; text: string }[] {
   const eventTexts = events.slice(0, MAX_EVENT_LINE_COUNT).map(({ event }) => event.title);
   if (events.length > MAX_EVENT_LINE_COUNT) {
     eventTexts.push(`and ${events.length - MAX_EVENT_LINE_COUNT} more`);
@@ -23,7 +27,7 @@ function listLines({ festivals, events }: CalendarDay): { kind: MarkerKind; text
   return [
     ...festivals.map(festival => ({
       kind: 'festival' as const,
-      text: joinDetails(festival.rule.name, formatFestivalDay(festival)),
+      text: joinDetails(getOccurrenceTitle(festival, script), formatFestivalDay(festival)),
     })),
     ...eventTexts.map(text => ({ kind: 'event' as const, text })),
   ];
@@ -44,7 +48,7 @@ function WeekRow({ day, isToday, script, onOpen }: DayProps) {
       isHighlighted={isToday}
       onPress={() => onOpen(date)}
     >
-      {listLines(day).map(({ kind, text }, index) => (
+      {listLines(day, script).map(({ kind, text }, index) => (
         <Row key={index}>
           <DayMarker kind={kind} isHighlighted={isToday} />
           <AppText variant="secondaryStrong" color={isToday ? 'onBrandFill' : 'text'} style={styles.line}>

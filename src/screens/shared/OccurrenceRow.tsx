@@ -7,17 +7,18 @@ import Heart from 'lucide-react-native/icons/heart';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import { memo } from 'react';
-import { DateBadge, IconBadge } from '../../components/atoms/Badge';
+import { DateBadge } from '../../components/atoms/Badge';
 import { ListRow } from '../../components/molecules/ListRow';
 import type { Occurrence } from '../../features/agenda/occurrences';
 import { formatOccurrenceDetails, getOccurrenceTitle } from '../../features/agenda/occurrenceText';
 import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useHourFormat } from '../../hooks/useClock';
+import { useSetting } from '../../hooks/useSettings';
 import type { EventType } from '../../types/event';
 import type { FestivalRule } from '../../types/festival';
 
-export const EVENT_ICONS: Record<EventType, LucideIcon> = {
+const EVENT_ICONS: Record<EventType, LucideIcon> = {
   birthday: Cake,
   anniversary: Heart,
   navjote: Sun,
@@ -25,7 +26,7 @@ export const EVENT_ICONS: Record<EventType, LucideIcon> = {
   custom: CalendarHeart,
 };
 
-export const FESTIVAL_ICONS: Record<FestivalRule['category'], LucideIcon> = {
+const FESTIVAL_ICONS: Record<FestivalRule['category'], LucideIcon> = {
   festival: Sparkles,
   solemn: Flame,
   observance: Flame,
@@ -43,20 +44,17 @@ type Props = {
 export const OccurrenceRow = memo(function OccurrenceRow({ occurrence, showsDate, note }: Props) {
   const navigation = useAppNavigation();
   const hourFormat = useHourFormat();
+  const script = useSetting('nameScript');
   const isFestival = occurrence.kind === 'festival';
   const color = isFestival ? 'accent' : 'personalEvent';
   const icon = isFestival ? FESTIVAL_ICONS[occurrence.rule.category] : EVENT_ICONS[occurrence.event.type];
   return (
     <ListRow
-      title={getOccurrenceTitle(occurrence)}
+      title={getOccurrenceTitle(occurrence, script)}
       subtitle={joinDetails(formatOccurrenceDetails(occurrence, hourFormat), note)}
-      leading={
-        showsDate ? (
-          <DateBadge date={occurrence.date} color={color} />
-        ) : (
-          <IconBadge icon={icon} color={color} />
-        )
-      }
+      icon={showsDate ? undefined : icon}
+      iconColor={color}
+      leading={showsDate && <DateBadge date={occurrence.date} color={color} />}
       onPress={() =>
         isFestival
           ? navigation.navigate('FestivalDetail', { festivalId: occurrence.rule.id })

@@ -3,9 +3,8 @@ import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Section } from '../../components/molecules/Section';
-import { GATHA_MEANINGS, ROJ_MEANINGS } from '../../data/rojMeanings';
 import { formatNamedDay } from '../../features/calendar/parsiNames';
-import { getItemAt } from '../../features/collections';
+import { getDayMeaning } from '../../features/festivals/dayMeaning';
 import { findRojInvocation } from '../../features/prayers/prayerCatalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
@@ -14,10 +13,7 @@ import type { NamedDay } from '../../types/calendar';
 export function RojMeaning({ day }: { day: NamedDay }) {
   const navigation = useAppNavigation();
   const script = useSetting('nameScript');
-  const { meaning, significance } =
-    day.kind === 'roj'
-      ? getItemAt(ROJ_MEANINGS, day.rojIndex - 1)
-      : getItemAt(GATHA_MEANINGS, day.gathaIndex - 1);
+  const { meaning, significance } = getDayMeaning(day);
 
   // The lookup is in the handler, so that the prayer texts are not loaded at launch.
   function openPrayer(): void {

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { listDayOccurrences, type DayOccurrences } from '../../features/agenda/occurrences';
+import { listOccurrenceTitles } from '../../features/agenda/occurrenceText';
 import { addDays, buildDateRange } from '../../features/calendar/isoDate';
 import { formatParsiDay } from '../../features/calendar/parsiNames';
 import { getItemAt } from '../../features/collections';
@@ -42,6 +43,7 @@ export function TodayFestivals({ date, title }: { date: IsoDate; title: string }
 /** Between midnight and sunrise: the Roj and the festivals that follow `schedule`. */
 export function NextRoj({ schedule }: { schedule: DaySchedule }) {
   const navigation = useAppNavigation();
+  const script = useSetting('nameScript');
   const formatTime = useCityTimeFormatter();
   const { date, parsiDate, startMs, gahs } = useDaySchedule(addDays(schedule.date, 1));
   const { festivals } = useFestivals(date);
@@ -50,10 +52,7 @@ export function NextRoj({ schedule }: { schedule: DaySchedule }) {
       icon={Sunrise}
       iconColor="accent"
       title={gahs.length > 0 ? `From sunrise, ${formatTime(startMs)}` : `From ${formatTime(startMs)}`}
-      subtitle={joinDetails(
-        formatParsiDay(parsiDate, useSetting('nameScript')),
-        ...festivals.map(({ rule }) => rule.name),
-      )}
+      subtitle={joinDetails(formatParsiDay(parsiDate, script), ...listOccurrenceTitles(festivals, script))}
       onPress={() => navigation.navigate('DayDetail', { date })}
     />
   );
