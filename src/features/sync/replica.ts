@@ -1,7 +1,7 @@
 // The phone's copy of the events. Pure functions plan each change, and the event store commits it atomically.
 import type { PersonalEvent } from '../../types/event';
 
-export type PendingEdit = {
+type PendingEdit = {
   /** The session in which the event became pending. It determines the `deviceId` of the push. */
   sessionId: string;
   editSequence: number;
