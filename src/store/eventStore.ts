@@ -22,9 +22,9 @@ export type EventStore = ReadonlyStore<EventState> & {
   load(): Promise<void>;
   /**
    * Creates or replaces events. Each of `contents` must come from `parseEventContent`. Rejects with
-   * EventLimitError or the storage error.
+   * EventLimitError or the storage error. `updatedAtById` keeps the original edit times of restored events.
    */
-  saveEvents(contents: EventContent[]): Promise<void>;
+  saveEvents(contents: EventContent[], updatedAtById?: ReadonlyMap<string, string>): Promise<void>;
   /** Saves a form that was opened on `original`, without losing a version that sync has brought since. */
   saveEditedEvent(content: EventContent, original: EventContent): Promise<void>;
   deleteEvent(eventId: string): Promise<void>;
@@ -51,7 +51,8 @@ export function createEventStore(storage: RecordStorage, clock: Clock): EventSto
   return {
     ...store,
     load: () => enqueueWrite(async () => setState(buildEventState(await readReplica(storage)))),
-    saveEvents: contents => commitChange((replica, nowMs) => planSave(replica, contents, nowMs)),
+    saveEvents: (contents, updatedAtById) =>
+      commitChange((replica, nowMs) => planSave(replica, contents, nowMs, updatedAtById)),
     saveEditedEvent: (content, original) =>
       commitChange((replica, nowMs) => planEdit(replica, { content, original }, nowMs)),
     deleteEvent: eventId => commitChange((replica, nowMs) => planDelete(replica, eventId, nowMs)),

@@ -67,6 +67,14 @@ test('a backup restored on a new phone loses no event, reminder choice or settin
   );
 });
 
+test('a restored event keeps its edit time, so that it never outranks a later edit', async () => {
+  const phone = await createPhone();
+
+  await restoreBackup(phone, { text: readFixture('backup-v1.json') });
+
+  expect(phone.eventStore.getState().events[0].updatedAt).toBe('2024-03-02T09:15:00.000Z');
+});
+
 test('a restore keeps an edit that was stored while its preview was open', async () => {
   const phone = await createPhone();
   const plan = await previewRestore(phone, buildPickedFile(readFixture('backup-v1.json')), CONTROL);

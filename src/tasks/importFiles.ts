@@ -84,6 +84,6 @@ export async function applyRestore(
   const events = plan.items
     .filter(item => isWritten(item) && isNewerEdit(item.event, storedEventsById.get(item.event.id)))
     .map(item => item.event);
-  await core.eventStore.saveEvents(events);
+  await core.eventStore.saveEvents(events, new Map(events.map(event => [event.id, event.updatedAt])));
   await core.settingsStore.update(settings => mergeSettings(settings, plan.settings, preferenceKeys));
 }

@@ -50,13 +50,22 @@ function assertWithinLimit(replica: Replica, contents: EventContent[]): void {
 }
 
 /** Skips unchanged events, which would otherwise compete with real edits on other phones. */
-export function planSave(replica: Replica, contents: EventContent[], nowMs: number): ReplicaChange {
+export function planSave(
+  replica: Replica,
+  contents: EventContent[],
+  nowMs: number,
+  updatedAtById?: ReadonlyMap<string, string>,
+): ReplicaChange {
   assertWithinLimit(replica, contents);
   const changedContents = contents.filter(content => {
     const current = findCalendarEvent(replica, content.id);
     return !current || !hasSameContent(current, content);
   });
-  return planWrite(replica, changedContents, nowMs);
+  const change = planWrite(replica, changedContents, nowMs);
+  for (const record of change.savedRecords ?? []) {
+    record.updatedAt = updatedAtById?.get(record.id) ?? record.updatedAt;
+  }
+  return change;
 }
 
 /**
