@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { launchApp, openTab, pressButton, pressControl, restartApp } from '../../../tests/support/launchApp';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
@@ -45,7 +45,7 @@ test.each(['Today', 'Calendar', 'Agenda', 'Prayers', 'More'])(
     await openTab(tabName);
 
     const styles = screen.root
-      .findAll(node => typeof node.type === 'string')
+      .findAll(node => typeof node.type === 'string' && !isHiddenFromAccessibility(node))
       .map(node => StyleSheet.flatten(node.props.style) ?? {});
     const { light, dark } = COLORS_BY_SCHEME;
     const lightSurfaces = [light.background, light.surface, light.surfaceRaised];
