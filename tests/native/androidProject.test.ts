@@ -30,13 +30,21 @@ test('every resource that the XML files reference exists', () => {
   expect(definedResources).toEqual(expect.arrayContaining(references));
 });
 
-test.each(['backup_rules', 'data_extraction_rules'])('%s.xml backs up only the event database', fileName => {
-  const [databaseName] = listCaptures(
-    readText('src/services/device/deviceStorage.ts'),
-    /createAsyncStorage\('(.+)'\)/g,
-  );
+describe.each(['backup_rules.xml', 'data_extraction_rules.xml'])('%s', fileName => {
+  const rules = readText(`${RESOURCE_DIRECTORY}/xml/${fileName}`);
 
-  const includedPaths = listCaptures(readText(`${RESOURCE_DIRECTORY}/xml/${fileName}.xml`), /path="(.+)"/g);
+  test('backs up only the event database', () => {
+    const [databaseName] = listCaptures(
+      readText('src/services/device/deviceStorage.ts'),
+      /createAsyncStorage\('(.+)'\)/g,
+    );
 
-  expect(new Set(includedPaths)).toEqual(new Set([`async-storage/databases/${databaseName}`]));
+    const includedPaths = listCaptures(rules, /path="(.+)"/g);
+
+    expect(new Set(includedPaths)).toEqual(new Set([`async-storage/databases/${databaseName}`]));
+  });
+
+  test('suppresses the lint check that fails a release build for a database subdirectory', () => {
+    expect(rules).toContain('tools:ignore="FullBackupContent"');
+  });
 });
