@@ -68,6 +68,17 @@ describe.each(['Divo', 'DivoWidgets'])('the %s target', targetName => {
   );
 });
 
+test('Info.plist names a scene delegate, without which iOS 27 ends the app at launch', () => {
+  const [className] = listCaptures(
+    readText('ios/Divo/Info.plist'),
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g,
+  );
+
+  expect(readText(`ios/Divo/${className}.swift`)).toContain(
+    `class ${className}: UIResponder, UIWindowSceneDelegate`,
+  );
+});
+
 test('the widget kinds are the widget names', () => {
   const kinds = listCaptures(readText('ios/DivoWidgets/DivoWidgetBundle.swift'), /kind: "(\w+)"/g);
 
