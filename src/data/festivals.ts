@@ -32,7 +32,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'khordad-sal',
     name: 'Khordad Sal',
-    searchAliases: ["Zarathushtra's birthday"],
+    searchAliases: ["Zarathushtra's birthday", "Zoroaster's birthday"],
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex: 6, mahIndex: 1 },
@@ -53,7 +53,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     reckoning: null,
     summary: 'The last New Year holiday',
     description:
-      'The day after Khordad Sal belongs to Amardad, who stands for immortality and is always named together with Khordad. It is a quiet holiday that ends the New Year season, and it is the last day of Muktad for those who keep eighteen days.',
+      'The day after Khordad Sal belongs to Amardad, who stands for immortality and is often named together with Khordad. It is a quiet holiday that ends the New Year season, and it is the last day of Muktad for those who keep eighteen days.',
   },
   {
     id: 'parab-farvardin',
@@ -157,7 +157,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     reckoning: null,
     summary: 'In honour of plant life',
     description:
-      'Both the Roj and the Mah are dedicated to Amardad Ameshaspand, who stands for immortality and watches over plants. The Jashan on this day gives thanks for the trees, crops and herbs that feed and heal us.',
+      'Both the Roj and the Mah are dedicated to Amardad Ameshaspand, who stands for immortality and watches over plants. Like the other Parabs, it is a day for a Jashan.',
   },
   {
     id: 'parab-shehrevar',
@@ -170,7 +170,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     reckoning: null,
     summary: 'In honour of just rule',
     description:
-      'Both the Roj and the Mah are dedicated to Shehrevar Ameshaspand, who stands for just rule and watches over metals and the sky. The Jashan on this day is a reminder that strength and wealth are given for the care of those in need.',
+      'Both the Roj and the Mah are dedicated to Shehrevar Ameshaspand, who stands for just rule and watches over metals and the sky. The prayers that name him also invoke mercy for the poor.',
   },
   {
     id: 'gahambar-paitishahem',
@@ -222,7 +222,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     reckoning: null,
     summary: 'Havan replaces Rapithwin',
     description:
-      'From Roj Hormazd of Mah Avan to the last Gatha day, the Havan Geh is prayed a second time after noon, in place of Rapithwin. These five Mah were the winter of the old year, when Rapithwin is said to go below the earth to keep roots and springs warm. Rapithwin returns on Navroze.',
+      'From Roj Hormazd of Mah Avan to the last Gatha day, the Havan Geh is prayed a second time after noon, in place of Rapithwin. In ancient Iran these five Mah were the winter, when Rapithwin is said to go below the earth to keep roots and springs warm. Rapithwin returns on Navroze.',
   },
   {
     id: 'parab-avan',
@@ -391,7 +391,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     reckoning: null,
     summary: 'In honour of the Good Mind',
     description:
-      'Both the Roj and the Mah are dedicated to Bahman Ameshaspand, the Good Mind, who watches over animals. Most families eat no meat on this day, and it is a day to be gentle with every living creature.',
+      'Both the Roj and the Mah are dedicated to Bahman Ameshaspand, the Good Mind, who watches over animals. Many families eat no meat on this day.',
   },
   {
     id: 'kadmi-navroze',
@@ -417,7 +417,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
     reckoning: null,
     summary: 'In honour of the earth',
     description:
-      'Both the Roj and the Mah are dedicated to Spendarmad Ameshaspand, who stands for devotion and watches over the earth. It is a day of thanks for the ground that carries and feeds us. In Iran it has long been a day to honour women.',
+      'Both the Roj and the Mah are dedicated to Spendarmad Ameshaspand, who stands for devotion and watches over the earth. In Iran it has long been a day to honour women.',
   },
   {
     id: 'mareshpand-jashan',
@@ -475,7 +475,7 @@ export const FESTIVALS: readonly FestivalRule[] = [
   {
     id: 'behram-roj',
     name: 'Behram Roj',
-    searchAliases: [],
+    searchAliases: ['Bahram Roj'],
     category: 'festival',
     kind: 'everyMonthRoj',
     rojIndexes: [20],

@@ -23,7 +23,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Bahman Ameshaspand',
     meaning: 'Good Mind',
     significance:
-      'Bahman is the Good Mind, through which we understand what is right. He watches over animals, so many Parsis eat no meat on this Roj. It is a day for calm thought and for making peace.',
+      'Bahman is the Good Mind, through which we understand what is right. He watches over animals, so many Parsis eat no meat on this Roj. His invocation also names peace and wisdom.',
     customaryPrayers: ['Haptan Yasht', 'Bahman Yasht (Pazand)'],
   },
   {
@@ -55,7 +55,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Khordad Ameshaspand',
     meaning: 'Wholeness, perfection',
     significance:
-      'Khordad is wholeness of body and soul. Water and the turning seasons are in Khordad’s care, and this Roj is a day to give thanks for health.',
+      'Khordad is wholeness of body and soul. Water and the turning seasons are in Khordad’s care.',
     customaryPrayers: ['Khordad Yasht'],
   },
   {
@@ -63,7 +63,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Amardad Ameshaspand',
     meaning: 'Immortality',
     significance:
-      'Amardad is life that does not end. Plants are in Amardad’s care, and with them our food and our medicine. Khordad and Amardad are always named as a pair.',
+      'Amardad is life that does not end. Plants are in Amardad’s care, and with them our food and our medicine. Khordad and Amardad are often named as a pair.',
     customaryPrayers: ['Haptan Yasht'],
   },
   {
@@ -71,7 +71,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Dadar Hormazd',
     meaning: 'The Creator; the day before Adar',
     significance:
-      'Dae means the Creator. Three Roj carry this name, and each is told apart by the Roj that follows it. This one comes before Adar, and opens the second part of the Mah with thanks to Ahura Mazda.',
+      'Dae means the Creator. Three Roj carry this name, and each is told apart by the Roj that follows it. This one comes before Adar, and opens the second part of the Mah.',
     customaryPrayers: ['Hormazd Yasht'],
   },
   {
@@ -127,7 +127,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Dadar Hormazd',
     meaning: 'The Creator; the day before Meher',
     significance:
-      'This is the second Roj named Dae, the Creator. It comes before Meher and marks the middle of the Mah with thanks to Ahura Mazda.',
+      'This is the second Roj named Dae, the Creator. It comes before Meher and marks the middle of the Mah.',
     customaryPrayers: ['Hormazd Yasht'],
   },
   {
@@ -151,7 +151,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Rashne Yazad',
     meaning: 'Justice',
     significance:
-      'Rashne is the Yazad of justice. With Meher and Sarosh he weighs the deeds of every soul, on scales that favour no one. It is a day for honesty in word and work.',
+      'Rashne is the Yazad of justice. With Meher and Sarosh he weighs the deeds of every soul, on scales that favour no one.',
     customaryPrayers: ['Rashne Yasht'],
   },
   {
@@ -191,7 +191,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Dadar Hormazd',
     meaning: 'The Creator; the day before Din',
     significance:
-      'This is the third Roj named Dae, the Creator. It comes before Din, and opens the last part of the Mah with thanks to Ahura Mazda.',
+      'This is the third Roj named Dae, the Creator. It comes before Din, and opens the last part of the Mah.',
     customaryPrayers: ['Hormazd Yasht'],
   },
   {
@@ -199,7 +199,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Din Yazad',
     meaning: 'Religion, conscience',
     significance:
-      'Din is the good religion, and also the conscience by which each of us sees right from wrong. It is a day for learning about the faith and passing it on.',
+      'Din is the good religion, and also the conscience by which each of us sees right from wrong. She is invoked together with Chista, who is wisdom.',
     customaryPrayers: ['Din Yasht'],
   },
   {
@@ -223,7 +223,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Mino Asman',
     meaning: 'Sky',
     significance:
-      'Asman is the sky, the first of the creations, which shelters all the others. It is a day to look up and give thanks for the order of the heavens.',
+      'Asman is the sky, the first of the creations, which shelters all the others. It is invoked together with the heaven of the righteous.',
     customaryPrayers: [],
   },
   {
@@ -239,7 +239,7 @@ export const ROJ_MEANINGS: readonly DayMeaning[] = [
     yazad: 'Mino Mareshpand',
     meaning: 'Holy Word',
     significance:
-      'Mareshpand is the Holy Word: the sacred verses of the Avesta, which guide, protect and heal. It is a day to pray with care and attention.',
+      'Mareshpand is the Holy Word: the sacred verses of the Avesta, which guide, protect and heal.',
     customaryPrayers: [],
   },
   {
@@ -290,7 +290,7 @@ export const GATHA_MEANINGS: readonly DayMeaning[] = [
     yazad: null,
     meaning: 'The Gatha of the best wish',
     significance:
-      'The fifth Gatha holds Zarathushtra’s advice at the marriage of his daughter Pouruchista. Its day is Pateti, when Parsis recite the Patet and prepare for the new year.',
+      'By tradition, the fifth Gatha holds Zarathushtra’s advice at the marriage of his daughter Pouruchista. Its day is Pateti, when Parsis recite the Patet and prepare for the new year.',
     customaryPrayers: ['Vahishtoisht Gatha (Yasna 53)', 'Patet Pashemani'],
   },
   {
