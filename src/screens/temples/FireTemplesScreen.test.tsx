@@ -35,6 +35,12 @@ test('shows the next Salgreh of a Kadmi temple', async () => {
   expect(screen.getByRole('switch', { name: TEMPLE_NAME })).toHaveTextContent(/\(Kadmi\) Fri, 1 Aug 2025/);
 });
 
+test('says that the list is partial', async () => {
+  await openTemples();
+
+  expect(screen.getByText(/This list is not complete/)).toBeVisible();
+});
+
 test('filters by city', async () => {
   await openTemples();
 

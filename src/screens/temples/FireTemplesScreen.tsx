@@ -74,7 +74,7 @@ export function FireTemplesScreen() {
           <View style={styles.header}>
             {query === '' && (
               <AppText color="textSecondary">
-                Follow a temple to have its Salgreh in your calendar and reminders.
+                Follow a temple to have its Salgreh in your calendar and reminders. This list is not complete.
               </AppText>
             )}
             {isAnyFollowed && <PermissionNotice />}
