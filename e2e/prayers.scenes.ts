@@ -39,6 +39,16 @@ defineScene('prayers-occasions', {}, async page => {
   await scrollToTopEdge(getVisibleText(page, 'Work and travel'));
 });
 
+defineScene('prayers-omitted', {}, async page => {
+  await openTab(page, 'Prayers');
+  // The footer moves down until the list has rendered its last group.
+  await expect(async () => {
+    await scrollToTopEdge(getVisibleText(page, 'Other Nirangs and prayers'));
+    await expect(getButton(page, /^Roj Aneran invocation/)).toBeAttached({ timeout: 500 });
+  }).toPass();
+  await scrollToTopEdge(getVisibleText(page, 'Other Nirangs and prayers'));
+});
+
 defineScene('reader-kusti', {}, page => openPrayer(page, /^Kusti prayers/));
 
 defineScene('reader-invocation', {}, page => openPrayer(page, /^Roj Hormazd invocation/));

@@ -10,4 +10,6 @@ defineScene('search-results', { events: [buildEvent({ title: 'Meher Daruwalla' }
 
 defineScene('search-many-events', { events: buildSampleEvents(100) }, page => openSearch(page, 'rustam'));
 
+defineScene('search-omitted-prayers', {}, page => openSearch(page, 'nirang'));
+
 defineScene('search-no-results', {}, page => openSearch(page, 'qqqqqq'));

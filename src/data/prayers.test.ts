@@ -1,7 +1,13 @@
 import { listPassages } from '../features/prayers/passages';
-import { findRojInvocation, formatPrayerTitle, listPrayers } from '../features/prayers/prayerCatalog';
+import {
+  findRojInvocation,
+  findTextByTitle,
+  formatPrayerTitle,
+  listPrayers,
+} from '../features/prayers/prayerCatalog';
 import { listPrayerGroups } from '../features/prayers/prayerGroups';
 import { ROJ_NAMES } from './names';
+import { OMITTED_PRAYERS } from './omittedPrayers';
 import PRAYER_TEXTS from './prayers.json';
 
 const ROJ_INDEXES = ROJ_NAMES.map((_, index) => index + 1);
@@ -31,6 +37,10 @@ test.each(['id', 'title'])('every %s is unique', field => {
   const values = listPrayers().map(prayer => prayer[field]);
 
   expect(values).toEqual([...new Set(values)]);
+});
+
+test('no omitted prayer has a text', () => {
+  expect(OMITTED_PRAYERS.filter(({ title }) => findTextByTitle(title))).toEqual([]);
 });
 
 test('rojIndexes links to all 30 Roj and to no other index', () => {

@@ -1,4 +1,6 @@
+import { OMITTED_PRAYERS } from '../../data/omittedPrayers';
 import type { NamedDay } from '../../types/calendar';
+import { getDayMeaning } from '../festivals/dayMeaning';
 import { findRojInvocation, getPrayer, listPrayers, type Prayer } from './prayerCatalog';
 
 /** In display order. */
@@ -39,4 +41,12 @@ export function listDayPrayers(day: NamedDay): Prayer[] {
     prayer => prayer !== invocation && prayer.rojIndexes.includes(day.rojIndex),
   );
   return invocation ? [invocation, ...otherPrayers] : otherPrayers;
+}
+
+/** Lists the prayers of `day` whose text the app lacks: its long prayers, and then its omitted short ones. */
+export function listKhordehAvestaTitles(day: NamedDay): string[] {
+  const omittedPrayers = OMITTED_PRAYERS.filter(
+    ({ rojIndexes }) => day.kind === 'roj' && rojIndexes.includes(day.rojIndex),
+  );
+  return [...getDayMeaning(day).customaryPrayers, ...omittedPrayers.map(({ title }) => title)];
 }

@@ -1,6 +1,7 @@
 import { FESTIVALS, MUKTAD_BY_DAY_COUNT } from '../../data/festivals';
 import { FIRE_TEMPLES, FORMER_CITY_NAMES, type FireTemple } from '../../data/fireTemples';
 import { GAH_NAMES, GATHA_NAMES, MAH_NAMES, ROJ_NAMES, type DayName } from '../../data/names';
+import { OMITTED_PRAYERS, type OmittedPrayer } from '../../data/omittedPrayers';
 import type { NamedDay } from '../../types/calendar';
 import type { FestivalRule } from '../../types/festival';
 import { GAH_IDS, type GahId } from '../../types/times';
@@ -17,6 +18,7 @@ export type AlmanacResult =
   | { kind: 'gah'; gahId: GahId }
   | { kind: 'choghadiya' }
   | { kind: 'prayer'; prayer: Prayer }
+  | { kind: 'omittedPrayer'; title: string }
   | { kind: 'temple'; temple: FireTemple };
 
 export type AlmanacEntry = { result: AlmanacResult; name: string; aliases: string[]; keywords: string[] };
@@ -54,19 +56,20 @@ function buildGahEntry(gahId: GahId): AlmanacEntry {
 }
 
 function buildDayEntry(day: NamedDay): AlmanacEntry {
-  const { avestanName, yazad, meaning } = getDayMeaning(day);
-  const keywords = [...KEYWORDS[day.kind], avestanName ?? '', yazad ?? '', meaning];
+  const { avestanName, yazad, meaning, customaryPrayers } = getDayMeaning(day);
+  const keywords = [...KEYWORDS[day.kind], avestanName ?? '', yazad ?? '', meaning, ...customaryPrayers];
   return buildNameEntry({ kind: 'day', day }, getDayNameRecord(day), keywords);
 }
 
-/** A Parab or a Roj celebration is also found by every spelling of its Roj. */
+/** A Parab or a Roj celebration is also found by every spelling of its Roj, as in "Ava roj Ava mahino". */
 function listFestivalKeywords(rule: FestivalRule): string[] {
   const rojIndex = findCelebratedRojIndex(rule);
   if (rojIndex === undefined) {
     return [];
   }
   const rojSpellings = listOtherSpellings(getDayNameRecord({ kind: 'roj', rojIndex }));
-  return [...rojSpellings, ...(rule.kind === 'rojEqualsMah' ? KEYWORDS.parab : KEYWORDS.roj)];
+  const parabKeywords = rule.kind === 'rojEqualsMah' ? [...KEYWORDS.parab, ...KEYWORDS.mah] : [];
+  return [...rojSpellings, ...KEYWORDS.roj, ...parabKeywords];
 }
 
 function buildFestivalEntry(rule: FestivalRule): AlmanacEntry {
@@ -83,7 +86,16 @@ function buildPrayerEntry(prayer: Prayer): AlmanacEntry {
     result: { kind: 'prayer', prayer },
     name: prayer.title,
     aliases: prayer.searchAliases,
-    keywords: [...KEYWORDS.prayer, prayer.occasion],
+    keywords: [...KEYWORDS.prayer, prayer.occasion, prayer.subtitle],
+  };
+}
+
+function buildOmittedPrayerEntry({ title, searchAliases }: OmittedPrayer): AlmanacEntry {
+  return {
+    result: { kind: 'omittedPrayer', title },
+    name: title,
+    aliases: searchAliases,
+    keywords: KEYWORDS.prayer,
   };
 }
 
@@ -91,7 +103,7 @@ function buildTempleEntry(temple: FireTemple): AlmanacEntry {
   return {
     result: { kind: 'temple', temple },
     name: temple.name,
-    aliases: [],
+    aliases: temple.name.includes('Atash Behram') ? ['Atashbehram'] : [],
     keywords: [...KEYWORDS.temple, temple.city, FORMER_CITY_NAMES[temple.city] ?? ''],
   };
 }
@@ -100,15 +112,16 @@ function buildTempleEntry(temple: FireTemple): AlmanacEntry {
 export function listAlmanacEntries(): AlmanacEntry[] {
   return [
     ...GAH_IDS.map(buildGahEntry),
-    // Both forms of Muktad have the same id, name and aliases.
-    ...[...FESTIVALS, MUKTAD_BY_DAY_COUNT[10]].map(buildFestivalEntry),
     ...ROJ_NAMES.map((_, index) => buildDayEntry({ kind: 'roj', rojIndex: index + 1 })),
     ...GATHA_NAMES.map((_, index) => buildDayEntry({ kind: 'gatha', gathaIndex: index + 1 })),
     ...MAH_NAMES.map((name, index) =>
       buildNameEntry({ kind: 'mah', mahIndex: index + 1 }, name, KEYWORDS.mah),
     ),
+    // Both forms of Muktad have the same id, name and aliases.
+    ...[...FESTIVALS, MUKTAD_BY_DAY_COUNT[10]].map(buildFestivalEntry),
     CHOGHADIYA_ENTRY,
     ...listPrayers().map(buildPrayerEntry),
+    ...OMITTED_PRAYERS.map(buildOmittedPrayerEntry),
     ...FIRE_TEMPLES.map(buildTempleEntry),
   ];
 }

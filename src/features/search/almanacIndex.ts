@@ -37,10 +37,15 @@ function listExactMatches(entries: IndexedEntry[], query: string): IndexedEntry[
     return [];
   }
   const joinedQuery = queryTerms.join('');
+  const wordMatches = entries.filter(({ terms }) => queryTerms.every(term => terms.has(term)));
   return [
     ...entries.filter(({ joinedName }) => joinedName === joinedQuery),
     ...entries.filter(({ joinedAliases }) => joinedAliases.includes(joinedQuery)),
-    ...entries.filter(({ terms }) => queryTerms.every(term => terms.has(term))),
+    // "Adar roj" names Adar, and only matches a word of Dae-pa-Adar.
+    ...wordMatches.filter(({ joinedName, joinedAliases }) =>
+      queryTerms.some(term => term === joinedName || joinedAliases.includes(term)),
+    ),
+    ...wordMatches,
   ];
 }
 

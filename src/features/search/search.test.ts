@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildEvent } from '../../../dev/sampleEvents';
+import { ROJ_NAMES } from '../../data/names';
 import { ROJ_CELEBRATIONS } from '../festivals/festivalRules';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import { listAlmanacEntries } from './almanacEntries';
@@ -37,6 +38,14 @@ describe('bundled content', () => {
     ['mithra', { day: { rojIndex: 16 } }],
     ['ahunvad gatha', { day: { gathaIndex: 1 } }],
     ['adar mahino', { mahIndex: 9 }],
+    ['ava roj ava mahino', { festivalId: 'parab-avan' }],
+    ['zoroaster birthday', { festivalId: 'khordad-sal' }],
+    ['behram yasht', { day: { rojIndex: 20 } }],
+    ['atash niyaesh', { day: { rojIndex: 9 } }],
+    ['prayer for health', { prayer: { id: 'ahmai-raeshcha' } }],
+    ['wadiaji atashbehram', { temple: { name: 'Wadiaji Atash Behram' } }],
+    ['nirang', { prayer: { id: 'nirang-kusti' } }],
+    ['kalmo', { kind: 'omittedPrayer', title: 'Din no Kalmo' }],
     ['gah', { gahId: 'havan' }],
     ['uziran geh', { gahId: 'uzirin' }],
     ['chogadiya', { kind: 'choghadiya' }],
@@ -44,6 +53,16 @@ describe('bundled content', () => {
     ['udwada', { temple: { name: 'Iranshah Atash Behram' } }],
   ])('ranks first for %s the result %j', (query, expectedResult) => {
     expect(searchWithEvents(query)[0]).toMatchObject(expectedResult);
+  });
+
+  test('ranks a Roj above the other days for "roj" with any spelling of its name', () => {
+    ROJ_NAMES.forEach(({ english, gujarati, searchAliases }, index) => {
+      for (const spelling of [english, gujarati, ...searchAliases]) {
+        const { day } = searchWithEvents(`roj ${spelling}`).find(({ kind }) => kind === 'day');
+
+        expect([spelling, day.rojIndex]).toEqual([spelling, index + 1]);
+      }
+    });
   });
 
   test('finds all six Gahambars for "gambhar"', () => {

@@ -15,6 +15,7 @@ const GROUP_TITLES: Record<SearchResult['kind'], string> = {
   gah: 'Times',
   choghadiya: 'Times',
   prayer: 'Prayers',
+  omittedPrayer: 'Prayers',
   temple: 'Fire temples',
 };
 

@@ -85,6 +85,13 @@ test('groups the prayers under a heading for each occasion', async () => {
   expect(screen.getByRole('heading', { name: 'Work and travel' })).toBeOnTheScreen();
 });
 
+test('points to the Khordeh Avesta for the omitted prayers', async () => {
+  await openPrayers();
+
+  expect(screen.getByText('In your Khordeh Avesta')).toBeOnTheScreen();
+  expect(screen.getByText('Nirang before sleep')).toBeOnTheScreen();
+});
+
 test('opens the prayer of a Gatha day through its detail page', async () => {
   await openPrayers({ now: '2025-08-14T10:00:00+05:30' });
   await pressButton(/Today$/);

@@ -12,9 +12,11 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { AppText } from '../../components/atoms/AppText';
 import { Section } from '../../components/molecules/Section';
 import { ListContent } from '../../components/organisms/ScrollContent';
+import { OMITTED_PRAYERS } from '../../data/omittedPrayers';
 import { listPrayerGroups, type Occasion, type PrayerGroup } from '../../features/prayers/prayerGroups';
 import { TabScreen } from '../shared/TabScreen';
 import { CurrentPrayers } from './CurrentPrayers';
+import { KhordehAvestaCard } from './KhordehAvestaCard';
 import { PrayerRow } from './PrayerRow';
 
 const OCCASION_ICONS: Record<Occasion, LucideIcon> = {
@@ -58,6 +60,14 @@ export function PrayersScreen() {
             </AppText>
             <CurrentPrayers />
           </>
+        }
+        ListFooterComponent={
+          <Section title="Other Nirangs and prayers">
+            <AppText color="textSecondary">
+              Divo leaves out the Yashts, the Niyayeshes and any prayer whose wording it could not confirm.
+            </AppText>
+            <KhordehAvestaCard titles={OMITTED_PRAYERS.map(({ title }) => title)} />
+          </Section>
         }
       />
     </TabScreen>

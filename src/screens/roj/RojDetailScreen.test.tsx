@@ -26,6 +26,13 @@ test('points to the Khordeh Avesta for the customary prayer', async () => {
   expect(screen.getByText('In your Khordeh Avesta')).toBeVisible();
 });
 
+test('points to the Khordeh Avesta for the omitted Nirang of the Roj', async () => {
+  await openDetailFromToday(ROJ_SAROSH_DATE);
+
+  expect(screen.getByText('Nirang of the Sarosh Yasht Vadi')).toBeVisible();
+  expect(screen.queryByText('Nirang of the Meher Yasht')).toBeNull();
+});
+
 test('opens the invocation of the Roj in the reader', async () => {
   await openDetailFromToday(ROJ_ADAR_DATE);
 

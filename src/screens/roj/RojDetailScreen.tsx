@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import { View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
@@ -9,14 +10,15 @@ import { formatNamedDay } from '../../features/calendar/parsiNames';
 import { getItemAt } from '../../features/collections';
 import { getDayMeaning } from '../../features/festivals/dayMeaning';
 import { listNextNamedDayDates } from '../../features/festivals/festivalOccurrences';
-import { listDayPrayers } from '../../features/prayers/prayerGroups';
+import { listDayPrayers, listKhordehAvestaTitles } from '../../features/prayers/prayerGroups';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
 import type { NamedDay } from '../../types/calendar';
 import { DetailHero } from '../festivals/DetailHero';
 import { NEXT_DATE_COUNT, NextDatesSection } from '../festivals/NextDatesSection';
 import { useUpcomingOptions } from '../festivals/useUpcomingOptions';
-import { DayPrayerList } from '../prayers/DayPrayerList';
+import { KhordehAvestaCard } from '../prayers/KhordehAvestaCard';
+import { PrayerRow } from '../prayers/PrayerRow';
 import { StackScreen } from '../shared/StackScreen';
 import { SalgrehSection } from './SalgrehSection';
 
@@ -32,18 +34,17 @@ function LabelledValue({ label, value }: { label: string; value: string }) {
 }
 
 function PrayersSection({ day }: { day: NamedDay }) {
-  const { customaryPrayers } = getDayMeaning(day);
-  if (customaryPrayers.length === 0 && listDayPrayers(day).length === 0) {
+  const prayers = listDayPrayers(day);
+  const khordehAvestaTitles = listKhordehAvestaTitles(day);
+  if (prayers.length === 0) {
     return null;
   }
   return (
     <Section title="Prayers">
-      <DayPrayerList day={day} />
-      {customaryPrayers.length > 0 && (
-        <Card>
-          <LabelledValue label="In your Khordeh Avesta" value={customaryPrayers.join('\n')} />
-        </Card>
-      )}
+      {prayers.map(prayer => (
+        <PrayerRow key={prayer.id} prayer={prayer} icon={BookOpen} />
+      ))}
+      {khordehAvestaTitles.length > 0 && <KhordehAvestaCard titles={khordehAvestaTitles} />}
     </Section>
   );
 }

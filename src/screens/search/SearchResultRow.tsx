@@ -84,5 +84,7 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
       return <TimesResultRow title="Choghadiya" />;
     case 'prayer':
       return <PrayerRow icon={BookOpen} prayer={result.prayer} />;
+    case 'omittedPrayer':
+      return <ListRow title={result.title} subtitle="Not in Divo. See your Khordeh Avesta." />;
   }
 });

@@ -42,6 +42,13 @@ test.each([
   expect(screen.getByRole('button', { name: /Rustom/ })).toHaveTextContent(expectedText);
 });
 
+test('points to the Khordeh Avesta for an omitted prayer', async () => {
+  await launchAndSearch('tandarosti');
+
+  expect(screen.getByText('Doa Tandorosti')).toBeVisible();
+  expect(screen.getByText('Not in Divo. See your Khordeh Avesta.')).toBeVisible();
+});
+
 test('shows six results of a group until it is expanded', async () => {
   await launchAndSearch('rustom', {
     events: Array.from({ length: 8 }, () => buildEvent({ title: 'Rustom' })),
