@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useState } from 'react';
+import { OpenOverlaysContext } from '../components/organisms/OpenOverlaysContext';
 import { useSetting } from '../hooks/useSettings';
 import { useTheme } from '../theme/useTheme';
 import type { RootStackParamList } from '../types/routes';
@@ -11,7 +12,8 @@ export function AppNavigation() {
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   const [isReady, setIsReady] = useState(false);
-  useLinkNavigation(navigation, isReady && hasCompletedOnboarding);
+  const [openOverlays] = useState(() => new Set<() => void>());
+  useLinkNavigation(navigation, openOverlays, isReady && hasCompletedOnboarding);
 
   const theme = {
     ...DefaultTheme,
@@ -20,7 +22,9 @@ export function AppNavigation() {
   };
   return (
     <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
-      <RootStack hasCompletedOnboarding={hasCompletedOnboarding} />
+      <OpenOverlaysContext value={openOverlays}>
+        <RootStack hasCompletedOnboarding={hasCompletedOnboarding} />
+      </OpenOverlaysContext>
     </NavigationContainer>
   );
 }

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { buildEvent } from '../../dev/sampleEvents';
-import { launchApp, openTab, runAndSettle } from '../../tests/support/launchApp';
+import { launchOnNewEvent } from '../../tests/support/eventActions';
+import { enterText, launchApp, openTab, pressButton, runAndSettle } from '../../tests/support/launchApp';
 
-function openLink(services, url) {
-  return runAndSettle(() => services.links.emit(url));
+async function openLink(services, url) {
+  await runAndSettle(() => services.links.emit(url));
+  await runAndSettle(() => services.clock.advanceBy(1000));
+}
+
+function listModalLabels() {
+  return screen.UNSAFE_queryAllByType(Modal).map(modal => modal.props['aria-label']);
 }
 
 test.each([
@@ -46,4 +53,45 @@ test('a link does not skip onboarding', async () => {
   await openLink(services, 'divo://today');
 
   expect(screen.queryByRole('tab')).toBeNull();
+});
+
+test('a link returns an open Times screen to today', async () => {
+  const { services } = await launchApp({ now: '2024-08-15T10:00+05:30' });
+  await openLink(services, 'divo://times');
+  await pressButton('Next day');
+
+  await openLink(services, 'divo://times');
+
+  expect(screen.getByText('Thu, 15 Aug 2024')).toBeOnTheScreen();
+});
+
+test('a link closes a sheet that would cover its screen', async () => {
+  const { services } = await launchApp();
+  await openTab('More');
+  await pressButton(/^Reckoning/);
+
+  await openLink(services, 'divo://times');
+
+  expect(listModalLabels()).toEqual([]);
+  expect(screen.getByRole('heading', { name: 'Times' })).toBeOnTheScreen();
+});
+
+test('a link keeps an unsaved event under the screen that it opens', async () => {
+  const { services } = await launchOnNewEvent();
+  await enterText('Title', 'Freny');
+  await openLink(services, 'divo://festival/khordad-sal');
+
+  await pressButton('Back');
+
+  expect(screen.getByDisplayValue('Freny')).toBeOnTheScreen();
+});
+
+test('a link closes the sheet of an unsaved event before it asks to discard the event', async () => {
+  const { services } = await launchOnNewEvent();
+  await enterText('Title', 'Freny');
+  await pressButton(/^Repeat/);
+
+  await openLink(services, 'divo://today');
+
+  expect(listModalLabels()).toEqual(['Discard your changes?']);
 });

@@ -6,6 +6,9 @@ import type { RootStackParamList } from '../types/routes';
 
 type Navigation = NavigationContainerRef<RootStackParamList>;
 
+/** iOS cannot present a modal, such as the editor's discard dialog, until another has been dismissed. */
+const OVERLAY_DISMISSAL_MS = 600;
+
 function openLink(url: string, navigation: Navigation): void {
   const target = parseLink(url);
   switch (target.screen) {
@@ -25,18 +28,30 @@ function openLink(url: string, navigation: Navigation): void {
 }
 
 /** Opens the screen for each widget link and notification tap, from the moment `isEnabled` is true. */
-export function useLinkNavigation(navigation: Navigation, isEnabled: boolean): void {
-  const { links, pushGateway } = useRuntime().services;
+export function useLinkNavigation(
+  navigation: Navigation,
+  openOverlays: ReadonlySet<() => void>,
+  isEnabled: boolean,
+): void {
+  const { clock, links, pushGateway } = useRuntime().services;
   useEffect(() => {
     if (!isEnabled) {
       return undefined;
     }
-    const handleUrl = (url: string) => openLink(url, navigation);
+    function handleUrl(url: string): void {
+      if (openOverlays.size === 0) {
+        openLink(url, navigation);
+        return;
+      }
+      // A native modal would otherwise stay above the opened screen.
+      openOverlays.forEach(closeOverlay => closeOverlay());
+      clock.startTimer(() => openLink(url, navigation), OVERLAY_DISMISSAL_MS);
+    }
     const unsubscribeFromLinks = links.subscribe(handleUrl);
     const unsubscribeFromTaps = pushGateway.subscribeToTaps(handleUrl);
     return () => {
       unsubscribeFromLinks();
       unsubscribeFromTaps();
     };
-  }, [isEnabled, links, navigation, pushGateway]);
+  }, [clock, isEnabled, links, navigation, openOverlays, pushGateway]);
 }

@@ -1,16 +1,24 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/useTheme';
+import { OpenOverlaysContext } from './OpenOverlaysContext';
 
 type Props = { label: string; alignment: 'center' | 'flex-end'; onClose(): void; children: ReactNode };
 
-/** A modal layer over a dimmed backdrop. The backdrop and Android's Back both call `onClose`. */
+/** A modal layer. The backdrop, the system's back action and an incoming link call `onClose`. */
 export function Overlay({ label, alignment, onClose, children }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const openOverlays = use(OpenOverlaysContext);
+
+  useEffect(() => {
+    openOverlays?.add(onClose);
+    return () => void openOverlays?.delete(onClose);
+  }, [openOverlays, onClose]);
+
   return (
     <Modal
       aria-label={label}
@@ -22,6 +30,7 @@ export function Overlay({ label, alignment, onClose, children }: Props) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[
           styles.container,
           { justifyContent: alignment, paddingTop: insets.top, backgroundColor: colors.backdrop },
