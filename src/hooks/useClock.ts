@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { formatClockTime, type HourFormat } from '../features/calendar/clockTime';
-import { getLocalDate } from '../features/calendar/timeZone';
+import { getLocalDate, isTimeZone } from '../features/calendar/timeZone';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { IsoDate } from '../types/calendar';
 import { useSetting } from './useSettings';
@@ -25,8 +25,11 @@ export function useHourFormat(): HourFormat {
   return useStore(useRuntime().deviceStore, state => state.hourFormat);
 }
 
+/** Returns the zone of the phone, or that of the selected city when `Intl` does not know it. */
 export function useDeviceTimeZone(): string {
-  return useStore(useRuntime().deviceStore, state => state.timeZone);
+  const city = useSetting('city');
+  const timeZone = useStore(useRuntime().deviceStore, state => state.timeZone);
+  return isTimeZone(timeZone) ? timeZone : city.timeZone;
 }
 
 /** Returns a function that formats an instant as the clock time in the selected city. */

@@ -26,13 +26,26 @@ export function findNearest<Candidate extends Coordinates>(
     .reduce((nearest, next) => (next.distanceKm < nearest.distanceKm ? next : nearest)).candidate;
 }
 
+/** Skips the zones that `Intl` does not know. Each check creates a formatter, so only the nearest is checked. */
+function findNearestSupportedCity(cities: City[], position: Coordinates): City {
+  const nearestCity = findNearest(cities, position);
+  if (isTimeZone(nearestCity.timeZone)) {
+    return nearestCity;
+  }
+  const otherCities = cities.filter(city => city.timeZone !== nearestCity.timeZone);
+  return findNearestSupportedCity(otherCities, position);
+}
+
 /** Prefers a city that keeps the phone's time, because near a border the nearest city may not. */
 export function findNearestCity(
   cities: City[],
   position: Coordinates,
   { nowMs, timeZone }: { nowMs: number; timeZone: string },
 ): City {
-  const nearestCity = findNearest(cities, position);
+  const nearestCity = findNearestSupportedCity(cities, position);
+  if (!isTimeZone(timeZone)) {
+    return nearestCity;
+  }
   const maxDistanceKm = computeDistanceKm(position, nearestCity) + MAX_EXTRA_DISTANCE_KM;
   const offsetMs = getUtcOffsetMs(nowMs, timeZone);
   const sameOffsetCities = cities.filter(

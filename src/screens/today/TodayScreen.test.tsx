@@ -64,6 +64,12 @@ test('treats a legacy name of the city zone as the same zone', async () => {
   expect(screen.queryByText(/^Showing Mumbai time/)).toBeNull();
 });
 
+test('shows the Roj when Intl does not know the zone of the phone', async () => {
+  await launchApp({ timeZone: 'GMT+05:30' });
+
+  expectButton(NEW_YEAR);
+});
+
 test('follows the 24-hour setting of the phone', async () => {
   const { services } = await launchApp({ now: '2024-08-15T17:00+05:30' });
   services.deviceSettings.state.hourFormat = '24h';
