@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { AppText } from '../components/atoms/AppText';
+import { AlertText } from '../components/atoms/AlertText';
 import { Card } from '../components/atoms/Card';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { spacing } from '../theme/metrics';
@@ -19,7 +19,6 @@ export function Toast() {
     if (message === null) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(message);
     return services.clock.startTimer(() => noticeStore.setState({ toastMessage: null }), TOAST_DURATION_MS);
   }, [message, noticeStore, services]);
 
@@ -28,9 +27,7 @@ export function Toast() {
   }
   return (
     <Card fill="text" style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
-      <AppText role="alert" variant="secondaryStrong" color="background" isCentered>
-        {message}
-      </AppText>
+      <AlertText message={message} variant="secondaryStrong" color="background" isCentered />
     </Card>
   );
 }

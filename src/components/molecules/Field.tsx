@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { AlertText } from '../atoms/AlertText';
 import { AppText } from '../atoms/AppText';
 
 export type FieldProps = { label: string; hint?: string; error?: string };
@@ -13,11 +14,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
         {label}
       </AppText>
       {children}
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="negative">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <AlertText message={error} /> : null}
       {hint && !error ? (
         <AppText variant="secondary" color="textSecondary">
           {hint}

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { AlertText } from '../atoms/AlertText';
 import { AppText } from '../atoms/AppText';
 import { Button, type ButtonProps } from '../atoms/Button';
 import { Card } from '../atoms/Card';
@@ -17,15 +18,13 @@ export function Notice({ message, isError, icon = isError ? CircleAlert : Info, 
     <Card fill="surfaceRaised" style={styles.card}>
       <Row style={styles.row}>
         <Icon icon={icon} color={isError ? 'negative' : 'accent'} />
-        <AppText
-          role={isError ? 'alert' : undefined}
-          aria-live="polite"
-          variant="secondary"
-          color={isError ? 'negative' : 'text'}
-          style={styles.message}
-        >
-          {message}
-        </AppText>
+        {isError ? (
+          <AlertText message={message} style={styles.message} />
+        ) : (
+          <AppText aria-live="polite" variant="secondary" style={styles.message}>
+            {message}
+          </AppText>
+        )}
       </Row>
       {action && <Button variant="secondary" {...action} />}
     </Card>

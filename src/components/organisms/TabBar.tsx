@@ -20,6 +20,8 @@ function Tab({ label, icon, isActive, onPress }: TabProps) {
     <Pressable
       role="tab"
       aria-label={label}
+      // iOS has no trait for the tab role.
+      accessibilityHint="Opens this tab"
       aria-selected={isActive}
       onPress={onPress}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
