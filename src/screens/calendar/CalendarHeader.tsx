@@ -4,7 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
-
 import { Icon } from '../../components/atoms/Icon';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
@@ -53,7 +52,6 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
         <ChipGroup label="View" options={UNIT_OPTIONS} value={unit} onChange={onChangeUnit} />
         <Row>
           <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => onStep(-1)} />
-
           <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => onStep(1)} />
         </Row>
       </Row>

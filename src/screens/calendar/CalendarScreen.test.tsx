@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { setFontScale } from '../../../tests/support/fontScale';
@@ -82,6 +83,32 @@ test('steps the week view by seven days from Sunday', async () => {
   expect(listDayButtons()[0]).toHaveAccessibleName(/^Sunday, 18 August 2024/);
 });
 
+test('switches to the current week after paging back to the current month', async () => {
+  await openCalendar();
+  await pressButton('Next month');
+  await pressButton('Previous month');
+
+  await pressControl('radio', 'Week');
+
+  expect(listDayButtons()[0]).toHaveAccessibleName(/^Sunday, 11 August 2024/);
+});
+
+test('names a remembrance observance in the week view', async () => {
+  await openCalendar({ events: [buildEvent({ title: 'Rustom', type: 'remembrance', date: '2024-08-07' })] });
+
+  await pressControl('radio', 'Week');
+
+  expect(screen.getByLabelText(/^Friday, 16 August/)).toHaveTextContent(/Rustom · Dasmu/);
+});
+
+test('accepts a year in Gujarati digits', async () => {
+  await openCalendar();
+
+  await submitMonth('Jul', '૧૯૬૯');
+
+  expect(screen.getByText('July 1969')).toBeOnTheScreen();
+});
+
 test('opens on the week view at a large text size', async () => {
   setFontScale(2);
 
@@ -106,6 +133,15 @@ test('rejects a year outside the selectable range', async () => {
   await submitMonth('Jul', '69');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a year from 1900 to 2100.');
+});
+
+test('announces a field error to a screen reader', async () => {
+  await openCalendar();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await submitMonth('Jul', '69');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a year from 1900 to 2100.');
 });
 
 test('shares a day as text, without personal events', async () => {

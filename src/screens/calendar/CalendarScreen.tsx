@@ -39,8 +39,13 @@ export function CalendarScreen() {
     useMemo(() => (unit === 'month' ? listPageOccurrences(days) : []), [days, unit]),
     [],
   );
-  const stepPage = (pageCount: number) => setSelectedDate(addPages(date, pageCount, unit));
   const Page = unit === 'month' ? MonthGrid : WeekList;
+
+  /** The page that contains today keeps following today, also after a change of `unit`. */
+  function showPage(pageDate: IsoDate): void {
+    setSelectedDate(isInRange(today, getPageRange(pageDate, unit)) ? null : pageDate);
+  }
+  const stepPage = (pageCount: number) => showPage(addPages(date, pageCount, unit));
 
   return (
     <TabScreen
@@ -58,7 +63,7 @@ export function CalendarScreen() {
               mahSpan={formatMahSpan(days, script)}
               unit={unit}
               onChangeUnit={setUnit}
-              onChangeDate={setSelectedDate}
+              onChangeDate={showPage}
               onStep={stepPage}
             />
             <SwipePager onSwipe={stepPage}>

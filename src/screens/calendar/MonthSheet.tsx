@@ -6,6 +6,7 @@ import { Button } from '../../components/atoms/Button';
 import { Sheet } from '../../components/organisms/Sheet';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { buildIsoDate, getMonth, getYear, SELECTABLE_RANGE } from '../../features/calendar/isoDate';
+import { parseYear } from '../../features/calendar/yearLookup';
 import type { IsoDate } from '../../types/calendar';
 
 type Props = { date: IsoDate; onSelect(date: IsoDate): void; onClose(): void };
@@ -21,8 +22,8 @@ export function MonthSheet({ date, onSelect, onClose }: Props) {
   const [month, setMonth] = useState(getMonth(date));
   const [yearText, setYearText] = useState(String(getYear(date)));
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const year = Number(yearText);
-  const isYearValid = Number.isInteger(year) && year >= MIN_YEAR && year <= MAX_YEAR;
+  const year = parseYear(yearText);
+  const isYearValid = year >= MIN_YEAR && year <= MAX_YEAR;
 
   function submitMonth(): void {
     setHasSubmitted(true);

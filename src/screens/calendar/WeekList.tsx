@@ -6,6 +6,7 @@ import { ListRow } from '../../components/molecules/ListRow';
 import { formatFestivalDay, getOccurrenceTitle } from '../../features/agenda/occurrenceText';
 import { formatNamedDay, getMahName } from '../../features/calendar/parsiNames';
 import { formatDaySummary, isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
+import { formatOccurrenceLabel } from '../../features/events/occurrenceLabel';
 import { joinDetails } from '../../features/text';
 import { MOON_DAY_NAMES } from '../../features/times/moon';
 import { spacing } from '../../theme/metrics';
@@ -20,7 +21,9 @@ function listLines(
   { festivals, events }: CalendarDay,
   script: NameScript,
 ): { kind: MarkerKind; text: string }[] {
-  const eventTexts = events.slice(0, MAX_EVENT_LINE_COUNT).map(({ event }) => event.title);
+  const eventTexts = events
+    .slice(0, MAX_EVENT_LINE_COUNT)
+    .map(occurrence => joinDetails(occurrence.event.title, formatOccurrenceLabel(occurrence)));
   if (events.length > MAX_EVENT_LINE_COUNT) {
     eventTexts.push(`and ${events.length - MAX_EVENT_LINE_COUNT} more`);
   }
@@ -70,4 +73,4 @@ export function WeekList({ days, today, ...dayProps }: PageProps) {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.xs }, line: { flex: 1 } });
+const styles = StyleSheet.create({ list: { gap: spacing.xs }, line: { flex: 1, minWidth: 0 } });
