@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { RootStackParamList } from '../types/routes';
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
@@ -9,4 +10,9 @@ export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScre
 
 export function useAppNavigation() {
   return useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+}
+
+export function useStackScreenOptions() {
+  const isMotionReduced = useReducedMotion();
+  return { headerShown: false, animation: isMotionReduced ? 'none' : 'default' } as const;
 }

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useStackScreenOptions } from '../hooks/useAppNavigation';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { PrivacyScreen } from '../screens/about/PrivacyScreen';
 import { AccountScreen } from '../screens/account/AccountScreen';
@@ -26,9 +26,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** With inline requires, `getComponent` defers each screen's module until the screen opens. */
 export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: boolean }) {
-  const isMotionReduced = useReducedMotion();
+  const screenOptions = useStackScreenOptions();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       {hasCompletedOnboarding ? (
         <>
           <Stack.Screen name="Tabs" getComponent={() => Tabs} />

@@ -20,8 +20,8 @@ export function CityPickerScreen({ navigation }: ScreenProps<'CityPicker'>) {
   return (
     <StackScreen title="Your city">
       <ScrollContent>
-        <AppText color="textSecondary">{`The Roj and the Gehs now follow the sun in ${currentCity.name}.`}</AppText>
         <CitySearch onSelect={selectCity}>
+          <AppText color="textSecondary">{`The Roj and the Gehs now follow the sun in ${currentCity.name}.`}</AppText>
           <LocateButton onSelect={selectCity} />
         </CitySearch>
       </ScrollContent>

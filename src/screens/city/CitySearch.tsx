@@ -11,7 +11,8 @@ import type { City } from '../../types/city';
 
 type Props = {
   onSelect(city: City): void;
-  /** Shown above the suggestions while the field is empty. */ children?: ReactNode;
+  /** Shown above the suggestions while the field is empty. */
+  children?: ReactNode;
 };
 
 export function CitySearch({ onSelect, children }: Props) {

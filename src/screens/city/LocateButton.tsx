@@ -4,6 +4,7 @@ import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { listCities } from '../../features/cities/cityList';
 import { findNearestCity } from '../../features/cities/nearestCity';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { LocationResult } from '../../services/location';
 import type { City } from '../../types/city';
@@ -15,11 +16,12 @@ const FAILURE_MESSAGES = {
 
 export function LocateButton({ onSelect }: { onSelect(city: City): void }) {
   const { services, deviceStore } = useRuntime();
+  const navigation = useAppNavigation();
   const [status, setStatus] = useState<'idle' | 'locating' | LocationResult['status']>('idle');
 
   const handleResult = useEffectEvent((result: LocationResult) => {
     setStatus(result.status);
-    if (result.status === 'found') {
+    if (result.status === 'found' && navigation.isFocused()) {
       onSelect(findNearestCity(listCities(), result.coordinates, deviceStore.getState()));
     }
   });

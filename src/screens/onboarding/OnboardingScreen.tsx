@@ -1,31 +1,26 @@
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import type { NavigationProp } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { ScreenFrame } from '../../components/organisms/ScreenFrame';
+import { useStackScreenOptions } from '../../hooks/useAppNavigation';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { City } from '../../types/city';
 import { CityListStep, NotificationStep, WelcomeStep } from './OnboardingSteps';
 
+type StepParamList = { WelcomeStep: undefined; CityListStep: undefined; NotificationStep: undefined };
+
+const Steps = createNativeStackNavigator<StepParamList>();
+
 export function OnboardingScreen() {
   const { reminders, refreshSunTimes } = useRuntime();
   const updateSettings = useUpdateSettings();
-  const [step, setStep] = useState<'welcome' | 'cityList' | 'notifications'>('welcome');
+  const screenOptions = useStackScreenOptions();
   const [city, setCity] = useState<City | null>(null);
 
-  useEffect(() => {
-    if (step === 'welcome') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep('welcome');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
-
-  function selectCity(selectedCity: City | null): void {
+  function selectCity(selectedCity: City | null, navigation: NavigationProp<StepParamList>): void {
     setCity(selectedCity);
-    setStep('notifications');
+    navigation.navigate('NotificationStep');
   }
 
   async function completeOnboarding(): Promise<void> {
@@ -35,19 +30,36 @@ export function OnboardingScreen() {
   }
 
   return (
-    <ScreenFrame>
-      {step === 'welcome' && (
-        <WelcomeStep onChooseCity={() => setStep('cityList')} onSkip={() => selectCity(null)} />
-      )}
-      {step === 'cityList' && <CityListStep onSelect={selectCity} onSkip={() => selectCity(null)} />}
-      {step === 'notifications' && (
-        <NotificationStep
-          city={city}
-          onChangeCity={() => setStep('cityList')}
-          onAllow={() => void reminders.requestPermission().then(completeOnboarding)}
-          onDecline={completeOnboarding}
-        />
-      )}
-    </ScreenFrame>
+    <Steps.Navigator
+      screenOptions={screenOptions}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+    >
+      <Steps.Screen name="WelcomeStep">
+        {({ navigation }) => (
+          <WelcomeStep
+            onChooseCity={() => navigation.navigate('CityListStep')}
+            onSkip={() => selectCity(null, navigation)}
+          />
+        )}
+      </Steps.Screen>
+      <Steps.Screen name="CityListStep">
+        {({ navigation }) => (
+          <CityListStep
+            onSelect={selectedCity => selectCity(selectedCity, navigation)}
+            onSkip={() => selectCity(null, navigation)}
+          />
+        )}
+      </Steps.Screen>
+      <Steps.Screen name="NotificationStep">
+        {({ navigation }) => (
+          <NotificationStep
+            city={city}
+            onChangeCity={navigation.goBack}
+            onAllow={() => void reminders.requestPermission().then(completeOnboarding)}
+            onDecline={completeOnboarding}
+          />
+        )}
+      </Steps.Screen>
+    </Steps.Navigator>
   );
 }

@@ -41,8 +41,8 @@ export function CityListStep({ onSelect, onSkip }: { onSelect(city: City): void;
         </AppText>
         <Chip label="Skip" onPress={onSkip} />
       </Row>
-      <AppText color="textSecondary">The Roj and the Gehs follow the sun where you are.</AppText>
       <CitySearch onSelect={onSelect}>
+        <AppText color="textSecondary">The Roj and the Gehs follow the sun where you are.</AppText>
         <LocateButton onSelect={onSelect} />
       </CitySearch>
     </ScrollContent>
