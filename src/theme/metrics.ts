@@ -8,3 +8,6 @@ export const MOTION_DURATION_MS = 220;
 
 /** From this system text size, side-by-side layouts stack and Calendar opens on the week view. */
 export const LARGE_FONT_SCALE = 1.3;
+
+/** iOS offers text sizes above 350%, at which a footer alone would fill the screen. */
+export const MAX_FONT_SCALE = 2;

@@ -1,6 +1,7 @@
 import { Children } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
+import { MAX_FONT_SCALE } from '../../theme/metrics';
 import { getTextStyle, type TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
@@ -16,7 +17,7 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
     .join('');
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         getTextStyle(variant, text),

@@ -5,7 +5,8 @@ import { Touchable } from './Touchable';
 
 type Props = {
   label: string;
-  /** With a value the chip is a radio option, and without one a button. */ isSelected?: boolean;
+  /** With a value the chip is a radio option, and without one a button. */
+  isSelected?: boolean;
   onPress(): void;
 };
 

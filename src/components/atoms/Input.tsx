@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { radius, spacing } from '../../theme/metrics';
+import { MAX_FONT_SCALE, radius, spacing } from '../../theme/metrics';
 import { getTextStyle } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import { Row } from './Row';
@@ -29,6 +29,7 @@ export function Input({ leading, trailing, isInvalid, onBlur, ...inputProps }: I
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.brand}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={event => {

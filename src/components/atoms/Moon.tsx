@@ -2,7 +2,11 @@ import { Canvas, Circle, Group, Oval, Path } from '@shopify/react-native-skia';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 
-type Props = { /** 0 is no moon and 0.5 is full. */ phase: number; isSouthernHemisphere: boolean };
+type Props = {
+  /** 0 is no moon and 0.5 is full. */
+  phase: number;
+  isSouthernHemisphere: boolean;
+};
 
 const SIZE = 44;
 const CENTER = SIZE / 2;

@@ -14,10 +14,12 @@ type Props = AccessibilityProps & {
   subtitle?: string;
   icon?: LucideIcon;
   iconColor?: ColorName;
-  /** Shown in place of `icon`. */
+  /** Shown in place of `icon`. It moves above `title` when there is no room for an icon. */
   leading?: ReactNode;
   /** Shown in place of the chevron of a pressable row. */
   trailing?: ReactNode;
+  /** Like `trailing`, for text. It moves under `subtitle` when there is no room for an icon. */
+  status?: ReactNode;
   /** Fills the row with the brand colour. */
   isHighlighted?: boolean;
   onPress?(): void;
@@ -36,14 +38,16 @@ export function ListRow({
   iconColor,
   leading,
   trailing,
+  status,
   isHighlighted,
   onPress,
   children,
   ...accessibilityProps
 }: Props) {
   const { width, fontScale } = useWindowDimensions();
-  const hasChevron = onPress !== undefined && width / fontScale >= MIN_WIDTH_FOR_CHEVRON;
-  const hasIcon = icon !== undefined && width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const hasChevron = onPress !== undefined && !status && width / fontScale >= MIN_WIDTH_FOR_CHEVRON;
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ICON;
+  const badge = icon ? <IconBadge icon={icon} color={isHighlighted ? 'onBrandFill' : iconColor} /> : leading;
   const secondaryColor = isHighlighted ? 'onBrandFill' : 'textSecondary';
   return (
     <Card
@@ -52,8 +56,9 @@ export function ListRow({
       onPress={onPress}
       style={styles.row}
     >
-      {hasIcon ? <IconBadge icon={icon} color={isHighlighted ? 'onBrandFill' : iconColor} /> : leading}
+      {!isNarrow && badge}
       <View style={styles.text}>
+        {isNarrow && <View style={styles.stacked}>{leading}</View>}
         <AppText variant="bodyStrong" color={isHighlighted ? 'onBrandFill' : 'text'}>
           {title}
         </AppText>
@@ -63,7 +68,9 @@ export function ListRow({
           </AppText>
         ) : null}
         {children}
+        {isNarrow && <View style={styles.stacked}>{status}</View>}
       </View>
+      {!isNarrow && status}
       {trailing ?? (hasChevron && <Icon icon={ChevronRight} color={secondaryColor} />)}
     </Card>
   );
@@ -78,4 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
+  stacked: { alignSelf: 'flex-start' },
 });

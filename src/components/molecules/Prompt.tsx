@@ -9,14 +9,17 @@ export type PromptProps = {
   icon: LucideIcon;
   title: string;
   message: string;
-  /** Stacked buttons or fields. */ children?: ReactNode;
+  /** Stacked buttons or fields. */
+  children?: ReactNode;
 };
 
 /** A centred icon, title and message: the body of an empty state, an error state or a dialog. */
 export function Prompt({ icon, title, message, children }: PromptProps) {
   return (
     <View style={styles.prompt}>
-      <IconBadge icon={icon} isLarge />
+      <View style={styles.icon}>
+        <IconBadge icon={icon} isLarge />
+      </View>
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
@@ -29,6 +32,7 @@ export function Prompt({ icon, title, message, children }: PromptProps) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
-  actions: { alignSelf: 'stretch', gap: spacing.xs, marginTop: spacing.xs },
+  prompt: { gap: spacing.sm, padding: spacing.lg },
+  icon: { alignSelf: 'center' },
+  actions: { gap: spacing.xs, marginTop: spacing.xs },
 });

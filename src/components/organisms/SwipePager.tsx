@@ -5,7 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
 
 type Props = {
-  /** Receives 1 for a swipe to the left and -1 for a swipe to the right. */ onSwipe(pageCount: number): void;
+  /** Receives 1 for a swipe to the left and -1 for a swipe to the right. */
+  onSwipe(pageCount: number): void;
   children: ReactNode;
 };
 

@@ -53,11 +53,13 @@ function PeriodRow({ name, interval, isCurrent, icon, quality }: RowProps) {
       title={name}
       subtitle={times.join(' – ')}
       isHighlighted={isCurrent}
-      trailing={
-        <View style={styles.status}>
-          {isCurrent && <Pill label="Now" />}
-          {quality && <QualityLabel quality={quality} isHighlighted={isCurrent} />}
-        </View>
+      status={
+        (isCurrent || quality) && (
+          <View style={styles.status}>
+            {isCurrent && <Pill label="Now" />}
+            {quality && <QualityLabel quality={quality} isHighlighted={isCurrent} />}
+          </View>
+        )
       }
     />
   );
