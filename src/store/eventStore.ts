@@ -22,7 +22,7 @@ export type EventStore = ReadonlyStore<EventState> & {
   load(): Promise<void>;
   /**
    * Creates or replaces events. Each of `contents` must come from `parseEventContent`. Rejects with
-   * EventLimitError or the storage error. `updatedAtById` keeps the original edit times of restored events.
+   * EventLimitError or the storage error. `updatedAtById` replaces the clock for events restored from a backup.
    */
   saveEvents(contents: EventContent[], updatedAtById?: ReadonlyMap<string, string>): Promise<void>;
   /** Saves a form that was opened on `original`, without losing a version that sync has brought since. */

@@ -94,3 +94,44 @@ test('treats a phone restored from a system backup as another device', async () 
 
   expect(summarizePhone(restoredPhone)).toEqual({ events: ['Edit A'], copies: ['Edit B'] });
 });
+
+describe('an event restored from a backup file', () => {
+  const BACKUP_UPDATED_AT = '2024-03-02T09:15:00.000Z';
+
+  function restoreEvent({ eventStore }) {
+    return eventStore.saveEvents([EVENT], new Map([[EVENT.id, BACKUP_UPDATED_AT]]));
+  }
+
+  test('wins over a deletion that the phone had received', async () => {
+    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+    await phoneA.eventStore.deleteEvent(EVENT.id);
+    await syncInOrder(phoneA, phoneB);
+
+    await restoreEvent(phoneB);
+    await syncInOrder(phoneB, phoneA);
+
+    expect(summarizePhone(phoneA)).toEqual({ events: ['Original'], copies: [] });
+  });
+
+  test('loses to a later edit that the phone had not received', async () => {
+    const { phoneA, phoneB } = await createPhonePair();
+    await phoneA.saveEvent(EDIT_A);
+    phoneB.services.clock.advanceBy(MINUTE_MS);
+
+    await restoreEvent(phoneB);
+    await syncInOrder(phoneA, phoneB);
+
+    expect(summarizePhone(phoneB)).toEqual({ events: ['Edit A'], copies: ['Original'] });
+  });
+
+  test('loses to a later edit in the account when it was restored before signing in', async () => {
+    const { backend } = await createPhonePair([EDIT_A]);
+    const phone = await createPhone(backend);
+    phone.services.clock.advanceBy(MINUTE_MS);
+
+    await restoreEvent(phone);
+    await phone.signIn();
+
+    expect(summarizePhone(phone)).toEqual({ events: ['Edit A'], copies: ['Original'] });
+  });
+});

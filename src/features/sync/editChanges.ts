@@ -18,6 +18,11 @@ export type ConflictChoice = 'useCopy' | 'keepBoth' | 'dismiss';
 
 const LOCAL_FIELDS = { ownerId: null, syncState: 'local', revision: null, pendingEdit: null } as const;
 
+/** An edit follows every edit and deletion that the phone has received, even when `editedAtMs` is earlier. */
+function computeUpdatedAt({ session }: Replica, editedAtMs: number): string {
+  return new Date(Math.max(editedAtMs, (session?.latestUpdatedAtMs ?? 0) + 1)).toISOString();
+}
+
 function planWrite(
   replica: Replica,
   contents: EventContent[],
@@ -25,7 +30,7 @@ function planWrite(
   overrides?: Partial<StoredEvent>,
 ): ReplicaChange {
   const session = replica.session && { ...replica.session, editSequence: replica.session.editSequence + 1 };
-  const updatedAt = new Date(session ? Math.max(nowMs, session.latestUpdatedAtMs + 1) : nowMs).toISOString();
+  const updatedAt = computeUpdatedAt(replica, nowMs);
   const savedRecords = contents.map(content => ({
     ...content,
     updatedAt,
@@ -61,11 +66,14 @@ export function planSave(
     const current = findCalendarEvent(replica, content.id);
     return !current || !hasSameContent(current, content);
   });
-  const change = planWrite(replica, changedContents, nowMs);
-  for (const record of change.savedRecords ?? []) {
-    record.updatedAt = updatedAtById?.get(record.id) ?? record.updatedAt;
-  }
-  return change;
+  const { session, savedRecords } = planWrite(replica, changedContents, nowMs);
+  return {
+    session,
+    savedRecords: savedRecords?.map(record => {
+      const editedAt = updatedAtById?.get(record.id);
+      return editedAt ? { ...record, updatedAt: computeUpdatedAt(replica, Date.parse(editedAt)) } : record;
+    }),
+  };
 }
 
 /**
