@@ -25,7 +25,7 @@ async function removeMarkers(storage: RecordStorage, keys: string[]): Promise<vo
 
 export async function readReplica(storage: RecordStorage): Promise<Replica> {
   const keys = (await storage.getAllKeys()).filter(key => key.startsWith(EVENT_KEY_PREFIX));
-  const [values, [session = null]] = await Promise.all([
+  const [values, [storedSession = null]] = await Promise.all([
     storage.readRecords(keys, EVENT_FORMAT),
     storage.readRecords([SESSION_KEY], SESSION_FORMAT),
   ]);
@@ -39,9 +39,12 @@ export async function readReplica(storage: RecordStorage): Promise<Replica> {
     }
   }
   await removeMarkers(storage, markerKeys);
-  // A pull from the start brings back the server's copy of a quarantined event.
+  // A pull from the start brings back the server's copy of a quarantined event. The cursor is stored
+  // now, because the process may end before it syncs.
   const hasQuarantinedEvents = values.length < keys.length;
-  return { records, session: session && hasQuarantinedEvents ? { ...session, cursor: 0 } : session };
+  const session = storedSession && hasQuarantinedEvents ? { ...storedSession, cursor: 0 } : storedSession;
+  await writeReplicaChange(storage, { session }, storedSession);
+  return { records, session };
 }
 
 /**

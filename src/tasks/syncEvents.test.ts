@@ -178,11 +178,12 @@ describe('push and pull', () => {
     expect(summarizePhone(restartedPhone).events).toEqual(listTitles([EVENT, events[0]]));
   });
 
-  test('pulls a quarantined event again', async () => {
+  test('pulls an event again that an earlier run of the app quarantined', async () => {
     const { phoneB } = await createPhonePair([EVENT]);
     const { entries } = phoneB.services.storage;
     const eventKey = [...entries.keys()].find(key => key.endsWith(EVENT.id));
     entries.set(eventKey, '{"vers');
+    await openPhone(phoneB.services);
 
     const restartedPhone = await openPhone(phoneB.services);
     await restartedPhone.sync();
