@@ -38,6 +38,18 @@ describe('valid requests', () => {
     expect(events).toEqual([{ ...content, ...syncFields, deleted: false, updatedAt: EVENT.updatedAt }]);
   });
 
+  test('gives the optional fields of an event their defaults', async () => {
+    const event = { id: EVENT.id, title: 'Navjote', type: 'navjote', date: '2024-12-21', repeat: 'none' };
+
+    const { body } = await pushEvents(user, [addEditFields(event)]);
+
+    expect(body.events).toMatchObject([{ ...event, reckoning: 'shenshai', isYearKnown: true, time: null }]);
+  });
+
+  test('accepts a deviceId in Base64', async () => {
+    expect((await pushEvents(user, [EVENT], 'q83v+/EjRWeJqw==')).status).toBe(200);
+  });
+
   test('replaces a lone surrogate with U+FFFD', async () => {
     const { body } = await pushEvents(user, [{ ...EVENT, title: 'Cut \uD83E', notes: '\uDE94 🪔' }]);
 
@@ -137,7 +149,7 @@ describe('invalid requests', () => {
   test.each([
     ['pushEvents', { events: [] }, 'deviceId'],
     ['pushEvents', { deviceId: 7, events: [] }, 'deviceId'],
-    ['pushEvents', { deviceId: 'a/b', events: [] }, 'deviceId'],
+    ['pushEvents', { deviceId: 'a\nb', events: [] }, 'deviceId'],
     ['pushEvents', { deviceId: 'a', events: {} }, 'events'],
     ['pullEvents', {}, 'sinceRevision'],
     ['pullEvents', { sinceRevision: '0' }, 'sinceRevision'],

@@ -14,7 +14,7 @@ import { RequestError } from './requestError';
 const pushSchema = object({
   deviceId: string()
     .required()
-    .matches(/^[\w-]{1,128}$/, 'deviceId must be 1 to 128 letters, digits, hyphens or underscores'),
+    .matches(/^[\x20-\x7e]{1,128}$/, 'deviceId must be 1 to 128 printable ASCII characters'),
   events: array().required(),
 });
 const editSchema = object({ baseRevision: counterSchema.nullable(), editSequence: counterSchema });
