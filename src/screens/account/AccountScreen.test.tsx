@@ -11,7 +11,7 @@ import {
   restartApp,
   runAndSettle,
 } from '../../../tests/support/launchApp';
-import { createBackend, createPhone } from '../../../tests/support/syncPhone';
+import { createBackend, createPhone, listServerRecords } from '../../../tests/support/syncPhone';
 
 const EVENT = buildEvent({ reminders: [0] });
 
@@ -120,6 +120,18 @@ describe('signed in', () => {
 
     expect(screen.getByText(TEST_LOGIN.email)).toBeVisible();
     expect(screen.getByText('Syncing…')).toBeVisible();
+  });
+
+  test('does not claim to be up to date after it skipped an unreadable event', async () => {
+    const { backend, otherPhone } = await launchSignedIn([]);
+    await otherPhone.saveEvent(EVENT);
+    await otherPhone.sync();
+    listServerRecords(backend)[0].type = 'wedding';
+    await openAccount();
+
+    await pressButton('Sync now');
+
+    expect(screen.getByText('Not all synced')).toBeVisible();
   });
 
   test('sign-out cancels the reminders of the events in the account', async () => {

@@ -85,6 +85,9 @@ export function ConflictReview({ copy }: { copy: PersonalEvent }) {
         <Button label="Keep both" variant="secondary" onPress={() => resolveConflict('keepBoth')} />
       )}
       <Button label="Dismiss" variant="text" onPress={() => resolveConflict('dismiss')} />
+      <AppText variant="secondary" color="textSecondary" isCentered>
+        Dismiss deletes the version that was set aside.
+      </AppText>
     </Section>
   );
 }

@@ -51,7 +51,7 @@ function SignOutDialog({ isSyncing, onClose }: { isSyncing: boolean; onClose(): 
       {/* A deleted account never signs in again, so its held edits could not be erased later. */}
       {!isSyncing && isRevoked && pendingCount > 0 && (
         <Button
-          label="Erase and sign out"
+          label="Erase changes and sign out"
           variant="destructive"
           isBusy={runningPolicy === 'erase'}
           onPress={() => signOut('erase')}

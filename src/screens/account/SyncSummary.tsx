@@ -30,11 +30,16 @@ function describeStatus({ isSyncing, failureCode }: SyncStatus, isComplete: bool
     : { icon: CloudUpload, label: 'Not all synced' };
 }
 
-export function SyncSummary({ session: { email, lastSyncedAtMs } }: { session: Session }) {
+export function SyncSummary({
+  session: { email, lastSyncedAtMs, hasUnreadableEvents },
+}: {
+  session: Session;
+}) {
   const formatInstant = useInstantFormatter();
   const eventCount = useEventState(state => state.events.length);
   const pendingCount = useEventState(state => state.pendingRecords.length);
-  const { icon, label } = describeStatus(useSyncStatus(), pendingCount === 0 && lastSyncedAtMs !== null);
+  const isComplete = pendingCount === 0 && lastSyncedAtMs !== null && !hasUnreadableEvents;
+  const { icon, label } = describeStatus(useSyncStatus(), isComplete);
   return (
     <HeroCard>
       <View>
