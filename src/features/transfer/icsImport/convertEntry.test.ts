@@ -67,6 +67,24 @@ test.each([
 });
 
 test.each([
+  ['19600131', 1],
+  ['19600229', 2],
+])('reads the last day of the month from %s as a yearly date', (date, month) => {
+  const { event } = importEntry(
+    `DTSTART;VALUE=DATE:${date}`,
+    `RRULE:FREQ=YEARLY;BYMONTHDAY=-1;BYMONTH=${month}`,
+  );
+
+  expect(event).toMatchObject({ repeat: 'yearlyGregorian' });
+});
+
+test('skips the last day of February when it starts on the 28th', () => {
+  const { reason } = importEntry('DTSTART;VALUE=DATE:19610228', 'RRULE:FREQ=YEARLY;BYMONTHDAY=-1;BYMONTH=2');
+
+  expect(reason).toBe('unsupportedRepeat');
+});
+
+test.each([
   ['RRULE:FREQ=YEARLY;COUNT=9', 'endedRepeat'],
   ['RRULE:FREQ=YEARLY;UNTIL=20200627', 'endedRepeat'],
   ['RRULE:FREQ=MONTHLY', 'unsupportedRepeat'],

@@ -8,6 +8,11 @@ const PARSI_YEAR_DAYS = 365;
 /** Keeps the last date of a rule with a very large COUNT within four-digit years. */
 const MAX_REPEAT_COUNT = 1000;
 
+/** Returns whether a yearly repeat from `date` always falls on the last day of its month. */
+function isLastDayInEveryYear(date: IsoDate): boolean {
+  return getDayOfMonth(addDays(date, 1)) === 1 && !date.endsWith('-02-28');
+}
+
 /** Returns the repeat that gives the same dates as `rule`, apart from its end, or null when none does. */
 function matchRepeat(rule: RecurrenceRule, startDate: IsoDate): EventRepeat | null {
   const { freq, interval = 1, bymonth, bymonthday, count, until, wkst, ...otherParts } = rule;
@@ -23,7 +28,7 @@ function matchRepeat(rule: RecurrenceRule, startDate: IsoDate): EventRepeat | nu
   const isSameDay =
     !bymonthday ||
     bymonthday === getDayOfMonth(startDate) ||
-    (bymonthday === -1 && startDate.endsWith('-02-29'));
+    (bymonthday === -1 && isLastDayInEveryYear(startDate));
   return isYearly && isSameMonth && isSameDay ? 'yearlyGregorian' : null;
 }
 
