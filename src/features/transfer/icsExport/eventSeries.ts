@@ -1,8 +1,9 @@
 import type { DateRange } from '../../../types/calendar';
-import type { EventContent, EventOccurrence, EventRepeat } from '../../../types/event';
+import type { EventContent, EventOccurrence } from '../../../types/event';
 import { getYear, isInRange, SUPPORTED_RANGE } from '../../calendar/isoDate';
 import { formatOccurrenceLabel } from '../../events/occurrenceLabel';
 import { listEventOccurrences } from '../../events/recurrence';
+import { splitRepeat } from '../splitRepeat';
 import {
   buildGregorianRecurrence,
   buildParsiRecurrence,
@@ -60,9 +61,7 @@ function getInstanceKey(occurrence: EventOccurrence): string {
 export function listEventSeries(event: EventContent): Series[] {
   const referenceYear = findReferenceYear(getLastIrregularYear(event) + 1, event.reckoning);
   const range = { startDate: event.date, endDate: referenceYear.endDate };
-  const repeats: EventRepeat[] =
-    event.repeat === 'yearlyGregorianAndParsi' ? ['yearlyGregorian', 'yearlyParsi'] : [event.repeat];
-  const candidates = repeats
+  const candidates = splitRepeat(event.repeat)
     .flatMap(repeat => listEventOccurrences({ ...event, repeat }, referenceYear))
     .map(occurrence => buildCandidate(occurrence, range));
 

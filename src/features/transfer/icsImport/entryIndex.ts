@@ -5,7 +5,7 @@ import { buildDateRange } from '../../calendar/isoDate';
 import { parseEventContent } from '../../events/eventSchema';
 import { listOccurrenceDates } from '../../events/recurrence';
 import { EVENT_PROPERTY_NAME } from '../icsIdentity';
-import { getText, type JcalComponent } from '../jcal';
+import { getText, removeControlCharacters, type JcalComponent } from '../jcal';
 import { listPropertyDates } from './entryRepeat';
 import { readDateTime } from './entryTimes';
 
@@ -24,7 +24,15 @@ function buildKey(entry: JcalComponent, propertyNames: string[]): string {
   return JSON.stringify(propertyNames.map(name => getText(entry, name)));
 }
 
-/** Returns the event that Divo embedded in `entry`, unless it is invalid or another app has moved the entry. */
+/** The summary of an exported entry is the title, with or without a label in parentheses. */
+function hasSameText(entry: JcalComponent, { title, notes }: EventContent): boolean {
+  const normalizeText = (text: string) => removeControlCharacters(text).trim();
+  const summary = getText(entry, 'summary');
+  const hasSameTitle = summary === normalizeText(title) || summary.startsWith(normalizeText(`${title} (`));
+  return hasSameTitle && getText(entry, 'description') === normalizeText(notes);
+}
+
+/** Returns the event that Divo embedded in `entry`, unless it is invalid or another app has edited the entry. */
 function readEmbeddedEvent(entry: JcalComponent): EventContent | null {
   const json = getText(entry, EVENT_PROPERTY_NAME);
   const start = json ? readDateTime(entry, 'dtstart') : null;
@@ -34,7 +42,7 @@ function readEmbeddedEvent(entry: JcalComponent): EventContent | null {
   try {
     const event = parseEventContent(JSON.parse(json));
     const isOccurrence = listOccurrenceDates(event, buildDateRange(start.date, 1)).length > 0;
-    return isOccurrence && start.time === event.time ? event : null;
+    return isOccurrence && start.time === event.time && hasSameText(entry, event) ? event : null;
   } catch {
     return null;
   }

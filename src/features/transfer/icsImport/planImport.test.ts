@@ -109,6 +109,19 @@ test('skips an event that the user also entered in Divo', () => {
   expect(importIcs(GOOGLE_TEXT, { existingEvents }).skippedEntries[0].reason).toBe('duplicate');
 });
 
+test('adds a birthday when Divo has only its Roj birthday', () => {
+  const existingEvents = [buildEvent({ title: "Rustom's birthday", repeat: 'yearlyParsi' })];
+
+  expect(importEvents(GOOGLE_TEXT, { existingEvents })[0].title).toBe("Rustom's birthday");
+});
+
+test("skips an event of another phone's export that the user also entered on this phone", () => {
+  const overrides = { repeat: 'yearlyGregorianAndParsi' };
+  const text = finishJob(buildEventCalendar([buildEvent(overrides)], NOW_MS));
+
+  expect(importEvents(text, { existingEvents: [buildEvent(overrides)] })).toEqual([]);
+});
+
 test('reports an imported event that has since moved in the other calendar', () => {
   const movedText = GOOGLE_TEXT.replace('19640820', '19640819');
 
@@ -172,6 +185,15 @@ describe('an export of Divo that another app has written again', () => {
     const dates = importEvents(strippedText, { reckoning }).flatMap(part => listOccurrenceDates(part, range));
 
     expect(dates.sort()).toEqual(listOccurrenceDates(event, range));
+  });
+
+  test.each([
+    ['SUMMARY:Rustom Kaka', { title: 'Rustom Kaka' }],
+    ['SUMMARY:Rustom\r\nDESCRIPTION:Order sev', { notes: 'Order sev' }],
+  ])('takes the text of %j, and not the embedded one', (lines, expectedText) => {
+    const editedText = exportedText.replace('SUMMARY:Rustom', lines);
+
+    expect(importEvents(editedText)[0]).toMatchObject(expectedText);
   });
 
   test('takes a date that was changed there, and not the embedded one', () => {

@@ -3,6 +3,7 @@ import { assertEventCount } from '../fileRefusal';
 import { parseUid } from '../icsIdentity';
 import { getText, type JcalComponent } from '../jcal';
 import { mapWithProgress, type Job } from '../job';
+import { splitRepeat } from '../splitRepeat';
 import { convertEntry, type EntryContext } from './convertEntry';
 import { createEntryIndex, type EntryIndex } from './entryIndex';
 import { convertRepeat, listPropertyDates } from './entryRepeat';
@@ -21,15 +22,15 @@ type Context = EntryContext & {
 const PARSED_PROGRESS = 0.25;
 const INDEXED_PROGRESS = 0.4;
 
-/** Matches an event that the user entered in both calendars. */
-function getContentKey({ title, date, time, repeat }: EventContent): string {
-  return `${date}|${time}|${repeat === 'none'}|${title.toLowerCase()}`;
+/** Lists one key for each series of an event, to match an event that the user entered in both calendars. */
+function listContentKeys({ title, date, time, repeat }: EventContent): string[] {
+  return splitRepeat(repeat).map(seriesRepeat => `${date}|${time}|${seriesRepeat}|${title.toLowerCase()}`);
 }
 
 function findDuplicateReason(event: EventContent, context: Context): SkipReason | null {
   const knownEvent = context.eventsById.get(event.id);
   if (!knownEvent) {
-    return context.storedContentKeys.has(getContentKey(event)) ? 'duplicate' : null;
+    return listContentKeys(event).every(key => context.storedContentKeys.has(key)) ? 'duplicate' : null;
   }
   // The year of a birthday with no year depends on the date of the import.
   const isSameDate = knownEvent.date.endsWith(event.isYearKnown ? event.date : event.date.slice(4));
@@ -85,7 +86,7 @@ function resolveEntry(entry: JcalComponent, context: Context): Addition | SkipRe
       return 'duplicate';
     }
     if (embedded) {
-      return { event: embedded.event, adjustments: [] };
+      return findDuplicateReason(embedded.event, context) ?? { event: embedded.event, adjustments: [] };
     }
   }
   try {
@@ -122,7 +123,7 @@ export function* planImport(fileText: string, options: ImportOptions): Job<Impor
     index,
     zones: createZoneResolver(timeZones, options.deviceTimeZone),
     eventsById: new Map(options.existingEvents.map(event => [event.id, event])),
-    storedContentKeys: new Set(options.existingEvents.map(getContentKey)),
+    storedContentKeys: new Set(options.existingEvents.flatMap(listContentKeys)),
   };
   const plan: ImportPlan = {
     additions: [],
