@@ -21,11 +21,14 @@ import { ADJUSTMENT_MESSAGES, SKIP_MESSAGES } from './transferText';
 import type { StepCallbacks } from './useTransferFlow';
 
 function classifyAdditions({ additions }: ImportPlan, today: IsoDate) {
-  const events = additions.map(addition => addition.event);
+  const getId = ({ event }: Addition) => event.id;
+  const rojCandidates = additions.filter(({ event }) => canAddRojRepeat(event));
   return {
+    orderedAdditions: [...rojCandidates, ...additions.filter(({ event }) => !canAddRojRepeat(event))],
     adjustedAdditions: additions.filter(addition => addition.adjustments.length > 0),
-    rojCandidateIds: events.filter(canAddRojRepeat).map(event => event.id),
-    reminderCandidateIds: events.filter(event => canAddReminders(event, today)).map(event => event.id),
+    hasRojCandidates: rojCandidates.length > 0,
+    defaultRojRepeatIds: rojCandidates.filter(addition => !addition.isYearUncertain).map(getId),
+    reminderCandidateIds: additions.filter(({ event }) => canAddReminders(event, today)).map(getId),
   };
 }
 
@@ -33,10 +36,8 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
   const runtime = useRuntime();
   const today = useToday();
   const nameScript = useSetting('nameScript');
-  const { adjustedAdditions, rojCandidateIds, reminderCandidateIds } = useMemo(
-    () => classifyAdditions(plan, today),
-    [plan, today],
-  );
+  const { orderedAdditions, adjustedAdditions, hasRojCandidates, defaultRojRepeatIds, reminderCandidateIds } =
+    useMemo(() => classifyAdditions(plan, today), [plan, today]);
   // Null while the Roj birthday is not offered event by event.
   const [rojRepeatIds, setRojRepeatIds] = useState<string[] | null>(null);
   const [addsReminders, setAddsReminders] = useState(false);
@@ -67,6 +68,9 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
     if (rojRepeatIds === null || !canAddRojRepeat(event)) {
       return <EventPreviewRow event={event} remarks={remarks} />;
     }
+    if (item.isYearUncertain) {
+      remarks.unshift('This may only be the year it was put in your calendar.');
+    }
     const rojText = `${formatDate(event.date, 'long')} is ${formatParsiDay(getEventParsiDay(event), nameScript)}.`;
     return (
       <SwitchRow
@@ -95,26 +99,26 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
         title={hasAdditions ? `${countText} to add` : 'Nothing new to add'}
         message={
           plan.skippedEntries.length > 0
-            ? `${formatCount(plan.skippedEntries.length, 'event')} will be skipped. The list below says why.`
+            ? `${formatCount(plan.skippedEntries.length, hasAdditions ? 'other event' : 'event')} will be skipped. The list below says why.`
             : 'No event in the file is skipped.'
         }
         groups={[
-          { name: 'To add', items: plan.additions },
+          { name: 'To add', items: orderedAdditions },
           { name: 'With changes', items: adjustedAdditions },
           { name: 'Skipped', items: plan.skippedEntries },
         ]}
         renderItem={renderItem}
       >
-        {rojCandidateIds.length > 0 && (
+        {hasRojCandidates && (
           <SwitchRow
             title="Add the Roj birthday"
             subtitle={
               rojRepeatIds === null
                 ? 'Yearly events also repeat on their Roj'
-                : 'The Roj depends on the year. Switch off any event below whose year is not the real one.'
+                : 'The Roj depends on the year. Below, switch on only the events whose year is right.'
             }
             value={rojRepeatIds !== null}
-            onChange={isOn => setRojRepeatIds(isOn ? rojCandidateIds : null)}
+            onChange={isOn => setRojRepeatIds(isOn ? defaultRojRepeatIds : null)}
           />
         )}
         {reminderCandidateIds.length > 0 && (

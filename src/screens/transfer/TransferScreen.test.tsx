@@ -7,7 +7,7 @@ import {
   pressControl,
   runAndSettle,
 } from '../../../tests/support/launchApp';
-import { readFixture } from '../../../tests/support/transfer';
+import { buildIcs, readFixture } from '../../../tests/support/transfer';
 
 async function openTransfer(options) {
   const { runtime, services } = await launchApp(options);
@@ -21,11 +21,11 @@ async function openTransfer(options) {
   };
 }
 
-async function openImportPreview(fixtureName = 'google-style.ics') {
+async function openImportPreview(text = readFixture('google-style.ics')) {
   const app = await openTransfer();
-  app.files.queueFile(readFixture(fixtureName));
+  app.files.queueFile(text);
   await pressButton(/^Import a calendar/);
-  await screen.findByText(/events to add$/);
+  await screen.findByText(/events? to add$/);
   return app;
 }
 
@@ -154,8 +154,38 @@ test('adds no Roj birthday to an event that is switched off', async () => {
   expect(getEvents()[0].repeat).toBe('yearlyGregorian');
 });
 
+test.each([
+  ['in the year it was entered', ['DTSTART;VALUE=DATE:20160627', 'CREATED:20160101T000000Z']],
+  ['in the future', ['DTSTART;VALUE=DATE:20250627']],
+])('the Roj birthday starts switched off for a series that begins %s', async (_, lines) => {
+  await openImportPreview(buildIcs(['SUMMARY:Mum', 'RRULE:FREQ=YEARLY', ...lines]));
+
+  await pressControl('switch', 'Add the Roj birthday');
+
+  expect(screen.getByRole('switch', { name: 'Mum' })).not.toBeChecked();
+});
+
+test('lists the events that can get a Roj birthday first', async () => {
+  await openImportPreview(
+    buildIcs(
+      ['SUMMARY:Dentist', 'DTSTART;VALUE=DATE:20160627'],
+      ['SUMMARY:Mum', 'DTSTART;VALUE=DATE:19500627', 'RRULE:FREQ=YEARLY'],
+    ),
+  );
+
+  expect(screen.getAllByText(/^(Dentist|Mum)$/)[0]).toHaveTextContent('Mum');
+});
+
+test('offers no Roj birthday for a death anniversary', async () => {
+  await openImportPreview(
+    buildIcs(['SUMMARY:Papa death anniversary', 'DTSTART;VALUE=DATE:20100123', 'RRULE:FREQ=YEARLY']),
+  );
+
+  expect(screen.queryByRole('switch', { name: 'Add the Roj birthday' })).toBeNull();
+});
+
 test('offers no Roj birthday for a birthday with no year', async () => {
-  await openImportPreview('apple-style.ics');
+  await openImportPreview(readFixture('apple-style.ics'));
 
   expect(screen.queryByRole('switch', { name: 'Add the Roj birthday' })).toBeNull();
 });

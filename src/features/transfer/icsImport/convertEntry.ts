@@ -22,13 +22,16 @@ const TYPE_PATTERNS: [EventType, RegExp][] = [
   ['anniversary', /\banniversary\b/i],
 ];
 
-/** A series that starts in the year of its creation may not start at the birth, so it gets no type with an age. */
-function inferYearlyType(entry: JcalComponent, startDate: IsoDate): EventType {
+function inferYearlyType(entry: JcalComponent): EventType {
   const text = `${getText(entry, 'summary')} ${getText(entry, 'categories')}`;
   const [type = 'custom'] = TYPE_PATTERNS.find(([, pattern]) => pattern.test(text)) ?? [];
-  const creationDate = readDateTime(entry, 'created')?.date;
-  const startsAtCreation = creationDate && [0, 1].includes(getYear(startDate) - getYear(creationDate));
-  return startsAtCreation ? 'custom' : type;
+  return type;
+}
+
+/** Users often start a yearly series at its next occurrence, and not at the birth or the wedding. */
+function startsNearCreation(entry: JcalComponent, startDate: IsoDate): boolean {
+  const creation = readDateTime(entry, 'created');
+  return creation !== null && [0, 1].includes(getYear(startDate) - getYear(creation.date));
 }
 
 /** Returns the latest date up to `today` that has the month and day of `date`. */
@@ -92,12 +95,14 @@ export function convertEntry(entry: JcalComponent, id: string, context: EntryCon
   // A Fasli year has a leap day, so a Fasli Roj does not recur every 365 days.
   const reckoning =
     repeat === 'yearlyParsi' && context.reckoning === 'fasli' ? 'shenshai' : context.reckoning;
+  const isYearUncertain = date > today || startsNearCreation(entry, fileStart.date);
   const event = parseEventContent({
     ...text,
     ...start,
     ...computeParsiIndexes({ date: start.date, reckoning, isBeforeSunrise: false }),
     id,
-    type: repeat === 'yearlyGregorian' ? inferYearlyType(entry, fileStart.date) : 'custom',
+    // A custom event shows no age, which an uncertain year would make wrong.
+    type: repeat === 'yearlyGregorian' && !isYearUncertain ? inferYearlyType(entry) : 'custom',
     repeat,
     reckoning,
     isYearKnown,
@@ -108,5 +113,5 @@ export function convertEntry(entry: JcalComponent, id: string, context: EntryCon
   if (durationMs > DAY_MS) {
     adjustments.push('firstDayOnly');
   }
-  return { event, adjustments };
+  return { event, adjustments, isYearUncertain };
 }

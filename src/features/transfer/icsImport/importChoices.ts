@@ -6,9 +6,10 @@ import { getDefaultReminders } from '../../reminders/leadTimes';
 /** The events that the user chose, in the preview, to extend. */
 export type ImportChoices = { rojRepeatIds: ReadonlySet<string>; defaultReminderIds: ReadonlySet<string> };
 
-/** The Roj of a date depends on its year. */
-export function canAddRojRepeat({ repeat, isYearKnown, rojIndex, gathaIndex }: EventContent): boolean {
-  return repeat === 'yearlyGregorian' && isYearKnown && (rojIndex ?? gathaIndex) !== null;
+/** The Roj of a date depends on its year. The Roj of a death also needs the editor's question about sunrise. */
+export function canAddRojRepeat({ type, repeat, isYearKnown, rojIndex, gathaIndex }: EventContent): boolean {
+  const hasParsiDay = isYearKnown && (rojIndex ?? gathaIndex) !== null;
+  return repeat === 'yearlyGregorian' && type !== 'remembrance' && hasParsiDay;
 }
 
 /** Google Calendar exports no alarm for an event that uses the calendar's default notification. */

@@ -25,7 +25,12 @@ export type Adjustment =
   | 'movedReminder'
   | 'droppedReminder';
 
-export type Addition = { event: EventContent; adjustments: Adjustment[] };
+export type Addition = {
+  event: EventContent;
+  adjustments: Adjustment[];
+  /** True when the year of `event.date` may be the year of entry, so that its Roj may be wrong. */
+  isYearUncertain?: boolean;
+};
 export type SkippedEntry = { title: string; date: IsoDate | null; reason: SkipReason };
 export type ImportPlan = { additions: Addition[]; skippedEntries: SkippedEntry[] };
 
