@@ -90,7 +90,7 @@ test('an import keeps an event that was stored while its preview was open', asyn
   const plan = await previewImport(phone, buildPickedFile(readFixture('google-style.ics')), CONTROL);
   await phone.eventStore.saveEvents([{ ...plan.additions[0].event, title: 'Edited' }]);
 
-  await applyImport(phone, plan, { rojRepeatIds: new Set(), defaultReminderIds: new Set() }, CONTROL);
+  await applyImport(phone, plan, { rojRepeatIds: new Set(), defaultReminderIds: new Set() });
 
   expect(phone.eventStore.getState().events[0].title).toBe('Edited');
 });

@@ -10,7 +10,6 @@ import { assertFileSize, FileRefusalError } from '../features/transfer/fileRefus
 import { applyImportChoices, type ImportChoices } from '../features/transfer/icsImport/importChoices';
 import type { ImportPlan } from '../features/transfer/icsImport/importTypes';
 import { planImport } from '../features/transfer/icsImport/planImport';
-import { mapWithProgress } from '../features/transfer/job';
 import type { PickedFile } from '../services/fileExchange';
 import type { Core } from '../store/coreStores';
 import type { EventContent, PersonalEvent } from '../types/event';
@@ -52,15 +51,12 @@ export async function applyImport(
   core: Core,
   plan: ImportPlan,
   choices: ImportChoices,
-  control: JobControl,
 ): Promise<EventContent[]> {
   const { defaultReminderMinutes } = core.settingsStore.getState();
-  const job = mapWithProgress(plan.additions, ({ event }) =>
-    applyImportChoices(event, choices, defaultReminderMinutes),
-  );
-  const events = await runJob(job, control);
   const storedEventsById = getStoredEventsById(core);
-  const newEvents = events.filter(event => !storedEventsById.has(event.id));
+  const newEvents = plan.additions
+    .filter(({ event }) => !storedEventsById.has(event.id))
+    .map(({ event }) => applyImportChoices(event, choices, defaultReminderMinutes));
   await core.eventStore.saveEvents(newEvents);
   return newEvents;
 }

@@ -1,29 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
-import type { JobControl } from '../../tasks/runJob';
 import { spacing } from '../../theme/metrics';
-import { ProgressBar } from './ProgressBar';
 import { formatTransferError } from './transferText';
-import { useJobControl } from './useJobControl';
 
-type Props = { label: string; onConfirm(control: JobControl): Promise<void> };
+type Props = { label: string; onConfirm(): Promise<void> };
 
 const SAVE_FAILURE_MESSAGE = 'Saving did not finish. Check that your phone has free space, then try again.';
 
 /** Applies a preview. After a failure, the preview and its choices stay in place for another try. */
 export function ConfirmFooter({ label, onConfirm }: Props) {
-  const { percentStore, startJob } = useJobControl();
-  const hasProgress = useStore(percentStore, percent => percent > 0);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function handlePress(): void {
     setIsSaving(true);
     setErrorMessage(null);
-    onConfirm(startJob()).catch(error => {
+    onConfirm().catch(error => {
       setIsSaving(false);
       setErrorMessage(formatTransferError(error, SAVE_FAILURE_MESSAGE));
     });
@@ -32,7 +26,6 @@ export function ConfirmFooter({ label, onConfirm }: Props) {
   return (
     <View style={styles.footer}>
       {errorMessage !== null && <Notice isError message={errorMessage} />}
-      {isSaving && hasProgress && <ProgressBar percentStore={percentStore} />}
       <Button label={label} isBusy={isSaving} onPress={handlePress} />
     </View>
   );

@@ -11,7 +11,6 @@ import { useToday } from '../../hooks/useClock';
 import { useSetting } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { applyImport } from '../../tasks/importFiles';
-import type { JobControl } from '../../tasks/runJob';
 import type { IsoDate } from '../../types/calendar';
 import { StackScreen } from '../shared/StackScreen';
 import { ConfirmFooter } from './ConfirmFooter';
@@ -44,12 +43,12 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
   const hasAdditions = plan.additions.length > 0;
   const countText = formatCount(plan.additions.length, 'event');
 
-  async function saveAdditions(control: JobControl): Promise<void> {
+  async function saveAdditions(): Promise<void> {
     const choices = {
       rojRepeatIds: new Set(rojRepeatIds),
       defaultReminderIds: new Set(addsReminders ? reminderCandidateIds : []),
     };
-    const events = await applyImport(runtime, plan, choices, control);
+    const events = await applyImport(runtime, plan, choices);
     if (events.some(event => event.reminders.length > 0)) {
       void runtime.reminders.requestPermission();
     }

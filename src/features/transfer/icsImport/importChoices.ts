@@ -1,6 +1,5 @@
 import type { IsoDate } from '../../../types/calendar';
 import type { EventContent } from '../../../types/event';
-import { parseEventContent } from '../../events/eventSchema';
 import { getDefaultReminders } from '../../reminders/leadTimes';
 
 /** The events that the user chose, in the preview, to extend. */
@@ -17,17 +16,17 @@ export function canAddReminders({ reminders, repeat, date }: EventContent, today
   return reminders.length === 0 && (repeat !== 'none' || date >= today);
 }
 
+/** A valid event stays valid, provided that `rojRepeatIds` holds only events that pass `canAddRojRepeat`. */
 export function applyImportChoices(
   event: EventContent,
   { rojRepeatIds, defaultReminderIds }: ImportChoices,
   defaultReminderMinutes: number,
 ): EventContent {
-  const changes: Partial<EventContent> = {};
-  if (rojRepeatIds.has(event.id)) {
-    changes.repeat = 'yearlyGregorianAndParsi';
-  }
-  if (defaultReminderIds.has(event.id)) {
-    changes.reminders = getDefaultReminders(event, defaultReminderMinutes);
-  }
-  return Object.keys(changes).length === 0 ? event : parseEventContent({ ...event, ...changes });
+  return {
+    ...event,
+    repeat: rojRepeatIds.has(event.id) ? 'yearlyGregorianAndParsi' : event.repeat,
+    reminders: defaultReminderIds.has(event.id)
+      ? getDefaultReminders(event, defaultReminderMinutes)
+      : event.reminders,
+  };
 }
