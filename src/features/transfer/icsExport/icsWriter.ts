@@ -45,19 +45,25 @@ function buildEndProperty({ date, time, durationDays = 1 }: Entry): JcalProperty
     : ['dtend', {}, 'date', addDays(date, durationDays)];
 }
 
-/** An all-day trigger is relative to midnight, whereas `minutesBefore` is relative to 08:00. */
-function buildAlarm(minutesBefore: number, { time, summary }: Entry): JcalComponent {
-  const offsetMinutes = (time ? 0 : ALL_DAY_START_MINUTE) - minutesBefore;
-  const properties = [
-    buildTextProperty('action', 'DISPLAY'),
-    buildTextProperty('description', summary),
-    buildDurationProperty('trigger', offsetMinutes * MINUTE_MS),
-  ];
-  return ['valarm', properties, []];
-}
-
 export function serializeComponent(component: JcalComponent): string {
   return ICAL.stringify(component);
+}
+
+/** Folding visits each character, and only a text value can be too long for one line. */
+function serializeProperty(property: JcalProperty): string {
+  const skipsFolding = property[2] !== 'text';
+  return ICAL.stringify.property(property, ICAL.design.icalendar, skipsFolding);
+}
+
+function joinLines(lines: string[]): string {
+  return lines.join(LINE_ENDING) + LINE_ENDING;
+}
+
+/** An all-day trigger is relative to midnight, whereas `minutesBefore` is relative to 08:00. */
+function listAlarmLines(minutesBefore: number, { time }: Entry): string[] {
+  const offsetMinutes = (time ? 0 : ALL_DAY_START_MINUTE) - minutesBefore;
+  const trigger = serializeProperty(buildDurationProperty('trigger', offsetMinutes * MINUTE_MS));
+  return ['BEGIN:VALARM', 'ACTION:DISPLAY', 'DESCRIPTION:Reminder', trigger, 'END:VALARM'];
 }
 
 export function serializeEntry(entry: Entry, nowMs: number): string {
@@ -82,7 +88,8 @@ export function serializeEntry(entry: Entry, nowMs: number): string {
   if (entry.eventJson) {
     properties.push(buildTextProperty(EVENT_PROPERTY_NAME, entry.eventJson));
   }
-  return serializeComponent(['vevent', properties, reminders.map(minutes => buildAlarm(minutes, entry))]);
+  const alarmLines = reminders.flatMap(minutesBefore => listAlarmLines(minutesBefore, entry));
+  return joinLines(['BEGIN:VEVENT', ...properties.map(serializeProperty), ...alarmLines, 'END:VEVENT']);
 }
 
 /** Wraps components that were serialized one at a time, which lets a long export be suspended. */
@@ -94,5 +101,5 @@ export function serializeCalendar(name: string, componentTexts: string[]): strin
     'CALSCALE:GREGORIAN',
     `X-WR-CALNAME:${name}`,
   ];
-  return `${headerLines.join(LINE_ENDING)}${LINE_ENDING}${componentTexts.join('')}END:VCALENDAR${LINE_ENDING}`;
+  return joinLines(headerLines) + componentTexts.join('') + joinLines(['END:VCALENDAR']);
 }
