@@ -45,6 +45,11 @@ defineScene('transfer-import-roj', { settings: { nameScript: 'gujarati' } }, asy
   await page.getByRole('switch', { name: 'Add the Roj birthday' }).click();
 });
 
+defineScene('transfer-import-uncertain-year', {}, async page => {
+  await importCalendar(page, CALENDAR_TEXT.replaceAll('196408', '202408'));
+  await page.getByRole('switch', { name: 'Add the Roj birthday' }).click();
+});
+
 defineScene('transfer-import-changes', {}, async page => {
   await importCalendar(page);
   await selectOption(page, /^With changes/);

@@ -20,7 +20,7 @@ const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   zipArchive: 'This is a zip file. Tap it in your Files app to unpack it, then choose the file inside.',
   unreadable: 'This file could not be read. Choose an .ics or .json file that has finished downloading.',
   notCalendar:
-    'This is not a calendar file that Divo can read. Choose an .ics file, just as your calendar app exported it.',
+    'This is not a calendar file that Divo can read. Choose an .ics file, just as your calendar app exported it. For a Divo backup, use “Restore a backup”.',
   damagedCalendar: 'This calendar file is damaged or incomplete. Export it again from your calendar app.',
   emptyCalendar: 'This calendar file has no events in it.',
   notBackup: 'This is not a backup as Divo saved it. Choose a file whose name begins with “divo-backup”.',
