@@ -1,0 +1,93 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createFakeStorage } from '../../../dev/fakes/fakeStorage';
+import { createDeviceStorage } from './deviceStorage';
+
+jest.mock('@react-native-async-storage/async-storage', () => ({ createAsyncStorage: jest.fn() }));
+
+const KEYS = Array.from({ length: 2000 }, (_, index) => `event:${index}`);
+const ENTRIES = Object.fromEntries(KEYS.map(key => [key, `value of ${key}`]));
+
+let database;
+let remainingWriteCount;
+
+/** Applies the limit of SQLite before Android 12. */
+function assertVariableCount(keys) {
+  if (keys.length > 999) {
+    throw new Error('too many SQL variables');
+  }
+}
+
+beforeEach(() => {
+  database = createFakeStorage();
+  remainingWriteCount = Infinity;
+  createAsyncStorage.mockReturnValue({
+    getAllKeys: database.getAllKeys,
+    async getMany(keys) {
+      assertVariableCount(keys);
+      return database.getMany(keys);
+    },
+    async setMany(entries) {
+      assertVariableCount(Object.keys(entries));
+      if (remainingWriteCount === 0) {
+        throw new Error('database or disk is full');
+      }
+      remainingWriteCount -= 1;
+      await database.setMany(entries);
+    },
+    async removeMany(keys) {
+      assertVariableCount(keys);
+      await database.removeMany(keys);
+    },
+  });
+});
+
+test('reads more keys than one SQL statement accepts', async () => {
+  await database.setMany(ENTRIES);
+
+  expect(await createDeviceStorage().getMany(KEYS)).toEqual(ENTRIES);
+});
+
+test('removes more keys than one SQL statement accepts', async () => {
+  await database.setMany(ENTRIES);
+
+  await createDeviceStorage().removeMany(KEYS);
+
+  expect(database.entries.size).toBe(0);
+});
+
+test('lists only the written keys after a large write', async () => {
+  const storage = createDeviceStorage();
+
+  await storage.setMany(ENTRIES);
+
+  expect(await storage.getAllKeys()).toEqual(KEYS);
+});
+
+test('keeps a value that is written after a large write', async () => {
+  const storage = createDeviceStorage();
+  await storage.setMany(ENTRIES);
+
+  await storage.setMany({ 'event:7': 'edited' });
+
+  expect(await createDeviceStorage().getMany(['event:7'])).toEqual({ 'event:7': 'edited' });
+});
+
+describe('when a large write is interrupted after its commit', () => {
+  let storage;
+
+  beforeEach(async () => {
+    storage = createDeviceStorage();
+    remainingWriteCount = 3;
+    await storage.setMany(ENTRIES);
+    await expect(storage.getAllKeys()).rejects.toThrow('disk is full');
+    remainingWriteCount = Infinity;
+  });
+
+  test('the next operation completes it', async () => {
+    expect(await storage.getMany(KEYS)).toEqual(ENTRIES);
+  });
+
+  test('the next launch completes it', async () => {
+    expect(await createDeviceStorage().getMany(KEYS)).toEqual(ENTRIES);
+  });
+});
