@@ -9,7 +9,7 @@ jest.mock('@react-native-community/geolocation', () => ({
 
 afterEach(() => jest.restoreAllMocks());
 
-test('reads a low-accuracy position with a 15 s timeout', async () => {
+test('reads a low-accuracy position with a timeout that allows for the iOS prompt', async () => {
   Geolocation.getCurrentPosition.mockImplementation(onSuccess =>
     onSuccess({ coords: { latitude: 19, longitude: 73 } }),
   );
@@ -20,7 +20,7 @@ test('reads a low-accuracy position with a 15 s timeout', async () => {
   });
   expect(Geolocation.getCurrentPosition.mock.lastCall[2]).toMatchObject({
     enableHighAccuracy: false,
-    timeout: 15_000,
+    timeout: 60_000,
   });
 });
 

@@ -2,7 +2,12 @@ import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { LocationResult, LocationService } from '../location';
 
-const POSITION_OPTIONS = { enableHighAccuracy: false, timeout: 15_000, maximumAge: 600_000 };
+const POSITION_OPTIONS = {
+  enableHighAccuracy: false,
+  // On iOS the timeout also runs while the user reads the permission prompt.
+  timeout: Platform.OS === 'ios' ? 60_000 : 15_000,
+  maximumAge: 600_000,
+};
 
 function readPosition(): Promise<LocationResult> {
   Geolocation.setRNConfiguration({
