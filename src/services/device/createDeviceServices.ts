@@ -4,6 +4,7 @@ import { createDeviceAccountServices } from './deviceAccount';
 import { createDeviceBackgroundScheduler } from './deviceBackgroundScheduler';
 import { createDeviceDateTimePicker } from './deviceDateTimePicker';
 import { createDeviceFileExchange } from './deviceFileExchange';
+import { createDeviceLinks } from './deviceLinks';
 import { deviceLocation } from './deviceLocation';
 import { createDeviceStorage } from './deviceStorage';
 import {
@@ -11,7 +12,6 @@ import {
   deviceClock,
   deviceDisplay,
   deviceHaptics,
-  deviceLinks,
   deviceNetwork,
   deviceSettings,
   deviceSharing,
@@ -31,7 +31,7 @@ export function createDeviceServices(): Services {
     display: deviceDisplay,
     fileExchange: createDeviceFileExchange(),
     haptics: deviceHaptics,
-    links: deviceLinks,
+    links: createDeviceLinks(),
     location: deviceLocation,
     network: deviceNetwork,
     pushGateway: createNotifeePushGateway(),

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Appearance, AppState, Linking, Share } from 'react-native';
+import { Appearance, AppState, Share } from 'react-native';
 import BackgroundTimer from 'react-native-background-timer';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
@@ -11,7 +11,6 @@ import type {
   DeviceSettings,
   Display,
   Haptics,
-  LinkService,
   NetworkStatus,
   Sharing,
   Splash,
@@ -47,14 +46,6 @@ export const deviceNetwork: NetworkStatus = {
     // The default reachability check would poll a third-party URL.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     return NetInfo.addEventListener(state => listener(state.isConnected !== false));
-  },
-};
-
-export const deviceLinks: LinkService = {
-  subscribe(listener) {
-    Linking.getInitialURL().then(url => url && listener(url), console.error);
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
-    return () => subscription.remove();
   },
 };
 
