@@ -1,9 +1,10 @@
+import { RENEWAL_NOTICE_ID } from '../../src/features/reminders/notificationContent';
 import { planReminders } from '../../src/features/reminders/planReminders';
 import { DEFAULT_SETTINGS } from '../../src/features/settings/settingsSchema';
 import { computeSunTimes } from '../../src/features/times/sunTimes';
 
 /** Returns the notifications that a phone with none pending or delivered would schedule. */
-export function buildPlan({
+export function buildPlanWithNotice({
   now = '2024-08-15T10:00+05:30',
   timeZone = 'Asia/Kolkata',
   settings,
@@ -19,6 +20,14 @@ export function buildPlan({
   };
   return planReminders(context, { inFlight: [], pendingReminderIds: new Set(), deliveredReminders: [] })
     .upcoming;
+}
+
+export function omitRenewalNotice(notifications) {
+  return notifications.filter(({ id }) => id !== RENEWAL_NOTICE_ID);
+}
+
+export function buildPlan(options) {
+  return omitRenewalNotice(buildPlanWithNotice(options));
 }
 
 export function buildFestivalSettings(festivalId, minutesBefore = 0) {

@@ -1,5 +1,6 @@
-import type { DateRange } from '../../types/calendar';
+import type { DateRange, IsoDate } from '../../types/calendar';
 import type { EventContent, EventOccurrence } from '../../types/event';
+import type { Settings } from '../../types/settings';
 import type { Interval } from '../../types/times';
 import type { Occurrence } from '../agenda/occurrences';
 import { getOccurrenceKey } from '../agenda/occurrenceText';
@@ -82,26 +83,36 @@ function listEventReminders({ events, timeZone }: ReminderContext, interval: Int
   );
 }
 
+function listFestivalSubscriptions(settings: Settings) {
+  const templeReminders = settings.followedTempleIds.map(festivalId => ({
+    festivalId,
+    minutesBefore: settings.defaultReminderMinutes,
+  }));
+  return [...settings.festivalReminders.filter(({ enabled }) => enabled), ...templeReminders].flatMap(
+    ({ festivalId, minutesBefore }) => {
+      const rule = findFestivalRule(festivalId, settings);
+      return rule ? [{ rule, minutesBefore }] : [];
+    },
+  );
+}
+
 function listFestivalReminders(
   { settings, timeZone }: ReminderContext,
   interval: Interval,
 ): OccurrenceReminder[] {
-  const subscriptions = [
-    ...settings.festivalReminders.filter(({ enabled }) => enabled),
-    ...settings.followedTempleIds.map(festivalId => ({
-      festivalId,
-      minutesBefore: settings.defaultReminderMinutes,
-    })),
-  ];
-  return subscriptions.flatMap(({ festivalId, minutesBefore }) => {
-    const rule = findFestivalRule(festivalId, settings);
-    if (!rule) {
-      return [];
-    }
-    return listFestivalStartDates(rule, getOccurrenceRange(interval, minutesBefore), settings.reckoning).map(
-      date => buildReminder({ kind: 'festival', date, rule, dayNumber: 1 }, minutesBefore, timeZone),
-    );
-  });
+  return listFestivalSubscriptions(settings).flatMap(({ rule, minutesBefore }) =>
+    listFestivalStartDates(rule, getOccurrenceRange(interval, minutesBefore), settings.reckoning).map(date =>
+      buildReminder({ kind: 'festival', date, rule, dayNumber: 1 }, minutesBefore, timeZone),
+    ),
+  );
+}
+
+/** Returns whether an event or festival that has a reminder occurs after `date`. */
+export function hasRemindersAfter({ events, settings }: ReminderContext, date: IsoDate): boolean {
+  return (
+    listFestivalSubscriptions(settings).length > 0 ||
+    events.some(event => event.reminders.length > 0 && (event.repeat !== 'none' || event.date > date))
+  );
 }
 
 /** Lists, in no order, the event and festival reminders that fire in `interval`. */

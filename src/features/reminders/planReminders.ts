@@ -1,8 +1,11 @@
 import type { ScheduledNotification } from '../../types/notification';
 import { DAY_MS, MINUTE_MS } from '../calendar/durations';
+import { addDays } from '../calendar/isoDate';
+import { convertToInstantMs, getLocalDate } from '../calendar/timeZone';
 import type { DeliveryState } from './deliveryState';
 import { listGahAlerts } from './gahAlerts';
-import { listOccurrenceReminders } from './occurrenceReminders';
+import { ALL_DAY_START_MINUTE } from './leadTimes';
+import { hasRemindersAfter, listOccurrenceReminders } from './occurrenceReminders';
 import {
   compareByFireTime,
   LOOKAHEAD_DAYS,
@@ -57,6 +60,15 @@ function listSoonestReminders(
   }
 }
 
+/** Returns 08:00 on the last full day of the lookahead, or Infinity when no reminder follows that day. */
+function computeExpiryMs(context: ReminderContext): number {
+  const { nowMs, timeZone } = context;
+  const lastDate = addDays(getLocalDate(nowMs, timeZone), LOOKAHEAD_DAYS - 1);
+  return hasRemindersAfter(context, lastDate)
+    ? convertToInstantMs(lastDate, ALL_DAY_START_MINUTE, timeZone)
+    : Infinity;
+}
+
 /** Decides which notifications should be pending. */
 export function planReminders(context: ReminderContext, delivery: DeliveryState): ReminderPlan {
   const { nowMs } = context;
@@ -79,6 +91,7 @@ export function planReminders(context: ReminderContext, delivery: DeliveryState)
   const candidates = {
     reminders: [...overdueReminders, ...reminders.filter(isUpcoming)].sort(compareByFireTime),
     gahAlerts: gahAlerts.filter(isUpcoming),
+    expiryMs: computeExpiryMs(context),
   };
   const upcoming = allocateSlots(candidates, MAX_PENDING_COUNT - inFlight.length, context);
   return { inFlight, upcoming: upcoming.sort(compareByFireTime) };

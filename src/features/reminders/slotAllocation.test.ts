@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
-import { buildPlan, expectFireTimes } from '../../../tests/support/reminderPlan';
+import {
+  buildFestivalSettings,
+  buildPlan,
+  buildPlanWithNotice,
+  expectFireTimes,
+} from '../../../tests/support/reminderPlan';
 import { GAH_IDS } from '../../types/times';
 import { formatMinuteOfDay } from '../calendar/clockTime';
 import { MINUTE_MS } from '../calendar/durations';
@@ -25,16 +30,37 @@ function buildEvents(eventCount, getOverrides = () => ({})) {
 }
 
 test('adds no notice when exactly 50 reminders exist', () => {
-  const plan = buildPlan({ events: buildEvents(50) });
+  const plan = buildPlanWithNotice({ events: buildEvents(50) });
 
   expect(plan).toHaveLength(50);
   expect(plan.filter(isNotice)).toEqual([]);
 });
 
 test('puts the notice 24 hours before the first omitted reminder', () => {
-  const plan = buildPlan({ events: buildEvents(51) });
+  const plan = buildPlanWithNotice({ events: buildEvents(51) });
 
   expect(listReminderIds(plan)).toHaveLength(49);
+  expectFireTimes(plan.filter(isNotice), ['2024-10-19T08:00+05:30']);
+});
+
+test.each([
+  ['a yearly event', { events: [buildEvent({ reminders: [0] })] }],
+  ['an event in three years', { events: buildEvents(1, () => ({ date: '2027-08-15' })) }],
+  ['a festival', { settings: buildFestivalSettings('navroze') }],
+])('puts the notice on the last full day of the lookahead for %s', (_, options) => {
+  expectFireTimes(buildPlanWithNotice(options).filter(isNotice), ['2025-08-15T08:00+05:30']);
+});
+
+test('adds no notice for a yearly event that has no reminder', () => {
+  expect(buildPlanWithNotice({ events: [buildEvent({ reminders: [] })] })).toEqual([]);
+});
+
+test('keeps a slot for the notice when 50 reminders precede one beyond the lookahead', () => {
+  const events = [...buildEvents(50), ...buildEvents(1, () => ({ date: '2027-08-15' }))];
+
+  const plan = buildPlanWithNotice({ events });
+
+  expect(plan).toHaveLength(50);
   expectFireTimes(plan.filter(isNotice), ['2024-10-19T08:00+05:30']);
 });
 
@@ -42,20 +68,20 @@ test.each([
   [100, 20],
   [10, 39],
 ])('leaves, beside %i reminders, %i slots for Gah alerts', (eventCount, expectedAlertCount) => {
-  const plan = buildPlan({ settings: ALL_GAH_ALERTS, events: buildEvents(eventCount) });
+  const plan = buildPlanWithNotice({ settings: ALL_GAH_ALERTS, events: buildEvents(eventCount) });
 
   expect(plan).toHaveLength(50);
   expect(plan.filter(isGahAlert)).toHaveLength(expectedAlertCount);
 });
 
 test('puts the notice just after the last Gah alert when that comes first', () => {
-  const plan = buildPlan({ settings: ALL_GAH_ALERTS, events: buildEvents(100) });
+  const plan = buildPlanWithNotice({ settings: ALL_GAH_ALERTS, events: buildEvents(100) });
 
   expectFireTimes(plan.filter(isNotice), [plan.findLast(isGahAlert).fireAtMs + MINUTE_MS]);
 });
 
 test('puts the reminders of one instant that do not fit into a summary', () => {
-  const plan = buildPlan({ events: buildEvents(60, () => ({ date: '2024-09-01' })) });
+  const plan = buildPlanWithNotice({ events: buildEvents(60, () => ({ date: '2024-09-01' })) });
 
   expect(listReminderIds(plan)).toHaveLength(60);
   expect(plan.at(-1).payload).toMatchObject({
@@ -66,14 +92,16 @@ test('puts the reminders of one instant that do not fit into a summary', () => {
 });
 
 test('keeps a slot for tomorrow morning when 60 reminders are due this evening', () => {
-  const plan = buildPlan({ events: buildEvents(60, () => ({ date: '2024-08-16', reminders: [780, 0] })) });
+  const plan = buildPlanWithNotice({
+    events: buildEvents(60, () => ({ date: '2024-08-16', reminders: [780, 0] })),
+  });
 
   expect(plan.length).toBeLessThanOrEqual(50);
   expect(listReminderIds(plan)).toHaveLength(120);
 });
 
 test('adds a notice for a distant reminder that follows a summary', () => {
-  const plan = buildPlan({
+  const plan = buildPlanWithNotice({
     events: buildEvents(600, index => ({ date: index === 0 ? '2025-08-01' : '2024-08-20' })),
   });
 
@@ -86,7 +114,10 @@ test('puts the notice after the last reminder when the first omitted one is less
     time: formatMinuteOfDay(12 * 60 + index * 10, '24h'),
   }));
 
-  expectFireTimes(buildPlan({ events }).slice(-2), ['2024-08-15T20:00+05:30', '2024-08-15T20:01+05:30']);
+  expectFireTimes(buildPlanWithNotice({ events }).slice(-2), [
+    '2024-08-15T20:00+05:30',
+    '2024-08-15T20:01+05:30',
+  ]);
 });
 
 test('keeps a prefix of the reminders that the events have when each is planned alone', () => {
@@ -100,13 +131,16 @@ test('keeps a prefix of the reminders that the events have when each is planned 
   const property = fc.property(inputs, ({ eventCount, ...options }) => {
     const events = buildSampleEvents(eventCount);
 
-    const plan = buildPlan({ ...options, events });
+    const plan = buildPlanWithNotice({ ...options, events });
 
     const allNotifications = events.flatMap(event => buildPlan({ ...options, events: [event] }));
     const lastFireAtMs = plan.findLast(notification => !isNotice(notification)).fireAtMs;
     const expectedNotifications = allNotifications.filter(({ fireAtMs }) => fireAtMs <= lastFireAtMs);
     expect(listReminderIds(plan)).toEqual(listReminderIds(expectedNotifications));
-    expect(plan.some(isNotice)).toBe(expectedNotifications.length < allNotifications.length);
+    const omittedTimesMs = allNotifications
+      .map(({ fireAtMs }) => fireAtMs)
+      .filter(fireAtMs => fireAtMs > lastFireAtMs);
+    expect(plan.find(isNotice)?.fireAtMs ?? Infinity).toBeLessThanOrEqual(Math.min(...omittedTimesMs));
   });
 
   fc.assert(property, { seed: 1394, numRuns: 40 });

@@ -14,8 +14,8 @@ const GAH_SLOT_COUNT = 20;
 /** Each instant this near gets a slot before any gets a second, because the app may not run again in time. */
 export const RESERVED_PERIOD_MS = 2 * DAY_MS;
 
-/** Both lists are in order of `fireAtMs`. */
-type Candidates = { reminders: OccurrenceReminder[]; gahAlerts: GahAlert[] };
+/** Both lists are in order of `fireAtMs`, and may be incomplete after `expiryMs`. */
+type Candidates = { reminders: OccurrenceReminder[]; gahAlerts: GahAlert[]; expiryMs: number };
 
 /** `renewAtMs` is the time for the renewal notice, or Infinity when nothing is omitted. */
 type Allocation = { notifications: ScheduledNotification[]; renewAtMs: number };
@@ -73,20 +73,21 @@ function allocateGahAlerts(alerts: GahAlert[], slotCount: number, context: Remin
 
 /** Builds at most `slotCount` notifications for the soonest candidates, with a renewal notice if any is omitted. */
 export function allocateSlots(
-  { reminders, gahAlerts }: Candidates,
+  { reminders, gahAlerts, expiryMs }: Candidates,
   slotCount: number,
   context: ReminderContext,
 ): ScheduledNotification[] {
   if (slotCount <= 0) {
     return [];
   }
-  const contentSlotCount = reminders.length + gahAlerts.length > slotCount ? slotCount - 1 : slotCount;
+  const needsNoticeSlot = expiryMs !== Infinity || reminders.length + gahAlerts.length > slotCount;
+  const contentSlotCount = needsNoticeSlot ? slotCount - 1 : slotCount;
   const reminderSlotCount = contentSlotCount - Math.min(gahAlerts.length, GAH_SLOT_COUNT);
   const reminderAllocation = allocateReminders(reminders, reminderSlotCount, context);
   const gahSlotCount = contentSlotCount - reminderAllocation.notifications.length;
   const gahAllocation = allocateGahAlerts(gahAlerts, gahSlotCount, context);
 
   const notifications = [...reminderAllocation.notifications, ...gahAllocation.notifications];
-  const renewAtMs = Math.min(reminderAllocation.renewAtMs, gahAllocation.renewAtMs);
+  const renewAtMs = Math.min(reminderAllocation.renewAtMs, gahAllocation.renewAtMs, expiryMs);
   return renewAtMs === Infinity ? notifications : [...notifications, buildRenewalNotice(renewAtMs)];
 }
