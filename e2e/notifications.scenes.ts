@@ -40,7 +40,7 @@ defineScene('notifications-denied', options, async page => {
 });
 
 defineScene('notifications-restrictions', options, async page => {
-  await setSystemState(page, { restrictions: ['exactAlarms', 'battery', 'powerManager'] });
+  await setSystemState(page, { restrictions: ['exactAlarms', 'battery', 'powerManager', 'hibernation'] });
   await openEndOfScreen(page);
 });
 

@@ -2,7 +2,8 @@ import type { NotificationPayload, NotificationPermission } from '../types/notif
 import type { Unsubscribe } from './system';
 
 /** An Android setting that can block or delay a reminder although permission is granted. */
-export type DeliveryRestriction = 'reminderChannel' | 'exactAlarms' | 'battery' | 'powerManager';
+export type DeliveryRestriction =
+  'reminderChannel' | 'exactAlarms' | 'battery' | 'powerManager' | 'hibernation';
 
 export type SystemSettingsPage = 'notifications' | DeliveryRestriction;
 

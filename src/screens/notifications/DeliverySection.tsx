@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useStore } from 'zustand';
 import { Button } from '../../components/atoms/Button';
@@ -30,6 +31,13 @@ const RESTRICTION_NOTICES = [
     icon: Smartphone,
     message: 'This make of phone can put apps to sleep. Check that Divo is allowed to start by itself.',
     label: 'Power settings',
+  },
+  {
+    restriction: 'hibernation',
+    icon: CirclePause,
+    message:
+      'Android stops reminders if Divo is not opened for a few months. Check that the switch for unused apps is off.',
+    label: 'App settings',
   },
 ] as const;
 

@@ -2,7 +2,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/atoms/AppText';
-import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
@@ -18,10 +17,9 @@ import { PermissionNotice } from './PermissionNotice';
 import { UpcomingSection } from './UpcomingSection';
 
 export function NotificationsScreen() {
-  const { reminders, runTasks } = useRuntime();
+  const { reminders } = useRuntime();
   const isEnabled = useSetting('notificationsEnabled');
   const isGranted = useStore(reminders.permissionStore, state => state.permission === 'granted');
-  const hasFailed = useStore(reminders.lastRunStore, state => state.hasFailed);
   const hourFormat = useHourFormat();
   const updateSettings = useUpdateSettings();
   const canNotify = isEnabled && isGranted;
@@ -35,13 +33,6 @@ export function NotificationsScreen() {
           onChange={notificationsEnabled => void updateSettings({ notificationsEnabled })}
         />
         <PermissionNotice />
-        {hasFailed && (
-          <Notice
-            isError
-            message="Some reminders may not be set. Check that your phone has free space."
-            action={{ label: 'Try again', onPress: () => void runTasks('dataChange') }}
-          />
-        )}
         <Section title="Events and festivals">
           <AppText variant="secondary" color="textSecondary">
             For new reminders and followed fire temples.

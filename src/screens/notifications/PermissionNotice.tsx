@@ -7,9 +7,11 @@ import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 /** Says why no reminder can arrive and offers the fix. Renders nothing while reminders can arrive. */
 export function PermissionNotice() {
-  const { permissionStore, requestPermission } = useRuntime().reminders;
+  const { reminders, runTasks } = useRuntime();
+  const { permissionStore, lastRunStore, requestPermission } = reminders;
   const permission = useStore(permissionStore, state => state.permission);
   const isChannelBlocked = useStore(permissionStore, state => state.restrictions.includes('reminderChannel'));
+  const hasFailed = useStore(lastRunStore, state => state.hasFailed);
   const isEnabled = useSetting('notificationsEnabled');
   const updateSettings = useUpdateSettings();
   const openSystemSettings = useOpenSystemSettings();
@@ -39,11 +41,20 @@ export function PermissionNotice() {
     return (
       <Notice
         icon={BellOff}
-        message="Notifications are turned off in your phone’s settings, so Divo cannot remind you."
+        message="Divo cannot remind you. Turn on notifications in your phone’s settings, then come back here."
         action={{
           label: 'Open settings',
           onPress: () => openSystemSettings(permission === 'denied' ? 'notifications' : 'reminderChannel'),
         }}
+      />
+    );
+  }
+  if (hasFailed) {
+    return (
+      <Notice
+        isError
+        message="Some reminders may not be set. Check that your phone has free space."
+        action={{ label: 'Try again', onPress: () => void runTasks('dataChange') }}
       />
     );
   }

@@ -141,7 +141,7 @@ describe('system settings', () => {
   });
 
   test.each(['android', 'ios'])('lists no restriction on an unrestricted %s phone', async platform => {
-    expect(await createGateway(platform).gateway.listRestrictions()).toEqual([]);
+    expect(await createGateway(platform, 30).gateway.listRestrictions()).toEqual([]);
   });
 
   test('lists each Android restriction', async () => {
@@ -158,6 +158,7 @@ describe('system settings', () => {
       'exactAlarms',
       'battery',
       'powerManager',
+      'hibernation',
     ]);
   });
 
@@ -175,10 +176,13 @@ describe('system settings', () => {
     expect(native[expectedMethod].mock.calls).toEqual([expectedArguments]);
   });
 
-  test('opens the settings of the app on iOS', async () => {
-    const { gateway, Linking } = createGateway('ios');
+  test.each([
+    ['ios', 'notifications'],
+    ['android', 'hibernation'],
+  ])('opens the settings of the app on %s for %s', async (platform, page) => {
+    const { gateway, Linking } = createGateway(platform);
 
-    await gateway.openSettings('notifications');
+    await gateway.openSettings(page);
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });

@@ -17,6 +17,7 @@ import { startTapListener } from './notifeeTaps';
 /** notifee throws for a timestamp that is not in the future, and iOS truncates it to a second. */
 const MIN_TRIGGER_DELAY_MS = 5000;
 
+const FIRST_API_LEVEL_WITH_HIBERNATION = 31;
 const FIRST_API_LEVEL_WITH_PROMPT = 33;
 
 const CHANNEL_NAMES: Record<NotificationPayload['channel'], string> = {
@@ -98,6 +99,8 @@ async function listRestrictions(): Promise<DeliveryRestriction[]> {
     ['battery', await notifee.isBatteryOptimizationEnabled()],
     // Only the presence of a manufacturer's power manager can be read, not its setting for this app.
     ['powerManager', Boolean((await notifee.getPowerManagerInfo()).activity)],
+    // Android force-stops an app that is unused for a few months. notifee cannot read the exemption.
+    ['hibernation', Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITH_HIBERNATION],
   ];
   return checks.filter(([, isRestricted]) => isRestricted).map(([restriction]) => restriction);
 }
@@ -115,6 +118,8 @@ function openSettings(page: SystemSettingsPage): Promise<void> {
       return notifee.openBatteryOptimizationSettings();
     case 'powerManager':
       return notifee.openPowerManagerSettings();
+    case 'hibernation':
+      return Linking.openSettings();
   }
 }
 
