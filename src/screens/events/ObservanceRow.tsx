@@ -14,6 +14,7 @@ import { parseEventContent } from '../../features/events/eventSchema';
 import { getObservanceName } from '../../features/events/observanceNames';
 import type { Observance } from '../../features/events/remembrance';
 import { getTimeOfDayNote, setObservanceDate } from '../../features/events/remembranceSchedule';
+import { findCalendarEvent } from '../../features/sync/replica';
 import { joinDetails } from '../../features/text';
 import { useToday } from '../../hooks/useClock';
 import { useSetting } from '../../hooks/useSettings';
@@ -29,7 +30,9 @@ function useSaveObservanceDate(event: EventContent, observance: Observance) {
   const [error, setError] = useState<string | null>(null);
 
   async function saveDate(date: IsoDate): Promise<void> {
-    const changedEvent = setObservanceDate(event, observance, date);
+    // Sync can replace `event` while Android's picker dialog holds this callback.
+    const storedEvent = findCalendarEvent(eventStore.getState(), event.id) ?? event;
+    const changedEvent = setObservanceDate(storedEvent, observance, date);
     if (date < event.date && date !== observance.customaryDate) {
       return setError(`Choose ${formatDate(event.date, 'long')} or a later date.`);
     }

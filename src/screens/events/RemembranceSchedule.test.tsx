@@ -96,6 +96,20 @@ describe('changing a date', () => {
     expect(fireTimesMs).not.toContain(Date.parse('2010-02-01T08:00:00+05:30'));
   });
 
+  test('keeps a change that arrives while the picker is open', async () => {
+    const { runtime, services } = await launchOnEvent(EVENT, OPTIONS);
+    jest.spyOn(services.dateTimePicker, 'open').mockImplementationOnce(async () => {
+      await runtime.eventStore.saveEvents([{ ...EVENT, notes: 'At the Agiary' }]);
+      return '2010-02-02';
+    });
+
+    await pressButton('Dasmu');
+
+    expect(getStoredEvents(runtime)).toMatchObject([
+      { notes: 'At the Agiary', observanceDateOverrides: { dasmu: '2010-02-02' } },
+    ]);
+  });
+
   test('can be undone', async () => {
     const { runtime } = await launchOnEvent(
       { ...EVENT, observanceDateOverrides: { dasmu: '2010-02-02' } },
