@@ -40,6 +40,12 @@ defineScene('editor-roj-error', { settings: { nameScript: 'gujarati' } }, async 
   await pressButton(page, 'Save');
 });
 
+defineScene('editor-date-removal', { events }, async page => {
+  await openEvent(page, BIRTHDAY);
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Enter by Roj and Mah');
+});
+
 defineScene('editor-discard', {}, async page => {
   await startEvent(page, 'Freny');
   await pressButton(page, 'Cancel');

@@ -1,7 +1,7 @@
 import type { IsoDate, ParsiDay } from '../../types/calendar';
 import { EVENT_REPEATS, type EventContent, type EventRepeat, type EventType } from '../../types/event';
 import type { Settings } from '../../types/settings';
-import { getDefaultReminders } from '../reminders/leadTimes';
+import { convertToTimedReminders, getDefaultReminders } from '../reminders/leadTimes';
 import { buildYearlessStart, computeParsiIndexes, convertToParsiIndexes, getEventParsiDay } from './eventDay';
 import { EVENT_DEFAULTS } from './eventSchema';
 import { isGregorianRepeat, isParsiRepeat } from './recurrence';
@@ -89,9 +89,11 @@ function deriveDateFields(base: EventContent, edits: EventEdits, today: IsoDate)
 export function applyEdits(base: EventContent, edits: EventEdits, today: IsoDate): EventContent {
   const { parsiDay, ...event } = { ...base, ...edits, ...deriveDateFields(base, edits, today) };
   const repeat = listRepeatChoices(event, base).includes(event.repeat) ? event.repeat : 'yearlyParsi';
+  const isTimeAdded = base.time === null && event.time !== null;
   return {
     ...event,
     repeat,
+    reminders: isTimeAdded ? convertToTimedReminders(event.reminders) : event.reminders,
     ...(isParsiRepeat(repeat) ? convertToParsiIndexes(getEventParsiDay(event)) : {}),
   };
 }

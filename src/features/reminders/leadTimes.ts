@@ -48,6 +48,11 @@ export function formatLeadTime(minutesBefore: number, timing: Timing): string {
   return `${formatCount(minutesBefore / unit.minutes, unit.name)} before`;
 }
 
+/** Replaces "The evening before", which is 03:00 when it counts back from an event at 16:00. */
+export function convertToTimedReminders(reminders: number[]): number[] {
+  return [...new Set(reminders.map(minutes => (minutes === EVENING_BEFORE_MINUTES ? DAY_MINUTES : minutes)))];
+}
+
 /** Returns the reminders of a new event. A remembrance has one a week ahead, to book prayers. */
 export function getDefaultReminders(
   { type, time }: Pick<EventContent, 'type' | 'time'>,

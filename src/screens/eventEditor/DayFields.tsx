@@ -2,6 +2,8 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { Button } from '../../components/atoms/Button';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Field } from '../../components/molecules/Field';
+import { Notice } from '../../components/molecules/Notice';
+import { formatDate } from '../../features/calendar/dateFormat';
 import { getEventParsiDay } from '../../features/events/eventDay';
 import { isEnteredByRoj } from '../../features/events/eventEdits';
 import { useSetting } from '../../hooks/useSettings';
@@ -59,7 +61,7 @@ function SunriseField({ form: { event, base, errors, sunriseAnswer, editFields }
 
 /** The day of the event, entered by Gregorian date or by Roj and Mah. */
 export function DayFields({ form }: { form: EventForm }) {
-  const { event, base, errors, sunriseAnswer, editFields } = form;
+  const { event, base, storedEvent, errors, sunriseAnswer, editFields } = form;
   const appReckoning = useSetting('reckoning');
   const isByRoj = isEnteredByRoj(event);
   const usesOtherReckoning = [appReckoning, base.reckoning, event.reckoning].some(
@@ -81,6 +83,11 @@ export function DayFields({ form }: { form: EventForm }) {
           error={errors.date}
           value={event.date}
           onChange={date => editFields({ date })}
+        />
+      )}
+      {isByRoj && storedEvent?.isYearKnown && (
+        <Notice
+          message={`Saving keeps only the Roj and Mah, and removes the date, ${formatDate(storedEvent.date, 'long')}.`}
         />
       )}
       <EntryModeButton form={form} />

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
-import { getStoredEvents, launchOnEvent } from '../../../tests/support/eventActions';
+import { getStoredEvents, launchOnEvent, pickValue } from '../../../tests/support/eventActions';
 import { enterText, pressButton, runAndSettle } from '../../../tests/support/launchApp';
 
 const EVENT = buildEvent();
@@ -49,6 +49,34 @@ test('removes the zone with the time', async () => {
   await pressButton('Save');
 
   expect(getStoredEvents(runtime)).toMatchObject([{ time: null, timeZone: null }]);
+});
+
+test('turns "The evening before" into "1 day before" when a time is added', async () => {
+  const { runtime, services } = await startEditing(buildEvent({ reminders: [780, 0] }));
+
+  await pickValue(services, 'Time: All day', '16:00');
+  await pressButton('Save');
+
+  expect(getStoredEvents(runtime)).toMatchObject([{ reminders: [1440, 0] }]);
+});
+
+test('names the stored date that entry by Roj and Mah removes', async () => {
+  await startEditing(buildEvent({ date: '1980-07-16' }));
+
+  await pressButton('Enter by Roj and Mah');
+
+  expect(screen.getByText(/removes the date, 16 July 1980/)).toBeOnTheScreen();
+});
+
+test('says on the event that its reminder could not be scheduled', async () => {
+  const { services } = await startEditing(buildEvent({ reminders: [0] }));
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(services.pushGateway, 'schedule').mockRejectedValue(new Error('Simulated failure'));
+
+  await enterText('Title', 'Rustom Mama');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Some reminders may not be set/);
 });
 
 test('leaves without asking after a change is undone', async () => {

@@ -67,6 +67,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
   return {
     event,
     base: getBase(values),
+    storedEvent,
     errors: visibleErrors,
     sunriseAnswer: isSunriseAnswerMissing(event, values, storedEvent) ? null : event.isBeforeSunrise,
     hasChanges: JSON.stringify(event) !== JSON.stringify(buildResult({})),
