@@ -34,6 +34,22 @@ describe('a new event', () => {
     expect(editNewEvent({ ...choices, type: 'custom' })).toMatchObject(choices);
   });
 
+  test('keeps a given Roj and takes the next date when it was before sunrise', () => {
+    const initialValues = { date: '2010-01-23', rojIndex: 8, mahIndex: 6, gathaIndex: null };
+
+    expect(editNewEvent({ isBeforeSunrise: true }, initialValues)).toMatchObject({
+      date: '2010-01-24',
+      rojIndex: 8,
+    });
+  });
+
+  test('keeps a given date and takes the previous Roj when it was before sunrise', () => {
+    expect(editNewEvent({ isBeforeSunrise: true }, { date: '2010-01-23' })).toMatchObject({
+      date: '2010-01-23',
+      rojIndex: 7,
+    });
+  });
+
   test('keeps the repeat of its initial values', () => {
     expect(editNewEvent({ type: 'custom' }, { repeat: 'yearlyParsi' }).repeat).toBe('yearlyParsi');
   });

@@ -1,6 +1,7 @@
 import type { IsoDate, ParsiDay } from '../../types/calendar';
 import { EVENT_REPEATS, type EventContent, type EventRepeat, type EventType } from '../../types/event';
 import type { Settings } from '../../types/settings';
+import { addDays } from '../calendar/isoDate';
 import { convertToTimedReminders, getDefaultReminders } from '../reminders/leadTimes';
 import { buildYearlessStart, computeParsiIndexes, convertToParsiIndexes, getEventParsiDay } from './eventDay';
 import { EVENT_DEFAULTS } from './eventSchema';
@@ -46,6 +47,11 @@ export function buildNewEvent(options: NewEventOptions, edits: EventEdits): Even
     reminders: getDefaultReminders({ type, time }, defaultReminderMinutes),
     ...initialValues,
   };
+  const isDateFromRoj = event.isYearKnown && (event.rojIndex !== null || event.gathaIndex !== null);
+  if (isDateFromRoj && edits.isBeforeSunrise) {
+    // The user gave the Roj, so it stays. Its hours before sunrise are on the next date.
+    return { ...event, date: addDays(event.date, 1), isBeforeSunrise: true };
+  }
   return { ...event, ...convertToParsiIndexes(getEventParsiDay(event)) };
 }
 
