@@ -69,6 +69,11 @@ export function DayFields({ form }: { form: EventForm }) {
   );
   return (
     <>
+      {isByRoj && storedEvent?.isYearKnown && (
+        <Notice
+          message={`Saving keeps only the Roj and Mah, and removes the date, ${formatDate(storedEvent.date, 'long')}.`}
+        />
+      )}
       {isByRoj ? (
         <ParsiDayFields
           value={getEventParsiDay(event)}
@@ -83,11 +88,6 @@ export function DayFields({ form }: { form: EventForm }) {
           error={errors.date}
           value={event.date}
           onChange={date => editFields({ date })}
-        />
-      )}
-      {isByRoj && storedEvent?.isYearKnown && (
-        <Notice
-          message={`Saving keeps only the Roj and Mah, and removes the date, ${formatDate(storedEvent.date, 'long')}.`}
         />
       )}
       <EntryModeButton form={form} />
