@@ -14,10 +14,7 @@ test('acceptance check 2: Day Detail shows Vahishtoisht and Pateti on 2025-08-14
 });
 
 test('a swipe to the left shows the next month', async ({ page }) => {
-  await page.mouse.move(320, 380);
-  await page.mouse.down();
-  await page.mouse.move(100, 380, { steps: 8 });
-  await page.mouse.up();
+  await getButton(page, /^Friday, 8 August/).dragTo(getButton(page, /^Monday, 4 August/), { steps: 8 });
 
   await expect(getVisibleText(page, 'September 2025')).toBeVisible();
 });

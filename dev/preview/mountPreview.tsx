@@ -11,6 +11,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFileExchange } from './browserFileExchange';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewAccountServices } from './previewAccount';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 const CLOCK_STEP_MS = 50;
 
@@ -57,6 +58,7 @@ export async function mountPreview(): Promise<void> {
     await seedStorage(services, window.divoSeed);
   }
   advanceInRealTime(fakes.clock);
+  suppressClickAfterDrag();
 
   performance.mark('launch');
   const runtime = createAppRuntime(services);
