@@ -9,6 +9,7 @@ export type DayName = Name & { hyphenated?: string };
 export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Hormazd',
+    hyphenated: 'Hor-\nmazd',
     gujarati: 'હોરમઝદ',
     searchAliases: ['Hormuzd', 'Hormuz', 'Ohrmazd', 'Dadar Hormazd', 'Hormasd', 'Hormaz', 'Ahuramazda'],
   },
