@@ -37,12 +37,10 @@ function NavigatorTabBar({ state, navigation }: BottomTabBarProps) {
   return <TabBar tabs={tabs} />;
 }
 
+/** `freezeOnBlur` stays off: with two frozen tabs, React 19 can retry their Suspense boundaries endlessly. */
 export function Tabs() {
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      tabBar={props => <NavigatorTabBar {...props} />}
-    >
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <NavigatorTabBar {...props} />}>
       {TABS.map(({ name, getComponent }) => (
         <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}

@@ -63,8 +63,10 @@ export function createAppRuntime(services: Services) {
     });
     const stopAccount = account.start();
     core.quarantineStore.load().catch(console.error);
-    void runTasks('launch');
+    // React Native mounts a frame only after the pending microtasks, so the tasks start from a timer.
+    const launchTimerId = setTimeout(() => void runTasks('launch'), 0);
     return () => {
+      clearTimeout(launchTimerId);
       unsubscribe();
       stopTicker();
       stopAccount();

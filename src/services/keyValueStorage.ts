@@ -1,4 +1,4 @@
-/** The subset of AsyncStorage that Divo uses. Each call is one transaction, and rejects on failure. */
+/** The subset of AsyncStorage that Divo uses. `setMany` is atomic, and each call rejects on failure. */
 export type KeyValueStorage = {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;

@@ -3,5 +3,5 @@ import { useTheme } from '../../theme/useTheme';
 
 export function Spinner({ label }: { label: string }) {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label} size="large" color={colors.brand} />;
+  return <ActivityIndicator accessible accessibilityLabel={label} size="large" color={colors.brand} />;
 }

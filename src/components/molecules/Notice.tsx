@@ -21,7 +21,7 @@ export function Notice({ message, isError, icon = isError ? CircleAlert : Info, 
         {isError ? (
           <AlertText message={message} style={styles.message} />
         ) : (
-          <AppText aria-live="polite" variant="secondary" style={styles.message}>
+          <AppText accessibilityLiveRegion="polite" variant="secondary" style={styles.message}>
             {message}
           </AppText>
         )}

@@ -53,7 +53,7 @@ export function SyncSummary({
       <Row>
         <IconBadge icon={icon} color="accentFill" />
         <View style={styles.status}>
-          <AppText aria-live="polite" variant="bodyStrong" color="accentFill">
+          <AppText accessibilityLiveRegion="polite" variant="bodyStrong" color="accentFill">
             {label}
           </AppText>
           <AppText variant="secondary" color="onBrandFill">

@@ -39,7 +39,7 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
         style={styles.titleButton}
       >
         <Row>
-          <AppText aria-live="polite" variant="title" color="brand" style={styles.title}>
+          <AppText accessibilityLiveRegion="polite" variant="title" color="brand" style={styles.title}>
             {formatDate(date, 'monthAndYear')}
           </AppText>
           <Icon icon={ChevronDown} />
