@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { formatClockTime, type HourFormat } from '../features/calendar/clockTime';
-import { getLocalDate, isTimeZone } from '../features/calendar/timeZone';
+import { getLocalDate, selectKnownTimeZone } from '../features/calendar/timeZone';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { IsoDate } from '../types/calendar';
 import { useSetting } from './useSettings';
@@ -29,7 +29,7 @@ export function useHourFormat(): HourFormat {
 export function useDeviceTimeZone(): string {
   const city = useSetting('city');
   const timeZone = useStore(useRuntime().deviceStore, state => state.timeZone);
-  return isTimeZone(timeZone) ? timeZone : city.timeZone;
+  return selectKnownTimeZone(timeZone, city.timeZone);
 }
 
 /** Returns a function that formats an instant as the clock time in the selected city. */

@@ -1,3 +1,4 @@
+import { selectKnownTimeZone } from '../features/calendar/timeZone';
 import type { Services } from '../services/services';
 import { createDeviceStore } from './deviceStore';
 import { createEventStore } from './eventStore';
@@ -9,6 +10,11 @@ import { createSunTimesStore } from './sunTimesStore';
 
 /** The services and stores that every task and screen can use. */
 export type Core = ReturnType<typeof createCore>;
+
+/** Reads the phone's zone now, since `deviceStore` is not refreshed in the background. */
+export function readDeviceTimeZone({ services, settingsStore }: Core): string {
+  return selectKnownTimeZone(services.deviceSettings.getTimeZone(), settingsStore.getState().city.timeZone);
+}
 
 export function createCore(services: Services) {
   const recordStorage = createRecordStorage(services.storage);

@@ -7,7 +7,7 @@ import {
 import { buildEventCalendar } from '../features/transfer/icsExport/eventCalendar';
 import type { Job } from '../features/transfer/job';
 import type { TextFile } from '../services/fileExchange';
-import type { Core } from '../store/coreStores';
+import { readDeviceTimeZone, type Core } from '../store/coreStores';
 import { runJob, type JobControl } from './runJob';
 
 /** Each kind is also a part of the file's name. */
@@ -32,11 +32,10 @@ function createExportJob({ eventStore, settingsStore }: Core, kind: ExportKind, 
 }
 
 export async function buildExportFile(core: Core, kind: ExportKind, control: JobControl): Promise<TextFile> {
-  const { clock, deviceSettings } = core.services;
-  const nowMs = clock.getNowMs();
+  const nowMs = core.services.clock.getNowMs();
   const { extension, mimeType } = kind === 'backup' ? JSON_TYPE : ICS_TYPE;
   return {
-    name: `divo-${kind}-${getLocalDate(nowMs, deviceSettings.getTimeZone())}.${extension}`,
+    name: `divo-${kind}-${getLocalDate(nowMs, readDeviceTimeZone(core))}.${extension}`,
     mimeType,
     text: await runJob(createExportJob(core, kind, nowMs), control),
   };

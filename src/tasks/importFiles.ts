@@ -11,7 +11,7 @@ import { applyImportChoices, type ImportChoices } from '../features/transfer/ics
 import type { ImportPlan } from '../features/transfer/icsImport/importTypes';
 import { planImport } from '../features/transfer/icsImport/planImport';
 import type { PickedFile } from '../services/fileExchange';
-import type { Core } from '../store/coreStores';
+import { readDeviceTimeZone, type Core } from '../store/coreStores';
 import type { EventContent, PersonalEvent } from '../types/event';
 import { runJob, type JobControl } from './runJob';
 
@@ -36,7 +36,7 @@ function getStoredEventsById({ eventStore }: Core): Map<string, PersonalEvent> {
 
 export async function previewImport(core: Core, file: PickedFile, control: JobControl): Promise<ImportPlan> {
   const text = await readPickedFile(file);
-  const deviceTimeZone = core.services.deviceSettings.getTimeZone();
+  const deviceTimeZone = readDeviceTimeZone(core);
   const options = {
     existingEvents: core.eventStore.getState().events,
     today: getLocalDate(core.services.clock.getNowMs(), deviceTimeZone),

@@ -1,7 +1,7 @@
 import { computeDeliveryState } from '../features/reminders/deliveryState';
 import { planReminders, type ReminderPlan } from '../features/reminders/planReminders';
-import { selectKnownTimeZone, type ReminderContext } from '../features/reminders/reminder';
-import type { Core } from '../store/coreStores';
+import type { ReminderContext } from '../features/reminders/reminder';
+import { readDeviceTimeZone, type Core } from '../store/coreStores';
 import type { NotificationLogStore } from '../store/notificationLogStore';
 import type { NotificationPermissionStore } from '../store/notificationPermissionStore';
 import type { ScheduledNotification } from '../types/notification';
@@ -12,11 +12,12 @@ type Stores = { logStore: NotificationLogStore; permissionStore: NotificationPer
 const EMPTY_PLAN: ReminderPlan = { inFlight: [], upcoming: [] };
 
 /** Reads the clock and the zone from the services, because `deviceStore` is not refreshed in the background. */
-function readContext({ services, settingsStore, eventStore, sunTimesStore }: Core): ReminderContext {
+function readContext(core: Core): ReminderContext {
+  const { services, settingsStore, eventStore, sunTimesStore } = core;
   const settings = settingsStore.getState();
   return {
     nowMs: services.clock.getNowMs(),
-    timeZone: selectKnownTimeZone(services.deviceSettings.getTimeZone(), settings.city.timeZone),
+    timeZone: readDeviceTimeZone(core),
     hourFormat: services.deviceSettings.getHourFormat(),
     settings,
     events: eventStore.getState().events,

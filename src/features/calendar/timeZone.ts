@@ -84,6 +84,11 @@ export function isTimeZone(timeZone: string): boolean {
   }
 }
 
+/** A synced event, or the phone itself, can name a zone that this phone's `Intl` does not know. */
+export function selectKnownTimeZone(timeZone: string | null, fallbackTimeZone: string): string {
+  return timeZone !== null && isTimeZone(timeZone) ? timeZone : fallbackTimeZone;
+}
+
 export function getLocalDate(instantMs: number, timeZone: string): IsoDate {
   return convertFromEpochDay(Math.floor((instantMs + getUtcOffsetMs(instantMs, timeZone)) / DAY_MS));
 }

@@ -7,13 +7,13 @@ import { getOccurrenceKey } from '../agenda/occurrenceText';
 import { parseMinuteOfDay } from '../calendar/clockTime';
 import { DAY_MS, MINUTE_MS } from '../calendar/durations';
 import { convertFromEpochDay } from '../calendar/isoDate';
-import { convertToInstantMs } from '../calendar/timeZone';
+import { convertToInstantMs, selectKnownTimeZone } from '../calendar/timeZone';
 import { groupItems } from '../collections';
 import { listEventOccurrences } from '../events/recurrence';
 import { listFestivalStartDates } from '../festivals/festivalOccurrences';
 import { findFestivalRule } from '../festivals/festivalRules';
 import { ALL_DAY_START_MINUTE } from './leadTimes';
-import { selectKnownTimeZone, type OccurrenceReminder, type ReminderContext } from './reminder';
+import type { OccurrenceReminder, ReminderContext } from './reminder';
 
 /** Events are immutable, so a plan that follows a save expands only the saved event. */
 const expansionCache = new WeakMap<EventContent, { range: DateRange; occurrences: EventOccurrence[] }>();

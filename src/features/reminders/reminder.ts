@@ -5,7 +5,6 @@ import type { Gah } from '../../types/times';
 import type { Occurrence } from '../agenda/occurrences';
 import type { HourFormat } from '../calendar/clockTime';
 import { DAY_MS } from '../calendar/durations';
-import { isTimeZone } from '../calendar/timeZone';
 import type { ScheduleOptions } from '../times/daySchedule';
 
 export const LOOKAHEAD_DAYS = 366;
@@ -29,11 +28,6 @@ type ReminderTime = { id: string; fireAtMs: number };
 export type OccurrenceReminder = ReminderTime & { kind: 'occurrence'; occurrence: Occurrence };
 export type GahAlert = ReminderTime & { kind: 'gah'; gah: Gah; date: IsoDate };
 export type Reminder = OccurrenceReminder | GahAlert;
-
-/** A synced event, or the phone itself, can name a zone that this phone's `Intl` does not know. */
-export function selectKnownTimeZone(timeZone: string | null, fallbackTimeZone: string): string {
-  return timeZone !== null && isTimeZone(timeZone) ? timeZone : fallbackTimeZone;
-}
 
 /** Orders by time and then by id, so that a plan does not depend on the order of the events. */
 export function compareByFireTime(first: ReminderTime, second: ReminderTime): number {

@@ -10,10 +10,8 @@ import { formatDate } from '../../features/calendar/dateFormat';
 import { getLocalDate } from '../../features/calendar/timeZone';
 import { parseLink } from '../../features/links/appLinks';
 import { RENEWAL_NOTICE_ID } from '../../features/reminders/notificationContent';
-import { selectKnownTimeZone } from '../../features/reminders/reminder';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeviceTimeZone, useHourFormat, useNowMs } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { ScheduledNotification } from '../../types/notification';
 
@@ -22,7 +20,7 @@ const PAGE_ROW_COUNT = 10;
 
 function NotificationRow({ notification: { fireAtMs, payload } }: { notification: ScheduledNotification }) {
   const { navigate } = useAppNavigation();
-  const timeZone = selectKnownTimeZone(useDeviceTimeZone(), useSetting('city').timeZone);
+  const timeZone = useDeviceTimeZone();
   const hourFormat = useHourFormat();
   const dateText = formatDate(getLocalDate(fireAtMs, timeZone), 'short');
   const target = parseLink(payload.url);
