@@ -29,11 +29,13 @@ export function DetailHero({ caption, name, summary, nextRange }: Props) {
           role="heading"
           variant={isLongName ? 'heading' : 'title'}
           color="onBrandFill"
-          maxFontSizeMultiplier={isLongName ? 1.2 : 1}
+          maxFontSizeMultiplier={isLongName ? 1.4 : 1}
         >
           {name}
         </AppText>
-        <AppText color="onBrandFill">{summary}</AppText>
+        <AppText color="onBrandFill" maxFontSizeMultiplier={1.4}>
+          {summary}
+        </AppText>
       </View>
       <Row canWrap>
         <Pill label={formatCountdown(nextRange, today)} />

@@ -24,7 +24,7 @@ function GahDedicationRow({ gah }: { gah: Gah }) {
         gah.id === 'secondHavan' && getGahName(gah.id, nameScript),
         `Until ${formatTime(gah.endMs)}`,
       )}
-      trailing={<Pill label="Now" />}
+      status={<Pill label="Now" />}
     />
   );
 }
@@ -36,12 +36,12 @@ function DayInvocationRow({ day }: { day: NamedDay }) {
   const invocation = day.kind === 'roj' ? findRojInvocation(day.rojIndex) : undefined;
   const todayPill = <Pill label="Today" tone="neutral" />;
   return invocation ? (
-    <PrayerRow prayer={invocation} trailing={todayPill} />
+    <PrayerRow prayer={invocation} status={todayPill} />
   ) : (
     <ListRow
       title={formatNamedDay(day, nameScript)}
       subtitle="See this day’s prayers"
-      trailing={todayPill}
+      status={todayPill}
       onPress={() => navigation.navigate('RojDetail', { day })}
     />
   );

@@ -2,8 +2,8 @@ import { AppText, type AppTextProps } from '../../components/atoms/AppText';
 import { useSetting } from '../../hooks/useSettings';
 import { typography } from '../../theme/typography';
 
-/** The limit of `readerTextScale` multiplied by the system text size. */
-const MAX_COMBINED_TEXT_SCALE = 2;
+/** Body text at 200%. The system text size enlarges no further, so that sacred words rarely break across lines. */
+const MAX_SYSTEM_FONT_SIZE = 34;
 
 /** Text that follows the `readerTextScale` setting. */
 export function ReaderText({ variant = 'prayer', style, ...textProps }: AppTextProps) {
@@ -13,7 +13,7 @@ export function ReaderText({ variant = 'prayer', style, ...textProps }: AppTextP
     <AppText
       {...textProps}
       variant={variant}
-      maxFontSizeMultiplier={MAX_COMBINED_TEXT_SCALE / textScale}
+      maxFontSizeMultiplier={Math.max(1, MAX_SYSTEM_FONT_SIZE / (fontSize * textScale))}
       style={[{ fontSize: fontSize * textScale, lineHeight: lineHeight * textScale }, style]}
     />
   );
