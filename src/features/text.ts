@@ -8,7 +8,9 @@ export function formatOrdinal(count: number): string {
 
 /** Returns "1 event" or "1,200 events", for a `noun` with a regular plural. */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  // `toLocaleString` creates a platform formatter on each call, which is slow on Hermes.
+  const countText = count < 1000 ? String(count) : count.toLocaleString('en-US');
+  return `${countText} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Joins the non-empty `details` into one secondary line. */

@@ -1,9 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Spinner } from '../../components/atoms/Spinner';
 import { Prompt } from '../../components/molecules/Prompt';
 import { Section } from '../../components/molecules/Section';
+import { getAlmanacIndex } from '../../features/search/almanacIndex';
 import { searchEverything } from '../../features/search/search';
 import { buildSearchRows, type SearchRow } from '../../features/search/searchRows';
 import { formatCount } from '../../features/text';
@@ -12,6 +13,9 @@ import { NoResults } from './NoResults';
 import { SearchableList } from './SearchableList';
 import { SearchResultRow } from './SearchResultRow';
 import { useEventIndex } from './useEventIndex';
+
+/** The index is built after the screen's first frames, while the keyboard opens. */
+const INDEX_BUILD_DELAY_MS = 150;
 
 function EmptyState({ query }: { query: string }) {
   return query === '' ? (
@@ -34,6 +38,11 @@ export function SearchScreen() {
     [query, eventIndex],
   );
   const isAwaitingEvents = query !== '' && eventIndex === null;
+
+  useEffect(() => {
+    const timerId = setTimeout(getAlmanacIndex, INDEX_BUILD_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, []);
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);

@@ -34,7 +34,12 @@ export function SearchableList<Item>({ label, autoFocus, onQueryChange, ...listP
       <View style={styles.field}>
         <SearchField label={label} query={text} onChange={changeText} autoFocus={autoFocus} />
       </View>
-      <ListContent key={listKey} onScroll={() => (hasScrolledRef.current = true)} {...listProps} />
+      {/* A list that mounts empty adds its first rows in slow batches, so it is mounted again with them. */}
+      <ListContent
+        key={listProps.data?.length ? listKey : 'empty'}
+        onScroll={() => (hasScrolledRef.current = true)}
+        {...listProps}
+      />
     </>
   );
 }
