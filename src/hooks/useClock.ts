@@ -4,6 +4,7 @@ import { getLocalDate, selectKnownTimeZone } from '../features/calendar/timeZone
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { IsoDate } from '../types/calendar';
 import { useSetting } from './useSettings';
+import { useStoreWhileFocused } from './useStoreWhileFocused';
 
 /** Derives a value from the clock each minute, and renders only when its identity changes. */
 export function useClockValue<Value>(selectValue: (nowMs: number) => Value): Value {
@@ -12,7 +13,7 @@ export function useClockValue<Value>(selectValue: (nowMs: number) => Value): Val
 
 /** Renders every minute, so use it only in the component that shows the time. */
 export function useNowMs(): number {
-  return useClockValue(nowMs => nowMs);
+  return useStoreWhileFocused(useRuntime().deviceStore, state => state.nowMs);
 }
 
 /** Returns the Gregorian date in the selected city. */

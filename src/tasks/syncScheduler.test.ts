@@ -1,4 +1,4 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
+import { setImmediate as flushPromises, setTimeout as waitForTimers } from 'node:timers/promises';
 import { createFakeAccountServices } from '../../dev/fakes/fakeAccount';
 import { buildEvent } from '../../dev/sampleEvents';
 import {
@@ -15,6 +15,7 @@ async function startRuntime(services) {
   const runtime = createAppRuntime(services);
   await runtime.load();
   runtime.start();
+  await waitForTimers(0);
   await flushPromises();
   return runtime;
 }

@@ -20,7 +20,7 @@ export function ListContent<Item>(props: FlatListProps<Item>) {
     <FlatList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      initialNumToRender={8}
+
       maxToRenderPerBatch={5}
       windowSize={7}
       contentContainerStyle={[styles.content, styles.list]}
