@@ -27,8 +27,11 @@ test('shows the results of a new query from their top', async ({ page }) => {
   await openApp(page);
   await openSearch(page, 'meher');
   await getButton(page, /^Roj Meher Light/).hover();
-  await page.mouse.wheel(0, 600);
-  await expect(getButton(page, /^Roj Meher Light/)).not.toBeInViewport();
+  // The list grows in batches, so one scroll can stop at its current end.
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(getButton(page, /^Roj Meher Light/)).not.toBeInViewport({ timeout: 500 });
+  }).toPass();
 
   await enterQuery(page, 'adar');
 
