@@ -1,6 +1,5 @@
 import { addDays, listDates } from '../features/calendar/isoDate';
 import { getLocalDate } from '../features/calendar/timeZone';
-import { computeSunTimes } from '../features/times/sunTimes';
 import type { Core } from '../store/coreStores';
 import { findCachedSunTimes } from '../store/sunTimesStore';
 
@@ -16,10 +15,7 @@ export async function refreshSunTimesCache({ services, settingsStore, sunTimesSt
   if (dates.every(date => findCachedSunTimes(cache, city, date))) {
     return;
   }
-  const entries = dates.map(date => [
-    date,
-    findCachedSunTimes(cache, city, date) ?? computeSunTimes(city, date),
-  ]);
+  const entries = dates.map(date => [date, sunTimesStore.getSunTimes(city, date)]);
   await sunTimesStore.update({
     cityId: city.id,
     fetchedAtMs: nowMs,

@@ -14,6 +14,10 @@ export function getDayName(day: NamedDay, script: NameScript): string {
   return getDayNameRecord(day)[script];
 }
 
+export function getDayKindName(day: NamedDay): string {
+  return day.kind === 'roj' ? 'Roj' : 'Gatha';
+}
+
 export function getMahName(mahIndex: number, script: NameScript): string {
   return getItemAt(MAH_NAMES, mahIndex - 1)[script];
 }
@@ -24,7 +28,7 @@ export function getGahName(gahId: GahId, script: NameScript): string {
 
 /** Returns "Roj Hormazd" or "Gatha Ahunavad". */
 export function formatNamedDay(day: NamedDay, script: NameScript): string {
-  return `${day.kind === 'roj' ? 'Roj' : 'Gatha'} ${getDayName(day, script)}`;
+  return `${getDayKindName(day)} ${getDayName(day, script)}`;
 }
 
 /** Returns "Roj Hormazd, Mah Farvardin" or "Gatha Ahunavad". */

@@ -6,7 +6,7 @@ import { formatFestivalDay, listOccurrenceTitles } from '../agenda/occurrenceTex
 import { formatClockTime, type HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { addDays } from '../calendar/isoDate';
-import { formatMahAndYear, getDayName, getGahName } from '../calendar/parsiNames';
+import { formatMahAndYear, getDayKindName, getDayName, getGahName } from '../calendar/parsiNames';
 import { getItemAt } from '../collections';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { joinDetails } from '../text';
@@ -47,7 +47,7 @@ function formatParsiDayTexts(occurrences: DayOccurrences, options: TodayOptions)
     startMs,
     periods: gahs.length > 0 ? gahs.map(gah => formatGahPeriod(gah, options)) : [polarPeriod],
     texts: {
-      dayKindText: parsiDate.kind === 'roj' ? 'Roj' : 'Gatha',
+      dayKindText: getDayKindName(parsiDate),
       dayName: getDayName(parsiDate, options.nameScript),
       mahText: getItemAt(mahAndYearTexts, 0),
       yearText: getItemAt(mahAndYearTexts, 1) + reckoningSuffix,

@@ -5,7 +5,12 @@ import { DisplayName } from '../../components/atoms/DisplayName';
 import { Icon } from '../../components/atoms/Icon';
 import { Row } from '../../components/atoms/Row';
 import { RECKONING_NAMES } from '../../data/names';
-import { formatMahAndYear, formatParsiDate, getDayName } from '../../features/calendar/parsiNames';
+import {
+  formatMahAndYear,
+  formatParsiDate,
+  getDayKindName,
+  getDayName,
+} from '../../features/calendar/parsiNames';
 import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
@@ -25,10 +30,7 @@ export function ParsiDateHeading({ parsiDate }: { parsiDate: ParsiDate }) {
     >
       <Row style={styles.captionRow}>
         <AppText variant="secondaryStrong" color="accentFill">
-          {joinDetails(
-            parsiDate.kind === 'roj' ? 'Roj' : 'Gatha',
-            reckoning !== 'shenshai' && RECKONING_NAMES[reckoning],
-          )}
+          {joinDetails(getDayKindName(parsiDate), reckoning !== 'shenshai' && RECKONING_NAMES[reckoning])}
         </AppText>
         <Icon icon={ChevronRight} color="accentFill" />
       </Row>
