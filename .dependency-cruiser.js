@@ -39,6 +39,11 @@ const rules = [
     to: { path: '^src/(runtime|tasks|store|services)/' },
   },
   {
+    name: 'screens-share-through-shared-only',
+    from: { path: '^src/screens/([^/]+)/', pathNot: TEST_FILE },
+    to: { path: '^src/screens/', pathNot: '^src/screens/($1|shared)/' },
+  },
+  {
     name: 'only-entry-points-import-device-services',
     from: { path: '^src/', pathNot: [TEST_FILE, '^src/services/device/'] },
     to: { path: '^src/services/device/' },

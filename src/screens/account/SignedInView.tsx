@@ -9,7 +9,7 @@ import { DeleteAccountButton } from './DeleteAccountButton';
 import { FAILURE_MESSAGES } from './failureMessages';
 import { SignInAgainForm } from './SignInAgainForm';
 import { SignOutButton } from './SignOutButton';
-import { ReviewNotices } from './SyncNotices';
+import { ReviewNotices } from '../shared/SyncNotices';
 import { SyncSummary } from './SyncSummary';
 
 const SYNC_FAILURE_MESSAGES = {

@@ -15,7 +15,7 @@ import { formatDate } from '../../features/calendar/dateFormat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { spacing } from '../../theme/metrics';
-import { SyncNotices } from '../account/SyncNotices';
+import { SyncNotices } from '../shared/SyncNotices';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
 import { TabScreen } from '../shared/TabScreen';
 import { AgendaDateHeader } from './AgendaDateHeader';

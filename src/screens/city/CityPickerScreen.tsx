@@ -4,8 +4,8 @@ import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import type { City } from '../../types/city';
 import { StackScreen } from '../shared/StackScreen';
-import { CitySearch } from './CitySearch';
-import { LocateButton } from './LocateButton';
+import { CitySearch } from '../shared/CitySearch';
+import { LocateButton } from '../shared/LocateButton';
 
 export function CityPickerScreen({ navigation }: ScreenProps<'CityPicker'>) {
   const currentCity = useSetting('city');

@@ -3,7 +3,7 @@ import { Card } from '../../components/atoms/Card';
 import { formatNextOccurrence } from '../../features/events/eventText';
 import { useToday } from '../../hooks/useClock';
 import type { EventContent } from '../../types/event';
-import { EventParsiDate } from '../events/EventParsiDate';
+import { EventParsiDate } from '../shared/EventParsiDate';
 
 /** Shows the Parsi date and the next occurrence that the form's values give. */
 export function DayPreview({ event }: { event: EventContent }) {

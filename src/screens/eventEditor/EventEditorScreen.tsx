@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventContent } from '../../types/event';
-import { MissingEventScreen } from '../events/MissingEventScreen';
+import { MissingEventScreen } from '../shared/MissingEventScreen';
 import { StackScreen } from '../shared/StackScreen';
 import { DeleteEventButton } from './DeleteEventButton';
 import { EditorFooter } from './EditorFooter';

@@ -11,7 +11,7 @@ import { OptionSheet } from '../../components/organisms/OptionSheet';
 import { MAX_REMINDER_COUNT } from '../../features/events/eventLimits';
 import { formatLeadTime, getTiming, LEAD_TIMES } from '../../features/reminders/leadTimes';
 import { spacing } from '../../theme/metrics';
-import { PermissionNotice } from '../notifications/PermissionNotice';
+import { PermissionNotice } from '../shared/PermissionNotice';
 import type { EventForm } from './useEventForm';
 
 export function RemindersField({ form: { event, errors, editFields } }: { form: EventForm }) {

@@ -7,7 +7,7 @@ import { PickerField } from '../../components/molecules/PickerField';
 import { Sheet } from '../../components/organisms/Sheet';
 import { formatEventTime, formatTimeZone } from '../../features/agenda/occurrenceText';
 import { useHourFormat } from '../../hooks/useClock';
-import { CitySearch } from '../city/CitySearch';
+import { CitySearch } from '../shared/CitySearch';
 import { useDateTimePicker } from '../shared/useDateTimePicker';
 import type { EventForm } from './useEventForm';
 

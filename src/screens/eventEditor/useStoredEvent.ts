@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 import { hasSameContent } from '../../features/sync/eventContent';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventContent } from '../../types/event';
-import { useEvent } from '../events/useEvent';
+import { useEvent } from '../shared/useEvent';
 
 /** Returns whether `edited` replaces a field that changed between `opened` and `stored`. */
 function hasFieldConflict(edited: EventContent, opened: EventContent, stored: EventContent): boolean {

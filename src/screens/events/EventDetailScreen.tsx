@@ -14,13 +14,13 @@ import { describeRepeat } from '../../features/events/repeatLabel';
 import { formatLeadTime, getTiming } from '../../features/reminders/leadTimes';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import type { EventContent } from '../../types/event';
-import { PermissionNotice } from '../notifications/PermissionNotice';
+import { PermissionNotice } from '../shared/PermissionNotice';
 import { StackScreen } from '../shared/StackScreen';
 import { EventSummary } from './EventSummary';
-import { MissingEventScreen } from './MissingEventScreen';
+import { MissingEventScreen } from '../shared/MissingEventScreen';
 import { NextOccurrences } from './NextOccurrences';
 import { RemembranceSchedule } from './RemembranceSchedule';
-import { useEvent } from './useEvent';
+import { useEvent } from '../shared/useEvent';
 
 function EventFacts({ event }: { event: EventContent }) {
   const repeatText = describeRepeat(event.repeat, event.type);

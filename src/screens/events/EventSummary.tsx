@@ -5,7 +5,7 @@ import { isEnteredByRoj } from '../../features/events/eventEdits';
 import { formatFirstDate } from '../../features/events/eventText';
 import { useHourFormat } from '../../hooks/useClock';
 import type { EventContent } from '../../types/event';
-import { EventParsiDate } from './EventParsiDate';
+import { EventParsiDate } from '../shared/EventParsiDate';
 
 /** At title size, a longer word would break in two on a narrow phone. */
 const MAX_LARGE_TITLE_LENGTH = 14;

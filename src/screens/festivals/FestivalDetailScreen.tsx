@@ -14,14 +14,14 @@ import { formatDateRule, formatFestivalName } from '../../features/festivals/fes
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
 import type { FestivalRule } from '../../types/festival';
-import { FestivalReminderToggle } from '../notifications/FestivalReminderToggle';
-import { PermissionNotice } from '../notifications/PermissionNotice';
-import { NamedDayRow } from '../roj/NamedDayRow';
+import { FestivalReminderToggle } from '../shared/FestivalReminderToggle';
+import { PermissionNotice } from '../shared/PermissionNotice';
+import { NamedDayRow } from '../shared/NamedDayRow';
 import { StackScreen } from '../shared/StackScreen';
-import { FollowTempleSwitch } from '../temples/FollowTempleSwitch';
-import { DetailHero } from './DetailHero';
-import { NEXT_DATE_COUNT, NextDatesSection } from './NextDatesSection';
-import { useUpcomingOptions } from './useUpcomingOptions';
+import { FollowTempleSwitch } from '../shared/FollowTempleSwitch';
+import { DetailHero } from '../shared/DetailHero';
+import { NEXT_DATE_COUNT, NextDatesSection } from '../shared/NextDatesSection';
+import { useUpcomingOptions } from '../shared/useUpcomingOptions';
 
 const CATEGORY_TITLES: Record<FestivalRule['category'], string> = {
   festival: 'Festival',

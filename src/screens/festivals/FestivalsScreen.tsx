@@ -5,11 +5,11 @@ import { listCalendarRules, ROJ_CELEBRATIONS } from '../../features/festivals/fe
 import { listFestivalsByMonth, type FestivalListRow } from '../../features/festivals/festivalsByMonth';
 import { searchFestivals } from '../../features/search/search';
 import { useFestivalSettings } from '../../hooks/useSettings';
-import { NoResults } from '../search/NoResults';
-import { SearchableList } from '../search/SearchableList';
+import { NoResults } from '../shared/NoResults';
+import { SearchableList } from '../shared/SearchableList';
 import { StackScreen } from '../shared/StackScreen';
-import { FestivalRow } from './FestivalRow';
-import { useUpcomingOptions } from './useUpcomingOptions';
+import { FestivalRow } from '../shared/FestivalRow';
+import { useUpcomingOptions } from '../shared/useUpcomingOptions';
 
 type Collection = 'holyDays' | 'roj';
 

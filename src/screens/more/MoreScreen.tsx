@@ -18,8 +18,13 @@ import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
 import { TabScreen } from '../shared/TabScreen';
-import { MUKTAD_OPTIONS, NAME_SCRIPT_OPTIONS, RECKONING_OPTIONS, THEME_OPTIONS } from './settingOptions';
-import { SettingRow } from './SettingRow';
+import {
+  MUKTAD_OPTIONS,
+  NAME_SCRIPT_OPTIONS,
+  RECKONING_OPTIONS,
+  THEME_OPTIONS,
+} from '../shared/settingOptions';
+import { SettingRow } from '../shared/SettingRow';
 
 export function MoreScreen() {
   const { navigate } = useAppNavigation();

@@ -10,7 +10,7 @@ import { Section } from '../../components/molecules/Section';
 import { TEST_PAYLOAD } from '../../features/reminders/notificationContent';
 import { useToast } from '../../hooks/useToast';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { useOpenSystemSettings } from './useOpenSystemSettings';
+import { useOpenSystemSettings } from '../shared/useOpenSystemSettings';
 
 const RESTRICTION_NOTICES = [
   {

@@ -8,12 +8,12 @@ import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { useHourFormat } from '../../hooks/useClock';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { SettingRow } from '../more/SettingRow';
+import { SettingRow } from '../shared/SettingRow';
 import { StackScreen } from '../shared/StackScreen';
 import { DeliverySection } from './DeliverySection';
 import { GahAlertSection } from './GahAlertSection';
-import { listLeadTimeOptions } from './leadTimeOptions';
-import { PermissionNotice } from './PermissionNotice';
+import { listLeadTimeOptions } from '../shared/leadTimeOptions';
+import { PermissionNotice } from '../shared/PermissionNotice';
 import { UpcomingSection } from './UpcomingSection';
 
 export function NotificationsScreen() {

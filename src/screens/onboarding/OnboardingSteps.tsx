@@ -11,8 +11,8 @@ import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { spacing } from '../../theme/metrics';
 import type { City } from '../../types/city';
-import { CitySearch } from '../city/CitySearch';
-import { LocateButton } from '../city/LocateButton';
+import { CitySearch } from '../shared/CitySearch';
+import { LocateButton } from '../shared/LocateButton';
 
 export function WelcomeStep({ onChooseCity, onSkip }: { onChooseCity(): void; onSkip(): void }) {
   return (

@@ -11,7 +11,7 @@ import { useSetting } from '../../hooks/useSettings';
 import { spacing } from '../../theme/metrics';
 import type { NamedDay } from '../../types/calendar';
 import type { Gah } from '../../types/times';
-import { PrayerRow } from './PrayerRow';
+import { PrayerRow } from '../shared/PrayerRow';
 
 function GahDedicationRow({ gah }: { gah: Gah }) {
   const nameScript = useSetting('nameScript');

@@ -16,8 +16,8 @@ import { OMITTED_PRAYERS } from '../../data/omittedPrayers';
 import { listPrayerGroups, type Occasion, type PrayerGroup } from '../../features/prayers/prayerGroups';
 import { TabScreen } from '../shared/TabScreen';
 import { CurrentPrayers } from './CurrentPrayers';
-import { KhordehAvestaCard } from './KhordehAvestaCard';
-import { PrayerRow } from './PrayerRow';
+import { KhordehAvestaCard } from '../shared/KhordehAvestaCard';
+import { PrayerRow } from '../shared/PrayerRow';
 
 const OCCASION_ICONS: Record<Occasion, LucideIcon> = {
   'Tying the kusti': InfinityLoop,

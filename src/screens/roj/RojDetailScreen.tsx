@@ -14,11 +14,11 @@ import { listDayPrayers, listKhordehAvestaTitles } from '../../features/prayers/
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
 import type { NamedDay } from '../../types/calendar';
-import { DetailHero } from '../festivals/DetailHero';
-import { NEXT_DATE_COUNT, NextDatesSection } from '../festivals/NextDatesSection';
-import { useUpcomingOptions } from '../festivals/useUpcomingOptions';
-import { KhordehAvestaCard } from '../prayers/KhordehAvestaCard';
-import { PrayerRow } from '../prayers/PrayerRow';
+import { DetailHero } from '../shared/DetailHero';
+import { NEXT_DATE_COUNT, NextDatesSection } from '../shared/NextDatesSection';
+import { useUpcomingOptions } from '../shared/useUpcomingOptions';
+import { KhordehAvestaCard } from '../shared/KhordehAvestaCard';
+import { PrayerRow } from '../shared/PrayerRow';
 import { StackScreen } from '../shared/StackScreen';
 import { SalgrehSection } from './SalgrehSection';
 

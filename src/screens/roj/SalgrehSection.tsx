@@ -1,8 +1,8 @@
 import { AppText } from '../../components/atoms/AppText';
 import { Section } from '../../components/molecules/Section';
 import { getSalgrehRule } from '../../features/festivals/festivalRules';
-import { FestivalRow } from '../festivals/FestivalRow';
-import { FestivalReminderToggle } from '../notifications/FestivalReminderToggle';
+import { FestivalRow } from '../shared/FestivalRow';
+import { FestivalReminderToggle } from '../shared/FestivalReminderToggle';
 
 export function SalgrehSection({ rojIndex }: { rojIndex: number }) {
   const rule = getSalgrehRule(rojIndex);

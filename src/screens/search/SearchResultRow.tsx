@@ -14,10 +14,10 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
 import type { EventContent } from '../../types/event';
-import { FestivalRow } from '../festivals/FestivalRow';
-import { useUpcomingOptions } from '../festivals/useUpcomingOptions';
-import { PrayerRow } from '../prayers/PrayerRow';
-import { NamedDayRow } from '../roj/NamedDayRow';
+import { FestivalRow } from '../shared/FestivalRow';
+import { useUpcomingOptions } from '../shared/useUpcomingOptions';
+import { PrayerRow } from '../shared/PrayerRow';
+import { NamedDayRow } from '../shared/NamedDayRow';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
 
 /** Shows the next occurrence, or the only one of an event that is over. */

@@ -9,8 +9,8 @@ import { searchEverything } from '../../features/search/search';
 import { buildSearchRows, type SearchRow } from '../../features/search/searchRows';
 import { formatCount } from '../../features/text';
 import { StackScreen } from '../shared/StackScreen';
-import { NoResults } from './NoResults';
-import { SearchableList } from './SearchableList';
+import { NoResults } from '../shared/NoResults';
+import { SearchableList } from '../shared/SearchableList';
 import { SearchResultRow } from './SearchResultRow';
 import { useEventIndex } from './useEventIndex';
 

@@ -14,12 +14,12 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
 import { spacing } from '../../theme/metrics';
 import type { EventContent } from '../../types/event';
-import { useUpcomingOptions } from '../festivals/useUpcomingOptions';
-import { PermissionNotice } from '../notifications/PermissionNotice';
-import { NoResults } from '../search/NoResults';
-import { SearchableList } from '../search/SearchableList';
+import { useUpcomingOptions } from '../shared/useUpcomingOptions';
+import { PermissionNotice } from '../shared/PermissionNotice';
+import { NoResults } from '../shared/NoResults';
+import { SearchableList } from '../shared/SearchableList';
 import { StackScreen } from '../shared/StackScreen';
-import { FollowTempleSwitch } from './FollowTempleSwitch';
+import { FollowTempleSwitch } from '../shared/FollowTempleSwitch';
 
 const AGIARY_EVENT_VALUES: Partial<EventContent> = {
   type: 'custom',

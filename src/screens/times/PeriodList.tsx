@@ -19,7 +19,7 @@ import { useCityTimeFormatter } from '../../hooks/useClock';
 import { useCurrentInterval } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
 import type { Choghadiya, GahId, Interval } from '../../types/times';
-import { QUALITY_STYLES, QualityLabel } from './QualityLabel';
+import { QUALITY_STYLES, QualityLabel } from '../shared/QualityLabel';
 
 const GAH_ICONS: Record<GahId, LucideIcon> = {
   havan: Sunrise,

@@ -14,7 +14,7 @@ import { useCurrentInterval } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
 import { LARGE_FONT_SCALE, spacing } from '../../theme/metrics';
 import type { Choghadiya } from '../../types/times';
-import { QUALITY_STYLES, QualityLabel } from '../times/QualityLabel';
+import { QUALITY_STYLES, QualityLabel } from '../shared/QualityLabel';
 
 /** The moon is redrawn this many times in each cycle. */
 const MOON_FRAME_COUNT = 200;

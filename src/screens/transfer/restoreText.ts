@@ -4,7 +4,7 @@ import { formatCount } from '../../features/text';
 import { findMissingChoices, type PreferenceKey } from '../../features/transfer/backup/mergeSettings';
 import type { RestoreAction, RestorePlan } from '../../features/transfer/backup/planRestore';
 import type { Settings } from '../../types/settings';
-import { NAME_SCRIPT_OPTIONS, THEME_OPTIONS } from '../more/settingOptions';
+import { NAME_SCRIPT_OPTIONS, THEME_OPTIONS } from '../shared/settingOptions';
 
 type PreferenceText = { name: string; formatValue(settings: Settings): string | undefined };
 

@@ -3,7 +3,7 @@ import { Button } from '../../components/atoms/Button';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from './StackScreen';
 
 export function MissingEventScreen() {
   const navigation = useAppNavigation();
