@@ -24,14 +24,14 @@ export function LoadGate({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (status === 'loading') {
-      runtime.load().then(
+      runtime.loadState().then(
         () => setStatus('loaded'),
         error => setStatus(error instanceof NewerSchemaError ? 'newerSchema' : 'readFailed'),
       );
       return undefined;
     }
     runtime.services.splash.hide();
-    return status === 'loaded' ? runtime.start() : undefined;
+    return status === 'loaded' ? runtime.startForegroundTasks() : undefined;
   }, [runtime, status]);
 
   if (status === 'loading') {

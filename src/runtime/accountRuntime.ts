@@ -1,16 +1,17 @@
 import type { AccountUser, Session } from '../features/sync/replica';
 import type { PendingEditPolicy } from '../features/sync/sessionChanges';
 import { AccountError, type AccountServices, type Credentials } from '../services/account';
-import type { Core } from '../store/coreStores';
+import type { TaskDependencies } from '../store/taskDependencies';
 import { createWriteQueue } from '../store/writeQueue';
 import { callAsUser } from '../tasks/syncEvents';
 import { createSyncScheduler } from '../tasks/syncScheduler';
 import type { Trigger } from '../tasks/trigger';
 
 /** The stored session, not Firebase, decides who is signed in, so launch never waits for Firebase. */
-export function createAccountRuntime(core: Core) {
-  const { services, eventStore } = core;
-  const { statusStore, runSync, runManualSync, start, resetStatus } = createSyncScheduler(core);
+export function createAccountRuntime(dependencies: TaskDependencies) {
+  const { services, eventStore } = dependencies;
+  const { statusStore, runSync, runManualSync, startRetries, resetStatus } =
+    createSyncScheduler(dependencies);
   const enqueueOperation = createWriteQueue();
 
   function getAccountServices(): AccountServices {
@@ -65,7 +66,7 @@ export function createAccountRuntime(core: Core) {
   }
 
   /** Watches for edits itself, because a `dataChange` also follows a pull or a change of settings. */
-  async function load(): Promise<void> {
+  function watchEdits(): void {
     eventStore.subscribe(({ session }, { session: previousSession }) => {
       if (session && previousSession && session.editSequence !== previousSession.editSequence) {
         void runSync();
@@ -73,7 +74,7 @@ export function createAccountRuntime(core: Core) {
     });
   }
 
-  async function run(trigger: Trigger): Promise<void> {
+  async function syncOnTrigger(trigger: Trigger): Promise<void> {
     if (trigger !== 'dataChange' && trigger !== 'zoneChange') {
       await runSync();
     }
@@ -81,9 +82,9 @@ export function createAccountRuntime(core: Core) {
 
   return {
     statusStore,
-    load,
-    run,
-    start,
+    watchEdits,
+    syncOnTrigger,
+    startRetries,
     syncNow: runManualSync,
     signIn: (credentials: Credentials) => enqueueOperation(() => authenticateUser('signIn', credentials)),
     signUp: (credentials: Credentials) => enqueueOperation(() => authenticateUser('signUp', credentials)),

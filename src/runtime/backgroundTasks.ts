@@ -15,8 +15,8 @@ async function handleWidgetUpdate(runtime: AppRuntime, request: WidgetUpdateRequ
     await backgroundScheduler.scheduleRun(content.todayEntry.endMs);
   }
   if (!content || content.snapshotExpiresAtMs - nowMs < MIN_SNAPSHOT_LIFETIME_MS) {
-    await runtime.load();
-    await runtime.widgets.rebuild();
+    await runtime.loadState();
+    await runtime.widgets.rebuildWidgets();
   }
 }
 

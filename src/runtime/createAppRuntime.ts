@@ -1,5 +1,5 @@
 import type { Services } from '../services/services';
-import { createCore } from '../store/coreStores';
+import { createTaskDependencies } from '../store/taskDependencies';
 import { refreshSunTimesCache } from '../tasks/refreshSunTimesCache';
 import { createSerialTask } from '../tasks/serialTask';
 import type { Trigger } from '../tasks/trigger';
@@ -10,19 +10,23 @@ import { createWidgetRuntime } from './widgetRuntime';
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
-/** Creates the stores and tasks of one phone. Nothing is read or scheduled until `load`. */
+/** Creates the stores and tasks of one phone. Nothing is read or scheduled until `loadState`. */
 export function createAppRuntime(services: Services) {
-  const core = createCore(services);
-  const { deviceStore, settingsStore, sunTimesStore, eventStore } = core;
-  const account = createAccountRuntime(core);
-  const reminders = createReminderRuntime(core);
-  const widgets = createWidgetRuntime(core);
-  const refreshSunTimes = createSerialTask(() => refreshSunTimesCache(core));
+  const dependencies = createTaskDependencies(services);
+  const { deviceStore, settingsStore, sunTimesStore, eventStore } = dependencies;
+  const account = createAccountRuntime(dependencies);
+  const reminders = createReminderRuntime(dependencies);
+  const widgets = createWidgetRuntime(dependencies);
+  const refreshSunTimes = createSerialTask(() => refreshSunTimesCache(dependencies));
   let isLoaded = false;
 
   /** Runs every task to its end. A failed task is logged, and runs again on the next trigger. */
   async function runTasks(trigger: Trigger): Promise<void> {
-    const runs = [reminders.run(trigger), widgets.run(), account.run(trigger)];
+    const runs = [
+      reminders.refreshReminders(trigger),
+      widgets.refreshWidgets(),
+      account.syncOnTrigger(trigger),
+    ];
     if (trigger !== 'dataChange') {
       runs.push(refreshSunTimes());
     }
@@ -30,14 +34,13 @@ export function createAppRuntime(services: Services) {
   }
 
   /** Reads the stored data once. After a rejection, no task runs until a later call succeeds. */
-  const load = createSerialTask(async () => {
+  const loadState = createSerialTask(async () => {
     if (isLoaded) {
       return;
     }
-    await Promise.all(
-      [settingsStore, sunTimesStore, eventStore, reminders, account].map(part => part.load()),
-    );
+    await Promise.all([settingsStore, sunTimesStore, eventStore, reminders].map(store => store.loadState()));
     isLoaded = true;
+    account.watchEdits();
     settingsStore.subscribe(() => void runTasks('dataChange'));
     eventStore.subscribe((state, previousState) => {
       if (state.events !== previousState.events) {
@@ -51,18 +54,18 @@ export function createAppRuntime(services: Services) {
     });
   });
 
-  /** Runs the clock and the tasks while the UI is mounted. Call it after `load`; it returns a stop function. */
-  function start(): () => void {
-    let stopTicker = startMinuteTicker(services.clock, deviceStore.refresh);
+  /** Runs the clock and the tasks while the UI is mounted. Call it after `loadState`; it returns a stop function. */
+  function startForegroundTasks(): () => void {
+    let stopTicker = startMinuteTicker(services.clock, deviceStore.refreshState);
     const unsubscribe = services.appState.subscribe(isForeground => {
       stopTicker();
       if (isForeground) {
-        stopTicker = startMinuteTicker(services.clock, deviceStore.refresh);
+        stopTicker = startMinuteTicker(services.clock, deviceStore.refreshState);
         void runTasks('foreground');
       }
     });
-    const stopAccount = account.start();
-    core.quarantineStore.load().catch(console.error);
+    const stopAccount = account.startRetries();
+    dependencies.quarantineStore.loadState().catch(console.error);
     // React Native mounts a frame only after the pending microtasks, so the tasks start from a timer.
     const launchTimerId = setTimeout(() => void runTasks('launch'), 0);
     return () => {
@@ -74,11 +77,21 @@ export function createAppRuntime(services: Services) {
   }
 
   async function runBackgroundFetch(): Promise<void> {
-    await load();
+    await loadState();
     await runTasks('backgroundFetch');
     // The system may suspend the process next, so wait for the runs that pulled events have started.
     await runTasks('dataChange');
   }
 
-  return { ...core, account, reminders, widgets, refreshSunTimes, load, start, runTasks, runBackgroundFetch };
+  return {
+    ...dependencies,
+    account,
+    reminders,
+    widgets,
+    refreshSunTimes,
+    loadState,
+    startForegroundTasks,
+    runTasks,
+    runBackgroundFetch,
+  };
 }

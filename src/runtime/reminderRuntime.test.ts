@@ -26,9 +26,9 @@ test('schedules from a background fetch, with no UI', async () => {
 });
 
 test('follows a change of zone while the app is open', async () => {
-  const { load, start, services } = await createRuntime();
-  await load();
-  start();
+  const { loadState, startForegroundTasks, services } = await createRuntime();
+  await loadState();
+  startForegroundTasks();
   await flushPromises();
 
   services.deviceSettings.state.timeZone = 'Europe/London';

@@ -1,21 +1,24 @@
 import { createStore } from 'zustand/vanilla';
-import type { Core } from '../store/coreStores';
+import type { TaskDependencies } from '../store/taskDependencies';
 import { createNotificationLogStore } from '../store/notificationLogStore';
 import { createNotificationPermissionStore } from '../store/notificationPermissionStore';
 import { createReminderReconciler } from '../tasks/reconcileReminders';
 import type { Trigger } from '../tasks/trigger';
 
-export function createReminderRuntime(core: Core) {
-  const logStore = createNotificationLogStore(core.recordStorage);
-  const permissionStore = createNotificationPermissionStore(core.recordStorage, core.services.pushGateway);
+export function createReminderRuntime(dependencies: TaskDependencies) {
+  const logStore = createNotificationLogStore(dependencies.recordStorage);
+  const permissionStore = createNotificationPermissionStore(
+    dependencies.recordStorage,
+    dependencies.services.pushGateway,
+  );
   const lastRunStore = createStore(() => ({ hasFailed: false }));
-  const reconcileReminders = createReminderReconciler(core, { logStore, permissionStore });
+  const reconcileReminders = createReminderReconciler(dependencies, { logStore, permissionStore });
 
-  async function load(): Promise<void> {
-    await Promise.all([logStore.load(), permissionStore.load()]);
+  async function loadState(): Promise<void> {
+    await Promise.all([logStore.loadState(), permissionStore.loadState()]);
   }
 
-  async function run(trigger: Trigger): Promise<void> {
+  async function refreshReminders(trigger: Trigger): Promise<void> {
     if (trigger === 'launch' || trigger === 'foreground') {
       permissionStore.refreshRestrictions().catch(console.error);
     }
@@ -31,8 +34,8 @@ export function createReminderRuntime(core: Core) {
   /** Shows the system prompt when the user has not yet answered it. Never rejects. */
   async function requestPermission(): Promise<void> {
     await permissionStore.requestPermission().catch(console.error);
-    await run('dataChange').catch(console.error);
+    await refreshReminders('dataChange').catch(console.error);
   }
 
-  return { logStore, permissionStore, lastRunStore, load, run, requestPermission };
+  return { logStore, permissionStore, lastRunStore, loadState, refreshReminders, requestPermission };
 }

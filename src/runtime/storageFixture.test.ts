@@ -14,7 +14,7 @@ async function openFixture(valuesByKey) {
   const services = createFakeServices({ now: FIXTURE_WRITTEN_AT });
   await services.storage.setMany(encodeEntries(Object.entries(valuesByKey)));
   const runtime = createAppRuntime(services);
-  await runtime.load();
+  await runtime.loadState();
   return runtime;
 }
 

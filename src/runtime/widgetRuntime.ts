@@ -1,16 +1,16 @@
-import type { Core } from '../store/coreStores';
+import type { TaskDependencies } from '../store/taskDependencies';
 import { createRefreshWidgetsTask } from '../tasks/refreshWidgets';
 import { createSerialTask } from '../tasks/serialTask';
 
-export function createWidgetRuntime(core: Core) {
-  let refreshWidgets = createRefreshWidgetsTask(core);
-  const run = createSerialTask(() => refreshWidgets());
+export function createWidgetRuntime(dependencies: TaskDependencies) {
+  let runRefreshTask = createRefreshWidgetsTask(dependencies);
+  const refreshWidgets = createSerialTask(() => runRefreshTask());
 
   /** Stores and draws the snapshot even when nothing has changed since the last run. */
-  function rebuild(): Promise<void> {
-    refreshWidgets = createRefreshWidgetsTask(core);
-    return run();
+  function rebuildWidgets(): Promise<void> {
+    runRefreshTask = createRefreshWidgetsTask(dependencies);
+    return refreshWidgets();
   }
 
-  return { run, rebuild };
+  return { refreshWidgets, rebuildWidgets };
 }

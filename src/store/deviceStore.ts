@@ -5,9 +5,9 @@ import type { ReadonlyStore } from './persistedStore';
 
 type DeviceState = { nowMs: number; timeZone: string; hourFormat: HourFormat };
 
-export type DeviceStore = ReadonlyStore<DeviceState> & { refresh(): void };
+export type DeviceStore = ReadonlyStore<DeviceState> & { refreshState(): void };
 
-/** Publishes the clock and the phone's time settings, as of the last `refresh`. */
+/** Publishes the clock and the phone's time settings, as of the last `refreshState`. */
 export function createDeviceStore({ clock, deviceSettings }: Services): DeviceStore {
   const readState = () => ({
     nowMs: clock.getNowMs(),
@@ -15,5 +15,5 @@ export function createDeviceStore({ clock, deviceSettings }: Services): DeviceSt
     hourFormat: deviceSettings.getHourFormat(),
   });
   const { setState, ...store } = createStore<DeviceState>(readState);
-  return { ...store, refresh: () => setState(readState()) };
+  return { ...store, refreshState: () => setState(readState()) };
 }

@@ -2,7 +2,7 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { buildEvent, buildSampleEvents } from '../../dev/sampleEvents';
 import { crashAfterWrites, listTitles } from '../../tests/support/syncPhone';
 import { EventLimitError, MAX_EVENT_COUNT } from '../features/events/eventLimits';
-import { createCore } from './coreStores';
+import { createTaskDependencies } from './taskDependencies';
 import { NewerSchemaError } from './recordStorage';
 
 const EVENT = buildEvent({ title: 'First' });
@@ -10,8 +10,8 @@ const OTHER_EVENT = buildEvent({ title: 'Second' });
 const EVENT_KEY = `event:${EVENT.id}`;
 
 async function loadStore(services) {
-  const { eventStore } = createCore(services);
-  await eventStore.load();
+  const { eventStore } = createTaskDependencies(services);
+  await eventStore.loadState();
   return eventStore;
 }
 

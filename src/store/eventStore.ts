@@ -19,7 +19,7 @@ import { createWriteQueue } from './writeQueue';
 
 /** Each change is one atomic write. Its promise resolves after the write, or rejects with nothing changed. */
 export type EventStore = ReadonlyStore<EventState> & {
-  load(): Promise<void>;
+  loadState(): Promise<void>;
   /**
    * Creates or replaces events. Each of `contents` must come from `parseEventContent`. Rejects with
    * EventLimitError or the storage error. `updatedAtById` replaces the clock for events restored from a backup.
@@ -50,7 +50,7 @@ export function createEventStore(storage: RecordStorage, clock: Clock): EventSto
 
   return {
     ...store,
-    load: () => enqueueWrite(async () => setState(buildEventState(await readReplica(storage)))),
+    loadState: () => enqueueWrite(async () => setState(buildEventState(await readReplica(storage)))),
     saveEvents: (contents, updatedAtById) =>
       commitChange((replica, nowMs) => planSave(replica, contents, nowMs, updatedAtById)),
     saveEditedEvent: (content, original) =>

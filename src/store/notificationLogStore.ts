@@ -34,8 +34,8 @@ export function createNotificationLogStore(storage: RecordStorage) {
     initialState: EMPTY_LOG,
   });
 
-  async function load(): Promise<void> {
-    await persistedStore.load();
+  async function loadState(): Promise<void> {
+    await persistedStore.loadState();
     setState(persistedStore.getState());
   }
 
@@ -47,5 +47,5 @@ export function createNotificationLogStore(storage: RecordStorage) {
     }
   }
 
-  return { ...store, load, saveLog };
+  return { ...store, loadState, saveLog };
 }

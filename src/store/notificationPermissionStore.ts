@@ -46,5 +46,11 @@ export function createNotificationPermissionStore(storage: RecordStorage, pushGa
     }
   }
 
-  return { ...store, load: promptStore.load, refreshPermission, refreshRestrictions, requestPermission };
+  return {
+    ...store,
+    loadState: promptStore.loadState,
+    refreshPermission,
+    refreshRestrictions,
+    requestPermission,
+  };
 }

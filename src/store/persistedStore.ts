@@ -7,14 +7,14 @@ export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 export type StateUpdate<State> = Partial<State> | ((state: State) => Partial<State>);
 
 export type PersistedStore<State> = ReadonlyStore<State> & {
-  load(): Promise<void>;
+  loadState(): Promise<void>;
   /** Writes the merged state and then publishes it. When the write rejects, the state is unchanged. */
   update(change: StateUpdate<State>): Promise<void>;
 };
 
 type Options<State> = { key: string; format: RecordFormat<State>; initialState: State };
 
-/** Creates a store whose whole state is one versioned record. Call `load` before `update`. */
+/** Creates a store whose whole state is one versioned record. Call `loadState` before `update`. */
 export function createPersistedStore<State>(
   storage: RecordStorage,
   { key, format, initialState }: Options<State>,
@@ -23,7 +23,7 @@ export function createPersistedStore<State>(
   const enqueueWrite = createWriteQueue();
   return {
     ...store,
-    async load() {
+    async loadState() {
       const [storedState = initialState] = await storage.readRecords([key], format);
       setState(storedState, true);
     },

@@ -15,7 +15,7 @@ export function createQuarantineStore(storage: KeyValueStorage) {
   const { setState, ...store } = createStore(() => ({ eventCount: 0, includesSettings: false }));
   let unreportedKeys: string[] = [];
 
-  async function load(): Promise<void> {
+  async function loadState(): Promise<void> {
     const keys = await storage.getAllKeys();
     unreportedKeys = keys.filter(
       key => key.startsWith(QUARANTINE_KEY_PREFIX) && !keys.includes(REPORTED_KEY_PREFIX + key),
@@ -25,10 +25,10 @@ export function createQuarantineStore(storage: KeyValueStorage) {
     setState({ eventCount: countKeys(EVENT_KEY_PREFIX), includesSettings: countKeys(SETTINGS_KEY) > 0 });
   }
 
-  async function acknowledge(): Promise<void> {
+  async function acknowledgeReport(): Promise<void> {
     setState(store.getInitialState());
     await storage.setMany(Object.fromEntries(unreportedKeys.map(key => [REPORTED_KEY_PREFIX + key, ''])));
   }
 
-  return { ...store, load, acknowledge };
+  return { ...store, loadState, acknowledgeReport };
 }

@@ -1,12 +1,12 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { DEFAULT_SETTINGS } from '../features/settings/settingsSchema';
-import { createCore } from './coreStores';
+import { createTaskDependencies } from './taskDependencies';
 import { NewerSchemaError } from './recordStorage';
 
 function createSettingsWithText(text) {
   const services = createFakeServices();
   services.storage.entries.set('settings', text);
-  return { storage: services.storage, settingsStore: createCore(services).settingsStore };
+  return { storage: services.storage, settingsStore: createTaskDependencies(services).settingsStore };
 }
 
 test.each(['{"version":1,"data":{"the', 'null', '{"version":1}', '{"version":1,"data":{"theme":7}}'])(
@@ -14,7 +14,7 @@ test.each(['{"version":1,"data":{"the', 'null', '{"version":1}', '{"version":1,"
   async text => {
     const { storage, settingsStore } = createSettingsWithText(text);
 
-    await settingsStore.load();
+    await settingsStore.loadState();
 
     expect([...storage.entries]).toEqual([[expect.stringMatching(/^quarantine:settings:/), text]]);
   },
@@ -23,7 +23,7 @@ test.each(['{"version":1,"data":{"the', 'null', '{"version":1}', '{"version":1,"
 test('rejects and keeps a record of a newer version', async () => {
   const { storage, settingsStore } = createSettingsWithText('{"version":2,"data":{}}');
 
-  await expect(settingsStore.load()).rejects.toThrow(NewerSchemaError);
+  await expect(settingsStore.loadState()).rejects.toThrow(NewerSchemaError);
   expect(storage.entries.get('settings')).toBe('{"version":2,"data":{}}');
 });
 
@@ -31,7 +31,7 @@ test('keeps both of two concurrent updates', async () => {
   const { settingsStore } = createSettingsWithText(JSON.stringify({ version: 1, data: DEFAULT_SETTINGS }));
 
   await Promise.all([settingsStore.update({ theme: 'dark' }), settingsStore.update({ reckoning: 'kadmi' })]);
-  await settingsStore.load();
+  await settingsStore.loadState();
 
   expect(settingsStore.getState()).toMatchObject({ theme: 'dark', reckoning: 'kadmi' });
 });

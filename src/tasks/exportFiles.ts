@@ -7,7 +7,7 @@ import {
 import { buildEventCalendar } from '../features/transfer/icsExport/eventCalendar';
 import type { Job } from '../features/transfer/job';
 import type { TextFile } from '../services/fileExchange';
-import { readDeviceTimeZone, type Core } from '../store/coreStores';
+import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
 import { runJob, type JobControl } from './runJob';
 
 /** Each kind is also a part of the file's name. */
@@ -16,7 +16,11 @@ export type ExportKind = 'backup' | 'events' | 'festivals' | 'roj';
 const JSON_TYPE = { extension: 'json', mimeType: 'application/json' };
 const ICS_TYPE = { extension: 'ics', mimeType: 'text/calendar' };
 
-function createExportJob({ eventStore, settingsStore }: Core, kind: ExportKind, nowMs: number): Job<string> {
+function createExportJob(
+  { eventStore, settingsStore }: TaskDependencies,
+  kind: ExportKind,
+  nowMs: number,
+): Job<string> {
   const { events } = eventStore.getState();
   const settings = settingsStore.getState();
   switch (kind) {
@@ -31,12 +35,16 @@ function createExportJob({ eventStore, settingsStore }: Core, kind: ExportKind, 
   }
 }
 
-export async function buildExportFile(core: Core, kind: ExportKind, control: JobControl): Promise<TextFile> {
-  const nowMs = core.services.clock.getNowMs();
+export async function buildExportFile(
+  dependencies: TaskDependencies,
+  kind: ExportKind,
+  control: JobControl,
+): Promise<TextFile> {
+  const nowMs = dependencies.services.clock.getNowMs();
   const { extension, mimeType } = kind === 'backup' ? JSON_TYPE : ICS_TYPE;
   return {
-    name: `divo-${kind}-${getLocalDate(nowMs, readDeviceTimeZone(core))}.${extension}`,
+    name: `divo-${kind}-${getLocalDate(nowMs, readDeviceTimeZone(dependencies))}.${extension}`,
     mimeType,
-    text: await runJob(createExportJob(core, kind, nowMs), control),
+    text: await runJob(createExportJob(dependencies, kind, nowMs), control),
   };
 }

@@ -4,7 +4,7 @@ import { APIA, LONDON } from '../../tests/support/cities';
 import { eventArbitrary, readFixture } from '../../tests/support/transfer';
 import { parseEventContent } from '../features/events/eventSchema';
 import { listDifferingPreferences } from '../features/transfer/backup/mergeSettings';
-import { createCore } from '../store/coreStores';
+import { createTaskDependencies } from '../store/taskDependencies';
 import { NAME_SCRIPTS, RECKONINGS } from '../types/calendar';
 import { THEME_PREFERENCES } from '../types/settings';
 import { GAH_IDS } from '../types/times';
@@ -33,11 +33,11 @@ const settingsArbitrary = fc.record({
 });
 
 async function createPhone({ settings, events = [], now } = {}) {
-  const core = createCore(createFakeServices({ now }));
-  await Promise.all([core.settingsStore.load(), core.eventStore.load()]);
-  await core.settingsStore.update({ ...settings });
-  await core.eventStore.saveEvents(events);
-  return core;
+  const dependencies = createTaskDependencies(createFakeServices({ now }));
+  await Promise.all([dependencies.settingsStore.loadState(), dependencies.eventStore.loadState()]);
+  await dependencies.settingsStore.update({ ...settings });
+  await dependencies.eventStore.saveEvents(events);
+  return dependencies;
 }
 
 function buildPickedFile(text, overrides) {

@@ -11,7 +11,7 @@ import { applyImportChoices, type ImportChoices } from '../features/transfer/ics
 import type { ImportPlan } from '../features/transfer/icsImport/importTypes';
 import { planImport } from '../features/transfer/icsImport/planImport';
 import type { PickedFile } from '../services/fileExchange';
-import { readDeviceTimeZone, type Core } from '../store/coreStores';
+import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
 import type { EventContent, PersonalEvent } from '../types/event';
 import { runJob, type JobControl } from './runJob';
 
@@ -30,56 +30,60 @@ async function readPickedFile(file: PickedFile): Promise<string> {
 }
 
 /** A sync can store events while a preview is open, so each write is checked against the current events. */
-function getStoredEventsById({ eventStore }: Core): Map<string, PersonalEvent> {
+function getStoredEventsById({ eventStore }: TaskDependencies): Map<string, PersonalEvent> {
   return new Map(eventStore.getState().events.map(event => [event.id, event]));
 }
 
-export async function previewImport(core: Core, file: PickedFile, control: JobControl): Promise<ImportPlan> {
+export async function previewImport(
+  dependencies: TaskDependencies,
+  file: PickedFile,
+  control: JobControl,
+): Promise<ImportPlan> {
   const text = await readPickedFile(file);
-  const deviceTimeZone = readDeviceTimeZone(core);
+  const deviceTimeZone = readDeviceTimeZone(dependencies);
   const options = {
-    existingEvents: core.eventStore.getState().events,
-    today: getLocalDate(core.services.clock.getNowMs(), deviceTimeZone),
+    existingEvents: dependencies.eventStore.getState().events,
+    today: getLocalDate(dependencies.services.clock.getNowMs(), deviceTimeZone),
     deviceTimeZone,
-    reckoning: core.settingsStore.getState().reckoning,
+    reckoning: dependencies.settingsStore.getState().reckoning,
   };
   return runJob(planImport(text, options), control);
 }
 
 /** Stores the additions of `plan` in one write, and returns them. */
 export async function applyImport(
-  core: Core,
+  dependencies: TaskDependencies,
   plan: ImportPlan,
   choices: ImportChoices,
 ): Promise<EventContent[]> {
-  const { defaultReminderMinutes } = core.settingsStore.getState();
-  const storedEventsById = getStoredEventsById(core);
+  const { defaultReminderMinutes } = dependencies.settingsStore.getState();
+  const storedEventsById = getStoredEventsById(dependencies);
   const newEvents = plan.additions
     .filter(({ event }) => !storedEventsById.has(event.id))
     .map(({ event }) => applyImportChoices(event, choices, defaultReminderMinutes));
-  await core.eventStore.saveEvents(newEvents);
+  await dependencies.eventStore.saveEvents(newEvents);
   return newEvents;
 }
 
 export async function previewRestore(
-  core: Core,
+  dependencies: TaskDependencies,
   file: PickedFile,
   control: JobControl,
 ): Promise<RestorePlan> {
   const text = await readPickedFile(file);
-  return runJob(planRestore(text, core.eventStore.getState().events), control);
+  return runJob(planRestore(text, dependencies.eventStore.getState().events), control);
 }
 
 /** Stores the events of `plan` and then its settings. It is safe to repeat after a failure. */
 export async function applyRestore(
-  core: Core,
+  dependencies: TaskDependencies,
   plan: RestorePlan,
   preferenceKeys: PreferenceKey[],
 ): Promise<void> {
-  const storedEventsById = getStoredEventsById(core);
+  const storedEventsById = getStoredEventsById(dependencies);
   const events = plan.items
     .filter(item => isWritten(item) && isNewerEdit(item.event, storedEventsById.get(item.event.id)))
     .map(item => item.event);
-  await core.eventStore.saveEvents(events, new Map(events.map(event => [event.id, event.updatedAt])));
-  await core.settingsStore.update(settings => mergeSettings(settings, plan.settings, preferenceKeys));
+  await dependencies.eventStore.saveEvents(events, new Map(events.map(event => [event.id, event.updatedAt])));
+  await dependencies.settingsStore.update(settings => mergeSettings(settings, plan.settings, preferenceKeys));
 }

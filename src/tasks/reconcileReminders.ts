@@ -1,7 +1,7 @@
 import { computeDeliveryState } from '../features/reminders/deliveryState';
 import { planReminders, type ReminderPlan } from '../features/reminders/planReminders';
 import type { ReminderContext } from '../features/reminders/reminder';
-import { readDeviceTimeZone, type Core } from '../store/coreStores';
+import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
 import type { NotificationLogStore } from '../store/notificationLogStore';
 import type { NotificationPermissionStore } from '../store/notificationPermissionStore';
 import type { ScheduledNotification } from '../types/notification';
@@ -12,12 +12,12 @@ type Stores = { logStore: NotificationLogStore; permissionStore: NotificationPer
 const EMPTY_PLAN: ReminderPlan = { inFlight: [], upcoming: [] };
 
 /** Reads the clock and the zone from the services, because `deviceStore` is not refreshed in the background. */
-function readContext(core: Core): ReminderContext {
-  const { services, settingsStore, eventStore, sunTimesStore } = core;
+function readContext(dependencies: TaskDependencies): ReminderContext {
+  const { services, settingsStore, eventStore, sunTimesStore } = dependencies;
   const settings = settingsStore.getState();
   return {
     nowMs: services.clock.getNowMs(),
-    timeZone: readDeviceTimeZone(core),
+    timeZone: readDeviceTimeZone(dependencies),
     hourFormat: services.deviceSettings.getHourFormat(),
     settings,
     events: eventStore.getState().events,
@@ -40,10 +40,10 @@ async function runAllOperations(operations: (() => Promise<void>)[]): Promise<vo
 
 /** Returns the task that makes the system's pending notifications equal the plan. */
 export function createReminderReconciler(
-  core: Core,
+  dependencies: TaskDependencies,
   { logStore, permissionStore }: Stores,
 ): () => Promise<void> {
-  const { pushGateway } = core.services;
+  const { pushGateway } = dependencies.services;
   // What this process has scheduled, as JSON by id. It starts empty, so a cold start reschedules everything.
   const confirmedJsonById = new Map<string, string>();
   let confirmedTimeZone: string | null = null;
@@ -70,7 +70,7 @@ export function createReminderReconciler(
   async function reconcileReminders(): Promise<void> {
     const permission = await permissionStore.refreshPermission();
     const pendingIds = new Set(await pushGateway.listPendingIds());
-    const context = readContext(core);
+    const context = readContext(dependencies);
     pruneConfirmations(pendingIds, context.timeZone);
 
     const delivery = computeDeliveryState(logStore.getState(), {

@@ -84,19 +84,22 @@ async function simulateYear({ platform, hasBackgroundFetch }) {
   const actions = new Set(
     FLIGHTS.map(({ arrivalMs, timeZone }) => ({
       atMs: arrivalMs,
-      run: () => changeTimeZone(services, timeZone, platform),
+      runAction: () => changeTimeZone(services, timeZone, platform),
     })),
   );
   const getFetchDelayMs = createDelaySource(DAY_MS);
   for (let dayMs = START_MS; hasBackgroundFetch && dayMs < END_MS; dayMs += DAY_MS) {
-    actions.add({ atMs: dayMs + getFetchDelayMs(dayMs), run: () => phone.reminders.run('backgroundFetch') });
+    actions.add({
+      atMs: dayMs + getFetchDelayMs(dayMs),
+      runAction: () => phone.reminders.refreshReminders('backgroundFetch'),
+    });
   }
 
   function deliverNotification(id) {
     pushGateway.fireNotification(id);
     if (id === RENEWAL_NOTICE_ID && !hasBackgroundFetch) {
       const atMs = clock.getNowMs() + getLaunchDelayMs(clock.getNowMs());
-      actions.add({ atMs, run: async () => (phone = await startReminders(services)) });
+      actions.add({ atMs, runAction: async () => (phone = await startReminders(services)) });
     }
   }
 
@@ -104,7 +107,7 @@ async function simulateYear({ platform, hasBackgroundFetch }) {
   for (;;) {
     const deliveries = pushGateway.listPending().map(({ id, fireAtMs }) => ({
       atMs: fireAtMs + getDeliveryDelayMs(id),
-      run: () => deliverNotification(id),
+      runAction: () => deliverNotification(id),
     }));
     const [action] = [...actions, ...deliveries].sort((first, second) => first.atMs - second.atMs);
     if (!action || action.atMs >= END_MS) {
@@ -112,7 +115,7 @@ async function simulateYear({ platform, hasBackgroundFetch }) {
     }
     actions.delete(action);
     clock.setNowMs(Math.max(action.atMs, clock.getNowMs()));
-    await action.run();
+    await action.runAction();
     maxPendingCount = Math.max(maxPendingCount, pushGateway.pending.size);
   }
 }

@@ -1,12 +1,16 @@
 import { addDays, listDates } from '../features/calendar/isoDate';
 import { getLocalDate } from '../features/calendar/timeZone';
-import type { Core } from '../store/coreStores';
+import type { TaskDependencies } from '../store/taskDependencies';
 import { findCachedSunTimes } from '../store/sunTimesStore';
 
 const CACHED_DAYS_AHEAD = 30;
 
 /** Makes the cache hold yesterday, today and the next 30 days for the selected city. */
-export async function refreshSunTimesCache({ services, settingsStore, sunTimesStore }: Core): Promise<void> {
+export async function refreshSunTimesCache({
+  services,
+  settingsStore,
+  sunTimesStore,
+}: TaskDependencies): Promise<void> {
   const { city } = settingsStore.getState();
   const cache = sunTimesStore.getState();
   const nowMs = services.clock.getNowMs();

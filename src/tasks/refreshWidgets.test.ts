@@ -38,7 +38,7 @@ test.each([
   const { runtime, clock, backgroundScheduler } = await startRuntime();
 
   clock.setNowMs(Date.parse(now));
-  await runtime.widgets.run();
+  await runtime.widgets.refreshWidgets();
 
   expect(backgroundScheduler.state.runAtMs).toBe(Date.parse(expectedInstant));
 });
@@ -92,9 +92,9 @@ test('repeats a failed write on the next run', async () => {
   const { runtime, deviceSettings, widgetBridge } = await startRuntime();
   jest.spyOn(widgetBridge, 'writeSnapshot').mockRejectedValueOnce(new Error('Simulated write failure'));
   deviceSettings.state.hourFormat = '24h';
-  await expect(runtime.widgets.run()).rejects.toThrow('Simulated write failure');
+  await expect(runtime.widgets.refreshWidgets()).rejects.toThrow('Simulated write failure');
 
-  await runtime.widgets.run();
+  await runtime.widgets.refreshWidgets();
 
   expect(widgetBridge.state.snapshotText).toContain('until 19:06');
 });

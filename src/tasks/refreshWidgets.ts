@@ -10,12 +10,13 @@ import {
   replaceEventsEntries,
   type TimelineOptions,
 } from '../features/widgets/widgetTimeline';
-import type { Core } from '../store/coreStores';
+import type { TaskDependencies } from '../store/taskDependencies';
 
 type Publication = { options: TimelineOptions; snapshot: WidgetSnapshot; snapshotText: string };
 
-function readTimelineOptions(core: Core, nowMs: number): TimelineOptions {
-  const { city, reckoning, muktadDayCount, followedTempleIds, nameScript } = core.settingsStore.getState();
+function readTimelineOptions(dependencies: TaskDependencies, nowMs: number): TimelineOptions {
+  const { city, reckoning, muktadDayCount, followedTempleIds, nameScript } =
+    dependencies.settingsStore.getState();
   return {
     city,
     reckoning,
@@ -23,9 +24,9 @@ function readTimelineOptions(core: Core, nowMs: number): TimelineOptions {
     followedTempleIds,
     nameScript,
     today: getLocalDate(nowMs, city.timeZone),
-    events: core.eventStore.getState().events,
-    hourFormat: core.services.deviceSettings.getHourFormat(),
-    getSunTimes: core.sunTimesStore.getSunTimes,
+    events: dependencies.eventStore.getState().events,
+    hourFormat: dependencies.services.deviceSettings.getHourFormat(),
+    getSunTimes: dependencies.sunTimesStore.getSunTimes,
   };
 }
 
@@ -39,8 +40,8 @@ function buildSnapshot(options: TimelineOptions, previous: Publication | undefin
  * Creates the task that stores the snapshot, draws the widgets and schedules a run for their next change.
  * Each step is skipped when its input is the same as at its last success.
  */
-export function createRefreshWidgetsTask(core: Core): () => Promise<void> {
-  const { backgroundScheduler, clock, widgetBridge } = core.services;
+export function createRefreshWidgetsTask(dependencies: TaskDependencies): () => Promise<void> {
+  const { backgroundScheduler, clock, widgetBridge } = dependencies.services;
   let publication: Publication | undefined;
   let drawnContent: WidgetContent | undefined;
 
@@ -58,11 +59,11 @@ export function createRefreshWidgetsTask(core: Core): () => Promise<void> {
   }
 
   return async function refreshWidgets() {
-    if (!core.settingsStore.getState().hasCompletedOnboarding) {
+    if (!dependencies.settingsStore.getState().hasCompletedOnboarding) {
       return;
     }
     const nowMs = clock.getNowMs();
-    publication = await publishSnapshot(readTimelineOptions(core, nowMs));
+    publication = await publishSnapshot(readTimelineOptions(dependencies, nowMs));
     const content = findWidgetContent(publication.snapshot, nowMs);
     if (content && !shallow(content, drawnContent)) {
       await Promise.all([

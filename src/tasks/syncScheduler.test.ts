@@ -13,8 +13,8 @@ import { createAppRuntime } from '../runtime/createAppRuntime';
 
 async function startRuntime(services) {
   const runtime = createAppRuntime(services);
-  await runtime.load();
-  runtime.start();
+  await runtime.loadState();
+  runtime.startForegroundTasks();
   await waitForTimers(0);
   await flushPromises();
   return runtime;

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../features/calendar/durations';
 import type { Session } from '../features/sync/replica';
 import { planRetry } from '../features/sync/syncChanges';
 import { getFailureCode, type AccountServices, type FailureCode } from '../services/account';
-import type { Core } from '../store/coreStores';
+import type { TaskDependencies } from '../store/taskDependencies';
 import { createSerialTask } from './serialTask';
 import { syncEvents } from './syncEvents';
 
@@ -22,7 +22,7 @@ export function needsUserAction(failureCode: FailureCode | null): boolean {
 }
 
 /** Runs one sync at a time, publishes its status, and retries with exponential backoff in the foreground. */
-export function createSyncScheduler({ services, eventStore }: Core) {
+export function createSyncScheduler({ services, eventStore }: TaskDependencies) {
   const { clock } = services;
   const { setState: setStatus, ...statusStore } = createStore(() => IDLE_STATUS);
   let isForeground = false;
@@ -80,7 +80,7 @@ export function createSyncScheduler({ services, eventStore }: Core) {
     }
   }
 
-  function start(): () => void {
+  function startRetries(): () => void {
     setForeground(true);
     let wasOnline = true;
     const unsubscribeFromAppState = services.appState.subscribe(setForeground);
@@ -97,5 +97,5 @@ export function createSyncScheduler({ services, eventStore }: Core) {
     };
   }
 
-  return { statusStore, runSync, runManualSync, start, resetStatus: () => setStatus(IDLE_STATUS) };
+  return { statusStore, runSync, runManualSync, startRetries, resetStatus: () => setStatus(IDLE_STATUS) };
 }

@@ -1,15 +1,24 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { seedStorage } from '../../dev/seedStorage';
 import { createReminderRuntime } from '../../src/runtime/reminderRuntime';
-import { createCore } from '../../src/store/coreStores';
+import { createTaskDependencies } from '../../src/store/taskDependencies';
 
 /** Starts the reminder task of a new process, with no UI and no other task, on what `services` has stored. */
 export async function startReminders(services) {
-  const core = createCore(services);
-  const reminders = createReminderRuntime(core);
-  await Promise.all([core.settingsStore.load(), core.eventStore.load(), reminders.load()]);
-  await reminders.run('launch');
-  return { ...core, ...services, reminders, reconcile: () => reminders.run('dataChange') };
+  const dependencies = createTaskDependencies(services);
+  const reminders = createReminderRuntime(dependencies);
+  await Promise.all([
+    dependencies.settingsStore.loadState(),
+    dependencies.eventStore.loadState(),
+    reminders.loadState(),
+  ]);
+  await reminders.refreshReminders('launch');
+  return {
+    ...dependencies,
+    ...services,
+    reminders,
+    reconcile: () => reminders.refreshReminders('dataChange'),
+  };
 }
 
 /** Stores `settings` and `events`, and starts the reminder task. */

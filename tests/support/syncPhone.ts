@@ -6,7 +6,7 @@ import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { createAccountRuntime } from '../../src/runtime/accountRuntime';
 import { AccountError } from '../../src/services/account';
-import { createCore } from '../../src/store/coreStores';
+import { createTaskDependencies } from '../../src/store/taskDependencies';
 
 export const OTHER_LOGIN = { ...TEST_LOGIN, email: `other.${TEST_LOGIN.email}` };
 
@@ -28,20 +28,20 @@ export function createPhoneServices(accountServices) {
 
 /** Opens the event store and the account of a phone. It syncs only at sign-in and when told to. */
 export async function openPhone(services) {
-  const core = createCore(services);
-  await core.eventStore.load();
-  const account = createAccountRuntime(core);
+  const dependencies = createTaskDependencies(services);
+  await dependencies.eventStore.loadState();
+  const account = createAccountRuntime(dependencies);
   return {
-    ...core,
+    ...dependencies,
     account,
-    sync: () => account.run('foreground'),
-    saveEvent: event => core.eventStore.saveEvents([event]),
-    getState: core.eventStore.getState,
+    sync: () => account.syncOnTrigger('foreground'),
+    saveEvent: event => dependencies.eventStore.saveEvents([event]),
+    getState: dependencies.eventStore.getState,
     getFailureCode: () => account.statusStore.getState().failureCode,
     interceptRequests: (...interceptors) => services.account.state.interceptors.push(...interceptors),
     async signIn(login = TEST_LOGIN) {
       await account.signIn(login);
-      await account.run('foreground');
+      await account.syncOnTrigger('foreground');
     },
   };
 }

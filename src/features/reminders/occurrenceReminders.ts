@@ -50,15 +50,15 @@ function getAllDayFireAtMs({ date }: Occurrence, minutesBefore: number, timeZone
 function buildReminder(
   occurrence: Occurrence,
   minutesBefore: number,
-  phoneTimeZone: string,
+  deviceTimeZone: string,
 ): OccurrenceReminder {
   const id = `${getOccurrenceKey(occurrence)}:${minutesBefore}`;
   if (occurrence.kind === 'festival' || occurrence.event.time === null) {
-    const fireAtMs = getAllDayFireAtMs(occurrence, minutesBefore, phoneTimeZone);
+    const fireAtMs = getAllDayFireAtMs(occurrence, minutesBefore, deviceTimeZone);
     return { kind: 'occurrence', id, fireAtMs, occurrence };
   }
   const { time, timeZone } = occurrence.event;
-  const knownTimeZone = selectKnownTimeZone(timeZone, phoneTimeZone);
+  const knownTimeZone = selectKnownTimeZone(timeZone, deviceTimeZone);
   const startMs = convertToInstantMs(occurrence.date, parseMinuteOfDay(time), knownTimeZone);
   return {
     kind: 'occurrence',

@@ -51,9 +51,13 @@ function createRecord(draft: Draft, version: EventVersion, originalEventId: stri
   return { ...version, ownerId: draft.ownerId, revision, originalEventId, syncState };
 }
 
-function writeConflictCopy(draft: Draft, loser: EventVersion, writer: EditId): void {
-  if (!loser.deleted) {
-    const record = createRecord(draft, { ...loser, id: deriveConflictCopyId(loser.id, writer) }, loser.id);
+function writeConflictCopy(draft: Draft, supersededVersion: EventVersion, writer: EditId): void {
+  if (!supersededVersion.deleted) {
+    const record = createRecord(
+      draft,
+      { ...supersededVersion, id: deriveConflictCopyId(supersededVersion.id, writer) },
+      supersededVersion.id,
+    );
     writeEvent(draft, { record, writer, handledEdits: [] });
     draft.conflictCopies.push(record);
   }

@@ -28,7 +28,7 @@ function setRejectionReason(record: PendingEvent, rejectionReason: string | null
 }
 
 /** Stores `received`. A pending record is replaced only when its id is in `confirmedIds`. */
-function planReceipt(
+function planServerRecords(
   replica: SignedInReplica,
   received: SyncRecord[],
   confirmedIds: ReadonlySet<string>,
@@ -65,12 +65,12 @@ export function planPushResult(
   const rejectedRecords = settledRecords
     .filter(({ id }) => !storedIds.has(id))
     .map(record => setRejectionReason(record, reasonsById.get(record.id) ?? UNREADABLE_RECORD_REASON));
-  const change = planReceipt(replica, events, new Set(settledRecords.map(({ id }) => id)));
+  const change = planServerRecords(replica, events, new Set(settledRecords.map(({ id }) => id)));
   return { ...change, savedRecords: [...change.savedRecords, ...rejectedRecords] };
 }
 
 export function planPullResult(replica: SignedInReplica, page: PullPage, nowMs: number): ReplicaChange {
-  const { session, ...recordChanges } = planReceipt(replica, page.events, new Set());
+  const { session, ...recordChanges } = planServerRecords(replica, page.events, new Set());
   return {
     ...recordChanges,
     session: {

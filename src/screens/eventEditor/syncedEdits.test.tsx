@@ -17,7 +17,7 @@ async function launchTwoPhones() {
   const { runtime: phone } = await launchOnEvent(EVENT, { services: createServices() });
   const otherPhone = createAppRuntime(createServices());
   await seedStorage(otherPhone.services, {});
-  await otherPhone.load();
+  await otherPhone.loadState();
   await runAndSettle(() => phone.account.signUp(CREDENTIALS));
   await otherPhone.account.signIn(CREDENTIALS);
   await otherPhone.account.syncNow();

@@ -58,7 +58,7 @@ export function QuarantineNotice() {
     <Notice
       isError
       message={message}
-      action={{ label: 'OK', onPress: () => void quarantineStore.acknowledge().catch(console.error) }}
+      action={{ label: 'OK', onPress: () => void quarantineStore.acknowledgeReport().catch(console.error) }}
     />
   );
 }

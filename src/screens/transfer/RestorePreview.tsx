@@ -16,7 +16,7 @@ import { StackScreen } from '../shared/StackScreen';
 import { ConfirmFooter } from './ConfirmFooter';
 import { EventPreviewRow } from './EventPreviewRow';
 import { PreviewList, PreviewRow } from './PreviewList';
-import { ACTION_REMARKS, listRestoreChanges, PREFERENCE_TEXTS } from './restoreText';
+import { ACTION_DESCRIPTIONS, listRestoreChanges, PREFERENCE_TEXTS } from './restoreText';
 import { SKIP_MESSAGES } from './transferText';
 import type { StepCallbacks } from './useTransferFlow';
 
@@ -25,7 +25,7 @@ function renderItem(item: RestoreItem | string) {
   return typeof item === 'string' ? (
     <PreviewRow title={item} date={null} remarks={[SKIP_MESSAGES.unreadable]} />
   ) : (
-    <EventPreviewRow event={item.event} remarks={ACTION_REMARKS[item.action]} />
+    <EventPreviewRow event={item.event} remarks={ACTION_DESCRIPTIONS[item.action]} />
   );
 }
 

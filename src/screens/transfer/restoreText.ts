@@ -34,7 +34,7 @@ export const PREFERENCE_TEXTS: Record<PreferenceKey, PreferenceText> = {
   },
 };
 
-export const ACTION_REMARKS: Record<RestoreAction, string[]> = {
+export const ACTION_DESCRIPTIONS: Record<RestoreAction, string[]> = {
   add: [],
   update: ['The backup has a later edit, which replaces the one on this phone.'],
   keepIdentical: ['Already on this phone.'],

@@ -33,7 +33,7 @@ function startProcess(now) {
 async function openApp(now, seed = {}) {
   await seedStorage(services, seed);
   const runtime = startProcess(now);
-  await runtime.load();
+  await runtime.loadState();
   await runtime.runTasks('launch');
 }
 

@@ -9,14 +9,14 @@ import { createSettingsStore } from './settingsStore';
 import { createSunTimesStore } from './sunTimesStore';
 
 /** The services and stores that every task and screen can use. */
-export type Core = ReturnType<typeof createCore>;
+export type TaskDependencies = ReturnType<typeof createTaskDependencies>;
 
 /** Reads the phone's zone now, since `deviceStore` is not refreshed in the background. */
-export function readDeviceTimeZone({ services, settingsStore }: Core): string {
+export function readDeviceTimeZone({ services, settingsStore }: TaskDependencies): string {
   return selectKnownTimeZone(services.deviceSettings.getTimeZone(), settingsStore.getState().city.timeZone);
 }
 
-export function createCore(services: Services) {
+export function createTaskDependencies(services: Services) {
   const recordStorage = createRecordStorage(services.storage);
   return {
     services,
