@@ -1,26 +1,26 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
+import { createRequire } from 'node:module';
 import { defineConfig, type Plugin } from 'vite';
 
 const BASE_EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx'];
 const extensions = [...BASE_EXTENSIONS.map(extension => `.web${extension}`), ...BASE_EXTENSIONS, '.json'];
 
-/** Applies the Babel plugin that Reanimated requires, as Metro does. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
+const { plugins: babelPlugins } = createRequire(import.meta.url)('../babel.config.js');
+
+/** Applies Metro's Babel plugins to the components and hooks. */
+const babelPlugin: Plugin = {
+  name: 'babel',
   enforce: 'pre',
   transform: {
-    filter: {
-      id: { include: /\.tsx?$/, exclude: /node_modules/ },
-      code: /react-native-(reanimated|gesture-handler)/,
-    },
+    filter: { id: { include: /(\.tsx|\/use\w+\.ts)$/, exclude: /node_modules/ } },
     async handler(code, filename) {
       const result = await transformAsync(code, {
         filename,
         configFile: false,
         retainLines: true,
         parserOpts: { plugins: ['typescript', 'jsx'] },
-        plugins: ['react-native-worklets/plugin'],
+        plugins: babelPlugins,
       });
       return result?.code;
     },
@@ -28,7 +28,7 @@ const workletsPlugin: Plugin = {
 };
 
 export default defineConfig(({ mode }) => ({
-  plugins: [workletsPlugin, react()],
+  plugins: [babelPlugin, react()],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { listCalendarDays, type CalendarDay } from '../features/calendarPage/calendarDays';
 import type { DateRange } from '../types/calendar';
 import { useEvents } from './useEvents';
@@ -8,8 +7,5 @@ export function useCalendarDays({ startDate, endDate }: DateRange): CalendarDay[
   const events = useEvents();
   const settings = useFestivalSettings();
   const { timeZone } = useSetting('city');
-  return useMemo(
-    () => listCalendarDays({ startDate, endDate }, events, { ...settings, timeZone }),
-    [startDate, endDate, events, settings, timeZone],
-  );
+  return listCalendarDays({ startDate, endDate }, events, { ...settings, timeZone });
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import {
   buildDaySchedule,
   findDaySchedule,
@@ -16,12 +15,12 @@ function useScheduleOptions(): ScheduleOptions {
   const { getSunTimes } = useRuntime().sunTimesStore;
   const city = useSetting('city');
   const reckoning = useSetting('reckoning');
-  return useMemo(() => ({ city, reckoning, getSunTimes }), [city, reckoning, getSunTimes]);
+  return { city, reckoning, getSunTimes };
 }
 
 export function useDaySchedule(date: IsoDate): DaySchedule {
   const options = useScheduleOptions();
-  return useMemo(() => buildDaySchedule(date, options), [date, options]);
+  return buildDaySchedule(date, options);
 }
 
 /** Returns the running Parsi day, which before sunrise began on the previous date. */

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { listDayOccurrences, type DayOccurrences } from '../features/agenda/occurrences';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { DateRange } from '../types/calendar';
@@ -13,8 +12,5 @@ export function useEvents(): PersonalEvent[] {
 export function useDayOccurrences({ startDate, endDate }: DateRange): DayOccurrences[] {
   const events = useEvents();
   const settings = useFestivalSettings();
-  return useMemo(
-    () => listDayOccurrences({ startDate, endDate }, events, settings),
-    [startDate, endDate, events, settings],
-  );
+  return listDayOccurrences({ startDate, endDate }, events, settings);
 }

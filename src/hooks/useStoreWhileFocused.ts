@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import type { ReadonlyStore } from '../store/persistedStore';
 import { useAppNavigation } from './useAppNavigation';
 
@@ -8,16 +8,13 @@ export function useStoreWhileFocused<State, Value>(
   selectValue: (state: State) => Value,
 ): Value {
   const navigation = useAppNavigation();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const unsubscribeFromStore = store.subscribe(() => navigation.isFocused() && onChange());
-      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
-      return () => {
-        unsubscribeFromStore();
-        unsubscribeFromFocus();
-      };
-    },
-    [store, navigation],
-  );
+  const subscribe = (onChange: () => void) => {
+    const unsubscribeFromStore = store.subscribe(() => navigation.isFocused() && onChange());
+    const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+    return () => {
+      unsubscribeFromStore();
+      unsubscribeFromFocus();
+    };
+  };
   return useSyncExternalStore(subscribe, () => selectValue(store.getState()));
 }

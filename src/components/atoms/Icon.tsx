@@ -1,16 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 
 type Props = { icon: LucideIcon; color?: ColorName; size?: number };
 
-export const Icon = memo(function Icon({ icon: Glyph, color = 'brand', size = 22 }: Props) {
+export function Icon({ icon: Glyph, color = 'brand', size = 22 }: Props) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={1.75} />
     </View>
   );
-});
+}

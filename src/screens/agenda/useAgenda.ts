@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import {
   AGENDA_PAGE_DAYS,
   buildAgendaRows,
@@ -15,13 +15,10 @@ export function useAgenda() {
   const events = useEvents();
   const [filter, setFilter] = useState<AgendaFilter>('all');
   const [dayCount, setDayCount] = useState(AGENDA_PAGE_DAYS);
-  const range = useMemo(() => buildDateRange(today, dayCount), [today, dayCount]);
+  const range = buildDateRange(today, dayCount);
   const days = useDayOccurrences(range);
-  const rows = useMemo(() => buildAgendaRows(days, filter), [days, filter]);
-  const nextPageStart = useMemo(
-    () => findNextPageStart(range.endDate, filter, events),
-    [range, filter, events],
-  );
+  const rows = buildAgendaRows(days, filter);
+  const nextPageStart = findNextPageStart(range.endDate, filter, events);
   return {
     rows,
     endDate: range.endDate,

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/atoms/Chip';
 import { Section } from '../../components/molecules/Section';
@@ -35,10 +35,7 @@ export function CalendarScreen() {
   const range = getPageRange(date, unit);
   const days = useCalendarDays(range);
   // The list is below the grid, so it renders after it.
-  const occurrences = useDeferredValue(
-    useMemo(() => (unit === 'month' ? listPageOccurrences(days) : []), [days, unit]),
-    [],
-  );
+  const occurrences = useDeferredValue(unit === 'month' ? listPageOccurrences(days) : [], []);
   const Page = unit === 'month' ? MonthGrid : WeekList;
 
   /** The page that contains today keeps following today, also after a change of `unit`. */

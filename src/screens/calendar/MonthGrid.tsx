@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
@@ -25,7 +24,7 @@ const LEGEND_ENTRIES: [MarkerKind, string][] = [
   ['poonam', MOON_DAY_NAMES.poonam],
 ];
 
-const Legend = memo(function Legend() {
+function Legend() {
   const { colors } = useTheme();
   return (
     <Row canWrap aria-hidden style={styles.legend}>
@@ -45,7 +44,7 @@ const Legend = memo(function Legend() {
       </Row>
     </Row>
   );
-});
+}
 
 /** The longest line of a Roj name fits its cell at font size 10 on a screen that is 320 wide. */
 const SCREEN_WIDTH_PER_FONT_SIZE = 32;

@@ -1,5 +1,4 @@
 import Share from 'lucide-react-native/icons/share-2';
-import { useMemo } from 'react';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { getMonthlyRojIndex } from '../../features/events/eventDay';
@@ -14,7 +13,7 @@ export function RemembranceSchedule({ event, onEdit }: { event: EventContent; on
   const today = useToday();
   const script = useSetting('nameScript');
   const shareText = useShareText();
-  const sections = useMemo(() => buildSchedule(event, today), [event, today]);
+  const sections = buildSchedule(event, today);
   const nextDate = sections
     .flatMap(({ observances }) => observances.map(({ date }) => date))
     .sort()

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Spinner } from '../../components/atoms/Spinner';
 import { Prompt } from '../../components/molecules/Prompt';
@@ -33,10 +33,7 @@ export function SearchScreen() {
   const eventIndex = useEventIndex();
   const [query, setQuery] = useState('');
   const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
-  const results = useMemo(
-    () => (query === '' ? [] : searchEverything(query, eventIndex)),
-    [query, eventIndex],
-  );
+  const results = query === '' ? [] : searchEverything(query, eventIndex);
   const isAwaitingEvents = query !== '' && eventIndex === null;
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Prompt } from '../../components/molecules/Prompt';
@@ -19,10 +19,7 @@ export function CitySearch({ onSelect, children }: Props) {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   // No date can be computed for a city whose zone is unknown to this phone.
-  const cities = useMemo(
-    () => searchCities(deferredQuery).filter(city => isTimeZone(city.timeZone)),
-    [deferredQuery],
-  );
+  const cities = searchCities(deferredQuery).filter(city => isTimeZone(city.timeZone));
   return (
     <View style={styles.list}>
       <SearchField label="Search for a city" query={query} onChange={setQuery} />

@@ -10,20 +10,14 @@ import type { NamedDay } from '../../types/calendar';
 const NAMED_DAY_ICONS = { roj: Sun, gatha: ScrollText };
 
 /** A link to Roj Detail. `subtitle` defaults to the meaning of `day`. */
-export function NamedDayRow({
-  day,
-  subtitle = getDayMeaning(day).meaning,
-}: {
-  day: NamedDay;
-  subtitle?: string;
-}) {
+export function NamedDayRow({ day, subtitle }: { day: NamedDay; subtitle?: string }) {
   const { navigate } = useAppNavigation();
   const nameScript = useSetting('nameScript');
   return (
     <ListRow
       icon={NAMED_DAY_ICONS[day.kind]}
       title={formatNamedDay(day, nameScript)}
-      subtitle={subtitle}
+      subtitle={subtitle ?? getDayMeaning(day).meaning}
       onPress={() => navigate('RojDetail', { day })}
     />
   );

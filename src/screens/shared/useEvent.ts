@@ -1,8 +1,7 @@
-import { useMemo } from 'react';
 import { useEvents } from '../../hooks/useEvents';
 import type { PersonalEvent } from '../../types/event';
 
 export function useEvent(eventId: string | undefined): PersonalEvent | undefined {
   const events = useEvents();
-  return useMemo(() => events.find(event => event.id === eventId), [events, eventId]);
+  return events.find(event => event.id === eventId);
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { getSunsetMs, type DaySchedule } from '../../features/times/daySchedule';
@@ -52,10 +51,7 @@ function Sun({ schedule }: { schedule: DaySchedule }) {
 /** The sun's path through the five Gahs. `schedule` must not be a polar day. */
 export function DayArc({ schedule, currentGah }: { schedule: DaySchedule; currentGah: Gah }) {
   const { colors } = useTheme();
-  const segments = useMemo(
-    () => schedule.gahs.map(gah => ({ gah, points: formatGahPoints(gah, schedule) })),
-    [schedule],
-  );
+  const segments = schedule.gahs.map(gah => ({ gah, points: formatGahPoints(gah, schedule) }));
   return (
     <View aria-hidden style={styles.arc}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

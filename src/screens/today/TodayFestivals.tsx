@@ -1,5 +1,4 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { useMemo } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { listDayOccurrences, type DayOccurrences } from '../../features/agenda/occurrences';
@@ -19,10 +18,7 @@ import { OccurrenceRow } from '../shared/OccurrenceRow';
 
 function useFestivals(date: IsoDate): DayOccurrences {
   const settings = useFestivalSettings();
-  return useMemo(
-    () => getItemAt(listDayOccurrences(buildDateRange(date, 1), [], settings), 0),
-    [date, settings],
-  );
+  return getItemAt(listDayOccurrences(buildDateRange(date, 1), [], settings), 0);
 }
 
 export function TodayFestivals({ date, title }: { date: IsoDate; title: string }) {

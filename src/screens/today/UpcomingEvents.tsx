@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { listUpcomingEvents } from '../../features/agenda/occurrences';
@@ -15,7 +14,7 @@ const EVENT_COUNT = 3;
 export function UpcomingEvents({ today }: { today: IsoDate }) {
   const navigation = useAppNavigation();
   const events = useEvents();
-  const occurrences = useMemo(() => listUpcomingEvents(events, today, EVENT_COUNT), [events, today]);
+  const occurrences = listUpcomingEvents(events, today, EVENT_COUNT);
   return (
     <Section title="Your next events">
       {occurrences.map(occurrence => (

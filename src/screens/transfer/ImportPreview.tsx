@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { formatDate } from '../../features/calendar/dateFormat';
@@ -36,7 +36,7 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
   const today = useToday();
   const nameScript = useSetting('nameScript');
   const { orderedAdditions, adjustedAdditions, hasRojCandidates, defaultRojRepeatIds, reminderCandidateIds } =
-    useMemo(() => classifyAdditions(plan, today), [plan, today]);
+    classifyAdditions(plan, today);
   // Null while the Roj birthday is not offered event by event.
   const [rojRepeatIds, setRojRepeatIds] = useState<string[] | null>(null);
   const [addsReminders, setAddsReminders] = useState(false);

@@ -29,7 +29,7 @@ type Operation = {
   title: string;
   retryLabel: string;
   onRetry(): void;
-  run(control: JobControl): Promise<Step>;
+  computeNextStep(control: JobControl): Promise<Step>;
 };
 
 /** The steps are views of one screen and not modals, so that iOS is always free to present its own dialogs. */
@@ -56,10 +56,10 @@ export function useTransferFlow() {
     action.type === 'NAVIGATE' ? navigation.dispatch(action) : returnToMenu(),
   );
 
-  async function runOperation({ title, run, ...retry }: Operation): Promise<void> {
+  async function runOperation({ title, computeNextStep, ...retry }: Operation): Promise<void> {
     const control = startJob();
     setStep({ name: 'working', title });
-    const nextStep = await run(control).catch((error): Step => ({
+    const nextStep = await computeNextStep(control).catch((error): Step => ({
       name: 'failed',
       message: formatTransferError(error, 'Something went wrong.'),
       ...retry,
@@ -69,18 +69,17 @@ export function useTransferFlow() {
     }
   }
 
-  function startExport(kind: ExportKind): Promise<void> {
-    return runOperation({
+  const startExport = (kind: ExportKind): Promise<void> =>
+    runOperation({
       title: 'Preparing your file',
       retryLabel: 'Try again',
       onRetry: () => void startExport(kind),
-      run: async control => ({
+      computeNextStep: async control => ({
         name: 'fileReady',
         kind,
         file: await buildExportFile(runtime, kind, control),
       }),
     });
-  }
 
   /** Ignores a second tap, which the system picker would reject as an error. */
   async function pickFile(): Promise<PickedFile | null> {
@@ -96,7 +95,7 @@ export function useTransferFlow() {
     return file;
   }
 
-  async function startImport(kind: ImportKind): Promise<void> {
+  const startImport = async (kind: ImportKind): Promise<void> => {
     const file = await pickFile();
     if (file === null) {
       return;
@@ -105,12 +104,12 @@ export function useTransferFlow() {
       title: 'Reading your file',
       retryLabel: 'Choose another file',
       onRetry: () => void startImport(kind),
-      run: async control =>
+      computeNextStep: async control =>
         kind === 'calendar'
           ? { name: 'importPreview', plan: await previewImport(runtime, file, control) }
           : { name: 'restorePreview', plan: await previewRestore(runtime, file, control) },
     });
-  }
+  };
 
   return { step, percentStore, startExport, startImport, showResult, returnToMenu };
 }
