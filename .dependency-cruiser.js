@@ -11,6 +11,7 @@ const LAYERS = [
   'services',
   'widgets',
   'features',
+  'i18n',
   'data',
   'theme',
   'config',

@@ -1,3 +1,4 @@
+import type { CatalogLoader } from '../i18n/catalogs';
 import type { Services } from '../services/services';
 import { createTaskDependencies } from '../store/taskDependencies';
 import { refreshSunTimesCache } from '../tasks/refreshSunTimesCache';
@@ -11,8 +12,8 @@ import { createWidgetRuntime } from './widgetRuntime';
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
 /** Creates the stores and tasks of one phone. Nothing is read or scheduled until `loadState`. */
-export function createAppRuntime(services: Services) {
-  const dependencies = createTaskDependencies(services);
+export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader) {
+  const dependencies = createTaskDependencies(services, loadCatalog);
   const { deviceStore, settingsStore, sunTimesStore, eventStore } = dependencies;
   const account = createAccountRuntime(dependencies);
   const reminders = createReminderRuntime(dependencies);

@@ -1,5 +1,7 @@
 import { selectKnownTimeZone } from '../features/calendar/timeZone';
+import { loadBundledCatalog } from '../i18n/catalogs';
 import type { Services } from '../services/services';
+import { createTranslatorGetter } from './currentTranslator';
 import { createDeviceStore } from './deviceStore';
 import { createEventStore } from './eventStore';
 import { createNoticeStore } from './noticeStore';
@@ -16,15 +18,17 @@ export function readDeviceTimeZone({ services, settingsStore }: TaskDependencies
   return selectKnownTimeZone(services.deviceSettings.getTimeZone(), settingsStore.getState().city.timeZone);
 }
 
-export function createTaskDependencies(services: Services) {
+export function createTaskDependencies(services: Services, loadCatalog = loadBundledCatalog) {
   const recordStorage = createRecordStorage(services.storage);
+  const settingsStore = createSettingsStore(recordStorage);
   return {
     services,
     recordStorage,
     noticeStore: createNoticeStore(),
     quarantineStore: createQuarantineStore(services.storage),
     deviceStore: createDeviceStore(services),
-    settingsStore: createSettingsStore(recordStorage),
+    settingsStore,
+    getTranslator: createTranslatorGetter(settingsStore, loadCatalog),
     sunTimesStore: createSunTimesStore(recordStorage),
     eventStore: createEventStore(recordStorage, services.clock),
   };

@@ -1,0 +1,49 @@
+import about from './about.json';
+import account from './account.json';
+import agenda from './agenda.json';
+import calendar from './calendar.json';
+import city from './city.json';
+import common from './common.json';
+import converter from './converter.json';
+import dates from './dates.json';
+import editor from './editor.json';
+import events from './events.json';
+import festivals from './festivals.json';
+import meanings from './meanings.json';
+import more from './more.json';
+import notifications from './notifications.json';
+import onboarding from './onboarding.json';
+import prayers from './prayers.json';
+import remembrance from './remembrance.json';
+import search from './search.json';
+import temples from './temples.json';
+import times from './times.json';
+import today from './today.json';
+import transfer from './transfer.json';
+import widgets from './widgets.json';
+
+export const ENGLISH_CATALOG = {
+  about,
+  account,
+  agenda,
+  calendar,
+  city,
+  common,
+  converter,
+  dates,
+  editor,
+  events,
+  festivals,
+  meanings,
+  more,
+  notifications,
+  onboarding,
+  prayers,
+  remembrance,
+  search,
+  temples,
+  times,
+  today,
+  transfer,
+  widgets,
+};

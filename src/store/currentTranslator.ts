@@ -1,0 +1,17 @@
+import type { CatalogLoader } from '../i18n/catalogs';
+import { createTranslator, type Translator } from '../i18n/translator';
+import type { Settings } from '../types/settings';
+import type { ReadonlyStore } from './persistedStore';
+
+/** Returns a function that gets the translator for the current settings. */
+export function createTranslatorGetter(settingsStore: ReadonlyStore<Settings>, loadCatalog: CatalogLoader) {
+  let translator: Translator | undefined;
+  return function getTranslator(): Translator {
+    const language = 'en';
+    const { nameScript } = settingsStore.getState();
+    if (translator?.language !== language || translator.nameScript !== nameScript) {
+      translator = createTranslator({ language, nameScript }, loadCatalog(language));
+    }
+    return translator;
+  };
+}

@@ -1,0 +1,9 @@
+import { ENGLISH_CATALOG } from '../../src/i18n/locales/en';
+import { createTranslator } from '../../src/i18n/translator';
+
+export const ENGLISH = createTranslator({ language: 'en', nameScript: 'english' }, ENGLISH_CATALOG);
+
+export const ENGLISH_WITH_GUJARATI_NAMES = createTranslator(
+  { language: 'en', nameScript: 'gujarati' },
+  ENGLISH_CATALOG,
+);
