@@ -6,6 +6,6 @@ import type { Seed } from './preview/previewWindow';
 export async function seedStorage(services: Services, { settings, events = [] }: Seed): Promise<void> {
   const { settingsStore, eventStore } = createTaskDependencies(services);
   await Promise.all([settingsStore.loadState(), eventStore.loadState()]);
-  await settingsStore.update({ hasCompletedOnboarding: true, hasChosenCity: true, ...settings });
+  await settingsStore.updateState({ hasCompletedOnboarding: true, hasChosenCity: true, ...settings });
   await eventStore.saveEvents(events);
 }

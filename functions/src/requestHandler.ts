@@ -1,6 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { HttpsFunction, Request } from 'firebase-functions/https';
-import { isPlainObject } from '../../src/features/events/eventSchema';
+import { isPlainObject } from '../../src/features/objects';
 import { RequestError } from './requestError';
 
 /** About twice the size of a full batch of the largest valid events. */

@@ -1,6 +1,6 @@
 /// <reference lib="es2024.string" />
 import { array, object, string, ValidationError, type Schema } from 'yup';
-import { isPlainObject } from '../../src/features/events/eventSchema';
+import { isPlainObject } from '../../src/features/objects';
 import {
   MAX_PUSH_EVENT_COUNT,
   type PushedEvent,

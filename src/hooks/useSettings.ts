@@ -27,7 +27,7 @@ export function useUpdateSettings(): (change: StateUpdate<Settings>) => Promise<
   const showToast = useToast();
   return async function updateSettings(change) {
     try {
-      await settingsStore.update(change);
+      await settingsStore.updateState(change);
     } catch {
       showToast('That change could not be saved. Check that your phone has free space, then try again.');
       return false;

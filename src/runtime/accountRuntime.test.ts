@@ -111,7 +111,7 @@ describe('sign-out', () => {
     const { backend, phone } = await signOutWithHeldEdit();
     await phone.signIn(OTHER_LOGIN);
     await phone.saveEvent({ ...HELD_EVENT, title: 'Other' });
-    await phone.sync();
+    await phone.runSync();
     await phone.account.signOut('hold');
 
     await phone.signIn();
@@ -158,7 +158,7 @@ describe('a revoked sign-in', () => {
     const { backend, phoneA } = await createPhonePair([EVENT]);
     backend.usersByEmail.get(TEST_LOGIN.email).password = 'new-password';
     await phoneA.saveEvent(HELD_EVENT);
-    await phoneA.sync();
+    await phoneA.runSync();
     expect(phoneA.getFailureCode()).toBe('unauthenticated');
 
     await phoneA.signIn({ ...TEST_LOGIN, password: 'new-password' });
@@ -173,7 +173,7 @@ describe('a revoked sign-in', () => {
     backend.createUser(TEST_LOGIN);
 
     await expect(phoneA.signIn()).rejects.toMatchObject({ code: 'userMismatch' });
-    await phoneA.sync();
+    await phoneA.runSync();
 
     expect(listServerRecords(backend)).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import { boolean, number, object, string, type ObjectSchema } from 'yup';
 import { isIsoDate } from '../features/calendar/isoDate';
 import { MAH_COUNT, ROJ_COUNT } from '../features/calendar/parsiDate';
-import { isPlainObject } from '../features/events/eventSchema';
+import { isPlainObject } from '../features/objects';
 import type { Session, StoredEvent } from '../features/sync/replica';
 import { RECKONINGS } from '../types/calendar';
 import { EVENT_REPEATS, EVENT_TYPES } from '../types/event';

@@ -43,7 +43,7 @@ export function createNotificationLogStore(storage: RecordStorage) {
   async function saveLog(log: NotificationLog): Promise<void> {
     setState(log);
     if (JSON.stringify(log) !== JSON.stringify(persistedStore.getState())) {
-      await persistedStore.update(log);
+      await persistedStore.updateState(log);
     }
   }
 

@@ -42,7 +42,7 @@ export function createNotificationPermissionStore(storage: RecordStorage, pushGa
     if ((await refreshPermission()) === 'undetermined') {
       await pushGateway.register();
       hasPromptedSinceLaunch = true;
-      await promptStore.update({ wasShown: true });
+      await promptStore.updateState({ wasShown: true });
     }
   }
 

@@ -9,12 +9,12 @@ export type StateUpdate<State> = Partial<State> | ((state: State) => Partial<Sta
 export type PersistedStore<State> = ReadonlyStore<State> & {
   loadState(): Promise<void>;
   /** Writes the merged state and then publishes it. When the write rejects, the state is unchanged. */
-  update(change: StateUpdate<State>): Promise<void>;
+  updateState(change: StateUpdate<State>): Promise<void>;
 };
 
 type Options<State> = { key: string; format: RecordFormat<State>; initialState: State };
 
-/** Creates a store whose whole state is one versioned record. Call `loadState` before `update`. */
+/** Creates a store whose whole state is one versioned record. Call `loadState` before `updateState`. */
 export function createPersistedStore<State>(
   storage: RecordStorage,
   { key, format, initialState }: Options<State>,
@@ -27,7 +27,7 @@ export function createPersistedStore<State>(
       const [storedState = initialState] = await storage.readRecords([key], format);
       setState(storedState, true);
     },
-    update: change =>
+    updateState: change =>
       enqueueWrite(async () => {
         const state = store.getState();
         const nextState = { ...state, ...(typeof change === 'function' ? change(state) : change) };

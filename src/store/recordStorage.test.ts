@@ -30,7 +30,10 @@ test('rejects and keeps a record of a newer version', async () => {
 test('keeps both of two concurrent updates', async () => {
   const { settingsStore } = createSettingsWithText(JSON.stringify({ version: 1, data: DEFAULT_SETTINGS }));
 
-  await Promise.all([settingsStore.update({ theme: 'dark' }), settingsStore.update({ reckoning: 'kadmi' })]);
+  await Promise.all([
+    settingsStore.updateState({ theme: 'dark' }),
+    settingsStore.updateState({ reckoning: 'kadmi' }),
+  ]);
   await settingsStore.loadState();
 
   expect(settingsStore.getState()).toMatchObject({ theme: 'dark', reckoning: 'kadmi' });

@@ -1,4 +1,4 @@
-import { isPlainObject } from '../features/events/eventSchema';
+import { isPlainObject } from '../features/objects';
 import { computeSunTimes, type SunTimes } from '../features/times/sunTimes';
 import type { IsoDate } from '../types/calendar';
 import type { City } from '../types/city';

@@ -35,7 +35,7 @@ const settingsArbitrary = fc.record({
 async function createPhone({ settings, events = [], now } = {}) {
   const dependencies = createTaskDependencies(createFakeServices({ now }));
   await Promise.all([dependencies.settingsStore.loadState(), dependencies.eventStore.loadState()]);
-  await dependencies.settingsStore.update({ ...settings });
+  await dependencies.settingsStore.updateState({ ...settings });
   await dependencies.eventStore.saveEvents(events);
   return dependencies;
 }

@@ -85,5 +85,7 @@ export async function applyRestore(
     .filter(item => isWritten(item) && isNewerEdit(item.event, storedEventsById.get(item.event.id)))
     .map(item => item.event);
   await dependencies.eventStore.saveEvents(events, new Map(events.map(event => [event.id, event.updatedAt])));
-  await dependencies.settingsStore.update(settings => mergeSettings(settings, plan.settings, preferenceKeys));
+  await dependencies.settingsStore.updateState(settings =>
+    mergeSettings(settings, plan.settings, preferenceKeys),
+  );
 }

@@ -85,7 +85,7 @@ describe('changes', () => {
   });
 
   test.each([
-    ['the master switch', (phone, isOn) => phone.settingsStore.update({ notificationsEnabled: isOn })],
+    ['the master switch', (phone, isOn) => phone.settingsStore.updateState({ notificationsEnabled: isOn })],
     ['the permission', (phone, isOn) => (phone.pushGateway.state.permission = isOn ? 'granted' : 'denied')],
   ])('cancels while %s is off, and schedules again when it is on', async (_, setEnabled) => {
     const phone = await launchReminders({ events: [event] });

@@ -20,7 +20,7 @@ export async function refreshSunTimesCache({
     return;
   }
   const entries = dates.map(date => [date, sunTimesStore.getSunTimes(city, date)]);
-  await sunTimesStore.update({
+  await sunTimesStore.updateState({
     cityId: city.id,
     fetchedAtMs: nowMs,
     sunTimesByDate: Object.fromEntries(entries),

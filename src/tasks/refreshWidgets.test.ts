@@ -60,7 +60,7 @@ test.each([
 ])('draws a change to the setting %j', async (setting, expectedFields) => {
   const { runtime, widgetBridge } = await startRuntime();
 
-  await runtime.settingsStore.update(setting);
+  await runtime.settingsStore.updateState(setting);
   await waitForTasks();
 
   expect(widgetBridge.state.content.todayEntry).toMatchObject(expectedFields);
@@ -76,7 +76,7 @@ test('draws the earlier date after the clock is set back', async () => {
 });
 
 test.each([
-  ['the theme', runtime => runtime.settingsStore.update({ theme: 'dark' })],
+  ['the theme', runtime => runtime.settingsStore.updateState({ theme: 'dark' })],
   ['the notes of an event', runtime => runtime.eventStore.saveEvents([{ ...EVENT, notes: 'Order sev' }])],
 ])('neither stores nor draws after a change of %s', async (_, applyChange) => {
   const { runtime, widgetBridge } = await startRuntime();

@@ -54,7 +54,7 @@ test('keeps a version that was pulled while the editor was open as a conflict co
   await syncInOrder(phoneB, phoneA);
 
   await phoneA.eventStore.saveEditedEvent(EDIT_A, EVENT);
-  await phoneA.sync();
+  await phoneA.runSync();
 
   expect(summarizePhone(phoneA)).toEqual({ events: ['Edit A'], copies: ['Edit B'] });
 });

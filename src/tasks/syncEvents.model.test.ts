@@ -78,7 +78,7 @@ function buildInterceptor(model, phone, faultOrAction) {
     return runBeforeResponse(() => ACTIONS[faultOrAction.type](model, phone, faultOrAction));
   }
   return {
-    none: send => send(),
+    none: sendRequest => sendRequest(),
     offline: failWith('unreachable'),
     serverError: failWith('serverError'),
     lostResponse: loseResponse,
@@ -113,7 +113,7 @@ const ACTIONS = {
   },
   async sync(model, phone, { faults }) {
     phone.interceptRequests(...faults.map(item => buildInterceptor(model, phone, item)));
-    await phone.sync();
+    await phone.runSync();
     phone.services.account.state.interceptors.length = 0;
     expect(phone.getFailureCode()).not.toBe('deviceError');
   },
@@ -128,7 +128,7 @@ const ACTIONS = {
   deliverLateRequest: (model, _, { itemIndex }) => selectItem(model.lateRequests, itemIndex)?.(),
   async crashDuringSync(model, phone, { writeCount }) {
     const restoreStorage = crashAfterWrites(phone.services.storage, writeCount);
-    await phone.sync();
+    await phone.runSync();
     restoreStorage();
     model.phones[model.phones.indexOf(phone)] = await openPhone(phone.services);
   },
@@ -154,7 +154,7 @@ async function expectConvergence(model, login) {
       await ACTIONS.signOut(model, phone);
       await ACTIONS.signIn(model, phone, { login });
     }
-    await phone.sync();
+    await phone.runSync();
   }
   for (const deliverRequest of model.lateRequests) {
     await deliverRequest();

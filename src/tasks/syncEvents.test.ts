@@ -37,7 +37,7 @@ describe('edge cases', () => {
     await phoneB.saveEvent(EVENT);
     phoneA.services.clock.advanceBy(HOUR_MS);
     await phoneA.saveEvent(buildEvent({ title: 'Later' }));
-    await phoneA.sync();
+    await phoneA.runSync();
 
     await syncInOrder(phoneB, phoneA);
 
@@ -59,12 +59,12 @@ describe('edge cases', () => {
     const lateRequests = [];
     phoneA.interceptRequests(delayRequest(lateRequests));
     await phoneA.saveEvent(EDIT_A);
-    await phoneA.sync();
+    await phoneA.runSync();
     await phoneA.saveEvent({ ...EVENT, title: 'Second edit' });
-    await phoneA.sync();
+    await phoneA.runSync();
 
     await lateRequests[0]();
-    await phoneB.sync();
+    await phoneB.runSync();
 
     expect(summarizePhone(phoneB)).toEqual({ events: ['Second edit'], copies: [] });
   });
@@ -72,11 +72,11 @@ describe('edge cases', () => {
   test('pulls after a push fails with a server error, and keeps the new event pending', async () => {
     const { phoneA, phoneB } = await createPhonePair();
     await phoneB.saveEvent(buildEvent({ title: 'From B' }));
-    await phoneB.sync();
+    await phoneB.runSync();
     await phoneA.saveEvent(EVENT);
     phoneA.interceptRequests(failWith('serverError'));
 
-    await phoneA.sync();
+    await phoneA.runSync();
 
     expect(summarizePhone(phoneA).events).toEqual(['From B', 'Original']);
     expect(phoneA.getState().pendingRecords).toMatchObject([{ title: 'Original', syncState: 'pending' }]);
@@ -106,7 +106,7 @@ describe('push and pull', () => {
     const { requestNames } = phoneA.services.account.state;
     requestNames.length = 0;
 
-    await phoneA.sync();
+    await phoneA.runSync();
 
     expect(requestNames).toEqual(['pullEvents']);
   });
@@ -116,7 +116,7 @@ describe('push and pull', () => {
     await phoneA.saveEvent(EVENT);
     const { events } = phoneA.getState();
 
-    await phoneA.sync();
+    await phoneA.runSync();
 
     expect(phoneA.getState().pendingRecords).toEqual([]);
     expect(phoneA.getState().events).toBe(events);
@@ -126,7 +126,7 @@ describe('push and pull', () => {
     const { phoneA } = await createPhonePair([EVENT]);
     await phoneA.eventStore.deleteEvent(EVENT.id);
 
-    await phoneA.sync();
+    await phoneA.runSync();
 
     expect(await phoneA.services.storage.getAllKeys()).toEqual(['session']);
   });
@@ -156,7 +156,7 @@ describe('push and pull', () => {
     const getIdToken = jest.spyOn(phoneA.services.account.auth, 'getIdToken');
     phoneA.interceptRequests(failWith('unauthenticated'));
 
-    await phoneA.sync();
+    await phoneA.runSync();
 
     expect(getIdToken.mock.calls.map(([, { forceRefresh }]) => forceRefresh)).toEqual([false, true]);
     expect(phoneA.getFailureCode()).toBeNull();
@@ -167,13 +167,13 @@ describe('push and pull', () => {
     const { phoneA, phoneB } = await createPhonePair(events, createBackend({ pageSize: 2 }));
     await Promise.all(events.slice(1).map(({ id }) => phoneA.eventStore.deleteEvent(id)));
     await phoneA.saveEvent(EVENT);
-    await phoneA.sync();
+    await phoneA.runSync();
     const restoreStorage = crashAfterWrites(phoneB.services.storage, writeCount);
-    await phoneB.sync();
+    await phoneB.runSync();
     restoreStorage();
 
     const restartedPhone = await openPhone(phoneB.services);
-    await restartedPhone.sync();
+    await restartedPhone.runSync();
 
     expect(summarizePhone(restartedPhone).events).toEqual(listTitles([EVENT, events[0]]));
   });
@@ -186,7 +186,7 @@ describe('push and pull', () => {
     await openPhone(phoneB.services);
 
     const restartedPhone = await openPhone(phoneB.services);
-    await restartedPhone.sync();
+    await restartedPhone.runSync();
 
     expect(summarizePhone(restartedPhone).events).toEqual(['Original']);
   });
@@ -230,11 +230,11 @@ describe('rejected and unreadable events', () => {
   test('skips and reports a record that it cannot read, and reads it again on a manual sync', async () => {
     const { backend, phoneA, phoneB } = await createPhonePair();
     await phoneA.eventStore.saveEvents([buildEvent({ title: 'Newer' }), EVENT]);
-    await phoneA.sync();
+    await phoneA.runSync();
     const [newerRecord] = listServerRecords(backend);
     newerRecord.type = 'wedding';
 
-    await phoneB.sync();
+    await phoneB.runSync();
     expect(phoneB.getState()).toMatchObject({ events: [EVENT], session: { hasUnreadableEvents: true } });
 
     newerRecord.type = 'custom';

@@ -38,7 +38,7 @@ async function startSignedIn() {
 async function createPhoneWithUnpulledEvent() {
   const { phoneA, phoneB } = await createPhonePair();
   await phoneB.saveEvent(buildEvent({ title: 'From B' }));
-  await phoneB.sync();
+  await phoneB.runSync();
   return phoneA;
 }
 
@@ -84,7 +84,7 @@ test('syncs on regaining the network', async () => {
 test('does not sync after a change of settings', async () => {
   const { runtime, recordRequests } = await startSignedIn();
 
-  expect(await recordRequests(() => runtime.settingsStore.update({ theme: 'dark' }))).toEqual([]);
+  expect(await recordRequests(() => runtime.settingsStore.updateState({ theme: 'dark' }))).toEqual([]);
 });
 
 test('doubles the delay between retries', async () => {

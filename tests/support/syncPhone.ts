@@ -34,7 +34,7 @@ export async function openPhone(services) {
   return {
     ...dependencies,
     account,
-    sync: () => account.syncOnTrigger('foreground'),
+    runSync: () => account.syncOnTrigger('foreground'),
     saveEvent: event => dependencies.eventStore.saveEvents([event]),
     getState: dependencies.eventStore.getState,
     getFailureCode: () => account.statusStore.getState().failureCode,
@@ -61,7 +61,7 @@ export async function createPhonePair(events = [], backend = createBackend()) {
 
 export async function syncInOrder(...phones) {
   for (const phone of phones) {
-    await phone.sync();
+    await phone.runSync();
   }
 }
 
@@ -85,23 +85,23 @@ export function failWith(code) {
   return () => Promise.reject(new AccountError(code));
 }
 
-export async function loseResponse(send) {
-  await send();
+export async function loseResponse(sendRequest) {
+  await sendRequest();
   throw new AccountError('unreachable');
 }
 
 /** Times the request out, and appends a function that delivers it late to `lateRequests`. */
 export function delayRequest(lateRequests) {
-  return async send => {
-    lateRequests.push(send);
+  return async sendRequest => {
+    lateRequests.push(sendRequest);
     throw new AccountError('unreachable');
   };
 }
 
 /** Runs `action` after the server has handled the request and before the phone receives the response. */
 export function runBeforeResponse(action) {
-  return async send => {
-    const response = await send();
+  return async sendRequest => {
+    const response = await sendRequest();
     await action();
     return response;
   };

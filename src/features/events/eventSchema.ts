@@ -4,6 +4,7 @@ import { EVENT_REPEATS, EVENT_TYPES, type EventContent } from '../../types/event
 import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../calendar/isoDate';
 import { MAH_COUNT, ROJ_COUNT } from '../calendar/parsiDate';
 import { isTimeZone } from '../calendar/timeZone';
+import { isPlainObject } from '../objects';
 import { countCharacters } from '../text';
 import { getMaxGathaIndex } from './eventDay';
 import {
@@ -31,10 +32,6 @@ export const EVENT_DEFAULTS = {
   reminders: [],
   notes: '',
 } satisfies Partial<EventContent>;
-
-export function isPlainObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
 
 function isSupportedDate(value: unknown): boolean {
   return isIsoDate(value) && isInRange(value, SUPPORTED_RANGE);
@@ -122,7 +119,7 @@ export const eventContentSchema: ObjectSchema<EventContent> = object({
   notes: buildTextSchema('notes', MAX_NOTES_LENGTH),
 });
 
-const CONTENT_FIELDS = Object.keys(eventContentSchema.fields);
+export const CONTENT_FIELDS = Object.keys(eventContentSchema.fields) as (keyof EventContent)[];
 
 /**
  * Returns the content fields of `input`, with defaults applied and the title trimmed. Other fields

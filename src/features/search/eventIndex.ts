@@ -1,22 +1,20 @@
 import type { EventContent } from '../../types/event';
 import { EVENT_TYPE_NAMES } from '../events/occurrenceLabel';
+import { mapWithProgress, type Job } from '../transfer/job';
 import { createTextIndex, searchTextIndex, type SearchDocument, type TypoTolerance } from './textIndex';
 
 export type EventIndexReader = { search(query: string, tolerance: TypoTolerance): EventContent[] };
 
 export type EventIndex = EventIndexReader & {
   /**
-   * Makes the index match `events`, and touches only the events whose text differs. Each `next()` runs
-   * one short batch. An unfinished update may be dropped: the next one does the remaining work.
+   * Makes the index match `events`, and touches only the events whose text differs.
+   * An unfinished job may be dropped: the next one does the remaining work.
    */
-  updateInBatches(events: readonly EventContent[]): Generator<void, void>;
+  indexEvents(events: readonly EventContent[]): Job<void>;
 };
 
 /** An added event has no `previous`, and a deleted event has no `current`. */
 type EventChange = { previous?: EventContent; current?: EventContent };
-
-/** The characters of titles and notes that one batch processes. */
-const BATCH_TEXT_LENGTH = 8000;
 
 function buildDocument({ id, title, type, notes }: EventContent): SearchDocument {
   return { id, name: title, keywords: `${EVENT_TYPE_NAMES[type]} ${notes}` };
@@ -24,10 +22,6 @@ function buildDocument({ id, title, type, notes }: EventContent): SearchDocument
 
 function hasSameText(first: EventContent, second: EventContent): boolean {
   return first.title === second.title && first.type === second.type && first.notes === second.notes;
-}
-
-function getTextLength(event: EventContent | undefined): number {
-  return event ? event.title.length + event.notes.length : 0;
 }
 
 export function createEventIndex(): EventIndex {
@@ -44,11 +38,10 @@ export function createEventIndex(): EventIndex {
     ];
   }
 
-  /** Returns the length of the text that was removed from or added to the index. */
-  function applyChange({ previous, current }: EventChange): number {
+  function applyChange({ previous, current }: EventChange): void {
     if (previous && current && hasSameText(previous, current)) {
       indexedEvents.set(current.id, current);
-      return 0;
+      return;
     }
     if (previous) {
       textIndex.remove(buildDocument(previous));
@@ -58,19 +51,11 @@ export function createEventIndex(): EventIndex {
       textIndex.add(buildDocument(current));
       indexedEvents.set(current.id, current);
     }
-    return getTextLength(previous) + getTextLength(current);
   }
 
   return {
-    *updateInBatches(events) {
-      let batchTextLength = 0;
-      for (const change of listChanges(events)) {
-        if (batchTextLength >= BATCH_TEXT_LENGTH) {
-          batchTextLength = 0;
-          yield;
-        }
-        batchTextLength += applyChange(change);
-      }
+    *indexEvents(events) {
+      yield* mapWithProgress(listChanges(events), applyChange);
     },
     search: (query, tolerance) =>
       searchTextIndex(textIndex, query, tolerance).flatMap(id => indexedEvents.get(id) ?? []),

@@ -1,22 +1,27 @@
 import type { EventContent } from '../../types/event';
-import { eventContentSchema } from '../events/eventSchema';
-
-const CONTENT_FIELDS = Object.keys(eventContentSchema.fields) as (keyof EventContent)[];
+import { CONTENT_FIELDS } from '../events/eventSchema';
+import { isDeepEqual } from '../objects';
 
 /** Returns `event` without its sync fields. */
 export function getEventContent(event: EventContent): EventContent {
   return Object.fromEntries(CONTENT_FIELDS.map(field => [field, event[field]])) as EventContent;
 }
 
-/** Returns a value that `===` can compare. The order of reminders and of map keys has no meaning. */
-function normalizeField(value: EventContent[keyof EventContent]): unknown {
-  if (typeof value !== 'object' || value === null) {
-    return value;
-  }
-  const items = Array.isArray(value) ? [...value] : Object.entries(value);
-  return items.sort().join();
+function sortReminders({ reminders = [] }: Partial<EventContent>): number[] {
+  return [...reminders].sort((first, second) => first - second);
+}
+
+/** The order of reminders and of map keys has no meaning. */
+export function hasSameField(
+  first: Partial<EventContent>,
+  second: Partial<EventContent>,
+  field: keyof EventContent,
+): boolean {
+  return field === 'reminders'
+    ? isDeepEqual(sortReminders(first), sortReminders(second))
+    : isDeepEqual(first[field], second[field]);
 }
 
 export function hasSameContent(first: EventContent, second: EventContent): boolean {
-  return CONTENT_FIELDS.every(field => normalizeField(first[field]) === normalizeField(second[field]));
+  return CONTENT_FIELDS.every(field => hasSameField(first, second, field));
 }

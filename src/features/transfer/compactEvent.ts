@@ -1,16 +1,15 @@
 import type { EventContent } from '../../types/event';
 import { EVENT_DEFAULTS } from '../events/eventSchema';
+import { hasSameField } from '../sync/eventContent';
 
-const DEFAULT_JSON_BY_FIELD = Object.entries(EVENT_DEFAULTS).map(
-  ([field, value]) => [field as keyof EventContent, JSON.stringify(value)] as const,
-);
+const OPTIONAL_FIELDS = Object.keys(EVENT_DEFAULTS) as (keyof EventContent)[];
 
 /** Returns the least that `parseEventContent` needs to rebuild `event`: no default, account or sync field. */
 export function compactEvent(event: EventContent): Record<string, unknown> {
   const { id, title, type, date, repeat } = event;
   const fields: Record<string, unknown> = { id, title, type, date, repeat };
-  for (const [field, defaultJson] of DEFAULT_JSON_BY_FIELD) {
-    if (JSON.stringify(event[field]) !== defaultJson) {
+  for (const field of OPTIONAL_FIELDS) {
+    if (!hasSameField(event, EVENT_DEFAULTS, field)) {
       fields[field] = event[field];
     }
   }

@@ -125,7 +125,7 @@ describe('signed in', () => {
   test('does not claim to be up to date after it skipped an unreadable event', async () => {
     const { backend, otherPhone } = await launchSignedIn([]);
     await otherPhone.saveEvent(EVENT);
-    await otherPhone.sync();
+    await otherPhone.runSync();
     listServerRecords(backend)[0].type = 'wedding';
     await openAccount();
 

@@ -13,7 +13,7 @@ async function openOwnAgenda() {
 async function launchWithConflict() {
   const { otherPhone, runtime, services } = await launchSignedIn([EVENT]);
   await otherPhone.saveEvent({ ...EVENT, title: 'Dinner in Navsari' });
-  await otherPhone.sync();
+  await otherPhone.runSync();
   await runAndSettle(() =>
     runtime.eventStore.saveEvents([{ ...EVENT, title: 'Dinner in Udvada', time: '19:30', reminders: [60] }]),
   );
@@ -77,7 +77,7 @@ test('pull to refresh in Agenda brings an event from another phone', async () =>
   const { otherPhone } = await launchSignedIn([]);
   await openOwnAgenda();
   await otherPhone.saveEvent(EVENT);
-  await otherPhone.sync();
+  await otherPhone.runSync();
 
   await runAndSettle(() => fireEvent(screen.getByRole('radio', { name: 'Mine' }), 'refresh'));
 

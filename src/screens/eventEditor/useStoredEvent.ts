@@ -1,17 +1,8 @@
 import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
-import { hasSameContent } from '../../features/sync/eventContent';
+import { selectEditBase } from '../../features/sync/editBase';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventContent } from '../../types/event';
 import { useEvent } from '../shared/useEvent';
-
-/** Returns whether `edited` replaces a field that changed between `opened` and `stored`. */
-function hasFieldConflict(edited: EventContent, opened: EventContent, stored: EventContent): boolean {
-  const fields = Object.keys(edited) as (keyof EventContent)[];
-  return fields.some(
-    field => !shallow(stored[field], opened[field]) && !shallow(stored[field], edited[field]),
-  );
-}
 
 /** Follows the stored event, and keeps its last version after sync deletes it, so that the form loses nothing. */
 export function useStoredEvent(eventId: string | undefined) {
@@ -27,10 +18,8 @@ export function useStoredEvent(eventId: string | undefined) {
     if (!openedEvent || !storedEvent) {
       return eventStore.saveEvents([event]);
     }
-    // The form shows a synced change unless the user edited that field. A hidden one becomes a conflict copy.
-    const hidesSyncedChange =
-      hasFieldConflict(event, openedEvent, storedEvent) && !hasSameContent(event, openedEvent);
-    return eventStore.saveEditedEvent(event, hidesSyncedChange ? openedEvent : storedEvent);
+    const base = selectEditBase({ opened: openedEvent, stored: storedEvent, edited: event });
+    return eventStore.saveEditedEvent(event, base);
   }
 
   return { storedEvent, isDeleted: storedEvent !== undefined && currentEvent === undefined, writeEvent };

@@ -3,6 +3,7 @@ import { createEventIndex, type EventIndex, type EventIndexReader } from '../../
 import { useEvents } from '../../hooks/useEvents';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventStore } from '../../store/eventStore';
+import { runJob } from '../../tasks/runJob';
 
 /** Memoized for each store, so that reopening Search indexes only what has changed since. */
 const indexesByStore = new WeakMap<EventStore, EventIndex>();
@@ -14,7 +15,7 @@ function getEventIndex(eventStore: EventStore): EventIndex {
 }
 
 /**
- * Indexes the events in batches that leave the thread free for input. Returns null until that has
+ * Indexes the events in time slices that leave the thread free for input. Returns null until that has
  * finished once, and then a new object after each update.
  */
 export function useEventIndex(): EventIndexReader | null {
@@ -23,18 +24,26 @@ export function useEventIndex(): EventIndexReader | null {
   const [updatedIndex, setUpdatedIndex] = useState<EventIndexReader | null>(null);
   useEffect(() => {
     const index = getEventIndex(eventStore);
-    const batches = index.updateInBatches(events);
-    let timerId = setTimeout(runBatch, 0);
+    const controller = new AbortController();
+    const { signal } = controller;
 
-    function runBatch(): void {
-      if (batches.next().done) {
-        setUpdatedIndex({ search: index.search });
-      } else {
-        timerId = setTimeout(runBatch, 0);
-      }
+    function updateIndex(): void {
+      runJob(index.indexEvents(events), { signal, onProgress() {} }).then(
+        () => setUpdatedIndex({ search: index.search }),
+        error => {
+          if (!signal.aborted) {
+            console.error('Indexing the events failed', error);
+          }
+        },
+      );
     }
 
-    return () => clearTimeout(timerId);
+    // The first slice starts from a timer, so that it does not delay the screen's first frame.
+    const timerId = setTimeout(updateIndex, 0);
+    return () => {
+      clearTimeout(timerId);
+      controller.abort();
+    };
   }, [eventStore, events]);
   return updatedIndex;
 }

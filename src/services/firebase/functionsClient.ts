@@ -1,6 +1,6 @@
 // Metro defers named imports, so axios is evaluated at the first request.
 import { create as createHttpClient, isAxiosError, type AxiosError } from 'axios';
-import { isPlainObject } from '../../features/events/eventSchema';
+import { isPlainObject } from '../../features/objects';
 import { ACCOUNT_DELETED_CODE, type FunctionName } from '../../features/sync/protocol';
 import { AccountError, type AccountErrorCode, type SyncApi } from '../account';
 

@@ -1,7 +1,8 @@
 import { array, number, object, string } from 'yup';
 import type { EventContent, PersonalEvent } from '../../../types/event';
 import type { Settings } from '../../../types/settings';
-import { isPlainObject, parseEventContent } from '../../events/eventSchema';
+import { parseEventContent } from '../../events/eventSchema';
+import { isPlainObject } from '../../objects';
 import { settingsSchema } from '../../settings/settingsSchema';
 import { compactEvent } from '../compactEvent';
 import { assertEventCount, FileRefusalError } from '../fileRefusal';
