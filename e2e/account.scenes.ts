@@ -12,8 +12,8 @@ const CONFLICT_COPY = { id: buildEvent().id, originalEventId: EVENT.id, syncStat
 const REJECTED_EDIT = {
   sessionId: 'session',
   editSequence: 1,
-  rejectionReason: 'An account holds at most 10,000 events.',
-};
+  rejection: { code: 'accountFull' },
+} as const;
 
 /** Scenes run without the emulators. */
 function defineAccountScene(

@@ -1,13 +1,17 @@
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../src/features/calendar/durations';
-import { INITIAL_COUNTERS, mergePush, type ServerEvent } from '../../src/features/sync/mergePush';
+import {
+  INITIAL_COUNTERS,
+  mergePush,
+  type MergeResponse,
+  type ServerEvent,
+} from '../../src/features/sync/mergePush';
 import {
   ACCOUNT_DELETED_CODE,
   buildPullResponse,
   MAX_PULL_EVENT_COUNT,
   type PullResponse,
   type PushRequest,
-  type PushResponse,
 } from '../../src/features/sync/protocol';
 import { decodeCounters, decodeEvent, encodeDocument, encodeEvent } from './documents';
 import { RequestError } from './requestError';
@@ -37,7 +41,7 @@ export function createAccountRepository(firestore: Firestore, userId: string) {
   const eventCollection = userReference.collection('events');
 
   /** Reading the marker in the transaction orders the push wholly before or after the start of a deletion. */
-  async function mergeInTransaction(transaction: Transaction, request: PushRequest): Promise<PushResponse> {
+  async function mergeInTransaction(transaction: Transaction, request: PushRequest): Promise<MergeResponse> {
     const eventIds = [...new Set(request.events.map(({ id }) => id))];
     const [markerSnapshot, userSnapshot, ...eventSnapshots] = await transaction.getAll(
       markerReference,
@@ -59,7 +63,7 @@ export function createAccountRepository(firestore: Firestore, userId: string) {
     return response;
   }
 
-  function storeEvents(request: PushRequest): Promise<PushResponse> {
+  function storeEvents(request: PushRequest): Promise<MergeResponse> {
     return firestore.runTransaction(transaction => mergeInTransaction(transaction, request));
   }
 

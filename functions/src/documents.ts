@@ -1,28 +1,29 @@
 // The stored form of the Firestore documents.
 import type { DocumentData } from 'firebase-admin/firestore';
+import { EVENT_DOCUMENT_MIGRATIONS } from '../../src/features/formats/migrations';
+import { getCurrentVersion, migrateData, type Migrations } from '../../src/features/formats/versioning';
 import type { AccountCounters, ServerEvent } from '../../src/features/sync/mergePush';
 import type { SyncRecord } from '../../src/features/sync/protocol';
 
-const SCHEMA_VERSION = 1;
-
-export function encodeDocument(fields: object): DocumentData {
-  return { schemaVersion: SCHEMA_VERSION, ...fields };
+/** Each kind of document has its own version. A kind with no `migrations` is at version 1. */
+export function encodeDocument(fields: object, migrations: Migrations = []): DocumentData {
+  return { schemaVersion: getCurrentVersion(migrations), ...fields };
 }
 
-/** Throws for another version, so that a rolled-back deployment cannot overwrite newer data. */
-function decodeDocument({ schemaVersion, ...fields }: DocumentData): DocumentData {
-  if (schemaVersion !== SCHEMA_VERSION) {
-    throw new RangeError(`schemaVersion (${schemaVersion}) must be ${SCHEMA_VERSION}`);
-  }
-  return fields;
+/** Throws for a newer version, so that a rolled-back deployment cannot overwrite newer data. */
+function decodeDocument(
+  { schemaVersion, ...fields }: DocumentData,
+  migrations: Migrations = [],
+): DocumentData {
+  return migrateData(fields, schemaVersion, migrations) as DocumentData;
 }
 
 export function encodeEvent({ record, writer, handledEdits }: ServerEvent): DocumentData {
-  return encodeDocument({ ...record, writer, handledEdits });
+  return encodeDocument({ ...record, writer, handledEdits }, EVENT_DOCUMENT_MIGRATIONS);
 }
 
 export function decodeEvent(data: DocumentData): ServerEvent {
-  const { writer, handledEdits, ...record } = decodeDocument(data);
+  const { writer, handledEdits, ...record } = decodeDocument(data, EVENT_DOCUMENT_MIGRATIONS);
   return { record: record as SyncRecord, writer, handledEdits };
 }
 

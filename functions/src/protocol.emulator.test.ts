@@ -95,7 +95,9 @@ describe('valid requests', () => {
 
     const { body } = await pushEvents(user, [EVENT]);
 
-    expect(body.rejectedEvents).toEqual([{ id: EVENT.id, reason: expect.stringContaining('10,000') }]);
+    expect(body.rejectedEvents).toEqual([
+      { id: EVENT.id, code: 'accountFull', reason: expect.stringContaining('10,000') },
+    ]);
     expect((await pullEvents(user)).events).toHaveLength(1);
   });
 });
@@ -123,7 +125,7 @@ describe('stored documents', () => {
   });
 
   test('does not overwrite a document of a newer version', async () => {
-    const documents = { user: fixture.user, events: [{ id: EVENT.id, schemaVersion: 2 }] };
+    const documents = { user: fixture.user, events: [{ id: EVENT.id, schemaVersion: 3 }] };
     await storeDocuments(documents);
 
     expect((await pushEvents(user, [EVENT])).status).toBe(500);
@@ -196,7 +198,7 @@ describe('invalid requests', () => {
     const { body } = await pushEvents(user, [null, 7, 'event', []]);
 
     expect(body.rejectedEvents).toEqual(
-      Array(4).fill({ id: null, reason: expect.stringMatching(/^event /) }),
+      Array(4).fill({ id: null, code: 'malformedEvent', reason: expect.stringMatching(/^event /) }),
     );
   });
 });

@@ -1,6 +1,7 @@
 /// <reference lib="es2024.string" />
 import { array, object, string, ValidationError, type Schema } from 'yup';
 import { isPlainObject } from '../../src/features/objects';
+import type { MergeResponse } from '../../src/features/sync/mergePush';
 import {
   MAX_PUSH_EVENT_COUNT,
   type PushedEvent,
@@ -9,6 +10,7 @@ import {
   type RejectedEvent,
 } from '../../src/features/sync/protocol';
 import { counterSchema, parseEventVersion } from '../../src/features/sync/wireSchemas';
+import { buildRejectedEvent, convertToRejectedEvent, describeValidationError } from './rejections';
 import { RequestError } from './requestError';
 
 const pushSchema = object({
@@ -19,13 +21,6 @@ const pushSchema = object({
 });
 const editSchema = object({ baseRevision: counterSchema.nullable(), editSequence: counterSchema });
 const pullSchema = object({ sinceRevision: counterSchema });
-
-/** yup's own message for a wrong type repeats the value, which can be of any size. */
-function describeValidationError({ type, path, params, message }: ValidationError): string {
-  return type === 'typeError' && params?.type !== 'mixed'
-    ? `${path || 'event'} must be of type ${params?.type}`
-    : message;
-}
 
 function parseBody<Body>(schema: Schema<Body>, body: object): Body {
   try {
@@ -50,7 +45,7 @@ function parsePushedEvent(input: unknown): PushedEvent {
 /** Validates a push, passes its valid events to `storeEvents`, and rejects each invalid event alone. */
 export async function handlePush(
   body: object,
-  storeEvents: (request: PushRequest) => Promise<PushResponse>,
+  storeEvents: (request: PushRequest) => Promise<MergeResponse>,
 ): Promise<PushResponse> {
   const { deviceId, events: inputs } = parseBody(pushSchema, body);
   if (inputs.length > MAX_PUSH_EVENT_COUNT) {
@@ -67,11 +62,12 @@ export async function handlePush(
         throw error;
       }
       const id = isPlainObject(input) && typeof input.id === 'string' ? input.id : null;
-      invalidEvents.push({ id, reason: describeValidationError(error) });
+      invalidEvents.push(convertToRejectedEvent(id, error));
     }
   }
   const response = await storeEvents({ deviceId, events });
-  return { ...response, rejectedEvents: [...invalidEvents, ...response.rejectedEvents] };
+  const unmergedEvents = response.rejectedEvents.map(({ id, code }) => buildRejectedEvent(id, code));
+  return { ...response, rejectedEvents: [...invalidEvents, ...unmergedEvents] };
 }
 
 export function parseSinceRevision(body: object): number {

@@ -25,7 +25,7 @@ test('shows a failed read as an error, and the events after a retry', async () =
 
 test('asks for an update and writes nothing when the data has a newer version', async () => {
   const services = await createSeededServices();
-  services.storage.entries.set('settings', '{"version":2,"data":{}}');
+  services.storage.entries.set('settings', '{"version":3,"data":{}}');
   const expectedEntries = new Map(services.storage.entries);
 
   await renderApp(services);

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { NewerSchemaError } from '../features/formats/versioning';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { NewerSchemaError } from '../store/recordStorage';
 import { FailureScreen } from './FailureScreen';
 
 const FAILURE_TEXTS = {

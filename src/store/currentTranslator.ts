@@ -7,8 +7,7 @@ import type { ReadonlyStore } from './persistedStore';
 export function createTranslatorGetter(settingsStore: ReadonlyStore<Settings>, loadCatalog: CatalogLoader) {
   let translator: Translator | undefined;
   return function getTranslator(): Translator {
-    const language = 'en';
-    const { nameScript } = settingsStore.getState();
+    const { language, nameScript } = settingsStore.getState();
     if (translator?.language !== language || translator.nameScript !== nameScript) {
       translator = createTranslator({ language, nameScript }, loadCatalog(language));
     }

@@ -1,8 +1,9 @@
 import { boolean, number, object, string, type ObjectSchema } from 'yup';
 import { isIsoDate } from '../features/calendar/isoDate';
 import { MAH_COUNT, ROJ_COUNT } from '../features/calendar/parsiDate';
+import { STORED_EVENT_MIGRATIONS } from '../features/formats/migrations';
 import { isPlainObject } from '../features/objects';
-import type { Session, StoredEvent } from '../features/sync/replica';
+import type { PendingEdit, Session, StoredEvent } from '../features/sync/replica';
 import { RECKONINGS } from '../types/calendar';
 import { EVENT_REPEATS, EVENT_TYPES } from '../types/event';
 import type { RecordFormat } from './recordStorage';
@@ -17,12 +18,16 @@ function isIndexOrNull(index: number | null, maxIndex: number): boolean {
   return index === null || (Number.isInteger(index) && index >= 1 && index <= maxIndex);
 }
 
+function isValidPendingEdit({ editSequence, rejection }: PendingEdit): boolean {
+  return Number.isInteger(editSequence) && (rejection === null || isPlainObject(rejection));
+}
+
 function hasValidSyncFields({ ownerId, originalEventId, revision, pendingEdit }: StoredEvent): boolean {
   return (
     (ownerId === null || typeof ownerId === 'string') &&
     (originalEventId === null || typeof originalEventId === 'string') &&
     (revision === null || Number.isInteger(revision)) &&
-    (pendingEdit === null || Number.isInteger(pendingEdit.editSequence))
+    (pendingEdit === null || isValidPendingEdit(pendingEdit))
   );
 }
 
@@ -60,8 +65,8 @@ export function isRemovalMarker(data: unknown): data is RemovalMarker {
 }
 
 export const EVENT_FORMAT: RecordFormat<StoredEvent | RemovalMarker> = {
-  version: 1,
-  parse: data => (isRemovalMarker(data) ? data : parseStoredEvent(data)),
+  migrations: STORED_EVENT_MIGRATIONS,
+  parseData: data => (isRemovalMarker(data) ? data : parseStoredEvent(data)),
 };
 
 const sessionSchema: ObjectSchema<Session> = object({
@@ -77,6 +82,6 @@ const sessionSchema: ObjectSchema<Session> = object({
 
 /** The stored value is null after a sign-out. */
 export const SESSION_FORMAT: RecordFormat<Session | null> = {
-  version: 1,
-  parse: data => sessionSchema.nullable().defined().validateSync(data, { strict: true }),
+  migrations: [],
+  parseData: data => sessionSchema.nullable().defined().validateSync(data, { strict: true }),
 };

@@ -2,8 +2,8 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { buildEvent, buildSampleEvents } from '../../dev/sampleEvents';
 import { crashAfterWrites, listTitles } from '../../tests/support/syncPhone';
 import { EventLimitError, MAX_EVENT_COUNT } from '../features/events/eventLimits';
+import { NewerSchemaError } from '../features/formats/versioning';
 import { createTaskDependencies } from './taskDependencies';
-import { NewerSchemaError } from './recordStorage';
 
 const EVENT = buildEvent({ title: 'First' });
 const OTHER_EVENT = buildEvent({ title: 'Second' });
@@ -113,11 +113,11 @@ test.each([
 
 test('refuses to load a record of a newer version, and leaves it unchanged', async () => {
   const { services, storage } = await createStoreWith([]);
-  storage.entries.set(EVENT_KEY, '{"version":2,"data":{}}');
+  storage.entries.set(EVENT_KEY, '{"version":3,"data":{}}');
 
   await expect(loadStore(services)).rejects.toThrow(NewerSchemaError);
 
-  expect([...storage.entries]).toEqual([[EVENT_KEY, '{"version":2,"data":{}}']]);
+  expect([...storage.entries]).toEqual([[EVENT_KEY, '{"version":3,"data":{}}']]);
 });
 
 test('rejects a failed read instead of loading no events', async () => {

@@ -30,7 +30,7 @@ export function createNotificationLogStore(storage: RecordStorage) {
   const { setState, ...store } = createStore(() => EMPTY_LOG);
   const persistedStore = createPersistedStore(storage, {
     key: 'notificationLog',
-    format: { version: 1, parse: parseLog },
+    format: { migrations: [], parseData: parseLog },
     initialState: EMPTY_LOG,
   });
 

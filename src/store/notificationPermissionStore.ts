@@ -20,7 +20,7 @@ export function createNotificationPermissionStore(storage: RecordStorage, pushGa
   const { setState, ...store } = createStore<PermissionState>(() => ({ permission: null, restrictions: [] }));
   const promptStore = createPersistedStore(storage, {
     key: 'notificationPrompt',
-    format: { version: 1, parse: data => promptSchema.validateSync(data, { strict: true }) },
+    format: { migrations: [], parseData: data => promptSchema.validateSync(data, { strict: true }) },
     initialState: { wasShown: false },
   });
   let hasPromptedSinceLaunch = false;

@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { NewerSchemaError } from '../features/formats/versioning';
 import { DEFAULT_SETTINGS } from '../features/settings/settingsSchema';
 import { createTaskDependencies } from './taskDependencies';
-import { NewerSchemaError } from './recordStorage';
 
 function createSettingsWithText(text) {
   const services = createFakeServices();
@@ -21,14 +21,14 @@ test.each(['{"version":1,"data":{"the', 'null', '{"version":1}', '{"version":1,"
 );
 
 test('rejects and keeps a record of a newer version', async () => {
-  const { storage, settingsStore } = createSettingsWithText('{"version":2,"data":{}}');
+  const { storage, settingsStore } = createSettingsWithText('{"version":3,"data":{}}');
 
   await expect(settingsStore.loadState()).rejects.toThrow(NewerSchemaError);
-  expect(storage.entries.get('settings')).toBe('{"version":2,"data":{}}');
+  expect(storage.entries.get('settings')).toBe('{"version":3,"data":{}}');
 });
 
 test('keeps both of two concurrent updates', async () => {
-  const { settingsStore } = createSettingsWithText(JSON.stringify({ version: 1, data: DEFAULT_SETTINGS }));
+  const { settingsStore } = createSettingsWithText(JSON.stringify({ version: 2, data: DEFAULT_SETTINGS }));
 
   await Promise.all([
     settingsStore.updateState({ theme: 'dark' }),

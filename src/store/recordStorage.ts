@@ -1,36 +1,33 @@
 import { v4 as createUuid } from 'uuid';
+import {
+  getCurrentVersion,
+  migrateData,
+  NewerSchemaError,
+  type Migrations,
+} from '../features/formats/versioning';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 
-/** `parse` throws when `data` is not a valid record of this `version`. */
-export type RecordFormat<Value> = { version: number; parse(data: unknown): Value };
+/** `parseData` receives the migrated data, and throws when it is not valid. */
+export type RecordFormat<Value> = { migrations: Migrations; parseData(data: unknown): Value };
 
 export type RecordStorage = KeyValueStorage & {
   /**
-   * Reads the records at `keys`, omitting absent ones. An unreadable record is moved to a quarantine
-   * key. Rejects when the read fails, or with NewerSchemaError when a later release wrote a record.
+   * Reads the records at `keys`, omitting absent ones. An older record is migrated in memory, and an
+   * unreadable one is moved to a quarantine key. Rejects when the read fails, or with NewerSchemaError
+   * when a later release wrote a record.
    */
   readRecords<Value>(keys: string[], format: RecordFormat<Value>): Promise<Value[]>;
 };
 
 export const QUARANTINE_KEY_PREFIX = 'quarantine:';
 
-export class NewerSchemaError extends Error {}
-
 export function encodeRecord<Value>(value: Value, format: RecordFormat<Value>): string {
-  return JSON.stringify({ version: format.version, data: value });
+  return JSON.stringify({ version: getCurrentVersion(format.migrations), data: value });
 }
 
 function decodeRecord<Value>(text: string, format: RecordFormat<Value>): Value {
   const { version, data } = JSON.parse(text);
-  if (version > format.version) {
-    throw new NewerSchemaError(
-      `version (${version}) is newer than the supported version (${format.version})`,
-    );
-  }
-  if (version !== format.version) {
-    throw new RangeError(`version (${version}) must be ${format.version}`);
-  }
-  return format.parse(data);
+  return format.parseData(migrateData(data, version, format.migrations));
 }
 
 export function createRecordStorage(storage: KeyValueStorage): RecordStorage {

@@ -1,3 +1,4 @@
+import { SETTINGS_MIGRATIONS } from '../features/formats/migrations';
 import { DEFAULT_SETTINGS, settingsSchema } from '../features/settings/settingsSchema';
 import type { Settings } from '../types/settings';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
@@ -8,7 +9,10 @@ export const SETTINGS_KEY = 'settings';
 export function createSettingsStore(storage: RecordStorage): PersistedStore<Settings> {
   return createPersistedStore<Settings>(storage, {
     key: SETTINGS_KEY,
-    format: { version: 1, parse: data => settingsSchema.required().validateSync(data, { strict: true }) },
+    format: {
+      migrations: SETTINGS_MIGRATIONS,
+      parseData: data => settingsSchema.required().validateSync(data, { strict: true }),
+    },
     initialState: DEFAULT_SETTINGS,
   });
 }

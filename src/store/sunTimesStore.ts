@@ -34,7 +34,7 @@ export function findCachedSunTimes(cache: SunTimesCache, city: City, date: IsoDa
 export function createSunTimesStore(storage: RecordStorage) {
   const store = createPersistedStore<SunTimesCache>(storage, {
     key: 'sunTimes',
-    format: { version: 1, parse: parseCache },
+    format: { migrations: [], parseData: parseCache },
     initialState: { cityId: null, fetchedAtMs: 0, sunTimesByDate: {} },
   });
 

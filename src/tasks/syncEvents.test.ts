@@ -195,14 +195,38 @@ describe('push and pull', () => {
 describe('rejected and unreadable events', () => {
   const INVALID_EVENT = buildEvent({ title: 'Invalid', time: '10:00', timeZone: 'Mars/Olympus' });
 
-  test('keeps a rejected event on the phone with its reason, and syncs the others', async () => {
+  test('keeps a rejected event on the phone with its code, and syncs the others', async () => {
     const { phoneA, phoneB } = await createPhonePair([INVALID_EVENT, EVENT]);
 
     expect(summarizePhone(phoneA).events).toEqual(['Invalid', 'Original']);
     expect(phoneA.getState().pendingRecords).toMatchObject([
-      { title: 'Invalid', pendingEdit: { rejectionReason: 'Choose a known time zone.' } },
+      { title: 'Invalid', pendingEdit: { rejection: { code: 'timeZoneUnknown' } } },
     ]);
     expect(summarizePhone(phoneB).events).toEqual(['Original']);
+  });
+
+  test.each([
+    ['no code', undefined],
+    ['a code from a later release', 'titleReserved'],
+  ])('keeps the reason of a rejection that has %s', async (_, code) => {
+    const { phoneA } = await createPhonePair();
+    await phoneA.saveEvent(EVENT);
+    const reason = 'Choose another title.';
+    phoneA.interceptRequests(async () => ({ events: [], rejectedEvents: [{ id: EVENT.id, code, reason }] }));
+
+    await phoneA.runSync();
+
+    expect(phoneA.getState().pendingRecords[0].pendingEdit.rejection).toEqual({ reason });
+  });
+
+  test('requires an update when a push returns a record that it cannot read', async () => {
+    const { phoneA } = await createPhonePair();
+    await phoneA.saveEvent(EVENT);
+    phoneA.interceptRequests(async () => ({ events: [{ ...EVENT, type: 'wedding' }], rejectedEvents: [] }));
+
+    await phoneA.runSync();
+
+    expect(phoneA.getState().pendingRecords[0].pendingEdit.rejection).toEqual({ code: 'updateRequired' });
   });
 
   test('syncs a rejected event after it is corrected', async () => {

@@ -1,5 +1,6 @@
 import type { NameScript, Reckoning } from './calendar';
 import type { City } from './city';
+import type { Language } from './language';
 import type { GahId } from './times';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -17,6 +18,7 @@ export type Settings = {
   theme: ThemePreference;
   reckoning: Reckoning;
   muktadDayCount: 10 | 18;
+  language: Language;
   nameScript: NameScript;
   readerTextScale: number;
   notificationsEnabled: boolean;

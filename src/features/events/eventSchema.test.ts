@@ -60,8 +60,21 @@ test.each([
   expect(() => parseEventContent({ ...EVENT, ...fields })).toThrow(expect.objectContaining({ path }));
 });
 
-test('names the limit of the notes', () => {
-  expect(() => parseEventContent({ ...EVENT, notes: 'a'.repeat(501) })).toThrow('500 characters or fewer');
+test.each([
+  ['titleRequired', { title: ' ' }],
+  ['titleTooLong', { title: 'a'.repeat(81) }],
+  ['notesTooLong', { notes: 'a'.repeat(501) }],
+  ['dateRequired', { date: undefined }],
+  ['dateInvalid', { date: '2023-02-29' }],
+  ['timeInvalid', { time: '24:00' }],
+  ['timeZoneUnknown', { timeZone: 'Mars/Olympus' }],
+  ['parsiDayRequired', { mahIndex: null }],
+  ['monthlyRojRequired', { ...GATHA_DAY, repeat: 'monthlyRoj' }],
+  ['observanceDateInvalid', { observanceDateOverrides: { dasmu: 'soon' } }],
+  ['tooManyReminders', { reminders: [0, 1, 2, 3] }],
+  ['duplicateReminders', { reminders: [0, 0] }],
+])('reports the code %s', (code, fields) => {
+  expect(() => parseEventContent({ ...EVENT, ...fields })).toThrow(code);
 });
 
 test.each([[null], ['text'], [[]]])('rejects the non-object %j', input => {

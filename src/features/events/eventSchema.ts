@@ -6,6 +6,7 @@ import { MAH_COUNT, ROJ_COUNT } from '../calendar/parsiDate';
 import { isTimeZone } from '../calendar/timeZone';
 import { isPlainObject } from '../objects';
 import { countCharacters } from '../text';
+import type { ValidationCode } from '../validation/validationCodes';
 import { getMaxGathaIndex } from './eventDay';
 import {
   MAX_NOTES_LENGTH,
@@ -17,7 +18,7 @@ import {
 import { isObservanceId } from './observanceNames';
 import { isParsiRepeat } from './recurrence';
 
-/** The values of the fields that an input may omit. */
+/** The values of the fields that an input may omit. Backups rely on them, so a value never changes. */
 export const EVENT_DEFAULTS = {
   time: null,
   timeZone: null,
@@ -53,12 +54,12 @@ function hasValidParsiDay({ repeat, reckoning, rojIndex, mahIndex, gathaIndex }:
   return hasNoIndex ? !isParsiRepeat(repeat) : rojIndex !== null && mahIndex !== null;
 }
 
-function buildTextSchema(fieldName: string, maxLength: number) {
+function buildTextSchema(maxLength: number, tooLongCode: ValidationCode) {
   return string()
     .defined()
     .test({
       name: 'maxLength',
-      message: `Keep the ${fieldName} to ${maxLength} characters or fewer.`,
+      message: tooLongCode,
       skipAbsent: true,
       // A character is at most two UTF-16 code units, so longer text is refused without counting.
       test: text => text.length <= 2 * maxLength && countCharacters(text) <= maxLength,
@@ -74,24 +75,30 @@ export const eventContentSchema: ObjectSchema<EventContent> = object({
   id: string()
     .required()
     .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, 'id must be a UUID'),
-  title: buildTextSchema('title', MAX_TITLE_LENGTH).trim().required('Enter a title.'),
+  title: buildTextSchema(MAX_TITLE_LENGTH, 'titleTooLong')
+    .trim()
+    .required('titleRequired' satisfies ValidationCode),
   type: string().oneOf(EVENT_TYPES).required(),
   date: string()
-    .required('Choose a date.')
-    .test('date', 'Choose a real date from 1700 to 2200.', isSupportedDate),
+    .required('dateRequired' satisfies ValidationCode)
+    .test('date', 'dateInvalid' satisfies ValidationCode, isSupportedDate),
   time: string()
-    .matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time from 00:00 to 23:59.')
+    .matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeInvalid' satisfies ValidationCode)
     .nullable()
     .defined(),
   timeZone: string()
     .nullable()
     .defined()
-    .test('timeZone', 'Choose a known time zone.', timeZone => timeZone === null || isTimeZone(timeZone)),
+    .test(
+      'timeZone',
+      'timeZoneUnknown' satisfies ValidationCode,
+      timeZone => timeZone === null || isTimeZone(timeZone),
+    ),
   repeat: string().oneOf(EVENT_REPEATS).required(),
   reckoning: string().oneOf(RECKONINGS).required(),
   rojIndex: buildIndexSchema(ROJ_COUNT).test(
     'parsiDay',
-    'Choose a Roj and a Mah, or a Gatha day.',
+    'parsiDayRequired' satisfies ValidationCode,
     (_, { parent }) => hasValidParsiDay(parent),
   ),
   mahIndex: buildIndexSchema(MAH_COUNT),
@@ -100,23 +107,23 @@ export const eventContentSchema: ObjectSchema<EventContent> = object({
   isYearKnown: boolean().required(),
   monthlyRojIndex: buildIndexSchema(ROJ_COUNT).test(
     'monthlyRoj',
-    'Choose the Roj to keep each month.',
+    'monthlyRojRequired' satisfies ValidationCode,
     (rojIndex, { parent }) =>
       rojIndex !== null || parent.repeat !== 'monthlyRoj' || parent.gathaIndex === null,
   ),
   observanceDateOverrides: mixed(isOverrideMap)
     .required()
-    .typeError('A changed remembrance date is not valid.'),
+    .typeError('observanceDateInvalid' satisfies ValidationCode),
   reminders: array(number().integer().min(0).max(MAX_REMINDER_MINUTES).required())
     .required()
-    .max(MAX_REMINDER_COUNT, `Choose at most ${MAX_REMINDER_COUNT} reminders.`)
+    .max(MAX_REMINDER_COUNT, 'tooManyReminders' satisfies ValidationCode)
     .test({
       name: 'distinct',
-      message: 'Choose a different time for each reminder.',
+      message: 'duplicateReminders' satisfies ValidationCode,
       skipAbsent: true,
       test: reminders => new Set(reminders).size === reminders.length,
     }),
-  notes: buildTextSchema('notes', MAX_NOTES_LENGTH),
+  notes: buildTextSchema(MAX_NOTES_LENGTH, 'notesTooLong'),
 });
 
 export const CONTENT_FIELDS = Object.keys(eventContentSchema.fields) as (keyof EventContent)[];

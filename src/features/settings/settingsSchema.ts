@@ -1,5 +1,6 @@
 import { array, boolean, number, object, string, type ObjectSchema } from 'yup';
 import { NAME_SCRIPTS, RECKONINGS } from '../../types/calendar';
+import { LANGUAGES } from '../../types/language';
 import { THEME_PREFERENCES, type Settings } from '../../types/settings';
 import { GAH_IDS } from '../../types/times';
 import { isTimeZone } from '../calendar/timeZone';
@@ -22,6 +23,7 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   reckoning: 'shenshai',
   muktadDayCount: 10,
+  language: 'en',
   nameScript: 'english',
   readerTextScale: 1,
   notificationsEnabled: true,
@@ -49,6 +51,7 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   theme: string().oneOf(THEME_PREFERENCES).required(),
   reckoning: string().oneOf(RECKONINGS).required(),
   muktadDayCount: number<10 | 18>().oneOf([10, 18]).required(),
+  language: string().oneOf(LANGUAGES).required(),
   nameScript: string().oneOf(NAME_SCRIPTS).required(),
   readerTextScale: number().min(MIN_READER_TEXT_SCALE).max(MAX_READER_TEXT_SCALE).required(),
   notificationsEnabled: boolean().required(),

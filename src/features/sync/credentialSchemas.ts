@@ -1,4 +1,5 @@
 import { object, string } from 'yup';
+import type { ValidationCode } from '../validation/validationCodes';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
@@ -7,20 +8,22 @@ const INVISIBLE_CHARACTERS = /[\s\u200B-\u200F\u202A-\u202E]/g;
 
 const emailSchema = string()
   .transform((email: string) => email.replace(INVISIBLE_CHARACTERS, '').toLowerCase())
-  .required('Enter your e-mail address.')
+  .required('emailRequired' satisfies ValidationCode)
   .matches(/^[^@,]+@[^@,.]+(\.[^@,.]+)+$/, {
-    message: 'Enter a full e-mail address, such as name@example.com.',
+    message: 'emailIncomplete' satisfies ValidationCode,
     excludeEmptyString: true,
   });
 
 export const emailFormSchema = object({ email: emailSchema });
 
-export const passwordFormSchema = object({ password: string().required('Enter your password.') });
+export const passwordFormSchema = object({
+  password: string().required('passwordRequired' satisfies ValidationCode),
+});
 
 export const signInSchema = emailFormSchema.concat(passwordFormSchema);
 
 export const signUpSchema = emailFormSchema.shape({
   password: string()
-    .required('Choose a password.')
-    .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+    .required('newPasswordRequired' satisfies ValidationCode)
+    .min(MIN_PASSWORD_LENGTH, 'passwordTooShort' satisfies ValidationCode),
 });

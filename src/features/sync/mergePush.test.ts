@@ -87,7 +87,7 @@ test('rejects a new event in a full account', () => {
 
   expect(response).toEqual({
     events: [],
-    rejectedEvents: [{ id, reason: 'An account holds at most 10,000 events.' }],
+    rejectedEvents: [{ id, code: 'accountFull' }],
   });
 });
 

@@ -1,9 +1,9 @@
 // The server's merge rules. The Cloud Function runs them inside a Firestore transaction.
 import { MAX_EVENT_COUNT } from '../events/eventLimits';
-import { formatCount } from '../text';
+import type { ValidationCode } from '../validation/validationCodes';
 import { deriveConflictCopyId, type EditId } from './derivedIds';
 import { hasSameContent } from './eventContent';
-import type { EventVersion, PushedEvent, PushRequest, PushResponse, SyncRecord } from './protocol';
+import type { EventVersion, PushedEvent, PushRequest, SyncRecord } from './protocol';
 
 export type ServerEvent = {
   record: SyncRecord;
@@ -25,7 +25,10 @@ type MergeInput = {
   storedEvents: ReadonlyMap<string, ServerEvent>;
 };
 
-type MergeResult = { counters: AccountCounters; changedEvents: ServerEvent[]; response: PushResponse };
+/** A push response whose rejections have no `reason` yet. */
+export type MergeResponse = { events: SyncRecord[]; rejectedEvents: { id: string; code: ValidationCode }[] };
+
+type MergeResult = { counters: AccountCounters; changedEvents: ServerEvent[]; response: MergeResponse };
 
 /** The account as it stands partway through one push. */
 type Draft = MergeInput & { changedEvents: Map<string, ServerEvent>; conflictCopies: SyncRecord[] };
@@ -73,7 +76,7 @@ function isHandled({ handledEdits }: ServerEvent, pushed: PushedEvent, deviceId:
   return handledEdits.some(edit => edit.deviceId === deviceId && edit.editSequence >= pushed.editSequence);
 }
 
-/** Returns the record that is stored afterwards, or null when the account has no room for the event. */
+/** Returns the record that is stored afterwards, or null when the event would exceed MAX_EVENT_COUNT. */
 function mergeEvent(draft: Draft, pushed: PushedEvent, deviceId: string): SyncRecord | null {
   const stored = findEvent(draft, pushed.id);
   if (stored && isHandled(stored, pushed, deviceId)) {
@@ -107,14 +110,13 @@ function mergeEvent(draft: Draft, pushed: PushedEvent, deviceId: string): SyncRe
 export function mergePush({ deviceId, events }: PushRequest, input: MergeInput): MergeResult {
   const counters = { ...input.counters };
   const draft: Draft = { ...input, counters, changedEvents: new Map(), conflictCopies: [] };
-  const response: PushResponse = { events: [], rejectedEvents: [] };
+  const response: MergeResponse = { events: [], rejectedEvents: [] };
   for (const event of events) {
     const record = mergeEvent(draft, event, deviceId);
     if (record) {
       response.events.push(record);
     } else {
-      const reason = `An account holds at most ${formatCount(MAX_EVENT_COUNT, 'event')}.`;
-      response.rejectedEvents.push({ id: event.id, reason });
+      response.rejectedEvents.push({ id: event.id, code: 'accountFull' });
     }
   }
   response.events.push(...draft.conflictCopies);

@@ -30,8 +30,14 @@ export type SyncRecord = EventVersion & {
   syncState: 'synced' | 'conflict';
 };
 
-/** `id` is null when the rejected value had no string id. */
-export type RejectedEvent = { id: string | null; reason: string };
+export type RejectedEvent = {
+  /** Null when the rejected value had no string id. */
+  id: string | null;
+  /** A ValidationCode or `malformedEvent`. An earlier server sends none, and a later one may send others. */
+  code?: string;
+  /** English text, for a phone that cannot word `code`. */
+  reason: string;
+};
 
 export type PushRequest = { deviceId: string; events: PushedEvent[] };
 export type PushResponse = { events: SyncRecord[]; rejectedEvents: RejectedEvent[] };

@@ -1,12 +1,16 @@
 // The phone's copy of the events. Pure functions plan each change, and the event store commits it atomically.
 import type { PersonalEvent } from '../../types/event';
+import type { ValidationCode } from '../validation/validationCodes';
 
-type PendingEdit = {
+/** The server's English `reason` is kept only when it came with no code that this release knows. */
+export type Rejection = { code: ValidationCode } | { reason: string };
+
+export type PendingEdit = {
   /** The session in which the event became pending. It determines the `deviceId` of the push. */
   sessionId: string;
   editSequence: number;
   /** Set when the server has refused the edit. */
-  rejectionReason: string | null;
+  rejection: Rejection | null;
 };
 
 export type StoredEvent = PersonalEvent & {
@@ -68,7 +72,7 @@ export function isPending(record: StoredEvent): record is PendingEvent {
 }
 
 export function isRejected({ pendingEdit }: PendingEvent): boolean {
-  return pendingEdit.rejectionReason !== null;
+  return pendingEdit.rejection !== null;
 }
 
 export function isCalendarEvent(record: StoredEvent): boolean {
@@ -93,7 +97,7 @@ export function buildPendingFields(session: Session, previous: StoredEvent | und
     pendingEdit: {
       sessionId: previous?.pendingEdit?.sessionId ?? session.id,
       editSequence: session.editSequence,
-      rejectionReason: null,
+      rejection: null,
     },
   } satisfies Partial<StoredEvent>;
 }

@@ -1,19 +1,22 @@
 // Plans the changes that the server's responses cause.
+import { isValidationCode } from '../validation/validationCodes';
 import { getEventContent } from './eventContent';
-import type { PullResponse, PushedEvent, PushResponse, SyncRecord } from './protocol';
+import type { PullResponse, PushedEvent, PushResponse, RejectedEvent, SyncRecord } from './protocol';
 import {
   findRecord,
   isPending,
   isRejected,
   listRecords,
   type PendingEvent,
+  type Rejection,
   type ReplicaChange,
   type SignedInReplica,
 } from './replica';
 
 export type PullPage = PullResponse & { hasUnreadableEvents: boolean };
 
-const UNREADABLE_RECORD_REASON = 'Update Divo to sync this event.';
+/** Applies when the server stored an edit, but answered with a record that this release cannot read. */
+const UNREADABLE_RECORD_REJECTION: Rejection = { code: 'updateRequired' };
 
 export function buildPushedEvent(record: PendingEvent): PushedEvent {
   const { id, updatedAt, revision, pendingEdit } = record;
@@ -23,8 +26,12 @@ export function buildPushedEvent(record: PendingEvent): PushedEvent {
     : { ...getEventContent(record), deleted: false, ...editFields };
 }
 
-function setRejectionReason(record: PendingEvent, rejectionReason: string | null): PendingEvent {
-  return { ...record, pendingEdit: { ...record.pendingEdit, rejectionReason } };
+function buildRejection({ code, reason }: RejectedEvent): Rejection {
+  return isValidationCode(code) ? { code } : { reason };
+}
+
+function setRejection(record: PendingEvent, rejection: Rejection | null): PendingEvent {
+  return { ...record, pendingEdit: { ...record.pendingEdit, rejection } };
 }
 
 /** Stores `received`. A pending record is replaced only when its id is in `confirmedIds`. */
@@ -61,10 +68,10 @@ export function planPushResult(
     ({ id, pendingEdit }) => findRecord(replica, id)?.pendingEdit?.editSequence === pendingEdit.editSequence,
   );
   const storedIds = new Set(events.map(({ id }) => id));
-  const reasonsById = new Map(rejectedEvents.map(({ id, reason }) => [id, reason]));
+  const rejectionsById = new Map(rejectedEvents.map(event => [event.id, buildRejection(event)]));
   const rejectedRecords = settledRecords
     .filter(({ id }) => !storedIds.has(id))
-    .map(record => setRejectionReason(record, reasonsById.get(record.id) ?? UNREADABLE_RECORD_REASON));
+    .map(record => setRejection(record, rejectionsById.get(record.id) ?? UNREADABLE_RECORD_REJECTION));
   const change = planServerRecords(replica, events, new Set(settledRecords.map(({ id }) => id)));
   return { ...change, savedRecords: [...change.savedRecords, ...rejectedRecords] };
 }
@@ -90,6 +97,6 @@ export function planRetry(replica: SignedInReplica): ReplicaChange {
     savedRecords: listRecords(replica)
       .filter(isPending)
       .filter(isRejected)
-      .map(record => setRejectionReason(record, null)),
+      .map(record => setRejection(record, null)),
   };
 }

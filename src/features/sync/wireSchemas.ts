@@ -33,7 +33,7 @@ const serverFieldsSchema = object({
 const pushResponseSchema = object({
   events: array().required(),
   rejectedEvents: array(
-    object({ id: string().nullable().defined(), reason: string().required() }),
+    object({ id: string().nullable().defined(), code: string(), reason: string().required() }),
   ).required(),
 });
 

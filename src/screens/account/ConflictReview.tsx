@@ -14,26 +14,20 @@ import { useEventState } from '../../hooks/useAccount';
 import { useHourFormat } from '../../hooks/useClock';
 import { useSetting } from '../../hooks/useSettings';
 import { useToast } from '../../hooks/useToast';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { PersonalEvent } from '../../types/event';
-import { FAILURE_MESSAGES } from './failureMessages';
 import { useInstantFormatter } from './useInstantFormatter';
 
 type VersionCardProps = { event: PersonalEvent; otherVersion?: PersonalEvent; children: ReactNode };
 
-const RESULT_MESSAGES: Record<ConflictChoice, string> = {
-  useCopy: 'That version is now in your calendar.',
-  keepBoth: 'Both versions are in your calendar.',
-  dismiss: 'Your calendar stays as it was.',
-};
-const LIMIT_MESSAGE = 'Your calendar is full. Delete an event to make room for this one.';
-
 function VersionCard({ event, otherVersion, children }: VersionCardProps) {
+  const t = useTranslator();
   const script = useSetting('nameScript');
   const hourFormat = useHourFormat();
-  const formatInstant = useInstantFormatter();
+  const formatEdited = useInstantFormatter('account.conflict.edited');
   const isCurrent = event.originalEventId === null;
-  const versionName = isCurrent ? 'In your calendar' : 'Set aside';
+  const versionName = isCurrent ? t('account.conflict.currentVersion') : t('account.conflict.copy');
   return (
     <Card role="group" aria-label={versionName}>
       <Row>
@@ -42,13 +36,13 @@ function VersionCard({ event, otherVersion, children }: VersionCardProps) {
       {listVersionFields(event, otherVersion, { script, hourFormat }).map(({ label, text, isDifferent }) => (
         <View key={label}>
           <AppText variant="secondary" color={isDifferent ? 'accent' : 'textSecondary'}>
-            {isDifferent ? `${label} (differs)` : label}
+            {isDifferent ? t('account.conflict.differingField', { label }) : label}
           </AppText>
           <AppText variant={isDifferent ? 'bodyStrong' : 'body'}>{text}</AppText>
         </View>
       ))}
       <AppText variant="secondary" color="textSecondary">
-        Edited {formatInstant(Date.parse(event.updatedAt))}
+        {formatEdited(Date.parse(event.updatedAt))}
       </AppText>
       {children}
     </Card>
@@ -57,6 +51,7 @@ function VersionCard({ event, otherVersion, children }: VersionCardProps) {
 
 /** Shows a conflict copy beside the version that won, with the choices that resolve it. */
 export function ConflictReview({ copy }: { copy: PersonalEvent }) {
+  const t = useTranslator();
   const { eventStore, services } = useRuntime();
   const showToast = useToast();
   const current = useEventState(state => findCalendarEvent(state, copy.originalEventId ?? copy.id));
@@ -65,28 +60,48 @@ export function ConflictReview({ copy }: { copy: PersonalEvent }) {
     try {
       await eventStore.resolveConflict(copy.id, choice);
       services.haptics.playSuccess();
-      showToast(RESULT_MESSAGES[choice]);
+      showToast(t(`account.conflict.results.${choice}`));
     } catch (error) {
-      showToast(error instanceof EventLimitError ? LIMIT_MESSAGE : FAILURE_MESSAGES.deviceError);
+      showToast(
+        t(
+          error instanceof EventLimitError ? 'account.conflict.calendarFull' : 'account.failures.deviceError',
+        ),
+      );
     }
   }
 
   return (
-    <Section title={current ? 'Changed on two phones' : 'Edited on one phone, deleted on another'}>
+    <Section title={current ? t('account.conflict.bothEdited') : t('account.conflict.editedAndDeleted')}>
       {current && (
         <VersionCard event={current} otherVersion={copy}>
-          <Button label="Use this one" variant="secondary" onPress={() => resolveConflict('dismiss')} />
+          <Button
+            label={t('account.conflict.useVersion')}
+            variant="secondary"
+            onPress={() => resolveConflict('dismiss')}
+          />
         </VersionCard>
       )}
       <VersionCard event={copy} otherVersion={current}>
-        <Button label="Use this one" variant="secondary" onPress={() => resolveConflict('useCopy')} />
+        <Button
+          label={t('account.conflict.useVersion')}
+          variant="secondary"
+          onPress={() => resolveConflict('useCopy')}
+        />
       </VersionCard>
       {current && (
-        <Button label="Keep both" variant="secondary" onPress={() => resolveConflict('keepBoth')} />
+        <Button
+          label={t('account.conflict.keepBoth')}
+          variant="secondary"
+          onPress={() => resolveConflict('keepBoth')}
+        />
       )}
-      <Button label="Dismiss" variant="text" onPress={() => resolveConflict('dismiss')} />
+      <Button
+        label={t('account.conflict.dismiss')}
+        variant="text"
+        onPress={() => resolveConflict('dismiss')}
+      />
       <AppText variant="secondary" color="textSecondary" isCentered>
-        Dismiss deletes the version that was set aside.
+        {t('account.conflict.dismissHint')}
       </AppText>
     </Section>
   );

@@ -5,13 +5,15 @@ import { IconButton } from '../../components/atoms/IconButton';
 import type { InputProps } from '../../components/atoms/Input';
 import { TextField } from '../../components/molecules/TextField';
 import { MIN_PASSWORD_LENGTH } from '../../features/sync/credentialSchemas';
+import { useTranslator } from '../../i18n/useTranslator';
 
 type Props = InputProps & { error?: string };
 
 export function EmailField(props: Props) {
+  const t = useTranslator();
   return (
     <TextField
-      label="E-mail address"
+      label={t('account.fields.email')}
       inputMode="email"
       autoComplete="email"
       textContentType="username"
@@ -23,11 +25,12 @@ export function EmailField(props: Props) {
 }
 
 export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }) {
+  const t = useTranslator();
   const [isVisible, setIsVisible] = useState(false);
   return (
     <TextField
-      label="Password"
-      hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+      label={t('account.fields.password')}
+      hint={isNew ? t('account.fields.passwordHint', { count: MIN_PASSWORD_LENGTH }) : undefined}
       secureTextEntry={!isVisible}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
@@ -35,7 +38,7 @@ export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }) 
       trailing={
         <IconButton
           icon={isVisible ? EyeOff : Eye}
-          label={isVisible ? 'Hide password' : 'Show password'}
+          label={isVisible ? t('account.fields.hidePassword') : t('account.fields.showPassword')}
           onPress={() => setIsVisible(!isVisible)}
         />
       }

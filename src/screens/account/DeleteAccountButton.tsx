@@ -5,11 +5,13 @@ import { Notice } from '../../components/molecules/Notice';
 import { Dialog } from '../../components/organisms/Dialog';
 import { passwordFormSchema } from '../../features/sync/credentialSchemas';
 import { useToast } from '../../hooks/useToast';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { PasswordField } from './CredentialFields';
 import { useAccountForm } from './useAccountForm';
 
 function DeleteAccountDialog({ onClose }: { onClose(): void }) {
+  const t = useTranslator();
   const { account } = useRuntime();
   const showToast = useToast();
   const form = useAccountForm({
@@ -17,7 +19,7 @@ function DeleteAccountDialog({ onClose }: { onClose(): void }) {
     initialValues: { password: '' },
     async onSubmit({ password }) {
       await account.deleteAccount(password);
-      showToast('Your account and its events have been deleted.');
+      showToast(t('account.deletion.completed'));
     },
   });
 
@@ -31,28 +33,34 @@ function DeleteAccountDialog({ onClose }: { onClose(): void }) {
   return (
     <Dialog
       icon={Trash}
-      title="Delete your account?"
-      message="Your account and all its events will be erased, from this phone too. This cannot be undone."
+      title={t('account.deletion.title')}
+      message={t('account.deletion.message')}
       onClose={closeUnlessSubmitting}
     >
       <PasswordField {...form.getFieldProps('password')} returnKeyType="done" />
       {form.failureMessage !== null && <Notice isError message={form.failureMessage} />}
       <Button
-        label="Delete everything"
+        label={t('account.deletion.confirm')}
         variant="destructive"
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />
-      <Button label="Cancel" variant="text" isDisabled={form.isSubmitting} onPress={onClose} />
+      <Button label={t('common.cancel')} variant="text" isDisabled={form.isSubmitting} onPress={onClose} />
     </Dialog>
   );
 }
 
 export function DeleteAccountButton() {
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label="Delete account" icon={Trash} variant="destructive" onPress={() => setIsOpen(true)} />
+      <Button
+        label={t('account.deletion.open')}
+        icon={Trash}
+        variant="destructive"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <DeleteAccountDialog onClose={() => setIsOpen(false)} />}
     </>
   );

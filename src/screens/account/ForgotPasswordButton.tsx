@@ -5,11 +5,13 @@ import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { Dialog } from '../../components/organisms/Dialog';
 import { emailFormSchema } from '../../features/sync/credentialSchemas';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { EmailField } from './CredentialFields';
 import { useAccountForm } from './useAccountForm';
 
 function PasswordResetDialog({ initialEmail, onClose }: { initialEmail: string; onClose(): void }) {
+  const t = useTranslator();
   const { account } = useRuntime();
   const [recipient, setRecipient] = useState<string | null>(null);
   const form = useAccountForm({
@@ -25,32 +27,33 @@ function PasswordResetDialog({ initialEmail, onClose }: { initialEmail: string; 
   return recipient === null ? (
     <Dialog
       icon={KeyRound}
-      title="Reset your password"
-      message="We will e-mail you a link."
+      title={t('account.passwordReset.title')}
+      message={t('account.passwordReset.message')}
       onClose={onClose}
     >
       <EmailField {...form.getFieldProps('email')} returnKeyType="send" onSubmitEditing={form.submitForm} />
       {form.failureMessage !== null && <Notice isError message={form.failureMessage} />}
-      <Button label="Send link" isBusy={form.isSubmitting} onPress={form.submitForm} />
-      <Button label="Cancel" variant="text" onPress={onClose} />
+      <Button label={t('account.passwordReset.send')} isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <Button label={t('common.cancel')} variant="text" onPress={onClose} />
     </Dialog>
   ) : (
     <Dialog
       icon={MailCheck}
-      title="Check your e-mail"
-      message={`If ${recipient} has a Divo account, a link is on its way. Look in Spam too.`}
+      title={t('account.passwordReset.sentTitle')}
+      message={t('account.passwordReset.sentMessage', { email: recipient })}
       onClose={onClose}
     >
-      <Button label="Done" onPress={onClose} />
+      <Button label={t('common.done')} onPress={onClose} />
     </Dialog>
   );
 }
 
 export function ForgotPasswordButton({ email = '' }: { email?: string }) {
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label="Forgot your password?" variant="text" onPress={() => setIsOpen(true)} />
+      <Button label={t('account.passwordReset.open')} variant="text" onPress={() => setIsOpen(true)} />
       {isOpen && <PasswordResetDialog initialEmail={email} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,6 +1,7 @@
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { passwordFormSchema } from '../../features/sync/credentialSchemas';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { PasswordField } from './CredentialFields';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
@@ -8,6 +9,7 @@ import { useAccountForm } from './useAccountForm';
 
 /** Renews a revoked sign-in. The address is fixed, because the events on the phone belong to that account. */
 export function SignInAgainForm({ email }: { email: string }) {
+  const t = useTranslator();
   const { account } = useRuntime();
   const form = useAccountForm({
     schema: passwordFormSchema,
@@ -22,7 +24,11 @@ export function SignInAgainForm({ email }: { email: string }) {
         onSubmitEditing={form.submitForm}
       />
       {form.failureMessage !== null && <Notice isError message={form.failureMessage} />}
-      <Button label="Sign in again" isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        label={t('account.signedIn.signInAgain')}
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
       <ForgotPasswordButton email={email} />
     </>
   );

@@ -4,34 +4,43 @@ import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import type { Session } from '../../features/sync/replica';
 import { useSyncStatus } from '../../hooks/useAccount';
+import type { MessageKey } from '../../i18n/messageKey';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import type { FailureCode } from '../../services/account';
 import { DeleteAccountButton } from './DeleteAccountButton';
-import { FAILURE_MESSAGES } from './failureMessages';
 import { SignInAgainForm } from './SignInAgainForm';
 import { SignOutButton } from './SignOutButton';
 import { ReviewNotices } from '../shared/SyncNotices';
 import { SyncSummary } from './SyncSummary';
 
-const SYNC_FAILURE_MESSAGES = {
-  ...FAILURE_MESSAGES,
-  unreachable: 'Your events are safe on this phone. Divo will sync when it can connect.',
-  serverError: 'The service is having trouble. Your events are safe on this phone, and Divo will try again.',
-};
+/** Sync retries these two failures by itself, so their messages do not ask the user to. */
+function getSyncFailureKey(code: FailureCode): MessageKey {
+  return code === 'unreachable' || code === 'serverError'
+    ? `account.syncFailures.${code}`
+    : `account.failures.${code}`;
+}
 
 export function SignedInView({ session }: { session: Session }) {
+  const t = useTranslator();
   const { account } = useRuntime();
   const { isSyncing, failureCode } = useSyncStatus();
   return (
     <>
       <SyncSummary session={session} />
-      {failureCode !== null && <Notice message={SYNC_FAILURE_MESSAGES[failureCode]} />}
+      {failureCode !== null && <Notice message={t(getSyncFailureKey(failureCode))} />}
       {failureCode === 'unauthenticated' ? (
         <SignInAgainForm email={session.email} />
       ) : (
-        <Button label="Sync now" icon={RefreshCw} isBusy={isSyncing} onPress={account.syncNow} />
+        <Button
+          label={t('account.signedIn.syncNow')}
+          icon={RefreshCw}
+          isBusy={isSyncing}
+          onPress={account.syncNow}
+        />
       )}
       <ReviewNotices />
-      <Section title="Manage account">
+      <Section title={t('account.signedIn.manage')}>
         <SignOutButton />
         <DeleteAccountButton />
       </Section>

@@ -6,35 +6,32 @@ import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Notice } from '../../components/molecules/Notice';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { signInSchema, signUpSchema } from '../../features/sync/credentialSchemas';
-import { formatCount } from '../../features/text';
 import { useEvents } from '../../hooks/useEvents';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { EmailField, PasswordField } from './CredentialFields';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { useAccountForm } from './useAccountForm';
 
-const MODE_OPTIONS = [
-  { value: false, label: 'Sign in' },
-  { value: true, label: 'New account' },
-];
-
 function Introduction() {
+  const t = useTranslator();
   const eventCount = useEvents().length;
   return (
     <HeroCard>
       <AppText role="heading" variant="heading" color="onBrandFill">
-        Your family’s dates, on every phone
+        {t('account.signedOut.heading')}
       </AppText>
       <AppText variant="secondary" color="onBrandFill">
         {eventCount > 0
-          ? `An account is optional. Signing in adds your ${formatCount(eventCount, 'event')} to it.`
-          : 'An account is optional. It keeps your events safe.'}
+          ? t('account.signedOut.introductionWithEvents', { count: eventCount })
+          : t('account.signedOut.introduction')}
       </AppText>
     </HeroCard>
   );
 }
 
 export function SignedOutView() {
+  const t = useTranslator();
   const { account, services } = useRuntime();
   const passwordInput = useRef<TextInput>(null);
   const [isNewUser, setIsNewUser] = useState(false);
@@ -47,6 +44,10 @@ export function SignedOutView() {
     },
   });
   const emailProps = form.getFieldProps('email');
+  const modeOptions = [
+    { value: false, label: t('account.signedOut.signIn') },
+    { value: true, label: t('account.signedOut.newAccount') },
+  ];
 
   function changeMode(isNowNewUser: boolean): void {
     setIsNewUser(isNowNewUser);
@@ -56,7 +57,12 @@ export function SignedOutView() {
   return (
     <>
       <Introduction />
-      <ChipGroup label="Account" options={MODE_OPTIONS} value={isNewUser} onChange={changeMode} />
+      <ChipGroup
+        label={t('account.signedOut.mode')}
+        options={modeOptions}
+        value={isNewUser}
+        onChange={changeMode}
+      />
       <EmailField
         {...emailProps}
         returnKeyType="next"
@@ -72,7 +78,7 @@ export function SignedOutView() {
       />
       {form.failureMessage !== null && <Notice isError message={form.failureMessage} />}
       <Button
-        label={isNewUser ? 'Create account' : 'Sign in'}
+        label={isNewUser ? t('account.signedOut.createAccount') : t('account.signedOut.signIn')}
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />

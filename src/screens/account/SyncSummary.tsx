@@ -10,24 +10,25 @@ import { Pill } from '../../components/atoms/Pill';
 import { Row } from '../../components/atoms/Row';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import type { Session } from '../../features/sync/replica';
-import { formatCount } from '../../features/text';
 import { useEventState, useSyncStatus } from '../../hooks/useAccount';
+import type { Translator } from '../../i18n/translator';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { SyncStatus } from '../../tasks/syncScheduler';
 import { useInstantFormatter } from './useInstantFormatter';
 
-function describeStatus({ isSyncing, failureCode }: SyncStatus, isComplete: boolean) {
+function describeStatus({ isSyncing, failureCode }: SyncStatus, isComplete: boolean, t: Translator) {
   if (isSyncing) {
-    return { icon: RefreshCw, label: 'Syncing…' };
+    return { icon: RefreshCw, label: t('account.summary.syncing') };
   }
   if (failureCode === 'unreachable') {
-    return { icon: CloudOff, label: 'No connection' };
+    return { icon: CloudOff, label: t('account.summary.offline') };
   }
   if (failureCode !== null) {
-    return { icon: CloudAlert, label: 'Could not sync' };
+    return { icon: CloudAlert, label: t('account.summary.failed') };
   }
   return isComplete
-    ? { icon: CloudCheck, label: 'Up to date' }
-    : { icon: CloudUpload, label: 'Not all synced' };
+    ? { icon: CloudCheck, label: t('account.summary.complete') }
+    : { icon: CloudUpload, label: t('account.summary.incomplete') };
 }
 
 export function SyncSummary({
@@ -35,16 +36,17 @@ export function SyncSummary({
 }: {
   session: Session;
 }) {
-  const formatInstant = useInstantFormatter();
+  const t = useTranslator();
+  const formatLastSynced = useInstantFormatter('account.summary.lastSynced');
   const eventCount = useEventState(state => state.events.length);
   const pendingCount = useEventState(state => state.pendingRecords.length);
   const isComplete = pendingCount === 0 && lastSyncedAtMs !== null && !hasUnreadableEvents;
-  const { icon, label } = describeStatus(useSyncStatus(), isComplete);
+  const { icon, label } = describeStatus(useSyncStatus(), isComplete, t);
   return (
     <HeroCard>
       <View>
         <AppText variant="secondary" color="onBrandFill">
-          Signed in as
+          {t('account.summary.emailLabel')}
         </AppText>
         <AppText variant="heading" color="onBrandFill">
           {email}
@@ -57,13 +59,13 @@ export function SyncSummary({
             {label}
           </AppText>
           <AppText variant="secondary" color="onBrandFill">
-            {lastSyncedAtMs === null ? 'Not synced yet' : `Last synced ${formatInstant(lastSyncedAtMs)}`}
+            {lastSyncedAtMs === null ? t('account.summary.neverSynced') : formatLastSynced(lastSyncedAtMs)}
           </AppText>
         </View>
       </Row>
       <Row canWrap>
-        <Pill tone="neutral" label={formatCount(eventCount, 'event')} />
-        {pendingCount > 0 && <Pill label={`${formatCount(pendingCount, 'change')} waiting`} />}
+        <Pill tone="neutral" label={t('common.eventCount', { count: eventCount })} />
+        {pendingCount > 0 && <Pill label={t('account.summary.pendingCount', { count: pendingCount })} />}
       </Row>
     </HeroCard>
   );

@@ -2,8 +2,9 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Schema } from 'yup';
-import { getFailureCode } from '../../services/account';
-import { FAILURE_MESSAGES } from './failureMessages';
+import { formatValidationMessage } from '../../features/validation/validationText';
+import { useTranslator } from '../../i18n/useTranslator';
+import { getFailureCode, type FailureCode } from '../../services/account';
 
 type Options<Values> = {
   schema: Schema<Values>;
@@ -13,7 +14,8 @@ type Options<Values> = {
 };
 
 export function useAccountForm<Values extends Record<string, string>>(options: Options<Values>) {
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const t = useTranslator();
+  const [failureCode, setFailureCode] = useState<FailureCode | null>(null);
   const formik = useFormik<Record<string, string>>({
     initialValues: options.initialValues,
     validationSchema: options.schema,
@@ -22,30 +24,32 @@ export function useAccountForm<Values extends Record<string, string>>(options: O
       try {
         await options.onSubmit(options.schema.cast(values));
       } catch (error) {
-        setFailureMessage(FAILURE_MESSAGES[getFailureCode(error)]);
+        setFailureCode(getFailureCode(error));
       }
     },
   });
 
   function submitForm(): void {
     if (!formik.isSubmitting) {
-      setFailureMessage(null);
+      setFailureCode(null);
       void formik.submitForm();
     }
   }
 
   function clearErrors(): void {
-    setFailureMessage(null);
+    setFailureCode(null);
     formik.resetForm({ values: formik.values, isSubmitting: formik.isSubmitting });
   }
 
   function getFieldProps(name: keyof Values & string) {
+    const message = formik.submitCount > 0 ? formik.errors[name] : undefined;
     return {
       value: formik.values[name],
-      error: formik.submitCount > 0 ? formik.errors[name] : undefined,
+      error: message && formatValidationMessage(message, t),
       onChangeText: (text: string) => void formik.setFieldValue(name, text),
     };
   }
 
+  const failureMessage = failureCode && t(`account.failures.${failureCode}`);
   return { failureMessage, isSubmitting: formik.isSubmitting, submitForm, clearErrors, getFieldProps };
 }

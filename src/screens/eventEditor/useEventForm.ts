@@ -9,8 +9,12 @@ import {
   type EventEdits,
 } from '../../features/events/eventEdits';
 import { eventContentSchema, parseEventContent } from '../../features/events/eventSchema';
+import { hasSameContent } from '../../features/sync/eventContent';
+import type { ValidationCode } from '../../features/validation/validationCodes';
+import { formatValidationMessage } from '../../features/validation/validationText';
 import { useToday } from '../../hooks/useClock';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 
 type FieldErrors = Partial<Record<keyof EventContent, string>>;
@@ -38,6 +42,7 @@ function collectSchemaErrors(event: EventContent): FieldErrors {
 
 /** The form's values are the user's edits; `event` is the result that the fields show and Save stores. */
 export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) {
+  const t = useTranslator();
   // Both are fixed when the editor opens: a repeated Save replaces one event, and midnight moves no date.
   const [id] = useState(() => createUuid());
   const [today] = useState(useToday());
@@ -54,7 +59,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
       const event = buildResult(edits);
       const schemaErrors = collectSchemaErrors(event);
       return isSunriseAnswerMissing(event, edits, storedEvent)
-        ? { ...schemaErrors, isBeforeSunrise: 'Choose Yes or No. It decides the Roj.' }
+        ? { ...schemaErrors, isBeforeSunrise: 'sunriseAnswerRequired' satisfies ValidationCode }
         : schemaErrors;
     },
     onSubmit: edits => onSubmit(parseEventContent(buildResult(edits))),
@@ -62,7 +67,9 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
 
   const event = buildResult(values);
   const visibleErrors: FieldErrors = Object.fromEntries(
-    Object.entries(errors).filter(([field]) => submitCount > 0 || field in values),
+    Object.entries(errors)
+      .filter(([field]) => submitCount > 0 || field in values)
+      .map(([field, message]) => [field, formatValidationMessage(message, t)]),
   );
   return {
     event,
@@ -70,7 +77,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
     storedEvent,
     errors: visibleErrors,
     sunriseAnswer: isSunriseAnswerMissing(event, values, storedEvent) ? null : event.isBeforeSunrise,
-    hasChanges: JSON.stringify(event) !== JSON.stringify(buildResult({})),
+    hasChanges: !hasSameContent(event, buildResult({})),
     isSubmitting,
     submitCount,
     editFields: (edits: EventEdits) => void setValues(previousEdits => ({ ...previousEdits, ...edits })),

@@ -1,7 +1,9 @@
-import { array, number, object, string } from 'yup';
+import { array, object, string } from 'yup';
 import type { EventContent, PersonalEvent } from '../../../types/event';
 import type { Settings } from '../../../types/settings';
 import { parseEventContent } from '../../events/eventSchema';
+import { BACKUP_MIGRATIONS } from '../../formats/migrations';
+import { getCurrentVersion, migrateData, NewerSchemaError } from '../../formats/versioning';
 import { isPlainObject } from '../../objects';
 import { settingsSchema } from '../../settings/settingsSchema';
 import { compactEvent } from '../compactEvent';
@@ -20,14 +22,12 @@ export type Backup = {
 };
 
 const FORMAT_NAME = 'divo-backup';
-const FORMAT_VERSION = 1;
 
 function isInstant(value: unknown): value is string {
   return typeof value === 'string' && /^\d{4}-\d\d-\d\dT/.test(value) && !Number.isNaN(Date.parse(value));
 }
 
 const envelopeSchema = object({
-  version: number().oneOf([FORMAT_VERSION]).required(),
   createdAt: string().required().test('instant', '${path} must be an ISO 8601 instant', isInstant),
   settings: settingsSchema.required(),
   events: array().required(),
@@ -40,7 +40,7 @@ export function* serializeBackup(
 ): Job<string> {
   return JSON.stringify({
     format: FORMAT_NAME,
-    version: FORMAT_VERSION,
+    version: getCurrentVersion(BACKUP_MIGRATIONS),
     createdAt: new Date(nowMs).toISOString(),
     settings,
     events: yield* mapWithProgress(events, event => ({ ...compactEvent(event), updatedAt: event.updatedAt })),
@@ -56,13 +56,18 @@ function parseJson(fileText: string): unknown {
   }
 }
 
-function parseEnvelope(data: unknown) {
+function migrateBackup(data: unknown): unknown {
   if (!isPlainObject(data) || data.format !== FORMAT_NAME) {
     throw new FileRefusalError('notBackup');
   }
-  if (Number(data.version) > FORMAT_VERSION) {
-    throw new FileRefusalError('newerBackup');
+  try {
+    return migrateData(data, data.version, BACKUP_MIGRATIONS);
+  } catch (error) {
+    throw new FileRefusalError(error instanceof NewerSchemaError ? 'newerBackup' : 'damagedBackup');
   }
+}
+
+function parseEnvelope(data: unknown) {
   if (!envelopeSchema.isValidSync(data, { strict: true })) {
     throw new FileRefusalError('damagedBackup');
   }
@@ -82,11 +87,11 @@ function parseBackupEvent(input: unknown): BackupEvent | null {
 
 /** Throws FileRefusalError or EventLimitError. An invalid event does not prevent the others from being read. */
 export function* parseBackup(fileText: string, endProgress: number): Job<Backup> {
-  const { createdAt, settings, events: inputs } = parseEnvelope(parseJson(fileText));
+  const { events: inputs, ...sections } = parseEnvelope(migrateBackup(parseJson(fileText)));
   assertEventCount(inputs.length);
   const events = yield* mapWithProgress(inputs, parseBackupEvent, { endProgress });
   const unreadableTitles = inputs
     .filter((_, index) => events[index] === null)
     .map(input => formatTitle(typeof input?.title === 'string' ? input.title : ''));
-  return { createdAt, settings, events: events.filter(event => event !== null), unreadableTitles };
+  return { ...sections, events: events.filter(event => event !== null), unreadableTitles };
 }

@@ -2,11 +2,13 @@ import fc from 'fast-check';
 import { buildEvent, buildSampleEvents } from '../../../../dev/sampleEvents';
 import { eventArbitrary, finishJob, NOW_MS, readFixture } from '../../../../tests/support/transfer';
 import { EventLimitError } from '../../events/eventLimits';
+import { EVENT_DEFAULTS } from '../../events/eventSchema';
 import { DEFAULT_SETTINGS } from '../../settings/settingsSchema';
 import { serializeBackup } from './backupFile';
 import { planRestore } from './planRestore';
 
 const FIXTURE_TEXT = readFixture('backup-v1.json');
+const FIXTURE = JSON.parse(FIXTURE_TEXT);
 const EVENT = { ...buildEvent(), updatedAt: '2024-05-01T00:00:00.000Z' };
 
 function createBackup(events) {
@@ -18,7 +20,7 @@ function openBackup(text, storedEvents = []) {
 }
 
 function editFixture(changes) {
-  return JSON.stringify({ ...JSON.parse(FIXTURE_TEXT), ...changes });
+  return JSON.stringify({ ...FIXTURE, ...changes });
 }
 
 test('opens a backup of format version 1', () => {
@@ -52,6 +54,20 @@ test('opens a backup of format version 1', () => {
     ],
     unreadableTitles: [],
   });
+});
+
+test('keeps every setting of a version 1 backup, and adds the language', () => {
+  expect(openBackup(FIXTURE_TEXT).settings).toMatchObject({ ...FIXTURE.settings, language: 'en' });
+});
+
+test('keeps every field of every event of a version 1 backup', () => {
+  const events = openBackup(FIXTURE_TEXT).items.map(({ event }) => event);
+
+  expect(events).toEqual(FIXTURE.events.map(event => ({ ...EVENT_DEFAULTS, ...event })));
+});
+
+test('writes format version 2', () => {
+  expect(JSON.parse(createBackup([]))).toMatchObject({ version: 2, settings: { language: 'en' } });
 });
 
 test('opens a backup that an editor saved with a byte order mark', () => {
@@ -101,8 +117,10 @@ test.each([
     editFixture({ settings: { ...DEFAULT_SETTINGS, reckoning: 'lunar' } }),
     'damagedBackup',
   ],
+  ['missing settings', editFixture({ settings: undefined }), 'damagedBackup'],
+  ['a missing version', editFixture({ version: undefined }), 'damagedBackup'],
   ['a missing event list', editFixture({ events: undefined }), 'damagedBackup'],
-  ['a later format version', editFixture({ version: 2 }), 'newerBackup'],
+  ['a later format version', editFixture({ version: 3 }), 'newerBackup'],
 ])('refuses %s', (_, text, reason) => {
   expect(() => openBackup(text)).toThrow(reason);
 });

@@ -20,6 +20,7 @@ import temples from './temples.json';
 import times from './times.json';
 import today from './today.json';
 import transfer from './transfer.json';
+import validation from './validation.json';
 import widgets from './widgets.json';
 
 export const ENGLISH_CATALOG = {
@@ -45,5 +46,6 @@ export const ENGLISH_CATALOG = {
   times,
   today,
   transfer,
+  validation,
   widgets,
 };

@@ -1,0 +1,32 @@
+/**
+ * Why a value or an event was refused. A schema uses the code as its yup message, and validation.json
+ * has its sentence. The server sends codes and phones store them, so a code is never renamed or removed.
+ */
+export const VALIDATION_CODES = [
+  'titleRequired',
+  'titleTooLong',
+  'notesTooLong',
+  'dateRequired',
+  'dateInvalid',
+  'timeInvalid',
+  'timeZoneUnknown',
+  'parsiDayRequired',
+  'monthlyRojRequired',
+  'sunriseAnswerRequired',
+  'observanceDateInvalid',
+  'tooManyReminders',
+  'duplicateReminders',
+  'accountFull',
+  'updateRequired',
+  'emailRequired',
+  'emailIncomplete',
+  'passwordRequired',
+  'newPasswordRequired',
+  'passwordTooShort',
+] as const;
+
+export type ValidationCode = (typeof VALIDATION_CODES)[number];
+
+export function isValidationCode(value: unknown): value is ValidationCode {
+  return VALIDATION_CODES.some(code => code === value);
+}
