@@ -133,10 +133,16 @@ describe('account deletion', () => {
     expect(await readAccountDocuments(user)).toEqual(NO_DOCUMENTS);
   });
 
+  test('refuses a pull after it stopped before deleting the auth user', async () => {
+    const user = await createOwnerWithEvent();
+    await createAccountRepository(firestore, user.userId).deleteData();
+
+    expect(await pullEvents(user)).toMatchObject({ error: { code: 'account-deleted' } });
+  });
+
   test('can be retried after it stopped before deleting the auth user', async () => {
     const user = await createOwnerWithEvent();
     await createAccountRepository(firestore, user.userId).deleteData();
-    expect(await pullEvents(user)).toMatchObject({ error: { code: 'account-deleted' } });
 
     await callFunction(user, 'deleteAccount', {});
 

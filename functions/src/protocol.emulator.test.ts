@@ -57,17 +57,23 @@ describe('valid requests', () => {
     expect((await pullEvents(user)).events).toEqual(body.events);
   });
 
-  test('pulls pages of 500, and then nothing', async () => {
+  test('pulls pages of 500', async () => {
     const events = buildSampleEvents(501).map(addEditFields);
     for (const startIndex of [0, 200, 400]) {
       await pushEvents(user, events.slice(startIndex, startIndex + 200));
     }
 
     const firstPage = await pullEvents(user);
-    const { cursor, ...secondPage } = await pullEvents(user, firstPage.cursor);
+    const secondPage = await pullEvents(user, firstPage.cursor);
 
     expect([firstPage.events.length, firstPage.hasMore]).toEqual([500, true]);
     expect(secondPage).toMatchObject({ events: [{ id: events[500].id }], hasMore: false });
+  });
+
+  test('pulls nothing after the last revision', async () => {
+    await pushEvents(user, [EVENT]);
+    const { cursor } = await pullEvents(user);
+
     expect(await pullEvents(user, cursor)).toEqual({ events: [], cursor, hasMore: false });
   });
 
@@ -122,6 +128,18 @@ describe('stored documents', () => {
     const { body } = await pushEvents(user, [{ ...EVENT, id }], 'phone-a');
 
     expect(body.events).toMatchObject([{ title }]);
+  });
+
+  test('stores an edit of a version 1 document as version 2', async () => {
+    await storeDocuments(fixture);
+    const { id, revision } = fixture.events[1];
+
+    await pushEvents(user, [{ ...EVENT, id, baseRevision: revision, editSequence: 2 }]);
+
+    const { events } = await readAccountDocuments(user);
+    expect(events.filter(({ schemaVersion }) => schemaVersion === 2)).toMatchObject([
+      { id, title: EVENT.title },
+    ]);
   });
 
   test('does not overwrite a document of a newer version', async () => {

@@ -154,25 +154,46 @@ describe('sign-out', () => {
 });
 
 describe('a revoked sign-in', () => {
-  test('uploads the pending edits after signing in with the new password', async () => {
+  async function syncAfterPasswordChange() {
     const { backend, phoneA } = await createPhonePair([EVENT]);
     backend.usersByEmail.get(TEST_LOGIN.email).password = 'new-password';
     await phoneA.saveEvent(HELD_EVENT);
     await phoneA.runSync();
+    return { backend, phoneA };
+  }
+
+  async function recreateAccount() {
+    const { backend, phoneA, phoneB } = await createPhonePair();
+    await phoneA.saveEvent(HELD_EVENT);
+    await phoneB.account.deleteAccount(TEST_LOGIN.password);
+    backend.createUser(TEST_LOGIN);
+    return { backend, phoneA };
+  }
+
+  test('is reported after a change of password', async () => {
+    const { phoneA } = await syncAfterPasswordChange();
+
     expect(phoneA.getFailureCode()).toBe('unauthenticated');
+  });
+
+  test('uploads the pending edits after signing in with the new password', async () => {
+    const { backend, phoneA } = await syncAfterPasswordChange();
 
     await phoneA.signIn({ ...TEST_LOGIN, password: 'new-password' });
 
     expect(listTitles(listServerRecords(backend))).toEqual(['Held', 'Synced']);
   });
 
-  test('uploads nothing to a new account that has the same address', async () => {
-    const { backend, phoneA, phoneB } = await createPhonePair();
-    await phoneA.saveEvent(HELD_EVENT);
-    await phoneB.account.deleteAccount(TEST_LOGIN.password);
-    backend.createUser(TEST_LOGIN);
+  test('cannot be renewed with a new account that has the same address', async () => {
+    const { phoneA } = await recreateAccount();
 
     await expect(phoneA.signIn()).rejects.toMatchObject({ code: 'userMismatch' });
+  });
+
+  test('uploads nothing to a new account that has the same address', async () => {
+    const { backend, phoneA } = await recreateAccount();
+    await Promise.allSettled([phoneA.signIn()]);
+
     await phoneA.runSync();
 
     expect(listServerRecords(backend)).toEqual([]);

@@ -134,9 +134,14 @@ describe('signed in', () => {
     expect(screen.getByText('Not all synced')).toBeVisible();
   });
 
+  test('schedules the reminders of the events in the account', async () => {
+    const { services } = await launchSignedIn([EVENT]);
+
+    expect(services.pushGateway.pending.size).toBeGreaterThan(0);
+  });
+
   test('sign-out cancels the reminders of the events in the account', async () => {
     const { services } = await launchSignedIn([EVENT]);
-    expect(services.pushGateway.pending.size).toBeGreaterThan(0);
     await openAccount();
 
     await pressButton('Sign out');

@@ -1,7 +1,15 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildEvent } from '../../../dev/sampleEvents';
+import { signedIn } from '../../../tests/fixtures/phone-storage-v1.json';
 import { launchSignedIn } from '../../../tests/support/accountApp';
-import { openTab, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  runAndSettle,
+} from '../../../tests/support/launchApp';
 
 const EVENT = buildEvent({ title: 'Dinner', date: '2024-08-16', repeat: 'none' });
 
@@ -71,6 +79,19 @@ test('shows a rejected event with the reason', async () => {
   expect(screen.getByRole('button', { name: /^Dinner/ })).toHaveTextContent(
     /Keep the notes to 500 characters/,
   );
+});
+
+test('shows a rejection that version 1 stored as a sentence', async () => {
+  const services = createFakeServices();
+  Object.entries(signedIn).forEach(([key, value]) =>
+    services.storage.entries.set(key, JSON.stringify(value)),
+  );
+  await renderApp(services);
+  await openOwnAgenda();
+
+  await pressButton('See why');
+
+  expect(screen.getByText('An account holds at most 10,000 events.')).toBeVisible();
 });
 
 test('pull to refresh in Agenda brings an event from another phone', async () => {
