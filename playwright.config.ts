@@ -22,7 +22,6 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   projects: [
-    { name: 'timings', testDir: 'bench/screens', testMatch: '*.timing.ts', timeout: 600_000 },
     { name: 'flows', testMatch: '*.flow.ts' },
     { name: 'accessibility', testMatch: '*.scenes.ts' },
     { name: 'screenshots', testMatch: '*.scenes.ts' },

@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { buildReleaseBundle } from './releaseBundle';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const MAX_BYTECODE_BYTES = 7_500_000;
@@ -9,10 +10,6 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
 };
-
-function runCommand(command: string, commandArguments: string[]): void {
-  execFileSync(command, commandArguments, { stdio: 'inherit' });
-}
 
 function assertNoDevSources(sourceMapPath: string): void {
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
@@ -27,30 +24,23 @@ function assertNoDevSources(sourceMapPath: string): void {
   }
 }
 
-function buildBundle(platform: 'android' | 'ios'): void {
+function buildBundle(platform: 'android' | 'ios', metroArguments: string[] = []): void {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
-  runCommand('react-native', [
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    '--reset-cache',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-  ]);
+  buildReleaseBundle({
+    platform,
+    entryPath: 'index.js',
+    bundlePath,
+    extraArguments: [`--sourcemap-output=${bundlePath}.map`, ...metroArguments],
+  });
   assertNoDevSources(`${bundlePath}.map`);
 
   const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
-  runCommand(hermescPath, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-output-source-map',
-    `-out=${bytecodePath}`,
-    bundlePath,
-  ]);
+  execFileSync(
+    hermescPath,
+    ['-O', '-w', '-emit-binary', '-output-source-map', `-out=${bytecodePath}`, bundlePath],
+    { stdio: 'inherit' },
+  );
   const byteCount = statSync(bytecodePath).size;
   console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode`);
   if (byteCount > MAX_BYTECODE_BYTES) {
@@ -59,5 +49,6 @@ function buildBundle(platform: 'android' | 'ios'): void {
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-buildBundle('android');
+// Metro's cache key omits the Babel config and .env. One reset empties the cache for both platforms.
+buildBundle('android', ['--reset-cache']);
 buildBundle('ios');

@@ -1,0 +1,43 @@
+import { buildBundle } from '../../bench/screens/bundles';
+import { runScenario } from '../../bench/screens/runScenario';
+import { APP_STEPS } from '../../bench/screens/steps';
+import { prepareStorageEntries } from '../../bench/screens/storageEntries';
+import { readText } from './projectFiles';
+
+const DEFERRED_MODULE_PATTERNS = {
+  cities: /^src\/data\/cities\./,
+  'a prayer other than the Roj invocations': /^src\/data\/prayers\/(?!index\.|roj-?invocations|siroza)/i,
+  search: /^src\/features\/search\/|node_modules\/minisearch\//,
+  'a file parser': /node_modules\/(ical\.js|papaparse|read-excel-file|fflate)\//,
+  Firebase: /node_modules\/@?firebase\//,
+  'the Gujarati catalog': /^src\/i18n\/locales\/gu\//,
+};
+
+let bundlePath;
+let launchModules;
+let laterModules;
+
+// `runScenario` throws unless every step shows its result, which for the first step is Today.
+beforeAll(() => {
+  bundlePath = buildBundle('app');
+  const storageEntries = prepareStorageEntries(bundlePath, 50);
+  const [launch, ...laterSteps] = runScenario({ bundlePath, steps: APP_STEPS, storageEntries }).measurements;
+  launchModules = launch.evaluatedModules;
+  laterModules = laterSteps.flatMap(step => step.evaluatedModules);
+}, 600_000);
+
+test.each(Object.entries(DEFERRED_MODULE_PATTERNS))('launch does not evaluate %s', (_, pattern) => {
+  expect(launchModules.filter(modulePath => pattern.test(modulePath))).toEqual([]);
+});
+
+test('launch evaluates the Today screen', () => {
+  expect(launchModules).toContain('src/screens/today/TodayScreen.tsx');
+});
+
+test.each(['cities', 'search'])('the pattern for %s detects its evaluation by a later step', name => {
+  expect(laterModules).toContainEqual(expect.stringMatching(DEFERRED_MODULE_PATTERNS[name]));
+});
+
+test.each(['ical.js', '@firebase/auth'])('the bundle contains %s, so launch could evaluate it', name => {
+  expect(readText(bundlePath).includes(`"node_modules/${name}/`)).toBe(true);
+});
