@@ -60,7 +60,6 @@ export async function mountPreview(): Promise<void> {
   advanceInRealTime(fakes.clock);
   suppressClickAfterDrag();
 
-  performance.mark('launch');
   const runtime = createAppRuntime(services);
   window.divo = { runtime, fakes };
   renderInto('phone', <App runtime={runtime} />);
