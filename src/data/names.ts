@@ -1,4 +1,3 @@
-import type { Reckoning } from '../types/calendar';
 import type { GahId } from '../types/times';
 
 type Name = { english: string; gujarati: string; searchAliases: string[] };
@@ -214,10 +213,4 @@ export const GAH_NAMES: Record<GahId, Name> = {
   },
   ushahin: { english: 'Ushahin', gujarati: 'ઉશહિન', searchAliases: ['Ushahen', 'Ushen', 'Ushain'] },
   secondHavan: { english: 'Second Havan', gujarati: 'બીજી હાવન', searchAliases: ['Biji Havan'] },
-};
-
-export const RECKONING_NAMES: Record<Reckoning, string> = {
-  shenshai: 'Shenshai',
-  kadmi: 'Kadmi',
-  fasli: 'Fasli',
 };

@@ -1,3 +1,4 @@
+import { ENGLISH } from '../../tests/support/translators';
 import { listPassages } from '../features/prayers/passages';
 import {
   findRojInvocation,
@@ -54,7 +55,7 @@ test('every Roj has an invocation with its name', () => {
 });
 
 test('every stored title spells its Roj or Gah as the calendar does', () => {
-  const formattedTitles = PRAYER_TEXTS.map(text => formatPrayerTitle(text, 'english'));
+  const formattedTitles = PRAYER_TEXTS.map(text => formatPrayerTitle(text, ENGLISH));
 
   expect(PRAYER_TEXTS.map(text => text.title)).toEqual(formattedTitles);
 });

@@ -1,9 +1,8 @@
-const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+import type { Translator } from '../i18n/translator';
 
-/** Returns "1st", "12th" or "23rd". Hermes has no `Intl.PluralRules`. */
-export function formatOrdinal(count: number): string {
-  const isTeen = Math.floor(count / 10) % 10 === 1;
-  return `${count}${isTeen ? 'th' : (ORDINAL_SUFFIXES[count % 10] ?? 'th')}`;
+/** Returns "Bahman, Mohor, Gosh" for the non-empty `items`. */
+export function formatList(items: (string | null | undefined | false)[], t: Translator): string {
+  return items.filter(Boolean).join(t('common.listSeparator'));
 }
 
 /** Returns "1 event" or "1,200 events", for a `noun` with a regular plural. */

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { formatClockTime, type HourFormat } from '../features/calendar/clockTime';
 import { getLocalDate, selectKnownTimeZone } from '../features/calendar/timeZone';
+import { useTranslator } from '../i18n/useTranslator';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { IsoDate } from '../types/calendar';
 import { useSetting } from './useSettings';
@@ -35,7 +36,8 @@ export function useDeviceTimeZone(): string {
 
 /** Returns a function that formats an instant as the clock time in the selected city. */
 export function useCityTimeFormatter(): (instantMs: number) => string {
+  const t = useTranslator();
   const { timeZone } = useSetting('city');
   const hourFormat = useHourFormat();
-  return instantMs => formatClockTime(instantMs, timeZone, hourFormat);
+  return instantMs => formatClockTime(instantMs, timeZone, hourFormat, t);
 }

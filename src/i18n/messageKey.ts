@@ -11,3 +11,8 @@ type KeyPaths<Node> = {
 
 /** The dotted path of a message in the English catalog, such as `common.tryAgain`. */
 export type MessageKey = KeyPaths<typeof ENGLISH_CATALOG>;
+
+/** The names under `Prefix`, such as `amas` and `poonam` under `times.moonDays`. */
+export type MessageName<Prefix extends string, Key = MessageKey> = Key extends `${Prefix}.${infer Name}`
+  ? Name
+  : never;

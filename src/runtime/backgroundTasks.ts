@@ -1,5 +1,6 @@
 import { DAY_MS } from '../features/calendar/durations';
-import { parseWidgetContent } from '../features/widgets/widgetSnapshot';
+import { parseWidgetContent, parseWidgetLabels } from '../features/widgets/widgetSnapshot';
+import { buildWidgetLabels } from '../features/widgets/widgetTimeline';
 import type { WidgetUpdateRequest } from '../services/widgetBridge';
 import type { AppRuntime } from './createAppRuntime';
 
@@ -10,9 +11,13 @@ async function handleWidgetUpdate(runtime: AppRuntime, request: WidgetUpdateRequ
   const { backgroundScheduler, clock } = runtime.services;
   const nowMs = clock.getNowMs();
   const content = parseWidgetContent(request.snapshotText, nowMs);
-  request.drawWidget(content);
   if (content) {
+    request.drawWidget(content);
     await backgroundScheduler.scheduleRun(content.todayEntry.endMs);
+  } else {
+    // The settings may not be loaded yet, but an expired snapshot is in the user's language.
+    const labels = parseWidgetLabels(request.snapshotText) ?? buildWidgetLabels(runtime.getTranslator());
+    request.drawMessage(labels.openApp);
   }
   if (!content || content.snapshotExpiresAtMs - nowMs < MIN_SNAPSHOT_LIFETIME_MS) {
     await runtime.loadState();

@@ -1,4 +1,4 @@
-import type { NotificationPayload, NotificationPermission } from '../types/notification';
+import type { NotificationPermission, PushPayload } from '../types/notification';
 import type { Unsubscribe } from './system';
 
 /** An Android setting that can block or delay a reminder although permission is granted. */
@@ -14,10 +14,10 @@ export type PushGateway = {
   /** Shows the permission prompt, if the system still allows one, and resolves after the answer. */
   register(): Promise<void>;
   /** Replaces a pending notification with the same `id`. A past `fireAtMs` fires within seconds. */
-  schedule(id: string, fireAtMs: number, payload: NotificationPayload): Promise<void>;
+  schedule(id: string, fireAtMs: number, payload: PushPayload): Promise<void>;
   /** Cancels a pending notification. One that was delivered stays in the tray. */
   cancel(id: string): Promise<void>;
-  display(payload: NotificationPayload): Promise<void>;
+  display(payload: PushPayload): Promise<void>;
   listPendingIds(): Promise<string[]>;
   getPermission(): Promise<SystemPermission>;
   listRestrictions(): Promise<DeliveryRestriction[]>;

@@ -1,11 +1,12 @@
-import type { WidgetContent } from '../features/widgets/widgetSnapshot';
+import type { WidgetContent, WidgetMessage } from '../features/widgets/widgetSnapshot';
 
 /** The system's request to draw one widget, when it is placed, resized or due for its periodic update. */
 export type WidgetUpdateRequest = {
   /** Null when no snapshot is stored, or the read failed. */
   snapshotText: string | null;
-  /** Draws "Open the app" for null `content`. */
-  drawWidget(content: WidgetContent | null): void;
+  drawWidget(content: WidgetContent): void;
+  /** Draws `message` in place of the widget's content. A tap opens Today. */
+  drawMessage(message: WidgetMessage): void;
 };
 
 /** On iOS, WidgetKit selects and draws the snapshot's entries, so only `writeSnapshot` has an effect. */

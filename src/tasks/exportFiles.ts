@@ -17,7 +17,7 @@ const JSON_TYPE = { extension: 'json', mimeType: 'application/json' };
 const ICS_TYPE = { extension: 'ics', mimeType: 'text/calendar' };
 
 function createExportJob(
-  { eventStore, settingsStore }: TaskDependencies,
+  { eventStore, settingsStore, getTranslator }: TaskDependencies,
   kind: ExportKind,
   nowMs: number,
 ): Job<string> {
@@ -27,11 +27,11 @@ function createExportJob(
     case 'backup':
       return serializeBackup(events, settings, nowMs);
     case 'events':
-      return buildEventCalendar(events, nowMs);
+      return buildEventCalendar(events, nowMs, getTranslator());
     case 'festivals':
-      return buildFestivalCalendar(settings, nowMs);
+      return buildFestivalCalendar(settings, nowMs, getTranslator());
     case 'roj':
-      return buildDailyRojCalendar(settings, nowMs);
+      return buildDailyRojCalendar(settings, nowMs, getTranslator());
   }
 }
 

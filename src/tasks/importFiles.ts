@@ -46,6 +46,7 @@ export async function previewImport(
     today: getLocalDate(dependencies.services.clock.getNowMs(), deviceTimeZone),
     deviceTimeZone,
     reckoning: dependencies.settingsStore.getState().reckoning,
+    t: dependencies.getTranslator(),
   };
   return runJob(planImport(text, options), control);
 }

@@ -1,4 +1,5 @@
 import { computeDeliveryState } from '../features/reminders/deliveryState';
+import { addChannelName } from '../features/reminders/notificationContent';
 import { planReminders, type ReminderPlan } from '../features/reminders/planReminders';
 import type { ReminderContext } from '../features/reminders/reminder';
 import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
@@ -22,6 +23,7 @@ function readContext(dependencies: TaskDependencies): ReminderContext {
     settings,
     events: eventStore.getState().events,
     getSunTimes: sunTimesStore.getSunTimes,
+    t: dependencies.getTranslator(),
   };
 }
 
@@ -63,7 +65,8 @@ export function createReminderReconciler(
   }
 
   async function scheduleNotification(notification: ScheduledNotification): Promise<void> {
-    await pushGateway.schedule(notification.id, notification.fireAtMs, notification.payload);
+    const payload = addChannelName(notification.payload, dependencies.getTranslator());
+    await pushGateway.schedule(notification.id, notification.fireAtMs, payload);
     confirmedJsonById.set(notification.id, JSON.stringify(notification));
   }
 

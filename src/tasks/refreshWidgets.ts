@@ -15,18 +15,17 @@ import type { TaskDependencies } from '../store/taskDependencies';
 type Publication = { options: TimelineOptions; snapshot: WidgetSnapshot; snapshotText: string };
 
 function readTimelineOptions(dependencies: TaskDependencies, nowMs: number): TimelineOptions {
-  const { city, reckoning, muktadDayCount, followedTempleIds, nameScript } =
-    dependencies.settingsStore.getState();
+  const { city, reckoning, muktadDayCount, followedTempleIds } = dependencies.settingsStore.getState();
   return {
     city,
     reckoning,
     muktadDayCount,
     followedTempleIds,
-    nameScript,
     today: getLocalDate(nowMs, city.timeZone),
     events: dependencies.eventStore.getState().events,
     hourFormat: dependencies.services.deviceSettings.getHourFormat(),
     getSunTimes: dependencies.sunTimesStore.getSunTimes,
+    t: dependencies.getTranslator(),
   };
 }
 

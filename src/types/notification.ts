@@ -9,6 +9,9 @@ export type NotificationPayload = {
   url: string;
 };
 
+/** Android shows `channelName` in its notification settings. */
+export type PushPayload = NotificationPayload & { channelName: string };
+
 export type ScheduledNotification = {
   id: string;
   /** The id of the event, festival or Gah. Null for a summary and for the renewal notice. */

@@ -1,12 +1,14 @@
 import { FlexWidget } from 'react-native-android-widget';
 import { buildLink } from '../features/links/appLinks';
-import type { EventRow } from '../features/widgets/widgetSnapshot';
+import type { EventRow, WidgetLabels } from '../features/widgets/widgetSnapshot';
 import { spacing } from '../theme/metrics';
 import { MessageWidget } from './MessageWidget';
 import { WidgetCard } from './WidgetCard';
 import type { WidgetLayout } from './widgetLayout';
 import { WidgetLink } from './WidgetLink';
 import { WidgetText } from './WidgetText';
+
+type Props = { layout: WidgetLayout; rows: EventRow[]; labels: WidgetLabels };
 
 const SMALL_ROW_COUNT = 2;
 const DATE_COLUMN_WIDTH = 88;
@@ -50,19 +52,17 @@ function EventTile({ layout, row }: { layout: WidgetLayout; row: EventRow }) {
   );
 }
 
-export function EventsWidget({ layout, rows }: { layout: WidgetLayout; rows: EventRow[] }) {
+export function EventsWidget({ layout, rows, labels }: Props) {
   const link = buildLink({ screen: 'agenda' });
   if (rows.length === 0) {
-    return (
-      <MessageWidget layout={layout} title="No upcoming events" detailText="Tap to add one" link={link} />
-    );
+    return <MessageWidget layout={layout} {...labels.noEvents} link={link} />;
   }
   const visibleRows = layout.isMedium ? rows : rows.slice(0, SMALL_ROW_COUNT);
   return (
     <WidgetCard
       layout={layout}
       link={link}
-      labelParts={['Upcoming events']}
+      labelParts={[labels.upcomingEvents]}
       style={{ padding: spacing.xs * layout.scale, flexGap: spacing.xxs * layout.scale }}
     >
       {visibleRows.map((row, index) => (

@@ -1,11 +1,12 @@
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 import { LAMP_SVG } from '../assets/lampArtwork';
+import type { WidgetMessage } from '../features/widgets/widgetSnapshot';
 import { spacing } from '../theme/metrics';
 import { WidgetCard } from './WidgetCard';
 import type { WidgetLayout } from './widgetLayout';
 import { WidgetText } from './WidgetText';
 
-type Props = { layout: WidgetLayout; title: string; detailText: string; link: string };
+type Props = WidgetMessage & { layout: WidgetLayout; link: string };
 
 const LAMP_SIZE = 44;
 

@@ -2,20 +2,20 @@ import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 import { LAMP_SVG } from '../assets/lampArtwork';
 import { buildLink } from '../features/links/appLinks';
 import { joinDetails } from '../features/text';
-import type { TodayEntry } from '../features/widgets/widgetSnapshot';
+import type { TodayEntry, WidgetLabels } from '../features/widgets/widgetSnapshot';
 import { spacing } from '../theme/metrics';
 import { WidgetCard } from './WidgetCard';
 import type { WidgetLayout } from './widgetLayout';
 import { WidgetLink } from './WidgetLink';
 import { WidgetText } from './WidgetText';
 
-type Props = { layout: WidgetLayout; entry: TodayEntry };
+type Props = { layout: WidgetLayout; entry: TodayEntry; labels: WidgetLabels };
 
 const GAH_PANEL_WIDTH = 116;
 const LAMP_SIZE = 80;
 const MAX_DISPLAY_NAME_LENGTH = 10;
 
-function DateColumn({ layout, entry }: Props) {
+function DateColumn({ layout, entry }: Omit<Props, 'labels'>) {
   // The small size has one line for a note. Before sunrise, it explains why the Roj is still yesterday's.
   const festivalText = layout.isMedium || entry.nextDayText === null ? entry.festivalText : null;
   const nameVariant = entry.dayName.length > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display';
@@ -47,12 +47,12 @@ function DateColumn({ layout, entry }: Props) {
   );
 }
 
-function GahPanel({ layout, entry }: Props) {
+function GahPanel({ layout, entry, labels }: Props) {
   const { colors, isMedium, scale } = layout;
   return (
     <WidgetLink
       link={buildLink({ screen: 'times' })}
-      labelParts={['Geh', entry.gahName, entry.gahDetailText]}
+      labelParts={[labels.gah, entry.gahName, entry.gahDetailText]}
       style={{
         width: isMedium ? GAH_PANEL_WIDTH * scale : 'match_parent',
         height: isMedium ? 'match_parent' : 'wrap_content',
@@ -76,13 +76,13 @@ function GahPanel({ layout, entry }: Props) {
   );
 }
 
-export function TodayWidget({ layout, entry }: Props) {
+export function TodayWidget({ layout, entry, labels }: Props) {
   return (
     <WidgetCard
       layout={layout}
       link={buildLink({ screen: 'today' })}
       labelParts={[
-        `${entry.dayKindText} ${entry.dayName}`,
+        entry.dayText,
         entry.mahText,
         entry.yearText,
         entry.festivalText,
@@ -95,7 +95,7 @@ export function TodayWidget({ layout, entry }: Props) {
       }
     >
       <DateColumn layout={layout} entry={entry} />
-      <GahPanel layout={layout} entry={entry} />
+      <GahPanel layout={layout} entry={entry} labels={labels} />
     </WidgetCard>
   );
 }

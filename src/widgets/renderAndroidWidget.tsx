@@ -1,35 +1,39 @@
 // react-native-android-widget calls these components as plain functions, so they can use no hook or
 // context, and cannot return null or a fragment.
+import type { ReactElement } from 'react';
 import type { WidgetInfo, WidgetRepresentation } from 'react-native-android-widget';
 import { buildLink } from '../features/links/appLinks';
-import type { WidgetContent } from '../features/widgets/widgetSnapshot';
-import type { ColorScheme } from '../theme/colors';
+import type { WidgetContent, WidgetMessage } from '../features/widgets/widgetSnapshot';
 import { EventsWidget } from './EventsWidget';
 import { MessageWidget } from './MessageWidget';
 import { TodayWidget } from './TodayWidget';
-import { buildWidgetLayout } from './widgetLayout';
+import { buildWidgetLayout, type WidgetLayout } from './widgetLayout';
 import { WIDGET_NAMES } from './widgetNames';
 
-function renderInScheme(info: WidgetInfo, content: WidgetContent | null, colorScheme: ColorScheme) {
-  const layout = buildWidgetLayout(info, colorScheme);
-  if (!content) {
-    return (
-      <MessageWidget
-        layout={layout}
-        title="Open the app"
-        detailText="Tap to update"
-        link={buildLink({ screen: 'today' })}
-      />
-    );
-  }
-  return info.widgetName === WIDGET_NAMES.today ? (
-    <TodayWidget layout={layout} entry={content.todayEntry} />
-  ) : (
-    <EventsWidget layout={layout} rows={content.eventsEntry.rows} />
+/** Renders both colour schemes, so that the launcher can follow the system's without the app. */
+function renderInBothSchemes(
+  info: WidgetInfo,
+  renderView: (layout: WidgetLayout) => ReactElement,
+): WidgetRepresentation {
+  return {
+    light: renderView(buildWidgetLayout(info, 'light')),
+    dark: renderView(buildWidgetLayout(info, 'dark')),
+  };
+}
+
+export function renderAndroidWidget(info: WidgetInfo, content: WidgetContent): WidgetRepresentation {
+  const { todayEntry, eventsEntry, labels } = content;
+  return renderInBothSchemes(info, layout =>
+    info.widgetName === WIDGET_NAMES.today ? (
+      <TodayWidget layout={layout} entry={todayEntry} labels={labels} />
+    ) : (
+      <EventsWidget layout={layout} rows={eventsEntry.rows} labels={labels} />
+    ),
   );
 }
 
-/** Renders both colour schemes, so that the launcher can follow the system's without the app. */
-export function renderAndroidWidget(info: WidgetInfo, content: WidgetContent | null): WidgetRepresentation {
-  return { light: renderInScheme(info, content, 'light'), dark: renderInScheme(info, content, 'dark') };
+export function renderAndroidMessage(info: WidgetInfo, message: WidgetMessage): WidgetRepresentation {
+  return renderInBothSchemes(info, layout => (
+    <MessageWidget layout={layout} {...message} link={buildLink({ screen: 'today' })} />
+  ));
 }

@@ -5,6 +5,7 @@ import { DEFAULT_SETTINGS } from '../../src/features/settings/settingsSchema';
 import { computeSunTimes } from '../../src/features/times/sunTimes';
 import { buildWidgetTimeline } from '../../src/features/widgets/widgetTimeline';
 import { WIDGET_NAMES } from '../../src/widgets/widgetNames';
+import { ENGLISH } from '../support/translators';
 import { listCaptures, listFiles, readText } from './projectFiles';
 
 const PLUGINS_DIRECTORY_SPEC = 13;
@@ -102,10 +103,13 @@ describe('WidgetSnapshot.swift', () => {
     events: [buildEvent()],
     hourFormat: '12h',
     getSunTimes: computeSunTimes,
+    t: ENGLISH,
   });
 
   test.each([
     ['WidgetSnapshot', snapshot],
+    ['WidgetLabels', snapshot.labels],
+    ['WidgetMessage', snapshot.labels.openApp],
     ['TodayEntry', snapshot.todayEntries[0]],
     ['EventsEntry', snapshot.eventsEntries[0]],
     ['EventRow', snapshot.eventsEntries[0].rows[0]],

@@ -2,6 +2,7 @@ import { RENEWAL_NOTICE_ID } from '../../src/features/reminders/notificationCont
 import { planReminders } from '../../src/features/reminders/planReminders';
 import { DEFAULT_SETTINGS } from '../../src/features/settings/settingsSchema';
 import { computeSunTimes } from '../../src/features/times/sunTimes';
+import { ENGLISH_BY_NAME_SCRIPT } from './translators';
 
 /** Returns the notifications that a phone with none pending or delivered would schedule. */
 export function buildPlanWithNotice({
@@ -17,6 +18,7 @@ export function buildPlanWithNotice({
     settings: { ...DEFAULT_SETTINGS, ...settings },
     events,
     getSunTimes: computeSunTimes,
+    t: ENGLISH_BY_NAME_SCRIPT[settings?.nameScript ?? 'english'],
   };
   return planReminders(context, { inFlight: [], pendingReminderIds: new Set(), deliveredReminders: [] })
     .upcoming;

@@ -8,6 +8,7 @@ import { listObservances } from '../../src/features/events/remembrance';
 import { planImport } from '../../src/features/transfer/icsImport/planImport';
 import { RECKONINGS } from '../../src/types/calendar';
 import { EVENT_REPEATS, EVENT_TYPES } from '../../src/types/event';
+import { ENGLISH } from './translators';
 
 export const NOW_MS = Date.parse('2024-08-15T10:00:00+05:30');
 
@@ -35,6 +36,7 @@ export function importIcs(text, options) {
     today: '2024-08-15',
     deviceTimeZone: 'Asia/Kolkata',
     reckoning: 'shenshai',
+    t: ENGLISH,
   };
   return finishJob(planImport(text, { ...defaults, ...options }));
 }

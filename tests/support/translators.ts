@@ -7,3 +7,5 @@ export const ENGLISH_WITH_GUJARATI_NAMES = createTranslator(
   { language: 'en', nameScript: 'gujarati' },
   ENGLISH_CATALOG,
 );
+
+export const ENGLISH_BY_NAME_SCRIPT = { english: ENGLISH, gujarati: ENGLISH_WITH_GUJARATI_NAMES };

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getDayOfMonth } from '../../features/calendar/isoDate';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { ColorName } from '../../theme/colors';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -37,13 +38,14 @@ export function IconBadge({ icon, color = 'brand', isLarge }: IconBadgeProps) {
 type DateBadgeProps = { date: IsoDate; color?: ColorName; caption?: 'shortMonth' | 'shortWeekday' };
 
 export function DateBadge({ date, color = 'brand', caption = 'shortMonth' }: DateBadgeProps) {
+  const t = useTranslator();
   return (
     <Badge color={color} size={56}>
       <AppText variant="heading" color={color} maxFontSizeMultiplier={1.3} style={styles.day}>
         {getDayOfMonth(date)}
       </AppText>
       <AppText variant="label" color={color} maxFontSizeMultiplier={1.3}>
-        {formatDate(date, caption)}
+        {formatDate(date, caption, t)}
       </AppText>
     </Badge>
   );

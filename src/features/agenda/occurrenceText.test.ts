@@ -1,4 +1,5 @@
 import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
+import { ENGLISH } from '../../../tests/support/translators';
 import { buildDateRange } from '../calendar/isoDate';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import { listDayOccurrences } from './occurrences';
@@ -29,7 +30,7 @@ test.each([
   ['2024-08-07', 'Day 3 of 10 · Welcoming the departed'],
   ['2024-08-15', 'The Parsi New Year'],
 ])('formats the details of the festival on %s', (date, expectedText) => {
-  expect(formatOccurrenceDetails(listOccurrences(date, 1)[0], '12h')).toBe(expectedText);
+  expect(formatOccurrenceDetails(listOccurrences(date, 1)[0], '12h', ENGLISH)).toBe(expectedText);
 });
 
 test.each([
@@ -38,5 +39,5 @@ test.each([
   [{ time: '18:30', timeZone: 'Asia/Calcutta' }, '12h', '6:30 pm India time'],
   [{ time: '18:30', timeZone: 'America/Los_Angeles' }, '12h', '6:30 pm Los Angeles time'],
 ])('formats the event time %j in the %s format', (fields, hourFormat, expectedText) => {
-  expect(formatEventTime(buildEvent(fields), hourFormat)).toBe(expectedText);
+  expect(formatEventTime(buildEvent(fields), hourFormat, ENGLISH)).toBe(expectedText);
 });

@@ -1,4 +1,4 @@
-import type { NameScript } from '../../types/calendar';
+import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import { formatMinuteOfDay, parseMinuteOfDay, type HourFormat } from '../calendar/clockTime';
@@ -16,40 +16,49 @@ export function getOccurrenceKey(occurrence: Occurrence): string {
   return occurrence.basis === 'observance' ? `${key}:${occurrence.observanceId}` : key;
 }
 
-export function getOccurrenceTitle(occurrence: Occurrence, script: NameScript): string {
-  return occurrence.kind === 'festival'
-    ? formatFestivalName(occurrence.rule, script)
-    : occurrence.event.title;
+export function getOccurrenceTitle(occurrence: Occurrence, t: Translator): string {
+  return occurrence.kind === 'festival' ? formatFestivalName(occurrence.rule, t) : occurrence.event.title;
 }
 
-export function listOccurrenceTitles(occurrences: Occurrence[], script: NameScript): string[] {
-  return occurrences.map(occurrence => getOccurrenceTitle(occurrence, script));
+export function listOccurrenceTitles(occurrences: Occurrence[], t: Translator): string[] {
+  return occurrences.map(occurrence => getOccurrenceTitle(occurrence, t));
 }
 
 /** Returns "Day 3 of 10", or null for a one-day festival. */
-export function formatFestivalDay({ rule, dayNumber }: FestivalOccurrence): string | null {
-  return rule.durationDays > 1 ? `Day ${dayNumber} of ${rule.durationDays}` : null;
+export function formatFestivalDay({ rule, dayNumber }: FestivalOccurrence, t: Translator): string | null {
+  return rule.durationDays > 1 ? t('festivals.dayNumber', { dayNumber, dayCount: rule.durationDays }) : null;
 }
 
 /** Returns "Los Angeles time" for `America/Los_Angeles`. */
-export function formatTimeZone(timeZone: string): string {
-  const isIndia = timeZone === 'Asia/Kolkata' || timeZone === 'Asia/Calcutta';
-  const location = isIndia ? 'India' : timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return `${location} time`;
+export function formatTimeZone(timeZone: string, t: Translator): string {
+  if (timeZone === 'Asia/Kolkata' || timeZone === 'Asia/Calcutta') {
+    return t('dates.indiaTimeZone');
+  }
+  return t('dates.timeZone', { city: timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ') });
 }
 
 /** Returns "6:30 pm" or "6:30 pm India time", or null for an all-day event. */
-export function formatEventTime({ time, timeZone }: EventContent, hourFormat: HourFormat): string | null {
+export function formatEventTime(
+  { time, timeZone }: EventContent,
+  hourFormat: HourFormat,
+  t: Translator,
+): string | null {
   if (time === null) {
     return null;
   }
-  const timeText = formatMinuteOfDay(parseMinuteOfDay(time), hourFormat);
-  return timeZone === null ? timeText : `${timeText} ${formatTimeZone(timeZone)}`;
+  const timeText = formatMinuteOfDay(parseMinuteOfDay(time), hourFormat, t);
+  return timeZone === null
+    ? timeText
+    : t('dates.timeInZone', { time: timeText, zone: formatTimeZone(timeZone, t) });
 }
 
 /** Returns the secondary line that goes with `getOccurrenceTitle`. */
-export function formatOccurrenceDetails(occurrence: Occurrence, hourFormat: HourFormat): string {
+export function formatOccurrenceDetails(
+  occurrence: Occurrence,
+  hourFormat: HourFormat,
+  t: Translator,
+): string {
   return occurrence.kind === 'festival'
-    ? joinDetails(formatFestivalDay(occurrence), occurrence.rule.summary)
-    : joinDetails(formatOccurrenceLabel(occurrence), formatEventTime(occurrence.event, hourFormat));
+    ? joinDetails(formatFestivalDay(occurrence, t), occurrence.rule.summary)
+    : joinDetails(formatOccurrenceLabel(occurrence, t), formatEventTime(occurrence.event, hourFormat, t));
 }

@@ -1,37 +1,62 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { memoizeByTranslator } from '../../i18n/memoizeByTranslator';
+import type { MessageName } from '../../i18n/messageKey';
+import type { Translator } from '../../i18n/translator';
 import type { IsoDate } from '../../types/calendar';
 import { countDaysBetween } from './isoDate';
 
 dayjs.extend(utc);
 
-const DATE_PATTERNS = {
-  full: 'dddd, D MMMM YYYY',
-  long: 'D MMMM YYYY',
-  medium: 'ddd, D MMM YYYY',
-  short: 'ddd, D MMM',
-  dayAndMonth: 'D MMMM',
-  monthAndYear: 'MMMM YYYY',
-  shortMonth: 'MMM',
-  weekday: 'dddd',
-  shortWeekday: 'ddd',
-};
+const MONTH_IDS = [
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
+] as const;
 
-export function formatDate(date: IsoDate, style: keyof typeof DATE_PATTERNS): string {
-  return dayjs.utc(Date.parse(date)).format(DATE_PATTERNS[style]);
+const WEEKDAY_IDS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
+
+const getDayjsLocale = memoizeByTranslator(t => ({
+  // dayjs registers a locale by its name, so a language code would replace its built-in English.
+  name: 'catalog',
+  months: MONTH_IDS.map(id => t(`dates.months.${id}`)),
+  monthsShort: MONTH_IDS.map(id => t(`dates.shortMonths.${id}`)),
+  weekdays: WEEKDAY_IDS.map(id => t(`dates.weekdays.${id}`)),
+  weekdaysShort: WEEKDAY_IDS.map(id => t(`dates.shortWeekdays.${id}`)),
+  formats: {},
+  relativeTime: {},
+}));
+
+/** Each message under `dates.patterns` is a dayjs format string. */
+export function formatDate(date: IsoDate, style: MessageName<'dates.patterns'>, t: Translator): string {
+  return dayjs
+    .utc(Date.parse(date))
+    .locale(getDayjsLocale(t))
+    .format(t(`dates.patterns.${style}`));
 }
 
 /** Returns "today", "tomorrow", "yesterday", "in 4 days" or "4 days ago". */
-export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
+export function formatRelativeDate(date: IsoDate, today: IsoDate, t: Translator): string {
   const dayCount = countDaysBetween(today, date);
   switch (dayCount) {
     case -1:
-      return 'yesterday';
+      return t('dates.relative.yesterday');
     case 0:
-      return 'today';
+      return t('dates.relative.today');
     case 1:
-      return 'tomorrow';
+      return t('dates.relative.tomorrow');
     default:
-      return dayCount > 0 ? `in ${dayCount} days` : `${-dayCount} days ago`;
+      return dayCount > 0
+        ? t('dates.relative.inDays', { count: dayCount })
+        : t('dates.relative.daysAgo', { count: -dayCount });
   }
 }

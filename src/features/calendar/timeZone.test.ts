@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
 import fc from 'fast-check';
+import { ENGLISH } from '../../../tests/support/translators';
 import { formatClockTime } from './clockTime';
 import { addDays } from './isoDate';
 import { convertToInstantMs, getLocalDate } from './timeZone';
@@ -38,21 +39,21 @@ test('reads Mumbai time during the hour that North America skips', () => {
   const instantMs = Date.parse('2027-03-13T21:00Z');
 
   expect(getLocalDate(instantMs, 'Asia/Kolkata')).toBe('2027-03-14');
-  expect(formatClockTime(instantMs, 'Asia/Kolkata', '24h')).toBe('02:30');
+  expect(formatClockTime(instantMs, 'Asia/Kolkata', '24h', ENGLISH)).toBe('02:30');
 });
 
 test.each([
   ['2021-03-28T00:59Z', '00:59'],
   ['2021-03-28T01:00Z', '02:00'],
 ])('formats %s in London as %s on the transition day', (instant, expectedTime) => {
-  expect(formatClockTime(Date.parse(instant), 'Europe/London', '24h')).toBe(expectedTime);
+  expect(formatClockTime(Date.parse(instant), 'Europe/London', '24h', ENGLISH)).toBe(expectedTime);
 });
 
 test.each([
   ['2024-08-15T00:05Z', '12:05 am'],
   ['2024-08-15T12:05Z', '12:05 pm'],
 ])('formats %s on the 12-hour clock as %s', (instant, expectedTime) => {
-  expect(formatClockTime(Date.parse(instant), 'UTC', '12h')).toBe(expectedTime);
+  expect(formatClockTime(Date.parse(instant), 'UTC', '12h', ENGLISH)).toBe(expectedTime);
 });
 
 test('moves a skipped time forward by the length of the gap', () => {

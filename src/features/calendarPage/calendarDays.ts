@@ -1,4 +1,5 @@
-import type { DateRange, NameScript, ParsiDate } from '../../types/calendar';
+import type { Translator } from '../../i18n/translator';
+import type { DateRange, ParsiDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import { listDayOccurrences, type DayOccurrences, type Occurrence } from '../agenda/occurrences';
 import { listOccurrenceTitles } from '../agenda/occurrenceText';
@@ -7,8 +8,8 @@ import { convertToParsiDate } from '../calendar/parsiDate';
 import { formatParsiDay, getMahName } from '../calendar/parsiNames';
 import { groupItems } from '../collections';
 import type { FestivalSettings } from '../festivals/festivalRules';
-import { formatCount } from '../text';
-import { findMoonDay, MOON_DAY_NAMES, type MoonDay } from '../times/moon';
+import { formatList } from '../text';
+import { findMoonDay, type MoonDay } from '../times/moon';
 
 export type CalendarDay = DayOccurrences & { parsiDate: ParsiDate; moonDay: MoonDay | null };
 
@@ -38,11 +39,11 @@ export function isAgiaryDay({ observances }: CalendarDay): boolean {
 }
 
 /** Returns "Amardad – Shehrevar 1396", or "Aspandarmad – Gathas 1393 · Farvardin 1394" across a new year. */
-export function formatMahSpan(days: CalendarDay[], script: NameScript): string {
+export function formatMahSpan(days: CalendarDay[], t: Translator): string {
   const daysByYear = groupItems(days, day => day.parsiDate.year);
   const yearTexts = [...daysByYear].map(([year, yearDays]) => {
     const names = yearDays.map(({ parsiDate }) =>
-      parsiDate.kind === 'roj' ? getMahName(parsiDate.mahIndex, script) : 'Gathas',
+      parsiDate.kind === 'roj' ? getMahName(parsiDate.mahIndex, t) : t('dates.parsi.gathas'),
     );
     return `${[...new Set(names)].join(' – ')} ${year}`;
   });
@@ -50,15 +51,14 @@ export function formatMahSpan(days: CalendarDay[], script: NameScript): string {
 }
 
 /** Returns everything that a day's cell shows, in words, for a screen reader. */
-export function formatDaySummary(day: CalendarDay, script: NameScript): string {
-  return [
-    formatDate(day.date, 'full'),
-    formatParsiDay(day.parsiDate, script),
-    ...listOccurrenceTitles(day.festivals, script),
-    isAgiaryDay(day) && 'Agiary day',
-    day.moonDay && MOON_DAY_NAMES[day.moonDay],
-    day.events.length > 0 && formatCount(day.events.length, 'event'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+export function formatDaySummary(day: CalendarDay, t: Translator): string {
+  const items = [
+    formatDate(day.date, 'full', t),
+    formatParsiDay(day.parsiDate, t),
+    ...listOccurrenceTitles(day.festivals, t),
+    isAgiaryDay(day) && t('calendar.agiaryDay'),
+    day.moonDay && t(`times.moonDays.${day.moonDay}`),
+    day.events.length > 0 && t('common.eventCount', { count: day.events.length }),
+  ];
+  return formatList(items, t);
 }

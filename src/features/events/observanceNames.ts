@@ -1,17 +1,18 @@
+import type { Translator } from '../../i18n/translator';
 import type { IsoDate } from '../../types/calendar';
 import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../calendar/isoDate';
 
-const FIRST_YEAR_NAMES: ReadonlyMap<string, string> = new Map([
-  ['uthamna', 'Uthamna'],
-  ['chaharum', 'Chaharum'],
-  ['dasmu', 'Dasmu'],
-  ['masisoSiroza', 'Siroza'],
-  ['masiso', 'Masiso'],
-  ['chhamsiSiroza', 'Chhamsi Siroza'],
-  ['chhamsi', 'Chhamsi'],
-  ['varsiSiroza', 'Varsi Siroza'],
-  ['varsi', 'Varsi'],
-]);
+const FIRST_YEAR_IDS = [
+  'uthamna',
+  'chaharum',
+  'dasmu',
+  'masisoSiroza',
+  'masiso',
+  'chhamsiSiroza',
+  'chhamsi',
+  'varsiSiroza',
+  'varsi',
+] as const;
 
 /** The id of a repeating observance ends with its customary date, such as `baj-2027-01-19`. */
 const REPEATING_ID_PATTERN = /^(?:baj|monthlyRoj)-(.{10})$/;
@@ -22,10 +23,17 @@ export function parseCustomaryDate(id: string): IsoDate | null {
   return isIsoDate(date) && isInRange(date, SUPPORTED_RANGE) ? date : null;
 }
 
-export function isObservanceId(id: string): boolean {
-  return FIRST_YEAR_NAMES.has(id) || parseCustomaryDate(id) !== null;
+function isFirstYearId(id: string): id is (typeof FIRST_YEAR_IDS)[number] {
+  return FIRST_YEAR_IDS.some(firstYearId => firstYearId === id);
 }
 
-export function getObservanceName(id: string): string {
-  return FIRST_YEAR_NAMES.get(id) ?? (id.startsWith('baj') ? 'Baj' : 'Monthly Roj');
+export function isObservanceId(id: string): boolean {
+  return isFirstYearId(id) || parseCustomaryDate(id) !== null;
+}
+
+export function getObservanceName(id: string, t: Translator): string {
+  if (isFirstYearId(id)) {
+    return t(`remembrance.observances.${id}`);
+  }
+  return t(id.startsWith('baj') ? 'remembrance.observances.baj' : 'remembrance.observances.monthlyRoj');
 }

@@ -1,9 +1,10 @@
 import { buildEvent } from '../../../dev/sampleEvents';
+import { ENGLISH } from '../../../tests/support/translators';
 import { formatOccurrenceLabel } from './occurrenceLabel';
 import { listNextOccurrences } from './recurrence';
 
 function formatNextLabel(overrides, startDate = '2024-01-01') {
-  return formatOccurrenceLabel(listNextOccurrences(buildEvent(overrides), startDate, 1)[0]);
+  return formatOccurrenceLabel(listNextOccurrences(buildEvent(overrides), startDate, 1)[0], ENGLISH);
 }
 
 test.each([
@@ -13,6 +14,9 @@ test.each([
   ['Birthday and Roj birthday · turns 1', { date: '2023-02-01', repeat: 'yearlyGregorianAndParsi' }],
   ['Roj birthday', { date: '2023-08-20', isYearKnown: false }],
   ['Birthday', { date: '2024-08-20' }],
+  ['21st anniversary', { type: 'anniversary', date: '2003-12-12', repeat: 'yearlyGregorian' }],
+  ['22nd anniversary', { type: 'anniversary', date: '2002-12-12', repeat: 'yearlyGregorian' }],
+  ['23rd anniversary', { type: 'anniversary', date: '2001-12-12', repeat: 'yearlyGregorian' }],
   ['25th anniversary', { type: 'anniversary', date: '1999-12-12', repeat: 'yearlyGregorian' }],
   ['11th Navjote anniversary by Roj', { type: 'navjote', date: '2013-05-01' }],
   ['Yearly by Roj', { type: 'custom' }],

@@ -1,10 +1,13 @@
 import { buildEvent } from '../../../dev/sampleEvents';
-import { buildSchedule, formatScheduleText, PRIEST_ADVICE } from './remembranceSchedule';
+import { ENGLISH } from '../../../tests/support/translators';
+import { buildSchedule, formatScheduleText } from './remembranceSchedule';
 
 const EVENT = buildEvent({ type: 'remembrance', title: 'Homi', date: '2010-01-23' });
 
 function countBySection(event, today) {
-  return buildSchedule(event, today).map(({ title, observances }) => `${title}: ${observances.length}`);
+  return buildSchedule(event, today).map(
+    ({ id, observances }) => `${ENGLISH(`remembrance.sections.${id}`)}: ${observances.length}`,
+  );
 }
 
 test('starts with the ceremonies during the first year', () => {
@@ -37,7 +40,7 @@ test.each(['2015-01-19', '2095-01-19'])('still lists the next Baj after it is mo
 test('formats the death, each ceremony with the family’s date, and the advice', () => {
   const event = { ...EVENT, observanceDateOverrides: { dasmu: '2010-02-02' } };
 
-  const lines = formatScheduleText(event, '2010-01-24', 'english').split('\n');
+  const lines = formatScheduleText(event, '2010-01-24', ENGLISH).split('\n');
 
   expect(lines.slice(0, 8)).toEqual([
     'Remembrance days: Homi',
@@ -49,5 +52,5 @@ test('formats the death, each ceremony with the family’s date, and the advice'
     'Chaharum: Tue, 26 Jan 2010 (Roj Khorshed, Mah Shehrevar). From dawn.',
     'Dasmu: Tue, 2 Feb 2010 (Roj Rashne, Mah Shehrevar)',
   ]);
-  expect(lines.at(-1)).toBe(PRIEST_ADVICE);
+  expect(lines.at(-1)).toBe(ENGLISH('remembrance.priestAdvice'));
 });

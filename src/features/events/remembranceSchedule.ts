@@ -1,31 +1,25 @@
-import { RECKONING_NAMES } from '../../data/names';
-import type { IsoDate, NameScript } from '../../types/calendar';
+import type { MessageName } from '../../i18n/messageKey';
+import type { Translator } from '../../i18n/translator';
+import type { IsoDate, Reckoning } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import { formatDate } from '../calendar/dateFormat';
 import { buildDateRange, compareByDate } from '../calendar/isoDate';
 import { convertToParsiDate } from '../calendar/parsiDate';
-import { formatParsiDay } from '../calendar/parsiNames';
+import { formatParsiDay, formatWithReckoning } from '../calendar/parsiNames';
 import { getEventParsiDay } from './eventDay';
 import { formatFirstDate } from './eventText';
 import { getObservanceName } from './observanceNames';
 import { isParsiRepeat } from './recurrence';
 import { listCandidateObservances, listFirstYearCeremonies, type Observance } from './remembrance';
 
-type ScheduleSection = { title: string; observances: Observance[] };
-
-export const PRIEST_ADVICE = 'Customs vary, so please confirm these dates with your family’s priest.';
+type ScheduleSection = { id: MessageName<'remembrance.sections'>; observances: Observance[] };
 
 const BAJ_COUNT = 5;
 /** One year's worth: the twelfth is the Baj. */
 const MONTHLY_ROJ_COUNT = 11;
 
-const TIME_OF_DAY_NOTES: ReadonlyMap<string, string> = new Map([
-  ['uthamna', 'In the afternoon, and again that night before dawn'],
-  ['chaharum', 'From dawn'],
-]);
-
-export function getTimeOfDayNote({ id }: Observance): string | undefined {
-  return TIME_OF_DAY_NOTES.get(id);
+export function getTimeOfDayNote({ id }: Observance, t: Translator): string | undefined {
+  return id === 'uthamna' || id === 'chaharum' ? t(`remembrance.timeOfDayNotes.${id}`) : undefined;
 }
 
 export function hasSchedule(event: EventContent): boolean {
@@ -45,9 +39,12 @@ export function buildSchedule(event: EventContent, today: IsoDate): ScheduleSect
       .slice(0, maxCount)
       .sort(compareByDate);
 
-  const firstYear = { title: 'The first year', observances: listFirstYearCeremonies(event) };
-  const monthly = { title: 'Monthly Roj', observances: selectNext('monthlyRoj', MONTHLY_ROJ_COUNT) };
-  const yearly = { title: 'Yearly Baj', observances: selectNext('baj', BAJ_COUNT) };
+  const firstYear: ScheduleSection = { id: 'firstYear', observances: listFirstYearCeremonies(event) };
+  const monthly: ScheduleSection = {
+    id: 'monthlyRoj',
+    observances: selectNext('monthlyRoj', MONTHLY_ROJ_COUNT),
+  };
+  const yearly: ScheduleSection = { id: 'yearlyBaj', observances: selectNext('baj', BAJ_COUNT) };
   const isInFirstYear = firstYear.observances.some(({ date }) => date >= today);
   const sections = isInFirstYear ? [firstYear, monthly, yearly] : [yearly, monthly, firstYear];
   return sections.filter(({ observances }) => observances.length > 0);
@@ -63,24 +60,32 @@ export function setObservanceDate(event: EventContent, observance: Observance, d
   };
 }
 
-/** Returns the schedule as a plain-text message for the family or a priest. */
-export function formatScheduleText(event: EventContent, today: IsoDate, script: NameScript): string {
-  function formatObservance(observance: Observance): string {
-    const { id, date } = observance;
-    const dayText = formatParsiDay(convertToParsiDate(date, event.reckoning), script);
-    const line = `${getObservanceName(id)}: ${formatDate(date, 'medium')} (${dayText})`;
-    const note = getTimeOfDayNote(observance);
-    return note ? `${line}. ${note}.` : line;
-  }
+function formatObservanceLine(observance: Observance, reckoning: Reckoning, t: Translator): string {
+  const values = {
+    observance: getObservanceName(observance.id, t),
+    date: formatDate(observance.date, 'medium', t),
+    day: formatParsiDay(convertToParsiDate(observance.date, reckoning), t),
+  };
+  const note = getTimeOfDayNote(observance, t);
+  return note
+    ? t('remembrance.sharedText.observanceWithNote', { ...values, note })
+    : t('remembrance.sharedText.observance', values);
+}
 
+/** Returns the schedule as a plain-text message for the family or a priest. */
+export function formatScheduleText(event: EventContent, today: IsoDate, t: Translator): string {
   const headingLines = [
-    `Remembrance days: ${event.title}`,
-    ...(event.isYearKnown ? [`Day of passing: ${formatFirstDate(event)}`] : []),
-    `${formatParsiDay(getEventParsiDay(event), script)} (${RECKONING_NAMES[event.reckoning]})`,
+    t('remembrance.sharedText.title', { name: event.title }),
+    ...(event.isYearKnown
+      ? [t('remembrance.sharedText.dayOfPassing', { date: formatFirstDate(event, t) })]
+      : []),
+    formatWithReckoning(formatParsiDay(getEventParsiDay(event), t), event.reckoning, t),
   ];
-  const sectionLines = buildSchedule(event, today).map(({ title, observances }) => [
-    title,
-    ...observances.map(formatObservance),
+  const sectionLines = buildSchedule(event, today).map(({ id, observances }) => [
+    t(`remembrance.sections.${id}`),
+    ...observances.map(observance => formatObservanceLine(observance, event.reckoning, t)),
   ]);
-  return [headingLines, ...sectionLines, [PRIEST_ADVICE]].map(lines => lines.join('\n')).join('\n\n');
+  return [headingLines, ...sectionLines, [t('remembrance.priestAdvice')]]
+    .map(lines => lines.join('\n'))
+    .join('\n\n');
 }

@@ -1,25 +1,19 @@
+import type { Translator } from '../../i18n/translator';
 import type { EventRepeat, EventType } from '../../types/event';
 
 type RepeatText = { label: string; description?: string };
+type MessageNames = Partial<Record<EventRepeat, 'bothBirthdays' | 'yearlyBaj' | 'bajAndMonthlyRoj'>>;
 
-const REPEAT_TEXTS: Record<EventRepeat, RepeatText> = {
-  none: { label: 'Does not repeat' },
-  yearlyGregorian: { label: 'Yearly by date', description: 'The same Gregorian day and month' },
-  yearlyParsi: { label: 'Yearly by Roj', description: 'The same Roj and Mah' },
-  yearlyGregorianAndParsi: { label: 'Yearly by date and Roj', description: 'Both days, every year' },
-  monthlyRoj: { label: 'Monthly by Roj', description: 'The same Roj in every Mah' },
+/** The repeats that have their own wording for a type of event. */
+const MESSAGE_NAMES_BY_TYPE: Partial<Record<EventType, MessageNames>> = {
+  birthday: { yearlyGregorianAndParsi: 'bothBirthdays' },
+  remembrance: { yearlyParsi: 'yearlyBaj', monthlyRoj: 'bajAndMonthlyRoj' },
 };
 
-const REPEAT_TEXTS_BY_TYPE: Partial<Record<EventType, Partial<typeof REPEAT_TEXTS>>> = {
-  birthday: {
-    yearlyGregorianAndParsi: { label: 'Both birthdays', description: 'Every year, by date and by Roj' },
-  },
-  remembrance: {
-    yearlyParsi: { label: 'Yearly Baj', description: 'With the monthly Roj through the first year' },
-    monthlyRoj: { label: 'Baj and monthly Roj', description: 'With the monthly Roj always' },
-  },
-};
-
-export function describeRepeat(repeat: EventRepeat, type: EventType): RepeatText {
-  return REPEAT_TEXTS_BY_TYPE[type]?.[repeat] ?? REPEAT_TEXTS[repeat];
+export function describeRepeat(repeat: EventRepeat, type: EventType, t: Translator): RepeatText {
+  if (repeat === 'none') {
+    return { label: t('events.doesNotRepeat') };
+  }
+  const name = MESSAGE_NAMES_BY_TYPE[type]?.[repeat] ?? repeat;
+  return { label: t(`events.repeats.${name}.label`), description: t(`events.repeats.${name}.description`) };
 }

@@ -1,3 +1,4 @@
+import { ENGLISH } from '../../../tests/support/translators';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import { findFestivalRule } from './festivalRules';
 import { formatCountdown, formatDateRule, formatFestivalDates } from './festivalText';
@@ -11,7 +12,7 @@ test.each([
   ['dadyseth-atash-behram-mumbai', 'shenshai', 'Roj Sarosh, Mah Farvardin (Kadmi)'],
   ['iranshah-atash-behram-udvada', 'fasli', 'Roj Adar, Mah Adar (Shenshai)'],
 ])('formats the date rule of %s for a %s user', (festivalId, reckoning, expectedText) => {
-  expect(formatDateRule(findFestivalRule(festivalId, DEFAULT_SETTINGS), 'english', reckoning)).toBe(
+  expect(formatDateRule(findFestivalRule(festivalId, DEFAULT_SETTINGS), reckoning, ENGLISH)).toBe(
     expectedText,
   );
 });
@@ -21,7 +22,7 @@ test.each([
   ['2024-08-05', '2024-08-14', 'Mon, 5 Aug to Wed, 14 Aug 2024'],
   ['2024-12-31', '2025-01-04', 'Tue, 31 Dec 2024 to Sat, 4 Jan 2025'],
 ])('formats the dates %s to %s', (startDate, endDate, expectedText) => {
-  expect(formatFestivalDates({ startDate, endDate })).toBe(expectedText);
+  expect(formatFestivalDates({ startDate, endDate }, ENGLISH)).toBe(expectedText);
 });
 
 test.each([
@@ -30,5 +31,7 @@ test.each([
   ['2024-08-07', 'Today, day 3 of 10'],
   ['2024-08-15', 'Until sunrise'],
 ])('formats the countdown on %s as "%s"', (today, expectedText) => {
-  expect(formatCountdown({ startDate: '2024-08-05', endDate: '2024-08-14' }, today)).toBe(expectedText);
+  expect(formatCountdown({ startDate: '2024-08-05', endDate: '2024-08-14' }, today, ENGLISH)).toBe(
+    expectedText,
+  );
 });

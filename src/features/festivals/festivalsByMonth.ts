@@ -1,19 +1,20 @@
+import type { IsoDate } from '../../types/calendar';
 import type { FestivalRule } from '../../types/festival';
-import { formatDate } from '../calendar/dateFormat';
-import { compareByDate } from '../calendar/isoDate';
+import { buildIsoDate, compareByDate, getMonth, getYear } from '../calendar/isoDate';
 import { groupItems } from '../collections';
 import { getNextFestivalRange, type UpcomingOptions } from './festivalOccurrences';
 
-export type FestivalListRow = FestivalRule | { kind: 'monthHeader'; title: string };
+/** The `date` of a header is the first day of its month. */
+export type FestivalListRow = FestivalRule | { kind: 'monthHeader'; date: IsoDate };
 
 /** Orders `rules` by their next occurrence, with a header before each Gregorian month. */
 export function listFestivalsByMonth(rules: FestivalRule[], options: UpcomingOptions): FestivalListRow[] {
   const datedRules = rules
     .map(rule => ({ rule, date: getNextFestivalRange(rule, options).startDate }))
     .sort(compareByDate);
-  const months = groupItems(datedRules, ({ date }) => formatDate(date, 'monthAndYear'));
-  return [...months].flatMap(([title, monthRules]): FestivalListRow[] => [
-    { kind: 'monthHeader', title },
+  const months = groupItems(datedRules, ({ date }) => buildIsoDate(getYear(date), getMonth(date), 1));
+  return [...months].flatMap(([date, monthRules]): FestivalListRow[] => [
+    { kind: 'monthHeader', date },
     ...monthRules.map(({ rule }) => rule),
   ]);
 }

@@ -1,7 +1,8 @@
 import { GAH_NAMES } from '../../data/names';
 import { YATHA_AHU_VAIRYO_COUNTS, type PrayerCount } from '../../data/prayerCounts';
 import PRAYER_TEXTS from '../../data/prayers.json';
-import type { NamedDay, NameScript } from '../../types/calendar';
+import type { Translator } from '../../i18n/translator';
+import type { NamedDay } from '../../types/calendar';
 import { GAH_IDS, type GahId } from '../../types/times';
 import { formatNamedDay, getDayNameRecord, getGahName } from '../calendar/parsiNames';
 
@@ -132,11 +133,11 @@ export function findTextByTitle(title: string | undefined): PrayerText | undefin
 }
 
 /** Returns the title of `prayer`, with a Roj or Gah name in `script`. */
-export function formatPrayerTitle(prayer: Prayer | PrayerText, script: NameScript): string {
+export function formatPrayerTitle(prayer: Prayer | PrayerText, t: Translator): string {
   const roj = findInvokedRoj(prayer);
   if (roj) {
-    return `${formatNamedDay(roj, script)} invocation`;
+    return `${formatNamedDay(roj, t)} invocation`;
   }
   const gahId = findDedicatedGahId(prayer);
-  return gahId ? `${getGahName(gahId, script)} Geh dedication` : prayer.title;
+  return gahId ? `${getGahName(gahId, t)} Geh dedication` : prayer.title;
 }

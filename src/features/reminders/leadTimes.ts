@@ -1,5 +1,5 @@
+import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
-import { formatCount } from '../text';
 
 const HOUR_MINUTES = 60;
 export const DAY_MINUTES = 24 * HOUR_MINUTES;
@@ -27,25 +27,29 @@ export const LEAD_TIMES: Record<Timing, number[]> = {
 };
 
 const UNITS = [
-  { name: 'week', minutes: WEEK_MINUTES },
-  { name: 'day', minutes: DAY_MINUTES },
-  { name: 'hour', minutes: HOUR_MINUTES },
-];
+  { id: 'weeks', minutes: WEEK_MINUTES },
+  { id: 'days', minutes: DAY_MINUTES },
+  { id: 'hours', minutes: HOUR_MINUTES },
+] as const;
 
 export function getTiming({ time }: Pick<EventContent, 'time'>): Timing {
   return time === null ? 'allDay' : 'timed';
 }
 
 /** Returns "The evening before", "1 week before" and the like. */
-export function formatLeadTime(minutesBefore: number, timing: Timing): string {
+export function formatLeadTime(minutesBefore: number, timing: Timing, t: Translator): string {
   if (minutesBefore === 0) {
-    return timing === 'allDay' ? 'That morning' : 'At the time';
+    return t(
+      timing === 'allDay' ? 'notifications.leadTimes.thatMorning' : 'notifications.leadTimes.atTheTime',
+    );
   }
   if (timing === 'allDay' && minutesBefore === EVENING_BEFORE_MINUTES) {
-    return 'The evening before';
+    return t('notifications.leadTimes.eveningBefore');
   }
-  const unit = UNITS.find(({ minutes }) => minutesBefore % minutes === 0) ?? { name: 'minute', minutes: 1 };
-  return `${formatCount(minutesBefore / unit.minutes, unit.name)} before`;
+  const unit = UNITS.find(({ minutes }) => minutesBefore % minutes === 0);
+  return unit
+    ? t(`notifications.leadTimes.${unit.id}`, { count: minutesBefore / unit.minutes })
+    : t('notifications.leadTimes.minutes', { count: minutesBefore });
 }
 
 /** Replaces "The evening before", which is 03:00 when it counts back from an event at 16:00. */

@@ -1,58 +1,69 @@
-import { RECKONING_NAMES } from '../../data/names';
+import type { Translator } from '../../i18n/translator';
 import type { IsoDate, Reckoning } from '../../types/calendar';
 import type { EventOccurrence } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
-import type { NotificationPayload, ScheduledNotification } from '../../types/notification';
+import type { NotificationPayload, PushPayload, ScheduledNotification } from '../../types/notification';
 import type { Settings } from '../../types/settings';
 import { formatEventTime, getOccurrenceTitle } from '../agenda/occurrenceText';
 import { formatClockTime } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { convertToParsiDate } from '../calendar/parsiDate';
-import { formatParsiDay, getGahName } from '../calendar/parsiNames';
+import { formatGahTitle, formatParsiDay, formatWithReckoning } from '../calendar/parsiNames';
 import { getLocalDate } from '../calendar/timeZone';
 import { getItemAt } from '../collections';
 import { getSunriseDate } from '../events/eventDay';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import { isParsiRepeat } from '../events/recurrence';
 import { buildLink } from '../links/appLinks';
-import { formatCount, joinDetails } from '../text';
+import { joinDetails } from '../text';
 import type { GahAlert, OccurrenceReminder, ReminderContext } from './reminder';
 
 const MAX_SUMMARY_LINE_COUNT = 5;
 
 export const RENEWAL_NOTICE_ID = 'renewalNotice';
 
-export const TEST_PAYLOAD: NotificationPayload = {
-  channel: 'reminders',
-  title: 'Test from Divo',
-  body: 'Your reminders will look and sound like this.',
-  url: buildLink({ screen: 'notifications' }),
-};
+export function addChannelName(payload: NotificationPayload, t: Translator): PushPayload {
+  return { ...payload, channelName: t(`notifications.channels.${payload.channel}`) };
+}
+
+export function buildTestPayload(t: Translator): NotificationPayload {
+  return {
+    channel: 'reminders',
+    title: t('notifications.test.title'),
+    body: t('notifications.test.body'),
+    url: buildLink({ screen: 'notifications' }),
+  };
+}
 
 /** A notification can be read days later, so it never says "today" or "tomorrow". */
-function formatDay(date: IsoDate): string {
-  return `${formatDate(date, 'weekday')}, ${formatDate(date, 'dayAndMonth')}`;
+function formatDay(date: IsoDate, t: Translator): string {
+  return formatDate(date, 'fullWithoutYear', t);
 }
 
 /** Names the reckoning when it is not the one that the user's calendar shows. */
-function formatRoj(date: IsoDate, reckoning: Reckoning, settings: Settings): string {
-  const text = formatParsiDay(convertToParsiDate(date, reckoning), settings.nameScript);
-  return reckoning === settings.reckoning ? text : `${text} (${RECKONING_NAMES[reckoning]})`;
+function formatRoj(date: IsoDate, reckoning: Reckoning, settings: Settings, t: Translator): string {
+  const text = formatParsiDay(convertToParsiDate(date, reckoning), t);
+  return reckoning === settings.reckoning ? text : formatWithReckoning(text, reckoning, t);
 }
 
-function listEventLines(occurrence: EventOccurrence, { settings, hourFormat }: ReminderContext): string[] {
+function listEventLines(occurrence: EventOccurrence, { settings, hourFormat, t }: ReminderContext): string[] {
   const { event, date, basis } = occurrence;
   const reckoning = isParsiRepeat(event.repeat) ? event.reckoning : settings.reckoning;
   return [
-    joinDetails(formatDay(date), formatEventTime(event, hourFormat), formatOccurrenceLabel(occurrence)),
-    formatRoj(basis === 'first' ? getSunriseDate(event) : date, reckoning, settings),
+    joinDetails(
+      formatDay(date, t),
+      formatEventTime(event, hourFormat, t),
+      formatOccurrenceLabel(occurrence, t),
+    ),
+    formatRoj(basis === 'first' ? getSunriseDate(event) : date, reckoning, settings, t),
   ];
 }
 
-function listFestivalLines({ date, rule }: FestivalOccurrence, { settings }: ReminderContext): string[] {
+function listFestivalLines({ date, rule }: FestivalOccurrence, { settings, t }: ReminderContext): string[] {
+  const dayText = formatDay(date, t);
   return [
-    rule.durationDays > 1 ? `${rule.durationDays} days from ${formatDay(date)}` : formatDay(date),
-    formatRoj(date, rule.reckoning ?? settings.reckoning, settings),
+    rule.durationDays > 1 ? t('dates.daysFrom', { count: rule.durationDays, date: dayText }) : dayText,
+    formatRoj(date, rule.reckoning ?? settings.reckoning, settings, t),
   ];
 }
 
@@ -65,7 +76,7 @@ export function buildOccurrenceNotification(
   const lines = isEvent ? listEventLines(occurrence, context) : listFestivalLines(occurrence, context);
   const payload: NotificationPayload = {
     channel: 'reminders',
-    title: getOccurrenceTitle(occurrence, context.settings.nameScript),
+    title: getOccurrenceTitle(occurrence, context.t),
     body: lines.join('\n'),
     url: buildLink({ screen: occurrence.kind, id: sourceId }),
   };
@@ -74,18 +85,23 @@ export function buildOccurrenceNotification(
 
 export function buildGahNotification(
   { id, fireAtMs, gah, date }: GahAlert,
-  { settings, hourFormat }: ReminderContext,
+  { settings, hourFormat, t }: ReminderContext,
 ): ScheduledNotification {
   const { name, timeZone } = settings.city;
-  const formatTime = (instantMs: number) => formatClockTime(instantMs, timeZone, hourFormat);
+  const formatTime = (instantMs: number) => formatClockTime(instantMs, timeZone, hourFormat, t);
+  const periodText = t('notifications.gahPeriod', {
+    startTime: formatTime(gah.startMs),
+    endTime: formatTime(gah.endMs),
+    city: name,
+  });
   const dayText = joinDetails(
-    formatDay(getLocalDate(gah.startMs, timeZone)),
-    formatRoj(date, settings.reckoning, settings),
+    formatDay(getLocalDate(gah.startMs, timeZone), t),
+    formatRoj(date, settings.reckoning, settings, t),
   );
   const payload: NotificationPayload = {
     channel: 'gahAlerts',
-    title: `${getGahName(gah.id, settings.nameScript)} Geh`,
-    body: `${formatTime(gah.startMs)} to ${formatTime(gah.endMs)} in ${name}\n${dayText}`,
+    title: formatGahTitle(gah.id, t),
+    body: `${periodText}\n${dayText}`,
     url: buildLink({ screen: 'times' }),
   };
   return { id, sourceId: gah.id, reminderIds: [id], fireAtMs, payload };
@@ -94,19 +110,16 @@ export function buildGahNotification(
 /** Builds one notification for several `reminders` that have the same `fireAtMs`. */
 export function buildSummaryNotification(
   reminders: OccurrenceReminder[],
-  context: ReminderContext,
+  t: Translator,
 ): ScheduledNotification {
   const { id, fireAtMs } = getItemAt(reminders, 0);
   const lines = reminders
     .slice(0, MAX_SUMMARY_LINE_COUNT)
     .map(({ occurrence }) =>
-      joinDetails(
-        getOccurrenceTitle(occurrence, context.settings.nameScript),
-        formatDate(occurrence.date, 'short'),
-      ),
+      joinDetails(getOccurrenceTitle(occurrence, t), formatDate(occurrence.date, 'short', t)),
     );
   if (reminders.length > lines.length) {
-    lines.push(`and ${reminders.length - lines.length} more in your Agenda`);
+    lines.push(t('notifications.summary.more', { count: reminders.length - lines.length }));
   }
   return {
     id: `summary:${id}`,
@@ -115,7 +128,7 @@ export function buildSummaryNotification(
     fireAtMs,
     payload: {
       channel: 'reminders',
-      title: formatCount(reminders.length, 'reminder'),
+      title: t('notifications.summary.title', { count: reminders.length }),
       body: lines.join('\n'),
       url: buildLink({ screen: 'agenda' }),
     },
@@ -123,7 +136,7 @@ export function buildSummaryNotification(
 }
 
 /** Builds the notice that asks the user to open the app, so that it can schedule the omitted reminders. */
-export function buildRenewalNotice(fireAtMs: number): ScheduledNotification {
+export function buildRenewalNotice(fireAtMs: number, t: Translator): ScheduledNotification {
   return {
     id: RENEWAL_NOTICE_ID,
     sourceId: null,
@@ -131,8 +144,8 @@ export function buildRenewalNotice(fireAtMs: number): ScheduledNotification {
     fireAtMs,
     payload: {
       channel: 'reminders',
-      title: 'Open Divo to keep your reminders coming',
-      body: 'Your phone holds only a few at a time. One tap sets the next ones.',
+      title: t('notifications.renewal.title'),
+      body: t('notifications.renewal.body'),
       url: buildLink({ screen: 'today' }),
     },
   };

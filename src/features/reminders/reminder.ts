@@ -1,3 +1,4 @@
+import type { Translator } from '../../i18n/translator';
 import type { IsoDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import type { Settings } from '../../types/settings';
@@ -20,6 +21,7 @@ export type ReminderContext = {
   settings: Settings;
   events: readonly EventContent[];
   getSunTimes: ScheduleOptions['getSunTimes'];
+  t: Translator;
 };
 
 /** `id` does not depend on the phone's zone, so a reminder keeps its identity when the phone travels. */

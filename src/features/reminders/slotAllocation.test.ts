@@ -7,7 +7,7 @@ import {
   expectFireTimes,
 } from '../../../tests/support/reminderPlan';
 import { GAH_IDS } from '../../types/times';
-import { formatMinuteOfDay } from '../calendar/clockTime';
+import { serializeMinuteOfDay } from '../calendar/clockTime';
 import { MINUTE_MS } from '../calendar/durations';
 import { addDays } from '../calendar/isoDate';
 import { RENEWAL_NOTICE_ID } from './notificationContent';
@@ -111,7 +111,7 @@ test('adds a notice for a distant reminder that follows a summary', () => {
 test('puts the notice after the last reminder when the first omitted one is less than 24 hours away', () => {
   const events = buildEvents(60, index => ({
     date: '2024-08-15',
-    time: formatMinuteOfDay(12 * 60 + index * 10, '24h'),
+    time: serializeMinuteOfDay(12 * 60 + index * 10),
   }));
 
   expectFireTimes(buildPlanWithNotice({ events }).slice(-2), [

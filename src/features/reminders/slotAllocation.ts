@@ -35,7 +35,7 @@ function fitGroup(
     .slice(0, singleCount)
     .map(reminder => buildOccurrenceNotification(reminder, context));
   return singleCount < group.length
-    ? [...notifications, buildSummaryNotification(group.slice(singleCount), context)]
+    ? [...notifications, buildSummaryNotification(group.slice(singleCount), context.t)]
     : notifications;
 }
 
@@ -89,5 +89,7 @@ export function allocateSlots(
 
   const notifications = [...reminderAllocation.notifications, ...gahAllocation.notifications];
   const renewAtMs = Math.min(reminderAllocation.renewAtMs, gahAllocation.renewAtMs, expiryMs);
-  return renewAtMs === Infinity ? notifications : [...notifications, buildRenewalNotice(renewAtMs)];
+  return renewAtMs === Infinity
+    ? notifications
+    : [...notifications, buildRenewalNotice(renewAtMs, context.t)];
 }

@@ -1,5 +1,5 @@
+import { ENGLISH_CATALOG } from '../../i18n/locales/en';
 import type { EventContent } from '../../types/event';
-import { EVENT_TYPE_NAMES } from '../events/occurrenceLabel';
 import { mapWithProgress, type Job } from '../transfer/job';
 import { createTextIndex, searchTextIndex, type SearchDocument, type TypoTolerance } from './textIndex';
 
@@ -17,7 +17,7 @@ export type EventIndex = EventIndexReader & {
 type EventChange = { previous?: EventContent; current?: EventContent };
 
 function buildDocument({ id, title, type, notes }: EventContent): SearchDocument {
-  return { id, name: title, keywords: `${EVENT_TYPE_NAMES[type]} ${notes}` };
+  return { id, name: title, keywords: `${ENGLISH_CATALOG.events.types[type]} ${notes}` };
 }
 
 function hasSameText(first: EventContent, second: EventContent): boolean {

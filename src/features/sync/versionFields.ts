@@ -1,47 +1,59 @@
-import { RECKONING_NAMES } from '../../data/names';
-import type { NameScript } from '../../types/calendar';
+import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
 import { formatEventTime } from '../agenda/occurrenceText';
 import type { HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
-import { formatParsiDay, getDayName } from '../calendar/parsiNames';
+import { formatParsiDay, getDayName, getReckoningName } from '../calendar/parsiNames';
 import { getEventParsiDay } from '../events/eventDay';
 import { formatFirstDate } from '../events/eventText';
 import { getObservanceName } from '../events/observanceNames';
-import { EVENT_TYPE_NAMES } from '../events/occurrenceLabel';
 import { describeRepeat } from '../events/repeatLabel';
 import { formatLeadTime, getTiming } from '../reminders/leadTimes';
 import { joinDetails } from '../text';
 
-type TextOptions = { script: NameScript; hourFormat: HourFormat };
+type TextOptions = { hourFormat: HourFormat; t: Translator };
 
-type VersionField = { label: string; text: string; isDifferent: boolean };
+/** In display order. */
+const FIELD_IDS = [
+  'title',
+  'type',
+  'date',
+  'parsiDate',
+  'time',
+  'repeat',
+  'monthlyRoj',
+  'changedDates',
+  'reminders',
+  'notes',
+] as const;
+
+type FieldId = (typeof FIELD_IDS)[number];
+type VersionField = { id: FieldId; text: string; isDifferent: boolean };
 
 /** These identify the event, so they are listed even when both versions agree. */
-const IDENTIFYING_LABELS = ['Title', 'Date'];
+const IDENTIFYING_FIELD_IDS: FieldId[] = ['title', 'date'];
 
-function formatFields(event: EventContent, { script, hourFormat }: TextOptions): Record<string, string> {
+function formatFields(event: EventContent, { hourFormat, t }: TextOptions): Record<FieldId, string> {
   const { monthlyRojIndex: rojIndex } = event;
   return {
-    Title: event.title,
-    Type: EVENT_TYPE_NAMES[event.type],
-    Date: formatFirstDate(event),
-    'Parsi date': joinDetails(
-      formatParsiDay(getEventParsiDay(event), script),
-      RECKONING_NAMES[event.reckoning],
-    ),
-    Time: formatEventTime(event, hourFormat) ?? '',
-    Repeat: describeRepeat(event.repeat, event.type).label,
-    'Monthly Roj': rojIndex === null ? '' : getDayName({ kind: 'roj', rojIndex }, script),
-    'Changed dates': Object.entries(event.observanceDateOverrides)
+    title: event.title,
+    type: t(`events.types.${event.type}`),
+    date: formatFirstDate(event, t),
+    parsiDate: joinDetails(formatParsiDay(getEventParsiDay(event), t), getReckoningName(event.reckoning, t)),
+    time: formatEventTime(event, hourFormat, t) ?? '',
+    repeat: describeRepeat(event.repeat, event.type, t).label,
+    monthlyRoj: rojIndex === null ? '' : getDayName({ kind: 'roj', rojIndex }, t),
+    changedDates: Object.entries(event.observanceDateOverrides)
       .sort()
-      .map(([id, date]) => `${getObservanceName(id)}: ${formatDate(date, 'long')}`)
+      .map(([id, date]) =>
+        t('common.labelAndValue', { label: getObservanceName(id, t), value: formatDate(date, 'long', t) }),
+      )
       .join('\n'),
-    Reminders: [...event.reminders]
+    reminders: [...event.reminders]
       .sort((first, second) => second - first)
-      .map(minutesBefore => formatLeadTime(minutesBefore, getTiming(event)))
+      .map(minutesBefore => formatLeadTime(minutesBefore, getTiming(event), t))
       .join('\n'),
-    Notes: event.notes,
+    notes: event.notes,
   };
 }
 
@@ -51,10 +63,12 @@ export function listVersionFields(
   otherVersion: EventContent | undefined,
   options: TextOptions,
 ): VersionField[] {
+  const texts = formatFields(event, options);
   const otherTexts = otherVersion && formatFields(otherVersion, options);
-  return Object.entries(formatFields(event, options)).flatMap(([label, text]) => {
-    const isDifferent = otherTexts !== undefined && otherTexts[label] !== text;
-    const isListed = otherTexts ? isDifferent || IDENTIFYING_LABELS.includes(label) : text !== '';
-    return isListed ? { label, text: text || 'None', isDifferent } : [];
+  return FIELD_IDS.flatMap(id => {
+    const text = texts[id];
+    const isDifferent = otherTexts !== undefined && otherTexts[id] !== text;
+    const isListed = otherTexts ? isDifferent || IDENTIFYING_FIELD_IDS.includes(id) : text !== '';
+    return isListed ? { id, text: text || options.t('events.emptyField'), isDifferent } : [];
   });
 }

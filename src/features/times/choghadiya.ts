@@ -5,14 +5,14 @@ import { divideInterval } from './interval';
 
 export type ChoghadiyaQuality = 'good' | 'neutral' | 'bad';
 
-export const CHOGHADIYA_DETAILS: Record<ChoghadiyaId, { name: string; quality: ChoghadiyaQuality }> = {
-  amrit: { name: 'Amrit', quality: 'good' },
-  shubh: { name: 'Shubh', quality: 'good' },
-  labh: { name: 'Labh', quality: 'good' },
-  chal: { name: 'Chal', quality: 'neutral' },
-  udveg: { name: 'Udveg', quality: 'bad' },
-  rog: { name: 'Rog', quality: 'bad' },
-  kaal: { name: 'Kaal', quality: 'bad' },
+export const CHOGHADIYA_QUALITIES: Record<ChoghadiyaId, ChoghadiyaQuality> = {
+  amrit: 'good',
+  shubh: 'good',
+  labh: 'good',
+  chal: 'neutral',
+  udveg: 'bad',
+  rog: 'bad',
+  kaal: 'bad',
 };
 
 export const SLOTS_PER_HALF_DAY = 8;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { APIA, LONDON, MUMBAI, REYKJAVIK, TROMSO } from '../../../tests/support/cities';
+import { ENGLISH } from '../../../tests/support/translators';
 import { formatClockTime } from '../calendar/clockTime';
 import { HOUR_MS, MINUTE_MS } from '../calendar/durations';
 import { addDays, buildDateRange, listDates } from '../calendar/isoDate';
@@ -36,13 +37,9 @@ function expectGaplessDay(city, date) {
 test('starts the five Gahs at sunrise, noon, noon + 3 h, sunset and noon + 12 h', () => {
   const { gahs } = buildSchedule(MUMBAI, '2024-08-15');
 
-  expect(gahs.map(({ id, startMs }) => `${id} ${formatClockTime(startMs, MUMBAI.timeZone, '24h')}`)).toEqual([
-    'havan 06:20',
-    'rapithwin 12:43',
-    'uzirin 15:43',
-    'aiwisruthrem 19:06',
-    'ushahin 00:43',
-  ]);
+  expect(
+    gahs.map(({ id, startMs }) => `${id} ${formatClockTime(startMs, MUMBAI.timeZone, '24h', ENGLISH)}`),
+  ).toEqual(['havan 06:20', 'rapithwin 12:43', 'uzirin 15:43', 'aiwisruthrem 19:06', 'ushahin 00:43']);
 });
 
 test.each([
@@ -75,7 +72,7 @@ test.each([
 test('starts Uzirin midway between noon and sunset on a short day', () => {
   const uzirin = buildSchedule(REYKJAVIK, '2026-12-21').gahs[2];
 
-  expect(formatClockTime(uzirin.startMs, REYKJAVIK.timeZone, '24h')).toBe('14:28');
+  expect(formatClockTime(uzirin.startMs, REYKJAVIK.timeZone, '24h', ENGLISH)).toBe('14:28');
 });
 
 test.each(['2026-06-21', '2026-12-21'])('has no periods in Tromsø on %s', date => {

@@ -1,3 +1,4 @@
+import { ENGLISH } from '../../../tests/support/translators';
 import { DAY_MS } from '../calendar/durations';
 import { buildDateRange, countDaysBetween, listDates } from '../calendar/isoDate';
 import { computeMoonPhase, findMoonDay, getMoonPhaseName } from './moon';
@@ -12,7 +13,7 @@ test.each([
   [14.8, 'Full moon'],
   [-7.4, 'Last quarter'],
 ])('names the phase %d days after the reference conjunction "%s"', (ageDays, expectedName) => {
-  expect(getMoonPhaseName(computeMoonPhase(REFERENCE_MS + ageDays * DAY_MS))).toBe(expectedName);
+  expect(getMoonPhaseName(computeMoonPhase(REFERENCE_MS + ageDays * DAY_MS), ENGLISH)).toBe(expectedName);
 });
 
 // The solar eclipse of 2024-04-08 at 18:21 UTC, and the lunar eclipse of 2025-03-14 at 06:55 UTC.

@@ -1,4 +1,5 @@
 import { getMoonIllumination } from 'suncalc';
+import type { Translator } from '../../i18n/translator';
 import type { IsoDate } from '../../types/calendar';
 import { computeModulo } from '../arithmetic';
 import { DAY_MS } from '../calendar/durations';
@@ -8,8 +9,6 @@ import { getItemAt } from '../collections';
 
 export type MoonDay = 'amas' | 'poonam';
 
-export const MOON_DAY_NAMES: Record<MoonDay, string> = { amas: 'Amas', poonam: 'Poonam' };
-
 const REFERENCE_CONJUNCTION_MS = Date.parse('2000-01-06T18:14:00Z');
 const SYNODIC_MONTH_DAYS = 29.530588;
 
@@ -17,16 +16,16 @@ const SYNODIC_MONTH_DAYS = 29.530588;
 const MOON_DAY_MARGIN_DAYS = 2;
 
 // To Parsis the "new moon" is Chandrat, the first crescent, so the dark phase is "No moon".
-const PHASE_NAMES = [
-  'No moon',
-  'Waxing crescent',
-  'First quarter',
-  'Waxing gibbous',
-  'Full moon',
-  'Waning gibbous',
-  'Last quarter',
-  'Waning crescent',
-];
+const PHASE_IDS = [
+  'noMoon',
+  'waxingCrescent',
+  'firstQuarter',
+  'waxingGibbous',
+  'fullMoon',
+  'waningGibbous',
+  'lastQuarter',
+  'waningCrescent',
+] as const;
 
 /** Returns the mean age of the moon as a fraction of its cycle: 0 is no moon and 0.5 is full. */
 export function computeMoonPhase(instantMs: number): number {
@@ -36,8 +35,9 @@ export function computeMoonPhase(instantMs: number): number {
 }
 
 /** Each of the eight names is centred on its nominal `phase`. */
-export function getMoonPhaseName(phase: number): string {
-  return getItemAt(PHASE_NAMES, Math.round(phase * PHASE_NAMES.length) % PHASE_NAMES.length);
+export function getMoonPhaseName(phase: number, t: Translator): string {
+  const phaseId = getItemAt(PHASE_IDS, Math.round(phase * PHASE_IDS.length) % PHASE_IDS.length);
+  return t(`times.moonPhases.${phaseId}`);
 }
 
 function isWaxingAtMidnight(date: IsoDate, timeZone: string): boolean {

@@ -1,3 +1,4 @@
+import type { Translator } from '../../i18n/translator';
 import type { DateRange, IsoDate } from '../../types/calendar';
 import type { City } from '../../types/city';
 import type { EventContent, EventOccurrence } from '../../types/event';
@@ -5,7 +6,7 @@ import { listDayOccurrences, listUpcomingEvents } from '../agenda/occurrences';
 import { formatOccurrenceDetails } from '../agenda/occurrenceText';
 import type { HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
-import { addDays, countDaysBetween, getDayOfMonth, getYear } from '../calendar/isoDate';
+import { addDays, countDaysBetween } from '../calendar/isoDate';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { buildLink } from '../links/appLinks';
 import { listTimelineDays } from './timelineDays';
@@ -15,6 +16,7 @@ export type EventsOptions = FestivalSettings & {
   events: readonly EventContent[];
   city: City;
   hourFormat: HourFormat;
+  t: Translator;
 };
 
 const ROW_COUNT = 3;
@@ -22,7 +24,6 @@ const ROW_COUNT = 3;
 const LOOKAHEAD_DAYS = 7;
 /** A later date could be mistaken for one of this year. */
 const MAX_DAYS_WITHOUT_YEAR = 330;
-const NEAR_DATE_TEXTS = ['Today', 'Tomorrow'];
 
 /** Lists, in order, enough occurrences to fill the rows of each date of `range`. */
 function listCandidateOccurrences(range: DateRange, options: EventsOptions): EventOccurrence[] {
@@ -48,19 +49,19 @@ function selectOccurrences(candidates: EventOccurrence[], today: IsoDate): Event
   return listUpcomingEvents([...new Set(occurrences.map(({ event }) => event))], today, ROW_COUNT);
 }
 
-function formatRowDate(date: IsoDate, today: IsoDate): string {
+function formatRowDate(date: IsoDate, today: IsoDate, t: Translator): string {
   const dayCount = countDaysBetween(today, date);
-  if (dayCount > MAX_DAYS_WITHOUT_YEAR) {
-    return `${getDayOfMonth(date)} ${formatDate(date, 'shortMonth')} ${getYear(date)}`;
+  if (dayCount > 1) {
+    return formatDate(date, dayCount > MAX_DAYS_WITHOUT_YEAR ? 'compact' : 'short', t);
   }
-  return NEAR_DATE_TEXTS[dayCount] ?? formatDate(date, 'short');
+  return t(dayCount === 0 ? 'dates.today' : 'dates.tomorrow');
 }
 
-function buildRow(occurrence: EventOccurrence, today: IsoDate, hourFormat: HourFormat): EventRow {
+function buildRow(occurrence: EventOccurrence, today: IsoDate, { hourFormat, t }: EventsOptions): EventRow {
   return {
     title: occurrence.event.title,
-    dateText: formatRowDate(occurrence.date, today),
-    detailText: formatOccurrenceDetails(occurrence, hourFormat),
+    dateText: formatRowDate(occurrence.date, today, t),
+    detailText: formatOccurrenceDetails(occurrence, hourFormat, t),
     link: buildLink({ screen: 'event', id: occurrence.event.id }),
   };
 }
@@ -71,8 +72,6 @@ export function listEventsEntries(range: DateRange, options: EventsOptions): Eve
   return listTimelineDays(range, options.city.timeZone).map(({ date, startMs, endMs }) => ({
     startMs,
     endMs,
-    rows: selectOccurrences(candidates, date).map(occurrence =>
-      buildRow(occurrence, date, options.hourFormat),
-    ),
+    rows: selectOccurrences(candidates, date).map(occurrence => buildRow(occurrence, date, options)),
   }));
 }

@@ -1,12 +1,18 @@
-import { RECKONING_NAMES } from '../../data/names';
-import type { DateRange, NameScript } from '../../types/calendar';
+import type { Translator } from '../../i18n/translator';
+import type { DateRange } from '../../types/calendar';
 import type { Gah } from '../../types/times';
 import { listDayOccurrences, type DayOccurrences } from '../agenda/occurrences';
 import { formatFestivalDay, listOccurrenceTitles } from '../agenda/occurrenceText';
 import { formatClockTime, type HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { addDays } from '../calendar/isoDate';
-import { formatMahAndYear, getDayKindName, getDayName, getGahName } from '../calendar/parsiNames';
+import {
+  formatMahOrGathaDay,
+  formatNamedDay,
+  getDayName,
+  getGahName,
+  getReckoningName,
+} from '../calendar/parsiNames';
 import { getItemAt } from '../collections';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { joinDetails } from '../text';
@@ -14,45 +20,54 @@ import { buildDaySchedule, type ScheduleOptions } from '../times/daySchedule';
 import { listTimelineDays, type TimelineDay } from './timelineDays';
 import type { TodayEntry } from './widgetSnapshot';
 
-export type TodayOptions = ScheduleOptions &
-  FestivalSettings & { nameScript: NameScript; hourFormat: HourFormat };
+export type TodayOptions = ScheduleOptions & FestivalSettings & { hourFormat: HourFormat; t: Translator };
 
 type FormattedParsiDay = ReturnType<typeof formatParsiDayTexts>;
 
-function formatCityTime(instantMs: number, { city, hourFormat }: TodayOptions): string {
-  return formatClockTime(instantMs, city.timeZone, hourFormat);
+function formatCityTime(instantMs: number, { city, hourFormat, t }: TodayOptions): string {
+  return formatClockTime(instantMs, city.timeZone, hourFormat, t);
 }
 
 /** Returns "Muktad · Day 3 of 10" for one festival, and only the names of several. */
-function formatFestivals({ festivals }: DayOccurrences, script: NameScript): string | null {
-  const dayText = festivals.length === 1 && formatFestivalDay(getItemAt(festivals, 0));
-  return joinDetails(...listOccurrenceTitles(festivals, script), dayText) || null;
+function formatFestivals({ festivals }: DayOccurrences, t: Translator): string | null {
+  const dayText = festivals.length === 1 && formatFestivalDay(getItemAt(festivals, 0), t);
+  return joinDetails(...listOccurrenceTitles(festivals, t), dayText) || null;
 }
 
 function formatGahPeriod({ id, startMs, endMs }: Gah, options: TodayOptions) {
   return {
     startMs,
     endMs,
-    gahName: getGahName(id, options.nameScript),
-    gahDetailText: `until ${formatCityTime(endMs, options)}`,
+    gahName: getGahName(id, options.t),
+    gahDetailText: options.t('widgets.gahEnd', { time: formatCityTime(endMs, options) }),
   };
 }
 
+function formatYear(year: number, { reckoning, t }: TodayOptions): string {
+  return reckoning === 'shenshai'
+    ? t('dates.parsi.year', { year })
+    : t('widgets.yearAndReckoning', { year, reckoning: getReckoningName(reckoning, t) });
+}
+
 function formatParsiDayTexts(occurrences: DayOccurrences, options: TodayOptions) {
+  const { city, t } = options;
   const { parsiDate, startMs, endMs, gahs } = buildDaySchedule(occurrences.date, options);
-  const mahAndYearTexts = formatMahAndYear(parsiDate, options.nameScript).split(' · ');
-  const reckoningSuffix = options.reckoning === 'shenshai' ? '' : ` ${RECKONING_NAMES[options.reckoning]}`;
-  const polarPeriod = { startMs, endMs, gahName: 'Sun times', gahDetailText: 'unavailable' };
+  const polarPeriod = {
+    startMs,
+    endMs,
+    gahName: t('widgets.polarDay.title'),
+    gahDetailText: t('widgets.polarDay.detail'),
+  };
   return {
     startMs,
     periods: gahs.length > 0 ? gahs.map(gah => formatGahPeriod(gah, options)) : [polarPeriod],
     texts: {
-      dayKindText: getDayKindName(parsiDate),
-      dayName: getDayName(parsiDate, options.nameScript),
-      mahText: getItemAt(mahAndYearTexts, 0),
-      yearText: getItemAt(mahAndYearTexts, 1) + reckoningSuffix,
-      cityName: options.city.name,
-      festivalText: formatFestivals(occurrences, options.nameScript),
+      dayText: formatNamedDay(parsiDate, t),
+      dayName: getDayName(parsiDate, t),
+      mahText: formatMahOrGathaDay(parsiDate, t),
+      yearText: formatYear(parsiDate.year, options),
+      cityName: city.name,
+      festivalText: formatFestivals(occurrences, t),
     },
   };
 }
@@ -63,9 +78,12 @@ function listDayEntries(
   parsiDays: FormattedParsiDay[],
   options: TodayOptions,
 ): TodayEntry[] {
-  const dateText = formatDate(day.date, 'short');
+  const dateText = formatDate(day.date, 'short', options.t);
   const sunriseDay = getItemAt(parsiDays, 1);
-  const nextDayText = `${sunriseDay.texts.dayName} from ${formatCityTime(sunriseDay.startMs, options)}`;
+  const nextDayText = options.t('widgets.nextDay', {
+    day: sunriseDay.texts.dayName,
+    time: formatCityTime(sunriseDay.startMs, options),
+  });
   return parsiDays.flatMap(({ periods, texts }) =>
     periods
       .filter(period => period.startMs < day.endMs && period.endMs > day.startMs)

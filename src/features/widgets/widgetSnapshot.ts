@@ -2,7 +2,7 @@
 import { array, number, object, string, type InferType } from 'yup';
 import { findCurrentInterval } from '../times/interval';
 
-export const SNAPSHOT_VERSION = 1;
+export const SNAPSHOT_VERSION = 2;
 
 const requiredText = string().defined();
 const nullableText = string().defined().nullable();
@@ -11,8 +11,8 @@ const intervalSchema = object({ startMs: number().defined(), endMs: number().def
 const todayEntrySchema = intervalSchema.shape({
   /** "Thu, 15 Aug" */
   dateText: requiredText,
-  /** "Roj" or "Gatha" */
-  dayKindText: requiredText,
+  /** "Roj Hormazd" or "Gatha Ahunavad" */
+  dayText: requiredText,
   /** "Hormazd" */
   dayName: requiredText,
   /** "Mah Farvardin" or "Gatha day 5" */
@@ -40,6 +40,20 @@ const eventRowSchema = object({
 
 const eventsEntrySchema = intervalSchema.shape({ rows: array(eventRowSchema).defined() });
 
+const messageSchema = object({ title: requiredText, detailText: requiredText }).required();
+
+const labelsSchema = object({
+  /** "Geh", for a screen reader */
+  gah: requiredText,
+  /** "Upcoming events", for a screen reader */
+  upcomingEvents: requiredText,
+  noEvents: messageSchema,
+  /** Shown when no entry covers the current time */
+  openApp: messageSchema,
+}).required();
+
+export type WidgetMessage = InferType<typeof messageSchema>;
+export type WidgetLabels = InferType<typeof labelsSchema>;
 export type TodayEntry = InferType<typeof todayEntrySchema>;
 export type EventRow = InferType<typeof eventRowSchema>;
 export type EventsEntry = InferType<typeof eventsEntrySchema>;
@@ -48,31 +62,55 @@ export type EventsEntry = InferType<typeof eventsEntrySchema>;
 export type WidgetSnapshot = {
   version: number;
   expiresAtMs: number;
+  labels: WidgetLabels;
   todayEntries: TodayEntry[];
   eventsEntries: EventsEntry[];
 };
 
 /** What the two widgets show at one instant. It holds until `todayEntry.endMs`. */
-export type WidgetContent = { todayEntry: TodayEntry; eventsEntry: EventsEntry; snapshotExpiresAtMs: number };
+export type WidgetContent = {
+  todayEntry: TodayEntry;
+  eventsEntry: EventsEntry;
+  labels: WidgetLabels;
+  snapshotExpiresAtMs: number;
+};
 
 /** Returns null when `snapshot` does not cover `instantMs`. */
 export function findWidgetContent(snapshot: WidgetSnapshot, instantMs: number): WidgetContent | null {
   const todayEntry = findCurrentInterval(snapshot.todayEntries, instantMs);
   const eventsEntry = findCurrentInterval(snapshot.eventsEntries, instantMs);
   return todayEntry && eventsEntry
-    ? { todayEntry, eventsEntry, snapshotExpiresAtMs: snapshot.expiresAtMs }
+    ? { todayEntry, eventsEntry, labels: snapshot.labels, snapshotExpiresAtMs: snapshot.expiresAtMs }
     : null;
+}
+
+/** Throws when `snapshotText` is null, unreadable or of another version. The entries are not validated. */
+function parseSnapshot(snapshotText: string | null): WidgetSnapshot {
+  const snapshot: WidgetSnapshot | null = JSON.parse(snapshotText ?? 'null');
+  if (snapshot?.version !== SNAPSHOT_VERSION) {
+    throw new RangeError(`version (${snapshot?.version}) must be ${SNAPSHOT_VERSION}`);
+  }
+  labelsSchema.validateSync(snapshot.labels, { strict: true });
+  return snapshot;
 }
 
 /** Returns null when `snapshotText` is null, unreadable, of another version, or does not cover `instantMs`. */
 export function parseWidgetContent(snapshotText: string | null, instantMs: number): WidgetContent | null {
   try {
-    const snapshot: WidgetSnapshot | null = JSON.parse(snapshotText ?? 'null');
-    const content = snapshot?.version === SNAPSHOT_VERSION ? findWidgetContent(snapshot, instantMs) : null;
+    const content = findWidgetContent(parseSnapshot(snapshotText), instantMs);
     // Only the two entries to be drawn are validated, out of more than 400.
     todayEntrySchema.validateSync(content?.todayEntry, { strict: true });
     eventsEntrySchema.validateSync(content?.eventsEntry, { strict: true });
     return content;
+  } catch {
+    return null;
+  }
+}
+
+/** Returns null when `snapshotText` is null, unreadable or of another version. Labels do not expire. */
+export function parseWidgetLabels(snapshotText: string | null): WidgetLabels | null {
+  try {
+    return parseSnapshot(snapshotText).labels;
   } catch {
     return null;
   }

@@ -1,9 +1,10 @@
+import type { Translator } from '../../i18n/translator';
 import type { DateRange, IsoDate } from '../../types/calendar';
 import { addDays } from '../calendar/isoDate';
 import { getItemAt } from '../collections';
 import { listEventsEntries, type EventsOptions } from './eventsEntries';
 import { listTodayEntries, type TodayOptions } from './todayEntries';
-import { SNAPSHOT_VERSION, type WidgetSnapshot } from './widgetSnapshot';
+import { SNAPSHOT_VERSION, type WidgetLabels, type WidgetSnapshot } from './widgetSnapshot';
 
 /** `today` is the Gregorian date in `city`. */
 export type TimelineOptions = TodayOptions & EventsOptions & { today: IsoDate };
@@ -14,6 +15,15 @@ function buildTimelineRange(today: IsoDate): DateRange {
   return { startDate: today, endDate: addDays(today, TIMELINE_DAYS_AHEAD) };
 }
 
+export function buildWidgetLabels(t: Translator): WidgetLabels {
+  return {
+    gah: t('widgets.gah'),
+    upcomingEvents: t('widgets.upcomingEvents'),
+    noEvents: { title: t('widgets.noEvents.title'), detailText: t('widgets.noEvents.detail') },
+    openApp: { title: t('widgets.openApp.title'), detailText: t('widgets.openApp.detail') },
+  };
+}
+
 /** Builds what the widgets show from the start of `today` through the next 60 days. */
 export function buildWidgetTimeline(options: TimelineOptions): WidgetSnapshot {
   const range = buildTimelineRange(options.today);
@@ -21,6 +31,7 @@ export function buildWidgetTimeline(options: TimelineOptions): WidgetSnapshot {
   return {
     version: SNAPSHOT_VERSION,
     expiresAtMs: getItemAt(eventsEntries, TIMELINE_DAYS_AHEAD).endMs,
+    labels: buildWidgetLabels(options.t),
     todayEntries: listTodayEntries(range, options),
     eventsEntries,
   };

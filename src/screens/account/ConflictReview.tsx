@@ -12,7 +12,6 @@ import { findCalendarEvent } from '../../features/sync/replica';
 import { listVersionFields } from '../../features/sync/versionFields';
 import { useEventState } from '../../hooks/useAccount';
 import { useHourFormat } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
 import { useToast } from '../../hooks/useToast';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -23,7 +22,6 @@ type VersionCardProps = { event: PersonalEvent; otherVersion?: PersonalEvent; ch
 
 function VersionCard({ event, otherVersion, children }: VersionCardProps) {
   const t = useTranslator();
-  const script = useSetting('nameScript');
   const hourFormat = useHourFormat();
   const formatEdited = useInstantFormatter('account.conflict.edited');
   const isCurrent = event.originalEventId === null;
@@ -33,10 +31,10 @@ function VersionCard({ event, otherVersion, children }: VersionCardProps) {
       <Row>
         <Pill label={versionName} tone={isCurrent ? 'accent' : 'neutral'} />
       </Row>
-      {listVersionFields(event, otherVersion, { script, hourFormat }).map(({ label, text, isDifferent }) => (
-        <View key={label}>
+      {listVersionFields(event, otherVersion, { hourFormat, t }).map(({ id, text, isDifferent }) => (
+        <View key={id}>
           <AppText variant="secondary" color={isDifferent ? 'accent' : 'textSecondary'}>
-            {isDifferent ? t('account.conflict.differingField', { label }) : label}
+            {isDifferent ? t('account.conflict.differingField', { label: t(`events.fields.${id}`) }) : t(`events.fields.${id}`)}
           </AppText>
           <AppText variant={isDifferent ? 'bodyStrong' : 'body'}>{text}</AppText>
         </View>

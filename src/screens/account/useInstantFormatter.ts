@@ -15,9 +15,9 @@ export function useInstantFormatter(keyPrefix: KeyPrefix): (instantMs: number) =
   const today = useClockValue(nowMs => getLocalDate(nowMs, timeZone));
   return instantMs => {
     const date = getLocalDate(instantMs, timeZone);
-    const time = formatMinuteOfDay(getMinuteOfDay(instantMs, timeZone), hourFormat);
+    const time = formatMinuteOfDay(getMinuteOfDay(instantMs, timeZone), hourFormat, t);
     return date === today
       ? t(`${keyPrefix}.today`, { time })
-      : t(`${keyPrefix}.otherDay`, { date: formatDate(date, 'long'), time });
+      : t(`${keyPrefix}.otherDay`, { date: formatDate(date, 'long', t), time });
   };
 }

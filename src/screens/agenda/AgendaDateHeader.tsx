@@ -9,24 +9,25 @@ import { convertToParsiDate } from '../../features/calendar/parsiDate';
 import { formatParsiDay } from '../../features/calendar/parsiNames';
 import { useToday } from '../../hooks/useClock';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 
 export const AgendaDateHeader = memo(function AgendaDateHeader({ date }: { date: IsoDate }) {
+  const t = useTranslator();
   const today = useToday();
   const reckoning = useSetting('reckoning');
-  const nameScript = useSetting('nameScript');
   return (
     <View style={styles.header}>
       <Row canWrap>
         <AppText role="heading" variant="heading" color="brand">
-          {formatDate(date, getYear(date) === getYear(today) ? 'short' : 'medium')}
+          {formatDate(date, getYear(date) === getYear(today) ? 'short' : 'medium', t)}
         </AppText>
         {date === today && <Pill label="Today" />}
         {date === addDays(today, 1) && <Pill label="Tomorrow" tone="neutral" />}
       </Row>
       <AppText variant="secondary" color="accent">
-        {formatParsiDay(convertToParsiDate(date, reckoning), nameScript)}
+        {formatParsiDay(convertToParsiDate(date, reckoning), t)}
       </AppText>
     </View>
   );

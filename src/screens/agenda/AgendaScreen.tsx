@@ -14,6 +14,7 @@ import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { SyncNotices } from '../shared/SyncNotices';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
@@ -40,6 +41,7 @@ function renderRow({ item }: { item: AgendaRow }) {
 }
 
 export function AgendaScreen() {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
   const refreshProps = useSyncRefresh();
   const { rows, endDate, filter, selectFilter, loadNextPage } = useAgenda();
@@ -87,7 +89,7 @@ export function AgendaScreen() {
           loadNextPage && (
             <View style={styles.footer}>
               <AppText variant="secondary" color="textSecondary" isCentered>
-                {`Shown up to ${formatDate(endDate, 'long')}`}
+                {`Shown up to ${formatDate(endDate, 'long', t)}`}
               </AppText>
               <Button variant="secondary" label="Show later dates" onPress={loadNextPage} />
             </View>

@@ -11,6 +11,7 @@ import { Touchable } from '../../components/atoms/Touchable';
 import { ChipGroup, type Option } from '../../components/molecules/ChipGroup';
 import { formatDate } from '../../features/calendar/dateFormat';
 import type { PageUnit } from '../../features/calendarPage/pageRange';
+import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 import { MonthSheet } from './MonthSheet';
@@ -30,6 +31,7 @@ const UNIT_OPTIONS: Option<PageUnit>[] = [
 ];
 
 export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate, onStep }: Props) {
+  const t = useTranslator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View style={styles.header}>
@@ -40,7 +42,7 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
       >
         <Row>
           <AppText accessibilityLiveRegion="polite" variant="title" color="brand" style={styles.title}>
-            {formatDate(date, 'monthAndYear')}
+            {formatDate(date, 'monthAndYear', t)}
           </AppText>
           <Icon icon={ChevronDown} />
         </Row>

@@ -11,7 +11,7 @@ import { addPages, getPageRange, type PageUnit } from '../../features/calendarPa
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCalendarDays } from '../../hooks/useCalendarDays';
 import { useToday } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { LARGE_FONT_SCALE } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
@@ -25,10 +25,10 @@ function renderOccurrence({ item }: { item: Occurrence }) {
 }
 
 export function CalendarScreen() {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
   const today = useToday();
-  const script = useSetting('nameScript');
   const [unit, setUnit] = useState<PageUnit>(fontScale >= LARGE_FONT_SCALE ? 'week' : 'month');
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const date = selectedDate ?? today;
@@ -57,7 +57,7 @@ export function CalendarScreen() {
           <>
             <CalendarHeader
               date={date}
-              mahSpan={formatMahSpan(days, script)}
+              mahSpan={formatMahSpan(days, t)}
               unit={unit}
               onChangeUnit={setUnit}
               onChangeDate={showPage}
@@ -67,7 +67,6 @@ export function CalendarScreen() {
               <Page
                 days={days}
                 today={today}
-                script={script}
                 onOpen={dayDate => navigation.navigate('DayDetail', { date: dayDate })}
               />
             </SwipePager>

@@ -4,23 +4,24 @@ import { Touchable } from '../../components/atoms/Touchable';
 import { getDayOfMonth } from '../../features/calendar/isoDate';
 import { getDayNameRecord } from '../../features/calendar/parsiNames';
 import { formatDaySummary, isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
+import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing } from '../../theme/metrics';
-import type { IsoDate, NameScript } from '../../types/calendar';
+import type { IsoDate } from '../../types/calendar';
 import { DayMarker, listMarkerKinds } from './DayMarker';
 
 export type DayProps = {
   day: CalendarDay;
   isToday: boolean;
-  script: NameScript;
   onOpen(date: IsoDate): void;
 };
 
-export function DayCell({ day, isToday, script, onOpen, nameSize }: DayProps & { nameSize: number }) {
+export function DayCell({ day, isToday, onOpen, nameSize }: DayProps & { nameSize: number }) {
+  const t = useTranslator();
   const name = getDayNameRecord(day.parsiDate);
   const tint = isAgiaryDay(day) ? 'surfacePressed' : undefined;
   return (
     <Touchable
-      aria-label={`${formatDaySummary(day, script)}${isToday ? ', today' : ''}`}
+      aria-label={`${formatDaySummary(day, t)}${isToday ? ', today' : ''}`}
       fill={isToday ? 'brandFill' : tint}
       onPress={() => onOpen(day.date)}
       style={styles.cell}
@@ -36,7 +37,7 @@ export function DayCell({ day, isToday, script, onOpen, nameSize }: DayProps & {
         maxFontSizeMultiplier={1}
         style={[styles.name, { fontSize: nameSize }]}
       >
-        {script === 'english' ? (name.hyphenated ?? name.english) : name[script]}
+        {t.nameScript === 'english' ? (name.hyphenated ?? name.english) : name[t.nameScript]}
       </AppText>
       <View style={styles.markers}>
         {listMarkerKinds(day).map(kind => (

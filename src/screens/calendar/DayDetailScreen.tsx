@@ -11,15 +11,15 @@ import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { ListContent } from '../../components/organisms/ScrollContent';
-import { RECKONING_NAMES } from '../../data/names';
 import { getOccurrenceKey, listOccurrenceTitles } from '../../features/agenda/occurrenceText';
 import { formatDate } from '../../features/calendar/dateFormat';
-import { formatParsiDate } from '../../features/calendar/parsiNames';
+import { formatParsiDate, formatWithReckoning } from '../../features/calendar/parsiNames';
 import { getItemAt } from '../../features/collections';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useCalendarDays } from '../../hooks/useCalendarDays';
 import { useSetting } from '../../hooks/useSettings';
 import { useShareText } from '../../hooks/useShareText';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { ObservanceTags } from '../shared/ObservanceTags';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
@@ -29,22 +29,22 @@ import { StackScreen } from '../shared/StackScreen';
 const MOON_DAY_LABELS = { amas: 'Amas · no moon', poonam: 'Poonam · full moon' };
 
 export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>) {
+  const t = useTranslator();
   const { date } = route.params;
   const day = getItemAt(useCalendarDays({ startDate: date, endDate: date }), 0);
-  const script = useSetting('nameScript');
   const reckoning = useSetting('reckoning');
   const shareText = useShareText();
 
   function shareDate(): void {
-    const parsiDateText = `${formatParsiDate(day.parsiDate, script)} (${RECKONING_NAMES[reckoning]})`;
+    const parsiDateText = formatWithReckoning(formatParsiDate(day.parsiDate, t), reckoning, t);
     shareText(
-      [formatDate(date, 'full'), parsiDateText, ...listOccurrenceTitles(day.festivals, script)].join('\n'),
+      [formatDate(date, 'full', t), parsiDateText, ...listOccurrenceTitles(day.festivals, t)].join('\n'),
     );
   }
 
   return (
     <StackScreen
-      title={formatDate(date, 'medium')}
+      title={formatDate(date, 'medium', t)}
       actions={<IconButton icon={Share} label="Share this date" onPress={shareDate} />}
       footer={
         <Button

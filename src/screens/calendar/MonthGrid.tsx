@@ -6,29 +6,29 @@ import { getWeekdayIndex } from '../../features/calendar/isoDate';
 import type { CalendarDay } from '../../features/calendarPage/calendarDays';
 import { DAYS_PER_WEEK } from '../../features/calendarPage/pageRange';
 import { getItemAt } from '../../features/collections';
-import { MOON_DAY_NAMES } from '../../features/times/moon';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import type { IsoDate } from '../../types/calendar';
 import { DayCell, type DayProps } from './DayCell';
 import { DayMarker, type MarkerKind } from './DayMarker';
 
-export type PageProps = Pick<DayProps, 'script' | 'onOpen'> & { days: CalendarDay[]; today: IsoDate };
+export type PageProps = Pick<DayProps, 'onOpen'> & { days: CalendarDay[]; today: IsoDate };
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
-const LEGEND_ENTRIES: [MarkerKind, string][] = [
-  ['festival', 'Festival'],
-  ['event', 'Your event'],
-  ['amas', MOON_DAY_NAMES.amas],
-  ['poonam', MOON_DAY_NAMES.poonam],
-];
-
 function Legend() {
+  const t = useTranslator();
   const { colors } = useTheme();
+  const entries: [MarkerKind, string][] = [
+    ['festival', 'Festival'],
+    ['event', 'Your event'],
+    ['amas', t('times.moonDays.amas')],
+    ['poonam', t('times.moonDays.poonam')],
+  ];
   return (
     <Row canWrap aria-hidden style={styles.legend}>
-      {LEGEND_ENTRIES.map(([kind, label]) => (
+      {entries.map(([kind, label]) => (
         <Row key={kind}>
           <DayMarker kind={kind} />
           <AppText variant="label" color="textSecondary">

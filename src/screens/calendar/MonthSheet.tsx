@@ -7,18 +7,24 @@ import { Sheet } from '../../components/organisms/Sheet';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { buildIsoDate, getMonth, getYear, SELECTABLE_RANGE } from '../../features/calendar/isoDate';
 import { parseYear } from '../../features/calendar/yearLookup';
+import type { Translator } from '../../i18n/translator';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { IsoDate } from '../../types/calendar';
 
 type Props = { date: IsoDate; onSelect(date: IsoDate): void; onClose(): void };
 
 const MIN_YEAR = getYear(SELECTABLE_RANGE.startDate);
 const MAX_YEAR = getYear(SELECTABLE_RANGE.endDate);
-const MONTH_OPTIONS = Array.from({ length: 12 }, (_, index) => ({
-  value: index + 1,
-  label: formatDate(buildIsoDate(MIN_YEAR, index + 1, 1), 'shortMonth'),
-}));
+
+function listMonthOptions(t: Translator) {
+  return Array.from({ length: 12 }, (_, index) => ({
+    value: index + 1,
+    label: formatDate(buildIsoDate(MIN_YEAR, index + 1, 1), 'shortMonth', t),
+  }));
+}
 
 export function MonthSheet({ date, onSelect, onClose }: Props) {
+  const t = useTranslator();
   const [month, setMonth] = useState(getMonth(date));
   const [yearText, setYearText] = useState(String(getYear(date)));
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -36,7 +42,7 @@ export function MonthSheet({ date, onSelect, onClose }: Props) {
   return (
     <Sheet title="Go to a month" onClose={onClose}>
       <Field label="Month">
-        <ChipGroup label="Month" options={MONTH_OPTIONS} value={month} onChange={setMonth} />
+        <ChipGroup label="Month" options={listMonthOptions(t)} value={month} onChange={setMonth} />
       </Field>
       <TextField
         label="Year"

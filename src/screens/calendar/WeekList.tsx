@@ -4,54 +4,52 @@ import { DateBadge } from '../../components/atoms/Badge';
 import { Row } from '../../components/atoms/Row';
 import { ListRow } from '../../components/molecules/ListRow';
 import { formatFestivalDay, getOccurrenceTitle } from '../../features/agenda/occurrenceText';
-import { formatNamedDay, getMahName } from '../../features/calendar/parsiNames';
+import { formatMah, formatNamedDay } from '../../features/calendar/parsiNames';
 import { formatDaySummary, isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
 import { formatOccurrenceLabel } from '../../features/events/occurrenceLabel';
 import { joinDetails } from '../../features/text';
-import { MOON_DAY_NAMES } from '../../features/times/moon';
+import type { Translator } from '../../i18n/translator';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
-import type { NameScript } from '../../types/calendar';
 import type { DayProps } from './DayCell';
 import { DayMarker, type MarkerKind } from './DayMarker';
 import type { PageProps } from './MonthGrid';
 
 const MAX_EVENT_LINE_COUNT = 3;
 
-function listLines(
-  { festivals, events }: CalendarDay,
-  script: NameScript,
-): { kind: MarkerKind; text: string }[] {
+function listLines({ festivals, events }: CalendarDay, t: Translator): { kind: MarkerKind; text: string }[] {
   const eventTexts = events
     .slice(0, MAX_EVENT_LINE_COUNT)
-    .map(occurrence => joinDetails(occurrence.event.title, formatOccurrenceLabel(occurrence)));
+    .map(occurrence => joinDetails(occurrence.event.title, formatOccurrenceLabel(occurrence, t)));
   if (events.length > MAX_EVENT_LINE_COUNT) {
     eventTexts.push(`and ${events.length - MAX_EVENT_LINE_COUNT} more`);
   }
   return [
     ...festivals.map(festival => ({
       kind: 'festival' as const,
-      text: joinDetails(getOccurrenceTitle(festival, script), formatFestivalDay(festival)),
+      text: joinDetails(getOccurrenceTitle(festival, t), formatFestivalDay(festival, t)),
     })),
     ...eventTexts.map(text => ({ kind: 'event' as const, text })),
   ];
 }
 
-function WeekRow({ day, isToday, script, onOpen }: DayProps) {
+function WeekRow({ day, isToday, onOpen }: DayProps) {
+  const t = useTranslator();
   const { date, parsiDate, moonDay } = day;
   return (
     <ListRow
-      aria-label={`${formatDaySummary(day, script)}${isToday ? ', today' : ''}`}
+      aria-label={`${formatDaySummary(day, t)}${isToday ? ', today' : ''}`}
       leading={<DateBadge date={date} caption="shortWeekday" color={isToday ? 'onBrandFill' : 'brand'} />}
-      title={formatNamedDay(parsiDate, script)}
+      title={formatNamedDay(parsiDate, t)}
       subtitle={joinDetails(
-        parsiDate.kind === 'roj' && `Mah ${getMahName(parsiDate.mahIndex, script)}`,
-        isAgiaryDay(day) && 'Agiary day',
-        moonDay && MOON_DAY_NAMES[moonDay],
+        parsiDate.kind === 'roj' && formatMah(parsiDate.mahIndex, t),
+        isAgiaryDay(day) && t('calendar.agiaryDay'),
+        moonDay && t(`times.moonDays.${moonDay}`),
       )}
       isHighlighted={isToday}
       onPress={() => onOpen(date)}
     >
-      {listLines(day, script).map(({ kind, text }, index) => (
+      {listLines(day, t).map(({ kind, text }, index) => (
         <Row key={index}>
           <DayMarker kind={kind} isHighlighted={isToday} />
           <AppText variant="secondaryStrong" color={isToday ? 'onBrandFill' : 'text'} style={styles.line}>

@@ -4,9 +4,10 @@ import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { RECKONING_NAMES } from '../../data/names';
 import { formatDate } from '../../features/calendar/dateFormat';
+import { getReckoningName } from '../../features/calendar/parsiNames';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslator } from '../../i18n/useTranslator';
 import { StackScreen } from '../shared/StackScreen';
 import { ToGregorianPanel } from './ToGregorianPanel';
 import { ToParsiPanel } from './ToParsiPanel';
@@ -18,6 +19,7 @@ const DIRECTION_OPTIONS = [
 ] as const;
 
 export function ConverterScreen() {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
   const converter = useConverter();
   const { input, nextDates, eventStart, updateInput } = converter;
@@ -45,12 +47,12 @@ export function ConverterScreen() {
         ) : (
           <ToGregorianPanel converter={converter} />
         )}
-        <Section title={`Next five ${RECKONING_NAMES[input.reckoning]} dates`}>
+        <Section title={`Next five ${getReckoningName(input.reckoning, t)} dates`}>
           {nextDates.map(date => (
             <ListRow
               key={date}
-              title={formatDate(date, 'long')}
-              subtitle={formatDate(date, 'weekday')}
+              title={formatDate(date, 'long', t)}
+              subtitle={formatDate(date, 'weekday', t)}
               onPress={() => navigate('DayDetail', { date })}
             />
           ))}

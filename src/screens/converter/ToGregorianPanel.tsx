@@ -6,7 +6,7 @@ import { formatDate } from '../../features/calendar/dateFormat';
 import { convertToParsiDate, countGathaDays } from '../../features/calendar/parsiDate';
 import { formatParsiDate } from '../../features/calendar/parsiNames';
 import { GREGORIAN_YEARS, PARSI_YEARS } from '../../features/calendar/yearLookup';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { IsoDate, ParsiDay, Reckoning } from '../../types/calendar';
 import { ParsiDayFields, ReckoningField } from '../shared/ParsiDayFields';
 import type { Converter } from './useConverter';
@@ -15,16 +15,16 @@ const YEAR_DIGIT_COUNT = 4;
 const YEAR_ERROR = `Enter a year from ${GREGORIAN_YEARS.min} to ${GREGORIAN_YEARS.max}, or from ${PARSI_YEARS.min} to ${PARSI_YEARS.max} YZ.`;
 
 function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; reckoning: Reckoning }) {
-  const script = useSetting('nameScript');
+  const t = useTranslator();
   const parsiDate = convertToParsiDate(date, reckoning);
   const isDayMissing = day.kind === 'gatha' && day.gathaIndex > countGathaDays(parsiDate.year, reckoning);
   return (
     <Card accessible aria-live="polite" fill="brandFill">
       <AppText variant="heading" color="onBrandFill">
-        {formatDate(date, 'full')}
+        {formatDate(date, 'full', t)}
       </AppText>
       <AppText variant="secondary" color="onBrandFill">
-        {formatParsiDate(parsiDate, script)}
+        {formatParsiDate(parsiDate, t)}
       </AppText>
       {isDayMissing && (
         <AppText variant="secondaryStrong" color="onBrandFill">

@@ -2,12 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/atoms/Icon';
 import { ListRow } from '../../components/molecules/ListRow';
-import { RECKONING_NAMES } from '../../data/names';
 import { convertToParsiDate } from '../../features/calendar/parsiDate';
-import { formatParsiDay } from '../../features/calendar/parsiNames';
+import { formatParsiDay, getReckoningName } from '../../features/calendar/parsiNames';
 import { getSunriseDate } from '../../features/events/eventDay';
 import { joinDetails } from '../../features/text';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { RECKONINGS } from '../../types/calendar';
 import { DateField } from '../shared/DateField';
@@ -16,7 +15,7 @@ import type { Converter } from './useConverter';
 
 /** Shows a Gregorian date in every reckoning. The selected one gives the next dates and the saved event. */
 export function ToParsiPanel({ converter: { input, updateInput } }: { converter: Converter }) {
-  const script = useSetting('nameScript');
+  const t = useTranslator();
   return (
     <>
       <DateField label="Date" value={input.date} onChange={date => updateInput({ date })} />
@@ -33,8 +32,11 @@ export function ToParsiPanel({ converter: { input, updateInput } }: { converter:
               key={reckoning}
               role="radio"
               aria-checked={isSelected}
-              title={formatParsiDay(parsiDate, script)}
-              subtitle={joinDetails(`${parsiDate.year} YZ`, RECKONING_NAMES[reckoning])}
+              title={formatParsiDay(parsiDate, t)}
+              subtitle={joinDetails(
+                t('dates.parsi.year', { year: parsiDate.year }),
+                getReckoningName(reckoning, t),
+              )}
               isHighlighted={isSelected}
               trailing={isSelected && <Icon icon={Check} color="onBrandFill" />}
               onPress={() => updateInput({ reckoning })}

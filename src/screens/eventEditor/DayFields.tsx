@@ -7,6 +7,7 @@ import { formatDate } from '../../features/calendar/dateFormat';
 import { getEventParsiDay } from '../../features/events/eventDay';
 import { isEnteredByRoj } from '../../features/events/eventEdits';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventType } from '../../types/event';
 import { DateField } from '../shared/DateField';
 import { ParsiDayFields, ReckoningField } from '../shared/ParsiDayFields';
@@ -61,6 +62,7 @@ function SunriseField({ form: { event, base, errors, sunriseAnswer, editFields }
 
 /** The day of the event, entered by Gregorian date or by Roj and Mah. */
 export function DayFields({ form }: { form: EventForm }) {
+  const t = useTranslator();
   const { event, base, storedEvent, errors, sunriseAnswer, editFields } = form;
   const appReckoning = useSetting('reckoning');
   const isByRoj = isEnteredByRoj(event);
@@ -71,7 +73,7 @@ export function DayFields({ form }: { form: EventForm }) {
     <>
       {isByRoj && storedEvent?.isYearKnown && (
         <Notice
-          message={`Saving keeps only the Roj and Mah, and removes the date, ${formatDate(storedEvent.date, 'long')}.`}
+          message={`Saving keeps only the Roj and Mah, and removes the date, ${formatDate(storedEvent.date, 'long', t)}.`}
         />
       )}
       {isByRoj ? (

@@ -2,17 +2,19 @@ import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { formatNextOccurrence } from '../../features/events/eventText';
 import { useToday } from '../../hooks/useClock';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { EventParsiDate } from '../shared/EventParsiDate';
 
 /** Shows the Parsi date and the next occurrence that the form's values give. */
 export function DayPreview({ event }: { event: EventContent }) {
+  const t = useTranslator();
   const today = useToday();
   return (
     <Card accessible aria-live="polite" fill="surfaceRaised">
       <EventParsiDate event={event} />
       <AppText variant="secondaryStrong" color="personalEvent">
-        {formatNextOccurrence(event, today)}
+        {formatNextOccurrence(event, today, t)}
       </AppText>
     </Card>
   );

@@ -3,7 +3,8 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { TextField } from '../../components/molecules/TextField';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { EVENT_TYPE_NAMES } from '../../features/events/occurrenceLabel';
+import type { Translator } from '../../i18n/translator';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { EVENT_TYPES, type EventContent, type EventType } from '../../types/event';
 import { DayFields } from './DayFields';
@@ -16,10 +17,12 @@ import { useFormScroll } from './useFormScroll';
 type GroupProps = { form: EventForm; notesRef: Ref<TextInput> };
 type FieldGroup = { fields: (keyof EventContent)[]; Component: ComponentType<GroupProps> };
 
-const TYPE_OPTIONS = EVENT_TYPES.map(value => ({
-  value,
-  label: value === 'custom' ? 'Custom' : EVENT_TYPE_NAMES[value],
-}));
+function listTypeOptions(t: Translator) {
+  return EVENT_TYPES.map(value => ({
+    value,
+    label: value === 'custom' ? 'Custom' : t(`events.types.${value}`),
+  }));
+}
 
 const TITLE_PLACEHOLDERS: Record<EventType, string> = {
   birthday: 'Whose birthday?',
@@ -70,6 +73,7 @@ const FIELD_GROUPS: FieldGroup[] = [
 
 /** The scrolling body of the editor. `children` follow the last field. */
 export function EventFields({ form, children }: { form: EventForm; children: ReactNode }) {
+  const t = useTranslator();
   const { event, errors, editFields } = form;
   const { scrollRef, contentRef, errorRef, notesRef, revealFocusedNotes } = useFormScroll(form);
   // The observances of a remembrance are at different times of day, so one time would mislead.
@@ -81,7 +85,7 @@ export function EventFields({ form, children }: { form: EventForm; children: Rea
       <View ref={contentRef} collapsable={false} style={styles.fields}>
         <ChipGroup
           label="Type"
-          options={TYPE_OPTIONS}
+          options={listTypeOptions(t)}
           value={event.type}
           onChange={type => editFields({ type })}
         />

@@ -10,15 +10,17 @@ import { Field } from '../../components/molecules/Field';
 import { OptionSheet } from '../../components/organisms/OptionSheet';
 import { MAX_REMINDER_COUNT } from '../../features/events/eventLimits';
 import { formatLeadTime, getTiming, LEAD_TIMES } from '../../features/reminders/leadTimes';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { PermissionNotice } from '../shared/PermissionNotice';
 import type { EventForm } from './useEventForm';
 
 export function RemindersField({ form: { event, errors, editFields } }: { form: EventForm }) {
+  const t = useTranslator();
   const [isAdding, setIsAdding] = useState(false);
   const { reminders } = event;
   const timing = getTiming(event);
-  const buildOption = (value: number) => ({ value, label: formatLeadTime(value, timing) });
+  const buildOption = (value: number) => ({ value, label: formatLeadTime(value, timing, t) });
   return (
     <>
       <Field

@@ -2,21 +2,21 @@ import { SelectField } from '../../components/organisms/SelectField';
 import { listRepeatChoices } from '../../features/events/eventEdits';
 import { hasSchedule } from '../../features/events/remembranceSchedule';
 import { describeRepeat } from '../../features/events/repeatLabel';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { listRojOptions } from '../shared/ParsiDayFields';
 import type { EventForm } from './useEventForm';
 
 export function RepeatFields({ form: { event, base, errors, editFields } }: { form: EventForm }) {
-  const script = useSetting('nameScript');
+  const t = useTranslator();
   const keepsMonthlyRoj = event.repeat === 'monthlyRoj' || (hasSchedule(event) && event.isYearKnown);
   return (
     <>
       <SelectField
         label="Repeat"
-        hint={describeRepeat(event.repeat, event.type).description}
+        hint={describeRepeat(event.repeat, event.type, t).description}
         options={listRepeatChoices(event, base).map(value => ({
           value,
-          ...describeRepeat(value, event.type),
+          ...describeRepeat(value, event.type, t),
         }))}
         value={event.repeat}
         onChange={repeat => editFields({ repeat })}
@@ -26,7 +26,7 @@ export function RepeatFields({ form: { event, base, errors, editFields } }: { fo
           label="Roj to keep each month"
           hint="A Gatha day has no Roj, so the family chooses one. Your priest can advise."
           error={errors.monthlyRojIndex}
-          options={[{ value: null, label: 'Not decided yet' }, ...listRojOptions(script)]}
+          options={[{ value: null, label: 'Not decided yet' }, ...listRojOptions(t)]}
           value={event.monthlyRojIndex}
           onChange={monthlyRojIndex => editFields({ monthlyRojIndex })}
         />

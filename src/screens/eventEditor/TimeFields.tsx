@@ -7,6 +7,7 @@ import { PickerField } from '../../components/molecules/PickerField';
 import { Sheet } from '../../components/organisms/Sheet';
 import { formatEventTime, formatTimeZone } from '../../features/agenda/occurrenceText';
 import { useHourFormat } from '../../hooks/useClock';
+import { useTranslator } from '../../i18n/useTranslator';
 import { CitySearch } from '../shared/CitySearch';
 import { useDateTimePicker } from '../shared/useDateTimePicker';
 import type { EventForm } from './useEventForm';
@@ -14,6 +15,7 @@ import type { EventForm } from './useEventForm';
 const INITIAL_PICKER_TIME = '10:00';
 
 function TimeZoneField({ form: { event, errors, editFields } }: { form: EventForm }) {
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectTimeZone(timeZone: string | null): void {
@@ -28,7 +30,7 @@ function TimeZoneField({ form: { event, errors, editFields } }: { form: EventFor
         hint="Change this for a ceremony in another city."
         error={errors.timeZone}
         icon={Globe}
-        valueText={event.timeZone === null ? 'My phone’s time' : formatTimeZone(event.timeZone)}
+        valueText={event.timeZone === null ? 'My phone’s time' : formatTimeZone(event.timeZone, t)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -44,6 +46,7 @@ function TimeZoneField({ form: { event, errors, editFields } }: { form: EventFor
 }
 
 export function TimeFields({ form }: { form: EventForm }) {
+  const t = useTranslator();
   const { event, errors, editFields } = form;
   const hourFormat = useHourFormat();
   const { openPicker, pickerSheet } = useDateTimePicker({
@@ -58,7 +61,7 @@ export function TimeFields({ form }: { form: EventForm }) {
         label="Time"
         error={errors.time}
         icon={Clock}
-        valueText={formatEventTime({ ...event, timeZone: null }, hourFormat) ?? 'All day'}
+        valueText={formatEventTime({ ...event, timeZone: null }, hourFormat, t) ?? 'All day'}
         onPress={openPicker}
       />
       {event.time !== null && (

@@ -8,11 +8,11 @@ import { Card } from '../../components/atoms/Card';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { EVENT_TYPE_NAMES } from '../../features/events/occurrenceLabel';
 import { hasSchedule } from '../../features/events/remembranceSchedule';
 import { describeRepeat } from '../../features/events/repeatLabel';
 import { formatLeadTime, getTiming } from '../../features/reminders/leadTimes';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { PermissionNotice } from '../shared/PermissionNotice';
 import { StackScreen } from '../shared/StackScreen';
@@ -23,8 +23,9 @@ import { RemembranceSchedule } from './RemembranceSchedule';
 import { useEvent } from '../shared/useEvent';
 
 function EventFacts({ event }: { event: EventContent }) {
-  const repeatText = describeRepeat(event.repeat, event.type);
-  const reminderLabels = event.reminders.map(minutes => formatLeadTime(minutes, getTiming(event)));
+  const t = useTranslator();
+  const repeatText = describeRepeat(event.repeat, event.type, t);
+  const reminderLabels = event.reminders.map(minutes => formatLeadTime(minutes, getTiming(event), t));
   return (
     <Section title="Details">
       <ListRow icon={Repeat} title={repeatText.label} subtitle={repeatText.description} />
@@ -38,6 +39,7 @@ function EventFacts({ event }: { event: EventContent }) {
 }
 
 export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetail'>) {
+  const t = useTranslator();
   const event = useEvent(route.params.eventId);
   if (!event) {
     return <MissingEventScreen />;
@@ -45,7 +47,7 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
   const openEditor = () => navigation.navigate('EventEditor', { eventId: event.id });
   return (
     <StackScreen
-      title={EVENT_TYPE_NAMES[event.type]}
+      title={t(`events.types.${event.type}`)}
       footer={<Button label="Edit" icon={Pencil} variant="secondary" onPress={openEditor} />}
     >
       <ScrollContent key={event.id}>

@@ -4,6 +4,7 @@ import { formatEventTime } from '../../features/agenda/occurrenceText';
 import { isEnteredByRoj } from '../../features/events/eventEdits';
 import { formatFirstDate } from '../../features/events/eventText';
 import { useHourFormat } from '../../hooks/useClock';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { EventParsiDate } from '../shared/EventParsiDate';
 
@@ -12,8 +13,12 @@ const MAX_LARGE_TITLE_LENGTH = 14;
 
 /** The title, and the first date in both calendars. */
 export function EventSummary({ event }: { event: EventContent }) {
+  const t = useTranslator();
   const hourFormat = useHourFormat();
-  const gregorianText = [!isEnteredByRoj(event) && formatFirstDate(event), formatEventTime(event, hourFormat)]
+  const gregorianText = [
+    !isEnteredByRoj(event) && formatFirstDate(event, t),
+    formatEventTime(event, hourFormat, t),
+  ]
     .filter(Boolean)
     .join('\n');
   return (

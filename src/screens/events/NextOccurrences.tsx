@@ -8,11 +8,13 @@ import { formatOccurrenceLabel } from '../../features/events/occurrenceLabel';
 import { listNextOccurrences } from '../../features/events/recurrence';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 
 const OCCURRENCE_COUNT = 5;
 
 export function NextOccurrences({ event }: { event: EventContent }) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const today = useToday();
   const occurrences = listNextOccurrences(event, today, OCCURRENCE_COUNT);
@@ -22,8 +24,8 @@ export function NextOccurrences({ event }: { event: EventContent }) {
         <ListRow
           key={getOccurrenceKey(occurrence)}
           leading={<DateBadge date={occurrence.date} color="personalEvent" />}
-          title={formatOccurrenceLabel(occurrence)}
-          subtitle={formatUpcomingDate(occurrence.date, today)}
+          title={formatOccurrenceLabel(occurrence, t)}
+          subtitle={formatUpcomingDate(occurrence.date, today, t)}
           onPress={() => navigation.navigate('DayDetail', { date: occurrence.date })}
         />
       ))}

@@ -17,7 +17,7 @@ import { getTimeOfDayNote, setObservanceDate } from '../../features/events/remem
 import { findCalendarEvent } from '../../features/sync/replica';
 import { joinDetails } from '../../features/text';
 import { useToday } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { IsoDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
@@ -26,6 +26,7 @@ import { useDateTimePicker } from '../shared/useDateTimePicker';
 type Props = { event: EventContent; observance: Observance; isNext: boolean };
 
 function useSaveObservanceDate(event: EventContent, observance: Observance) {
+  const t = useTranslator();
   const { eventStore, services } = useRuntime();
   const [error, setError] = useState<string | null>(null);
 
@@ -34,7 +35,7 @@ function useSaveObservanceDate(event: EventContent, observance: Observance) {
     const storedEvent = findCalendarEvent(eventStore.getState(), event.id) ?? event;
     const changedEvent = setObservanceDate(storedEvent, observance, date);
     if (date < event.date && date !== observance.customaryDate) {
-      return setError(`Choose ${formatDate(event.date, 'long')} or a later date.`);
+      return setError(`Choose ${formatDate(event.date, 'long', t)} or a later date.`);
     }
     if (Object.keys(changedEvent.observanceDateOverrides).length > MAX_OVERRIDE_COUNT) {
       return setError(`Up to ${MAX_OVERRIDE_COUNT} dates can be changed for one remembrance.`);
@@ -53,11 +54,11 @@ function useSaveObservanceDate(event: EventContent, observance: Observance) {
 
 /** One date of a remembrance. A tap changes it, and a changed date can be restored. */
 export function ObservanceRow({ event, observance, isNext }: Props) {
+  const t = useTranslator();
   const { id, date, customaryDate } = observance;
   const today = useToday();
-  const script = useSetting('nameScript');
   const { error, saveDate } = useSaveObservanceDate(event, observance);
-  const name = getObservanceName(id);
+  const name = getObservanceName(id, t);
   const { openPicker, pickerSheet } = useDateTimePicker({
     title: name,
     mode: 'date',
@@ -67,20 +68,20 @@ export function ObservanceRow({ event, observance, isNext }: Props) {
   const isChanged = date !== customaryDate;
   const secondaryColor = isNext ? 'onBrandFill' : 'textSecondary';
   const detailLines = [
-    formatParsiDay(convertToParsiDate(date, event.reckoning), script),
-    getTimeOfDayNote(observance),
+    formatParsiDay(convertToParsiDate(date, event.reckoning), t),
+    getTimeOfDayNote(observance, t),
   ];
   return (
     <>
       <ListRow
-        title={joinDetails(name, isNext && formatRelativeDate(date, today))}
+        title={joinDetails(name, isNext && formatRelativeDate(date, today, t))}
         accessibilityHint="Changes the date"
         isHighlighted={isNext}
         trailing={<Icon icon={Pencil} color={secondaryColor} />}
         onPress={openPicker}
       >
         <AppText color={isNext ? 'accentFill' : 'personalEvent'}>
-          {joinDetails(formatDate(date, 'medium'), isChanged && 'changed')}
+          {joinDetails(formatDate(date, 'medium', t), isChanged && 'changed')}
         </AppText>
         <AppText variant="secondary" color={secondaryColor}>
           {detailLines.filter(Boolean).join('\n')}
@@ -88,7 +89,7 @@ export function ObservanceRow({ event, observance, isNext }: Props) {
       </ListRow>
       {isChanged && (
         <Button
-          label={`Restore ${formatDate(customaryDate, 'long')}`}
+          label={`Restore ${formatDate(customaryDate, 'long', t)}`}
           icon={Undo}
           variant="text"
           onPress={() => void saveDate(customaryDate)}

@@ -2,16 +2,16 @@ import Share from 'lucide-react-native/icons/share-2';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { getMonthlyRojIndex } from '../../features/events/eventDay';
-import { buildSchedule, formatScheduleText, PRIEST_ADVICE } from '../../features/events/remembranceSchedule';
+import { buildSchedule, formatScheduleText } from '../../features/events/remembranceSchedule';
 import { useToday } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
 import { useShareText } from '../../hooks/useShareText';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { ObservanceRow } from './ObservanceRow';
 
 export function RemembranceSchedule({ event, onEdit }: { event: EventContent; onEdit(): void }) {
+  const t = useTranslator();
   const today = useToday();
-  const script = useSetting('nameScript');
   const shareText = useShareText();
   const sections = buildSchedule(event, today);
   const nextDate = sections
@@ -27,15 +27,15 @@ export function RemembranceSchedule({ event, onEdit }: { event: EventContent; on
         />
       )}
       <Notice
-        message={`${PRIEST_ADVICE} Tap a date to change it.`}
+        message={`${t('remembrance.priestAdvice')} Tap a date to change it.`}
         action={{
           label: 'Share the dates',
           icon: Share,
-          onPress: () => shareText(formatScheduleText(event, today, script)),
+          onPress: () => shareText(formatScheduleText(event, today, t)),
         }}
       />
-      {sections.map(({ title, observances }) => (
-        <Section key={title} title={title}>
+      {sections.map(({ id, observances }) => (
+        <Section key={id} title={t(`remembrance.sections.${id}`)}>
           {observances.map(observance => (
             <ObservanceRow
               key={observance.id}

@@ -13,6 +13,7 @@ import {
 import { formatDateRule, formatFestivalName } from '../../features/festivals/festivalText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { FestivalRule } from '../../types/festival';
 import { FestivalReminderToggle } from '../shared/FestivalReminderToggle';
 import { PermissionNotice } from '../shared/PermissionNotice';
@@ -47,7 +48,7 @@ function ReminderControl({ rule }: { rule: FestivalRule }) {
 }
 
 function FestivalDetail({ rule }: { rule: FestivalRule }) {
-  const nameScript = useSetting('nameScript');
+  const t = useTranslator();
   const upcomingOptions = useUpcomingOptions();
   const nextRanges = listNextFestivalRanges(rule, NEXT_DATE_COUNT, upcomingOptions);
   const rojIndex = findCelebratedRojIndex(rule);
@@ -55,8 +56,8 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
     <StackScreen title={isTempleSalgreh(rule) ? 'Fire temple' : CATEGORY_TITLES[rule.category]}>
       <ScrollContent>
         <DetailHero
-          caption={formatDateRule(rule, nameScript, upcomingOptions.reckoning)}
-          name={formatFestivalName(rule, nameScript)}
+          caption={formatDateRule(rule, upcomingOptions.reckoning, t)}
+          name={formatFestivalName(rule, t)}
           summary={rule.summary}
           nextRange={getItemAt(nextRanges, 0)}
         />

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { ChipGroup, type Option } from '../../components/molecules/ChipGroup';
 import { Section } from '../../components/molecules/Section';
+import { formatDate } from '../../features/calendar/dateFormat';
 import { listCalendarRules, ROJ_CELEBRATIONS } from '../../features/festivals/festivalRules';
 import { listFestivalsByMonth, type FestivalListRow } from '../../features/festivals/festivalsByMonth';
 import { searchFestivals } from '../../features/search/search';
 import { useFestivalSettings } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
+import type { IsoDate } from '../../types/calendar';
 import { NoResults } from '../shared/NoResults';
 import { SearchableList } from '../shared/SearchableList';
 import { StackScreen } from '../shared/StackScreen';
@@ -18,12 +21,17 @@ const COLLECTION_OPTIONS: Option<Collection>[] = [
   { value: 'roj', label: 'The 30 Roj' },
 ];
 
+function MonthHeader({ date }: { date: IsoDate }) {
+  const t = useTranslator();
+  return <Section title={formatDate(date, 'monthAndYear', t)} />;
+}
+
 function getRowKey(row: FestivalListRow): string {
-  return row.kind === 'monthHeader' ? row.title : row.id;
+  return row.kind === 'monthHeader' ? row.date : row.id;
 }
 
 function renderRow({ item }: { item: FestivalListRow }) {
-  return item.kind === 'monthHeader' ? <Section title={item.title} /> : <FestivalRow rule={item} />;
+  return item.kind === 'monthHeader' ? <MonthHeader date={item.date} /> : <FestivalRow rule={item} />;
 }
 
 export function FestivalsScreen() {

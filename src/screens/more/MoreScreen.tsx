@@ -17,16 +17,18 @@ import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { TabScreen } from '../shared/TabScreen';
 import {
+  listReckoningOptions,
   MUKTAD_OPTIONS,
   NAME_SCRIPT_OPTIONS,
-  RECKONING_OPTIONS,
   THEME_OPTIONS,
 } from '../shared/settingOptions';
 import { SettingRow } from '../shared/SettingRow';
 
 export function MoreScreen() {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
   const city = useSetting('city');
   return (
@@ -89,7 +91,7 @@ export function MoreScreen() {
             icon={CalendarCog}
             title="Reckoning"
             settingKey="reckoning"
-            options={RECKONING_OPTIONS}
+            options={listReckoningOptions(t)}
           />
           <SettingRow icon={Flower} title="Muktad" settingKey="muktadDayCount" options={MUKTAD_OPTIONS} />
         </Section>

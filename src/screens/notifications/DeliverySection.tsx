@@ -7,8 +7,9 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
-import { TEST_PAYLOAD } from '../../features/reminders/notificationContent';
+import { addChannelName, buildTestPayload } from '../../features/reminders/notificationContent';
 import { useToast } from '../../hooks/useToast';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useOpenSystemSettings } from '../shared/useOpenSystemSettings';
 
@@ -42,13 +43,14 @@ const RESTRICTION_NOTICES = [
 ] as const;
 
 export function DeliverySection() {
+  const t = useTranslator();
   const { reminders, services } = useRuntime();
   const restrictions = useStore(reminders.permissionStore, state => state.restrictions);
   const openSystemSettings = useOpenSystemSettings();
   const showToast = useToast();
 
   function sendTestNotification(): void {
-    services.pushGateway.display(TEST_PAYLOAD).then(
+    services.pushGateway.display(addChannelName(buildTestPayload(t), t)).then(
       () => showToast('Test sent. Look at the top of your screen.'),
       () => showToast('The test could not be sent. Please try again.'),
     );

@@ -3,6 +3,7 @@ import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { getGahName } from '../../features/calendar/parsiNames';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { GahId } from '../../types/times';
 
 /** Rapithwin and Second Havan share a switch, so that the noon alert does not stop with the season. */
@@ -15,8 +16,8 @@ const GAH_SWITCHES: { gahIds: GahId[]; subtitle: string }[] = [
 ];
 
 export function GahAlertSection() {
+  const t = useTranslator();
   const city = useSetting('city');
-  const nameScript = useSetting('nameScript');
   const enabledIds = useSetting('gahAlertIds');
   const updateSettings = useUpdateSettings();
 
@@ -35,7 +36,7 @@ export function GahAlertSection() {
       {GAH_SWITCHES.map(({ gahIds, subtitle }) => (
         <SwitchRow
           key={subtitle}
-          title={gahIds.map(id => getGahName(id, nameScript)).join(' or ')}
+          title={gahIds.map(id => getGahName(id, t)).join(' or ')}
           subtitle={subtitle}
           value={gahIds.some(id => enabledIds.includes(id))}
           onChange={isEnabled => updateAlerts(gahIds, isEnabled)}

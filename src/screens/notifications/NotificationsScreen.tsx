@@ -7,6 +7,7 @@ import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { useHourFormat } from '../../hooks/useClock';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { SettingRow } from '../shared/SettingRow';
 import { StackScreen } from '../shared/StackScreen';
@@ -17,6 +18,7 @@ import { PermissionNotice } from '../shared/PermissionNotice';
 import { UpcomingSection } from './UpcomingSection';
 
 export function NotificationsScreen() {
+  const t = useTranslator();
   const { reminders } = useRuntime();
   const isEnabled = useSetting('notificationsEnabled');
   const isGranted = useStore(reminders.permissionStore, state => state.permission === 'granted');
@@ -41,7 +43,7 @@ export function NotificationsScreen() {
             icon={CalendarClock}
             title="Usual reminder"
             settingKey="defaultReminderMinutes"
-            options={listLeadTimeOptions(hourFormat)}
+            options={listLeadTimeOptions(hourFormat, t)}
           />
         </Section>
         <GahAlertSection />

@@ -12,6 +12,7 @@ import { parseLink } from '../../features/links/appLinks';
 import { RENEWAL_NOTICE_ID } from '../../features/reminders/notificationContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeviceTimeZone, useHourFormat, useNowMs } from '../../hooks/useClock';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { ScheduledNotification } from '../../types/notification';
 
@@ -19,10 +20,11 @@ const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 10;
 
 function NotificationRow({ notification: { fireAtMs, payload } }: { notification: ScheduledNotification }) {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
   const timeZone = useDeviceTimeZone();
   const hourFormat = useHourFormat();
-  const dateText = formatDate(getLocalDate(fireAtMs, timeZone), 'short');
+  const dateText = formatDate(getLocalDate(fireAtMs, timeZone), 'short', t);
   const target = parseLink(payload.url);
 
   function openSource(id: string): void {
@@ -38,7 +40,7 @@ function NotificationRow({ notification: { fireAtMs, payload } }: { notification
       onPress={'id' in target ? () => openSource(target.id) : undefined}
     >
       <AppText variant="secondaryStrong" color="accent">
-        Reminds {dateText}, {formatClockTime(fireAtMs, timeZone, hourFormat)}
+        Reminds {dateText}, {formatClockTime(fireAtMs, timeZone, hourFormat, t)}
       </AppText>
     </ListRow>
   );

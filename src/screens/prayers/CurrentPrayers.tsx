@@ -7,21 +7,21 @@ import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter } from '../../hooks/useClock';
 import { useCurrentInterval, useCurrentSchedule } from '../../hooks/useDaySchedule';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { NamedDay } from '../../types/calendar';
 import type { Gah } from '../../types/times';
 import { PrayerRow } from '../shared/PrayerRow';
 
 function GahDedicationRow({ gah }: { gah: Gah }) {
-  const nameScript = useSetting('nameScript');
+  const t = useTranslator();
   const formatTime = useCityTimeFormatter();
   return (
     <PrayerRow
       isHighlighted
       prayer={getGahDedication(gah.id)}
       subtitle={joinDetails(
-        gah.id === 'secondHavan' && getGahName(gah.id, nameScript),
+        gah.id === 'secondHavan' && getGahName(gah.id, t),
         `Until ${formatTime(gah.endMs)}`,
       )}
       status={<Pill label="Now" />}
@@ -31,15 +31,15 @@ function GahDedicationRow({ gah }: { gah: Gah }) {
 
 /** A Gatha day has no invocation, so its row opens the page that names its prayers. */
 function DayInvocationRow({ day }: { day: NamedDay }) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
-  const nameScript = useSetting('nameScript');
   const invocation = day.kind === 'roj' ? findRojInvocation(day.rojIndex) : undefined;
   const todayPill = <Pill label="Today" tone="neutral" />;
   return invocation ? (
     <PrayerRow prayer={invocation} status={todayPill} />
   ) : (
     <ListRow
-      title={formatNamedDay(day, nameScript)}
+      title={formatNamedDay(day, t)}
       subtitle="See this day’s prayers"
       status={todayPill}
       onPress={() => navigation.navigate('RojDetail', { day })}

@@ -3,7 +3,7 @@ import { Card } from '../../components/atoms/Card';
 import { listPassages, type Passage } from '../../features/prayers/passages';
 import { formatPrayerTitle, type Prayer, type PrayerText } from '../../features/prayers/prayerCatalog';
 import { useCurrentInterval, useCurrentSchedule } from '../../hooks/useDaySchedule';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { CountedPrayer } from './CountedPrayer';
 import { Ornament } from './Ornament';
@@ -19,10 +19,10 @@ function Instruction({ children }: { children: string }) {
 }
 
 function TextHeading({ text }: { text: PrayerText }) {
-  const nameScript = useSetting('nameScript');
+  const t = useTranslator();
   return (
     <ReaderText role="heading" variant="heading" color="brand" isCentered style={styles.heading}>
-      {formatPrayerTitle(text, nameScript)}
+      {formatPrayerTitle(text, t)}
     </ReaderText>
   );
 }

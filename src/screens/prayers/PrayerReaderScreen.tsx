@@ -5,7 +5,7 @@ import { Card } from '../../components/atoms/Card';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { formatPrayerTitle, getPrayer } from '../../features/prayers/prayerCatalog';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { spacing } from '../../theme/metrics';
 import { StackScreen } from '../shared/StackScreen';
@@ -15,8 +15,8 @@ import { TapCounter } from './TapCounter';
 import { TextSizeButtons } from './TextSizeButtons';
 
 export function PrayerReaderScreen({ route }: ScreenProps<'PrayerReader'>) {
+  const t = useTranslator();
   useFocusEffect(useRuntime().services.display.keepAwake);
-  const nameScript = useSetting('nameScript');
   const prayer = getPrayer(route.params.prayerId);
   const { repetitionCount } = prayer;
   return (
@@ -28,7 +28,7 @@ export function PrayerReaderScreen({ route }: ScreenProps<'PrayerReader'>) {
       <ScrollContent>
         {/* A repeated text has a smaller title, to leave more room above the counter. */}
         <AppText role="heading" variant={repetitionCount ? 'heading' : 'title'} color="brand" isCentered>
-          {formatPrayerTitle(prayer, nameScript)}
+          {formatPrayerTitle(prayer, t)}
         </AppText>
         <PrayerBody prayer={prayer} />
         <Card style={styles.meaning}>

@@ -12,7 +12,7 @@ import { getDayMeaning } from '../../features/festivals/dayMeaning';
 import { listNextNamedDayDates } from '../../features/festivals/festivalOccurrences';
 import { listDayPrayers, listKhordehAvestaTitles } from '../../features/prayers/prayerGroups';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { NamedDay } from '../../types/calendar';
 import { DetailHero } from '../shared/DetailHero';
 import { NEXT_DATE_COUNT, NextDatesSection } from '../shared/NextDatesSection';
@@ -50,8 +50,8 @@ function PrayersSection({ day }: { day: NamedDay }) {
 }
 
 export function RojDetailScreen({ route }: ScreenProps<'RojDetail'>) {
+  const t = useTranslator();
   const { day } = route.params;
-  const nameScript = useSetting('nameScript');
   const nextRanges = listNextNamedDayDates(day, NEXT_DATE_COUNT, useUpcomingOptions()).map(date =>
     buildDateRange(date, 1),
   );
@@ -61,11 +61,7 @@ export function RojDetailScreen({ route }: ScreenProps<'RojDetail'>) {
       title={day.kind === 'roj' ? `Roj ${day.rojIndex} of ${ROJ_COUNT}` : `Gatha day ${day.gathaIndex}`}
     >
       <ScrollContent>
-        <DetailHero
-          name={formatNamedDay(day, nameScript)}
-          summary={meaning}
-          nextRange={getItemAt(nextRanges, 0)}
-        />
+        <DetailHero name={formatNamedDay(day, t)} summary={meaning} nextRange={getItemAt(nextRanges, 0)} />
         <AppText>{significance}</AppText>
         {avestanName !== null && (
           <Card>

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
 import { getYear } from '../../features/calendar/isoDate';
-import { getGahName, getMahName } from '../../features/calendar/parsiNames';
+import { formatGahTitle, formatMah } from '../../features/calendar/parsiNames';
 import { listNextOccurrences } from '../../features/events/recurrence';
 import { getNextMahRange } from '../../features/festivals/festivalOccurrences';
 import { findFestivalRule } from '../../features/festivals/festivalRules';
@@ -12,7 +12,8 @@ import { formatFestivalDates } from '../../features/festivals/festivalText';
 import type { SearchResult } from '../../features/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
-import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
+import { useFestivalSettings } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { FestivalRow } from '../shared/FestivalRow';
 import { useUpcomingOptions } from '../shared/useUpcomingOptions';
@@ -45,14 +46,14 @@ function FestivalResultRow({ festivalId }: { festivalId: string }) {
 }
 
 function MahResultRow({ mahIndex }: { mahIndex: number }) {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
-  const nameScript = useSetting('nameScript');
   const range = getNextMahRange(mahIndex, useUpcomingOptions());
   return (
     <ListRow
       icon={CalendarRange}
-      title={`Mah ${getMahName(mahIndex, nameScript)}`}
-      subtitle={formatFestivalDates(range)}
+      title={formatMah(mahIndex, t)}
+      subtitle={formatFestivalDates(range, t)}
       onPress={() => navigate('DayDetail', { date: range.startDate })}
     />
   );
@@ -66,7 +67,7 @@ function TimesResultRow({ title }: { title: string }) {
 }
 
 export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }) {
-  const nameScript = useSetting('nameScript');
+  const t = useTranslator();
   switch (result.kind) {
     case 'event':
       return <EventResultRow event={result.event} />;
@@ -79,7 +80,7 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
     case 'mah':
       return <MahResultRow mahIndex={result.mahIndex} />;
     case 'gah':
-      return <TimesResultRow title={`${getGahName(result.gahId, nameScript)} Geh`} />;
+      return <TimesResultRow title={formatGahTitle(result.gahId, t)} />;
     case 'choghadiya':
       return <TimesResultRow title="Choghadiya" />;
     case 'prayer':

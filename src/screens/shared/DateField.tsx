@@ -2,12 +2,14 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { FieldProps } from '../../components/molecules/Field';
 import { PickerField } from '../../components/molecules/PickerField';
 import { formatDate } from '../../features/calendar/dateFormat';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { IsoDate } from '../../types/calendar';
 import { useDateTimePicker } from './useDateTimePicker';
 
 type Props = FieldProps & { value: IsoDate; onChange(date: IsoDate): void };
 
 export function DateField({ value, onChange, ...fieldProps }: Props) {
+  const t = useTranslator();
   const { openPicker, pickerSheet } = useDateTimePicker({
     title: fieldProps.label,
     mode: 'date',
@@ -20,7 +22,7 @@ export function DateField({ value, onChange, ...fieldProps }: Props) {
       <PickerField
         {...fieldProps}
         icon={CalendarDays}
-        valueText={formatDate(value, 'long')}
+        valueText={formatDate(value, 'long', t)}
         onPress={openPicker}
       />
       {pickerSheet}

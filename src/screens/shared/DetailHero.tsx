@@ -5,6 +5,7 @@ import { Row } from '../../components/atoms/Row';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { formatCountdown, formatFestivalDates } from '../../features/festivals/festivalText';
 import { useToday } from '../../hooks/useClock';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { DateRange } from '../../types/calendar';
 
@@ -15,6 +16,7 @@ const LONG_NAME_PATTERN = /\w{12}|.{36}/;
 
 /** The top card of Festival Detail and Roj Detail. */
 export function DetailHero({ caption, name, summary, nextRange }: Props) {
+  const t = useTranslator();
   const today = useToday();
   const isLongName = LONG_NAME_PATTERN.test(name);
   return (
@@ -38,9 +40,9 @@ export function DetailHero({ caption, name, summary, nextRange }: Props) {
         </AppText>
       </View>
       <Row canWrap>
-        <Pill label={formatCountdown(nextRange, today)} />
+        <Pill label={formatCountdown(nextRange, today, t)} />
         <AppText variant="secondaryStrong" color="onBrandFill" style={styles.dates}>
-          {formatFestivalDates(nextRange)}
+          {formatFestivalDates(nextRange, t)}
         </AppText>
       </Row>
     </HeroCard>

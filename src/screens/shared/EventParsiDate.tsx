@@ -3,18 +3,18 @@ import { AppText } from '../../components/atoms/AppText';
 import { formatParsiDay } from '../../features/calendar/parsiNames';
 import { getEventParsiDay } from '../../features/events/eventDay';
 import { formatYearAndReckoning } from '../../features/events/eventText';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 
 export function EventParsiDate({ event, isOnHero }: { event: EventContent; isOnHero?: boolean }) {
-  const script = useSetting('nameScript');
+  const t = useTranslator();
   return (
     <View>
       <AppText variant={isOnHero ? 'bodyStrong' : 'heading'} color={isOnHero ? 'accentFill' : 'brand'}>
-        {formatParsiDay(getEventParsiDay(event), script)}
+        {formatParsiDay(getEventParsiDay(event), t)}
       </AppText>
       <AppText variant="secondary" color={isOnHero ? 'onBrandFill' : 'textSecondary'}>
-        {formatYearAndReckoning(event)}
+        {formatYearAndReckoning(event, t)}
       </AppText>
     </View>
   );

@@ -4,6 +4,7 @@ import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { SelectField } from '../../components/organisms/SelectField';
 import { useHourFormat } from '../../hooks/useClock';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { FestivalReminder } from '../../types/settings';
 import { formatFireTime, listLeadTimeOptions } from './leadTimeOptions';
@@ -11,6 +12,7 @@ import { PermissionNotice } from './PermissionNotice';
 
 /** `title` is the label of the switch. */
 export function FestivalReminderToggle({ festivalId, title }: { festivalId: string; title: string }) {
+  const t = useTranslator();
   const defaultReminder = { festivalId, enabled: false, minutesBefore: useSetting('defaultReminderMinutes') };
   const reminder =
     useSetting('festivalReminders').find(stored => stored.festivalId === festivalId) ?? defaultReminder;
@@ -39,8 +41,8 @@ export function FestivalReminderToggle({ festivalId, title }: { festivalId: stri
           <PermissionNotice />
           <SelectField
             label="When to remind"
-            hint={formatFireTime(reminder.minutesBefore, hourFormat)}
-            options={listLeadTimeOptions(hourFormat)}
+            hint={formatFireTime(reminder.minutesBefore, hourFormat, t)}
+            options={listLeadTimeOptions(hourFormat, t)}
             value={reminder.minutesBefore}
             onChange={minutesBefore => updateReminder({ minutesBefore })}
           />

@@ -6,25 +6,25 @@ import { getNextFestivalRange } from '../../features/festivals/festivalOccurrenc
 import { formatCountdown, formatFestivalName } from '../../features/festivals/festivalText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { FestivalRule } from '../../types/festival';
 import { useUpcomingOptions } from './useUpcomingOptions';
 
 /** A festival with its next occurrence. A tap opens its detail. */
 export const FestivalRow = memo(function FestivalRow({ rule }: { rule: FestivalRule }) {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
   const today = useToday();
-  const nameScript = useSetting('nameScript');
   const nextRange = getNextFestivalRange(rule, useUpcomingOptions());
   return (
     <ListRow
       leading={<DateBadge date={nextRange.startDate} color="accent" />}
-      title={formatFestivalName(rule, nameScript)}
+      title={formatFestivalName(rule, t)}
       subtitle={rule.summary}
       onPress={() => navigate('FestivalDetail', { festivalId: rule.id })}
     >
       <AppText variant="secondaryStrong" color="accent">
-        {formatCountdown(nextRange, today)}
+        {formatCountdown(nextRange, today, t)}
       </AppText>
     </ListRow>
   );

@@ -6,24 +6,25 @@ import { formatParsiDate } from '../../features/calendar/parsiNames';
 import { formatFestivalDates } from '../../features/festivals/festivalText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { DateRange } from '../../types/calendar';
 
 export const NEXT_DATE_COUNT = 5;
 
 /** Lists `ranges`, each with its first Parsi date in the user's reckoning. A tap opens that day. */
 export function NextDatesSection({ ranges }: { ranges: DateRange[] }) {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
   const reckoning = useSetting('reckoning');
-  const nameScript = useSetting('nameScript');
   return (
     <Section title="Next dates">
       {ranges.map(({ startDate, endDate }) => {
-        const parsiDateText = formatParsiDate(convertToParsiDate(startDate, reckoning), nameScript);
+        const parsiDateText = formatParsiDate(convertToParsiDate(startDate, reckoning), t);
         return (
           <ListRow
             key={startDate}
             leading={<DateBadge date={startDate} color="accent" />}
-            title={formatFestivalDates({ startDate, endDate })}
+            title={formatFestivalDates({ startDate, endDate }, t)}
             subtitle={startDate === endDate ? parsiDateText : `From ${parsiDateText}`}
             onPress={() => navigate('DayDetail', { date: startDate })}
           />

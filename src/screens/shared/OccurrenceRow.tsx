@@ -14,7 +14,7 @@ import { formatOccurrenceDetails, getOccurrenceTitle } from '../../features/agen
 import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useHourFormat } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { EventType } from '../../types/event';
 import type { FestivalRule } from '../../types/festival';
 
@@ -42,16 +42,16 @@ type Props = {
 
 /** A festival or a personal event on one date. A tap opens its detail. */
 export const OccurrenceRow = memo(function OccurrenceRow({ occurrence, showsDate, note }: Props) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const hourFormat = useHourFormat();
-  const script = useSetting('nameScript');
   const isFestival = occurrence.kind === 'festival';
   const color = isFestival ? 'accent' : 'personalEvent';
   const icon = isFestival ? FESTIVAL_ICONS[occurrence.rule.category] : EVENT_ICONS[occurrence.event.type];
   return (
     <ListRow
-      title={getOccurrenceTitle(occurrence, script)}
-      subtitle={joinDetails(formatOccurrenceDetails(occurrence, hourFormat), note)}
+      title={getOccurrenceTitle(occurrence, t)}
+      subtitle={joinDetails(formatOccurrenceDetails(occurrence, hourFormat, t), note)}
       icon={showsDate ? undefined : icon}
       iconColor={color}
       leading={showsDate && <DateBadge date={occurrence.date} color={color} />}

@@ -4,38 +4,41 @@ import { AppText } from '../../components/atoms/AppText';
 import { DisplayName } from '../../components/atoms/DisplayName';
 import { Icon } from '../../components/atoms/Icon';
 import { Row } from '../../components/atoms/Row';
-import { RECKONING_NAMES } from '../../data/names';
 import {
   formatMahAndYear,
   formatParsiDate,
-  getDayKindName,
   getDayName,
+  getReckoningName,
 } from '../../features/calendar/parsiNames';
 import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { ParsiDate } from '../../types/calendar';
 
 /** The Roj, Mah and year at the top of a hero card. A tap opens Roj Detail. */
 export function ParsiDateHeading({ parsiDate }: { parsiDate: ParsiDate }) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
-  const script = useSetting('nameScript');
   const reckoning = useSetting('reckoning');
   return (
     <Pressable
       role="button"
-      aria-label={formatParsiDate(parsiDate, script)}
+      aria-label={formatParsiDate(parsiDate, t)}
       onPress={() => navigation.navigate('RojDetail', { day: parsiDate })}
       style={({ pressed }) => pressed && styles.pressed}
     >
       <Row style={styles.captionRow}>
         <AppText variant="secondaryStrong" color="accentFill">
-          {joinDetails(getDayKindName(parsiDate), reckoning !== 'shenshai' && RECKONING_NAMES[reckoning])}
+          {joinDetails(
+            t(`dates.parsi.dayKinds.${parsiDate.kind}`),
+            reckoning !== 'shenshai' && getReckoningName(reckoning, t),
+          )}
         </AppText>
         <Icon icon={ChevronRight} color="accentFill" />
       </Row>
-      <DisplayName name={getDayName(parsiDate, script)} color="onBrandFill" />
-      <AppText color="onBrandFill">{formatMahAndYear(parsiDate, script)}</AppText>
+      <DisplayName name={getDayName(parsiDate, t)} color="onBrandFill" />
+      <AppText color="onBrandFill">{formatMahAndYear(parsiDate, t)}</AppText>
     </Pressable>
   );
 }

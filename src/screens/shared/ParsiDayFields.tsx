@@ -1,30 +1,28 @@
 import { ChipGroup, type Option } from '../../components/molecules/ChipGroup';
 import { Field } from '../../components/molecules/Field';
 import { SelectField } from '../../components/organisms/SelectField';
-import { RECKONING_NAMES } from '../../data/names';
 import { MAH_COUNT, ROJ_COUNT } from '../../features/calendar/parsiDate';
-import { formatNamedDay, getDayName, getMahName } from '../../features/calendar/parsiNames';
+import { formatNamedDay, getDayName, getMahName, getReckoningName } from '../../features/calendar/parsiNames';
 import { getMaxGathaIndex } from '../../features/events/eventDay';
-import { useSetting } from '../../hooks/useSettings';
-import { RECKONINGS, type NameScript, type ParsiDay, type Reckoning } from '../../types/calendar';
+import type { Translator } from '../../i18n/translator';
+import { useTranslator } from '../../i18n/useTranslator';
+import { RECKONINGS, type ParsiDay, type Reckoning } from '../../types/calendar';
 
 type Props = { value: ParsiDay; reckoning: Reckoning; error?: string; onChange(day: ParsiDay): void };
-
-const RECKONING_OPTIONS = RECKONINGS.map(value => ({ value, label: RECKONING_NAMES[value] }));
 
 function buildIndexOptions(count: number, getLabel: (index: number) => string): Option<number>[] {
   return Array.from({ length: count }, (_, offset) => ({ value: offset + 1, label: getLabel(offset + 1) }));
 }
 
-export function listRojOptions(script: NameScript): Option<number>[] {
-  return buildIndexOptions(ROJ_COUNT, rojIndex => getDayName({ kind: 'roj', rojIndex }, script));
+export function listRojOptions(t: Translator): Option<number>[] {
+  return buildIndexOptions(ROJ_COUNT, rojIndex => getDayName({ kind: 'roj', rojIndex }, t));
 }
 
 /** The Gatha days follow the 30 Roj in the same list. A Gatha day has no Mah field. */
 export function ParsiDayFields({ value, reckoning, error, onChange }: Props) {
-  const script = useSetting('nameScript');
+  const t = useTranslator();
   const gathaOptions = buildIndexOptions(getMaxGathaIndex(reckoning), gathaIndex =>
-    formatNamedDay({ kind: 'gatha', gathaIndex }, script),
+    formatNamedDay({ kind: 'gatha', gathaIndex }, t),
   ).map(option => ({ ...option, value: ROJ_COUNT + option.value }));
 
   function selectDay(dayIndex: number): void {
@@ -40,14 +38,14 @@ export function ParsiDayFields({ value, reckoning, error, onChange }: Props) {
       <SelectField
         label="Roj"
         error={error}
-        options={[...listRojOptions(script), ...gathaOptions]}
+        options={[...listRojOptions(t), ...gathaOptions]}
         value={value.kind === 'roj' ? value.rojIndex : ROJ_COUNT + value.gathaIndex}
         onChange={selectDay}
       />
       {value.kind === 'roj' && (
         <SelectField
           label="Mah"
-          options={buildIndexOptions(MAH_COUNT, mahIndex => getMahName(mahIndex, script))}
+          options={buildIndexOptions(MAH_COUNT, mahIndex => getMahName(mahIndex, t))}
           value={value.mahIndex}
           onChange={mahIndex => onChange({ ...value, mahIndex })}
         />
@@ -57,9 +55,11 @@ export function ParsiDayFields({ value, reckoning, error, onChange }: Props) {
 }
 
 export function ReckoningField(props: { value: Reckoning; onChange(reckoning: Reckoning): void }) {
+  const t = useTranslator();
+  const options = RECKONINGS.map(value => ({ value, label: getReckoningName(value, t) }));
   return (
     <Field label="Reckoning">
-      <ChipGroup label="Reckoning" options={RECKONING_OPTIONS} {...props} />
+      <ChipGroup label="Reckoning" options={options} {...props} />
     </Field>
   );
 }

@@ -7,17 +7,18 @@ import {
   formatLeadTime,
   LEAD_TIMES,
 } from '../../features/reminders/leadTimes';
+import type { Translator } from '../../i18n/translator';
 
 /** Returns "At 7:00 pm": the time of day at which the reminder of an all-day occurrence fires. */
-export function formatFireTime(minutesBefore: number, hourFormat: HourFormat): string {
+export function formatFireTime(minutesBefore: number, hourFormat: HourFormat, t: Translator): string {
   const minuteOfDay = computeModulo(ALL_DAY_START_MINUTE - minutesBefore, DAY_MINUTES);
-  return `At ${formatMinuteOfDay(minuteOfDay, hourFormat)}`;
+  return `At ${formatMinuteOfDay(minuteOfDay, hourFormat, t)}`;
 }
 
-export function listLeadTimeOptions(hourFormat: HourFormat): Option<number>[] {
+export function listLeadTimeOptions(hourFormat: HourFormat, t: Translator): Option<number>[] {
   return LEAD_TIMES.allDay.map(minutesBefore => ({
     value: minutesBefore,
-    label: formatLeadTime(minutesBefore, 'allDay'),
-    description: formatFireTime(minutesBefore, hourFormat),
+    label: formatLeadTime(minutesBefore, 'allDay', t),
+    description: formatFireTime(minutesBefore, hourFormat, t),
   }));
 }

@@ -1,5 +1,7 @@
 import type { Option } from '../../components/molecules/ChipGroup';
-import { RECKONING_NAMES } from '../../data/names';
+import { getReckoningName } from '../../features/calendar/parsiNames';
+import type { Translator } from '../../i18n/translator';
+import { RECKONINGS, type Reckoning } from '../../types/calendar';
 import type { Settings } from '../../types/settings';
 
 export const THEME_OPTIONS: Option<Settings['theme']>[] = [
@@ -8,19 +10,19 @@ export const THEME_OPTIONS: Option<Settings['theme']>[] = [
   { value: 'dark', label: 'Dark' },
 ];
 
-export const RECKONING_OPTIONS: Option<Settings['reckoning']>[] = [
-  { value: 'shenshai', label: RECKONING_NAMES.shenshai, description: 'Followed by most Parsis' },
-  {
-    value: 'kadmi',
-    label: RECKONING_NAMES.kadmi,
-    description: 'The year begins 30 days before Shenshai. Your own events keep their dates.',
-  },
-  {
-    value: 'fasli',
-    label: RECKONING_NAMES.fasli,
-    description: 'The year begins on 21 March. Your own events keep their dates.',
-  },
-];
+const RECKONING_DESCRIPTIONS: Record<Reckoning, string> = {
+  shenshai: 'Followed by most Parsis',
+  kadmi: 'The year begins 30 days before Shenshai. Your own events keep their dates.',
+  fasli: 'The year begins on 21 March. Your own events keep their dates.',
+};
+
+export function listReckoningOptions(t: Translator): Option<Reckoning>[] {
+  return RECKONINGS.map(value => ({
+    value,
+    label: getReckoningName(value, t),
+    description: RECKONING_DESCRIPTIONS[value],
+  }));
+}
 
 export const MUKTAD_OPTIONS: Option<Settings['muktadDayCount']>[] = [
   { value: 10, label: '10 days', description: 'From Roj Ashtad to the last Gatha' },

@@ -12,6 +12,7 @@ import { listTemplesByCity, sortTemples, type TempleListRow } from '../../featur
 import { searchTemples } from '../../features/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { EventContent } from '../../types/event';
 import { useUpcomingOptions } from '../shared/useUpcomingOptions';
@@ -28,11 +29,11 @@ const AGIARY_EVENT_VALUES: Partial<EventContent> = {
 };
 
 const TempleRow = memo(function TempleRow({ temple }: { temple: FireTemple }) {
-  const nameScript = useSetting('nameScript');
+  const t = useTranslator();
   const upcomingOptions = useUpcomingOptions();
   const rule = buildTempleSalgreh(temple);
-  const ruleText = formatDateRule(rule, nameScript, upcomingOptions.reckoning);
-  const dateText = formatFestivalDates(getNextFestivalRange(rule, upcomingOptions));
+  const ruleText = formatDateRule(rule, upcomingOptions.reckoning, t);
+  const dateText = formatFestivalDates(getNextFestivalRange(rule, upcomingOptions), t);
   return (
     <FollowTempleSwitch templeId={temple.id} title={temple.name} subtitle={`${ruleText}\n${dateText}`} />
   );

@@ -9,7 +9,7 @@ import { formatDate } from '../../features/calendar/dateFormat';
 import { addDays, SELECTABLE_RANGE } from '../../features/calendar/isoDate';
 import { formatNamedDay } from '../../features/calendar/parsiNames';
 import type { DaySchedule } from '../../features/times/daySchedule';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 import { useDateTimePicker } from '../shared/useDateTimePicker';
@@ -17,7 +17,7 @@ import { useDateTimePicker } from '../shared/useDateTimePicker';
 type Props = { schedule: DaySchedule; onChange(date: IsoDate): void };
 
 export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
-  const script = useSetting('nameScript');
+  const t = useTranslator();
   const { openPicker, pickerSheet } = useDateTimePicker({
     title: 'Choose a date',
     mode: 'date',
@@ -35,10 +35,10 @@ export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
         />
         <Card accessibilityHint="Chooses another date" onPress={openPicker} style={styles.date}>
           <AppText variant="bodyStrong" isCentered>
-            {formatDate(date, 'medium')}
+            {formatDate(date, 'medium', t)}
           </AppText>
           <AppText variant="secondary" color="accent" isCentered>
-            {formatNamedDay(parsiDate, script)}
+            {formatNamedDay(parsiDate, t)}
           </AppText>
         </Card>
         <IconButton

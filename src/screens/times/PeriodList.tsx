@@ -10,14 +10,14 @@ import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { getGahName } from '../../features/calendar/parsiNames';
 import {
-  CHOGHADIYA_DETAILS,
+  CHOGHADIYA_QUALITIES,
   SLOTS_PER_HALF_DAY,
   type ChoghadiyaQuality,
 } from '../../features/times/choghadiya';
 import type { DaySchedule } from '../../features/times/daySchedule';
 import { useCityTimeFormatter } from '../../hooks/useClock';
 import { useCurrentInterval } from '../../hooks/useDaySchedule';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { Choghadiya, GahId, Interval } from '../../types/times';
 import { QUALITY_STYLES, QualityLabel } from '../shared/QualityLabel';
 
@@ -67,13 +67,14 @@ function PeriodRow({ name, interval, isCurrent, icon, quality }: RowProps) {
 
 /** The five Gahs, and the day and night Choghadiya. */
 export function PeriodList({ schedule: { gahs, choghadiyas } }: { schedule: DaySchedule }) {
-  const script = useSetting('nameScript');
+  const t = useTranslator();
   const currentGah = useCurrentInterval(gahs);
   const currentSlot = useCurrentInterval(choghadiyas);
   const renderSlot = (slot: Choghadiya, index: number) => (
     <PeriodRow
       key={index}
-      {...CHOGHADIYA_DETAILS[slot.id]}
+      name={t(`times.choghadiyas.${slot.id}`)}
+      quality={CHOGHADIYA_QUALITIES[slot.id]}
       interval={slot}
       isCurrent={slot === currentSlot}
     />
@@ -84,7 +85,7 @@ export function PeriodList({ schedule: { gahs, choghadiyas } }: { schedule: DayS
         {gahs.map(gah => (
           <PeriodRow
             key={gah.id}
-            name={getGahName(gah.id, script)}
+            name={getGahName(gah.id, t)}
             icon={GAH_ICONS[gah.id]}
             interval={gah}
             isCurrent={gah === currentGah}

@@ -7,12 +7,12 @@ import { formatNamedDay } from '../../features/calendar/parsiNames';
 import { getDayMeaning } from '../../features/festivals/dayMeaning';
 import { findRojInvocation } from '../../features/prayers/prayerCatalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { NamedDay } from '../../types/calendar';
 
 export function RojMeaning({ day }: { day: NamedDay }) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
-  const script = useSetting('nameScript');
   const { meaning, significance } = getDayMeaning(day);
 
   // The lookup is in the handler, so that the prayer texts are not loaded at launch.
@@ -26,7 +26,7 @@ export function RojMeaning({ day }: { day: NamedDay }) {
   }
 
   return (
-    <Section title={`About ${formatNamedDay(day, script)}`}>
+    <Section title={`About ${formatNamedDay(day, t)}`}>
       <Card>
         <AppText variant="bodyStrong" color="accent">
           {meaning}

@@ -5,13 +5,14 @@ import { IconBadge } from '../../components/atoms/Badge';
 import { Card } from '../../components/atoms/Card';
 import { Moon } from '../../components/atoms/Moon';
 import { Row } from '../../components/atoms/Row';
-import { CHOGHADIYA_DETAILS } from '../../features/times/choghadiya';
+import { CHOGHADIYA_QUALITIES } from '../../features/times/choghadiya';
 import type { DaySchedule } from '../../features/times/daySchedule';
 import { computeMoonPhase, getMoonPhaseName } from '../../features/times/moon';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter, useClockValue } from '../../hooks/useClock';
 import { useCurrentInterval } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { LARGE_FONT_SCALE, spacing } from '../../theme/metrics';
 import type { Choghadiya } from '../../types/times';
 import { QUALITY_STYLES, QualityLabel } from '../shared/QualityLabel';
@@ -20,11 +21,12 @@ import { QUALITY_STYLES, QualityLabel } from '../shared/QualityLabel';
 const MOON_FRAME_COUNT = 200;
 
 function MoonSummary() {
+  const t = useTranslator();
   const { lat } = useSetting('city');
   const phase = useClockValue(
     nowMs => Math.round(computeMoonPhase(nowMs) * MOON_FRAME_COUNT) / MOON_FRAME_COUNT,
   );
-  const phaseName = useClockValue(nowMs => getMoonPhaseName(computeMoonPhase(nowMs)));
+  const phaseName = useClockValue(nowMs => getMoonPhaseName(computeMoonPhase(nowMs), t));
   return (
     <>
       <Moon phase={phase} isSouthernHemisphere={lat < 0} />
@@ -39,8 +41,9 @@ function MoonSummary() {
 }
 
 function ChoghadiyaSummary({ choghadiya }: { choghadiya: Choghadiya }) {
+  const t = useTranslator();
   const formatTime = useCityTimeFormatter();
-  const { name, quality } = CHOGHADIYA_DETAILS[choghadiya.id];
+  const quality = CHOGHADIYA_QUALITIES[choghadiya.id];
   return (
     <>
       <Row style={styles.badgeRow}>
@@ -52,7 +55,7 @@ function ChoghadiyaSummary({ choghadiya }: { choghadiya: Choghadiya }) {
           Choghadiya
         </AppText>
         <Row canWrap style={styles.nameRow}>
-          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="bodyStrong">{t(`times.choghadiyas.${choghadiya.id}`)}</AppText>
           <AppText variant="secondary" color="textSecondary">{`to ${formatTime(choghadiya.endMs)}`}</AppText>
         </Row>
       </View>

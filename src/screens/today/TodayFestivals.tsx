@@ -11,7 +11,8 @@ import type { DaySchedule } from '../../features/times/daySchedule';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter } from '../../hooks/useClock';
 import { useDaySchedule } from '../../hooks/useDaySchedule';
-import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
+import { useFestivalSettings } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { IsoDate } from '../../types/calendar';
 import { ObservanceTags } from '../shared/ObservanceTags';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
@@ -38,8 +39,8 @@ export function TodayFestivals({ date, title }: { date: IsoDate; title: string }
 
 /** Between midnight and sunrise: the Roj and the festivals that follow `schedule`. */
 export function NextRoj({ schedule }: { schedule: DaySchedule }) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
-  const script = useSetting('nameScript');
   const formatTime = useCityTimeFormatter();
   const { date, parsiDate, startMs, gahs } = useDaySchedule(addDays(schedule.date, 1));
   const { festivals } = useFestivals(date);
@@ -48,7 +49,7 @@ export function NextRoj({ schedule }: { schedule: DaySchedule }) {
       icon={Sunrise}
       iconColor="accent"
       title={gahs.length > 0 ? `From sunrise, ${formatTime(startMs)}` : `From ${formatTime(startMs)}`}
-      subtitle={joinDetails(formatParsiDay(parsiDate, script), ...listOccurrenceTitles(festivals, script))}
+      subtitle={joinDetails(formatParsiDay(parsiDate, t), ...listOccurrenceTitles(festivals, t))}
       onPress={() => navigation.navigate('DayDetail', { date })}
     />
   );

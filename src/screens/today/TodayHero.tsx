@@ -4,25 +4,27 @@ import { Pill } from '../../components/atoms/Pill';
 import { Row } from '../../components/atoms/Row';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { formatDuration } from '../../features/calendar/clockTime';
-import { getGahName } from '../../features/calendar/parsiNames';
+import { formatGahTitle } from '../../features/calendar/parsiNames';
 import type { DaySchedule } from '../../features/times/daySchedule';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter, useNowMs } from '../../hooks/useClock';
 import { useCurrentInterval } from '../../hooks/useDaySchedule';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { Gah } from '../../types/times';
 import { ParsiDateHeading } from '../shared/ParsiDateHeading';
 import { DayArc } from './DayArc';
 
 function Countdown({ endMs }: { endMs: number }) {
-  return <Pill label={`${formatDuration(endMs - useNowMs())} left`} />;
+  const t = useTranslator();
+  return <Pill label={`${formatDuration(endMs - useNowMs(), t)} left`} />;
 }
 
 function CurrentGah({ schedule, gah }: { schedule: DaySchedule; gah: Gah }) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const formatTime = useCityTimeFormatter();
-  const title = `${getGahName(gah.id, useSetting('nameScript'))} Geh`;
+  const title = formatGahTitle(gah.id, t);
   const endText = `until ${formatTime(gah.endMs)}`;
   return (
     <Pressable

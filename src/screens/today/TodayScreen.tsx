@@ -3,6 +3,7 @@ import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { useToday } from '../../hooks/useClock';
 import { useCurrentSchedule } from '../../hooks/useDaySchedule';
+import { useTranslator } from '../../i18n/useTranslator';
 import { TabScreen } from '../shared/TabScreen';
 import { RojMeaning } from './RojMeaning';
 import { SkyCards } from './SkyCards';
@@ -12,6 +13,7 @@ import { CityNotice, QuarantineNotice } from './TodayNotices';
 import { UpcomingEvents } from './UpcomingEvents';
 
 export function TodayScreen() {
+  const t = useTranslator();
   const today = useToday();
   const schedule = useCurrentSchedule();
   const isBeforeSunrise = schedule.date < today;
@@ -21,7 +23,7 @@ export function TodayScreen() {
         <QuarantineNotice />
         <CityNotice />
         <AppText role="heading" variant="heading">
-          {formatDate(today, 'full')}
+          {formatDate(today, 'full', t)}
         </AppText>
         <TodayHero schedule={schedule} />
         {isBeforeSunrise && <NextRoj schedule={schedule} />}

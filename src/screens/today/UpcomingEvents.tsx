@@ -6,12 +6,14 @@ import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
 import { formatRelativeDate } from '../../features/calendar/dateFormat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEvents } from '../../hooks/useEvents';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { IsoDate } from '../../types/calendar';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
 
 const EVENT_COUNT = 3;
 
 export function UpcomingEvents({ today }: { today: IsoDate }) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const events = useEvents();
   const occurrences = listUpcomingEvents(events, today, EVENT_COUNT);
@@ -22,7 +24,7 @@ export function UpcomingEvents({ today }: { today: IsoDate }) {
           key={getOccurrenceKey(occurrence)}
           occurrence={occurrence}
           showsDate
-          note={formatRelativeDate(occurrence.date, today)}
+          note={formatRelativeDate(occurrence.date, today, t)}
         />
       ))}
       {occurrences.length === 0 && (

@@ -8,7 +8,7 @@ import { formatCount } from '../../features/text';
 import { canAddReminders, canAddRojRepeat } from '../../features/transfer/icsImport/importChoices';
 import type { Addition, ImportPlan, SkippedEntry } from '../../features/transfer/icsImport/importTypes';
 import { useToday } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { applyImport } from '../../tasks/importFiles';
 import type { IsoDate } from '../../types/calendar';
@@ -32,9 +32,9 @@ function classifyAdditions({ additions }: ImportPlan, today: IsoDate) {
 }
 
 export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan: ImportPlan }) {
+  const t = useTranslator();
   const runtime = useRuntime();
   const today = useToday();
-  const nameScript = useSetting('nameScript');
   const { orderedAdditions, adjustedAdditions, hasRojCandidates, defaultRojRepeatIds, reminderCandidateIds } =
     classifyAdditions(plan, today);
   // Null while the Roj birthday is not offered event by event.
@@ -70,7 +70,7 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
     if (item.isYearUncertain) {
       remarks.unshift('This may only be the year it was put in your calendar.');
     }
-    const rojText = `${formatDate(event.date, 'long')} is ${formatParsiDay(getEventParsiDay(event), nameScript)}.`;
+    const rojText = `${formatDate(event.date, 'long', t)} is ${formatParsiDay(getEventParsiDay(event), t)}.`;
     return (
       <SwitchRow
         title={event.title}

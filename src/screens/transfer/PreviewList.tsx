@@ -8,6 +8,7 @@ import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ListContent } from '../../components/organisms/ScrollContent';
+import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 
@@ -65,13 +66,14 @@ export function PreviewList<Item>({ title, message, groups, renderItem, children
 type RowProps = { title: string; date: IsoDate | null; details?: string; remarks?: string[] };
 
 export function PreviewRow({ title, date, details, remarks = [] }: RowProps) {
+  const t = useTranslator();
   const badge = date ? (
     <DateBadge date={date} color="personalEvent" />
   ) : (
     <IconBadge icon={FileX} color="textSecondary" />
   );
   return (
-    <ListRow accessible title={title} subtitle={details} leading={badge}>
+    <ListRow accessible title={title || t('transfer.untitledEvent')} subtitle={details} leading={badge}>
       {remarks.map(remark => (
         <AppText key={remark} variant="secondary" color="accent">
           {remark}

@@ -10,6 +10,7 @@ import { formatCount } from '../../features/text';
 import { isDefaultPreference, listDifferingPreferences } from '../../features/transfer/backup/mergeSettings';
 import { isWritten, type RestoreItem, type RestorePlan } from '../../features/transfer/backup/planRestore';
 import { useDeviceTimeZone } from '../../hooks/useClock';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { applyRestore } from '../../tasks/importFiles';
 import { StackScreen } from '../shared/StackScreen';
@@ -30,6 +31,7 @@ function renderItem(item: RestoreItem | string) {
 }
 
 export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { plan: RestorePlan }) {
+  const t = useTranslator();
   const runtime = useRuntime();
   const settings = useStore(runtime.settingsStore);
   const backupDate = getLocalDate(Date.parse(plan.createdAt), useDeviceTimeZone());
@@ -60,7 +62,7 @@ export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { pla
       }
     >
       <PreviewList<RestoreItem | string>
-        title={`Backup of ${formatDate(backupDate, 'long')}`}
+        title={`Backup of ${formatDate(backupDate, 'long', t)}`}
         message={hasChanges ? changes.join('\n') : 'Nothing new to restore'}
         groups={[
           { name: 'To add', items: plan.items.filter(item => item.action === 'add') },
@@ -82,8 +84,8 @@ export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { pla
           return (
             <SwitchRow
               key={key}
-              title={`${name}: ${formatValue(plan.settings)}`}
-              subtitle={`On this phone: ${formatValue(settings)}`}
+              title={`${name}: ${formatValue(plan.settings, t)}`}
+              subtitle={`On this phone: ${formatValue(settings, t)}`}
               value={selectedKeys.includes(key)}
               onChange={isOn =>
                 setSelectedKeys(

@@ -1,16 +1,17 @@
-import { RECKONING_NAMES } from '../../data/names';
+import { getReckoningName } from '../../features/calendar/parsiNames';
 import { formatLeadTime } from '../../features/reminders/leadTimes';
 import { formatCount } from '../../features/text';
 import { findMissingChoices, type PreferenceKey } from '../../features/transfer/backup/mergeSettings';
 import type { RestoreAction, RestorePlan } from '../../features/transfer/backup/planRestore';
+import type { Translator } from '../../i18n/translator';
 import type { Settings } from '../../types/settings';
 import { NAME_SCRIPT_OPTIONS, THEME_OPTIONS } from '../shared/settingOptions';
 
-type PreferenceText = { name: string; formatValue(settings: Settings): string | undefined };
+type PreferenceText = { name: string; formatValue(settings: Settings, t: Translator): string | undefined };
 
 export const PREFERENCE_TEXTS: Record<PreferenceKey, PreferenceText> = {
   city: { name: 'City', formatValue: ({ city }) => city.name },
-  reckoning: { name: 'Reckoning', formatValue: ({ reckoning }) => RECKONING_NAMES[reckoning] },
+  reckoning: { name: 'Reckoning', formatValue: ({ reckoning }, t) => getReckoningName(reckoning, t) },
   muktadDayCount: { name: 'Muktad', formatValue: ({ muktadDayCount }) => formatCount(muktadDayCount, 'day') },
   nameScript: {
     name: 'Roj and Geh names',
@@ -30,7 +31,7 @@ export const PREFERENCE_TEXTS: Record<PreferenceKey, PreferenceText> = {
   },
   defaultReminderMinutes: {
     name: 'Usual reminder',
-    formatValue: ({ defaultReminderMinutes }) => formatLeadTime(defaultReminderMinutes, 'allDay'),
+    formatValue: ({ defaultReminderMinutes }, t) => formatLeadTime(defaultReminderMinutes, 'allDay', t),
   },
 };
 

@@ -163,6 +163,15 @@ describe('an update request', () => {
     expect(listTexts(widget)).toContain('Hormazd');
   });
 
+  test('asks to open the app in the language of an expired snapshot', async () => {
+    await openApp('2024-01-01T10:00:00+05:30');
+    const storage = createAsyncStorage('widgets');
+    await storage.setItem('snapshot', (await storage.getItem('snapshot')).replace('Open the app', 'ઍપ ખોલો'));
+    startProcess('2024-08-15T10:00:00+05:30');
+
+    expect(listTexts(await placeWidget('TodayWidget'), 0)).toContain('ઍપ ખોલો');
+  });
+
   test('replaces a corrupt snapshot in the process that wrote it', async () => {
     await openApp('2024-08-15T10:00:00+05:30');
     await createAsyncStorage('widgets').setItem('snapshot', '{"version":1,"tod');

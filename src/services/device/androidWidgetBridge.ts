@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
-import { renderAndroidWidget } from '../../widgets/renderAndroidWidget';
+import { renderAndroidMessage, renderAndroidWidget } from '../../widgets/renderAndroidWidget';
 import { WIDGET_NAMES } from '../../widgets/widgetNames';
 import type { WidgetBridge } from '../widgetBridge';
 
@@ -24,6 +24,7 @@ export function createAndroidWidgetBridge(): WidgetBridge {
           await handler({
             snapshotText: await storage.getItem(SNAPSHOT_KEY).catch(() => null),
             drawWidget: content => renderWidget(renderAndroidWidget(widgetInfo, content)),
+            drawMessage: message => renderWidget(renderAndroidMessage(widgetInfo, message)),
           });
         }
       });

@@ -1,5 +1,11 @@
 // Only the native module is replaced, so notifee's own validators and platform branches run.
-const PAYLOAD = { channel: 'reminders', title: 'Rustom', body: 'Birthday', url: 'divo://event/1' };
+const PAYLOAD = {
+  channel: 'reminders',
+  channelName: 'Events and festivals',
+  title: 'Rustom',
+  body: 'Birthday',
+  url: 'divo://event/1',
+};
 const FIRE_AT_MS = Date.parse('2100-01-01T08:00Z');
 const NOTIFICATION = { data: { url: PAYLOAD.url } };
 const FOREGROUND_EVENT = 'app.notifee.notification-event';
@@ -89,9 +95,11 @@ describe('schedule', () => {
   test('creates the channel that the notification names', async () => {
     const { gateway, native } = createGateway('android');
 
-    await gateway.schedule('id', FIRE_AT_MS, { ...PAYLOAD, channel: 'gahAlerts' });
+    await gateway.schedule('id', FIRE_AT_MS, { ...PAYLOAD, channel: 'gahAlerts', channelName: 'Geh alerts' });
 
-    expect(native.createChannel.mock.lastCall).toMatchObject([{ id: 'gahAlerts', sound: 'default' }]);
+    expect(native.createChannel.mock.lastCall).toMatchObject([
+      { id: 'gahAlerts', name: 'Geh alerts', sound: 'default' },
+    ]);
     expect(native.createTriggerNotification.mock.lastCall[0].android.channelId).toBe('gahAlerts');
   });
 

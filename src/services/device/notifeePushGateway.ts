@@ -10,7 +10,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
-import type { NotificationPayload } from '../../types/notification';
+import type { PushPayload } from '../../types/notification';
 import type { DeliveryRestriction, PushGateway, SystemPermission, SystemSettingsPage } from '../pushGateway';
 import { startTapListener } from './notifeeTaps';
 
@@ -20,13 +20,8 @@ const MIN_TRIGGER_DELAY_MS = 5000;
 const FIRST_API_LEVEL_WITH_HIBERNATION = 31;
 const FIRST_API_LEVEL_WITH_PROMPT = 33;
 
-const CHANNEL_NAMES: Record<NotificationPayload['channel'], string> = {
-  reminders: 'Events and festivals',
-  gahAlerts: 'Geh alerts',
-};
-
-function buildChannel({ channel }: NotificationPayload): AndroidChannel {
-  return { id: channel, name: CHANNEL_NAMES[channel], importance: AndroidImportance.HIGH, sound: 'default' };
+function buildChannel({ channel, channelName }: PushPayload): AndroidChannel {
+  return { id: channel, name: channelName, importance: AndroidImportance.HIGH, sound: 'default' };
 }
 
 /** notifee parses titles and bodies as HTML on Android. */
@@ -36,7 +31,7 @@ function encodeText(text: string): string {
     : text;
 }
 
-function buildNotification({ channel, title, body, url }: NotificationPayload): Notification {
+function buildNotification({ channel, title, body, url }: PushPayload): Notification {
   return {
     title: encodeText(title),
     body: encodeText(body),
@@ -62,7 +57,7 @@ async function canScheduleExactAlarms(): Promise<boolean> {
   return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
-async function schedule(id: string, fireAtMs: number, payload: NotificationPayload): Promise<void> {
+async function schedule(id: string, fireAtMs: number, payload: PushPayload): Promise<void> {
   await notifee.createChannel(buildChannel(payload));
   // notifee drops an exact alarm without an error when the permission for it is missing.
   const alarmType = (await canScheduleExactAlarms())

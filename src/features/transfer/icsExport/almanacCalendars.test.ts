@@ -1,12 +1,13 @@
 import { expandIcs, finishJob, importIcs, NOW_MS, parseVevents } from '../../../../tests/support/transfer';
+import { ENGLISH, ENGLISH_WITH_GUJARATI_NAMES } from '../../../../tests/support/translators';
 import { RECKONINGS } from '../../../types/calendar';
 import { listDayOccurrences } from '../../agenda/occurrences';
 import { buildDateRange, isInRange, listDates } from '../../calendar/isoDate';
 import { DEFAULT_SETTINGS } from '../../settings/settingsSchema';
 import { buildDailyRojCalendar, buildFestivalCalendar } from './almanacCalendars';
 
-function exportCalendar(buildCalendar, settings) {
-  return finishJob(buildCalendar({ ...DEFAULT_SETTINGS, ...settings }, NOW_MS));
+function exportCalendar(buildCalendar, settings, t = ENGLISH) {
+  return finishJob(buildCalendar({ ...DEFAULT_SETTINGS, ...settings }, NOW_MS, t));
 }
 
 test.each(RECKONINGS)('ical.js expands the %s festivals to the days of Agenda for 20 years', reckoning => {
@@ -52,7 +53,7 @@ test('the daily Roj runs from today to the same date next year', () => {
 });
 
 test('the daily Roj follows the script setting', () => {
-  const [vevent] = parseVevents(exportCalendar(buildDailyRojCalendar, { nameScript: 'gujarati' }));
+  const [vevent] = parseVevents(exportCalendar(buildDailyRojCalendar, {}, ENGLISH_WITH_GUJARATI_NAMES));
 
   expect(vevent.summary).toBe('Roj હોરમઝદ, Mah ફરવરદીન');
 });

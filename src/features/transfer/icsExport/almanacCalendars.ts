@@ -1,13 +1,14 @@
-import { RECKONING_NAMES } from '../../../data/names';
+import type { Translator } from '../../../i18n/translator';
 import type { IsoDate, Reckoning } from '../../../types/calendar';
 import type { FestivalRule } from '../../../types/festival';
 import type { Settings } from '../../../types/settings';
 import { addDays, buildDateRange, getYear, listDates } from '../../calendar/isoDate';
 import { convertToParsiDate } from '../../calendar/parsiDate';
-import { formatParsiDay } from '../../calendar/parsiNames';
+import { formatParsiDay, getReckoningName } from '../../calendar/parsiNames';
 import { getLocalDate } from '../../calendar/timeZone';
 import { listFestivalStartDates } from '../../festivals/festivalOccurrences';
 import { findFestivalRule, listCalendarRules } from '../../festivals/festivalRules';
+import { formatFestivalName } from '../../festivals/festivalText';
 import { buildUid } from '../icsIdentity';
 import { mapWithProgress, type Job } from '../job';
 import { serializeCalendar, serializeEntry } from './icsWriter';
@@ -22,11 +23,16 @@ import {
 
 const DAILY_ROJ_DAY_COUNT = 366;
 
-function listFestivalSeries(rule: FestivalRule, today: IsoDate, userReckoning: Reckoning): Series[] {
+function listFestivalSeries(
+  rule: FestivalRule,
+  today: IsoDate,
+  userReckoning: Reckoning,
+  t: Translator,
+): Series[] {
   const reckoning = rule.reckoning ?? userReckoning;
   const referenceYear = findReferenceYear(getYear(today) + 1, reckoning);
   const range = { startDate: addDays(today, 1 - rule.durationDays), endDate: referenceYear.endDate };
-  const summary = rule.name;
+  const summary = formatFestivalName(rule, t);
   const candidates = listFestivalStartDates(rule, referenceYear, reckoning).map(date => ({
     key: rule.kind === 'everyMonthRoj' ? getParsiDayKey(date, reckoning) : 'yearly',
     summary,
@@ -60,38 +66,41 @@ function listReminderMinutes({ id }: FestivalRule, settings: Settings): number[]
     .map(reminder => reminder.minutesBefore);
 }
 
-function serializeFestival(rule: FestivalRule, settings: Settings, nowMs: number): string {
+function serializeFestival(rule: FestivalRule, settings: Settings, nowMs: number, t: Translator): string {
   const today = getLocalDate(nowMs, settings.city.timeZone);
   const reminders = listReminderMinutes(rule, settings);
-  const entries = listFestivalSeries(rule, today, settings.reckoning).map(series => ({
+  const entries = listFestivalSeries(rule, today, settings.reckoning, t).map(series => ({
     ...series,
     uid: buildUid('festival', rule.id, series.key),
     description: rule.summary,
     durationDays: rule.durationDays,
     reminders,
   }));
-  return entries.map(entry => serializeEntry(entry, nowMs)).join('');
+  return entries.map(entry => serializeEntry(entry, nowMs, t)).join('');
 }
 
-function serializeRoj(date: IsoDate, { reckoning, nameScript }: Settings, nowMs: number): string {
+function serializeRoj(date: IsoDate, { reckoning }: Settings, nowMs: number, t: Translator): string {
   const parsiDate = convertToParsiDate(date, reckoning);
   const entry = {
     uid: buildUid('roj', date, 'day'),
     date,
-    summary: formatParsiDay(parsiDate, nameScript),
-    description: `${parsiDate.year} YZ, ${RECKONING_NAMES[reckoning]}. The day begins at sunrise.`,
+    summary: formatParsiDay(parsiDate, t),
+    description: t('transfer.ics.rojDescription', {
+      year: parsiDate.year,
+      reckoning: getReckoningName(reckoning, t),
+    }),
   };
-  return serializeEntry(entry, nowMs);
+  return serializeEntry(entry, nowMs, t);
 }
 
-export function* buildFestivalCalendar(settings: Settings, nowMs: number): Job<string> {
+export function* buildFestivalCalendar(settings: Settings, nowMs: number, t: Translator): Job<string> {
   const rules = listExportedRules(settings);
-  const texts = yield* mapWithProgress(rules, rule => serializeFestival(rule, settings, nowMs));
-  return serializeCalendar('Parsi festivals', texts);
+  const texts = yield* mapWithProgress(rules, rule => serializeFestival(rule, settings, nowMs, t));
+  return serializeCalendar(t('transfer.ics.festivalCalendar'), texts);
 }
 
-export function* buildDailyRojCalendar(settings: Settings, nowMs: number): Job<string> {
+export function* buildDailyRojCalendar(settings: Settings, nowMs: number, t: Translator): Job<string> {
   const dates = listDates(buildDateRange(getLocalDate(nowMs, settings.city.timeZone), DAILY_ROJ_DAY_COUNT));
-  const texts = yield* mapWithProgress(dates, date => serializeRoj(date, settings, nowMs));
-  return serializeCalendar('Daily Roj', texts);
+  const texts = yield* mapWithProgress(dates, date => serializeRoj(date, settings, nowMs, t));
+  return serializeCalendar(t('transfer.ics.rojCalendar'), texts);
 }

@@ -8,6 +8,7 @@ import {
   NOW_MS,
   parseVevents,
 } from '../../../../tests/support/transfer';
+import { ENGLISH } from '../../../../tests/support/translators';
 import { buildDateRange } from '../../calendar/isoDate';
 import { convertToInstantMs } from '../../calendar/timeZone';
 import { listEventOccurrences, listOccurrenceDates } from '../../events/recurrence';
@@ -16,7 +17,7 @@ import { buildEventCalendar } from './eventCalendar';
 const TWENTY_YEAR_DAY_COUNT = 7305;
 
 function exportEvent(event, nowMs = NOW_MS) {
-  return finishJob(buildEventCalendar([event], nowMs));
+  return finishJob(buildEventCalendar([event], nowMs, ENGLISH));
 }
 
 function exportLines(overrides) {

@@ -1,3 +1,4 @@
+import type { Translator } from '../../../i18n/translator';
 import type { EventContent } from '../../../types/event';
 import { DAY_MS } from '../../calendar/durations';
 import { getYear } from '../../calendar/isoDate';
@@ -17,8 +18,8 @@ function hasEnded({ rule, date }: Series, nowMs: number): boolean {
   return rule === undefined && Date.parse(date) + 2 * DAY_MS < nowMs;
 }
 
-function serializeEvent(event: EventContent, nowMs: number): string {
-  const entries = listEventSeries(event).map((series, index) => ({
+function serializeEvent(event: EventContent, nowMs: number, t: Translator): string {
+  const entries = listEventSeries(event, t).map((series, index) => ({
     ...series,
     uid: buildUid('event', event.id, series.key),
     description: event.notes,
@@ -27,7 +28,7 @@ function serializeEvent(event: EventContent, nowMs: number): string {
     reminders: hasEnded(series, nowMs) ? [] : event.reminders,
     eventJson: index === 0 ? JSON.stringify(compactEvent(event)) : undefined,
   }));
-  return entries.map(entry => serializeEntry(entry, nowMs)).join('');
+  return entries.map(entry => serializeEntry(entry, nowMs, t)).join('');
 }
 
 function* serializeTimeZones(events: readonly EventContent[], nowMs: number): Job<string[]> {
@@ -42,8 +43,12 @@ function* serializeTimeZones(events: readonly EventContent[], nowMs: number): Jo
   return texts;
 }
 
-export function* buildEventCalendar(events: readonly EventContent[], nowMs: number): Job<string> {
+export function* buildEventCalendar(
+  events: readonly EventContent[],
+  nowMs: number,
+  t: Translator,
+): Job<string> {
   const timeZoneTexts = yield* serializeTimeZones(events, nowMs);
-  const eventTexts = yield* mapWithProgress(events, event => serializeEvent(event, nowMs));
-  return serializeCalendar('Divo events', [...timeZoneTexts, ...eventTexts]);
+  const eventTexts = yield* mapWithProgress(events, event => serializeEvent(event, nowMs, t));
+  return serializeCalendar(t('transfer.ics.eventCalendar'), [...timeZoneTexts, ...eventTexts]);
 }

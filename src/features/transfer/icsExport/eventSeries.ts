@@ -1,3 +1,4 @@
+import type { Translator } from '../../../i18n/translator';
 import type { DateRange } from '../../../types/calendar';
 import type { EventContent, EventOccurrence } from '../../../types/event';
 import { getYear, isInRange, SUPPORTED_RANGE } from '../../calendar/isoDate';
@@ -28,21 +29,24 @@ function getLastIrregularYear({ date, repeat, observanceDateOverrides }: EventCo
   return Math.max(getYear(date) + yearCount, ...overrideYears);
 }
 
-/** Returns "Rustom", "Rustom (Roj birthday)" or "Homi (Dasmu)". A series has one summary, so it states no age. */
-function formatSummary(occurrence: EventOccurrence): string {
+/**
+ * Returns "Rustom", "Rustom (Roj birthday)" or "Homi (Dasmu)". A series has one summary, so it states no age.
+ * The importer recognizes the parentheses, so they are the same in every language.
+ */
+function formatSummary(occurrence: EventOccurrence, t: Translator): string {
   const { event, basis } = occurrence;
   if (event.type === 'remembrance') {
-    return `${event.title} (${formatOccurrenceLabel(occurrence)})`;
+    return `${event.title} (${formatOccurrenceLabel(occurrence, t)})`;
   }
   if (basis === 'parsi' || basis === 'monthlyRoj') {
-    return `${event.title} (${formatOccurrenceLabel({ ...occurrence, event: { ...event, isYearKnown: false } })})`;
+    return `${event.title} (${formatOccurrenceLabel({ ...occurrence, event: { ...event, isYearKnown: false } }, t)})`;
   }
   return event.title;
 }
 
-function buildCandidate(occurrence: EventOccurrence, range: DateRange): Candidate {
+function buildCandidate(occurrence: EventOccurrence, range: DateRange, t: Translator): Candidate {
   const { event, date, basis } = occurrence;
-  const summary = formatSummary(occurrence);
+  const summary = formatSummary(occurrence, t);
   if (basis === 'gregorian') {
     return { key: 'gregorian', summary, ...buildGregorianRecurrence(event.date, range) };
   }
@@ -58,12 +62,12 @@ function getInstanceKey(occurrence: EventOccurrence): string {
 }
 
 /** Lists the series that together give exactly the occurrences of `event`. */
-export function listEventSeries(event: EventContent): Series[] {
+export function listEventSeries(event: EventContent, t: Translator): Series[] {
   const referenceYear = findReferenceYear(getLastIrregularYear(event) + 1, event.reckoning);
   const range = { startDate: event.date, endDate: referenceYear.endDate };
   const candidates = splitRepeat(event.repeat)
     .flatMap(repeat => listEventOccurrences({ ...event, repeat }, referenceYear))
-    .map(occurrence => buildCandidate(occurrence, range));
+    .map(occurrence => buildCandidate(occurrence, range, t));
 
   // The first date starts a series where it can. A day of passing keeps its own name.
   const firstCandidate =
@@ -72,7 +76,7 @@ export function listEventSeries(event: EventContent): Series[] {
     key: getInstanceKey(occurrence),
     date: occurrence.date,
     summary:
-      occurrence.basis === 'first' && firstCandidate ? firstCandidate.summary : formatSummary(occurrence),
+      occurrence.basis === 'first' && firstCandidate ? firstCandidate.summary : formatSummary(occurrence, t),
   }));
   return groupIntoSeries(instances, candidates);
 }

@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import type { Translator } from '../../../i18n/translator';
 import type { IsoDate } from '../../../types/calendar';
 import { parseMinuteOfDay } from '../../calendar/clockTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../calendar/durations';
@@ -60,13 +61,14 @@ function joinLines(lines: string[]): string {
 }
 
 /** An all-day trigger is relative to midnight, whereas `minutesBefore` is relative to 08:00. */
-function listAlarmLines(minutesBefore: number, { time }: Entry): string[] {
+function listAlarmLines(minutesBefore: number, { time }: Entry, t: Translator): string[] {
   const offsetMinutes = (time ? 0 : ALL_DAY_START_MINUTE) - minutesBefore;
   const trigger = serializeProperty(buildDurationProperty('trigger', offsetMinutes * MINUTE_MS));
-  return ['BEGIN:VALARM', 'ACTION:DISPLAY', 'DESCRIPTION:Reminder', trigger, 'END:VALARM'];
+  const description = `DESCRIPTION:${t('transfer.ics.alarmDescription')}`;
+  return ['BEGIN:VALARM', 'ACTION:DISPLAY', description, trigger, 'END:VALARM'];
 }
 
-export function serializeEntry(entry: Entry, nowMs: number): string {
+export function serializeEntry(entry: Entry, nowMs: number, t: Translator): string {
   const { rule, excludedDates = [], reminders = [] } = entry;
   const properties: JcalProperty[] = [
     buildTextProperty('uid', entry.uid),
@@ -88,7 +90,7 @@ export function serializeEntry(entry: Entry, nowMs: number): string {
   if (entry.eventJson) {
     properties.push(buildTextProperty(EVENT_PROPERTY_NAME, entry.eventJson));
   }
-  const alarmLines = reminders.flatMap(minutesBefore => listAlarmLines(minutesBefore, entry));
+  const alarmLines = reminders.flatMap(minutesBefore => listAlarmLines(minutesBefore, entry, t));
   return joinLines(['BEGIN:VEVENT', ...properties.map(serializeProperty), ...alarmLines, 'END:VEVENT']);
 }
 

@@ -1,4 +1,4 @@
-import { formatMinuteOfDay } from '../../calendar/clockTime';
+import { serializeMinuteOfDay } from '../../calendar/clockTime';
 import { DAY_MS, MINUTE_MS, roundToMinute } from '../../calendar/durations';
 import { getUtcOffsetMs } from '../../calendar/timeZone';
 import type { JcalComponent, JcalProperty } from '../jcal';
@@ -8,7 +8,7 @@ import type { Job } from '../job';
 const SCAN_STEP_MS = 28 * DAY_MS;
 
 function formatUtcOffset(offsetMs: number): string {
-  return (offsetMs < 0 ? '-' : '+') + formatMinuteOfDay(Math.round(Math.abs(offsetMs) / MINUTE_MS), '24h');
+  return (offsetMs < 0 ? '-' : '+') + serializeMinuteOfDay(Math.round(Math.abs(offsetMs) / MINUTE_MS));
 }
 
 function buildTransition(instantMs: number, fromOffsetMs: number, toOffsetMs: number): JcalComponent {

@@ -12,7 +12,7 @@ import { convertText } from './entryText';
 import { parseDurationMs, readDateTime, type DateTime, type ZoneResolver } from './entryTimes';
 import type { Addition, ImportOptions, SkipReason } from './importTypes';
 
-export type EntryContext = Pick<ImportOptions, 'today' | 'reckoning'> & { zones: ZoneResolver };
+export type EntryContext = Pick<ImportOptions, 'today' | 'reckoning' | 't'> & { zones: ZoneResolver };
 
 /** The first match wins, so a death anniversary is never counted like a wedding's. */
 const TYPE_PATTERNS: [EventType, RegExp][] = [
@@ -67,7 +67,7 @@ function readDurationMs(entry: JcalComponent, start: DateTime, zones: ZoneResolv
 
 /** Converts a VEVENT of another calendar app to the event `id`, or returns why it cannot be. */
 export function convertEntry(entry: JcalComponent, id: string, context: EntryContext): Addition | SkipReason {
-  const { today, zones } = context;
+  const { today, zones, t } = context;
   const fileStart = readStart(entry);
   if (fileStart === null) {
     return 'invalidDate';
@@ -86,7 +86,7 @@ export function convertEntry(entry: JcalComponent, id: string, context: EntryCon
 
   const start = zones.convertStart({ ...fileStart, date });
   const durationMs = readDurationMs(entry, fileStart, zones);
-  const text = convertText(entry);
+  const text = convertText(entry, t);
   const alarms = convertReminders(entry, {
     timing: getTiming(start),
     durationMs,

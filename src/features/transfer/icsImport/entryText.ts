@@ -1,3 +1,4 @@
+import type { Translator } from '../../../i18n/translator';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../events/eventLimits';
 import { getText, removeControlCharacters, type JcalComponent } from '../jcal';
 import type { Adjustment, Converted } from './importTypes';
@@ -17,11 +18,14 @@ export function formatTitle(summary: string): string {
 }
 
 /** Divo has no location field, so the location becomes the first line of the notes. */
-export function convertText(entry: JcalComponent): Converted<{ title: string; notes: string }> {
+export function convertText(
+  entry: JcalComponent,
+  t: Translator,
+): Converted<{ title: string; notes: string }> {
   const readText = (name: string) => removeControlCharacters(getText(entry, name));
   const summary = readText('summary');
   const fullNotes = [readText('location'), readText('description')].filter(Boolean).join('\n');
-  const title = formatTitle(summary);
+  const title = summary === '' ? t('transfer.untitledEvent') : formatTitle(summary);
   const notes = truncateText(fullNotes, MAX_NOTES_LENGTH);
 
   const adjustments: Adjustment[] = [];

@@ -1,8 +1,9 @@
 import ICAL from 'ical.js';
 import type { EventContent } from '../../../types/event';
-import { formatClockTime, parseMinuteOfDay } from '../../calendar/clockTime';
+import { parseMinuteOfDay, serializeMinuteOfDay } from '../../calendar/clockTime';
+import { roundToMinute } from '../../calendar/durations';
 import { isIsoDate } from '../../calendar/isoDate';
-import { convertToInstantMs, getLocalDate, isTimeZone } from '../../calendar/timeZone';
+import { convertToInstantMs, getLocalDate, getMinuteOfDay, isTimeZone } from '../../calendar/timeZone';
 import {
   getParameter,
   getText,
@@ -90,7 +91,7 @@ export function createZoneResolver(zoneComponents: JcalComponent[], deviceTimeZo
     const instantMs = getInstantMs(start);
     return {
       date: getLocalDate(instantMs, deviceTimeZone),
-      time: formatClockTime(instantMs, deviceTimeZone, '24h'),
+      time: serializeMinuteOfDay(getMinuteOfDay(roundToMinute(instantMs), deviceTimeZone)),
       timeZone: deviceTimeZone,
       adjustments: [],
     };

@@ -1,3 +1,4 @@
+import type { Translator } from '../../../i18n/translator';
 import type { IsoDate, Reckoning } from '../../../types/calendar';
 import type { EventContent } from '../../../types/event';
 
@@ -31,6 +32,7 @@ export type Addition = {
   /** True when the year of `event.date` may be the year of entry, so that its Roj may be wrong. */
   isYearUncertain?: boolean;
 };
+/** `title` is empty when the entry has none. */
 export type SkippedEntry = { title: string; date: IsoDate | null; reason: SkipReason };
 export type ImportPlan = { additions: Addition[]; skippedEntries: SkippedEntry[] };
 
@@ -39,6 +41,7 @@ export type ImportOptions = {
   today: IsoDate;
   deviceTimeZone: string;
   reckoning: Reckoning;
+  t: Translator;
 };
 
 /** A part of an event, with the adjustments that its conversion made. */

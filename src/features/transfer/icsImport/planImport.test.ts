@@ -1,5 +1,6 @@
 import { buildEvent, buildSampleEvents } from '../../../../dev/sampleEvents';
 import { buildIcs, finishJob, importIcs, NOW_MS, readFixture } from '../../../../tests/support/transfer';
+import { ENGLISH } from '../../../../tests/support/translators';
 import { RECKONINGS } from '../../../types/calendar';
 import { EventLimitError } from '../../events/eventLimits';
 import { listOccurrenceDates } from '../../events/recurrence';
@@ -117,7 +118,7 @@ test('adds a birthday when Divo has only its Roj birthday', () => {
 
 test("skips an event of another phone's export that the user also entered on this phone", () => {
   const overrides = { repeat: 'yearlyGregorianAndParsi' };
-  const text = finishJob(buildEventCalendar([buildEvent(overrides)], NOW_MS));
+  const text = finishJob(buildEventCalendar([buildEvent(overrides)], NOW_MS, ENGLISH));
 
   expect(importEvents(text, { existingEvents: [buildEvent(overrides)] })).toEqual([]);
 });
@@ -172,7 +173,7 @@ describe('an instance of a yearly event with a RECURRENCE-ID', () => {
 
 describe('an export of Divo that another app has written again', () => {
   const event = buildEvent({ date: '1980-07-16', isBeforeSunrise: true, repeat: 'yearlyGregorianAndParsi' });
-  const exportedText = finishJob(buildEventCalendar([event], NOW_MS));
+  const exportedText = finishJob(buildEventCalendar([event], NOW_MS, ENGLISH));
   const strippedText = exportedText.replaceAll('\r\n ', '').replace(/X-DIVO.*\r\n/g, '');
 
   test('adds nothing on the same phone', () => {
