@@ -5,13 +5,6 @@ export function formatList(items: (string | null | undefined | false)[], t: Tran
   return items.filter(Boolean).join(t('common.listSeparator'));
 }
 
-/** Returns "1 event" or "1,200 events", for a `noun` with a regular plural. */
-export function formatCount(count: number, noun: string): string {
-  // `toLocaleString` creates a platform formatter on each call, which is slow on Hermes.
-  const countText = count < 1000 ? String(count) : count.toLocaleString('en-US');
-  return `${countText} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** Joins the non-empty `details` into one secondary line. */
 export function joinDetails(...details: (string | null | undefined | false)[]): string {
   return details.filter(Boolean).join(' · ');

@@ -1,7 +1,8 @@
+import { ENGLISH_TRANSLATOR } from '../../src/i18n/englishTranslator';
 import { ENGLISH_CATALOG } from '../../src/i18n/locales/en';
 import { createTranslator } from '../../src/i18n/translator';
 
-export const ENGLISH = createTranslator({ language: 'en', nameScript: 'english' }, ENGLISH_CATALOG);
+export const ENGLISH = ENGLISH_TRANSLATOR;
 
 export const ENGLISH_WITH_GUJARATI_NAMES = createTranslator(
   { language: 'en', nameScript: 'gujarati' },

@@ -3,7 +3,7 @@ import type { EventContent } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import { formatMinuteOfDay, parseMinuteOfDay, type HourFormat } from '../calendar/clockTime';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
-import { formatFestivalName } from '../festivals/festivalText';
+import { describeFestival } from '../festivals/festivalText';
 import { joinDetails } from '../text';
 import type { Occurrence } from './occurrences';
 
@@ -17,7 +17,7 @@ export function getOccurrenceKey(occurrence: Occurrence): string {
 }
 
 export function getOccurrenceTitle(occurrence: Occurrence, t: Translator): string {
-  return occurrence.kind === 'festival' ? formatFestivalName(occurrence.rule, t) : occurrence.event.title;
+  return occurrence.kind === 'festival' ? describeFestival(occurrence.rule, t).name : occurrence.event.title;
 }
 
 export function listOccurrenceTitles(occurrences: Occurrence[], t: Translator): string[] {
@@ -59,6 +59,6 @@ export function formatOccurrenceDetails(
   t: Translator,
 ): string {
   return occurrence.kind === 'festival'
-    ? joinDetails(formatFestivalDay(occurrence, t), occurrence.rule.summary)
+    ? joinDetails(formatFestivalDay(occurrence, t), describeFestival(occurrence.rule, t).summary)
     : joinDetails(formatOccurrenceLabel(occurrence, t), formatEventTime(occurrence.event, hourFormat, t));
 }

@@ -1,5 +1,7 @@
 import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
+import { ENGLISH } from '../../../tests/support/translators';
 import { buildDateRange } from '../calendar/isoDate';
+import { describeFestival } from '../festivals/festivalText';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import { listDayOccurrences, listUpcomingEvents } from './occurrences';
 
@@ -24,7 +26,7 @@ describe('listDayOccurrences', () => {
   });
 
   test('lists a one-day festival before the longer ones around it', () => {
-    const names = getDay('2025-08-14').festivals.map(({ rule }) => rule.name);
+    const names = getDay('2025-08-14').festivals.map(({ rule }) => describeFestival(rule, ENGLISH).name);
 
     expect(names).toEqual(['Pateti', 'Hamaspathmaidyem Gahambar', 'Muktad']);
   });

@@ -1,9 +1,46 @@
-import { GATHA_MEANINGS, ROJ_MEANINGS, type DayMeaning } from '../../data/rojMeanings';
+import { GATHA_CUSTOMS, ROJ_CUSTOMS } from '../../data/dayCustoms';
+import type { Translator } from '../../i18n/translator';
 import type { NamedDay } from '../../types/calendar';
 import { getItemAt } from '../collections';
 
-export function getDayMeaning(day: NamedDay): DayMeaning {
-  return day.kind === 'roj'
-    ? getItemAt(ROJ_MEANINGS, day.rojIndex - 1)
-    : getItemAt(GATHA_MEANINGS, day.gathaIndex - 1);
+type DayMeaning = {
+  /** Null for the Fasli leap day. */
+  avestanName: string | null;
+  /** Null for a Gatha day. */
+  yazad: string | null;
+  meaning: string;
+  significance: string;
+};
+
+function getRojMeaning(rojIndex: number, t: Translator): DayMeaning {
+  const { id } = getItemAt(ROJ_CUSTOMS, rojIndex - 1);
+  return {
+    avestanName: t(`meanings.roj.${id}.avestanName`),
+    yazad: t(`meanings.roj.${id}.yazad`),
+    meaning: t(`meanings.roj.${id}.meaning`),
+    significance: t(`meanings.roj.${id}.significance`),
+  };
+}
+
+function getGathaMeaning(gathaIndex: number, t: Translator): DayMeaning {
+  const { id } = getItemAt(GATHA_CUSTOMS, gathaIndex - 1);
+  return {
+    avestanName: id === 'avardadSalGah' ? null : t(`meanings.gatha.${id}.avestanName`),
+    yazad: null,
+    meaning: t(`meanings.gatha.${id}.meaning`),
+    significance: t(`meanings.gatha.${id}.significance`),
+  };
+}
+
+export function getDayMeaning(day: NamedDay, t: Translator): DayMeaning {
+  return day.kind === 'roj' ? getRojMeaning(day.rojIndex, t) : getGathaMeaning(day.gathaIndex, t);
+}
+
+/** Lists the Yashts, Niyayeshes or Gathas that are recited on `day`. */
+export function listLongPrayerTitles(day: NamedDay, t: Translator): string[] {
+  const { longPrayerIds } =
+    day.kind === 'roj'
+      ? getItemAt(ROJ_CUSTOMS, day.rojIndex - 1)
+      : getItemAt(GATHA_CUSTOMS, day.gathaIndex - 1);
+  return longPrayerIds.map(id => t(`prayers.longPrayers.${id}`));
 }

@@ -39,7 +39,7 @@ describe('listFestivalOccurrences', () => {
   });
 
   test('lists 6 Gahambars in a year', () => {
-    expect(countStartsInYear(({ name }) => name.endsWith('Gahambar'))).toBe(6);
+    expect(countStartsInYear(({ id }) => id.startsWith('gahambar-'))).toBe(6);
   });
 
   test('finds a multi-day festival from a range that starts in its middle', () => {

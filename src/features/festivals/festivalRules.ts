@@ -1,7 +1,6 @@
 import { FESTIVALS, MUKTAD_BY_DAY_COUNT } from '../../data/festivals';
 import { FIRE_TEMPLES, type FireTemple } from '../../data/fireTemples';
 import { ROJ_NAMES } from '../../data/names';
-import { ROJ_MEANINGS } from '../../data/rojMeanings';
 import type { FestivalRule } from '../../types/festival';
 import type { Settings } from '../../types/settings';
 import { getItemAt } from '../collections';
@@ -10,40 +9,26 @@ export type FestivalSettings = Pick<Settings, 'reckoning' | 'muktadDayCount' | '
 
 function buildRojCelebration(rojIndex: number): FestivalRule {
   const { english, searchAliases } = getItemAt(ROJ_NAMES, rojIndex - 1);
-  const { meaning, significance } = getItemAt(ROJ_MEANINGS, rojIndex - 1);
   return {
     id: `${english.toLowerCase()}-roj`,
-    name: `${english} Roj`,
     searchAliases,
     category: 'festival',
     kind: 'everyMonthRoj',
     rojIndexes: [rojIndex],
     durationDays: 1,
     reckoning: null,
-    summary: meaning,
-    description: significance,
   };
 }
 
-export function buildTempleSalgreh({
-  id,
-  name,
-  city,
-  reckoning,
-  rojIndex,
-  mahIndex,
-}: FireTemple): FestivalRule {
+export function buildTempleSalgreh({ id, city, reckoning, rojIndex, mahIndex }: FireTemple): FestivalRule {
   return {
     id,
-    name: `${name} Salgreh`,
     searchAliases: [city],
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex, mahIndex },
     durationDays: 1,
     reckoning,
-    summary: `Fire temple in ${city}`,
-    description: `The anniversary of the enthronement of the sacred fire at ${name}, ${city}. It is usually marked with a Jashan; ask the temple for its timings.`,
   };
 }
 

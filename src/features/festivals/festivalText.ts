@@ -1,20 +1,67 @@
+import { FESTIVALS } from '../../data/festivals';
+import { FIRE_TEMPLES } from '../../data/fireTemples';
 import type { Translator } from '../../i18n/translator';
-import type { DateRange, IsoDate, Reckoning } from '../../types/calendar';
+import type { DateRange, IsoDate, NamedDay, Reckoning } from '../../types/calendar';
 import type { FestivalRule } from '../../types/festival';
 import { formatDate } from '../calendar/dateFormat';
 import { buildIsoDate, countDaysBetween, getYear, isInRange } from '../calendar/isoDate';
 import { formatParsiDay, formatWithReckoning, getDayName } from '../calendar/parsiNames';
 import { formatList } from '../text';
+import { getDayMeaning } from './dayMeaning';
 import { findCelebratedRojIndex } from './festivalRules';
+
+type FestivalText = { name: string; summary: string; description: string };
 
 /** A year in which every month and day exists. */
 const LEAP_YEAR = 2000;
 
-export function formatFestivalName(rule: FestivalRule, t: Translator): string {
-  const rojIndex = rule.kind === 'everyMonthRoj' ? findCelebratedRojIndex(rule) : undefined;
-  return rojIndex === undefined
-    ? rule.name
-    : t('festivals.rojCelebration', { roj: getDayName({ kind: 'roj', rojIndex }, t) });
+function describeMuktad({ durationDays }: FestivalRule, t: Translator): FestivalText {
+  return {
+    name: t('festivals.muktad.name'),
+    summary: t('festivals.muktad.summary'),
+    description: t(
+      durationDays === 10 ? 'festivals.muktad.tenDayDescription' : 'festivals.muktad.eighteenDayDescription',
+    ),
+  };
+}
+
+function describeRojCelebration(roj: NamedDay, t: Translator): FestivalText {
+  const { meaning, significance } = getDayMeaning(roj, t);
+  return {
+    name: t('festivals.rojCelebration', { roj: getDayName(roj, t) }),
+    summary: meaning,
+    description: significance,
+  };
+}
+
+function buildFestivalText(translateField: (field: keyof FestivalText) => string): FestivalText {
+  return {
+    name: translateField('name'),
+    summary: translateField('summary'),
+    description: translateField('description'),
+  };
+}
+
+export function describeFestival(rule: FestivalRule, t: Translator): FestivalText {
+  if (rule.id === 'muktad') {
+    return describeMuktad(rule, t);
+  }
+  const rojIndex = findCelebratedRojIndex(rule);
+  const roj: NamedDay | undefined = rojIndex === undefined ? undefined : { kind: 'roj', rojIndex };
+  const festival = FESTIVALS.find(({ id }) => id === rule.id);
+  if (festival) {
+    const values = roj && { roj: getDayName(roj, t) };
+    return buildFestivalText(field => t(`festivals.byId.${festival.id}.${field}`, values));
+  }
+  if (roj) {
+    return describeRojCelebration(roj, t);
+  }
+  const temple = FIRE_TEMPLES.find(({ id }) => id === rule.id);
+  if (!temple) {
+    throw new RangeError(`rule.id (${rule.id}) must name a festival, a Roj celebration or a fire temple`);
+  }
+  const values = { temple: temple.name, city: temple.city };
+  return buildFestivalText(field => t(`festivals.templeSalgreh.${field}`, values));
 }
 
 /** Returns "Roj Adar, Mah Adar" or the like. A reckoning other than `userReckoning` is named. */

@@ -1,7 +1,5 @@
 import { listPassages } from './passages';
-import { getPrayer } from './prayerCatalog';
-
-const GAH_INSTRUCTION = 'Recite the dedication of the present Geh';
+import { getPrayer, getPrayerText } from './prayerCatalog';
 
 function parseBody(body, gahId) {
   return listPassages({ texts: [{ body }] }, gahId);
@@ -15,16 +13,14 @@ test('splits a body into verses at empty lines', () => {
 });
 
 test('parses a paragraph in square brackets as an instruction', () => {
-  expect(parseBody('[Recite three times]')).toEqual([
-    { kind: 'instruction', instruction: 'Recite three times' },
-  ]);
+  expect(parseBody('[threeTimes]')).toEqual([{ kind: 'instruction', id: 'threeTimes' }]);
 });
 
 test('attaches the full text to a counted prayer', () => {
-  expect(parseBody('Ashem Vohu (3)')).toEqual([
+  expect(parseBody('ashem-vohu (3)')).toEqual([
     {
       kind: 'counted',
-      title: 'Ashem Vohu',
+      text: getPrayerText('ashem-vohu'),
       repetitionCount: 3,
       lines: ['Ashem vohu vahishtem asti,', 'ushta asti, ushta ahmai,', 'hyat ashai vahishtai ashem.'],
     },
@@ -32,25 +28,23 @@ test('attaches the full text to a counted prayer', () => {
 });
 
 test('replaces a reference with the whole referenced text', () => {
-  const [reference] = parseBody('[Recite Hazangrem]');
+  const [reference] = parseBody('[include hazangrem]');
 
   expect(reference.passages).toEqual(listPassages(getPrayer('hazangrem')));
 });
 
 test('omits the Ashem Vohu of a referenced text when the instruction says so', () => {
-  const [reference] = parseBody('[Recite Kem Na Mazda, without its Ashem Vohu]');
+  const [reference] = parseBody('[include kem-na-mazda without ashem-vohu]');
 
   expect(reference.passages.at(-1).lines).toEqual(['Nemascha ya Armaitish izhacha.']);
 });
 
 test('replaces the Gah instruction with the dedication of gahId', () => {
-  const [reference] = parseBody(`[${GAH_INSTRUCTION}]`, 'uzirin');
+  const [reference] = parseBody('[gahDedication]', 'uzirin');
 
   expect(reference.text.id).toBe('gah-uzirin');
 });
 
 test('keeps the Gah instruction when gahId is undefined', () => {
-  expect(parseBody(`[${GAH_INSTRUCTION}]`, undefined)).toEqual([
-    { kind: 'instruction', instruction: GAH_INSTRUCTION },
-  ]);
+  expect(parseBody('[gahDedication]', undefined)).toEqual([{ kind: 'instruction', id: 'gahDedication' }]);
 });

@@ -1,9 +1,12 @@
-import { getPrayer, findRojInvocation, getGahDedication, listPrayers } from './prayerCatalog';
+import { ENGLISH } from '../../../tests/support/translators';
+import { describePrayer, findRojInvocation, getGahDedication, getPrayer, listPrayers } from './prayerCatalog';
 
 test('lists the traditional counts of Yatha Ahu Vairyo', () => {
   const repeatedPrayers = listPrayers().filter(prayer => prayer.repetitionCount);
 
-  expect(repeatedPrayers.map(prayer => [prayer.repetitionCount, prayer.title])).toEqual([
+  expect(
+    repeatedPrayers.map(prayer => [prayer.repetitionCount, describePrayer(prayer, ENGLISH).title]),
+  ).toEqual([
     [1, 'Yatha Ahu Vairyo before business or a request'],
     [2, 'Yatha Ahu Vairyo for a blessing'],
     [4, 'Yatha Ahu Vairyo at a Gahambar'],

@@ -1,29 +1,46 @@
-import { GAH_NAMES } from '../../data/names';
-import { YATHA_AHU_VAIRYO_COUNTS, type PrayerCount } from '../../data/prayerCounts';
-import PRAYER_TEXTS from '../../data/prayers.json';
+import { GAH_NAMES, type DayName } from '../../data/names';
+import { YATHA_AHU_VAIRYO_COUNTS } from '../../data/prayerCounts';
+import PRAYER_RECORDS from '../../data/prayers.json';
+import { ENGLISH_CATALOG } from '../../i18n/locales/en';
 import type { Translator } from '../../i18n/translator';
 import type { NamedDay } from '../../types/calendar';
 import { GAH_IDS, type GahId } from '../../types/times';
-import { formatNamedDay, getDayNameRecord, getGahName } from '../calendar/parsiNames';
+import { getDayNameRecord } from '../calendar/parsiNames';
+import { parseKey } from '../collections';
 
-/** An entry of prayers.json. */
+type PrayerMessages = typeof ENGLISH_CATALOG.prayers;
+
+export type Occasion = keyof PrayerMessages['occasions'];
+
+/** An entry of data/prayers.json. Its `id` also names its messages in the catalog. */
 export type PrayerText = {
-  id: string;
-  title: string;
-  subtitle: string;
-  occasion: string;
+  id: keyof PrayerMessages['byId'];
+  occasion: Occasion;
   rojIndexes: number[];
   searchAliases: string[];
-  recitationNote: string;
-  /** Paragraphs, separated by an empty line: lines to recite, an `[Instruction]` or `Ashem Vohu (3)`. */
+  /**
+   * Paragraphs, separated by an empty line: lines to recite, the name of an instruction such as `[afterMeal]`,
+   * another text such as `[include hazangrem]`, or a counted text such as `ashem-vohu (3)`.
+   */
   body: string;
-  meaning: string;
 };
 
-/** What the reader opens: one text, a sequence of texts, or one text that is repeated. */
-export type Prayer = Omit<PrayerText, 'body'> & { texts: PrayerText[]; repetitionCount?: number };
+type Repetition = (typeof YATHA_AHU_VAIRYO_COUNTS)[number];
 
-function getPrayerText(textId: string): PrayerText {
+/** What the reader opens: one text, a sequence of texts, or one text that is repeated. */
+export type Prayer = Omit<PrayerText, 'id' | 'body'> & { texts: PrayerText[] } & (
+    { id: PrayerText['id']; repetitionCount?: undefined } | (Repetition & { id: string })
+  );
+
+type PrayerDescription = { title: string; subtitle: string; recitationNote: string; meaning: string };
+
+const PRAYER_TEXTS: PrayerText[] = PRAYER_RECORDS.map(record => ({
+  ...record,
+  id: parseKey(ENGLISH_CATALOG.prayers.byId, record.id),
+  occasion: parseKey(ENGLISH_CATALOG.prayers.occasions, record.occasion),
+}));
+
+export function getPrayerText(textId: string): PrayerText {
   const text = PRAYER_TEXTS.find(({ id }) => id === textId);
   if (!text) {
     throw new RangeError(`textId (${textId}) must be an id in prayers.json`);
@@ -51,17 +68,16 @@ function findDedicatedGahId(prayer: Pick<Prayer, 'id'>): GahId | undefined {
   return GAH_IDS.find(gahId => getGahDedicationId(gahId) === prayer.id);
 }
 
-/** Lists the other spellings of the Roj or Gah name in the title of `text`. */
-function listNameAliases(text: PrayerText): string[] {
-  const roj = findInvokedRoj(text);
-  const gahId = findDedicatedGahId(text);
-  const name = roj ? getDayNameRecord(roj) : gahId && GAH_NAMES[gahId];
-  return name ? [name.gujarati, ...name.searchAliases] : [];
+/** Returns the name of the Roj or Gah in the title of `prayer`. */
+function findTitleName(prayer: Prayer | PrayerText): DayName | undefined {
+  const roj = findInvokedRoj(prayer);
+  const gahId = findDedicatedGahId(prayer);
+  return roj ? getDayNameRecord(roj) : gahId && GAH_NAMES[gahId];
 }
 
-/** Returns "once" or "3 times". */
-function formatRepetitions(repetitionCount: number): string {
-  return repetitionCount === 1 ? 'once' : `${repetitionCount} times`;
+function listNameAliases(text: PrayerText): string[] {
+  const name = findTitleName(text);
+  return name ? [name.gujarati, ...name.searchAliases] : [];
 }
 
 function buildSinglePrayer(text: PrayerText): Prayer {
@@ -71,30 +87,16 @@ function buildSinglePrayer(text: PrayerText): Prayer {
 function buildKustiSequence(): Prayer {
   return {
     id: 'kusti',
-    title: 'Kusti prayers',
-    subtitle: 'All three, in order',
-    occasion: 'Tying the kusti',
+    occasion: 'kusti',
     rojIndexes: [],
     searchAliases: ['Kushti', 'Kasti', 'Padyab', 'Sudreh'],
-    recitationNote: 'Wash your hands and face. Stand facing the sun or, after dark, a light.',
     texts: ['kem-na-mazda', 'nirang-kusti', 'jasa-me-avanghe-mazda'].map(getPrayerText),
-    meaning:
-      'Retying the kusti renews the promise of the Navjote. The worshipper asks for protection, rejects evil, repents of wrongdoing and declares the faith.',
   };
 }
 
-function buildRepeatedPrayer({ repetitionCount, purpose, occasion }: PrayerCount): Prayer {
-  const prayer = buildSinglePrayer(getPrayerText('yatha-ahu-vairyo'));
-  const instruction = `Recite ${formatRepetitions(repetitionCount)}`;
-  return {
-    ...prayer,
-    id: `${prayer.id}-${repetitionCount}`,
-    title: `${prayer.title} ${purpose}`,
-    subtitle: instruction,
-    occasion,
-    recitationNote: `${instruction}.`,
-    repetitionCount,
-  };
+function buildRepeatedPrayer(repetition: Repetition): Prayer {
+  const text = getPrayerText('yatha-ahu-vairyo');
+  return { ...text, ...repetition, id: `${text.id}-${repetition.repetitionCount}`, texts: [text] };
 }
 
 const PRAYERS: readonly Prayer[] = [
@@ -128,16 +130,20 @@ export function getGahDedication(gahId: GahId): PrayerText {
   return getPrayerText(getGahDedicationId(gahId));
 }
 
-export function findTextByTitle(title: string | undefined): PrayerText | undefined {
-  return PRAYER_TEXTS.find(text => text.title === title);
-}
-
-/** Returns the title of `prayer`, with a Roj or Gah name in `script`. */
-export function formatPrayerTitle(prayer: Prayer | PrayerText, t: Translator): string {
-  const roj = findInvokedRoj(prayer);
-  if (roj) {
-    return `${formatNamedDay(roj, t)} invocation`;
+export function describePrayer(prayer: Prayer | PrayerText, t: Translator): PrayerDescription {
+  if ('purpose' in prayer) {
+    return {
+      title: t(`prayers.repeated.titles.${prayer.purpose}`),
+      subtitle: t('prayers.repeated.subtitle', { count: prayer.repetitionCount }),
+      recitationNote: t('prayers.repeated.recitationNote', { count: prayer.repetitionCount }),
+      meaning: t('prayers.byId.yatha-ahu-vairyo.meaning'),
+    };
   }
-  const gahId = findDedicatedGahId(prayer);
-  return gahId ? `${getGahName(gahId, t)} Geh dedication` : prayer.title;
+  const name = findTitleName(prayer);
+  return {
+    title: t(`prayers.byId.${prayer.id}.title`, name && { name: name[t.nameScript] }),
+    subtitle: t(`prayers.byId.${prayer.id}.subtitle`),
+    recitationNote: t(`prayers.byId.${prayer.id}.recitationNote`),
+    meaning: t(`prayers.byId.${prayer.id}.meaning`),
+  };
 }

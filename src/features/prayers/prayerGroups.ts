@@ -1,26 +1,25 @@
 import { OMITTED_PRAYERS } from '../../data/omittedPrayers';
+import type { Translator } from '../../i18n/translator';
 import type { NamedDay } from '../../types/calendar';
-import { getDayMeaning } from '../festivals/dayMeaning';
-import { findRojInvocation, getPrayer, listPrayers, type Prayer } from './prayerCatalog';
+import { listLongPrayerTitles } from '../festivals/dayMeaning';
+import { findRojInvocation, getPrayer, listPrayers, type Occasion, type Prayer } from './prayerCatalog';
 
 /** In display order. */
-const OCCASIONS = [
-  'Tying the kusti',
-  'Every day',
-  'Work and travel',
-  'Worship',
-  'Blessings and marriage',
-  'Remembering the departed',
-  'In nature',
-  'Closing prayers',
-  'Geh dedications',
-  'Roj invocations',
-] as const;
+const OCCASIONS: Occasion[] = [
+  'kusti',
+  'daily',
+  'workAndTravel',
+  'worship',
+  'blessings',
+  'remembrance',
+  'nature',
+  'closing',
+  'gahDedications',
+  'rojInvocations',
+];
 
 /** The sixth Gatha day of a Fasli leap year is outside Muktad. */
 const LAST_MUKTAD_GATHA_INDEX = 5;
-
-export type Occasion = (typeof OCCASIONS)[number];
 
 export type PrayerGroup = { occasion: Occasion; prayers: Prayer[] };
 
@@ -44,9 +43,9 @@ export function listDayPrayers(day: NamedDay): Prayer[] {
 }
 
 /** Lists the prayers of `day` whose text the app lacks: its long prayers, and then its omitted short ones. */
-export function listKhordehAvestaTitles(day: NamedDay): string[] {
+export function listKhordehAvestaTitles(day: NamedDay, t: Translator): string[] {
   const omittedPrayers = OMITTED_PRAYERS.filter(
-    ({ rojIndexes }) => day.kind === 'roj' && rojIndexes.includes(day.rojIndex),
+    ({ rojIndexes }) => day.kind === 'roj' && rojIndexes.some(rojIndex => rojIndex === day.rojIndex),
   );
-  return [...getDayMeaning(day).customaryPrayers, ...omittedPrayers.map(({ title }) => title)];
+  return [...listLongPrayerTitles(day, t), ...omittedPrayers.map(({ id }) => t(`prayers.omitted.${id}`))];
 }

@@ -2,13 +2,17 @@ import { FESTIVALS, MUKTAD_BY_DAY_COUNT } from '../../data/festivals';
 import { FIRE_TEMPLES, FORMER_CITY_NAMES, type FireTemple } from '../../data/fireTemples';
 import { GAH_NAMES, GATHA_NAMES, MAH_NAMES, ROJ_NAMES, type DayName } from '../../data/names';
 import { OMITTED_PRAYERS, type OmittedPrayer } from '../../data/omittedPrayers';
+import { ENGLISH_TRANSLATOR } from '../../i18n/englishTranslator';
+import type { Translator } from '../../i18n/translator';
 import type { NamedDay } from '../../types/calendar';
 import type { FestivalRule } from '../../types/festival';
 import { GAH_IDS, type GahId } from '../../types/times';
 import { getDayNameRecord } from '../calendar/parsiNames';
-import { getDayMeaning } from '../festivals/dayMeaning';
+import { getItemAt } from '../collections';
+import { getDayMeaning, listLongPrayerTitles } from '../festivals/dayMeaning';
 import { findCelebratedRojIndex } from '../festivals/festivalRules';
-import { listPrayers, type Prayer } from '../prayers/prayerCatalog';
+import { describeFestival } from '../festivals/festivalText';
+import { describePrayer, listPrayers, type Prayer } from '../prayers/prayerCatalog';
 
 /** Something that ships with the app and that Search can open. */
 export type AlmanacResult =
@@ -18,10 +22,15 @@ export type AlmanacResult =
   | { kind: 'gah'; gahId: GahId }
   | { kind: 'choghadiya' }
   | { kind: 'prayer'; prayer: Prayer }
-  | { kind: 'omittedPrayer'; title: string }
+  | { kind: 'omittedPrayer'; prayerId: OmittedPrayer['id'] }
   | { kind: 'temple'; temple: FireTemple };
 
-export type AlmanacEntry = { result: AlmanacResult; name: string; aliases: string[]; keywords: string[] };
+export type AlmanacEntry = {
+  result: AlmanacResult;
+  names: string[];
+  aliases: readonly string[];
+  keywords: string[];
+};
 
 /** The words that people type beside a name, as in "Bahman mahino". */
 const KEYWORDS = {
@@ -34,31 +43,44 @@ const KEYWORDS = {
   prayer: ['prayers'],
 };
 
-const CHOGHADIYA_ENTRY: AlmanacEntry = {
-  result: { kind: 'choghadiya' },
-  name: 'Choghadiya',
-  aliases: ['Chogadia', 'ચોઘડિયા'],
-  keywords: ['auspicious times', 'sunrise', 'sunset'],
-};
+function buildChoghadiyaEntry(t: Translator): AlmanacEntry {
+  return {
+    result: { kind: 'choghadiya' },
+    names: [t('times.choghadiya')],
+    aliases: ['Chogadia', 'ચોઘડિયા'],
+    keywords: ['auspicious times', 'sunrise', 'sunset'],
+  };
+}
 
 function listOtherSpellings({ gujarati, searchAliases }: DayName): string[] {
   return [gujarati, ...searchAliases];
 }
 
-function buildNameEntry(result: AlmanacResult, name: DayName, keywords: string[]): AlmanacEntry {
-  return { result, name: name.english, aliases: listOtherSpellings(name), keywords };
+function buildNameEntry(
+  result: AlmanacResult,
+  name: DayName,
+  keywords: string[],
+  t: Translator,
+): AlmanacEntry {
+  return { result, names: [name[t.nameScript]], aliases: listOtherSpellings(name), keywords };
 }
 
 /** "Geh" is an alias, so that the times rank above the prayers that have the same alias. */
-function buildGahEntry(gahId: GahId): AlmanacEntry {
-  const entry = buildNameEntry({ kind: 'gah', gahId }, GAH_NAMES[gahId], KEYWORDS.gah);
+function buildGahEntry(gahId: GahId, t: Translator): AlmanacEntry {
+  const entry = buildNameEntry({ kind: 'gah', gahId }, GAH_NAMES[gahId], KEYWORDS.gah, t);
   return { ...entry, aliases: [...entry.aliases, 'Geh', 'Gah', 'ગેહ'] };
 }
 
-function buildDayEntry(day: NamedDay): AlmanacEntry {
-  const { avestanName, yazad, meaning, customaryPrayers } = getDayMeaning(day);
-  const keywords = [...KEYWORDS[day.kind], avestanName ?? '', yazad ?? '', meaning, ...customaryPrayers];
-  return buildNameEntry({ kind: 'day', day }, getDayNameRecord(day), keywords);
+function buildDayEntry(day: NamedDay, t: Translator): AlmanacEntry {
+  const { avestanName, yazad, meaning } = getDayMeaning(day, t);
+  const keywords = [
+    ...KEYWORDS[day.kind],
+    avestanName ?? '',
+    yazad ?? '',
+    meaning,
+    ...listLongPrayerTitles(day, t),
+  ];
+  return buildNameEntry({ kind: 'day', day }, getDayNameRecord(day), keywords, t);
 }
 
 /** A Parab or a Roj celebration is also found by every spelling of its Roj, as in "Ava roj Ava mahino". */
@@ -72,28 +94,29 @@ function listFestivalKeywords(rule: FestivalRule): string[] {
   return [...rojSpellings, ...KEYWORDS.roj, ...parabKeywords];
 }
 
-function buildFestivalEntry(rule: FestivalRule): AlmanacEntry {
+function buildFestivalEntry(rule: FestivalRule, t: Translator): AlmanacEntry {
   return {
     result: { kind: 'festival', festivalId: rule.id },
-    name: rule.name,
+    names: [describeFestival(rule, t).name],
     aliases: rule.searchAliases,
     keywords: listFestivalKeywords(rule),
   };
 }
 
-function buildPrayerEntry(prayer: Prayer): AlmanacEntry {
+function buildPrayerEntry(prayer: Prayer, t: Translator): AlmanacEntry {
+  const { title, subtitle } = describePrayer(prayer, t);
   return {
     result: { kind: 'prayer', prayer },
-    name: prayer.title,
+    names: [title],
     aliases: prayer.searchAliases,
-    keywords: [...KEYWORDS.prayer, prayer.occasion, prayer.subtitle],
+    keywords: [...KEYWORDS.prayer, t(`prayers.occasions.${prayer.occasion}`), subtitle],
   };
 }
 
-function buildOmittedPrayerEntry({ title, searchAliases }: OmittedPrayer): AlmanacEntry {
+function buildOmittedPrayerEntry({ id, searchAliases }: OmittedPrayer, t: Translator): AlmanacEntry {
   return {
-    result: { kind: 'omittedPrayer', title },
-    name: title,
+    result: { kind: 'omittedPrayer', prayerId: id },
+    names: [t(`prayers.omitted.${id}`)],
     aliases: searchAliases,
     keywords: KEYWORDS.prayer,
   };
@@ -102,26 +125,39 @@ function buildOmittedPrayerEntry({ title, searchAliases }: OmittedPrayer): Alman
 function buildTempleEntry(temple: FireTemple): AlmanacEntry {
   return {
     result: { kind: 'temple', temple },
-    name: temple.name,
+    names: [temple.name],
     aliases: temple.name.includes('Atash Behram') ? ['Atashbehram'] : [],
     keywords: [...KEYWORDS.temple, temple.city, FORMER_CITY_NAMES[temple.city] ?? ''],
   };
 }
 
 /** The order of the entries breaks ties between exact matches. */
-export function listAlmanacEntries(): AlmanacEntry[] {
+function listEntriesInLanguage(t: Translator): AlmanacEntry[] {
   return [
-    ...GAH_IDS.map(buildGahEntry),
-    ...ROJ_NAMES.map((_, index) => buildDayEntry({ kind: 'roj', rojIndex: index + 1 })),
-    ...GATHA_NAMES.map((_, index) => buildDayEntry({ kind: 'gatha', gathaIndex: index + 1 })),
+    ...GAH_IDS.map(gahId => buildGahEntry(gahId, t)),
+    ...ROJ_NAMES.map((_, index) => buildDayEntry({ kind: 'roj', rojIndex: index + 1 }, t)),
+    ...GATHA_NAMES.map((_, index) => buildDayEntry({ kind: 'gatha', gathaIndex: index + 1 }, t)),
     ...MAH_NAMES.map((name, index) =>
-      buildNameEntry({ kind: 'mah', mahIndex: index + 1 }, name, KEYWORDS.mah),
+      buildNameEntry({ kind: 'mah', mahIndex: index + 1 }, name, KEYWORDS.mah, t),
     ),
     // Both forms of Muktad have the same id, name and aliases.
-    ...[...FESTIVALS, MUKTAD_BY_DAY_COUNT[10]].map(buildFestivalEntry),
-    CHOGHADIYA_ENTRY,
-    ...listPrayers().map(buildPrayerEntry),
-    ...OMITTED_PRAYERS.map(buildOmittedPrayerEntry),
+    ...[...FESTIVALS, MUKTAD_BY_DAY_COUNT[10]].map(rule => buildFestivalEntry(rule, t)),
+    buildChoghadiyaEntry(t),
+    ...listPrayers().map(prayer => buildPrayerEntry(prayer, t)),
+    ...OMITTED_PRAYERS.map(prayer => buildOmittedPrayerEntry(prayer, t)),
     ...FIRE_TEMPLES.map(buildTempleEntry),
   ];
+}
+
+/** Each entry has its English names and keywords too, because many people type in English in any language. */
+export function listAlmanacEntries(t: Translator): AlmanacEntry[] {
+  const englishEntries = listEntriesInLanguage(ENGLISH_TRANSLATOR);
+  return listEntriesInLanguage(t).map((entry, index) => {
+    const { names, keywords } = getItemAt(englishEntries, index);
+    return {
+      ...entry,
+      names: [...new Set([...entry.names, ...names])],
+      keywords: [...new Set([...entry.keywords, ...keywords])],
+    };
+  });
 }

@@ -1,3 +1,5 @@
+import { memoizeByTranslator } from '../../i18n/memoizeByTranslator';
+import type { Translator } from '../../i18n/translator';
 import { getItemAt } from '../collections';
 import { listAlmanacEntries, type AlmanacEntry, type AlmanacResult } from './almanacEntries';
 import { splitTerms } from './searchTerms';
@@ -6,27 +8,27 @@ import { createTextIndex, searchTextIndex, type SearchDocument, type TypoToleran
 type AlmanacIndex = { search(query: string, tolerance: TypoTolerance): AlmanacResult[] };
 
 /** A joined name has no spaces: "khordadsal" for "Khordad Sal". */
-type IndexedEntry = AlmanacEntry & { joinedName: string; joinedAliases: string[]; terms: Set<string> };
+type IndexedEntry = AlmanacEntry & { joinedNames: string[]; joinedAliases: string[]; terms: Set<string> };
 
 function buildIndexedEntry(entry: AlmanacEntry): IndexedEntry {
-  const { name, aliases, keywords } = entry;
+  const { names, aliases, keywords } = entry;
   return {
     ...entry,
-    joinedName: splitTerms(name).join(''),
+    joinedNames: names.map(name => splitTerms(name).join('')),
     joinedAliases: aliases.map(alias => splitTerms(alias).join('')),
-    terms: new Set(splitTerms([name, ...aliases, ...keywords].join(' '))),
+    terms: new Set(splitTerms([...names, ...aliases, ...keywords].join(' '))),
   };
 }
 
 function buildDocument(
-  { name, aliases, keywords, joinedName }: IndexedEntry,
+  { names, aliases, keywords, joinedNames }: IndexedEntry,
   entryIndex: number,
 ): SearchDocument {
   return {
     id: String(entryIndex),
-    name,
+    name: names.join(' '),
     aliases: aliases.join(' '),
-    keywords: [...keywords, joinedName].join(' '),
+    keywords: [...keywords, ...joinedNames].join(' '),
   };
 }
 
@@ -39,18 +41,18 @@ function listExactMatches(entries: IndexedEntry[], query: string): IndexedEntry[
   const joinedQuery = queryTerms.join('');
   const wordMatches = entries.filter(({ terms }) => queryTerms.every(term => terms.has(term)));
   return [
-    ...entries.filter(({ joinedName }) => joinedName === joinedQuery),
+    ...entries.filter(({ joinedNames }) => joinedNames.includes(joinedQuery)),
     ...entries.filter(({ joinedAliases }) => joinedAliases.includes(joinedQuery)),
     // "Adar roj" names Adar, and only matches a word of Dae-pa-Adar.
-    ...wordMatches.filter(({ joinedName, joinedAliases }) =>
-      queryTerms.some(term => term === joinedName || joinedAliases.includes(term)),
+    ...wordMatches.filter(({ joinedNames, joinedAliases }) =>
+      queryTerms.some(term => joinedNames.includes(term) || joinedAliases.includes(term)),
     ),
     ...wordMatches,
   ];
 }
 
-export function buildAlmanacIndex(): AlmanacIndex {
-  const entries = listAlmanacEntries().map(buildIndexedEntry);
+export function buildAlmanacIndex(t: Translator): AlmanacIndex {
+  const entries = listAlmanacEntries(t).map(buildIndexedEntry);
   const textIndex = createTextIndex();
   textIndex.addAll(entries.map(buildDocument));
   return {
@@ -64,10 +66,5 @@ export function buildAlmanacIndex(): AlmanacIndex {
   };
 }
 
-let memoizedIndex: AlmanacIndex | undefined;
-
-/** Returns the index of the bundled content, which is built on the first call. */
-export function getAlmanacIndex(): AlmanacIndex {
-  memoizedIndex ??= buildAlmanacIndex();
-  return memoizedIndex;
-}
+/** Returns the index of the bundled content, which is built on the first call for each translator. */
+export const getAlmanacIndex = memoizeByTranslator(buildAlmanacIndex);

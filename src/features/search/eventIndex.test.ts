@@ -1,5 +1,6 @@
 import MiniSearch from 'minisearch';
 import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
+import { ENGLISH } from '../../../tests/support/translators';
 import { createEventIndex } from './eventIndex';
 
 function updateIndex(index, events) {
@@ -7,7 +8,7 @@ function updateIndex(index, events) {
 }
 
 function buildIndex(events) {
-  const index = createEventIndex();
+  const index = createEventIndex(ENGLISH);
   updateIndex(index, events);
   return index;
 }
@@ -53,7 +54,7 @@ test('indexes only the saved event of 1,000', () => {
 
 test('completes the work of an update that was dropped after one event', () => {
   const events = buildSampleEvents(3).map(event => ({ ...event, title: 'Rustom Mistry' }));
-  const index = createEventIndex();
+  const index = createEventIndex(ENGLISH);
   index.indexEvents(events).next();
 
   updateIndex(index, events);

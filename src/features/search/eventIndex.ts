@@ -1,4 +1,6 @@
-import { ENGLISH_CATALOG } from '../../i18n/locales/en';
+import { ENGLISH_TRANSLATOR } from '../../i18n/englishTranslator';
+import type { MessageKey } from '../../i18n/messageKey';
+import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
 import { mapWithProgress, type Job } from '../transfer/job';
 import { createTextIndex, searchTextIndex, type SearchDocument, type TypoTolerance } from './textIndex';
@@ -16,15 +18,17 @@ export type EventIndex = EventIndexReader & {
 /** An added event has no `previous`, and a deleted event has no `current`. */
 type EventChange = { previous?: EventContent; current?: EventContent };
 
-function buildDocument({ id, title, type, notes }: EventContent): SearchDocument {
-  return { id, name: title, keywords: `${ENGLISH_CATALOG.events.types[type]} ${notes}` };
+/** An event is also found by the name of its type, in the language of `t` and in English. */
+function buildDocument({ id, title, type, notes }: EventContent, t: Translator): SearchDocument {
+  const typeKey: MessageKey = `events.types.${type}`;
+  return { id, name: title, keywords: `${t(typeKey)} ${ENGLISH_TRANSLATOR(typeKey)} ${notes}` };
 }
 
 function hasSameText(first: EventContent, second: EventContent): boolean {
   return first.title === second.title && first.type === second.type && first.notes === second.notes;
 }
 
-export function createEventIndex(): EventIndex {
+export function createEventIndex(t: Translator): EventIndex {
   const textIndex = createTextIndex();
   const indexedEvents = new Map<string, EventContent>();
 
@@ -44,11 +48,11 @@ export function createEventIndex(): EventIndex {
       return;
     }
     if (previous) {
-      textIndex.remove(buildDocument(previous));
+      textIndex.remove(buildDocument(previous, t));
       indexedEvents.delete(previous.id);
     }
     if (current) {
-      textIndex.add(buildDocument(current));
+      textIndex.add(buildDocument(current, t));
       indexedEvents.set(current.id, current);
     }
   }

@@ -1,4 +1,5 @@
 import type { FireTemple } from '../../data/fireTemples';
+import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
 import type { FestivalRule } from '../../types/festival';
 import { findFestivalRule, getRojCelebration, type FestivalSettings } from '../festivals/festivalRules';
@@ -10,10 +11,14 @@ import { searchWithRetry } from './textIndex';
 export type SearchResult = AlmanacResult | { kind: 'event'; event: EventContent };
 
 /** Lists the matching personal events and then the matching bundled content, each best first. */
-export function searchEverything(query: string, eventIndex: EventIndexReader | null): SearchResult[] {
+export function searchEverything(
+  query: string,
+  eventIndex: EventIndexReader | null,
+  t: Translator,
+): SearchResult[] {
   return searchWithRetry(tolerance => [
     ...(eventIndex?.search(query, tolerance) ?? []).map((event): SearchResult => ({ kind: 'event', event })),
-    ...getAlmanacIndex().search(query, tolerance),
+    ...getAlmanacIndex(t).search(query, tolerance),
   ]);
 }
 
@@ -21,9 +26,10 @@ export function searchEverything(query: string, eventIndex: EventIndexReader | n
 function searchAlmanacItems<Item>(
   query: string,
   selectItem: (result: AlmanacResult) => Item | undefined,
+  t: Translator,
 ): Item[] {
   const items = searchWithRetry(tolerance =>
-    getAlmanacIndex()
+    getAlmanacIndex(t)
       .search(query, tolerance)
       .map(selectItem)
       .filter(item => item !== undefined),
@@ -32,21 +38,25 @@ function searchAlmanacItems<Item>(
 }
 
 /** Searches festivals, Roj celebrations and temple Salgrehs. */
-export function searchFestivals(query: string, settings: FestivalSettings): FestivalRule[] {
-  return searchAlmanacItems(query, result => {
-    switch (result.kind) {
-      case 'festival':
-        return findFestivalRule(result.festivalId, settings);
-      case 'temple':
-        return findFestivalRule(result.temple.id, settings);
-      case 'day':
-        return result.day.kind === 'roj' ? getRojCelebration(result.day.rojIndex) : undefined;
-      default:
-        return undefined;
-    }
-  });
+export function searchFestivals(query: string, settings: FestivalSettings, t: Translator): FestivalRule[] {
+  return searchAlmanacItems(
+    query,
+    result => {
+      switch (result.kind) {
+        case 'festival':
+          return findFestivalRule(result.festivalId, settings);
+        case 'temple':
+          return findFestivalRule(result.temple.id, settings);
+        case 'day':
+          return result.day.kind === 'roj' ? getRojCelebration(result.day.rojIndex) : undefined;
+        default:
+          return undefined;
+      }
+    },
+    t,
+  );
 }
 
-export function searchTemples(query: string): FireTemple[] {
-  return searchAlmanacItems(query, result => (result.kind === 'temple' ? result.temple : undefined));
+export function searchTemples(query: string, t: Translator): FireTemple[] {
+  return searchAlmanacItems(query, result => (result.kind === 'temple' ? result.temple : undefined), t);
 }

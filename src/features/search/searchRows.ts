@@ -1,40 +1,43 @@
+import type { MessageName } from '../../i18n/messageKey';
 import { groupItems } from '../collections';
 import type { SearchResult } from './search';
 
+export type SearchGroupId = MessageName<'search.groups'>;
+
 export type SearchRow = { key: string } & (
-  | { kind: 'groupHeader'; groupTitle: string }
+  | { kind: 'groupHeader'; groupId: SearchGroupId }
   | { kind: 'result'; result: SearchResult }
-  | { kind: 'expandButton'; groupTitle: string; resultCount: number }
+  | { kind: 'expandButton'; groupId: SearchGroupId; resultCount: number }
 );
 
-const GROUP_TITLES: Record<SearchResult['kind'], string> = {
-  event: 'Your events',
-  festival: 'Festivals',
-  day: 'Roj, Mah and Gatha days',
-  mah: 'Roj, Mah and Gatha days',
-  gah: 'Times',
-  choghadiya: 'Times',
-  prayer: 'Prayers',
-  omittedPrayer: 'Prayers',
-  temple: 'Fire temples',
+const GROUP_IDS: Record<SearchResult['kind'], SearchGroupId> = {
+  event: 'events',
+  festival: 'festivals',
+  day: 'days',
+  mah: 'days',
+  gah: 'times',
+  choghadiya: 'times',
+  prayer: 'prayers',
+  omittedPrayer: 'prayers',
+  temple: 'temples',
 };
 
 const COLLAPSED_RESULT_COUNT = 6;
 
 /** Groups `results` for a virtualized list, in the order of each group's first result. */
-export function buildSearchRows(results: SearchResult[], expandedTitles: string[]): SearchRow[] {
-  const groups = groupItems(results, ({ kind }) => GROUP_TITLES[kind]);
-  return [...groups].flatMap(([groupTitle, groupResults]) => {
+export function buildSearchRows(results: SearchResult[], expandedGroupIds: SearchGroupId[]): SearchRow[] {
+  const groups = groupItems(results, ({ kind }) => GROUP_IDS[kind]);
+  return [...groups].flatMap(([groupId, groupResults]) => {
     const resultCount = groupResults.length;
-    const visibleCount = expandedTitles.includes(groupTitle) ? resultCount : COLLAPSED_RESULT_COUNT;
+    const visibleCount = expandedGroupIds.includes(groupId) ? resultCount : COLLAPSED_RESULT_COUNT;
     const rows: SearchRow[] = [
-      { key: groupTitle, kind: 'groupHeader', groupTitle },
+      { key: groupId, kind: 'groupHeader', groupId },
       ...groupResults
         .slice(0, visibleCount)
-        .map((result, index): SearchRow => ({ key: `${groupTitle}:${index}`, kind: 'result', result })),
+        .map((result, index): SearchRow => ({ key: `${groupId}:${index}`, kind: 'result', result })),
     ];
     if (visibleCount < resultCount) {
-      rows.push({ key: `${groupTitle}:expand`, kind: 'expandButton', groupTitle, resultCount });
+      rows.push({ key: `${groupId}:expand`, kind: 'expandButton', groupId, resultCount });
     }
     return rows;
   });

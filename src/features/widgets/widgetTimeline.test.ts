@@ -11,7 +11,7 @@ import { DAY_MS } from '../calendar/durations';
 import { addDays, buildDateRange } from '../calendar/isoDate';
 import { formatMahAndYear, getDayName, getGahName } from '../calendar/parsiNames';
 import { getLocalDate } from '../calendar/timeZone';
-import { formatFestivalName } from '../festivals/festivalText';
+import { describeFestival } from '../festivals/festivalText';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import { findDaySchedule } from '../times/daySchedule';
 import { findCurrentInterval } from '../times/interval';
@@ -156,7 +156,7 @@ describe('at any instant of the 60 days', () => {
     );
     const [{ festivals }] = listDayOccurrences(buildDateRange(schedule.date, 1), [], options);
     const festivalNames = entry.festivalText?.replace(/ · Day \d+ of \d+$/, '').split(' · ') ?? [];
-    expect(festivalNames.sort()).toEqual(festivals.map(({ rule }) => formatFestivalName(rule, t)).sort());
+    expect(festivalNames.sort()).toEqual(festivals.map(({ rule }) => describeFestival(rule, t).name).sort());
   }
 
   test('the Today entry equals what Today shows', () => {

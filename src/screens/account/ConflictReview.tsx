@@ -34,7 +34,9 @@ function VersionCard({ event, otherVersion, children }: VersionCardProps) {
       {listVersionFields(event, otherVersion, { hourFormat, t }).map(({ id, text, isDifferent }) => (
         <View key={id}>
           <AppText variant="secondary" color={isDifferent ? 'accent' : 'textSecondary'}>
-            {isDifferent ? t('account.conflict.differingField', { label: t(`events.fields.${id}`) }) : t(`events.fields.${id}`)}
+            {isDifferent
+              ? t('account.conflict.differingField', { label: t(`events.fields.${id}`) })
+              : t(`events.fields.${id}`)}
           </AppText>
           <AppText variant={isDifferent ? 'bodyStrong' : 'body'}>{text}</AppText>
         </View>

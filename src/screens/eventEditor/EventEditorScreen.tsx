@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Notice } from '../../components/molecules/Notice';
 import { EventLimitError, MAX_EVENT_COUNT } from '../../features/events/eventLimits';
-import { formatCount } from '../../features/text';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
+import type { Translator } from '../../i18n/translator';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventContent } from '../../types/event';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
@@ -17,13 +18,14 @@ import { useEventForm } from './useEventForm';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useStoredEvent } from './useStoredEvent';
 
-function formatSaveError(error: unknown): string {
+function formatSaveError(error: unknown, t: Translator): string {
   return error instanceof EventLimitError
-    ? `Divo holds up to ${formatCount(MAX_EVENT_COUNT, 'event')}. Delete one to make room for this.`
+    ? t('editor.eventLimit', { count: MAX_EVENT_COUNT })
     : 'This event could not be saved. Check that your phone has free space, then try again.';
 }
 
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>) {
+  const t = useTranslator();
   const { eventId, initialValues } = route.params ?? {};
   const { eventStore, reminders, services } = useRuntime();
   const showToast = useToast();
@@ -37,7 +39,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
     try {
       await writeEvent(event);
     } catch (error) {
-      setWriteError(formatSaveError(error));
+      setWriteError(formatSaveError(error, t));
       return;
     }
     services.haptics.playSuccess();

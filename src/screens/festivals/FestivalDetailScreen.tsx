@@ -10,7 +10,7 @@ import {
   findFestivalRule,
   isTempleSalgreh,
 } from '../../features/festivals/festivalRules';
-import { formatDateRule, formatFestivalName } from '../../features/festivals/festivalText';
+import { describeFestival, formatDateRule } from '../../features/festivals/festivalText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -50,6 +50,7 @@ function ReminderControl({ rule }: { rule: FestivalRule }) {
 function FestivalDetail({ rule }: { rule: FestivalRule }) {
   const t = useTranslator();
   const upcomingOptions = useUpcomingOptions();
+  const { name, summary, description } = describeFestival(rule, t);
   const nextRanges = listNextFestivalRanges(rule, NEXT_DATE_COUNT, upcomingOptions);
   const rojIndex = findCelebratedRojIndex(rule);
   return (
@@ -57,11 +58,11 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
       <ScrollContent>
         <DetailHero
           caption={formatDateRule(rule, upcomingOptions.reckoning, t)}
-          name={formatFestivalName(rule, t)}
-          summary={rule.summary}
+          name={name}
+          summary={summary}
           nextRange={getItemAt(nextRanges, 0)}
         />
-        <AppText>{rule.description}</AppText>
+        <AppText>{description}</AppText>
         <ReminderControl rule={rule} />
         {rojIndex !== undefined && (
           <NamedDayRow day={{ kind: 'roj', rojIndex }} subtitle="Its meaning and prayers" />

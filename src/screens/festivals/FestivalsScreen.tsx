@@ -35,6 +35,7 @@ function renderRow({ item }: { item: FestivalListRow }) {
 }
 
 export function FestivalsScreen() {
+  const t = useTranslator();
   const settings = useFestivalSettings();
   const upcomingOptions = useUpcomingOptions();
   const [query, setQuery] = useState('');
@@ -42,7 +43,7 @@ export function FestivalsScreen() {
 
   function listRows(): readonly FestivalListRow[] {
     if (query !== '') {
-      return searchFestivals(query, settings);
+      return searchFestivals(query, settings, t);
     }
     return collection === 'roj'
       ? ROJ_CELEBRATIONS

@@ -5,18 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/atoms/Card';
 import { Icon } from '../../components/atoms/Icon';
 import type { CountedPassage } from '../../features/prayers/passages';
+import { describePrayer } from '../../features/prayers/prayerCatalog';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { ReaderText } from './ReaderText';
 import { Verse } from './Verse';
 
 /** A prayer that is named with its count, as prayer books print it. A press shows its words. */
-export function CountedPrayer({ title, repetitionCount, lines }: CountedPassage) {
+export function CountedPrayer({ text, repetitionCount, lines }: CountedPassage) {
+  const t = useTranslator();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card style={styles.card}>
       <Card aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.header}>
         <ReaderText variant="heading" color="brand" style={styles.title}>
-          {`${title} (${repetitionCount})`}
+          {`${describePrayer(text, t).title} (${repetitionCount})`}
         </ReaderText>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
       </Card>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/atoms/Card';
 import { listPassages, type Passage } from '../../features/prayers/passages';
-import { formatPrayerTitle, type Prayer, type PrayerText } from '../../features/prayers/prayerCatalog';
+import { describePrayer, type Prayer, type PrayerText } from '../../features/prayers/prayerCatalog';
 import { useCurrentInterval, useCurrentSchedule } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
@@ -22,7 +22,7 @@ function TextHeading({ text }: { text: PrayerText }) {
   const t = useTranslator();
   return (
     <ReaderText role="heading" variant="heading" color="brand" isCentered style={styles.heading}>
-      {formatPrayerTitle(text, t)}
+      {describePrayer(text, t).title}
     </ReaderText>
   );
 }
@@ -32,11 +32,14 @@ function PassageList({ passages }: { passages: Passage[] }) {
 }
 
 function PassageView({ passage }: { passage: Passage }) {
+  const t = useTranslator();
   switch (passage.kind) {
     case 'heading':
       return <TextHeading text={passage.text} />;
+    case 'recitationNote':
+      return <Instruction>{describePrayer(passage.text, t).recitationNote}</Instruction>;
     case 'instruction':
-      return <Instruction>{passage.instruction}</Instruction>;
+      return <Instruction>{t(`prayers.instructions.${passage.id}`)}</Instruction>;
     case 'verse':
       return <Verse lines={passage.lines} />;
     case 'counted':
@@ -53,10 +56,11 @@ function PassageView({ passage }: { passage: Passage }) {
 
 /** The recitation note and the text of `prayer`. */
 export function PrayerBody({ prayer }: { prayer: Prayer }) {
+  const t = useTranslator();
   const gah = useCurrentInterval(useCurrentSchedule().gahs);
   return (
     <>
-      <Instruction>{prayer.recitationNote}</Instruction>
+      <Instruction>{describePrayer(prayer, t).recitationNote}</Instruction>
       <Ornament />
       <PassageList passages={listPassages(prayer, gah?.id)} />
       <Ornament />

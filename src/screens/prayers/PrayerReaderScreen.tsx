@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { formatPrayerTitle, getPrayer } from '../../features/prayers/prayerCatalog';
+import { describePrayer, getPrayer } from '../../features/prayers/prayerCatalog';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -19,6 +19,7 @@ export function PrayerReaderScreen({ route }: ScreenProps<'PrayerReader'>) {
   useFocusEffect(useRuntime().services.display.keepAwake);
   const prayer = getPrayer(route.params.prayerId);
   const { repetitionCount } = prayer;
+  const { title, meaning } = describePrayer(prayer, t);
   return (
     <StackScreen
       title="Prayer"
@@ -28,14 +29,14 @@ export function PrayerReaderScreen({ route }: ScreenProps<'PrayerReader'>) {
       <ScrollContent>
         {/* A repeated text has a smaller title, to leave more room above the counter. */}
         <AppText role="heading" variant={repetitionCount ? 'heading' : 'title'} color="brand" isCentered>
-          {formatPrayerTitle(prayer, t)}
+          {title}
         </AppText>
         <PrayerBody prayer={prayer} />
         <Card style={styles.meaning}>
           <ReaderText role="heading" variant="heading" color="brand">
             Meaning
           </ReaderText>
-          <ReaderText variant="body">{prayer.meaning}</ReaderText>
+          <ReaderText variant="body">{meaning}</ReaderText>
         </Card>
       </ScrollContent>
     </StackScreen>

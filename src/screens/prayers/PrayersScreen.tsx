@@ -13,30 +13,33 @@ import { AppText } from '../../components/atoms/AppText';
 import { Section } from '../../components/molecules/Section';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import { OMITTED_PRAYERS } from '../../data/omittedPrayers';
-import { listPrayerGroups, type Occasion, type PrayerGroup } from '../../features/prayers/prayerGroups';
+import type { Occasion } from '../../features/prayers/prayerCatalog';
+import { listPrayerGroups, type PrayerGroup } from '../../features/prayers/prayerGroups';
+import { useTranslator } from '../../i18n/useTranslator';
 import { TabScreen } from '../shared/TabScreen';
 import { CurrentPrayers } from './CurrentPrayers';
 import { KhordehAvestaCard } from '../shared/KhordehAvestaCard';
 import { PrayerRow } from '../shared/PrayerRow';
 
 const OCCASION_ICONS: Record<Occasion, LucideIcon> = {
-  'Tying the kusti': InfinityLoop,
-  'Every day': BookOpen,
-  'Work and travel': Compass,
-  Worship: Flame,
-  'Blessings and marriage': Heart,
-  'Remembering the departed': Flower,
-  'In nature': Leaf,
-  'Closing prayers': Sparkle,
-  'Geh dedications': SunMoon,
-  'Roj invocations': CalendarDays,
+  kusti: InfinityLoop,
+  daily: BookOpen,
+  workAndTravel: Compass,
+  worship: Flame,
+  blessings: Heart,
+  remembrance: Flower,
+  nature: Leaf,
+  closing: Sparkle,
+  gahDedications: SunMoon,
+  rojInvocations: CalendarDays,
 };
 
 const GROUPS_PER_BATCH = 3;
 
 function OccasionSection({ occasion, prayers }: PrayerGroup) {
+  const t = useTranslator();
   return (
-    <Section title={occasion}>
+    <Section title={t(`prayers.occasions.${occasion}`)}>
       {prayers.map(prayer => (
         <PrayerRow key={prayer.id} prayer={prayer} icon={OCCASION_ICONS[occasion]} />
       ))}
@@ -45,6 +48,7 @@ function OccasionSection({ occasion, prayers }: PrayerGroup) {
 }
 
 export function PrayersScreen() {
+  const t = useTranslator();
   return (
     <TabScreen>
       <ListContent
@@ -66,7 +70,7 @@ export function PrayersScreen() {
             <AppText color="textSecondary">
               Divo leaves out the Yashts, the Niyayeshes and any prayer whose wording it could not confirm.
             </AppText>
-            <KhordehAvestaCard titles={OMITTED_PRAYERS.map(({ title }) => title)} />
+            <KhordehAvestaCard titles={OMITTED_PRAYERS.map(({ id }) => t(`prayers.omitted.${id}`))} />
           </Section>
         }
       />

@@ -34,8 +34,9 @@ function LabelledValue({ label, value }: { label: string; value: string }) {
 }
 
 function PrayersSection({ day }: { day: NamedDay }) {
+  const t = useTranslator();
   const prayers = listDayPrayers(day);
-  const khordehAvestaTitles = listKhordehAvestaTitles(day);
+  const khordehAvestaTitles = listKhordehAvestaTitles(day, t);
   if (prayers.length === 0) {
     return null;
   }
@@ -55,7 +56,7 @@ export function RojDetailScreen({ route }: ScreenProps<'RojDetail'>) {
   const nextRanges = listNextNamedDayDates(day, NEXT_DATE_COUNT, useUpcomingOptions()).map(date =>
     buildDateRange(date, 1),
   );
-  const { yazad, avestanName, meaning, significance } = getDayMeaning(day);
+  const { yazad, avestanName, meaning, significance } = getDayMeaning(day, t);
   return (
     <StackScreen
       title={day.kind === 'roj' ? `Roj ${day.rojIndex} of ${ROJ_COUNT}` : `Gatha day ${day.gathaIndex}`}

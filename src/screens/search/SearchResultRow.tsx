@@ -82,10 +82,15 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
     case 'gah':
       return <TimesResultRow title={formatGahTitle(result.gahId, t)} />;
     case 'choghadiya':
-      return <TimesResultRow title="Choghadiya" />;
+      return <TimesResultRow title={t('times.choghadiya')} />;
     case 'prayer':
       return <PrayerRow icon={BookOpen} prayer={result.prayer} />;
     case 'omittedPrayer':
-      return <ListRow title={result.title} subtitle="Not in Divo. See your Khordeh Avesta." />;
+      return (
+        <ListRow
+          title={t(`prayers.omitted.${result.prayerId}`)}
+          subtitle="Not in Divo. See your Khordeh Avesta."
+        />
+      );
   }
 });

@@ -6,8 +6,8 @@ import { Prompt } from '../../components/molecules/Prompt';
 import { Section } from '../../components/molecules/Section';
 import { getAlmanacIndex } from '../../features/search/almanacIndex';
 import { searchEverything } from '../../features/search/search';
-import { buildSearchRows, type SearchRow } from '../../features/search/searchRows';
-import { formatCount } from '../../features/text';
+import { buildSearchRows, type SearchGroupId, type SearchRow } from '../../features/search/searchRows';
+import { useTranslator } from '../../i18n/useTranslator';
 import { StackScreen } from '../shared/StackScreen';
 import { NoResults } from '../shared/NoResults';
 import { SearchableList } from '../shared/SearchableList';
@@ -30,34 +30,35 @@ function EmptyState({ query }: { query: string }) {
 }
 
 export function SearchScreen() {
+  const t = useTranslator();
   const eventIndex = useEventIndex();
   const [query, setQuery] = useState('');
-  const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
-  const results = query === '' ? [] : searchEverything(query, eventIndex);
+  const [expandedGroupIds, setExpandedGroupIds] = useState<SearchGroupId[]>([]);
+  const results = query === '' ? [] : searchEverything(query, eventIndex, t);
   const isAwaitingEvents = query !== '' && eventIndex === null;
 
   useEffect(() => {
-    const timerId = setTimeout(getAlmanacIndex, INDEX_BUILD_DELAY_MS);
+    const timerId = setTimeout(() => getAlmanacIndex(t), INDEX_BUILD_DELAY_MS);
     return () => clearTimeout(timerId);
-  }, []);
+  }, [t]);
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
-    setExpandedTitles([]);
+    setExpandedGroupIds([]);
   }
 
   function renderRow({ item }: { item: SearchRow }) {
     switch (item.kind) {
       case 'groupHeader':
-        return <Section title={item.groupTitle} />;
+        return <Section title={t(`search.groups.${item.groupId}`)} />;
       case 'result':
         return <SearchResultRow result={item.result} />;
       case 'expandButton':
         return (
           <Button
             variant="text"
-            label={`Show all ${formatCount(item.resultCount, 'result')}`}
-            onPress={() => setExpandedTitles([...expandedTitles, item.groupTitle])}
+            label={t('search.showAll', { count: item.resultCount })}
+            onPress={() => setExpandedGroupIds([...expandedGroupIds, item.groupId])}
           />
         );
     }
@@ -69,7 +70,7 @@ export function SearchScreen() {
         autoFocus
         label="Search Divo"
         onQueryChange={changeQuery}
-        data={buildSearchRows(results, expandedTitles)}
+        data={buildSearchRows(results, expandedGroupIds)}
         renderItem={renderRow}
         ListEmptyComponent={isAwaitingEvents ? null : <EmptyState query={query} />}
         ListFooterComponent={isAwaitingEvents ? <Spinner label="Searching your events" /> : null}

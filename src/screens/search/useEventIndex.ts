@@ -1,29 +1,23 @@
 import { useEffect, useState } from 'react';
-import { createEventIndex, type EventIndex, type EventIndexReader } from '../../features/search/eventIndex';
+import { createEventIndex, type EventIndexReader } from '../../features/search/eventIndex';
 import { useEvents } from '../../hooks/useEvents';
-import { useRuntime } from '../../runtime/RuntimeContext';
-import type { EventStore } from '../../store/eventStore';
+import { memoizeByTranslator } from '../../i18n/memoizeByTranslator';
+import { useTranslator } from '../../i18n/useTranslator';
 import { runJob } from '../../tasks/runJob';
 
-/** Memoized for each store, so that reopening Search indexes only what has changed since. */
-const indexesByStore = new WeakMap<EventStore, EventIndex>();
-
-function getEventIndex(eventStore: EventStore): EventIndex {
-  const index = indexesByStore.get(eventStore) ?? createEventIndex();
-  indexesByStore.set(eventStore, index);
-  return index;
-}
+/** Each runtime has its own translator. Reopening Search indexes only what has changed since. */
+const getEventIndex = memoizeByTranslator(createEventIndex);
 
 /**
  * Indexes the events in time slices that leave the thread free for input. Returns null until that has
  * finished once, and then a new object after each update.
  */
 export function useEventIndex(): EventIndexReader | null {
-  const { eventStore } = useRuntime();
+  const t = useTranslator();
   const events = useEvents();
   const [updatedIndex, setUpdatedIndex] = useState<EventIndexReader | null>(null);
   useEffect(() => {
-    const index = getEventIndex(eventStore);
+    const index = getEventIndex(t);
     const controller = new AbortController();
     const { signal } = controller;
 
@@ -44,6 +38,6 @@ export function useEventIndex(): EventIndexReader | null {
       clearTimeout(timerId);
       controller.abort();
     };
-  }, [eventStore, events]);
+  }, [events, t]);
   return updatedIndex;
 }

@@ -3,7 +3,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { DateBadge } from '../../components/atoms/Badge';
 import { ListRow } from '../../components/molecules/ListRow';
 import { getNextFestivalRange } from '../../features/festivals/festivalOccurrences';
-import { formatCountdown, formatFestivalName } from '../../features/festivals/festivalText';
+import { describeFestival, formatCountdown } from '../../features/festivals/festivalText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -15,12 +15,13 @@ export const FestivalRow = memo(function FestivalRow({ rule }: { rule: FestivalR
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   const today = useToday();
+  const { name, summary } = describeFestival(rule, t);
   const nextRange = getNextFestivalRange(rule, useUpcomingOptions());
   return (
     <ListRow
       leading={<DateBadge date={nextRange.startDate} color="accent" />}
-      title={formatFestivalName(rule, t)}
-      subtitle={rule.summary}
+      title={name}
+      subtitle={summary}
       onPress={() => navigate('FestivalDetail', { festivalId: rule.id })}
     >
       <AppText variant="secondaryStrong" color="accent">

@@ -17,7 +17,7 @@ export function NamedDayRow({ day, subtitle }: { day: NamedDay; subtitle?: strin
     <ListRow
       icon={NAMED_DAY_ICONS[day.kind]}
       title={formatNamedDay(day, t)}
-      subtitle={subtitle ?? getDayMeaning(day).meaning}
+      subtitle={subtitle ?? getDayMeaning(day, t).meaning}
       onPress={() => navigate('RojDetail', { day })}
     />
   );

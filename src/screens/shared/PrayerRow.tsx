@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
-import { formatPrayerTitle, type Prayer, type PrayerText } from '../../features/prayers/prayerCatalog';
+import { describePrayer, type Prayer, type PrayerText } from '../../features/prayers/prayerCatalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
 
@@ -10,10 +10,11 @@ type Props = Omit<ComponentProps<typeof ListRow>, 'title' | 'onPress'> & { praye
 export function PrayerRow({ prayer, ...rowProps }: Props) {
   const t = useTranslator();
   const navigation = useAppNavigation();
+  const { title, subtitle } = describePrayer(prayer, t);
   return (
     <ListRow
-      title={formatPrayerTitle(prayer, t)}
-      subtitle={prayer.subtitle}
+      title={title}
+      subtitle={subtitle}
       onPress={() => navigation.navigate('PrayerReader', { prayerId: prayer.id })}
       {...rowProps}
     />

@@ -48,11 +48,12 @@ function renderRow({ item }: { item: TempleListRow }) {
 }
 
 export function FireTemplesScreen() {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
   const city = useSetting('city');
   const isAnyFollowed = useSetting('followedTempleIds').length > 0;
   const [query, setQuery] = useState('');
-  const temples = query === '' ? sortTemples(FIRE_TEMPLES, city.name) : searchTemples(query);
+  const temples = query === '' ? sortTemples(FIRE_TEMPLES, city.name) : searchTemples(query, t);
   return (
     <StackScreen
       title="Fire temples"

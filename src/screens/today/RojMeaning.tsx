@@ -13,7 +13,7 @@ import type { NamedDay } from '../../types/calendar';
 export function RojMeaning({ day }: { day: NamedDay }) {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const { meaning, significance } = getDayMeaning(day);
+  const { meaning, significance } = getDayMeaning(day, t);
 
   // The lookup is in the handler, so that the prayer texts are not loaded at launch.
   function openPrayer(): void {

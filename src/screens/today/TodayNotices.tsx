@@ -3,10 +3,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/molecules/Notice';
 import { getUtcOffsetMs } from '../../features/calendar/timeZone';
-import { formatCount } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClockValue, useDeviceTimeZone } from '../../hooks/useClock';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 
 export function CityNotice() {
@@ -41,14 +41,14 @@ export function CityNotice() {
 }
 
 export function QuarantineNotice() {
+  const t = useTranslator();
   const { quarantineStore } = useRuntime();
   const { eventCount, includesSettings } = useStore(quarantineStore);
   if (eventCount === 0 && !includesSettings) {
     return null;
   }
   const message = [
-    eventCount > 0 &&
-      `${formatCount(eventCount, 'saved event')} could not be read. Your other events are safe. Please check your list, or restore a backup.`,
+    eventCount > 0 && t('today.unreadableEvents', { count: eventCount }),
     includesSettings &&
       'Your settings could not be read and were reset. Please check them, and your festival reminders.',
   ]

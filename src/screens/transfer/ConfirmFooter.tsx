@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { formatTransferError } from './transferText';
 
@@ -11,6 +12,7 @@ const SAVE_FAILURE_MESSAGE = 'Saving did not finish. Check that your phone has f
 
 /** Applies a preview. After a failure, the preview and its choices stay in place for another try. */
 export function ConfirmFooter({ label, onConfirm }: Props) {
+  const t = useTranslator();
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -19,7 +21,7 @@ export function ConfirmFooter({ label, onConfirm }: Props) {
     setErrorMessage(null);
     onConfirm().catch(error => {
       setIsSaving(false);
-      setErrorMessage(formatTransferError(error, SAVE_FAILURE_MESSAGE));
+      setErrorMessage(formatTransferError(error, SAVE_FAILURE_MESSAGE, t));
     });
   }
 

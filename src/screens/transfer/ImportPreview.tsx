@@ -4,7 +4,6 @@ import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { formatParsiDay } from '../../features/calendar/parsiNames';
 import { getEventParsiDay } from '../../features/events/eventDay';
-import { formatCount } from '../../features/text';
 import { canAddReminders, canAddRojRepeat } from '../../features/transfer/icsImport/importChoices';
 import type { Addition, ImportPlan, SkippedEntry } from '../../features/transfer/icsImport/importTypes';
 import { useToday } from '../../hooks/useClock';
@@ -41,7 +40,7 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
   const [rojRepeatIds, setRojRepeatIds] = useState<string[] | null>(null);
   const [addsReminders, setAddsReminders] = useState(false);
   const hasAdditions = plan.additions.length > 0;
-  const countText = formatCount(plan.additions.length, 'event');
+  const skippedCount = plan.skippedEntries.length;
 
   async function saveAdditions(): Promise<void> {
     const choices = {
@@ -53,7 +52,7 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
       void runtime.reminders.requestPermission();
     }
     onSaved(
-      `${formatCount(events.length, 'event')} added`,
+      t('transfer.import.added', { count: events.length }),
       'Look in Calendar and Agenda, where you can change any event.',
     );
   }
@@ -88,17 +87,26 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
       title="Import a calendar"
       footer={
         hasAdditions ? (
-          <ConfirmFooter label={`Add ${countText}`} onConfirm={saveAdditions} />
+          <ConfirmFooter
+            label={t('transfer.import.confirm', { count: plan.additions.length })}
+            onConfirm={saveAdditions}
+          />
         ) : (
           <Button label="Done" onPress={onClose} />
         )
       }
     >
       <PreviewList<Addition | SkippedEntry>
-        title={hasAdditions ? `${countText} to add` : 'Nothing new to add'}
+        title={
+          hasAdditions
+            ? t('transfer.changes.eventsToAdd', { count: plan.additions.length })
+            : 'Nothing new to add'
+        }
         message={
-          plan.skippedEntries.length > 0
-            ? `${formatCount(plan.skippedEntries.length, hasAdditions ? 'other event' : 'event')} will be skipped. The list below says why.`
+          skippedCount > 0
+            ? t(hasAdditions ? 'transfer.import.othersSkipped' : 'transfer.import.skipped', {
+                count: skippedCount,
+              })
             : 'No event in the file is skipped.'
         }
         groups={[
@@ -123,7 +131,7 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
         {reminderCandidateIds.length > 0 && (
           <SwitchRow
             title="Add your usual reminders"
-            subtitle={`For ${formatCount(reminderCandidateIds.length, 'event')} with none`}
+            subtitle={t('transfer.import.withoutReminders', { count: reminderCandidateIds.length })}
             value={addsReminders}
             onChange={setAddsReminders}
           />

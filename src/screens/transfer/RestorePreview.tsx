@@ -6,7 +6,6 @@ import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getLocalDate } from '../../features/calendar/timeZone';
-import { formatCount } from '../../features/text';
 import { isDefaultPreference, listDifferingPreferences } from '../../features/transfer/backup/mergeSettings';
 import { isWritten, type RestoreItem, type RestorePlan } from '../../features/transfer/backup/planRestore';
 import { useDeviceTimeZone } from '../../hooks/useClock';
@@ -39,7 +38,7 @@ export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { pla
   const [selectedKeys, setSelectedKeys] = useState(
     differingKeys.filter(key => isDefaultPreference(settings, key)),
   );
-  const changes = listRestoreChanges(plan, settings, selectedKeys.length);
+  const changes = listRestoreChanges(plan, settings, selectedKeys.length, t);
   const hasChanges = changes.length > 0;
 
   async function saveBackupContents(): Promise<void> {
@@ -75,7 +74,7 @@ export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { pla
         {plan.unreadableTitles.length > 0 && (
           <Notice
             isError
-            message={`${formatCount(plan.unreadableTitles.length, 'damaged event')} cannot be restored.`}
+            message={t('transfer.restore.damagedEvents', { count: plan.unreadableTitles.length })}
           />
         )}
         {differingKeys.length > 0 && <Section title="Settings to restore" />}

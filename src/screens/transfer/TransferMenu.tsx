@@ -8,8 +8,8 @@ import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { formatCount } from '../../features/text';
 import { useEvents } from '../../hooks/useEvents';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { ExportKind } from '../../tasks/exportFiles';
 import { StackScreen } from '../shared/StackScreen';
 import { SCREEN_TITLE } from './transferText';
@@ -18,9 +18,9 @@ import type { ImportKind } from './useTransferFlow';
 type Props = { onExport(kind: ExportKind): void; onImport(kind: ImportKind): void };
 
 export function TransferMenu({ onExport, onImport }: Props) {
+  const t = useTranslator();
   const eventCount = useEvents().length;
   const hasEvents = eventCount > 0;
-  const eventCountText = formatCount(eventCount, 'event');
   return (
     <StackScreen title={SCREEN_TITLE}>
       <ScrollContent>
@@ -30,7 +30,9 @@ export function TransferMenu({ onExport, onImport }: Props) {
             icon={ShieldCheck}
             title="Make a backup"
             subtitle={
-              hasEvents ? `${eventCountText}, your reminders and settings` : 'Your reminders and settings'
+              hasEvents
+                ? t('transfer.menu.backupContents', { count: eventCount })
+                : 'Your reminders and settings'
             }
             onPress={() => onExport('backup')}
           />
@@ -49,7 +51,11 @@ export function TransferMenu({ onExport, onImport }: Props) {
             icon={CalendarHeart}
             iconColor="personalEvent"
             title="Export your events"
-            subtitle={hasEvents ? `${eventCountText}, with Roj dates` : 'Add an event in Agenda first'}
+            subtitle={
+              hasEvents
+                ? t('transfer.menu.exportContents', { count: eventCount })
+                : 'Add an event in Agenda first'
+            }
             onPress={hasEvents ? () => onExport('events') : undefined}
           />
           <ListRow

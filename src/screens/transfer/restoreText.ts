@@ -1,8 +1,8 @@
 import { getReckoningName } from '../../features/calendar/parsiNames';
 import { formatLeadTime } from '../../features/reminders/leadTimes';
-import { formatCount } from '../../features/text';
 import { findMissingChoices, type PreferenceKey } from '../../features/transfer/backup/mergeSettings';
 import type { RestoreAction, RestorePlan } from '../../features/transfer/backup/planRestore';
+import type { MessageName } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
 import type { Settings } from '../../types/settings';
 import { NAME_SCRIPT_OPTIONS, THEME_OPTIONS } from '../shared/settingOptions';
@@ -12,7 +12,10 @@ type PreferenceText = { name: string; formatValue(settings: Settings, t: Transla
 export const PREFERENCE_TEXTS: Record<PreferenceKey, PreferenceText> = {
   city: { name: 'City', formatValue: ({ city }) => city.name },
   reckoning: { name: 'Reckoning', formatValue: ({ reckoning }, t) => getReckoningName(reckoning, t) },
-  muktadDayCount: { name: 'Muktad', formatValue: ({ muktadDayCount }) => formatCount(muktadDayCount, 'day') },
+  muktadDayCount: {
+    name: 'Muktad',
+    formatValue: ({ muktadDayCount }, t) => t('dates.duration.days', { count: muktadDayCount }),
+  },
   nameScript: {
     name: 'Roj and Geh names',
     formatValue: ({ nameScript }) => NAME_SCRIPT_OPTIONS.find(option => option.value === nameScript)?.label,
@@ -43,17 +46,22 @@ export const ACTION_DESCRIPTIONS: Record<RestoreAction, string[]> = {
 };
 
 /** Returns one line for each kind of change, such as "3 events to add". */
-export function listRestoreChanges(plan: RestorePlan, current: Settings, preferenceCount: number): string[] {
+export function listRestoreChanges(
+  plan: RestorePlan,
+  current: Settings,
+  preferenceCount: number,
+  t: Translator,
+): string[] {
   const countItems = (action: RestoreAction) => plan.items.filter(item => item.action === action).length;
   const { festivalReminders, gahAlertIds, followedTempleIds } = findMissingChoices(current, plan.settings);
-  const changes = [
-    { count: countItems('add'), noun: 'event', verb: 'add' },
-    { count: countItems('update'), noun: 'event', verb: 'update' },
-    { count: festivalReminders.length + gahAlertIds.length, noun: 'reminder choice', verb: 'add' },
-    { count: followedTempleIds.length, noun: 'fire temple', verb: 'follow' },
-    { count: preferenceCount, noun: 'setting', verb: 'change' },
+  const changes: { count: number; name: MessageName<'transfer.changes'> }[] = [
+    { count: countItems('add'), name: 'eventsToAdd' },
+    { count: countItems('update'), name: 'eventsToUpdate' },
+    { count: festivalReminders.length + gahAlertIds.length, name: 'remindersToAdd' },
+    { count: followedTempleIds.length, name: 'templesToFollow' },
+    { count: preferenceCount, name: 'settingsToChange' },
   ];
   return changes
     .filter(({ count }) => count > 0)
-    .map(({ count, noun, verb }) => `${formatCount(count, noun)} to ${verb}`);
+    .map(({ count, name }) => t(`transfer.changes.${name}`, { count }));
 }

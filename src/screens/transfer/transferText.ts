@@ -5,13 +5,13 @@ import {
   MAX_REMINDER_COUNT,
   MAX_TITLE_LENGTH,
 } from '../../features/events/eventLimits';
-import { formatCount } from '../../features/text';
 import {
   FileRefusalError,
   MAX_FILE_MEGABYTES,
   type RefusalReason,
 } from '../../features/transfer/fileRefusal';
 import type { Adjustment, SkipReason } from '../../features/transfer/icsImport/importTypes';
+import type { Translator } from '../../i18n/translator';
 
 export const SCREEN_TITLE = 'Backup and export';
 
@@ -54,11 +54,11 @@ export const ADJUSTMENT_MESSAGES: Record<Adjustment, string> = {
 };
 
 /** Explains a refusal, or returns `fallbackMessage` for any other error. */
-export function formatTransferError(error: unknown, fallbackMessage: string): string {
+export function formatTransferError(error: unknown, fallbackMessage: string, t: Translator): string {
   if (error instanceof FileRefusalError) {
     return REFUSAL_MESSAGES[error.reason];
   }
   return error instanceof EventLimitError
-    ? `Divo holds up to ${formatCount(MAX_EVENT_COUNT, 'event')}, and this file would take you past that.`
+    ? t('transfer.eventLimit', { count: MAX_EVENT_COUNT })
     : fallbackMessage;
 }

@@ -4,6 +4,7 @@ import type { RestorePlan } from '../../features/transfer/backup/planRestore';
 import type { ImportPlan } from '../../features/transfer/icsImport/importTypes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { PickedFile, TextFile } from '../../services/fileExchange';
 import { buildExportFile, type ExportKind } from '../../tasks/exportFiles';
@@ -34,6 +35,7 @@ type Operation = {
 
 /** The steps are views of one screen and not modals, so that iOS is always free to present its own dialogs. */
 export function useTransferFlow() {
+  const t = useTranslator();
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -61,7 +63,7 @@ export function useTransferFlow() {
     setStep({ name: 'working', title });
     const nextStep = await computeNextStep(control).catch((error): Step => ({
       name: 'failed',
-      message: formatTransferError(error, 'Something went wrong.'),
+      message: formatTransferError(error, 'Something went wrong.', t),
       ...retry,
     }));
     if (!control.signal.aborted) {

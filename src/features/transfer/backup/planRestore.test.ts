@@ -103,7 +103,7 @@ test('lists invalid events and reads the others', () => {
 
   expect(openBackup(editFixture({ events }))).toMatchObject({
     items: [{ event: EVENT }],
-    unreadableTitles: ['Broken', 'Untitled event'],
+    unreadableTitles: ['Broken', ''],
   });
 });
 

@@ -3,6 +3,7 @@ import { ENGLISH, ENGLISH_WITH_GUJARATI_NAMES } from '../../../../tests/support/
 import { RECKONINGS } from '../../../types/calendar';
 import { listDayOccurrences } from '../../agenda/occurrences';
 import { buildDateRange, isInRange, listDates } from '../../calendar/isoDate';
+import { describeFestival } from '../../festivals/festivalText';
 import { DEFAULT_SETTINGS } from '../../settings/settingsSchema';
 import { buildDailyRojCalendar, buildFestivalCalendar } from './almanacCalendars';
 
@@ -15,7 +16,7 @@ test.each(RECKONINGS)('ical.js expands the %s festivals to the days of Agenda fo
   const range = { startDate: '2024-08-15', endDate: '2044-08-15' };
   const expectedDays = listDayOccurrences(range, [], settings)
     .flatMap(day => day.festivals)
-    .map(({ date, rule }) => `${date} ${rule.name}`);
+    .map(({ date, rule }) => `${date} ${describeFestival(rule, ENGLISH).name}`);
 
   const days = expandIcs(exportCalendar(buildFestivalCalendar, settings), range.endDate).flatMap(instance =>
     listDates(buildDateRange(instance.date, instance.vevent.duration.toSeconds() / 86_400))

@@ -8,7 +8,7 @@ import { formatParsiDay, getReckoningName } from '../../calendar/parsiNames';
 import { getLocalDate } from '../../calendar/timeZone';
 import { listFestivalStartDates } from '../../festivals/festivalOccurrences';
 import { findFestivalRule, listCalendarRules } from '../../festivals/festivalRules';
-import { formatFestivalName } from '../../festivals/festivalText';
+import { describeFestival } from '../../festivals/festivalText';
 import { buildUid } from '../icsIdentity';
 import { mapWithProgress, type Job } from '../job';
 import { serializeCalendar, serializeEntry } from './icsWriter';
@@ -32,7 +32,7 @@ function listFestivalSeries(
   const reckoning = rule.reckoning ?? userReckoning;
   const referenceYear = findReferenceYear(getYear(today) + 1, reckoning);
   const range = { startDate: addDays(today, 1 - rule.durationDays), endDate: referenceYear.endDate };
-  const summary = formatFestivalName(rule, t);
+  const summary = describeFestival(rule, t).name;
   const candidates = listFestivalStartDates(rule, referenceYear, reckoning).map(date => ({
     key: rule.kind === 'everyMonthRoj' ? getParsiDayKey(date, reckoning) : 'yearly',
     summary,
@@ -72,7 +72,7 @@ function serializeFestival(rule: FestivalRule, settings: Settings, nowMs: number
   const entries = listFestivalSeries(rule, today, settings.reckoning, t).map(series => ({
     ...series,
     uid: buildUid('festival', rule.id, series.key),
-    description: rule.summary,
+    description: describeFestival(rule, t).summary,
     durationDays: rule.durationDays,
     reminders,
   }));

@@ -12,9 +12,9 @@ function truncateText(text: string, maxLength: number): string {
   return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
 }
 
-/** Returns a valid title for any `summary`. */
+/** Fits `summary` to one line of a title's length. An empty `summary` stays empty. */
 export function formatTitle(summary: string): string {
-  return truncateText(summary.replace(/\s/g, ' '), MAX_TITLE_LENGTH) || 'Untitled event';
+  return truncateText(summary.replace(/\s/g, ' '), MAX_TITLE_LENGTH);
 }
 
 /** Divo has no location field, so the location becomes the first line of the notes. */
@@ -25,7 +25,7 @@ export function convertText(
   const readText = (name: string) => removeControlCharacters(getText(entry, name));
   const summary = readText('summary');
   const fullNotes = [readText('location'), readText('description')].filter(Boolean).join('\n');
-  const title = summary === '' ? t('transfer.untitledEvent') : formatTitle(summary);
+  const title = formatTitle(summary) || t('transfer.untitledEvent');
   const notes = truncateText(fullNotes, MAX_NOTES_LENGTH);
 
   const adjustments: Adjustment[] = [];
