@@ -69,7 +69,7 @@ test('drops an event that is deleted while its result shows', async () => {
   expect(await screen.findByRole('heading', { name: 'Nothing found' })).toBeVisible();
 });
 
-test('finds the last of 2,000 events, which take several batches to index', async () => {
+test('finds the last of 2,000 events', async () => {
   await launchAndSearch('tehmina', {
     events: [...buildSampleEvents(1999), buildEvent({ title: 'Tehmina' })],
   });
