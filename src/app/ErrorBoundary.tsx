@@ -12,12 +12,6 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
     if (!this.state.hasError) {
       return this.props.children;
     }
-    return (
-      <FailureScreen
-        title="Something went wrong"
-        message="Divo could not show this screen. Your saved events have not been changed."
-        onRetry={() => this.setState({ hasError: false })}
-      />
-    );
+    return <FailureScreen reason="renderFailed" onRetry={() => this.setState({ hasError: false })} />;
   }
 }

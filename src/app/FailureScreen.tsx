@@ -3,15 +3,21 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../components/atoms/Button';
 import { Prompt } from '../components/molecules/Prompt';
 import { ScreenFrame } from '../components/organisms/ScreenFrame';
+import { useTranslator } from '../i18n/useTranslator';
 
-type Props = { title: string; message: string; onRetry(): void };
+type Props = { reason: 'renderFailed' | 'readFailed' | 'newerSchema'; onRetry(): void };
 
-export function FailureScreen({ title, message, onRetry }: Props) {
+export function FailureScreen({ reason, onRetry }: Props) {
+  const t = useTranslator();
   return (
     <ScreenFrame>
       <ScrollView contentContainerStyle={styles.content}>
-        <Prompt icon={CircleAlert} title={title} message={message}>
-          <Button label="Try again" onPress={onRetry} />
+        <Prompt
+          icon={CircleAlert}
+          title={t(`app.failures.${reason}.title`)}
+          message={t(`app.failures.${reason}.message`)}
+        >
+          <Button label={t('common.tryAgain')} onPress={onRetry} />
         </Prompt>
       </ScrollView>
     </ScreenFrame>

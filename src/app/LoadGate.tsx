@@ -3,19 +3,7 @@ import { NewerSchemaError } from '../features/formats/versioning';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { FailureScreen } from './FailureScreen';
 
-const FAILURE_TEXTS = {
-  readFailed: {
-    title: 'Divo could not open your data',
-    message: 'Nothing has been deleted. Try again, or restart your phone if this keeps happening.',
-  },
-  newerSchema: {
-    title: 'Please update Divo',
-    message:
-      'Your events were saved by a newer version of Divo. They are safe, and will open after you update.',
-  },
-};
-
-type LoadStatus = 'loading' | 'loaded' | keyof typeof FAILURE_TEXTS;
+type LoadStatus = 'loading' | 'loaded' | 'readFailed' | 'newerSchema';
 
 /** Keeps the splash up until the stored data is read, and then runs the app or explains the failure. */
 export function LoadGate({ children }: { children: ReactNode }) {
@@ -40,6 +28,6 @@ export function LoadGate({ children }: { children: ReactNode }) {
   return status === 'loaded' ? (
     children
   ) : (
-    <FailureScreen {...FAILURE_TEXTS[status]} onRetry={() => setStatus('loading')} />
+    <FailureScreen reason={status} onRetry={() => setStatus('loading')} />
   );
 }

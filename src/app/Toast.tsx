@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AlertText } from '../components/atoms/AlertText';
 import { Card } from '../components/atoms/Card';
+import { useTranslator } from '../i18n/useTranslator';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { spacing } from '../theme/metrics';
 
@@ -11,6 +12,7 @@ const TOAST_DURATION_MS = 6000;
 const TAB_BAR_CLEARANCE = 84;
 
 export function Toast() {
+  const t = useTranslator();
   const { noticeStore, services } = useRuntime();
   const message = useStore(noticeStore, state => state.toastMessage);
   const insets = useSafeAreaInsets();
@@ -27,7 +29,12 @@ export function Toast() {
   }
   return (
     <Card fill="text" style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
-      <AlertText message={message} variant="secondaryStrong" color="background" isCentered />
+      <AlertText
+        message={t(message.key, message.values)}
+        variant="secondaryStrong"
+        color="background"
+        isCentered
+      />
     </Card>
   );
 }

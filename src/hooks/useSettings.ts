@@ -29,7 +29,7 @@ export function useUpdateSettings(): (change: StateUpdate<Settings>) => Promise<
     try {
       await settingsStore.updateState(change);
     } catch {
-      showToast('That change could not be saved. Check that your phone has free space, then try again.');
+      showToast('settings.saveFailed');
       return false;
     }
     services.haptics.playSelection();

@@ -5,6 +5,5 @@ import { useToast } from './useToast';
 export function useShareText(): (text: string) => void {
   const { sharing } = useRuntime().services;
   const showToast = useToast();
-  return text =>
-    void sharing.shareText(text).catch(() => showToast('Sharing did not open. Please try again.'));
+  return text => void sharing.shareText(text).catch(() => showToast('common.shareFailed'));
 }

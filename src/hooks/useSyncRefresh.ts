@@ -15,7 +15,7 @@ export function useSyncRefresh(): { refreshing?: boolean; onRefresh?(): void } {
     await account.syncNow();
     setIsRefreshing(false);
     if (account.statusStore.getState().failureCode !== null) {
-      showToast('Divo could not sync just now. Your events are safe on this phone.');
+      showToast('account.refreshFailed');
     }
   }
 

@@ -1,7 +1,9 @@
+import type { MessageKey } from '../i18n/messageKey';
+import type { MessageValues } from '../i18n/translator';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 /** Returns a function that shows a message for a few seconds, also across a change of screen. */
-export function useToast(): (message: string) => void {
+export function useToast(): (key: MessageKey, values?: MessageValues) => void {
   const { noticeStore } = useRuntime();
-  return toastMessage => noticeStore.setState({ toastMessage });
+  return (key, values) => noticeStore.setState({ toastMessage: { key, values } });
 }

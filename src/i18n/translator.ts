@@ -10,7 +10,10 @@ import type { MessageKey } from './messageKey';
 type Locale = { language: Language; nameScript: NameScript };
 
 /** `count` selects the plural form, or the ordinal form when `ordinal` is true. */
-type MessageValues = Record<string, string | number | boolean>;
+export type MessageValues = Record<string, string | number | boolean>;
+
+/** An untranslated message. State holds this in place of text, so that it follows a change of language. */
+export type Message = { key: MessageKey; values?: MessageValues };
 
 export type Translator = Locale & ((key: MessageKey, values?: MessageValues) => string);
 

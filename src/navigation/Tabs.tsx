@@ -5,6 +5,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import { TabBar } from '../components/organisms/TabBar';
+import { useTranslator } from '../i18n/useTranslator';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
@@ -16,17 +17,19 @@ import type { TabParamList } from '../types/routes';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TABS = [
-  { name: 'Today', icon: Flame, getComponent: () => TodayScreen },
-  { name: 'Calendar', icon: CalendarDays, getComponent: () => CalendarScreen },
-  { name: 'Agenda', icon: List, getComponent: () => AgendaScreen },
-  { name: 'Prayers', icon: BookOpen, getComponent: () => PrayersScreen },
-  { name: 'More', icon: LayoutGrid, getComponent: () => MoreScreen },
+  { name: 'Today', labelKey: 'app.tabs.today', icon: Flame, getComponent: () => TodayScreen },
+  { name: 'Calendar', labelKey: 'app.tabs.calendar', icon: CalendarDays, getComponent: () => CalendarScreen },
+  { name: 'Agenda', labelKey: 'app.tabs.agenda', icon: List, getComponent: () => AgendaScreen },
+  { name: 'Prayers', labelKey: 'app.tabs.prayers', icon: BookOpen, getComponent: () => PrayersScreen },
+  { name: 'More', labelKey: 'app.tabs.more', icon: LayoutGrid, getComponent: () => MoreScreen },
 ] as const;
 
 function NavigatorTabBar({ state, navigation }: BottomTabBarProps) {
+  const t = useTranslator();
   const { haptics } = useRuntime().services;
-  const tabs = TABS.map(({ name, icon }, index) => ({
-    label: name,
+  const tabs = TABS.map(({ name, labelKey, icon }, index) => ({
+    id: name,
+    label: t(labelKey),
     icon,
     isActive: index === state.index,
     onPress() {

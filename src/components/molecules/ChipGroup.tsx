@@ -16,7 +16,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: Props<Valu
     <Row canWrap role="radiogroup" aria-label={label}>
       {options.map(option => (
         <Chip
-          key={option.label}
+          key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

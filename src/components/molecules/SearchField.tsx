@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { useTranslator } from '../../i18n/useTranslator';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
 import { Input } from '../atoms/Input';
@@ -9,6 +10,7 @@ type Props = { label: string; query: string; onChange(query: string): void; auto
 const MAX_QUERY_LENGTH = 100;
 
 export function SearchField({ label, query, onChange, autoFocus }: Props) {
+  const t = useTranslator();
   return (
     <Input
       role="searchbox"
@@ -22,7 +24,9 @@ export function SearchField({ label, query, onChange, autoFocus }: Props) {
       autoCorrect={false}
       returnKeyType="search"
       leading={<Icon icon={Search} color="textSecondary" />}
-      trailing={query !== '' && <IconButton icon={X} label="Clear search" onPress={() => onChange('')} />}
+      trailing={
+        query !== '' && <IconButton icon={X} label={t('search.clear')} onPress={() => onChange('')} />
+      }
     />
   );
 }

@@ -20,7 +20,7 @@ export function OptionSheet<Value>({ title, options, value, onSelect, onClose }:
         const isSelected = option.value === value;
         return (
           <ListRow
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-label={option.label}
             accessibilityHint={option.description}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { Option } from '../molecules/ChipGroup';
 import type { FieldProps } from '../molecules/Field';
 import { PickerField } from '../molecules/PickerField';
@@ -12,8 +13,9 @@ type Props<Value> = FieldProps & {
 
 /** A form field whose value is chosen in a sheet. */
 export function SelectField<Value>({ options, value, onChange, ...fieldProps }: Props<Value>) {
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
-  const valueText = options.find(option => option.value === value)?.label ?? 'Choose';
+  const valueText = options.find(option => option.value === value)?.label ?? t('common.choose');
   return (
     <>
       <PickerField {...fieldProps} valueText={valueText} onPress={() => setIsOpen(true)} />

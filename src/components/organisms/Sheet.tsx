@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslator } from '../../i18n/useTranslator';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
@@ -13,6 +14,7 @@ type Props = { title: string; onClose(): void; children: ReactNode };
 
 /** A bottom sheet. Open while mounted. */
 export function Sheet({ title, onClose, children }: Props) {
+  const t = useTranslator();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -23,7 +25,7 @@ export function Sheet({ title, onClose, children }: Props) {
           <AppText role="heading" variant="heading" color="brand" style={styles.title}>
             {title}
           </AppText>
-          <IconButton icon={X} label="Close" onPress={onClose} />
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </Row>
         <ScrollView
           tabIndex={0}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslator } from '../../i18n/useTranslator';
 import { MOTION_DURATION_MS, radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
@@ -12,6 +13,7 @@ type TabProps = { label: string; icon: LucideIcon; isActive: boolean; onPress():
 const ACTIVE_OFFSET = -10;
 
 function Tab({ label, icon, isActive, onPress }: TabProps) {
+  const t = useTranslator();
   const { colors } = useTheme();
   const raisedStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(isActive ? ACTIVE_OFFSET : 0, { duration: MOTION_DURATION_MS }) }],
@@ -21,7 +23,7 @@ function Tab({ label, icon, isActive, onPress }: TabProps) {
       role="tab"
       aria-label={label}
       // iOS has no trait for the tab role.
-      accessibilityHint="Opens this tab"
+      accessibilityHint={t('app.tabHint')}
       aria-selected={isActive}
       onPress={onPress}
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
@@ -38,7 +40,7 @@ function Tab({ label, icon, isActive, onPress }: TabProps) {
   );
 }
 
-export function TabBar({ tabs }: { tabs: TabProps[] }) {
+export function TabBar({ tabs }: { tabs: (TabProps & { id: string })[] }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -53,8 +55,8 @@ export function TabBar({ tabs }: { tabs: TabProps[] }) {
         },
       ]}
     >
-      {tabs.map(tab => (
-        <Tab key={tab.label} {...tab} />
+      {tabs.map(({ id, ...tabProps }) => (
+        <Tab key={id} {...tabProps} />
       ))}
     </View>
   );

@@ -23,7 +23,15 @@ const MONTH_IDS = [
   'december',
 ] as const;
 
-const WEEKDAY_IDS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
+export const WEEKDAY_IDS = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+] as const;
 
 const getDayjsLocale = memoizeByTranslator(t => ({
   // dayjs registers a locale by its name, so a language code would replace its built-in English.

@@ -5,45 +5,43 @@ import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { StackScreen } from '../shared/StackScreen';
-import { TextSections } from './TextSections';
+import { TextSections, type TextSection } from './TextSections';
 
-const ABOUT_TEXT = {
-  Prayers: [
-    'The texts were checked by program against a published edition, R. P. Karanjia’s Tamam Khordeh Avesta. That check compares consonants only. No priest has proofread them, so where they differ from your Khordeh Avesta, follow your book.',
-  ],
-  Dates: [
-    'Festival dates and fire temple Salgrehs were compiled from Parsi Times, Parsi Khabar, Frashogard, Encyclopaedia Iranica, Traditional Zoroastrianism, the writings of R. P. Karanjia and D. F. Karaka, and the notices of Zoroastrian associations. Customs vary, so confirm a ceremony with your priest.',
-    'The Gujarati names have not been proofread.',
-  ],
-  Credits: [
-    'Cities: adapted from GeoNames (geonames.org), under Creative Commons Attribution 4.0. Their time zones: Timezone Boundary Builder, © OpenStreetMap contributors.',
-    'Sun and moon: SunCalc. Icons: Lucide.',
-    'Fonts: Manrope, Plus Jakarta Sans and Noto Sans Gujarati, under the SIL Open Font License.',
-  ],
-};
+const SECTIONS: TextSection[] = [
+  { titleKey: 'about.prayers.title', paragraphKeys: ['about.prayers.verification'] },
+  { titleKey: 'about.dates.title', paragraphKeys: ['about.dates.sources', 'about.dates.gujaratiNames'] },
+  {
+    titleKey: 'about.credits.title',
+    paragraphKeys: ['about.credits.cities', 'about.credits.libraries', 'about.credits.fonts'],
+  },
+];
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
+  const t = useTranslator();
   const { appVersion } = useRuntime().services;
   return (
-    <StackScreen title="About">
+    <StackScreen title={t('about.title')}>
       <ScrollContent>
         <AppLogo />
         <View>
           <AppText variant="title" color="brand" isCentered>
-            Divo
+            {t('common.appName')}
           </AppText>
-          <AppText variant="secondary" color="textSecondary" isCentered>{`Version ${appVersion}`}</AppText>
+          <AppText variant="secondary" color="textSecondary" isCentered>
+            {t('about.version', { version: appVersion })}
+          </AppText>
         </View>
-        <AppText isCentered>A Parsi calendar, named after the oil lamp that is kept alight at home.</AppText>
+        <AppText isCentered>{t('about.tagline')}</AppText>
         <ListRow
           icon={ShieldCheck}
-          title="Privacy"
-          subtitle="What is kept, and where"
+          title={t('about.privacy.title')}
+          subtitle={t('about.privacy.subtitle')}
           onPress={() => navigation.navigate('Privacy')}
         />
-        <TextSections paragraphsByTitle={ABOUT_TEXT} />
+        <TextSections sections={SECTIONS} />
       </ScrollContent>
     </StackScreen>
   );

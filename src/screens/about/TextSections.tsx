@@ -1,14 +1,18 @@
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Section } from '../../components/molecules/Section';
+import type { MessageKey } from '../../i18n/messageKey';
+import { useTranslator } from '../../i18n/useTranslator';
 
-/** Renders one section for each entry of `paragraphsByTitle`. */
-export function TextSections({ paragraphsByTitle }: { paragraphsByTitle: Record<string, string[]> }) {
-  return Object.entries(paragraphsByTitle).map(([title, paragraphs]) => (
-    <Section key={title} title={title}>
+export type TextSection = { titleKey: MessageKey; paragraphKeys: MessageKey[] };
+
+export function TextSections({ sections }: { sections: TextSection[] }) {
+  const t = useTranslator();
+  return sections.map(({ titleKey, paragraphKeys }) => (
+    <Section key={titleKey} title={t(titleKey)}>
       <Card>
-        {paragraphs.map(paragraph => (
-          <AppText key={paragraph}>{paragraph}</AppText>
+        {paragraphKeys.map(key => (
+          <AppText key={key}>{t(key)}</AppText>
         ))}
       </Card>
     </Section>

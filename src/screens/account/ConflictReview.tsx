@@ -23,7 +23,7 @@ type VersionCardProps = { event: PersonalEvent; otherVersion?: PersonalEvent; ch
 function VersionCard({ event, otherVersion, children }: VersionCardProps) {
   const t = useTranslator();
   const hourFormat = useHourFormat();
-  const formatEdited = useInstantFormatter('account.conflict.edited');
+  const formatEdited = useInstantFormatter('edited');
   const isCurrent = event.originalEventId === null;
   const versionName = isCurrent ? t('account.conflict.currentVersion') : t('account.conflict.copy');
   return (
@@ -54,26 +54,26 @@ export function ConflictReview({ copy }: { copy: PersonalEvent }) {
   const t = useTranslator();
   const { eventStore, services } = useRuntime();
   const showToast = useToast();
-  const current = useEventState(state => findCalendarEvent(state, copy.originalEventId ?? copy.id));
+  const currentVersion = useEventState(state => findCalendarEvent(state, copy.originalEventId ?? copy.id));
 
   async function resolveConflict(choice: ConflictChoice): Promise<void> {
     try {
       await eventStore.resolveConflict(copy.id, choice);
       services.haptics.playSuccess();
-      showToast(t(`account.conflict.results.${choice}`));
+      showToast(`account.conflict.results.${choice}`);
     } catch (error) {
       showToast(
-        t(
-          error instanceof EventLimitError ? 'account.conflict.calendarFull' : 'account.failures.deviceError',
-        ),
+        error instanceof EventLimitError ? 'account.conflict.calendarFull' : 'account.failures.deviceError',
       );
     }
   }
 
   return (
-    <Section title={current ? t('account.conflict.bothEdited') : t('account.conflict.editedAndDeleted')}>
-      {current && (
-        <VersionCard event={current} otherVersion={copy}>
+    <Section
+      title={currentVersion ? t('account.conflict.bothEdited') : t('account.conflict.editedAndDeleted')}
+    >
+      {currentVersion && (
+        <VersionCard event={currentVersion} otherVersion={copy}>
           <Button
             label={t('account.conflict.useVersion')}
             variant="secondary"
@@ -81,14 +81,14 @@ export function ConflictReview({ copy }: { copy: PersonalEvent }) {
           />
         </VersionCard>
       )}
-      <VersionCard event={copy} otherVersion={current}>
+      <VersionCard event={copy} otherVersion={currentVersion}>
         <Button
           label={t('account.conflict.useVersion')}
           variant="secondary"
           onPress={() => resolveConflict('useCopy')}
         />
       </VersionCard>
-      {current && (
+      {currentVersion && (
         <Button
           label={t('account.conflict.keepBoth')}
           variant="secondary"

@@ -19,7 +19,7 @@ function DeleteAccountDialog({ onClose }: { onClose(): void }) {
     initialValues: { password: '' },
     async onSubmit({ password }) {
       await account.deleteAccount(password);
-      showToast(t('account.deletion.completed'));
+      showToast('account.deletion.completed');
     },
   });
 

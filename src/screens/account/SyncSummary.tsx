@@ -37,7 +37,7 @@ export function SyncSummary({
   session: Session;
 }) {
   const t = useTranslator();
-  const formatLastSynced = useInstantFormatter('account.summary.lastSynced');
+  const formatLastSynced = useInstantFormatter('lastSynced');
   const eventCount = useEventState(state => state.events.length);
   const pendingCount = useEventState(state => state.pendingRecords.length);
   const isComplete = pendingCount === 0 && lastSyncedAtMs !== null && !hasUnreadableEvents;

@@ -4,11 +4,8 @@ import { getLocalDate, getMinuteOfDay } from '../../features/calendar/timeZone';
 import { useClockValue, useDeviceTimeZone, useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 
-/** Each has the messages `today` and `otherDay`. */
-type KeyPrefix = 'account.summary.lastSynced' | 'account.conflict.edited';
-
 /** Returns a function that gives a sentence such as "Edited today at 7:06 pm", in the phone's zone. */
-export function useInstantFormatter(keyPrefix: KeyPrefix): (instantMs: number) => string {
+export function useInstantFormatter(kind: 'lastSynced' | 'edited'): (instantMs: number) => string {
   const t = useTranslator();
   const timeZone = useDeviceTimeZone();
   const hourFormat = useHourFormat();
@@ -17,7 +14,7 @@ export function useInstantFormatter(keyPrefix: KeyPrefix): (instantMs: number) =
     const date = getLocalDate(instantMs, timeZone);
     const time = formatMinuteOfDay(getMinuteOfDay(instantMs, timeZone), hourFormat, t);
     return date === today
-      ? t(`${keyPrefix}.today`, { time })
-      : t(`${keyPrefix}.otherDay`, { date: formatDate(date, 'long', t), time });
+      ? t(`account.instants.${kind}.today`, { time })
+      : t(`account.instants.${kind}.otherDay`, { date: formatDate(date, 'long', t), time });
   };
 }

@@ -23,8 +23,8 @@ export const AgendaDateHeader = memo(function AgendaDateHeader({ date }: { date:
         <AppText role="heading" variant="heading" color="brand">
           {formatDate(date, getYear(date) === getYear(today) ? 'short' : 'medium', t)}
         </AppText>
-        {date === today && <Pill label="Today" />}
-        {date === addDays(today, 1) && <Pill label="Tomorrow" tone="neutral" />}
+        {date === today && <Pill label={t('dates.today')} />}
+        {date === addDays(today, 1) && <Pill label={t('dates.tomorrow')} tone="neutral" />}
       </Row>
       <AppText variant="secondary" color="accent">
         {formatParsiDay(convertToParsiDate(date, reckoning), t)}

@@ -6,7 +6,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
-import { ChipGroup, type Option } from '../../components/molecules/ChipGroup';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import type { AgendaFilter, AgendaRow } from '../../features/agenda/agendaRows';
@@ -22,11 +22,7 @@ import { TabScreen } from '../shared/TabScreen';
 import { AgendaDateHeader } from './AgendaDateHeader';
 import { useAgenda } from './useAgenda';
 
-const FILTER_OPTIONS: Option<AgendaFilter>[] = [
-  { value: 'all', label: 'All' },
-  { value: 'festivals', label: 'Festivals' },
-  { value: 'mine', label: 'Mine' },
-];
+const FILTERS: AgendaFilter[] = ['all', 'festivals', 'mine'];
 
 function getRowKey(row: AgendaRow): string {
   return row.kind === 'dateHeader' ? row.date : getOccurrenceKey(row);
@@ -55,7 +51,9 @@ export function AgendaScreen() {
 
   return (
     <TabScreen
-      actions={<IconButton isPrimary icon={Plus} label="Add event" onPress={() => navigate('EventEditor')} />}
+      actions={
+        <IconButton isPrimary icon={Plus} label={t('events.add')} onPress={() => navigate('EventEditor')} />
+      }
     >
       <ListContent
         {...refreshProps}
@@ -70,28 +68,33 @@ export function AgendaScreen() {
           <View style={styles.header}>
             <Row canWrap style={styles.titleRow}>
               <AppText role="heading" variant="title" color="brand">
-                Agenda
+                {t('agenda.title')}
               </AppText>
-              <Button variant="secondary" label="All festivals" onPress={() => navigate('Festivals')} />
+              <Button
+                variant="secondary"
+                label={t('agenda.allFestivals')}
+                onPress={() => navigate('Festivals')}
+              />
             </Row>
             <SyncNotices />
-            <ChipGroup label="Show" options={FILTER_OPTIONS} value={filter} onChange={changeFilter} />
+            <ChipGroup
+              label={t('agenda.filterLabel')}
+              options={FILTERS.map(value => ({ value, label: t(`agenda.filters.${value}`) }))}
+              value={filter}
+              onChange={changeFilter}
+            />
           </View>
         }
         ListEmptyComponent={
-          <Prompt
-            icon={CalendarHeart}
-            title="Nothing of yours is coming up"
-            message="Tap + to add a birthday, an anniversary or a Navjote, by Roj or by date."
-          />
+          <Prompt icon={CalendarHeart} title={t('agenda.emptyTitle')} message={t('agenda.emptyMessage')} />
         }
         ListFooterComponent={
           loadNextPage && (
             <View style={styles.footer}>
               <AppText variant="secondary" color="textSecondary" isCentered>
-                {`Shown up to ${formatDate(endDate, 'long', t)}`}
+                {t('agenda.shownUntil', { date: formatDate(endDate, 'long', t) })}
               </AppText>
-              <Button variant="secondary" label="Show later dates" onPress={loadNextPage} />
+              <Button variant="secondary" label={t('agenda.showLater')} onPress={loadNextPage} />
             </View>
           )
         }

@@ -8,7 +8,7 @@ import { Icon } from '../../components/atoms/Icon';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
 import { Touchable } from '../../components/atoms/Touchable';
-import { ChipGroup, type Option } from '../../components/molecules/ChipGroup';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { formatDate } from '../../features/calendar/dateFormat';
 import type { PageUnit } from '../../features/calendarPage/pageRange';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -25,10 +25,7 @@ type Props = {
   onStep(pageCount: number): void;
 };
 
-const UNIT_OPTIONS: Option<PageUnit>[] = [
-  { value: 'month', label: 'Month' },
-  { value: 'week', label: 'Week' },
-];
+const PAGE_UNITS: PageUnit[] = ['month', 'week'];
 
 export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate, onStep }: Props) {
   const t = useTranslator();
@@ -36,7 +33,7 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
   return (
     <View style={styles.header}>
       <Touchable
-        accessibilityHint="Goes to another month"
+        accessibilityHint={t('calendar.monthSheet.openHint')}
         onPress={() => setIsSheetOpen(true)}
         style={styles.titleButton}
       >
@@ -51,10 +48,23 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
         </AppText>
       </Touchable>
       <Row canWrap style={styles.controls}>
-        <ChipGroup label="View" options={UNIT_OPTIONS} value={unit} onChange={onChangeUnit} />
+        <ChipGroup
+          label={t('calendar.unitLabel')}
+          options={PAGE_UNITS.map(value => ({ value, label: t(`calendar.units.${value}.name`) }))}
+          value={unit}
+          onChange={onChangeUnit}
+        />
         <Row>
-          <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => onStep(-1)} />
-          <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => onStep(1)} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t(`calendar.units.${unit}.previous`)}
+            onPress={() => onStep(-1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t(`calendar.units.${unit}.next`)}
+            onPress={() => onStep(1)}
+          />
         </Row>
       </Row>
       {isSheetOpen && (

@@ -46,7 +46,9 @@ export function CalendarScreen() {
 
   return (
     <TabScreen
-      actions={!isInRange(today, range) && <Chip label="Today" onPress={() => setSelectedDate(null)} />}
+      actions={
+        !isInRange(today, range) && <Chip label={t('dates.today')} onPress={() => setSelectedDate(null)} />
+      }
     >
       <ListContent
         data={occurrences}
@@ -70,7 +72,7 @@ export function CalendarScreen() {
                 onOpen={dayDate => navigation.navigate('DayDetail', { date: dayDate })}
               />
             </SwipePager>
-            {occurrences.length > 0 && <Section title="This month" />}
+            {occurrences.length > 0 && <Section title={t('calendar.thisMonth')} />}
           </>
         }
       />

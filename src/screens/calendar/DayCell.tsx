@@ -4,6 +4,7 @@ import { Touchable } from '../../components/atoms/Touchable';
 import { getDayOfMonth } from '../../features/calendar/isoDate';
 import { getDayNameRecord } from '../../features/calendar/parsiNames';
 import { formatDaySummary, isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
+import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
@@ -15,13 +16,18 @@ export type DayProps = {
   onOpen(date: IsoDate): void;
 };
 
+export function formatDayLabel(day: CalendarDay, isToday: boolean, t: Translator): string {
+  const summary = formatDaySummary(day, t);
+  return isToday ? t('calendar.todaySummary', { summary }) : summary;
+}
+
 export function DayCell({ day, isToday, onOpen, nameSize }: DayProps & { nameSize: number }) {
   const t = useTranslator();
   const name = getDayNameRecord(day.parsiDate);
   const tint = isAgiaryDay(day) ? 'surfacePressed' : undefined;
   return (
     <Touchable
-      aria-label={`${formatDaySummary(day, t)}${isToday ? ', today' : ''}`}
+      aria-label={formatDayLabel(day, isToday, t)}
       fill={isToday ? 'brandFill' : tint}
       onPress={() => onOpen(day.date)}
       style={styles.cell}

@@ -26,8 +26,6 @@ import { OccurrenceRow } from '../shared/OccurrenceRow';
 import { ParsiDateHeading } from '../shared/ParsiDateHeading';
 import { StackScreen } from '../shared/StackScreen';
 
-const MOON_DAY_LABELS = { amas: 'Amas · no moon', poonam: 'Poonam · full moon' };
-
 export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>) {
   const t = useTranslator();
   const { date } = route.params;
@@ -45,11 +43,11 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
   return (
     <StackScreen
       title={formatDate(date, 'medium', t)}
-      actions={<IconButton icon={Share} label="Share this date" onPress={shareDate} />}
+      actions={<IconButton icon={Share} label={t('calendar.day.share')} onPress={shareDate} />}
       footer={
         <Button
           icon={Plus}
-          label="Add event"
+          label={t('events.add')}
           onPress={() => navigation.navigate('EventEditor', { initialValues: { date } })}
         />
       }
@@ -64,20 +62,20 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
               <ParsiDateHeading parsiDate={day.parsiDate} />
               {day.moonDay && (
                 <Row>
-                  <Pill label={MOON_DAY_LABELS[day.moonDay]} />
+                  <Pill label={t(`calendar.day.moonDays.${day.moonDay}`)} />
                 </Row>
               )}
             </HeroCard>
             <ObservanceTags observances={day.observances} />
             <ListRow
               icon={Clock}
-              title="Geh and Choghadiya times"
+              title={t('calendar.day.times')}
               onPress={() => navigation.navigate('Times', { date })}
             />
-            <Section title="On this day" />
+            <Section title={t('calendar.day.occurrences')} />
           </View>
         }
-        ListEmptyComponent={<AppText color="textSecondary">No festivals or events.</AppText>}
+        ListEmptyComponent={<AppText color="textSecondary">{t('calendar.day.empty')}</AppText>}
       />
     </StackScreen>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Row';
+import { WEEKDAY_IDS } from '../../features/calendar/dateFormat';
 import { getWeekdayIndex } from '../../features/calendar/isoDate';
 import type { CalendarDay } from '../../features/calendarPage/calendarDays';
 import { DAYS_PER_WEEK } from '../../features/calendarPage/pageRange';
@@ -15,14 +16,12 @@ import { DayMarker, type MarkerKind } from './DayMarker';
 
 export type PageProps = Pick<DayProps, 'onOpen'> & { days: CalendarDay[]; today: IsoDate };
 
-const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-
 function Legend() {
   const t = useTranslator();
   const { colors } = useTheme();
   const entries: [MarkerKind, string][] = [
-    ['festival', 'Festival'],
-    ['event', 'Your event'],
+    ['festival', t('calendar.legend.festival')],
+    ['event', t('calendar.legend.event')],
     ['amas', t('times.moonDays.amas')],
     ['poonam', t('times.moonDays.poonam')],
   ];
@@ -39,7 +38,7 @@ function Legend() {
       <Row>
         <View style={[styles.tint, { backgroundColor: colors.surfacePressed }]} />
         <AppText variant="label" color="textSecondary">
-          Agiary day
+          {t('calendar.agiaryDay')}
         </AppText>
       </Row>
     </Row>
@@ -51,6 +50,7 @@ const SCREEN_WIDTH_PER_FONT_SIZE = 32;
 const MAX_NAME_SIZE = 12;
 
 export function MonthGrid({ days, today, ...dayProps }: PageProps) {
+  const t = useTranslator();
   const nameSize = Math.min(
     MAX_NAME_SIZE,
     Math.floor(useWindowDimensions().width / SCREEN_WIDTH_PER_FONT_SIZE),
@@ -60,28 +60,34 @@ export function MonthGrid({ days, today, ...dayProps }: PageProps) {
   return (
     <Card fill="surfaceRaised" style={styles.grid}>
       <View aria-hidden style={styles.week}>
-        {WEEKDAY_NAMES.map(name => (
+        {WEEKDAY_IDS.map(weekdayId => (
           <AppText
-            key={name}
+            key={weekdayId}
             variant="label"
             color="textSecondary"
             isCentered
             maxFontSizeMultiplier={1.3}
             style={styles.column}
           >
-            {name}
+            {t(`dates.shortWeekdays.${weekdayId}`)}
           </AppText>
         ))}
       </View>
       {Array.from({ length: weekCount }, (_, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
-          {WEEKDAY_NAMES.map((name, weekdayIndex) => {
+          {WEEKDAY_IDS.map((weekdayId, weekdayIndex) => {
             const day = days[weekIndex * DAYS_PER_WEEK + weekdayIndex - leadingCellCount];
             // Keyed by position, so that a change of month updates the cells and mounts few.
             return day ? (
-              <DayCell key={name} day={day} isToday={day.date === today} nameSize={nameSize} {...dayProps} />
+              <DayCell
+                key={weekdayId}
+                day={day}
+                isToday={day.date === today}
+                nameSize={nameSize}
+                {...dayProps}
+              />
             ) : (
-              <View key={name} style={styles.column} />
+              <View key={weekdayId} style={styles.column} />
             );
           })}
         </View>

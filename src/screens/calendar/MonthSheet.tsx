@@ -40,20 +40,29 @@ export function MonthSheet({ date, onSelect, onClose }: Props) {
   }
 
   return (
-    <Sheet title="Go to a month" onClose={onClose}>
-      <Field label="Month">
-        <ChipGroup label="Month" options={listMonthOptions(t)} value={month} onChange={setMonth} />
+    <Sheet title={t('calendar.monthSheet.title')} onClose={onClose}>
+      <Field label={t('dates.fields.month')}>
+        <ChipGroup
+          label={t('dates.fields.month')}
+          options={listMonthOptions(t)}
+          value={month}
+          onChange={setMonth}
+        />
       </Field>
       <TextField
-        label="Year"
+        label={t('dates.fields.year')}
         value={yearText}
         onChangeText={setYearText}
         onSubmitEditing={submitMonth}
         inputMode="numeric"
         selectTextOnFocus
-        error={hasSubmitted && !isYearValid ? `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}.` : undefined}
+        error={
+          hasSubmitted && !isYearValid
+            ? t('calendar.monthSheet.yearError', { minYear: MIN_YEAR, maxYear: MAX_YEAR })
+            : undefined
+        }
       />
-      <Button label="Show month" onPress={submitMonth} />
+      <Button label={t('calendar.monthSheet.confirm')} onPress={submitMonth} />
     </Sheet>
   );
 }

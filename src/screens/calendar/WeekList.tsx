@@ -5,13 +5,13 @@ import { Row } from '../../components/atoms/Row';
 import { ListRow } from '../../components/molecules/ListRow';
 import { formatFestivalDay, getOccurrenceTitle } from '../../features/agenda/occurrenceText';
 import { formatMah, formatNamedDay } from '../../features/calendar/parsiNames';
-import { formatDaySummary, isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
+import { isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
 import { formatOccurrenceLabel } from '../../features/events/occurrenceLabel';
 import { joinDetails } from '../../features/text';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
-import type { DayProps } from './DayCell';
+import { formatDayLabel, type DayProps } from './DayCell';
 import { DayMarker, type MarkerKind } from './DayMarker';
 import type { PageProps } from './MonthGrid';
 
@@ -22,7 +22,7 @@ function listLines({ festivals, events }: CalendarDay, t: Translator): { kind: M
     .slice(0, MAX_EVENT_LINE_COUNT)
     .map(occurrence => joinDetails(occurrence.event.title, formatOccurrenceLabel(occurrence, t)));
   if (events.length > MAX_EVENT_LINE_COUNT) {
-    eventTexts.push(`and ${events.length - MAX_EVENT_LINE_COUNT} more`);
+    eventTexts.push(t('calendar.moreEvents', { count: events.length - MAX_EVENT_LINE_COUNT }));
   }
   return [
     ...festivals.map(festival => ({
@@ -38,7 +38,7 @@ function WeekRow({ day, isToday, onOpen }: DayProps) {
   const { date, parsiDate, moonDay } = day;
   return (
     <ListRow
-      aria-label={`${formatDaySummary(day, t)}${isToday ? ', today' : ''}`}
+      aria-label={formatDayLabel(day, isToday, t)}
       leading={<DateBadge date={date} caption="shortWeekday" color={isToday ? 'onBrandFill' : 'brand'} />}
       title={formatNamedDay(parsiDate, t)}
       subtitle={joinDetails(

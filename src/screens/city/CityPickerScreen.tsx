@@ -2,12 +2,14 @@ import { AppText } from '../../components/atoms/AppText';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { City } from '../../types/city';
 import { StackScreen } from '../shared/StackScreen';
 import { CitySearch } from '../shared/CitySearch';
 import { LocateButton } from '../shared/LocateButton';
 
 export function CityPickerScreen({ navigation }: ScreenProps<'CityPicker'>) {
+  const t = useTranslator();
   const currentCity = useSetting('city');
   const updateSettings = useUpdateSettings();
 
@@ -18,10 +20,10 @@ export function CityPickerScreen({ navigation }: ScreenProps<'CityPicker'>) {
   }
 
   return (
-    <StackScreen title="Your city">
+    <StackScreen title={t('city.title')}>
       <ScrollContent>
         <CitySearch onSelect={selectCity}>
-          <AppText color="textSecondary">{`The Roj and the Gehs now follow the sun in ${currentCity.name}.`}</AppText>
+          <AppText color="textSecondary">{t('city.current', { city: currentCity.name })}</AppText>
           <LocateButton onSelect={selectCity} />
         </CitySearch>
       </ScrollContent>

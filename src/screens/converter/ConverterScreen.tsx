@@ -13,10 +13,7 @@ import { ToGregorianPanel } from './ToGregorianPanel';
 import { ToParsiPanel } from './ToParsiPanel';
 import { useConverter } from './useConverter';
 
-const DIRECTION_OPTIONS = [
-  { value: 'toParsi', label: 'Date to Roj' },
-  { value: 'toGregorian', label: 'Roj to date' },
-] as const;
+const DIRECTIONS = ['toParsi', 'toGregorian'] as const;
 
 export function ConverterScreen() {
   const t = useTranslator();
@@ -25,10 +22,10 @@ export function ConverterScreen() {
   const { input, nextDates, eventStart, updateInput } = converter;
   return (
     <StackScreen
-      title="Date converter"
+      title={t('converter.title')}
       footer={
         <Button
-          label="Save as event"
+          label={t('converter.saveAsEvent')}
           icon={CalendarPlus}
           isDisabled={eventStart === null}
           onPress={() => navigate('EventEditor', { initialValues: { ...eventStart, repeat: 'yearlyParsi' } })}
@@ -37,8 +34,8 @@ export function ConverterScreen() {
     >
       <ScrollContent keyboardDismissMode="on-drag">
         <ChipGroup
-          label="Direction"
-          options={DIRECTION_OPTIONS}
+          label={t('converter.directionLabel')}
+          options={DIRECTIONS.map(value => ({ value, label: t(`converter.directions.${value}`) }))}
           value={input.direction}
           onChange={direction => updateInput({ direction })}
         />
@@ -47,7 +44,7 @@ export function ConverterScreen() {
         ) : (
           <ToGregorianPanel converter={converter} />
         )}
-        <Section title={`Next five ${getReckoningName(input.reckoning, t)} dates`}>
+        <Section title={t('converter.nextFiveDates', { reckoning: getReckoningName(input.reckoning, t) })}>
           {nextDates.map(date => (
             <ListRow
               key={date}

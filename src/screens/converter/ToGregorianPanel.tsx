@@ -12,7 +12,12 @@ import { ParsiDayFields, ReckoningField } from '../shared/ParsiDayFields';
 import type { Converter } from './useConverter';
 
 const YEAR_DIGIT_COUNT = 4;
-const YEAR_ERROR = `Enter a year from ${GREGORIAN_YEARS.min} to ${GREGORIAN_YEARS.max}, or from ${PARSI_YEARS.min} to ${PARSI_YEARS.max} YZ.`;
+const YEAR_LIMITS = {
+  minYear: GREGORIAN_YEARS.min,
+  maxYear: GREGORIAN_YEARS.max,
+  minParsiYear: PARSI_YEARS.min,
+  maxParsiYear: PARSI_YEARS.max,
+};
 
 function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; reckoning: Reckoning }) {
   const t = useTranslator();
@@ -28,7 +33,7 @@ function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; re
       </AppText>
       {isDayMissing && (
         <AppText variant="secondaryStrong" color="onBrandFill">
-          That year has no sixth Gatha day, so the fifth is kept.
+          {t('converter.noSixthGatha')}
         </AppText>
       )}
     </Card>
@@ -36,6 +41,7 @@ function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; re
 }
 
 export function ToGregorianPanel({ converter }: { converter: Converter }) {
+  const t = useTranslator();
   const { input, day, datesInYear, nextDates, updateInput } = converter;
   const [isTyping, setIsTyping] = useState(false);
   const isYearIncomplete = isTyping && input.yearText.length < YEAR_DIGIT_COUNT;
@@ -48,10 +54,10 @@ export function ToGregorianPanel({ converter }: { converter: Converter }) {
         onChange={nextDay => updateInput({ day: nextDay })}
       />
       <TextField
-        label="Year"
-        placeholder="Optional"
-        hint="Gregorian or Parsi, such as 1964 or 1334."
-        error={datesInYear === null && !isYearIncomplete ? YEAR_ERROR : undefined}
+        label={t('dates.fields.year')}
+        placeholder={t('common.optional')}
+        hint={t('converter.yearHint')}
+        error={datesInYear === null && !isYearIncomplete ? t('converter.yearError', YEAR_LIMITS) : undefined}
         inputMode="numeric"
         returnKeyType="done"
         value={input.yearText}

@@ -18,12 +18,16 @@ export function ToParsiPanel({ converter: { input, updateInput } }: { converter:
   const t = useTranslator();
   return (
     <>
-      <DateField label="Date" value={input.date} onChange={date => updateInput({ date })} />
+      <DateField
+        label={t('events.fields.date')}
+        value={input.date}
+        onChange={date => updateInput({ date })}
+      />
       <SunriseSwitch
         value={input.isBeforeSunrise}
         onChange={isBeforeSunrise => updateInput({ isBeforeSunrise })}
       />
-      <View role="radiogroup" aria-label="Reckoning" style={styles.results}>
+      <View role="radiogroup" aria-label={t('settings.names.reckoning')} style={styles.results}>
         {RECKONINGS.map(reckoning => {
           const parsiDate = convertToParsiDate(getSunriseDate(input), reckoning);
           const isSelected = reckoning === input.reckoning;

@@ -7,6 +7,7 @@ import { formatDate } from '../../features/calendar/dateFormat';
 import { getEventParsiDay } from '../../features/events/eventDay';
 import { isEnteredByRoj } from '../../features/events/eventEdits';
 import { useSetting } from '../../hooks/useSettings';
+import type { MessageKey } from '../../i18n/messageKey';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventType } from '../../types/event';
 import { DateField } from '../shared/DateField';
@@ -15,22 +16,17 @@ import { SunriseSwitch } from '../shared/SunriseSwitch';
 import { DayPreview } from './DayPreview';
 import type { EventForm } from './useEventForm';
 
-const DATE_LABELS: Partial<Record<EventType, string>> = {
-  birthday: 'Date of birth',
-  remembrance: 'Date of passing',
+const DATE_LABEL_KEYS: Partial<Record<EventType, MessageKey>> = {
+  birthday: 'editor.day.dateOfBirth',
+  remembrance: 'editor.day.dateOfPassing',
 };
 
-const SUNRISE_QUESTION = 'Was it before sunrise?';
-const SUNRISE_OPTIONS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
-
 function EntryModeButton({ form: { event, editFields } }: { form: EventForm }) {
+  const t = useTranslator();
   const isByRoj = isEnteredByRoj(event);
   return (
     <Button
-      label={isByRoj ? 'Enter by date' : 'Enter by Roj and Mah'}
+      label={isByRoj ? t('editor.day.enterByDate') : t('editor.day.enterByRoj')}
       icon={ArrowLeftRight}
       variant="text"
       onPress={() => editFields({ parsiDay: isByRoj ? null : getEventParsiDay(event) })}
@@ -39,17 +35,21 @@ function EntryModeButton({ form: { event, editFields } }: { form: EventForm }) {
 }
 
 function SunriseField({ form: { event, base, errors, sunriseAnswer, editFields } }: { form: EventForm }) {
+  const t = useTranslator();
   const setBeforeSunrise = (isBeforeSunrise: boolean) => editFields({ isBeforeSunrise });
   if (event.type === 'remembrance') {
     return (
       <Field
-        label={SUNRISE_QUESTION}
-        hint="Between midnight and sunrise, it is still the previous day’s Roj."
+        label={t('editor.sunrise.question')}
+        hint={t('editor.sunrise.hint')}
         error={errors.isBeforeSunrise}
       >
         <ChipGroup
-          label={SUNRISE_QUESTION}
-          options={SUNRISE_OPTIONS}
+          label={t('editor.sunrise.question')}
+          options={[
+            { value: true, label: t('common.yes') },
+            { value: false, label: t('common.no') },
+          ]}
           value={sunriseAnswer}
           onChange={setBeforeSunrise}
         />
@@ -72,9 +72,7 @@ export function DayFields({ form }: { form: EventForm }) {
   return (
     <>
       {isByRoj && storedEvent?.isYearKnown && (
-        <Notice
-          message={`Saving keeps only the Roj and Mah, and removes the date, ${formatDate(storedEvent.date, 'long', t)}.`}
-        />
+        <Notice message={t('editor.day.dateRemoval', { date: formatDate(storedEvent.date, 'long', t) })} />
       )}
       {isByRoj ? (
         <ParsiDayFields
@@ -85,8 +83,8 @@ export function DayFields({ form }: { form: EventForm }) {
         />
       ) : (
         <DateField
-          label={DATE_LABELS[event.type] ?? 'Date'}
-          hint={event.type === 'remembrance' ? 'The date in the place where it happened.' : undefined}
+          label={t(DATE_LABEL_KEYS[event.type] ?? 'events.fields.date')}
+          hint={event.type === 'remembrance' ? t('editor.day.dateOfPassingHint') : undefined}
           error={errors.date}
           value={event.date}
           onChange={date => editFields({ date })}

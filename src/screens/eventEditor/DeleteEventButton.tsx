@@ -2,29 +2,36 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Dialog } from '../../components/organisms/Dialog';
+import { useTranslator } from '../../i18n/useTranslator';
 
 export function DeleteEventButton({ title, onConfirm }: { title: string; onConfirm(): void }) {
+  const t = useTranslator();
   const [isConfirming, setIsConfirming] = useState(false);
   const closeDialog = () => setIsConfirming(false);
   return (
     <>
-      <Button label="Delete event" icon={Trash} variant="destructive" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={t('editor.deletion.open')}
+        icon={Trash}
+        variant="destructive"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <Dialog
           icon={Trash}
-          title="Delete this event?"
-          message={`“${title}” will be removed with all its dates and reminders. This cannot be undone.`}
+          title={t('editor.deletion.title')}
+          message={t('editor.deletion.message', { title })}
           onClose={closeDialog}
         >
           <Button
-            label="Delete"
+            label={t('editor.deletion.confirm')}
             variant="destructive"
             onPress={() => {
               closeDialog();
               onConfirm();
             }}
           />
-          <Button label="Keep it" variant="text" onPress={closeDialog} />
+          <Button label={t('editor.deletion.cancel')} variant="text" onPress={closeDialog} />
         </Dialog>
       )}
     </>

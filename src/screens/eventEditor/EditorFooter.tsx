@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Row } from '../../components/atoms/Row';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 
 type Props = {
@@ -13,13 +14,14 @@ type Props = {
 };
 
 export function EditorFooter({ isSaving, onSave, onCancel, children }: Props) {
+  const t = useTranslator();
   return (
     <View style={styles.footer}>
       {children}
       <Row canWrap>
-        <Button label="Cancel" variant="text" onPress={onCancel} />
+        <Button label={t('common.cancel')} variant="text" onPress={onCancel} />
         <View style={styles.save}>
-          <Button label="Save" isBusy={isSaving} onPress={onSave} />
+          <Button label={t('editor.save')} isBusy={isSaving} onPress={onSave} />
         </View>
       </Row>
     </View>

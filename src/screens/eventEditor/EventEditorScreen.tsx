@@ -5,7 +5,7 @@ import { Notice } from '../../components/molecules/Notice';
 import { EventLimitError, MAX_EVENT_COUNT } from '../../features/events/eventLimits';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
-import type { Translator } from '../../i18n/translator';
+import type { Message } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventContent } from '../../types/event';
@@ -18,10 +18,10 @@ import { useEventForm } from './useEventForm';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useStoredEvent } from './useStoredEvent';
 
-function formatSaveError(error: unknown, t: Translator): string {
+function describeSaveError(error: unknown): Message {
   return error instanceof EventLimitError
-    ? t('editor.eventLimit', { count: MAX_EVENT_COUNT })
-    : 'This event could not be saved. Check that your phone has free space, then try again.';
+    ? { key: 'editor.eventLimit', values: { count: MAX_EVENT_COUNT } }
+    : { key: 'editor.saveFailed' };
 }
 
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>) {
@@ -29,7 +29,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   const { eventId, initialValues } = route.params ?? {};
   const { eventStore, reminders, services } = useRuntime();
   const showToast = useToast();
-  const [writeError, setWriteError] = useState<string | null>(null);
+  const [writeError, setWriteError] = useState<Message | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
   const { storedEvent, isDeleted, writeEvent } = useStoredEvent(eventId);
   const form = useEventForm({ storedEvent, initialValues, onSubmit: saveEvent });
@@ -39,7 +39,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
     try {
       await writeEvent(event);
     } catch (error) {
-      setWriteError(formatSaveError(error, t));
+      setWriteError(describeSaveError(error));
       return;
     }
     services.haptics.playSuccess();
@@ -56,10 +56,10 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
       await eventStore.deleteEvent(id);
     } catch {
       setIsDeleting(false);
-      setWriteError('This event could not be deleted. Please try again.');
+      setWriteError({ key: 'editor.deletion.failed' });
       return;
     }
-    showToast('Event deleted.');
+    showToast('editor.deletion.completed');
     const { routes, index } = navigation.getState();
     leaveScreen(StackActions.pop(routes[index - 1]?.name === 'EventDetail' ? 2 : 1));
   }
@@ -75,13 +75,11 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   }
   return (
     <StackScreen
-      title={storedEvent ? 'Edit event' : 'New event'}
+      title={storedEvent ? t('editor.editTitle') : t('editor.newTitle')}
       footer={
         <EditorFooter isSaving={form.isSubmitting} onSave={submitForm} onCancel={navigation.goBack}>
-          {writeError !== null && <Notice isError message={writeError} />}
-          {isDeleted && !isDeleting && (
-            <Notice message="This event was deleted on another phone. Saving brings it back." />
-          )}
+          {writeError !== null && <Notice isError message={t(writeError.key, writeError.values)} />}
+          {isDeleted && !isDeleting && <Notice message={t('editor.deletedElsewhere')} />}
         </EditorFooter>
       }
     >

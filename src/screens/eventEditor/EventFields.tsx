@@ -6,7 +6,7 @@ import { ScrollContent } from '../../components/organisms/ScrollContent';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
-import { EVENT_TYPES, type EventContent, type EventType } from '../../types/event';
+import { EVENT_TYPES, type EventContent } from '../../types/event';
 import { DayFields } from './DayFields';
 import { RemindersField } from './RemindersField';
 import { RepeatFields } from './RepeatFields';
@@ -20,23 +20,16 @@ type FieldGroup = { fields: (keyof EventContent)[]; Component: ComponentType<Gro
 function listTypeOptions(t: Translator) {
   return EVENT_TYPES.map(value => ({
     value,
-    label: value === 'custom' ? 'Custom' : t(`events.types.${value}`),
+    label: value === 'custom' ? t('editor.customType') : t(`events.types.${value}`),
   }));
 }
 
-const TITLE_PLACEHOLDERS: Record<EventType, string> = {
-  birthday: 'Whose birthday?',
-  anniversary: 'Whose anniversary?',
-  navjote: 'Whose Navjote?',
-  remembrance: 'Name of the departed',
-  custom: 'What is the occasion?',
-};
-
 function TitleField({ form: { event, errors, editFields } }: { form: EventForm }) {
+  const t = useTranslator();
   return (
     <TextField
-      label="Title"
-      placeholder={TITLE_PLACEHOLDERS[event.type]}
+      label={t('events.fields.title')}
+      placeholder={t(`editor.titlePlaceholders.${event.type}`)}
       autoCapitalize="words"
       autoCorrect={false}
       returnKeyType="done"
@@ -48,11 +41,12 @@ function TitleField({ form: { event, errors, editFields } }: { form: EventForm }
 }
 
 function NotesField({ form: { event, errors, editFields }, notesRef }: GroupProps) {
+  const t = useTranslator();
   return (
     <TextField
       ref={notesRef}
-      label="Notes"
-      placeholder="Optional"
+      label={t('events.fields.notes')}
+      placeholder={t('common.optional')}
       multiline
       value={event.notes}
       error={errors.notes}
@@ -84,7 +78,7 @@ export function EventFields({ form, children }: { form: EventForm; children: Rea
     <ScrollContent ref={scrollRef} onLayout={revealFocusedNotes}>
       <View ref={contentRef} collapsable={false} style={styles.fields}>
         <ChipGroup
-          label="Type"
+          label={t('events.fields.type')}
           options={listTypeOptions(t)}
           value={event.type}
           onChange={type => editFields({ type })}

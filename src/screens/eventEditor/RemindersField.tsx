@@ -24,10 +24,10 @@ export function RemindersField({ form: { event, errors, editFields } }: { form: 
   return (
     <>
       <Field
-        label="Reminders"
+        label={t('events.fields.reminders')}
         hint={
           reminders.length === MAX_REMINDER_COUNT
-            ? `An event has up to ${MAX_REMINDER_COUNT} reminders.`
+            ? t('editor.reminders.limit', { count: MAX_REMINDER_COUNT })
             : undefined
         }
         error={errors.reminders}
@@ -39,19 +39,24 @@ export function RemindersField({ form: { event, errors, editFields } }: { form: 
             </AppText>
             <IconButton
               icon={X}
-              label={`Remove reminder: ${label}`}
+              label={t('editor.reminders.remove', { leadTime: label })}
               onPress={() => editFields({ reminders: reminders.filter(minutes => minutes !== value) })}
             />
           </Card>
         ))}
         {reminders.length < MAX_REMINDER_COUNT && (
-          <Button label="Add a reminder" icon={Plus} variant="text" onPress={() => setIsAdding(true)} />
+          <Button
+            label={t('editor.reminders.add')}
+            icon={Plus}
+            variant="text"
+            onPress={() => setIsAdding(true)}
+          />
         )}
       </Field>
       {reminders.length > 0 && <PermissionNotice />}
       {isAdding && (
         <OptionSheet
-          title="Remind me"
+          title={t('editor.reminders.sheetTitle')}
           options={LEAD_TIMES[timing].filter(minutes => !reminders.includes(minutes)).map(buildOption)}
           value={null}
           onSelect={minutes =>

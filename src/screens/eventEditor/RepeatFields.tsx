@@ -12,7 +12,7 @@ export function RepeatFields({ form: { event, base, errors, editFields } }: { fo
   return (
     <>
       <SelectField
-        label="Repeat"
+        label={t('events.fields.repeat')}
         hint={describeRepeat(event.repeat, event.type, t).description}
         options={listRepeatChoices(event, base).map(value => ({
           value,
@@ -23,10 +23,10 @@ export function RepeatFields({ form: { event, base, errors, editFields } }: { fo
       />
       {keepsMonthlyRoj && event.gathaIndex !== null && (
         <SelectField
-          label="Roj to keep each month"
-          hint="A Gatha day has no Roj, so the family chooses one. Your priest can advise."
+          label={t('editor.monthlyRoj.label')}
+          hint={t('editor.monthlyRoj.hint')}
           error={errors.monthlyRojIndex}
-          options={[{ value: null, label: 'Not decided yet' }, ...listRojOptions(t)]}
+          options={[{ value: null, label: t('editor.monthlyRoj.undecided') }, ...listRojOptions(t)]}
           value={event.monthlyRojIndex}
           onChange={monthlyRojIndex => editFields({ monthlyRojIndex })}
         />

@@ -26,17 +26,21 @@ function TimeZoneField({ form: { event, errors, editFields } }: { form: EventFor
   return (
     <>
       <PickerField
-        label="Time zone"
-        hint="Change this for a ceremony in another city."
+        label={t('editor.timeZone.label')}
+        hint={t('editor.timeZone.hint')}
         error={errors.timeZone}
         icon={Globe}
-        valueText={event.timeZone === null ? 'My phone’s time' : formatTimeZone(event.timeZone, t)}
+        valueText={event.timeZone === null ? t('editor.timeZone.device') : formatTimeZone(event.timeZone, t)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title="In which city?" onClose={() => setIsOpen(false)}>
+        <Sheet title={t('editor.timeZone.sheetTitle')} onClose={() => setIsOpen(false)}>
           {event.timeZone !== null && (
-            <Button label="Use my phone’s time" variant="secondary" onPress={() => selectTimeZone(null)} />
+            <Button
+              label={t('editor.timeZone.useDevice')}
+              variant="secondary"
+              onPress={() => selectTimeZone(null)}
+            />
           )}
           <CitySearch onSelect={city => selectTimeZone(city.timeZone)} />
         </Sheet>
@@ -50,7 +54,7 @@ export function TimeFields({ form }: { form: EventForm }) {
   const { event, errors, editFields } = form;
   const hourFormat = useHourFormat();
   const { openPicker, pickerSheet } = useDateTimePicker({
-    title: 'Time',
+    title: t('events.fields.time'),
     mode: 'time',
     value: event.time ?? INITIAL_PICKER_TIME,
     onPick: time => editFields({ time }),
@@ -58,17 +62,17 @@ export function TimeFields({ form }: { form: EventForm }) {
   return (
     <>
       <PickerField
-        label="Time"
+        label={t('events.fields.time')}
         error={errors.time}
         icon={Clock}
-        valueText={formatEventTime({ ...event, timeZone: null }, hourFormat, t) ?? 'All day'}
+        valueText={formatEventTime({ ...event, timeZone: null }, hourFormat, t) ?? t('editor.time.allDay')}
         onPress={openPicker}
       />
       {event.time !== null && (
         <>
           <TimeZoneField form={form} />
           <Button
-            label="Remove the time"
+            label={t('editor.time.remove')}
             icon={X}
             variant="secondary"
             onPress={() => editFields({ time: null, timeZone: null })}

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Dialog } from '../../components/organisms/Dialog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslator } from '../../i18n/useTranslator';
 
 /**
  * Asks before the screen closes while `hasChanges` is true. Returns the dialog, which the caller must
@@ -13,6 +14,7 @@ export function useLeaveGuard(hasChanges: boolean): {
   leaveScreen(action: NavigationAction): void;
   discardDialog: ReactNode;
 } {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [allowedAction, setAllowedAction] = useState<NavigationAction | null>(null);
@@ -34,12 +36,16 @@ export function useLeaveGuard(hasChanges: boolean): {
   const discardDialog = blockedAction && (
     <Dialog
       icon={PencilOff}
-      title="Discard your changes?"
-      message="They have not been saved."
+      title={t('editor.discard.title')}
+      message={t('editor.discard.message')}
       onClose={closeDialog}
     >
-      <Button label="Keep editing" onPress={closeDialog} />
-      <Button label="Discard" variant="destructive" onPress={() => leaveScreen(blockedAction)} />
+      <Button label={t('editor.discard.cancel')} onPress={closeDialog} />
+      <Button
+        label={t('editor.discard.confirm')}
+        variant="destructive"
+        onPress={() => leaveScreen(blockedAction)}
+      />
     </Dialog>
   );
   return { leaveScreen, discardDialog };

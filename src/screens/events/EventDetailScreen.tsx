@@ -22,17 +22,17 @@ import { NextOccurrences } from './NextOccurrences';
 import { RemembranceSchedule } from './RemembranceSchedule';
 import { useEvent } from '../shared/useEvent';
 
-function EventFacts({ event }: { event: EventContent }) {
+function DetailsSection({ event }: { event: EventContent }) {
   const t = useTranslator();
   const repeatText = describeRepeat(event.repeat, event.type, t);
   const reminderLabels = event.reminders.map(minutes => formatLeadTime(minutes, getTiming(event), t));
   return (
-    <Section title="Details">
+    <Section title={t('events.detail.details')}>
       <ListRow icon={Repeat} title={repeatText.label} subtitle={repeatText.description} />
       {reminderLabels.length > 0 ? (
-        <ListRow icon={Bell} title="Reminders" subtitle={reminderLabels.join('\n')} />
+        <ListRow icon={Bell} title={t('events.fields.reminders')} subtitle={reminderLabels.join('\n')} />
       ) : (
-        <ListRow icon={BellOff} title="No reminders" />
+        <ListRow icon={BellOff} title={t('events.detail.noReminders')} />
       )}
     </Section>
   );
@@ -48,13 +48,15 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
   return (
     <StackScreen
       title={t(`events.types.${event.type}`)}
-      footer={<Button label="Edit" icon={Pencil} variant="secondary" onPress={openEditor} />}
+      footer={
+        <Button label={t('events.detail.edit')} icon={Pencil} variant="secondary" onPress={openEditor} />
+      }
     >
       <ScrollContent key={event.id}>
         {event.reminders.length > 0 && <PermissionNotice />}
         <EventSummary event={event} />
         {event.notes.trim() !== '' && (
-          <Section title="Notes">
+          <Section title={t('events.fields.notes')}>
             <Card>
               <AppText selectable>{event.notes}</AppText>
             </Card>
@@ -65,7 +67,7 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
         ) : (
           <NextOccurrences event={event} />
         )}
-        <EventFacts event={event} />
+        <DetailsSection event={event} />
       </ScrollContent>
     </StackScreen>
   );

@@ -19,7 +19,7 @@ export function NextOccurrences({ event }: { event: EventContent }) {
   const today = useToday();
   const occurrences = listNextOccurrences(event, today, OCCURRENCE_COUNT);
   return (
-    <Section title="Next dates">
+    <Section title={t('dates.nextDates')}>
       {occurrences.map(occurrence => (
         <ListRow
           key={getOccurrenceKey(occurrence)}
@@ -29,11 +29,7 @@ export function NextOccurrences({ event }: { event: EventContent }) {
           onPress={() => navigation.navigate('DayDetail', { date: occurrence.date })}
         />
       ))}
-      {occurrences.length === 0 && (
-        <AppText color="textSecondary">
-          This day has passed. To mark it every year, tap Edit and choose a repeat.
-        </AppText>
-      )}
+      {occurrences.length === 0 && <AppText color="textSecondary">{t('events.detail.noNextDates')}</AppText>}
     </Section>
   );
 }

@@ -17,6 +17,7 @@ import { getTimeOfDayNote, setObservanceDate } from '../../features/events/remem
 import { findCalendarEvent } from '../../features/sync/replica';
 import { joinDetails } from '../../features/text';
 import { useToday } from '../../hooks/useClock';
+import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { IsoDate } from '../../types/calendar';
@@ -25,31 +26,43 @@ import { useDateTimePicker } from '../shared/useDateTimePicker';
 
 type Props = { event: EventContent; observance: Observance; isNext: boolean };
 
+type ErrorCode = 'tooEarly' | 'limitReached' | 'saveFailed';
+
+function formatError(errorCode: ErrorCode, event: EventContent, t: Translator): string {
+  switch (errorCode) {
+    case 'tooEarly':
+      return t('remembrance.dateChange.tooEarly', { date: formatDate(event.date, 'long', t) });
+    case 'limitReached':
+      return t('remembrance.dateChange.limitReached', { count: MAX_OVERRIDE_COUNT });
+    case 'saveFailed':
+      return t('remembrance.dateChange.saveFailed');
+  }
+}
+
 function useSaveObservanceDate(event: EventContent, observance: Observance) {
-  const t = useTranslator();
   const { eventStore, services } = useRuntime();
-  const [error, setError] = useState<string | null>(null);
+  const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
 
   async function saveDate(date: IsoDate): Promise<void> {
     // Sync can replace `event` while Android's picker dialog holds this callback.
     const storedEvent = findCalendarEvent(eventStore.getState(), event.id) ?? event;
     const changedEvent = setObservanceDate(storedEvent, observance, date);
     if (date < event.date && date !== observance.customaryDate) {
-      return setError(`Choose ${formatDate(event.date, 'long', t)} or a later date.`);
+      return setErrorCode('tooEarly');
     }
     if (Object.keys(changedEvent.observanceDateOverrides).length > MAX_OVERRIDE_COUNT) {
-      return setError(`Up to ${MAX_OVERRIDE_COUNT} dates can be changed for one remembrance.`);
+      return setErrorCode('limitReached');
     }
     try {
       await eventStore.saveEvents([parseEventContent(changedEvent)]);
     } catch {
-      return setError('That date could not be saved. Check that your phone has free space, then try again.');
+      return setErrorCode('saveFailed');
     }
-    setError(null);
+    setErrorCode(null);
     services.haptics.playSuccess();
   }
 
-  return { error, saveDate };
+  return { errorCode, saveDate };
 }
 
 /** One date of a remembrance. A tap changes it, and a changed date can be restored. */
@@ -57,7 +70,7 @@ export function ObservanceRow({ event, observance, isNext }: Props) {
   const t = useTranslator();
   const { id, date, customaryDate } = observance;
   const today = useToday();
-  const { error, saveDate } = useSaveObservanceDate(event, observance);
+  const { errorCode, saveDate } = useSaveObservanceDate(event, observance);
   const name = getObservanceName(id, t);
   const { openPicker, pickerSheet } = useDateTimePicker({
     title: name,
@@ -65,6 +78,7 @@ export function ObservanceRow({ event, observance, isNext }: Props) {
     value: date,
     onPick: saveDate,
   });
+  const dateText = formatDate(date, 'medium', t);
   const isChanged = date !== customaryDate;
   const secondaryColor = isNext ? 'onBrandFill' : 'textSecondary';
   const detailLines = [
@@ -75,13 +89,13 @@ export function ObservanceRow({ event, observance, isNext }: Props) {
     <>
       <ListRow
         title={joinDetails(name, isNext && formatRelativeDate(date, today, t))}
-        accessibilityHint="Changes the date"
+        accessibilityHint={t('remembrance.dateChange.hint')}
         isHighlighted={isNext}
         trailing={<Icon icon={Pencil} color={secondaryColor} />}
         onPress={openPicker}
       >
         <AppText color={isNext ? 'accentFill' : 'personalEvent'}>
-          {joinDetails(formatDate(date, 'medium', t), isChanged && 'changed')}
+          {isChanged ? t('remembrance.dateChange.changedDate', { date: dateText }) : dateText}
         </AppText>
         <AppText variant="secondary" color={secondaryColor}>
           {detailLines.filter(Boolean).join('\n')}
@@ -89,13 +103,13 @@ export function ObservanceRow({ event, observance, isNext }: Props) {
       </ListRow>
       {isChanged && (
         <Button
-          label={`Restore ${formatDate(customaryDate, 'long', t)}`}
+          label={t('remembrance.dateChange.restore', { date: formatDate(customaryDate, 'long', t) })}
           icon={Undo}
           variant="text"
           onPress={() => void saveDate(customaryDate)}
         />
       )}
-      {error !== null && <Notice isError message={error} />}
+      {errorCode !== null && <Notice isError message={formatError(errorCode, event, t)} />}
       {pickerSheet}
     </>
   );

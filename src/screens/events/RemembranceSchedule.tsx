@@ -22,14 +22,14 @@ export function RemembranceSchedule({ event, onEdit }: { event: EventContent; on
     <>
       {event.isYearKnown && getMonthlyRojIndex(event) === null && (
         <Notice
-          message="A Gatha day has no Roj. Choose the Roj that your family keeps, to see Masiso, Chhamsi and the monthly Roj."
-          action={{ label: 'Choose the Roj', onPress: onEdit }}
+          message={t('remembrance.missingRoj.message')}
+          action={{ label: t('remembrance.missingRoj.choose'), onPress: onEdit }}
         />
       )}
       <Notice
-        message={`${t('remembrance.priestAdvice')} Tap a date to change it.`}
+        message={t('remembrance.scheduleAdvice')}
         action={{
-          label: 'Share the dates',
+          label: t('remembrance.share'),
           icon: Share,
           onPress: () => shareText(formatScheduleText(event, today, t)),
         }}

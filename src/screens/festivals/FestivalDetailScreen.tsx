@@ -24,23 +24,18 @@ import { DetailHero } from '../shared/DetailHero';
 import { NEXT_DATE_COUNT, NextDatesSection } from '../shared/NextDatesSection';
 import { useUpcomingOptions } from '../shared/useUpcomingOptions';
 
-const CATEGORY_TITLES: Record<FestivalRule['category'], string> = {
-  festival: 'Festival',
-  solemn: 'Holy day',
-  observance: 'Observance',
-};
-
 function ReminderControl({ rule }: { rule: FestivalRule }) {
+  const t = useTranslator();
   const isFollowed = useSetting('followedTempleIds').includes(rule.id);
   if (!isTempleSalgreh(rule)) {
-    return <FestivalReminderToggle festivalId={rule.id} title="Remind me" />;
+    return <FestivalReminderToggle festivalId={rule.id} title={t('festivals.reminder.title')} />;
   }
   return (
     <>
       <FollowTempleSwitch
         templeId={rule.id}
-        title="Follow this temple"
-        subtitle="In your calendar, with a reminder"
+        title={t('temples.follow.title')}
+        subtitle={t('temples.follow.subtitle')}
       />
       {isFollowed && <PermissionNotice />}
     </>
@@ -54,7 +49,9 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
   const nextRanges = listNextFestivalRanges(rule, NEXT_DATE_COUNT, upcomingOptions);
   const rojIndex = findCelebratedRojIndex(rule);
   return (
-    <StackScreen title={isTempleSalgreh(rule) ? 'Fire temple' : CATEGORY_TITLES[rule.category]}>
+    <StackScreen
+      title={isTempleSalgreh(rule) ? t('temples.detailTitle') : t(`festivals.categories.${rule.category}`)}
+    >
       <ScrollContent>
         <DetailHero
           caption={formatDateRule(rule, upcomingOptions.reckoning, t)}
@@ -65,7 +62,7 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
         <AppText>{description}</AppText>
         <ReminderControl rule={rule} />
         {rojIndex !== undefined && (
-          <NamedDayRow day={{ kind: 'roj', rojIndex }} subtitle="Its meaning and prayers" />
+          <NamedDayRow day={{ kind: 'roj', rojIndex }} subtitle={t('festivals.rojLink')} />
         )}
         <NextDatesSection ranges={nextRanges} />
       </ScrollContent>
@@ -74,19 +71,16 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
 }
 
 export function FestivalDetailScreen({ route, navigation }: ScreenProps<'FestivalDetail'>) {
+  const t = useTranslator();
   const rule = findFestivalRule(route.params.festivalId, useFestivalSettings());
   if (rule) {
     return <FestivalDetail rule={rule} />;
   }
   return (
-    <StackScreen title={CATEGORY_TITLES.festival}>
+    <StackScreen title={t('festivals.categories.festival')}>
       <ScrollContent>
-        <Prompt
-          icon={SearchX}
-          title="Festival not found"
-          message="This link leads to a day that Divo does not list."
-        >
-          <Button label="See all festivals" onPress={() => navigation.replace('Festivals')} />
+        <Prompt icon={SearchX} title={t('festivals.missing.title')} message={t('festivals.missing.message')}>
+          <Button label={t('festivals.missing.seeAll')} onPress={() => navigation.replace('Festivals')} />
         </Prompt>
       </ScrollContent>
     </StackScreen>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ChipGroup, type Option } from '../../components/molecules/ChipGroup';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Section } from '../../components/molecules/Section';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { listCalendarRules, ROJ_CELEBRATIONS } from '../../features/festivals/festivalRules';
@@ -16,10 +16,7 @@ import { useUpcomingOptions } from '../shared/useUpcomingOptions';
 
 type Collection = 'holyDays' | 'roj';
 
-const COLLECTION_OPTIONS: Option<Collection>[] = [
-  { value: 'holyDays', label: 'Holy days' },
-  { value: 'roj', label: 'The 30 Roj' },
-];
+const COLLECTIONS: Collection[] = ['holyDays', 'roj'];
 
 function MonthHeader({ date }: { date: IsoDate }) {
   const t = useTranslator();
@@ -51,9 +48,9 @@ export function FestivalsScreen() {
   }
 
   return (
-    <StackScreen title="Festivals">
+    <StackScreen title={t('festivals.title')}>
       <SearchableList
-        label="Search festivals"
+        label={t('festivals.searchLabel')}
         onQueryChange={setQuery}
         data={listRows()}
         keyExtractor={getRowKey}
@@ -61,8 +58,8 @@ export function FestivalsScreen() {
         ListHeaderComponent={
           query === '' ? (
             <ChipGroup
-              label="Show"
-              options={COLLECTION_OPTIONS}
+              label={t('festivals.collectionLabel')}
+              options={COLLECTIONS.map(value => ({ value, label: t(`festivals.collections.${value}`) }))}
               value={collection}
               onChange={setCollection}
             />

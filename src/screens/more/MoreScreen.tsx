@@ -15,15 +15,16 @@ import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { formatList } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { TabScreen } from '../shared/TabScreen';
 import {
+  listMuktadOptions,
+  listNameScriptOptions,
   listReckoningOptions,
-  MUKTAD_OPTIONS,
-  NAME_SCRIPT_OPTIONS,
-  THEME_OPTIONS,
+  listThemeOptions,
 } from '../shared/settingOptions';
 import { SettingRow } from '../shared/SettingRow';
 
@@ -35,83 +36,93 @@ export function MoreScreen() {
     <TabScreen>
       <ScrollContent>
         <AppText role="heading" variant="title" color="brand">
-          More
+          {t('more.title')}
         </AppText>
-        <Section title="Almanac">
+        <Section title={t('more.sections.almanac')}>
           <ListRow
             icon={Clock}
             iconColor="accent"
-            title="Times"
-            subtitle="Geh and Choghadiya"
+            title={t('times.title')}
+            subtitle={t('more.subtitles.times')}
             onPress={() => navigate('Times')}
           />
           <ListRow
             icon={Sparkles}
             iconColor="accent"
-            title="Festivals"
-            subtitle="Holy days and the 30 Roj"
+            title={t('festivals.title')}
+            subtitle={t('more.subtitles.festivals')}
             onPress={() => navigate('Festivals')}
           />
           <ListRow
             icon={ArrowLeftRight}
             iconColor="accent"
-            title="Date converter"
-            subtitle="Find the Roj of any date"
+            title={t('converter.title')}
+            subtitle={t('more.subtitles.converter')}
             onPress={() => navigate('Converter')}
           />
           <ListRow
             icon={Landmark}
             iconColor="accent"
-            title="Fire temples"
-            subtitle="Follow a Salgreh"
+            title={t('temples.title')}
+            subtitle={t('more.subtitles.temples')}
             onPress={() => navigate('FireTemples')}
           />
         </Section>
-        <Section title="Settings">
+        <Section title={t('more.sections.settings')}>
           <ListRow
             icon={MapPin}
-            title="Your city"
-            subtitle={`${city.name}, ${city.country}`}
+            title={t('city.title')}
+            subtitle={formatList([city.name, city.country], t)}
             onPress={() => navigate('CityPicker')}
           />
           <ListRow
             icon={Bell}
-            title="Notifications"
-            subtitle="Reminders and Geh alerts"
+            title={t('notifications.title')}
+            subtitle={t('more.subtitles.notifications')}
             onPress={() => navigate('Notifications')}
           />
-          <SettingRow icon={SunMoon} title="Theme" settingKey="theme" options={THEME_OPTIONS} />
+          <SettingRow
+            icon={SunMoon}
+            title={t('settings.names.theme')}
+            settingKey="theme"
+            options={listThemeOptions(t)}
+          />
           <SettingRow
             icon={Languages}
-            title="Roj and Geh names"
+            title={t('settings.names.nameScript')}
             settingKey="nameScript"
-            options={NAME_SCRIPT_OPTIONS}
+            options={listNameScriptOptions(t)}
           />
           <SettingRow
             icon={CalendarCog}
-            title="Reckoning"
+            title={t('settings.names.reckoning')}
             settingKey="reckoning"
             options={listReckoningOptions(t)}
           />
-          <SettingRow icon={Flower} title="Muktad" settingKey="muktadDayCount" options={MUKTAD_OPTIONS} />
+          <SettingRow
+            icon={Flower}
+            title={t('settings.names.muktadDayCount')}
+            settingKey="muktadDayCount"
+            options={listMuktadOptions(t)}
+          />
         </Section>
-        <Section title="Your data">
+        <Section title={t('more.sections.data')}>
           <ListRow
             icon={UserRound}
-            title="Account"
-            subtitle="Keep your events on every phone"
+            title={t('account.title')}
+            subtitle={t('more.subtitles.account')}
             onPress={() => navigate('Account')}
           />
           <ListRow
             icon={FolderSync}
-            title="Backup, export and import"
-            subtitle="Move your dates in and out"
+            title={t('more.transferTitle')}
+            subtitle={t('more.subtitles.transfer')}
             onPress={() => navigate('Transfer')}
           />
           <ListRow
             icon={Info}
-            title="About"
-            subtitle="Privacy, sources and version"
+            title={t('about.title')}
+            subtitle={t('more.subtitles.about')}
             onPress={() => navigate('About')}
           />
         </Section>

@@ -14,32 +14,10 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { useOpenSystemSettings } from '../shared/useOpenSystemSettings';
 
 const RESTRICTION_NOTICES = [
-  {
-    restriction: 'exactAlarms',
-    icon: AlarmClock,
-    message: 'Reminders can be up to an hour late until you allow “Alarms & reminders” for Divo.',
-    label: 'Allow alarms',
-  },
-  {
-    restriction: 'battery',
-    icon: BatteryWarning,
-    message:
-      'Battery saving can hold reminders back. Find Divo under “All apps” and choose “Don’t optimise” or “Unrestricted”.',
-    label: 'Battery settings',
-  },
-  {
-    restriction: 'powerManager',
-    icon: Smartphone,
-    message: 'This make of phone can put apps to sleep. Check that Divo is allowed to start by itself.',
-    label: 'Power settings',
-  },
-  {
-    restriction: 'hibernation',
-    icon: CirclePause,
-    message:
-      'Android stops reminders if Divo is not opened for a few months. Check that the switch for unused apps is off.',
-    label: 'App settings',
-  },
+  { restriction: 'exactAlarms', icon: AlarmClock },
+  { restriction: 'battery', icon: BatteryWarning },
+  { restriction: 'powerManager', icon: Smartphone },
+  { restriction: 'hibernation', icon: CirclePause },
 ] as const;
 
 export function DeliverySection() {
@@ -51,23 +29,32 @@ export function DeliverySection() {
 
   function sendTestNotification(): void {
     services.pushGateway.display(addChannelName(buildTestPayload(t), t)).then(
-      () => showToast('Test sent. Look at the top of your screen.'),
-      () => showToast('The test could not be sent. Please try again.'),
+      () => showToast('notifications.delivery.testSent'),
+      () => showToast('notifications.delivery.testFailed'),
     );
   }
 
   return (
-    <Section title="Check your phone">
+    <Section title={t('notifications.delivery.title')}>
       {RESTRICTION_NOTICES.filter(({ restriction }) => restrictions.includes(restriction)).map(
-        ({ restriction, label, ...noticeProps }) => (
+        ({ restriction, icon }) => (
           <Notice
             key={restriction}
-            {...noticeProps}
-            action={{ label, onPress: () => openSystemSettings(restriction) }}
+            icon={icon}
+            message={t(`notifications.restrictions.${restriction}.message`)}
+            action={{
+              label: t(`notifications.restrictions.${restriction}.action`),
+              onPress: () => openSystemSettings(restriction),
+            }}
           />
         ),
       )}
-      <Button variant="secondary" icon={BellRing} label="Send a test" onPress={sendTestNotification} />
+      <Button
+        variant="secondary"
+        icon={BellRing}
+        label={t('notifications.delivery.sendTest')}
+        onPress={sendTestNotification}
+      />
     </Section>
   );
 }

@@ -3,17 +3,28 @@ import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { getGahName } from '../../features/calendar/parsiNames';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import type { MessageKey } from '../../i18n/messageKey';
+import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { GahId } from '../../types/times';
 
+type SwitchGahIds = [GahId] | [GahId, GahId];
+
 /** Rapithwin and Second Havan share a switch, so that the noon alert does not stop with the season. */
-const GAH_SWITCHES: { gahIds: GahId[]; subtitle: string }[] = [
-  { gahIds: ['havan'], subtitle: 'At sunrise' },
-  { gahIds: ['rapithwin', 'secondHavan'], subtitle: 'Around noon' },
-  { gahIds: ['uzirin'], subtitle: 'In the afternoon' },
-  { gahIds: ['aiwisruthrem'], subtitle: 'At sunset' },
-  { gahIds: ['ushahin'], subtitle: 'Around midnight' },
+const GAH_SWITCHES: { gahIds: SwitchGahIds; subtitleKey: MessageKey }[] = [
+  { gahIds: ['havan'], subtitleKey: 'notifications.gahAlerts.startTimes.havan' },
+  { gahIds: ['rapithwin', 'secondHavan'], subtitleKey: 'notifications.gahAlerts.startTimes.rapithwin' },
+  { gahIds: ['uzirin'], subtitleKey: 'notifications.gahAlerts.startTimes.uzirin' },
+  { gahIds: ['aiwisruthrem'], subtitleKey: 'notifications.gahAlerts.startTimes.aiwisruthrem' },
+  { gahIds: ['ushahin'], subtitleKey: 'notifications.gahAlerts.startTimes.ushahin' },
 ];
+
+function formatSwitchTitle([gahId, otherGahId]: SwitchGahIds, t: Translator): string {
+  const gah = getGahName(gahId, t);
+  return otherGahId
+    ? t('notifications.gahAlerts.eitherGah', { gah, otherGah: getGahName(otherGahId, t) })
+    : gah;
+}
 
 export function GahAlertSection() {
   const t = useTranslator();
@@ -29,15 +40,15 @@ export function GahAlertSection() {
   }
 
   return (
-    <Section title="Geh alerts">
+    <Section title={t('notifications.channels.gahAlerts')}>
       <AppText variant="secondary" color="textSecondary">
-        An alert as each Geh begins in {city.name}.
+        {t('notifications.gahAlerts.introduction', { city: city.name })}
       </AppText>
-      {GAH_SWITCHES.map(({ gahIds, subtitle }) => (
+      {GAH_SWITCHES.map(({ gahIds, subtitleKey }) => (
         <SwitchRow
-          key={subtitle}
-          title={gahIds.map(id => getGahName(id, t)).join(' or ')}
-          subtitle={subtitle}
+          key={gahIds[0]}
+          title={formatSwitchTitle(gahIds, t)}
+          subtitle={t(subtitleKey)}
           value={gahIds.some(id => enabledIds.includes(id))}
           onChange={isEnabled => updateAlerts(gahIds, isEnabled)}
         />

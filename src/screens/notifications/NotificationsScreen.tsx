@@ -26,22 +26,22 @@ export function NotificationsScreen() {
   const updateSettings = useUpdateSettings();
   const canNotify = isEnabled && isGranted;
   return (
-    <StackScreen title="Notifications">
+    <StackScreen title={t('notifications.title')}>
       <ScrollContent>
         <SwitchRow
           icon={Bell}
-          title="Reminders and alerts"
+          title={t('notifications.mainSwitch')}
           value={isEnabled}
           onChange={notificationsEnabled => void updateSettings({ notificationsEnabled })}
         />
         <PermissionNotice />
-        <Section title="Events and festivals">
+        <Section title={t('notifications.channels.reminders')}>
           <AppText variant="secondary" color="textSecondary">
-            For new reminders and followed fire temples.
+            {t('notifications.defaultReminderHint')}
           </AppText>
           <SettingRow
             icon={CalendarClock}
-            title="Usual reminder"
+            title={t('settings.names.defaultReminderMinutes')}
             settingKey="defaultReminderMinutes"
             options={listLeadTimeOptions(hourFormat, t)}
           />

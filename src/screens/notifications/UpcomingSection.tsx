@@ -40,7 +40,10 @@ function NotificationRow({ notification: { fireAtMs, payload } }: { notification
       onPress={'id' in target ? () => openSource(target.id) : undefined}
     >
       <AppText variant="secondaryStrong" color="accent">
-        Reminds {dateText}, {formatClockTime(fireAtMs, timeZone, hourFormat, t)}
+        {t('notifications.upcoming.fireTime', {
+          date: dateText,
+          time: formatClockTime(fireAtMs, timeZone, hourFormat, t),
+        })}
       </AppText>
     </ListRow>
   );
@@ -48,26 +51,34 @@ function NotificationRow({ notification: { fireAtMs, payload } }: { notification
 
 /** Omits Gah alerts, which at five a day would fill the list. */
 export function UpcomingSection() {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
   const notifications = useStore(useRuntime().reminders.logStore, log => log.notifications);
   const nowMs = useNowMs();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const upcoming = notifications.filter(
+  const upcomingReminders = notifications.filter(
     ({ id, fireAtMs, payload }) =>
       fireAtMs > nowMs && payload.channel === 'reminders' && id !== RENEWAL_NOTICE_ID,
   );
   return (
-    <Section title="Coming up">
-      {upcoming.slice(0, rowCount).map(notification => (
+    <Section title={t('notifications.upcoming.title')}>
+      {upcomingReminders.slice(0, rowCount).map(notification => (
         <NotificationRow key={notification.id} notification={notification} />
       ))}
-      {upcoming.length > rowCount && (
-        <Button variant="text" label="Show more" onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)} />
+      {upcomingReminders.length > rowCount && (
+        <Button
+          variant="text"
+          label={t('notifications.upcoming.showMore')}
+          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+        />
       )}
-      {upcoming.length === 0 && (
+      {upcomingReminders.length === 0 && (
         <Notice
-          message="No event or festival reminders yet. Add an event, or choose a festival and turn on its reminder."
-          action={{ label: 'Choose festivals', onPress: () => navigate('Festivals') }}
+          message={t('notifications.upcoming.empty')}
+          action={{
+            label: t('notifications.upcoming.chooseFestivals'),
+            onPress: () => navigate('Festivals'),
+          }}
         />
       )}
     </Section>

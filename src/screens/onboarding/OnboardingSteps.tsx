@@ -9,40 +9,44 @@ import { Row } from '../../components/atoms/Row';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { formatList } from '../../features/text';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { City } from '../../types/city';
 import { CitySearch } from '../shared/CitySearch';
 import { LocateButton } from '../shared/LocateButton';
 
 export function WelcomeStep({ onChooseCity, onSkip }: { onChooseCity(): void; onSkip(): void }) {
+  const t = useTranslator();
   return (
     <ScrollContent contentContainerStyle={styles.page}>
       <View style={styles.center}>
         <AppLogo />
         <AppText role="heading" variant="title" color="brand" isCentered>
-          Welcome to Divo
+          {t('onboarding.welcome.title')}
         </AppText>
         <AppText color="textSecondary" isCentered>
-          Today’s Roj and Geh, the festivals and prayers, and every date your family keeps.
+          {t('onboarding.welcome.message')}
         </AppText>
       </View>
-      <Button icon={MapPin} label="Choose my city" onPress={onChooseCity} />
-      <Button variant="text" label="Skip for now" onPress={onSkip} />
+      <Button icon={MapPin} label={t('city.choose')} onPress={onChooseCity} />
+      <Button variant="text" label={t('onboarding.welcome.skip')} onPress={onSkip} />
     </ScrollContent>
   );
 }
 
 export function CityListStep({ onSelect, onSkip }: { onSelect(city: City): void; onSkip(): void }) {
+  const t = useTranslator();
   return (
     <ScrollContent>
       <Row style={styles.header}>
         <AppText role="heading" variant="title" color="brand">
-          Your city
+          {t('city.title')}
         </AppText>
-        <Chip label="Skip" onPress={onSkip} />
+        <Chip label={t('onboarding.city.skip')} onPress={onSkip} />
       </Row>
       <CitySearch onSelect={onSelect}>
-        <AppText color="textSecondary">The Roj and the Gehs follow the sun where you are.</AppText>
+        <AppText color="textSecondary">{t('onboarding.city.message')}</AppText>
         <LocateButton onSelect={onSelect} />
       </CitySearch>
     </ScrollContent>
@@ -52,25 +56,26 @@ export function CityListStep({ onSelect, onSkip }: { onSelect(city: City): void;
 type NotificationStepProps = { city: City | null; onChangeCity(): void; onAllow(): void; onDecline(): void };
 
 export function NotificationStep({ city, onChangeCity, onAllow, onDecline }: NotificationStepProps) {
+  const t = useTranslator();
   return (
     <ScrollContent contentContainerStyle={styles.page}>
       {city && (
         <ListRow
           icon={MapPin}
-          title={`${city.name}, ${city.country}`}
-          subtitle="Change city"
+          title={formatList([city.name, city.country], t)}
+          subtitle={t('city.change')}
           onPress={onChangeCity}
         />
       )}
       <View style={styles.center}>
         <Prompt
           icon={Bell}
-          title="Never miss a Roj"
-          message="Divo can remind you of birthdays, anniversaries, prayers for the departed and the festivals you choose."
+          title={t('onboarding.notifications.title')}
+          message={t('onboarding.notifications.message')}
         />
       </View>
-      <Button label="Allow notifications" onPress={onAllow} />
-      <Button variant="text" label="Not now" onPress={onDecline} />
+      <Button label={t('notifications.permission.allow')} onPress={onAllow} />
+      <Button variant="text" label={t('onboarding.notifications.decline')} onPress={onDecline} />
     </ScrollContent>
   );
 }

@@ -19,7 +19,7 @@ export function CountedPrayer({ text, repetitionCount, lines }: CountedPassage) 
     <Card style={styles.card}>
       <Card aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.header}>
         <ReaderText variant="heading" color="brand" style={styles.title}>
-          {`${describePrayer(text, t).title} (${repetitionCount})`}
+          {t('prayers.reader.countedTitle', { title: describePrayer(text, t).title, repetitionCount })}
         </ReaderText>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
       </Card>

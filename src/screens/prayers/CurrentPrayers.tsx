@@ -22,9 +22,9 @@ function GahDedicationRow({ gah }: { gah: Gah }) {
       prayer={getGahDedication(gah.id)}
       subtitle={joinDetails(
         gah.id === 'secondHavan' && getGahName(gah.id, t),
-        `Until ${formatTime(gah.endMs)}`,
+        t('prayers.current.gahEnd', { time: formatTime(gah.endMs) }),
       )}
-      status={<Pill label="Now" />}
+      status={<Pill label={t('common.now')} />}
     />
   );
 }
@@ -34,13 +34,13 @@ function DayInvocationRow({ day }: { day: NamedDay }) {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const invocation = day.kind === 'roj' ? findRojInvocation(day.rojIndex) : undefined;
-  const todayPill = <Pill label="Today" tone="neutral" />;
+  const todayPill = <Pill label={t('dates.today')} tone="neutral" />;
   return invocation ? (
     <PrayerRow prayer={invocation} status={todayPill} />
   ) : (
     <ListRow
       title={formatNamedDay(day, t)}
-      subtitle="See this day’s prayers"
+      subtitle={t('prayers.current.dayPrayers')}
       status={todayPill}
       onPress={() => navigation.navigate('RojDetail', { day })}
     />

@@ -22,7 +22,7 @@ export function PrayerReaderScreen({ route }: ScreenProps<'PrayerReader'>) {
   const { title, meaning } = describePrayer(prayer, t);
   return (
     <StackScreen
-      title="Prayer"
+      title={t('prayers.reader.title')}
       actions={<TextSizeButtons />}
       footer={repetitionCount && <TapCounter targetCount={repetitionCount} />}
     >
@@ -34,7 +34,7 @@ export function PrayerReaderScreen({ route }: ScreenProps<'PrayerReader'>) {
         <PrayerBody prayer={prayer} />
         <Card style={styles.meaning}>
           <ReaderText role="heading" variant="heading" color="brand">
-            Meaning
+            {t('prayers.reader.meaning')}
           </ReaderText>
           <ReaderText variant="body">{meaning}</ReaderText>
         </Card>

@@ -60,16 +60,14 @@ export function PrayersScreen() {
         ListHeaderComponent={
           <>
             <AppText role="heading" variant="title" color="brand">
-              Prayers
+              {t('prayers.title')}
             </AppText>
             <CurrentPrayers />
           </>
         }
         ListFooterComponent={
-          <Section title="Other Nirangs and prayers">
-            <AppText color="textSecondary">
-              Divo leaves out the Yashts, the Niyayeshes and any prayer whose wording it could not confirm.
-            </AppText>
+          <Section title={t('prayers.otherPrayers.title')}>
+            <AppText color="textSecondary">{t('prayers.otherPrayers.message')}</AppText>
             <KhordehAvestaCard titles={OMITTED_PRAYERS.map(({ id }) => t(`prayers.omitted.${id}`))} />
           </Section>
         }

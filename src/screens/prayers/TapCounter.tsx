@@ -6,17 +6,18 @@ import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
-function ProgressDots({ count, targetCount }: { count: number; targetCount: number }) {
+function ProgressDots({ tapCount, targetCount }: { tapCount: number; targetCount: number }) {
   const { colors } = useTheme();
-  const backgroundColor = count === targetCount ? colors.onAccentFill : colors.accentFill;
+  const backgroundColor = tapCount === targetCount ? colors.onAccentFill : colors.accentFill;
   return (
     <Row style={styles.dots}>
       {Array.from({ length: targetCount }, (_, index) => (
-        <View key={index} style={[styles.dot, { backgroundColor }, index >= count && styles.pendingDot]} />
+        <View key={index} style={[styles.dot, { backgroundColor }, index >= tapCount && styles.pendingDot]} />
       ))}
     </Row>
   );
@@ -24,13 +25,14 @@ function ProgressDots({ count, targetCount }: { count: number; targetCount: numb
 
 /** Counts recitations up to `targetCount`. The last one has its own haptic, for a user who is not looking. */
 export function TapCounter({ targetCount }: { targetCount: number }) {
+  const t = useTranslator();
   const { haptics } = useRuntime().services;
-  const [count, setCount] = useState(0);
-  const isComplete = count === targetCount;
+  const [tapCount, setTapCount] = useState(0);
+  const isComplete = tapCount === targetCount;
   const textColor = isComplete ? 'onAccentFill' : 'onBrandFill';
 
   function changeCount(nextCount: number) {
-    setCount(nextCount);
+    setTapCount(nextCount);
     if (nextCount === targetCount) {
       haptics.playSuccess();
     } else {
@@ -43,26 +45,26 @@ export function TapCounter({ targetCount }: { targetCount: number }) {
       <View aria-live="polite" style={styles.counter}>
         <Card
           fill={isComplete ? 'accentFill' : 'brandFill'}
-          onPress={isComplete ? undefined : () => changeCount(count + 1)}
+          onPress={isComplete ? undefined : () => changeCount(tapCount + 1)}
           style={styles.card}
         >
           <AppText variant="title" color={textColor}>
-            {`${count} of ${targetCount}`}
+            {t('prayers.counter.progress', { tapCount, targetCount })}
           </AppText>
-          <ProgressDots count={count} targetCount={targetCount} />
+          <ProgressDots tapCount={tapCount} targetCount={targetCount} />
           <AppText variant="bodyStrong" color={textColor} maxFontSizeMultiplier={1.3} isCentered>
-            {isComplete ? 'Complete' : 'Tap after each one'}
+            {isComplete ? t('prayers.counter.complete') : t('prayers.counter.instruction')}
           </AppText>
         </Card>
       </View>
       {isComplete ? (
-        <IconButton icon={RotateCcw} label="Start again" onPress={() => changeCount(0)} />
+        <IconButton icon={RotateCcw} label={t('prayers.counter.reset')} onPress={() => changeCount(0)} />
       ) : (
         <IconButton
           icon={Minus}
-          label="Undo last tap"
-          isDisabled={count === 0}
-          onPress={() => changeCount(count - 1)}
+          label={t('prayers.counter.undo')}
+          isDisabled={tapCount === 0}
+          onPress={() => changeCount(tapCount - 1)}
         />
       )}
     </Row>

@@ -41,7 +41,7 @@ function PrayersSection({ day }: { day: NamedDay }) {
     return null;
   }
   return (
-    <Section title="Prayers">
+    <Section title={t('prayers.title')}>
       {prayers.map(prayer => (
         <PrayerRow key={prayer.id} prayer={prayer} icon={BookOpen} />
       ))}
@@ -59,15 +59,19 @@ export function RojDetailScreen({ route }: ScreenProps<'RojDetail'>) {
   const { yazad, avestanName, meaning, significance } = getDayMeaning(day, t);
   return (
     <StackScreen
-      title={day.kind === 'roj' ? `Roj ${day.rojIndex} of ${ROJ_COUNT}` : `Gatha day ${day.gathaIndex}`}
+      title={
+        day.kind === 'roj'
+          ? t('roj.title', { number: day.rojIndex, rojCount: ROJ_COUNT })
+          : t('dates.parsi.gathaDay', { number: day.gathaIndex })
+      }
     >
       <ScrollContent>
         <DetailHero name={formatNamedDay(day, t)} summary={meaning} nextRange={getItemAt(nextRanges, 0)} />
         <AppText>{significance}</AppText>
         {avestanName !== null && (
           <Card>
-            {yazad !== null && <LabelledValue label="Dedicated to" value={yazad} />}
-            <LabelledValue label="Avestan name" value={avestanName} />
+            {yazad !== null && <LabelledValue label={t('roj.yazad')} value={yazad} />}
+            <LabelledValue label={t('roj.avestanName')} value={avestanName} />
           </Card>
         )}
         <PrayersSection day={day} />

@@ -1,23 +1,21 @@
 import { AppText } from '../../components/atoms/AppText';
 import { Section } from '../../components/molecules/Section';
 import { getSalgrehRule } from '../../features/festivals/festivalRules';
+import { useTranslator } from '../../i18n/useTranslator';
 import { FestivalRow } from '../shared/FestivalRow';
 import { FestivalReminderToggle } from '../shared/FestivalReminderToggle';
 
 export function SalgrehSection({ rojIndex }: { rojIndex: number }) {
+  const t = useTranslator();
   const rule = getSalgrehRule(rojIndex);
   const isParab = rule.kind === 'rojEqualsMah';
   return (
-    <Section title="Salgreh">
-      <AppText color="textSecondary">
-        {isParab
-          ? 'The Salgreh is the Parab: the day when this Roj falls in its own Mah.'
-          : 'This Roj has no Mah of its own, and so no yearly Salgreh. Its day is kept in every Mah.'}
-      </AppText>
+    <Section title={t('roj.salgreh.title')}>
+      <AppText color="textSecondary">{isParab ? t('roj.salgreh.yearly') : t('roj.salgreh.monthly')}</AppText>
       {isParab && <FestivalRow rule={rule} />}
       <FestivalReminderToggle
         festivalId={rule.id}
-        title={isParab ? 'Remind me of the Salgreh' : 'Remind me every Mah'}
+        title={isParab ? t('roj.salgreh.remindYearly') : t('roj.salgreh.remindMonthly')}
       />
     </Section>
   );

@@ -23,6 +23,7 @@ import { OccurrenceRow } from '../shared/OccurrenceRow';
 
 /** Shows the next occurrence, or the only one of an event that is over. */
 function EventResultRow({ event }: { event: EventContent }) {
+  const t = useTranslator();
   const today = useToday();
   const occurrence = listNextOccurrences(event, today, 1)[0] ?? {
     kind: 'event',
@@ -35,7 +36,7 @@ function EventResultRow({ event }: { event: EventContent }) {
     <OccurrenceRow
       showsDate
       occurrence={occurrence}
-      note={year === getYear(today) ? undefined : `in ${year}`}
+      note={year === getYear(today) ? undefined : t('search.results.inYear', { year })}
     />
   );
 }
@@ -60,9 +61,15 @@ function MahResultRow({ mahIndex }: { mahIndex: number }) {
 }
 
 function TimesResultRow({ title }: { title: string }) {
+  const t = useTranslator();
   const { navigate } = useAppNavigation();
   return (
-    <ListRow icon={Clock} title={title} subtitle="See today’s times" onPress={() => navigate('Times')} />
+    <ListRow
+      icon={Clock}
+      title={title}
+      subtitle={t('search.results.times')}
+      onPress={() => navigate('Times')}
+    />
   );
 }
 
@@ -89,7 +96,7 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
       return (
         <ListRow
           title={t(`prayers.omitted.${result.prayerId}`)}
-          subtitle="Not in Divo. See your Khordeh Avesta."
+          subtitle={t('search.results.omittedPrayer')}
         />
       );
   }

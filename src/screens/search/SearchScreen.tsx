@@ -18,12 +18,9 @@ import { useEventIndex } from './useEventIndex';
 const INDEX_BUILD_DELAY_MS = 150;
 
 function EmptyState({ query }: { query: string }) {
+  const t = useTranslator();
   return query === '' ? (
-    <Prompt
-      icon={Search}
-      title="Spell it your way"
-      message="Find a festival, a Roj, a prayer, a fire temple or one of your own events."
-    />
+    <Prompt icon={Search} title={t('search.introduction.title')} message={t('search.introduction.message')} />
   ) : (
     <NoResults />
   );
@@ -65,15 +62,15 @@ export function SearchScreen() {
   }
 
   return (
-    <StackScreen title="Search">
+    <StackScreen title={t('search.title')}>
       <SearchableList
         autoFocus
-        label="Search Divo"
+        label={t('search.fieldLabel')}
         onQueryChange={changeQuery}
         data={buildSearchRows(results, expandedGroupIds)}
         renderItem={renderRow}
         ListEmptyComponent={isAwaitingEvents ? null : <EmptyState query={query} />}
-        ListFooterComponent={isAwaitingEvents ? <Spinner label="Searching your events" /> : null}
+        ListFooterComponent={isAwaitingEvents ? <Spinner label={t('search.searchingEvents')} /> : null}
       />
     </StackScreen>
   );

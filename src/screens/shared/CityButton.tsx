@@ -5,15 +5,17 @@ import { Icon } from '../../components/atoms/Icon';
 import { Touchable } from '../../components/atoms/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 
 export function CityButton() {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const city = useSetting('city');
   return (
     <Touchable
-      aria-label={`City: ${city.name}`}
-      accessibilityHint="Changes the city"
+      aria-label={t('city.button.label', { city: city.name })}
+      accessibilityHint={t('city.button.hint')}
       fill="surface"
       onPress={() => navigation.navigate('CityPicker')}
       style={styles.button}

@@ -6,6 +6,9 @@ import { Prompt } from '../../components/molecules/Prompt';
 import { SearchField } from '../../components/molecules/SearchField';
 import { isTimeZone } from '../../features/calendar/timeZone';
 import { searchCities } from '../../features/cities/citySearch';
+import { formatList } from '../../features/text';
+import type { Translator } from '../../i18n/translator';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { City } from '../../types/city';
 
@@ -15,19 +18,25 @@ type Props = {
   children?: ReactNode;
 };
 
+function formatCityName({ name, region }: City, t: Translator): string {
+  const nearbyCity = region?.match(/^near (.+)/)?.[1];
+  return nearbyCity ? t('city.search.nearCity', { city: name, nearbyCity }) : formatList([name, region], t);
+}
+
 export function CitySearch({ onSelect, children }: Props) {
+  const t = useTranslator();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   // No date can be computed for a city whose zone is unknown to this phone.
   const cities = searchCities(deferredQuery).filter(city => isTimeZone(city.timeZone));
   return (
     <View style={styles.list}>
-      <SearchField label="Search for a city" query={query} onChange={setQuery} />
+      <SearchField label={t('city.search.label')} query={query} onChange={setQuery} />
       {query === '' && children}
       {cities.map(city => (
         <ListRow
           key={city.id}
-          title={city.region ? `${city.name}, ${city.region}` : city.name}
+          title={formatCityName(city, t)}
           subtitle={city.country}
           onPress={() => onSelect(city)}
         />
@@ -35,8 +44,8 @@ export function CitySearch({ onSelect, children }: Props) {
       {cities.length === 0 && (
         <Prompt
           icon={MapPinOff}
-          title="No city found"
-          message="Check the spelling, or choose the nearest large city. Its times will be very close to yours."
+          title={t('city.search.emptyTitle')}
+          message={t('city.search.emptyMessage')}
         />
       )}
     </View>

@@ -15,14 +15,15 @@ export function FestivalReminderToggle({ festivalId, title }: { festivalId: stri
   const t = useTranslator();
   const defaultReminder = { festivalId, enabled: false, minutesBefore: useSetting('defaultReminderMinutes') };
   const reminder =
-    useSetting('festivalReminders').find(stored => stored.festivalId === festivalId) ?? defaultReminder;
+    useSetting('festivalReminders').find(storedReminder => storedReminder.festivalId === festivalId) ??
+    defaultReminder;
   const hourFormat = useHourFormat();
   const updateSettings = useUpdateSettings();
 
   function updateReminder(change: Partial<FestivalReminder>): void {
     void updateSettings(({ festivalReminders }) => ({
       festivalReminders: [
-        ...festivalReminders.filter(stored => stored.festivalId !== festivalId),
+        ...festivalReminders.filter(storedReminder => storedReminder.festivalId !== festivalId),
         { ...reminder, ...change },
       ],
     }));
@@ -40,7 +41,7 @@ export function FestivalReminderToggle({ festivalId, title }: { festivalId: stri
         <>
           <PermissionNotice />
           <SelectField
-            label="When to remind"
+            label={t('festivals.reminder.leadTime')}
             hint={formatFireTime(reminder.minutesBefore, hourFormat, t)}
             options={listLeadTimeOptions(hourFormat, t)}
             value={reminder.minutesBefore}

@@ -5,16 +5,13 @@ import { Notice } from '../../components/molecules/Notice';
 import { listCities } from '../../features/cities/cityList';
 import { findNearestCity } from '../../features/cities/nearestCity';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { LocationResult } from '../../services/location';
 import type { City } from '../../types/city';
 
-const FAILURE_MESSAGES = {
-  denied: 'Divo is not allowed to use your location. Please choose your city from the list.',
-  unavailable: 'Your location could not be found. Please choose your city from the list.',
-};
-
 export function LocateButton({ onSelect }: { onSelect(city: City): void }) {
+  const t = useTranslator();
   const { services, deviceStore } = useRuntime();
   const navigation = useAppNavigation();
   const [status, setStatus] = useState<'idle' | 'locating' | LocationResult['status']>('idle');
@@ -41,11 +38,13 @@ export function LocateButton({ onSelect }: { onSelect(city: City): void }) {
     <>
       <Button
         icon={LocateFixed}
-        label="Use my location"
+        label={t('city.useLocation')}
         isBusy={status === 'locating'}
         onPress={() => setStatus('locating')}
       />
-      {(status === 'denied' || status === 'unavailable') && <Notice message={FAILURE_MESSAGES[status]} />}
+      {(status === 'denied' || status === 'unavailable') && (
+        <Notice message={t(`city.locationFailures.${status}`)} />
+      )}
     </>
   );
 }

@@ -3,19 +3,20 @@ import { Button } from '../../components/atoms/Button';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslator } from '../../i18n/useTranslator';
 import { StackScreen } from './StackScreen';
 
 export function MissingEventScreen() {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   return (
-    <StackScreen title="Event">
+    <StackScreen title={t('events.missing.screenTitle')}>
       <ScrollContent>
-        <Prompt
-          icon={CalendarOff}
-          title="This event is no longer here"
-          message="It was deleted, or it belongs to an account that is signed out."
-        >
-          <Button label="Open Agenda" onPress={() => navigation.popTo('Tabs', { screen: 'Agenda' })} />
+        <Prompt icon={CalendarOff} title={t('events.missing.title')} message={t('events.missing.message')}>
+          <Button
+            label={t('events.missing.openAgenda')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Agenda' })}
+          />
         </Prompt>
       </ScrollContent>
     </StackScreen>

@@ -17,7 +17,7 @@ export function NextDatesSection({ ranges }: { ranges: DateRange[] }) {
   const { navigate } = useAppNavigation();
   const reckoning = useSetting('reckoning');
   return (
-    <Section title="Next dates">
+    <Section title={t('dates.nextDates')}>
       {ranges.map(({ startDate, endDate }) => {
         const parsiDateText = formatParsiDate(convertToParsiDate(startDate, reckoning), t);
         return (
@@ -25,7 +25,7 @@ export function NextDatesSection({ ranges }: { ranges: DateRange[] }) {
             key={startDate}
             leading={<DateBadge date={startDate} color="accent" />}
             title={formatFestivalDates({ startDate, endDate }, t)}
-            subtitle={startDate === endDate ? parsiDateText : `From ${parsiDateText}`}
+            subtitle={startDate === endDate ? parsiDateText : t('dates.fromDate', { date: parsiDateText })}
             onPress={() => navigate('DayDetail', { date: startDate })}
           />
         );

@@ -36,7 +36,7 @@ export function ParsiDayFields({ value, reckoning, error, onChange }: Props) {
   return (
     <>
       <SelectField
-        label="Roj"
+        label={t('dates.fields.roj')}
         error={error}
         options={[...listRojOptions(t), ...gathaOptions]}
         value={value.kind === 'roj' ? value.rojIndex : ROJ_COUNT + value.gathaIndex}
@@ -44,7 +44,7 @@ export function ParsiDayFields({ value, reckoning, error, onChange }: Props) {
       />
       {value.kind === 'roj' && (
         <SelectField
-          label="Mah"
+          label={t('dates.fields.mah')}
           options={buildIndexOptions(MAH_COUNT, mahIndex => getMahName(mahIndex, t))}
           value={value.mahIndex}
           onChange={mahIndex => onChange({ ...value, mahIndex })}
@@ -58,8 +58,8 @@ export function ReckoningField(props: { value: Reckoning; onChange(reckoning: Re
   const t = useTranslator();
   const options = RECKONINGS.map(value => ({ value, label: getReckoningName(value, t) }));
   return (
-    <Field label="Reckoning">
-      <ChipGroup label="Reckoning" options={options} {...props} />
+    <Field label={t('settings.names.reckoning')}>
+      <ChipGroup label={t('settings.names.reckoning')} options={options} {...props} />
     </Field>
   );
 }

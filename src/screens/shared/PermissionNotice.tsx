@@ -2,11 +2,13 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/molecules/Notice';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useOpenSystemSettings } from './useOpenSystemSettings';
 
 /** Says why no reminder can arrive and offers the fix. Renders nothing while reminders can arrive. */
 export function PermissionNotice() {
+  const t = useTranslator();
   const { reminders, runTasks } = useRuntime();
   const { permissionStore, lastRunStore, requestPermission } = reminders;
   const permission = useStore(permissionStore, state => state.permission);
@@ -20,9 +22,9 @@ export function PermissionNotice() {
     return (
       <Notice
         icon={BellOff}
-        message="Reminders are turned off in Divo."
+        message={t('notifications.permission.turnedOff')}
         action={{
-          label: 'Turn on reminders',
+          label: t('notifications.permission.turnOn'),
           onPress: () => void updateSettings({ notificationsEnabled: true }),
         }}
       />
@@ -32,8 +34,8 @@ export function PermissionNotice() {
     return (
       <Notice
         icon={BellOff}
-        message="Divo needs your permission to remind you."
-        action={{ label: 'Allow notifications', onPress: () => void requestPermission() }}
+        message={t('notifications.permission.undetermined')}
+        action={{ label: t('notifications.permission.allow'), onPress: () => void requestPermission() }}
       />
     );
   }
@@ -41,9 +43,9 @@ export function PermissionNotice() {
     return (
       <Notice
         icon={BellOff}
-        message="Divo cannot remind you. Turn on notifications in your phone’s settings, then come back here."
+        message={t('notifications.permission.denied')}
         action={{
-          label: 'Open settings',
+          label: t('notifications.permission.openSettings'),
           onPress: () => openSystemSettings(permission === 'denied' ? 'notifications' : 'reminderChannel'),
         }}
       />
@@ -53,8 +55,8 @@ export function PermissionNotice() {
     return (
       <Notice
         isError
-        message="Some reminders may not be set. Check that your phone has free space."
-        action={{ label: 'Try again', onPress: () => void runTasks('dataChange') }}
+        message={t('notifications.schedulingFailed')}
+        action={{ label: t('common.tryAgain'), onPress: () => void runTasks('dataChange') }}
       />
     );
   }

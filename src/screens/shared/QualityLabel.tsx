@@ -1,11 +1,12 @@
 import { AppText } from '../../components/atoms/AppText';
 import type { ChoghadiyaQuality } from '../../features/times/choghadiya';
+import { useTranslator } from '../../i18n/useTranslator';
 import type { ColorName } from '../../theme/colors';
 
-export const QUALITY_STYLES: Record<ChoghadiyaQuality, { label: string; color: ColorName }> = {
-  good: { label: 'Good', color: 'positive' },
-  neutral: { label: 'Neutral', color: 'textSecondary' },
-  bad: { label: 'Bad', color: 'negative' },
+export const QUALITY_COLORS: Record<ChoghadiyaQuality, ColorName> = {
+  good: 'positive',
+  neutral: 'textSecondary',
+  bad: 'negative',
 };
 
 export function QualityLabel({
@@ -15,10 +16,10 @@ export function QualityLabel({
   quality: ChoghadiyaQuality;
   isHighlighted?: boolean;
 }) {
-  const { label, color } = QUALITY_STYLES[quality];
+  const t = useTranslator();
   return (
-    <AppText variant="secondaryStrong" color={isHighlighted ? 'onBrandFill' : color}>
-      {label}
+    <AppText variant="secondaryStrong" color={isHighlighted ? 'onBrandFill' : QUALITY_COLORS[quality]}>
+      {t(`times.qualities.${quality}`)}
     </AppText>
   );
 }

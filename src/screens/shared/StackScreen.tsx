@@ -6,6 +6,7 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
 import { ScreenFrame } from '../../components/organisms/ScreenFrame';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 
 type Props = {
@@ -19,11 +20,12 @@ type Props = {
 };
 
 export function StackScreen({ title, actions, footer, children }: Props) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   return (
     <ScreenFrame>
       <Row style={styles.bar}>
-        <IconButton icon={ArrowLeft} label="Back" onPress={navigation.goBack} />
+        <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigation.goBack} />
         <AppText role="heading" variant="heading" color="brand" style={styles.title}>
           {title}
         </AppText>

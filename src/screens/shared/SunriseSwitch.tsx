@@ -1,5 +1,13 @@
 import { SwitchRow } from '../../components/molecules/SwitchRow';
+import { useTranslator } from '../../i18n/useTranslator';
 
 export function SunriseSwitch(props: { value: boolean; onChange(isBeforeSunrise: boolean): void }) {
-  return <SwitchRow title="Before sunrise" subtitle="Takes the previous day’s Roj" {...props} />;
+  const t = useTranslator();
+  return (
+    <SwitchRow
+      title={t('dates.beforeSunrise.title')}
+      subtitle={t('dates.beforeSunrise.subtitle')}
+      {...props}
+    />
+  );
 }

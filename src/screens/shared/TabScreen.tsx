@@ -5,11 +5,13 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
 import { ScreenFrame } from '../../components/organisms/ScreenFrame';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { CityButton } from './CityButton';
 
 /** The frame of a tab: the city and Search above a ScrollContent or a ListContent. */
 export function TabScreen({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   return (
     <ScreenFrame isAboveTabBar>
@@ -17,7 +19,7 @@ export function TabScreen({ actions, children }: { actions?: ReactNode; children
         <CityButton />
         <Row>
           {actions}
-          <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
+          <IconButton icon={Search} label={t('search.title')} onPress={() => navigation.navigate('Search')} />
         </Row>
       </Row>
       {children}

@@ -12,7 +12,7 @@ import type { Translator } from '../../i18n/translator';
 /** Returns "At 7:00 pm": the time of day at which the reminder of an all-day occurrence fires. */
 export function formatFireTime(minutesBefore: number, hourFormat: HourFormat, t: Translator): string {
   const minuteOfDay = computeModulo(ALL_DAY_START_MINUTE - minutesBefore, DAY_MINUTES);
-  return `At ${formatMinuteOfDay(minuteOfDay, hourFormat, t)}`;
+  return t('notifications.fireTime', { time: formatMinuteOfDay(minuteOfDay, hourFormat, t) });
 }
 
 export function listLeadTimeOptions(hourFormat: HourFormat, t: Translator): Option<number>[] {

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Sheet } from '../../components/organisms/Sheet';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { PickerRequest } from '../../services/dateTimePicker';
 
@@ -12,6 +13,7 @@ export function useDateTimePicker({ title, mode, value, startsOnYear, onPick }: 
   openPicker(): void;
   pickerSheet: ReactNode;
 } {
+  const t = useTranslator();
   const picker = useRuntime().services.dateTimePicker;
   const [draftValue, setDraftValue] = useState<string | null>(null);
 
@@ -33,7 +35,7 @@ export function useDateTimePicker({ title, mode, value, startsOnYear, onPick }: 
         <picker.Picker mode={mode} value={draftValue} onChange={setDraftValue} />
       </View>
       <Button
-        label="Done"
+        label={t('common.done')}
         onPress={() => {
           setDraftValue(null);
           onPick(draftValue);

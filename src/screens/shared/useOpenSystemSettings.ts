@@ -7,7 +7,5 @@ export function useOpenSystemSettings(): (page: SystemSettingsPage) => void {
   const { pushGateway } = useRuntime().services;
   const showToast = useToast();
   return page =>
-    void pushGateway
-      .openSettings(page)
-      .catch(() => showToast('Settings did not open. Open your phone’s Settings and look for Divo.'));
+    void pushGateway.openSettings(page).catch(() => showToast('notifications.permission.openSettingsFailed'));
 }

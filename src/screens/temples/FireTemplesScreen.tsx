@@ -56,35 +56,29 @@ export function FireTemplesScreen() {
   const temples = query === '' ? sortTemples(FIRE_TEMPLES, city.name) : searchTemples(query, t);
   return (
     <StackScreen
-      title="Fire temples"
+      title={t('temples.title')}
       footer={
         <Button
           variant="secondary"
           icon={Plus}
-          label="Add my Agiary"
+          label={t('temples.addAgiary')}
           onPress={() => navigate('EventEditor', { initialValues: AGIARY_EVENT_VALUES })}
         />
       }
     >
       <SearchableList
-        label="Name or city"
+        label={t('temples.searchLabel')}
         onQueryChange={setQuery}
         data={listTemplesByCity(temples)}
         keyExtractor={getRowKey}
         renderItem={renderRow}
         ListHeaderComponent={
           <View style={styles.header}>
-            {query === '' && (
-              <AppText color="textSecondary">
-                Follow a temple to have its Salgreh in your calendar and reminders. This list is not complete.
-              </AppText>
-            )}
+            {query === '' && <AppText color="textSecondary">{t('temples.introduction')}</AppText>}
             {isAnyFollowed && <PermissionNotice />}
           </View>
         }
-        ListEmptyComponent={
-          <NoResults message="This list is not complete. Tap “Add my Agiary” to keep its Salgreh by Roj and Mah." />
-        }
+        ListEmptyComponent={<NoResults message={t('temples.noResults')} />}
       />
     </StackScreen>
   );

@@ -19,7 +19,7 @@ type Props = { schedule: DaySchedule; onChange(date: IsoDate): void };
 export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
   const t = useTranslator();
   const { openPicker, pickerSheet } = useDateTimePicker({
-    title: 'Choose a date',
+    title: t('times.day.pickerTitle'),
     mode: 'date',
     value: date,
     onPick: onChange,
@@ -29,11 +29,11 @@ export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
       <Row>
         <IconButton
           icon={ChevronLeft}
-          label="Previous day"
+          label={t('times.day.previous')}
           isDisabled={date <= SELECTABLE_RANGE.startDate}
           onPress={() => onChange(addDays(date, -1))}
         />
-        <Card accessibilityHint="Chooses another date" onPress={openPicker} style={styles.date}>
+        <Card accessibilityHint={t('times.day.pickerHint')} onPress={openPicker} style={styles.date}>
           <AppText variant="bodyStrong" isCentered>
             {formatDate(date, 'medium', t)}
           </AppText>
@@ -43,7 +43,7 @@ export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
         </Card>
         <IconButton
           icon={ChevronRight}
-          label="Next day"
+          label={t('times.day.next')}
           isDisabled={date >= SELECTABLE_RANGE.endDate}
           onPress={() => onChange(addDays(date, 1))}
         />

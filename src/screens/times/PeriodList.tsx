@@ -9,6 +9,7 @@ import { Pill } from '../../components/atoms/Pill';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { getGahName } from '../../features/calendar/parsiNames';
+import { formatList } from '../../features/text';
 import {
   CHOGHADIYA_QUALITIES,
   SLOTS_PER_HALF_DAY,
@@ -19,7 +20,7 @@ import { useCityTimeFormatter } from '../../hooks/useClock';
 import { useCurrentInterval } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { Choghadiya, GahId, Interval } from '../../types/times';
-import { QUALITY_STYLES, QualityLabel } from '../shared/QualityLabel';
+import { QualityLabel } from '../shared/QualityLabel';
 
 const GAH_ICONS: Record<GahId, LucideIcon> = {
   havan: Sunrise,
@@ -39,24 +40,30 @@ type RowProps = {
 };
 
 function PeriodRow({ name, interval, isCurrent, icon, quality }: RowProps) {
+  const t = useTranslator();
   const formatTime = useCityTimeFormatter();
-  const times = [formatTime(interval.startMs), formatTime(interval.endMs)];
+  const startTime = formatTime(interval.startMs);
+  const endTime = formatTime(interval.endMs);
+  const labelItems = [
+    name,
+    t('times.period.range', { startTime, endTime }),
+    quality && t(`times.qualities.${quality}`),
+    isCurrent && t('times.period.current'),
+  ];
   return (
     <ListRow
       accessible
       role="group"
-      aria-label={[name, times.join(' to '), quality && QUALITY_STYLES[quality].label, isCurrent && 'now']
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={formatList(labelItems, t)}
       icon={icon}
       iconColor="accent"
       title={name}
-      subtitle={times.join(' – ')}
+      subtitle={`${startTime} – ${endTime}`}
       isHighlighted={isCurrent}
       status={
         (isCurrent || quality) && (
           <View style={styles.status}>
-            {isCurrent && <Pill label="Now" />}
+            {isCurrent && <Pill label={t('common.now')} />}
             {quality && <QualityLabel quality={quality} isHighlighted={isCurrent} />}
           </View>
         )
@@ -81,7 +88,7 @@ export function PeriodList({ schedule: { gahs, choghadiyas } }: { schedule: DayS
   );
   return (
     <>
-      <Section title="The five Gehs">
+      <Section title={t('times.sections.gahs')}>
         {gahs.map(gah => (
           <PeriodRow
             key={gah.id}
@@ -92,8 +99,12 @@ export function PeriodList({ schedule: { gahs, choghadiyas } }: { schedule: DayS
           />
         ))}
       </Section>
-      <Section title="Day Choghadiya">{choghadiyas.slice(0, SLOTS_PER_HALF_DAY).map(renderSlot)}</Section>
-      <Section title="Night Choghadiya">{choghadiyas.slice(SLOTS_PER_HALF_DAY).map(renderSlot)}</Section>
+      <Section title={t('times.sections.dayChoghadiyas')}>
+        {choghadiyas.slice(0, SLOTS_PER_HALF_DAY).map(renderSlot)}
+      </Section>
+      <Section title={t('times.sections.nightChoghadiyas')}>
+        {choghadiyas.slice(SLOTS_PER_HALF_DAY).map(renderSlot)}
+      </Section>
     </>
   );
 }

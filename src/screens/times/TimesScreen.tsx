@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter } from '../../hooks/useClock';
 import { useCurrentSchedule, useDaySchedule } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
+import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { CityButton } from '../shared/CityButton';
 import { StackScreen } from '../shared/StackScreen';
@@ -22,18 +23,19 @@ import { DayStepper } from './DayStepper';
 import { MethodSheet } from './MethodSheet';
 import { PeriodList } from './PeriodList';
 
-function SunTime({ label, instantMs }: { label: string; instantMs: number }) {
+function SunTime({ kind, instantMs }: { kind: 'sunrise' | 'sunset'; instantMs: number }) {
+  const t = useTranslator();
   const timeText = useCityTimeFormatter()(instantMs);
   return (
     <Card
       accessible
       role="group"
-      aria-label={`${label} ${timeText}`}
+      aria-label={t(`times.sun.${kind}.withTime`, { time: timeText })}
       fill="surfaceRaised"
       style={styles.sunTime}
     >
       <AppText variant="secondary" color="textSecondary">
-        {label}
+        {t(`times.sun.${kind}.name`)}
       </AppText>
       <AppText variant="heading">{timeText}</AppText>
     </Card>
@@ -41,6 +43,7 @@ function SunTime({ label, instantMs }: { label: string; instantMs: number }) {
 }
 
 export function TimesScreen({ navigation, route }: ScreenProps<'Times'>) {
+  const t = useTranslator();
   const city = useSetting('city');
   const currentDate = useCurrentSchedule().date;
   const date = route.params?.date ?? currentDate;
@@ -50,13 +53,13 @@ export function TimesScreen({ navigation, route }: ScreenProps<'Times'>) {
 
   return (
     <StackScreen
-      title="Times"
+      title={t('times.title')}
       actions={
         <>
           {date !== currentDate && (
-            <Chip label="Today" onPress={() => navigation.setParams({ date: undefined })} />
+            <Chip label={t('dates.today')} onPress={() => navigation.setParams({ date: undefined })} />
           )}
-          <IconButton icon={Info} label="How these are calculated" onPress={() => setIsMethodOpen(true)} />
+          <IconButton icon={Info} label={t('times.method.title')} onPress={() => setIsMethodOpen(true)} />
         </>
       }
     >
@@ -69,16 +72,16 @@ export function TimesScreen({ navigation, route }: ScreenProps<'Times'>) {
         {hasSunTimes ? (
           <>
             <Row canWrap>
-              <SunTime label="Sunrise" instantMs={schedule.startMs} />
-              <SunTime label="Sunset" instantMs={getSunsetMs(schedule)} />
+              <SunTime kind="sunrise" instantMs={schedule.startMs} />
+              <SunTime kind="sunset" instantMs={getSunsetMs(schedule)} />
             </Row>
             <PeriodList schedule={schedule} />
           </>
         ) : (
           <Prompt
             icon={SunDim}
-            title="Sun times unavailable"
-            message={`The sun does not both rise and set in ${city.name} around this date, so there are no Geh or Choghadiya times.`}
+            title={t('times.unavailable.title')}
+            message={t('times.unavailable.message', { city: city.name })}
           />
         )}
       </ScrollContent>

@@ -26,13 +26,13 @@ export function RojMeaning({ day }: { day: NamedDay }) {
   }
 
   return (
-    <Section title={`About ${formatNamedDay(day, t)}`}>
+    <Section title={t('today.aboutDay', { day: formatNamedDay(day, t) })}>
       <Card>
         <AppText variant="bodyStrong" color="accent">
           {meaning}
         </AppText>
         <AppText>{significance}</AppText>
-        <Button variant="secondary" icon={BookOpen} label="Today’s prayer" onPress={openPrayer} />
+        <Button variant="secondary" icon={BookOpen} label={t('today.prayer')} onPress={openPrayer} />
       </Card>
     </Section>
   );

@@ -15,7 +15,7 @@ import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { LARGE_FONT_SCALE, spacing } from '../../theme/metrics';
 import type { Choghadiya } from '../../types/times';
-import { QUALITY_STYLES, QualityLabel } from '../shared/QualityLabel';
+import { QUALITY_COLORS, QualityLabel } from '../shared/QualityLabel';
 
 /** The moon is redrawn this many times in each cycle. */
 const MOON_FRAME_COUNT = 200;
@@ -32,7 +32,7 @@ function MoonSummary() {
       <Moon phase={phase} isSouthernHemisphere={lat < 0} />
       <View>
         <AppText variant="secondary" color="textSecondary">
-          Moon
+          {t('today.moon')}
         </AppText>
         <AppText variant="bodyStrong">{phaseName}</AppText>
       </View>
@@ -47,16 +47,18 @@ function ChoghadiyaSummary({ choghadiya }: { choghadiya: Choghadiya }) {
   return (
     <>
       <Row style={styles.badgeRow}>
-        <IconBadge icon={Hourglass} color={QUALITY_STYLES[quality].color} />
+        <IconBadge icon={Hourglass} color={QUALITY_COLORS[quality]} />
         <QualityLabel quality={quality} />
       </Row>
       <View>
         <AppText variant="secondary" color="textSecondary">
-          Choghadiya
+          {t('times.choghadiya')}
         </AppText>
         <Row canWrap style={styles.nameRow}>
           <AppText variant="bodyStrong">{t(`times.choghadiyas.${choghadiya.id}`)}</AppText>
-          <AppText variant="secondary" color="textSecondary">{`to ${formatTime(choghadiya.endMs)}`}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t('today.choghadiyaEnd', { time: formatTime(choghadiya.endMs) })}
+          </AppText>
         </Row>
       </View>
     </>

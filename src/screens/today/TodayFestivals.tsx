@@ -48,7 +48,9 @@ export function NextRoj({ schedule }: { schedule: DaySchedule }) {
     <ListRow
       icon={Sunrise}
       iconColor="accent"
-      title={gahs.length > 0 ? `From sunrise, ${formatTime(startMs)}` : `From ${formatTime(startMs)}`}
+      title={t(gahs.length > 0 ? 'today.nextRoj.fromSunrise' : 'today.nextRoj.fromTime', {
+        time: formatTime(startMs),
+      })}
       subtitle={joinDetails(formatParsiDay(parsiDate, t), ...listOccurrenceTitles(festivals, t))}
       onPress={() => navigation.navigate('DayDetail', { date })}
     />

@@ -5,6 +5,7 @@ import { Row } from '../../components/atoms/Row';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { formatDuration } from '../../features/calendar/clockTime';
 import { formatGahTitle } from '../../features/calendar/parsiNames';
+import { formatList } from '../../features/text';
 import type { DaySchedule } from '../../features/times/daySchedule';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter, useNowMs } from '../../hooks/useClock';
@@ -17,7 +18,8 @@ import { DayArc } from './DayArc';
 
 function Countdown({ endMs }: { endMs: number }) {
   const t = useTranslator();
-  return <Pill label={`${formatDuration(endMs - useNowMs(), t)} left`} />;
+  const duration = formatDuration(endMs - useNowMs(), t);
+  return <Pill label={t('today.gah.remaining', { duration })} />;
 }
 
 function CurrentGah({ schedule, gah }: { schedule: DaySchedule; gah: Gah }) {
@@ -25,12 +27,12 @@ function CurrentGah({ schedule, gah }: { schedule: DaySchedule; gah: Gah }) {
   const navigation = useAppNavigation();
   const formatTime = useCityTimeFormatter();
   const title = formatGahTitle(gah.id, t);
-  const endText = `until ${formatTime(gah.endMs)}`;
+  const endText = t('today.gah.end', { time: formatTime(gah.endMs) });
   return (
     <Pressable
       role="button"
-      aria-label={`${title}, ${endText}`}
-      accessibilityHint="Opens the times of the day"
+      aria-label={formatList([title, endText], t)}
+      accessibilityHint={t('today.gah.hint')}
       onPress={() => navigation.navigate('Times')}
       style={({ pressed }) => [styles.gah, pressed && styles.pressed]}
     >
@@ -49,6 +51,7 @@ function CurrentGah({ schedule, gah }: { schedule: DaySchedule; gah: Gah }) {
 }
 
 export function TodayHero({ schedule }: { schedule: DaySchedule }) {
+  const t = useTranslator();
   const gah = useCurrentInterval(schedule.gahs);
   return (
     <HeroCard gahId={gah?.id}>
@@ -57,7 +60,7 @@ export function TodayHero({ schedule }: { schedule: DaySchedule }) {
         <CurrentGah schedule={schedule} gah={gah} />
       ) : (
         <AppText variant="bodyStrong" color="onBrandFill">
-          Sun times unavailable
+          {t('times.unavailable.title')}
         </AppText>
       )}
     </HeroCard>

@@ -10,6 +10,7 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 
 export function CityNotice() {
+  const t = useTranslator();
   const navigation = useAppNavigation();
   const city = useSetting('city');
   const hasChosenCity = useSetting('hasChosenCity');
@@ -23,8 +24,8 @@ export function CityNotice() {
     return (
       <Notice
         icon={MapPin}
-        message={`These are the date and times in ${city.name}. Choose your city to see your own.`}
-        action={{ label: 'Choose my city', onPress }}
+        message={t('today.defaultCity', { city: city.name })}
+        action={{ label: t('city.choose'), onPress }}
       />
     );
   }
@@ -32,8 +33,8 @@ export function CityNotice() {
     return (
       <Notice
         icon={Globe}
-        message={`Showing ${city.name} time. Your phone is in another time zone.`}
-        action={{ label: 'Change city', onPress }}
+        message={t('today.otherTimeZone', { city: city.name })}
+        action={{ label: t('city.change'), onPress }}
       />
     );
   }
@@ -49,8 +50,7 @@ export function QuarantineNotice() {
   }
   const message = [
     eventCount > 0 && t('today.unreadableEvents', { count: eventCount }),
-    includesSettings &&
-      'Your settings could not be read and were reset. Please check them, and your festival reminders.',
+    includesSettings && t('today.unreadableSettings'),
   ]
     .filter(Boolean)
     .join(' ');
@@ -58,7 +58,10 @@ export function QuarantineNotice() {
     <Notice
       isError
       message={message}
-      action={{ label: 'OK', onPress: () => void quarantineStore.acknowledgeReport().catch(console.error) }}
+      action={{
+        label: t('common.ok'),
+        onPress: () => void quarantineStore.acknowledgeReport().catch(console.error),
+      }}
     />
   );
 }

@@ -28,7 +28,10 @@ export function TodayScreen() {
         <TodayHero schedule={schedule} />
         {isBeforeSunrise && <NextRoj schedule={schedule} />}
         <SkyCards schedule={schedule} />
-        <TodayFestivals date={schedule.date} title={isBeforeSunrise ? 'Until sunrise' : 'Observed today'} />
+        <TodayFestivals
+          date={schedule.date}
+          title={isBeforeSunrise ? t('today.observedUntilSunrise') : t('today.observedToday')}
+        />
         <UpcomingEvents today={today} />
         <RojMeaning day={schedule.parsiDate} />
       </ScrollContent>

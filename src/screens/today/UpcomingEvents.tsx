@@ -18,7 +18,7 @@ export function UpcomingEvents({ today }: { today: IsoDate }) {
   const events = useEvents();
   const occurrences = listUpcomingEvents(events, today, EVENT_COUNT);
   return (
-    <Section title="Your next events">
+    <Section title={t('today.events.title')}>
       {occurrences.map(occurrence => (
         <OccurrenceRow
           key={getOccurrenceKey(occurrence)}
@@ -31,8 +31,8 @@ export function UpcomingEvents({ today }: { today: IsoDate }) {
         <ListRow
           icon={Plus}
           iconColor="personalEvent"
-          title="Add a family date"
-          subtitle="A birthday, an anniversary or a remembrance, by Roj or by date"
+          title={t('today.events.addTitle')}
+          subtitle={t('today.events.addSubtitle')}
           onPress={() => navigation.navigate('EventEditor')}
         />
       )}

@@ -2,32 +2,31 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
+import type { Message } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
-import { formatTransferError } from './transferText';
+import { describeTransferError } from './transferText';
 
 type Props = { label: string; onConfirm(): Promise<void> };
-
-const SAVE_FAILURE_MESSAGE = 'Saving did not finish. Check that your phone has free space, then try again.';
 
 /** Applies a preview. After a failure, the preview and its choices stay in place for another try. */
 export function ConfirmFooter({ label, onConfirm }: Props) {
   const t = useTranslator();
   const [isSaving, setIsSaving] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<Message | null>(null);
 
   function handlePress(): void {
     setIsSaving(true);
     setErrorMessage(null);
     onConfirm().catch(error => {
       setIsSaving(false);
-      setErrorMessage(formatTransferError(error, SAVE_FAILURE_MESSAGE, t));
+      setErrorMessage(describeTransferError(error, 'transfer.failure.save'));
     });
   }
 
   return (
     <View style={styles.footer}>
-      {errorMessage !== null && <Notice isError message={errorMessage} />}
+      {errorMessage !== null && <Notice isError message={t(errorMessage.key, errorMessage.values)} />}
       <Button label={label} isBusy={isSaving} onPress={handlePress} />
     </View>
   );

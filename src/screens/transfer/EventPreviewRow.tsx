@@ -7,12 +7,12 @@ import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { PreviewRow } from './PreviewList';
 
-export function EventPreviewRow({ event, remarks }: { event: EventContent; remarks: string[] }) {
+export function EventPreviewRow({ event, messages }: { event: EventContent; messages: string[] }) {
   const t = useTranslator();
   const details = joinDetails(
     event.isYearKnown && String(getYear(event.date)),
     formatEventTime(event, useHourFormat(), t),
     event.repeat !== 'none' && describeRepeat(event.repeat, event.type, t).label,
   );
-  return <PreviewRow title={event.title} date={event.date} details={details} remarks={remarks} />;
+  return <PreviewRow title={event.title} date={event.date} details={details} messages={messages} />;
 }

@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { TextFile } from '../../services/fileExchange';
 import type { ExportKind } from '../../tasks/exportFiles';
@@ -12,25 +13,15 @@ import type { StepCallbacks } from './useTransferFlow';
 
 type Props = StepCallbacks & { kind: ExportKind; file: TextFile };
 
-const BACKUP_TEXT = {
-  title: 'Now save your backup',
-  message: 'Keep a copy away from this phone. Anyone who has it can read your events.',
-  nextStep: 'On another phone, choose “Restore a backup” and pick this file.',
-};
-const CALENDAR_TEXT = {
-  title: 'Your file is ready',
-  message: 'Share it with your calendar app, or save it to import later.',
-  nextStep: 'Open it with your calendar app, or import it on the calendar’s website.',
-};
-
 export function FileReadyStep({ kind, file, onSaved, onClose }: Props) {
+  const t = useTranslator();
   const { fileExchange } = useRuntime().services;
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
-  const { title, message, nextStep } = kind === 'backup' ? BACKUP_TEXT : CALENDAR_TEXT;
+  const fileType = kind === 'backup' ? 'backup' : 'calendar';
 
   async function saveFile(): Promise<void> {
     if (await fileExchange.saveFile(file)) {
-      onSaved('File saved', nextStep);
+      onSaved({ key: 'transfer.fileReady.saved' }, { key: `transfer.fileReady.${fileType}.nextStep` });
     }
   }
 
@@ -43,27 +34,26 @@ export function FileReadyStep({ kind, file, onSaved, onClose }: Props) {
   }
 
   return (
-    <PromptStep icon={FileCheck} title={title} message={message}>
-      {status === 'failed' && (
-        <Notice
-          isError
-          message="The file could not be written. Check that your phone has free space, then try again."
-        />
-      )}
+    <PromptStep
+      icon={FileCheck}
+      title={t(`transfer.fileReady.${fileType}.title`)}
+      message={t(`transfer.fileReady.${fileType}.message`)}
+    >
+      {status === 'failed' && <Notice isError message={t('transfer.failure.write')} />}
       <Button
         icon={Download}
-        label="Save to files"
+        label={t('transfer.fileReady.save')}
         isDisabled={status === 'busy'}
         onPress={() => trackStatus(saveFile())}
       />
       <Button
         variant="secondary"
         icon={Share}
-        label="Share"
+        label={t('transfer.fileReady.share')}
         isDisabled={status === 'busy'}
         onPress={() => trackStatus(fileExchange.shareFile(file))}
       />
-      <Button variant="text" label="Close" onPress={onClose} />
+      <Button variant="text" label={t('common.close')} onPress={onClose} />
     </PromptStep>
   );
 }

@@ -15,7 +15,7 @@ import { StackScreen } from '../shared/StackScreen';
 import { ConfirmFooter } from './ConfirmFooter';
 import { EventPreviewRow } from './EventPreviewRow';
 import { PreviewList, PreviewRow } from './PreviewList';
-import { ADJUSTMENT_MESSAGES, SKIP_MESSAGES } from './transferText';
+import { formatAdjustment } from './transferText';
 import type { StepCallbacks } from './useTransferFlow';
 
 function classifyAdditions({ additions }: ImportPlan, today: IsoDate) {
@@ -52,28 +52,37 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
       void runtime.reminders.requestPermission();
     }
     onSaved(
-      t('transfer.import.added', { count: events.length }),
-      'Look in Calendar and Agenda, where you can change any event.',
+      { key: 'transfer.import.added', values: { count: events.length } },
+      { key: 'transfer.import.nextStep' },
     );
   }
 
   function renderItem(item: Addition | SkippedEntry) {
     if ('reason' in item) {
-      return <PreviewRow title={item.title} date={item.date} remarks={[SKIP_MESSAGES[item.reason]]} />;
+      return (
+        <PreviewRow
+          title={item.title}
+          date={item.date}
+          messages={[t(`transfer.skipReasons.${item.reason}`)]}
+        />
+      );
     }
     const { event } = item;
-    const remarks = item.adjustments.map(adjustment => ADJUSTMENT_MESSAGES[adjustment]);
+    const messages = item.adjustments.map(adjustment => formatAdjustment(adjustment, t));
     if (rojRepeatIds === null || !canAddRojRepeat(event)) {
-      return <EventPreviewRow event={event} remarks={remarks} />;
+      return <EventPreviewRow event={event} messages={messages} />;
     }
     if (item.isYearUncertain) {
-      remarks.unshift('This may only be the year it was put in your calendar.');
+      messages.unshift(t('transfer.import.uncertainYear'));
     }
-    const rojText = `${formatDate(event.date, 'long', t)} is ${formatParsiDay(getEventParsiDay(event), t)}.`;
+    const rojText = t('transfer.import.rojOfDate', {
+      date: formatDate(event.date, 'long', t),
+      day: formatParsiDay(getEventParsiDay(event), t),
+    });
     return (
       <SwitchRow
         title={event.title}
-        subtitle={[rojText, ...remarks].join(' ')}
+        subtitle={[rojText, ...messages].join(' ')}
         value={rojRepeatIds.includes(event.id)}
         onChange={isOn =>
           setRojRepeatIds(isOn ? [...rojRepeatIds, event.id] : rojRepeatIds.filter(id => id !== event.id))
@@ -84,7 +93,7 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
 
   return (
     <StackScreen
-      title="Import a calendar"
+      title={t('transfer.import.title')}
       footer={
         hasAdditions ? (
           <ConfirmFooter
@@ -92,7 +101,7 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
             onConfirm={saveAdditions}
           />
         ) : (
-          <Button label="Done" onPress={onClose} />
+          <Button label={t('common.done')} onPress={onClose} />
         )
       }
     >
@@ -100,37 +109,33 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
         title={
           hasAdditions
             ? t('transfer.changes.eventsToAdd', { count: plan.additions.length })
-            : 'Nothing new to add'
+            : t('transfer.import.nothingNew')
         }
         message={
           skippedCount > 0
             ? t(hasAdditions ? 'transfer.import.othersSkipped' : 'transfer.import.skipped', {
                 count: skippedCount,
               })
-            : 'No event in the file is skipped.'
+            : t('transfer.import.noneSkipped')
         }
         groups={[
-          { name: 'To add', items: orderedAdditions },
-          { name: 'With changes', items: adjustedAdditions },
-          { name: 'Skipped', items: plan.skippedEntries },
+          { id: 'toAdd', items: orderedAdditions },
+          { id: 'adjusted', items: adjustedAdditions },
+          { id: 'skipped', items: plan.skippedEntries },
         ]}
         renderItem={renderItem}
       >
         {hasRojCandidates && (
           <SwitchRow
-            title="Add the Roj birthday"
-            subtitle={
-              rojRepeatIds === null
-                ? 'Yearly events also repeat on their Roj'
-                : 'The Roj depends on the year. Below, switch on only the events whose year is right.'
-            }
+            title={t('transfer.import.addRoj')}
+            subtitle={rojRepeatIds === null ? t('transfer.import.addRojOff') : t('transfer.import.addRojOn')}
             value={rojRepeatIds !== null}
             onChange={isOn => setRojRepeatIds(isOn ? defaultRojRepeatIds : null)}
           />
         )}
         {reminderCandidateIds.length > 0 && (
           <SwitchRow
-            title="Add your usual reminders"
+            title={t('transfer.import.addReminders')}
             subtitle={t('transfer.import.withoutReminders', { count: reminderCandidateIds.length })}
             value={addsReminders}
             onChange={setAddsReminders}

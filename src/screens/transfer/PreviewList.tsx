@@ -8,6 +8,7 @@ import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ListContent } from '../../components/organisms/ScrollContent';
+import type { MessageName } from '../../i18n/messageKey';
 import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
@@ -16,7 +17,7 @@ type Props<Item> = {
   title: string;
   message: string;
   /** The user sees one group at a time. Empty groups are hidden. */
-  groups: { name: string; items: Item[] }[];
+  groups: { id: MessageName<'transfer.groups'>; items: Item[] }[];
   renderItem(item: Item): ReactElement;
   /** The choices, between the summary and the list. */
   children: ReactNode;
@@ -24,11 +25,12 @@ type Props<Item> = {
 
 /** Shows what an import or a restore will do, before anything is stored. */
 export function PreviewList<Item>({ title, message, groups, renderItem, children }: Props<Item>) {
+  const t = useTranslator();
   const visibleGroups = groups.filter(group => group.items.length > 0);
   const [groupIndex, setGroupIndex] = useState(0);
-  const options = visibleGroups.map(({ name, items }, index) => ({
+  const options = visibleGroups.map(({ id, items }, index) => ({
     value: index,
-    label: `${name} (${items.length.toLocaleString('en-US')})`,
+    label: t(`transfer.groups.${id}`, { itemCount: items.length }),
   }));
   return (
     <ListContent
@@ -46,11 +48,11 @@ export function PreviewList<Item>({ title, message, groups, renderItem, children
             </AppText>
           </Card>
           {children}
-          {options.length === 1 && options.map(({ label }) => <Section key={label} title={label} />)}
+          {options.length === 1 && options.map(({ value, label }) => <Section key={value} title={label} />)}
           {options.length > 1 && (
             <View style={styles.groups}>
               <ChipGroup
-                label="Events to show"
+                label={t('transfer.groupLabel')}
                 options={options}
                 value={groupIndex}
                 onChange={setGroupIndex}
@@ -63,9 +65,9 @@ export function PreviewList<Item>({ title, message, groups, renderItem, children
   );
 }
 
-type RowProps = { title: string; date: IsoDate | null; details?: string; remarks?: string[] };
+type RowProps = { title: string; date: IsoDate | null; details?: string; messages?: string[] };
 
-export function PreviewRow({ title, date, details, remarks = [] }: RowProps) {
+export function PreviewRow({ title, date, details, messages = [] }: RowProps) {
   const t = useTranslator();
   const badge = date ? (
     <DateBadge date={date} color="personalEvent" />
@@ -74,9 +76,9 @@ export function PreviewRow({ title, date, details, remarks = [] }: RowProps) {
   );
   return (
     <ListRow accessible title={title || t('transfer.untitledEvent')} subtitle={details} leading={badge}>
-      {remarks.map(remark => (
-        <AppText key={remark} variant="secondary" color="accent">
-          {remark}
+      {messages.map((message, index) => (
+        <AppText key={index} variant="secondary" color="accent">
+          {message}
         </AppText>
       ))}
     </ListRow>

@@ -3,18 +3,19 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Card } from '../../components/atoms/Card';
 import { Prompt, type PromptProps } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { useTranslator } from '../../i18n/useTranslator';
 import { radius } from '../../theme/metrics';
 import { StackScreen } from '../shared/StackScreen';
-import { SCREEN_TITLE } from './transferText';
 
 /** A step that is one message. It is announced, because a screen reader sees no change of screen. */
 export function PromptStep(props: PromptProps) {
+  const t = useTranslator();
   const { title, message } = props;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
   }, [title, message]);
   return (
-    <StackScreen title={SCREEN_TITLE}>
+    <StackScreen title={t('transfer.title')}>
       <ScrollContent>
         <Card style={styles.card}>
           <Prompt {...props} />

@@ -16,16 +16,19 @@ import { StackScreen } from '../shared/StackScreen';
 import { ConfirmFooter } from './ConfirmFooter';
 import { EventPreviewRow } from './EventPreviewRow';
 import { PreviewList, PreviewRow } from './PreviewList';
-import { ACTION_DESCRIPTIONS, listRestoreChanges, PREFERENCE_TEXTS } from './restoreText';
-import { SKIP_MESSAGES } from './transferText';
+import { listRestoreChanges, PREFERENCE_FORMATTERS } from './restoreText';
 import type { StepCallbacks } from './useTransferFlow';
 
 /** A string is the title of an unreadable event. */
-function renderItem(item: RestoreItem | string) {
+function RestoreRow({ item }: { item: RestoreItem | string }) {
+  const t = useTranslator();
   return typeof item === 'string' ? (
-    <PreviewRow title={item} date={null} remarks={[SKIP_MESSAGES.unreadable]} />
+    <PreviewRow title={item} date={null} messages={[t('transfer.skipReasons.unreadable')]} />
   ) : (
-    <EventPreviewRow event={item.event} remarks={ACTION_DESCRIPTIONS[item.action]} />
+    <EventPreviewRow
+      event={item.event}
+      messages={item.action === 'add' ? [] : [t(`transfer.restore.actions.${item.action}`)]}
+    />
   );
 }
 
@@ -46,30 +49,30 @@ export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { pla
     if (runtime.settingsStore.getState().notificationsEnabled) {
       void runtime.reminders.requestPermission();
     }
-    onSaved('Backup restored', 'Its events are in Calendar and Agenda. Nothing on this phone was deleted.');
+    onSaved({ key: 'transfer.restore.completed' }, { key: 'transfer.restore.nextStep' });
   }
 
   return (
     <StackScreen
-      title="Restore a backup"
+      title={t('transfer.restore.title')}
       footer={
         hasChanges ? (
-          <ConfirmFooter label="Restore" onConfirm={saveBackupContents} />
+          <ConfirmFooter label={t('transfer.restore.confirm')} onConfirm={saveBackupContents} />
         ) : (
-          <Button label="Done" onPress={onClose} />
+          <Button label={t('common.done')} onPress={onClose} />
         )
       }
     >
       <PreviewList<RestoreItem | string>
-        title={`Backup of ${formatDate(backupDate, 'long', t)}`}
-        message={hasChanges ? changes.join('\n') : 'Nothing new to restore'}
+        title={t('transfer.restore.backupDate', { date: formatDate(backupDate, 'long', t) })}
+        message={hasChanges ? changes.join('\n') : t('transfer.restore.nothingNew')}
         groups={[
-          { name: 'To add', items: plan.items.filter(item => item.action === 'add') },
-          { name: 'To update', items: plan.items.filter(item => item.action === 'update') },
-          { name: 'Unchanged', items: plan.items.filter(item => !isWritten(item)) },
-          { name: 'Damaged', items: plan.unreadableTitles },
+          { id: 'toAdd', items: plan.items.filter(item => item.action === 'add') },
+          { id: 'toUpdate', items: plan.items.filter(item => item.action === 'update') },
+          { id: 'unchanged', items: plan.items.filter(item => !isWritten(item)) },
+          { id: 'damaged', items: plan.unreadableTitles },
         ]}
-        renderItem={renderItem}
+        renderItem={item => <RestoreRow item={item} />}
       >
         {plan.unreadableTitles.length > 0 && (
           <Notice
@@ -77,14 +80,17 @@ export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { pla
             message={t('transfer.restore.damagedEvents', { count: plan.unreadableTitles.length })}
           />
         )}
-        {differingKeys.length > 0 && <Section title="Settings to restore" />}
+        {differingKeys.length > 0 && <Section title={t('transfer.restore.settings')} />}
         {differingKeys.map(key => {
-          const { name, formatValue } = PREFERENCE_TEXTS[key];
+          const formatValue = PREFERENCE_FORMATTERS[key];
           return (
             <SwitchRow
               key={key}
-              title={`${name}: ${formatValue(plan.settings, t)}`}
-              subtitle={`On this phone: ${formatValue(settings, t)}`}
+              title={t('common.labelAndValue', {
+                label: t(`settings.names.${key}`),
+                value: formatValue(plan.settings, t),
+              })}
+              subtitle={t('transfer.restore.currentValue', { value: formatValue(settings, t) })}
               value={selectedKeys.includes(key)}
               onChange={isOn =>
                 setSelectedKeys(

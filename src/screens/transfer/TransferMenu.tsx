@@ -12,7 +12,6 @@ import { useEvents } from '../../hooks/useEvents';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { ExportKind } from '../../tasks/exportFiles';
 import { StackScreen } from '../shared/StackScreen';
-import { SCREEN_TITLE } from './transferText';
 import type { ImportKind } from './useTransferFlow';
 
 type Props = { onExport(kind: ExportKind): void; onImport(kind: ImportKind): void };
@@ -22,63 +21,63 @@ export function TransferMenu({ onExport, onImport }: Props) {
   const eventCount = useEvents().length;
   const hasEvents = eventCount > 0;
   return (
-    <StackScreen title={SCREEN_TITLE}>
+    <StackScreen title={t('transfer.title')}>
       <ScrollContent>
-        <Section title="Backup">
+        <Section title={t('transfer.menu.backupSection')}>
           <ListRow
             isHighlighted
             icon={ShieldCheck}
-            title="Make a backup"
+            title={t('transfer.menu.makeBackup')}
             subtitle={
               hasEvents
                 ? t('transfer.menu.backupContents', { count: eventCount })
-                : 'Your reminders and settings'
+                : t('transfer.menu.backupWithoutEvents')
             }
             onPress={() => onExport('backup')}
           />
           <ListRow
             icon={ArchiveRestore}
-            title="Restore a backup"
-            subtitle="Nothing on this phone is deleted"
+            title={t('transfer.restore.title')}
+            subtitle={t('transfer.menu.restoreSubtitle')}
             onPress={() => onImport('backup')}
           />
         </Section>
-        <Section title="Export">
+        <Section title={t('transfer.menu.exportSection')}>
           <AppText variant="secondary" color="textSecondary">
-            See Divo’s dates in Google Calendar, Apple Calendar or Outlook.
+            {t('transfer.menu.exportIntroduction')}
           </AppText>
           <ListRow
             icon={CalendarHeart}
             iconColor="personalEvent"
-            title="Export your events"
+            title={t('transfer.menu.exportEvents')}
             subtitle={
               hasEvents
                 ? t('transfer.menu.exportContents', { count: eventCount })
-                : 'Add an event in Agenda first'
+                : t('transfer.menu.noEventsToExport')
             }
             onPress={hasEvents ? () => onExport('events') : undefined}
           />
           <ListRow
             icon={Sparkles}
             iconColor="accent"
-            title="Export festivals"
-            subtitle="Holy days, every year"
+            title={t('transfer.menu.exportFestivals')}
+            subtitle={t('transfer.menu.exportFestivalsSubtitle')}
             onPress={() => onExport('festivals')}
           />
           <ListRow
             icon={CalendarDays}
             iconColor="accent"
-            title="Export the daily Roj"
-            subtitle="Roj and Mah for the year ahead"
+            title={t('transfer.menu.exportRoj')}
+            subtitle={t('transfer.menu.exportRojSubtitle')}
             onPress={() => onExport('roj')}
           />
         </Section>
-        <Section title="Import">
+        <Section title={t('transfer.menu.importSection')}>
           <ListRow
             icon={CalendarPlus}
             iconColor="personalEvent"
-            title="Import a calendar"
-            subtitle="Dates from an .ics file"
+            title={t('transfer.import.title')}
+            subtitle={t('transfer.menu.importSubtitle')}
             onPress={() => onImport('calendar')}
           />
         </Section>

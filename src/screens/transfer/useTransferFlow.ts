@@ -4,38 +4,38 @@ import type { RestorePlan } from '../../features/transfer/backup/planRestore';
 import type { ImportPlan } from '../../features/transfer/icsImport/importTypes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
-import { useTranslator } from '../../i18n/useTranslator';
+import type { MessageKey } from '../../i18n/messageKey';
+import type { Message } from '../../i18n/translator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { PickedFile, TextFile } from '../../services/fileExchange';
 import { buildExportFile, type ExportKind } from '../../tasks/exportFiles';
 import { previewImport, previewRestore } from '../../tasks/importFiles';
 import type { JobControl } from '../../tasks/runJob';
-import { formatTransferError } from './transferText';
+import { describeTransferError } from './transferText';
 import { useJobControl } from './useJobControl';
 
 export type ImportKind = 'calendar' | 'backup';
 
-export type StepCallbacks = { onSaved(title: string, message: string): void; onClose(): void };
+export type StepCallbacks = { onSaved(title: Message, message: Message): void; onClose(): void };
 
 type Step =
   | { name: 'menu' }
-  | { name: 'working'; title: string }
-  | { name: 'failed'; message: string; retryLabel: string; onRetry(): void }
+  | { name: 'working'; titleKey: MessageKey }
+  | { name: 'failed'; message: Message; retryLabelKey: MessageKey; onRetry(): void }
   | { name: 'fileReady'; kind: ExportKind; file: TextFile }
   | { name: 'importPreview'; plan: ImportPlan }
   | { name: 'restorePreview'; plan: RestorePlan }
-  | { name: 'finished'; title: string; message: string };
+  | { name: 'finished'; title: Message; message: Message };
 
 type Operation = {
-  title: string;
-  retryLabel: string;
+  titleKey: MessageKey;
+  retryLabelKey: MessageKey;
   onRetry(): void;
   computeNextStep(control: JobControl): Promise<Step>;
 };
 
 /** The steps are views of one screen and not modals, so that iOS is always free to present its own dialogs. */
 export function useTransferFlow() {
-  const t = useTranslator();
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -48,7 +48,7 @@ export function useTransferFlow() {
     setStep({ name: 'menu' });
   }
 
-  function showResult(title: string, message: string): void {
+  function showResult(title: Message, message: Message): void {
     runtime.services.haptics.playSuccess();
     setStep({ name: 'finished', title, message });
   }
@@ -58,12 +58,12 @@ export function useTransferFlow() {
     action.type === 'NAVIGATE' ? navigation.dispatch(action) : returnToMenu(),
   );
 
-  async function runOperation({ title, computeNextStep, ...retry }: Operation): Promise<void> {
+  async function runOperation({ titleKey, computeNextStep, ...retry }: Operation): Promise<void> {
     const control = startJob();
-    setStep({ name: 'working', title });
+    setStep({ name: 'working', titleKey });
     const nextStep = await computeNextStep(control).catch((error): Step => ({
       name: 'failed',
-      message: formatTransferError(error, 'Something went wrong.', t),
+      message: describeTransferError(error, 'transfer.failure.unknown'),
       ...retry,
     }));
     if (!control.signal.aborted) {
@@ -73,8 +73,8 @@ export function useTransferFlow() {
 
   const startExport = (kind: ExportKind): Promise<void> =>
     runOperation({
-      title: 'Preparing your file',
-      retryLabel: 'Try again',
+      titleKey: 'transfer.progress.exporting',
+      retryLabelKey: 'common.tryAgain',
       onRetry: () => void startExport(kind),
       computeNextStep: async control => ({
         name: 'fileReady',
@@ -90,7 +90,7 @@ export function useTransferFlow() {
     }
     isPickerOpenRef.current = true;
     const file = await runtime.services.fileExchange.pickFile().catch(() => {
-      showToast('Your files did not open. Please try again.');
+      showToast('transfer.failure.picker');
       return null;
     });
     isPickerOpenRef.current = false;
@@ -103,8 +103,8 @@ export function useTransferFlow() {
       return;
     }
     await runOperation({
-      title: 'Reading your file',
-      retryLabel: 'Choose another file',
+      titleKey: 'transfer.progress.importing',
+      retryLabelKey: 'transfer.failure.chooseAnother',
       onRetry: () => void startImport(kind),
       computeNextStep: async control =>
         kind === 'calendar'

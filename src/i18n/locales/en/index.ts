@@ -1,6 +1,7 @@
 import about from './about.json';
 import account from './account.json';
 import agenda from './agenda.json';
+import app from './app.json';
 import calendar from './calendar.json';
 import city from './city.json';
 import common from './common.json';
@@ -15,7 +16,9 @@ import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import prayers from './prayers.json';
 import remembrance from './remembrance.json';
+import roj from './roj.json';
 import search from './search.json';
+import settings from './settings.json';
 import temples from './temples.json';
 import times from './times.json';
 import today from './today.json';
@@ -27,6 +30,7 @@ export const ENGLISH_CATALOG = {
   about,
   account,
   agenda,
+  app,
   calendar,
   city,
   common,
@@ -41,7 +45,9 @@ export const ENGLISH_CATALOG = {
   onboarding,
   prayers,
   remembrance,
+  roj,
   search,
+  settings,
   temples,
   times,
   today,
