@@ -1,10 +1,33 @@
 import js from '@eslint/js';
+import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
+
+const RESTRICTED_SYNTAX = [
+  {
+    selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+    message: 'Use the Clock service.',
+  },
+  {
+    selector: 'MemberExpression[object.name="Date"][property.name="now"]',
+    message: 'Use the Clock service.',
+  },
+  { selector: 'Literal[value=/^#[0-9a-fA-F]{6,8}$/]', message: 'Use a theme colour.' },
+];
+
+const LITERAL_TEXT_MESSAGE = 'Move this text to src/i18n/locales/en';
+const PHRASE_PATTERN = String.raw`/\b[A-Za-z]{2,} | [a-z]{2,}\b/`;
+
+/** Text outside JSX, which i18next/no-literal-string skips: a phrase, or a capitalized word in a text property. */
+const LITERAL_TEXT_SYNTAX = [
+  `:matches(Literal[value=${PHRASE_PATTERN}], TemplateElement[value.raw=${PHRASE_PATTERN}])` +
+    ':not(JSXElement *, NewExpression[callee.name=/Error$/] *, CallExpression[callee.object.name="console"] *)',
+  'Property[key.name=/^(label|title|subtitle|description|message|hint|placeholder)$/] > Literal[raw=/^.[A-Z]/]',
+].map(selector => ({ selector, message: LITERAL_TEXT_MESSAGE }));
 
 export default defineConfig(
   globalIgnores(['android', 'ios', 'build', 'functions/lib', 'vendor']),
@@ -57,18 +80,28 @@ export default defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'src/services/device/**', 'src/theme/**'],
     rules: {
-      'no-restricted-syntax': [
+      'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
+    },
+  },
+  {
+    files: ['src/{app,components,hooks,navigation,screens,widgets}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: {
+      // Every prop is checked unless it is listed here or its type is a union of string literals.
+      'i18next/no-literal-string': [
         'error',
         {
-          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
-          message: 'Use the Clock service.',
+          mode: 'jsx-only',
+          message: LITERAL_TEXT_MESSAGE,
+          'should-validate-template': true,
+          'jsx-attributes': { exclude: ['key', 'style', 'testID', 'clickAction'] },
+          'jsx-components': { exclude: ['Svg'] },
+          callees: { exclude: ['t', 'showToast', 'navigate', 'popTo', 'replace'] },
+          words: { exclude: [String.raw`([^A-Za-z]|\\n)*`] },
         },
-        {
-          selector: 'MemberExpression[object.name="Date"][property.name="now"]',
-          message: 'Use the Clock service.',
-        },
-        { selector: 'Literal[value=/^#[0-9a-fA-F]{6,8}$/]', message: 'Use a theme colour.' },
       ],
+      'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX, ...LITERAL_TEXT_SYNTAX],
     },
   },
 );

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openFromMore, pressButton } from './support/app';
+import { recordPickedFile } from './support/translation';
 
 export function openTransfer(page: Page) {
   return openFromMore(page, /^Backup, export and import/);
@@ -7,6 +8,7 @@ export function openTransfer(page: Page) {
 
 /** Presses a button that opens the file picker, and picks a file that holds `text`. */
 export async function pickFile(page: Page, buttonName: RegExp, text: string) {
+  recordPickedFile(page, text);
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
   await fileChooser.setFiles({
     name: 'file',

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { openApp, type AppOptions } from './app';
+import { expectNoEnglish, switchToPseudoLocale } from './translation';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const VIEWPORTS = [
@@ -32,11 +33,20 @@ async function checkAccessibility(page: Page) {
   }
 }
 
-/** Declares one state of one screen. `npm run screenshots` captures it, and `npm test` checks it with axe. */
+/**
+ * Declares one state of one screen. `npm run screenshots` captures it. `npm test` checks it with axe, and
+ * then for text that does not come from the catalog.
+ */
 export function defineScene(name: string, options: AppOptions, openScene?: (page: Page) => Promise<void>) {
   test(name, async ({ page }, { project }) => {
     await openApp(page, options);
     await openScene?.(page);
-    await (project.name === 'screenshots' ? saveScreenshots(page, name) : checkAccessibility(page));
+    if (project.name === 'screenshots') {
+      await saveScreenshots(page, name);
+      return;
+    }
+    await checkAccessibility(page);
+    await switchToPseudoLocale(page);
+    await expectNoEnglish(page);
   });
 }

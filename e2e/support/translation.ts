@@ -1,0 +1,58 @@
+import { expect, type Page } from '@playwright/test';
+import { listUntranslatedPhrases, PSEUDO_CATALOG } from '../../tests/support/pseudoLocale';
+
+/** Long enough for the reminder task to reword the notifications that a screen lists. */
+const TRANSLATION_TIMEOUT_MS = 10_000;
+
+const pickedFileTexts = new WeakMap<Page, string>();
+
+/** Counts `text` as the user's own, since a preview shows the events of a file before they are stored. */
+export function recordPickedFile(page: Page, text: string) {
+  pickedFileTexts.set(page, text);
+}
+
+async function listUserTexts(page: Page): Promise<string[]> {
+  const enteredTexts = await page.evaluate(() => {
+    const records = [...window.divo.runtime.eventStore.getState().records.values()];
+    const inputs = [...document.querySelectorAll<HTMLInputElement>(':is(input, textarea):not(#panel *)')];
+    return [...records.flatMap(({ title, notes }) => [title, notes]), ...inputs.map(({ value }) => value)];
+  });
+  return [...enteredTexts, pickedFileTexts.get(page) ?? ''];
+}
+
+/** Lists text nodes, placeholders and accessibility labels, apart from those of the preview's own controls. */
+function listVisibleTexts(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('body :not(#panel, #panel *, .picker)')]
+      .filter(element => element.checkVisibility())
+      .flatMap(element => [
+        element.getAttribute('aria-label') ?? '',
+        element.getAttribute('placeholder') ?? '',
+        ...[...element.childNodes].filter(node => node instanceof Text).map(node => node.data),
+      ])
+      .filter(text => text !== ''),
+  );
+}
+
+/** Switches the running app to the pseudo catalog, with the Roj, Mah and Gah names in Gujarati. */
+export async function switchToPseudoLocale(page: Page) {
+  await page.evaluate(async catalogJson => {
+    window.divoCatalog = JSON.parse(catalogJson);
+    // Only a change of locale loads a catalog, and the scene may have Gujarati names already.
+    const { settingsStore } = window.divo.runtime;
+    if (settingsStore.getState().nameScript === 'gujarati') {
+      await settingsStore.updateState({ nameScript: 'english' });
+    }
+    await settingsStore.updateState({ nameScript: 'gujarati' });
+  }, JSON.stringify(PSEUDO_CATALOG));
+}
+
+export async function expectNoEnglish(page: Page) {
+  const userTexts = await listUserTexts(page);
+  await expect
+    .poll(async () => listUntranslatedPhrases(await listVisibleTexts(page), userTexts), {
+      message: 'Latin-script text that is neither from the catalog nor data',
+      timeout: TRANSLATION_TIMEOUT_MS,
+    })
+    .toEqual([]);
+}
