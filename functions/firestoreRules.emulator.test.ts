@@ -54,14 +54,14 @@ beforeAll(async () => {
 
 afterAll(() => environment.cleanup());
 
-function connectAs(userId) {
+function connectAsUser(userId) {
   return (
     userId ? environment.authenticatedContext(userId) : environment.unauthenticatedContext()
   ).firestore();
 }
 
 test.each(Object.entries(OWNER_READS))('the owner can %s', async (_, operation) => {
-  await expect(operation(connectAs('owner'))).resolves.toMatchObject({ metadata: { fromCache: false } });
+  await expect(operation(connectAsUser('owner'))).resolves.toMatchObject({ metadata: { fromCache: false } });
 });
 
 describe.each([
@@ -70,6 +70,6 @@ describe.each([
   ['a signed-out caller', null, { ...OWNER_READS, ...FORBIDDEN_OPERATIONS }],
 ])('%s', (_, userId, operations) => {
   test.each(Object.entries(operations))('cannot %s', async (_, operation) => {
-    await expect(operation(connectAs(userId))).rejects.toMatchObject({ code: 'permission-denied' });
+    await expect(operation(connectAsUser(userId))).rejects.toMatchObject({ code: 'permission-denied' });
   });
 });

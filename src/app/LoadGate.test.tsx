@@ -11,26 +11,42 @@ async function createSeededServices() {
   return services;
 }
 
-test('shows a failed read as an error, and the events after a retry', async () => {
+test('shows a failed read as an error', async () => {
+  const services = await createSeededServices();
+  services.storage.failures.read = true;
+
+  await renderApp(services);
+
+  expect(screen.getByText('Divo could not open your data')).toBeOnTheScreen();
+});
+
+test('shows the events when a failed read is retried', async () => {
   const services = await createSeededServices();
   services.storage.failures.read = true;
   await renderApp(services);
-  expect(screen.getByText('Divo could not open your data')).toBeOnTheScreen();
-
   services.storage.failures.read = false;
+
   await pressButton('Try again');
 
   expect(await screen.findByText('Freny')).toBeOnTheScreen();
 });
 
-test('asks for an update and writes nothing when the data has a newer version', async () => {
+test('asks for an update when the data has a newer version', async () => {
+  const services = await createSeededServices();
+  services.storage.entries.set('settings', '{"version":3,"data":{}}');
+
+  await renderApp(services);
+
+  expect(screen.getByText('Please update Divo')).toBeOnTheScreen();
+});
+
+test('writes nothing when the data has a newer version', async () => {
   const services = await createSeededServices();
   services.storage.entries.set('settings', '{"version":3,"data":{}}');
   const expectedEntries = new Map(services.storage.entries);
 
   await renderApp(services);
 
-  expect(screen.getByText('Please update Divo')).toBeOnTheScreen();
   expect(services.storage.entries).toEqual(expectedEntries);
 });
 

@@ -5,7 +5,7 @@ import {
   createBackend,
   createPhone,
   createPhonePair,
-  failWith,
+  createFailingInterceptor,
   listServerRecords,
   listTitles,
   openPhone,
@@ -222,7 +222,7 @@ describe('account deletion', () => {
 
   test('keeps the events when the server does not confirm', async () => {
     const { phoneA } = await createPhonePair([EVENT]);
-    phoneA.interceptRequests(failWith('serverError'));
+    phoneA.interceptRequests(createFailingInterceptor('serverError'));
 
     await expect(phoneA.account.deleteAccount(TEST_LOGIN.password)).rejects.toThrow('serverError');
 

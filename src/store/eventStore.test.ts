@@ -127,7 +127,7 @@ test('rejects a failed read instead of loading no events', async () => {
   await expect(loadStore(services)).rejects.toThrow('read failure');
 });
 
-test('refuses a whole save that would pass the limit', async () => {
+test('refuses a whole save that would exceed the limit', async () => {
   const { storage, store } = await createStoreWith(buildSampleEvents(MAX_EVENT_COUNT - 1));
 
   await expect(store.saveEvents([EVENT, OTHER_EVENT])).rejects.toThrow(EventLimitError);

@@ -19,7 +19,7 @@ const END_MS = Date.parse('2027-01-01T00:00Z');
 const EVENTS = buildSampleEvents(200);
 
 /** The phone is in London for both DST changes, on 29 March and 25 October. */
-const FLIGHTS = [
+const TIME_ZONE_CHANGES = [
   ['2026-02-03T05:00Z', 'Asia/Kolkata'],
   ['2026-02-20T05:00Z', 'Europe/London'],
   ['2026-05-04T10:00Z', 'America/Los_Angeles'],
@@ -82,7 +82,7 @@ async function simulateYear({ platform, hasBackgroundFetch }) {
   const getDeliveryDelayMs = createDelaySource(HOUR_MS);
   const getLaunchDelayMs = createDelaySource(12 * HOUR_MS);
   const actions = new Set(
-    FLIGHTS.map(({ arrivalMs, timeZone }) => ({
+    TIME_ZONE_CHANGES.map(({ arrivalMs, timeZone }) => ({
       atMs: arrivalMs,
       runAction: () => changeTimeZone(services, timeZone, platform),
     })),

@@ -32,9 +32,15 @@ test('queues one further run for any number of calls during a run', async () => 
   expect(task).toHaveBeenCalledTimes(2);
 });
 
-test('runs again after a rejection', async () => {
-  const runTask = createSerialTask(jest.fn().mockResolvedValue().mockRejectedValueOnce(new Error('failure')));
+test('rejects when its run rejects', async () => {
+  const runTask = createSerialTask(jest.fn().mockRejectedValue(new Error('failure')));
 
   await expect(runTask()).rejects.toThrow('failure');
+});
+
+test('runs again after a rejection', async () => {
+  const runTask = createSerialTask(jest.fn().mockResolvedValue().mockRejectedValueOnce(new Error('failure')));
+  await runTask().catch(() => {});
+
   await expect(runTask()).resolves.toBeUndefined();
 });

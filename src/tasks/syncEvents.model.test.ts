@@ -9,7 +9,7 @@ import {
   createBackend,
   createPhone,
   delayRequest,
-  failWith,
+  createFailingInterceptor,
   listServerRecords,
   listTitles,
   loseResponse,
@@ -79,8 +79,8 @@ function buildInterceptor(model, phone, faultOrAction) {
   }
   return {
     none: sendRequest => sendRequest(),
-    offline: failWith('unreachable'),
-    serverError: failWith('serverError'),
+    offline: createFailingInterceptor('unreachable'),
+    serverError: createFailingInterceptor('serverError'),
     lostResponse: loseResponse,
     lateRequest: delayRequest(model.lateRequests),
   }[faultOrAction];

@@ -14,13 +14,18 @@ const EVENT = buildEvent({ title: 'Original' });
 describe('rejected events', () => {
   const INVALID_EVENT = buildEvent({ title: 'Invalid', time: '10:00', timeZone: 'Mars/Olympus' });
 
-  test('keeps a rejected event on the phone with its code, and syncs the others', async () => {
-    const { phoneA, phoneB } = await createPhonePair([INVALID_EVENT, EVENT]);
+  test('keeps a rejected event on the phone with its code', async () => {
+    const { phoneA } = await createPhonePair([INVALID_EVENT, EVENT]);
 
     expect(summarizePhone(phoneA).events).toEqual(['Invalid', 'Original']);
     expect(phoneA.getState().pendingRecords).toMatchObject([
       { title: 'Invalid', pendingEdit: { rejection: { code: 'timeZoneUnknown' } } },
     ]);
+  });
+
+  test('syncs the other events of the push', async () => {
+    const { phoneB } = await createPhonePair([INVALID_EVENT, EVENT]);
+
     expect(summarizePhone(phoneB).events).toEqual(['Original']);
   });
 

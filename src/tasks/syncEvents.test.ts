@@ -4,7 +4,7 @@ import {
   createBackend,
   createPhonePair,
   delayRequest,
-  failWith,
+  createFailingInterceptor,
   listTitles,
   openPhone,
   runBeforeResponse,
@@ -67,16 +67,25 @@ describe('edge cases', () => {
     expect(summarizePhone(phoneB)).toEqual({ events: ['Second edit'], copies: [] });
   });
 
-  test('pulls after a push fails with a server error, and keeps the new event pending', async () => {
+  test('pulls after a push fails with a server error', async () => {
     const { phoneA, phoneB } = await createPhonePair();
     await phoneB.saveEvent(buildEvent({ title: 'From B' }));
     await phoneB.runSync();
     await phoneA.saveEvent(EVENT);
-    phoneA.interceptRequests(failWith('serverError'));
+    phoneA.interceptRequests(createFailingInterceptor('serverError'));
 
     await phoneA.runSync();
 
     expect(summarizePhone(phoneA).events).toEqual(['From B', 'Original']);
+  });
+
+  test('keeps a new event pending after its push fails with a server error', async () => {
+    const { phoneA } = await createPhonePair();
+    await phoneA.saveEvent(EVENT);
+    phoneA.interceptRequests(createFailingInterceptor('serverError'));
+
+    await phoneA.runSync();
+
     expect(phoneA.getState().pendingRecords).toMatchObject([{ title: 'Original', syncState: 'pending' }]);
     expect(phoneA.getFailureCode()).toBe('serverError');
   });
@@ -152,7 +161,7 @@ describe('push and pull', () => {
   test('refreshes the ID token once after a 401', async () => {
     const { phoneA } = await createPhonePair();
     const getIdToken = jest.spyOn(phoneA.services.account.auth, 'getIdToken');
-    phoneA.interceptRequests(failWith('unauthenticated'));
+    phoneA.interceptRequests(createFailingInterceptor('unauthenticated'));
 
     await phoneA.runSync();
 

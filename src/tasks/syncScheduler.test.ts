@@ -5,7 +5,7 @@ import {
   createBackend,
   createPhonePair,
   createPhoneServices,
-  failWith,
+  createFailingInterceptor,
   summarizePhone,
 } from '../../tests/support/syncPhone';
 import { HOUR_MS } from '../features/calendar/durations';
@@ -89,7 +89,7 @@ test('does not sync after a change of settings', async () => {
 
 test('doubles the delay between retries', async () => {
   const { runtime, services, interceptRequests, recordRequests } = await startSignedIn();
-  interceptRequests(...Array(3).fill(failWith('serverError')));
+  interceptRequests(...Array(3).fill(createFailingInterceptor('serverError')));
   await runtime.account.syncNow();
 
   const retrySeconds = [];
@@ -103,7 +103,7 @@ test('doubles the delay between retries', async () => {
 
 test('does not retry in the background', async () => {
   const { runtime, services, interceptRequests, recordRequests } = await startSignedIn();
-  interceptRequests(failWith('serverError'));
+  interceptRequests(createFailingInterceptor('serverError'));
   await runtime.account.syncNow();
   services.appState.emit(false);
 
@@ -112,7 +112,7 @@ test('does not retry in the background', async () => {
 
 test('does not retry a revoked sign-in', async () => {
   const { runtime, services, interceptRequests, recordRequests } = await startSignedIn();
-  interceptRequests(failWith('unauthenticated'), failWith('unauthenticated'));
+  interceptRequests(createFailingInterceptor('unauthenticated'), createFailingInterceptor('unauthenticated'));
   await runtime.account.syncNow();
 
   expect(await recordRequests(() => services.clock.advanceBy(HOUR_MS))).toEqual([]);

@@ -17,7 +17,7 @@ export async function startReminders(services) {
     ...dependencies,
     ...services,
     reminders,
-    reconcile: () => reminders.refreshReminders('dataChange'),
+    reconcileReminders: () => reminders.refreshReminders('dataChange'),
   };
 }
 

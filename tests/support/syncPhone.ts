@@ -81,7 +81,7 @@ export function listServerRecords(backend, { email } = TEST_LOGIN) {
     .filter(({ deleted }) => !deleted);
 }
 
-export function failWith(code) {
+export function createFailingInterceptor(code) {
   return () => Promise.reject(new AccountError(code));
 }
 

@@ -14,8 +14,11 @@ test('marks the calendar with Behram Roj alone of the 30 Roj celebrations', () =
   expect(ROJ_CELEBRATIONS.map(({ id }) => id).filter(id => calendarIds.includes(id))).toEqual(['behram-roj']);
 });
 
-test('marks the calendar with a temple only while it is followed', () => {
+test('does not mark the calendar with a temple that is not followed', () => {
   expect(listCalendarIds()).not.toContain(TEMPLE_ID);
+});
+
+test('marks the calendar with a followed temple', () => {
   expect(listCalendarIds({ followedTempleIds: [TEMPLE_ID] })).toContain(TEMPLE_ID);
 });
 
@@ -23,8 +26,11 @@ test('ignores an unknown followed temple', () => {
   expect(listCalendarIds({ followedTempleIds: ['unknown'] })).toEqual(listCalendarIds());
 });
 
-test('omits Kadmi New Year in the Kadmi reckoning, where it is Navroze', () => {
+test('includes Kadmi New Year in another reckoning', () => {
   expect(listCalendarIds({ reckoning: 'fasli' })).toContain('kadmi-navroze');
+});
+
+test('omits Kadmi New Year in the Kadmi reckoning, where it is Navroze', () => {
   expect(listCalendarIds({ reckoning: 'kadmi' })).not.toContain('kadmi-navroze');
 });
 

@@ -2,7 +2,7 @@ import { ENGLISH } from '../../../tests/support/translators';
 import { VALIDATION_CODES } from './validationCodes';
 import { formatValidationCode, formatValidationMessage } from './validationText';
 
-test.each(VALIDATION_CODES)('words %s as a sentence with no placeholder left', code => {
+test.each(VALIDATION_CODES)('formats %s as a sentence with no placeholder left', code => {
   expect(formatValidationCode(code, ENGLISH)).toMatch(/^[A-Z][^{}]+\.$/);
 });
 

@@ -87,13 +87,21 @@ describe('signed out', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/could not connect/);
   });
 
-  test('shows a spinner during a slow sign-in, and lets the user leave', async () => {
+  test('shows a spinner during a slow sign-in', async () => {
     const { services } = await openSignInForm();
     services.account.auth.signIn = () => new Promise(() => {});
 
     await submitCredentials(TEST_LOGIN);
 
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeBusy();
+  });
+
+  test('lets the user leave during a slow sign-in', async () => {
+    const { services } = await openSignInForm();
+    services.account.auth.signIn = () => new Promise(() => {});
+
+    await submitCredentials(TEST_LOGIN);
+
     expect(screen.getByRole('button', { name: 'Back' })).toBeEnabled();
   });
 

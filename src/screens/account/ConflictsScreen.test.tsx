@@ -29,10 +29,15 @@ async function launchWithConflict() {
   return { services };
 }
 
-test('a conflict copy is not in Agenda and schedules no reminder', async () => {
-  const { services } = await launchWithConflict();
+test('a conflict copy is not in Agenda', async () => {
+  await launchWithConflict();
 
   expect(screen.getByText(/^Dinner/)).toHaveTextContent('Dinner in Navsari');
+});
+
+test('a conflict copy schedules no reminder', async () => {
+  const { services } = await launchWithConflict();
+
   expect(services.pushGateway.pending.size).toBe(0);
 });
 

@@ -31,7 +31,7 @@ function queryRow(name) {
   return screen.queryByRole('button', { name });
 }
 
-test('heads each day with its Gregorian and Parsi dates', async () => {
+test('shows the Gregorian and Parsi dates in the header of each day', async () => {
   await openAgenda();
 
   expect(screen.getByRole('heading', { name: 'Thu, 15 Aug' })).toBeVisible();
@@ -128,9 +128,14 @@ test('drops yesterday at midnight', async () => {
   expect(listDateHeaders()[0]).toBe('Sat, 17 Aug');
 });
 
+test('lists no Navroze on the Kadmi New Year for a Shenshai user', async () => {
+  await openAgenda({ now: '2024-07-16T10:00:00+05:30' });
+
+  expect(queryRow(/^Navroze$/)).toBeNull();
+});
+
 test('moves the festivals when the reckoning changes', async () => {
   await openAgenda({ now: '2024-07-16T10:00:00+05:30' });
-  expect(queryRow(/^Navroze$/)).toBeNull();
 
   await changeSetting(/^Reckoning/, /^Kadmi/);
 
@@ -138,9 +143,14 @@ test('moves the festivals when the reckoning changes', async () => {
   expect(listDateHeaders().slice(0, 3)).toEqual(['Tue, 16 Jul', 'Thu, 18 Jul', 'Sun, 21 Jul']);
 });
 
+test('starts the 10-day Muktad on 5 August 2024', async () => {
+  await openAgenda({ now: '2024-08-01T10:00:00+05:30' });
+
+  expect(listDateHeaders()[0]).toBe('Mon, 5 Aug');
+});
+
 test('starts Muktad a day earlier when it has 18 days', async () => {
   await openAgenda({ now: '2024-08-01T10:00:00+05:30' });
-  expect(listDateHeaders()[0]).toBe('Mon, 5 Aug');
 
   await changeSetting(/^Muktad/, /^18 days/);
 

@@ -29,7 +29,7 @@ async function submitMonth(month, year) {
   await pressButton('Show month');
 }
 
-test('acceptance check 2: shows Vahishtoisht and Pateti in Day Detail for 2025-08-14', async () => {
+test('shows Vahishtoisht and Pateti in Day Detail for 2025-08-14 (acceptance check 2)', async () => {
   await openCalendar({ now: '2025-08-01T10:00+05:30' });
 
   await pressButton(/^Thursday, 14 August 2025/);
@@ -117,13 +117,20 @@ test('opens on the week view at a large text size', async () => {
   expect(listDayButtons()).toHaveLength(7);
 });
 
-test('jumps to a chosen month and back to today', async () => {
+test('opens a chosen month', async () => {
   await openCalendar();
 
   await submitMonth('Jul', ' 1969 ');
+
   expect(screen.getByLabelText(/^Sunday, 27 July 1969, Roj Ardibehesht, Mah Aspandarmad/)).toBeOnTheScreen();
+});
+
+test('returns to today from a chosen month', async () => {
+  await openCalendar();
+  await submitMonth('Jul', ' 1969 ');
 
   await pressButton('Today');
+
   expect(screen.getByText('August 2024')).toBeOnTheScreen();
 });
 

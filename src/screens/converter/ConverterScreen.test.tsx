@@ -115,10 +115,17 @@ describe('Roj to date', () => {
     expect(screen.getByRole('button', { name: 'Save as event' })).toBeDisabled();
   });
 
-  test('reports a short year only after the user leaves the field', async () => {
+  test('does not report a short year while the user types', async () => {
+    await enterRojAndMah();
+
+    await enterText('Year', '64');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('reports a short year after the user leaves the field', async () => {
     await enterRojAndMah();
     await enterText('Year', '64');
-    expect(screen.queryByRole('alert')).toBeNull();
 
     fireEvent(screen.getByLabelText('Year'), 'blur');
 

@@ -31,11 +31,19 @@ test('keeps every field that was not touched', async () => {
   expect(getStoredEvents(runtime)).toMatchObject([{ ...event, title: 'Rustom Mama' }]);
 });
 
+test('says that the event was deleted while the editor was open', async () => {
+  const { runtime } = await startEditing();
+  await enterText('Title', 'Rustom Mama');
+
+  await runAndSettle(() => runtime.eventStore.deleteEvent(EVENT.id));
+
+  expect(screen.getByText(/Saving brings it back/)).toBeOnTheScreen();
+});
+
 test('restores an event that was deleted while the editor was open', async () => {
   const { runtime } = await startEditing();
   await enterText('Title', 'Rustom Mama');
   await runAndSettle(() => runtime.eventStore.deleteEvent(EVENT.id));
-  expect(screen.getByText(/Saving brings it back/)).toBeOnTheScreen();
 
   await pressButton('Save');
 

@@ -16,65 +16,123 @@ async function saveRojBirthday() {
   await pressButton('Save');
 }
 
-test('acceptance check 3: a Roj birthday is in Agenda, Calendar and Search, and recurs after 365 days', async () => {
-  await launchOnNewEvent();
-
-  await saveRojBirthday();
-  expect(screen.getByRole('button', { name: 'Roj birthday · turns 1' })).toHaveTextContent(/15 Aug 2025/);
-
-  await pressButton('Back');
-  expect(screen.getByRole('button', { name: 'Test' })).toBeOnTheScreen();
-
-  await openTab('Calendar');
-  expect(screen.getByRole('button', { name: /15 August 2024.*1 event/ })).toBeOnTheScreen();
-
-  await pressButton('Search');
-  await enterText('Search Divo', 'Test');
-  expect(await screen.findByRole('button', { name: 'Test' })).toBeOnTheScreen();
-});
-
-test('acceptance check 4: an edit and a deletion update the list, and the reminder is cancelled', async () => {
-  const { services } = await launchApp({
-    events: [buildEvent({ date: '2024-08-16', repeat: 'none', reminders: [0] })],
+describe('a new Roj birthday (acceptance check 3)', () => {
+  beforeEach(async () => {
+    await launchOnNewEvent();
+    await saveRojBirthday();
   });
-  await openTab('Agenda');
 
-  await pressButton('Rustom');
-  await pressButton('Edit');
-  await enterText('Title', 'Rusi');
-  await pressButton('Save');
-  await pressButton('Back');
-  expect(services.pushGateway.listPending()).toMatchObject([
-    { payload: { title: expect.stringContaining('Rusi') } },
-  ]);
+  test('recurs after 365 days', () => {
+    expect(screen.getByRole('button', { name: 'Roj birthday · turns 1' })).toHaveTextContent(/15 Aug 2025/);
+  });
 
-  await pressButton('Rusi');
-  await pressButton('Edit');
-  await pressButton('Delete event');
-  await pressButton('Delete');
-  expect(screen.getByRole('heading', { name: 'Agenda' })).toBeOnTheScreen();
-  expect(screen.queryByText('Rusi')).toBeNull();
-  expect(services.pushGateway.listPending()).toEqual([]);
+  test('is listed in Agenda', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Test' })).toBeOnTheScreen();
+  });
+
+  test('is counted in Calendar', async () => {
+    await pressButton('Back');
+    await openTab('Calendar');
+
+    expect(screen.getByRole('button', { name: /15 August 2024.*1 event/ })).toBeOnTheScreen();
+  });
+
+  test('is found in Search', async () => {
+    await pressButton('Back');
+    await openTab('Calendar');
+
+    await pressButton('Search');
+    await enterText('Search Divo', 'Test');
+
+    expect(await screen.findByRole('button', { name: 'Test' })).toBeOnTheScreen();
+  });
 });
 
-test('acceptance check 8: with notifications denied, the event saves and the notice shows', async () => {
-  const { runtime, services } = await launchOnNewEvent();
-  services.pushGateway.state.permission = 'denied';
+describe('changing an event (acceptance check 4)', () => {
+  async function launchAndRenameEvent() {
+    const app = await launchApp({
+      events: [buildEvent({ date: '2024-08-16', repeat: 'none', reminders: [0] })],
+    });
+    await openTab('Agenda');
+    await pressButton('Rustom');
+    await pressButton('Edit');
+    await enterText('Title', 'Rusi');
+    await pressButton('Save');
+    await pressButton('Back');
+    return app;
+  }
 
-  await saveRojBirthday();
+  async function deleteEvent(title) {
+    await pressButton(title);
+    await pressButton('Edit');
+    await pressButton('Delete event');
+    await pressButton('Delete');
+  }
 
-  expect(getStoredEvents(runtime)).toMatchObject([{ title: 'Test', reminders: [780, 0] }]);
-  expect(screen.getByRole('heading', { name: 'Test' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  test('an edit updates the reminder', async () => {
+    const { services } = await launchAndRenameEvent();
+
+    expect(services.pushGateway.listPending()).toMatchObject([
+      { payload: { title: expect.stringContaining('Rusi') } },
+    ]);
+  });
+
+  test('a deletion removes the event from Agenda', async () => {
+    await launchAndRenameEvent();
+
+    await deleteEvent('Rusi');
+
+    expect(screen.getByRole('heading', { name: 'Agenda' })).toBeOnTheScreen();
+    expect(screen.queryByText('Rusi')).toBeNull();
+  });
+
+  test('a deletion cancels the reminder', async () => {
+    const { services } = await launchAndRenameEvent();
+
+    await deleteEvent('Rusi');
+
+    expect(services.pushGateway.listPending()).toEqual([]);
+  });
 });
 
-test('asks for the permission on saving, and then schedules the reminders', async () => {
+describe('with notifications denied (acceptance check 8)', () => {
+  test('saves the event with its reminders', async () => {
+    const { runtime, services } = await launchOnNewEvent();
+    services.pushGateway.state.permission = 'denied';
+
+    await saveRojBirthday();
+
+    expect(getStoredEvents(runtime)).toMatchObject([{ title: 'Test', reminders: [780, 0] }]);
+  });
+
+  test('shows the notice on the saved event', async () => {
+    const { services } = await launchOnNewEvent();
+    services.pushGateway.state.permission = 'denied';
+
+    await saveRojBirthday();
+
+    expect(screen.getByRole('heading', { name: 'Test' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+});
+
+test('asks for the permission on saving', async () => {
   const { services } = await launchOnNewEvent();
   services.pushGateway.state.permission = 'undetermined';
 
   await saveRojBirthday();
 
   expect(services.pushGateway.state.permission).toBe('granted');
+});
+
+test('schedules the reminders once the permission is granted on saving', async () => {
+  const { services } = await launchOnNewEvent();
+  services.pushGateway.state.permission = 'undetermined';
+
+  await saveRojBirthday();
+
   expect(services.pushGateway.listPending()[0].fireAtMs).toBe(Date.parse('2025-08-14T19:00:00+05:30'));
 });
 

@@ -48,10 +48,17 @@ test('reopens 1969-07-27 on the same date and on 3/12/1338 after a restart', asy
   expect(screen.getByText('1338 YZ · Shenshai')).toBeOnTheScreen();
 });
 
+test('previews the Roj of a picked date', async () => {
+  const { services } = await startEvent();
+
+  await pickValue(services, /^Date of birth/, '1980-07-16');
+
+  expect(screen.getByText('Roj Ashishvangh, Mah Bahman')).toBeOnTheScreen();
+});
+
 test('previews the previous Roj and its next date for a birth before sunrise', async () => {
   const { services } = await startEvent();
   await pickValue(services, /^Date of birth/, '1980-07-16');
-  expect(screen.getByText('Roj Ashishvangh, Mah Bahman')).toBeOnTheScreen();
 
   await pressControl('switch', 'Before sunrise');
 
@@ -59,18 +66,31 @@ test('previews the previous Roj and its next date for a birth before sunrise', a
   expect(screen.getByText('Next: Fri, 4 Jul 2025 Roj birthday · turns 45')).toBeOnTheScreen();
 });
 
-test('saves a Roj and Mah on its latest date, and shows no age', async () => {
-  const { runtime } = await startEvent();
+describe('entry by Roj and Mah', () => {
+  async function saveRojAndMah() {
+    await pressButton('Enter by Roj and Mah');
+    await selectFieldOption('Roj', 'Behram');
+    await selectFieldOption('Mah', 'Adar');
+    await pressButton('Save');
+  }
 
-  await pressButton('Enter by Roj and Mah');
-  await selectFieldOption('Roj', 'Behram');
-  await selectFieldOption('Mah', 'Adar');
-  await pressButton('Save');
+  test('saves the event on its latest date', async () => {
+    const { runtime } = await startEvent();
 
-  expect(getStoredEvents(runtime)).toMatchObject([
-    { rojIndex: 20, mahIndex: 9, date: '2024-05-01', isYearKnown: false, repeat: 'yearlyParsi' },
-  ]);
-  expect(screen.getAllByText('Roj birthday')).toHaveLength(5);
+    await saveRojAndMah();
+
+    expect(getStoredEvents(runtime)).toMatchObject([
+      { rojIndex: 20, mahIndex: 9, date: '2024-05-01', isYearKnown: false, repeat: 'yearlyParsi' },
+    ]);
+  });
+
+  test('shows no age', async () => {
+    await startEvent();
+
+    await saveRojAndMah();
+
+    expect(screen.getAllByText('Roj birthday')).toHaveLength(5);
+  });
 });
 
 test('uses the reckoning of the setting', async () => {
@@ -144,13 +164,21 @@ test('makes one event from a double tap on Save', async () => {
   expect(screen.getByRole('heading', { name: 'Agenda' })).toBeOnTheScreen();
 });
 
-test('keeps the form after a failed write, and saves on the next try', async () => {
+test('reports a failed write', async () => {
+  const { services } = await startEvent();
+  services.storage.failures.write = true;
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+});
+
+test('saves the same form on the next try after a failed write', async () => {
   const { runtime, services } = await startEvent();
   services.storage.failures.write = true;
   await pressButton('Save');
-  expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
-
   services.storage.failures.write = false;
+
   await pressButton('Save');
 
   expect(getStoredEvents(runtime)).toMatchObject([{ title: 'Freny' }]);

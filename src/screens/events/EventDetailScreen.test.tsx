@@ -44,9 +44,14 @@ test('says that a past event has no next date', async () => {
   expect(screen.getByText(/This day has passed/)).toBeOnTheScreen();
 });
 
+test('says that an event no longer exists', async () => {
+  await launchOnEvent(buildEvent(), { events: [] });
+
+  expect(screen.getByText('This event is no longer here')).toBeOnTheScreen();
+});
+
 test('leads to Agenda from an event that no longer exists', async () => {
   await launchOnEvent(buildEvent(), { events: [] });
-  expect(screen.getByText('This event is no longer here')).toBeOnTheScreen();
 
   await pressButton('Open Agenda');
 

@@ -33,24 +33,38 @@ test('requires an answer to "before sunrise?"', async () => {
   expect(getStoredEvents(runtime)).toEqual([]);
 });
 
-test.each([
+describe.each([
   { date: '2010-01-23', answer: 'No' },
   { date: '2010-01-24', answer: 'Yes' },
-])('lists the published dates for $date with before sunrise "$answer"', async ({ date, answer }) => {
-  await enterDeath(date);
-  await pressControl('radio', answer);
-  expect(screen.getByText('Roj Dae-pa-Adar, Mah Shehrevar')).toBeOnTheScreen();
+])('a death on $date with before sunrise "$answer"', ({ date, answer }) => {
+  test('previews the published Roj', async () => {
+    await enterDeath(date);
 
-  await pressButton('Save');
+    await pressControl('radio', answer);
 
-  expect(getRow('Dasmu')).toHaveTextContent(/Roj Sarosh, Mah Shehrevar/);
-  expect(getRow('Chhamsi')).toHaveTextContent(/22 Jul 2010/);
-  expect(getRow('Varsi')).toHaveTextContent(/23 Jan 2011/);
+    expect(screen.getByText('Roj Dae-pa-Adar, Mah Shehrevar')).toBeOnTheScreen();
+  });
+
+  test('lists the published dates', async () => {
+    await enterDeath(date);
+    await pressControl('radio', answer);
+
+    await pressButton('Save');
+
+    expect(getRow('Dasmu')).toHaveTextContent(/Roj Sarosh, Mah Shehrevar/);
+    expect(getRow('Chhamsi')).toHaveTextContent(/22 Jul 2010/);
+    expect(getRow('Varsi')).toHaveTextContent(/23 Jan 2011/);
+  });
+});
+
+test('lists no Masiso for a death on a Gatha day with no chosen Roj', async () => {
+  await launchOnEvent(buildEvent({ type: 'remembrance', date: '2024-08-12' }));
+
+  expect(screen.queryByText('Masiso')).toBeNull();
 });
 
 test('lists Masiso after the family chooses the Roj for a death on a Gatha day', async () => {
   await launchOnEvent(buildEvent({ type: 'remembrance', date: '2024-08-12' }));
-  expect(screen.queryByText('Masiso')).toBeNull();
 
   await pressButton('Choose the Roj');
   await selectFieldOption('Roj to keep each month', 'Farvardin');

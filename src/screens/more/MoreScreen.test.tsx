@@ -37,7 +37,7 @@ test('applies the theme to native controls', async () => {
 });
 
 test.each(['Today', 'Calendar', 'Agenda', 'Prayers', 'More'])(
-  'acceptance check 12: %s renders the dark palette',
+  '%s renders the dark palette (acceptance check 12)',
   async tabName => {
     await launchApp();
     await selectDarkTheme();

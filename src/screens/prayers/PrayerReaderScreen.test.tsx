@@ -32,9 +32,14 @@ describe('text', () => {
     expect(screen.getByText('Staomi ashem.')).toHaveStyle({ color: COLORS_BY_SCHEME.light.text });
   });
 
+  test('collapses a counted prayer initially', async () => {
+    await openPrayer(/^Kem Na Mazda/);
+
+    expect(screen.queryByText(ASHEM_VOHU_LINE)).toBeNull();
+  });
+
   test('expands a counted prayer on a press', async () => {
     await openPrayer(/^Kem Na Mazda/);
-    expect(screen.queryByText(ASHEM_VOHU_LINE)).toBeNull();
 
     await pressButton('Ashem Vohu (1)');
 
@@ -137,9 +142,14 @@ describe('tap counter', () => {
   });
 });
 
-test('keeps the screen awake only while a prayer is open', async () => {
+test('keeps the screen awake while a prayer is open', async () => {
   const { services } = await openPrayer(/^Kusti prayers/);
+
   expect(services.display.state.isKeptAwake).toBe(true);
+});
+
+test('stops keeping the screen awake when the prayer is closed', async () => {
+  const { services } = await openPrayer(/^Kusti prayers/);
 
   await pressButton('Back');
 

@@ -67,11 +67,16 @@ test.each([
   expect(runtime.settingsStore.getState().festivalReminders).toMatchObject([{ festivalId, enabled: true }]);
 });
 
-test('shows a Gatha day with its hymn and no Salgreh', async () => {
+test('shows a Gatha day with its hymn', async () => {
   await openDetailFromToday('2024-08-10');
 
   expect(screen.getByRole('heading', { name: 'Gatha Ahunavad' })).toBeVisible();
   expect(screen.getByText('Ahunavad Gatha (Yasna 28-34)')).toBeVisible();
+});
+
+test('shows no Salgreh for a Gatha day', async () => {
+  await openDetailFromToday('2024-08-10');
+
   expect(screen.queryByRole('heading', { name: 'Salgreh' })).toBeNull();
 });
 

@@ -49,15 +49,22 @@ test('points to the Khordeh Avesta for an omitted prayer', async () => {
   expect(screen.getByText('Not in Divo. See your Khordeh Avesta.')).toBeVisible();
 });
 
-test('shows six results of a group until it is expanded', async () => {
-  await launchAndSearch('rustom', {
-    events: Array.from({ length: 8 }, () => buildEvent({ title: 'Rustom' })),
+describe('a group of eight results', () => {
+  const events = Array.from({ length: 8 }, () => buildEvent({ title: 'Rustom' }));
+
+  test('shows six initially', async () => {
+    await launchAndSearch('rustom', { events });
+
+    expect(screen.getAllByText('Rustom')).toHaveLength(6);
   });
-  expect(screen.getAllByText('Rustom')).toHaveLength(6);
 
-  await pressButton('Show all 8 results');
+  test('shows all when it is expanded', async () => {
+    await launchAndSearch('rustom', { events });
 
-  expect(screen.getAllByText('Rustom')).toHaveLength(8);
+    await pressButton('Show all 8 results');
+
+    expect(screen.getAllByText('Rustom')).toHaveLength(8);
+  });
 });
 
 test('drops an event that is deleted while its result shows', async () => {

@@ -59,11 +59,18 @@ test.each(['Agenda', 'Calendar'])('shows a followed temple in %s after a restart
   expect(screen.getByText(`${TEMPLE_NAME} Salgreh`)).toBeVisible();
 });
 
+test('schedules the reminder of a followed temple', async () => {
+  const { pushGateway } = await openTemples({
+    settings: { followedTempleIds: [TEMPLE_ID] },
+  });
+
+  expect(pushGateway.listPending()[0].id).toContain(TEMPLE_ID);
+});
+
 test('cancels the reminder of a temple that is no longer followed', async () => {
   const { pushGateway } = await openTemples({
     settings: { followedTempleIds: [TEMPLE_ID] },
   });
-  expect(pushGateway.listPending()[0].id).toContain(TEMPLE_ID);
 
   await pressControl('switch', TEMPLE_NAME);
 

@@ -20,24 +20,34 @@ function listSlotLabels() {
   return screen.getAllByLabelText(/, (Good|Neutral|Bad)/).map(row => row.props['aria-label']);
 }
 
-test('acceptance check 5: highlights Havan at 10:00, with eight day slots from sunrise to sunset', async () => {
+test('highlights Havan at 10:00 (acceptance check 5)', async () => {
   await openTimes({ now: '2024-08-15T10:00+05:30' });
 
   expect(screen.getByLabelText('Havan, 6:20 am to 12:43 pm, now')).toHaveTextContent(/Now$/);
+});
+
+test('lists eight day slots from sunrise to sunset (acceptance check 5)', async () => {
+  await openTimes({ now: '2024-08-15T10:00+05:30' });
+
   expect(screen.getByLabelText('Sunrise 6:20 am')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sunset 7:06 pm')).toBeOnTheScreen();
   expect(listSlotLabels()[0]).toContain('6:20 am to');
   expect(listSlotLabels()[7]).toContain('to 7:06 pm');
+});
+
+test('does not label the times of the stored city approximate', async () => {
+  await openTimes({ now: '2024-08-15T10:00+05:30' });
+
   expect(screen.queryByText('Approximate')).toBeNull();
 });
 
-test('acceptance check 6: starts a Wednesday with Labh, marked good', async () => {
+test('starts a Wednesday with Labh, marked good (acceptance check 6)', async () => {
   await openTimes({ now: '2024-08-21T10:00+05:30' });
 
   expect(listSlotLabels()[0]).toMatch(/^Labh, .*, Good$/);
 });
 
-test('acceptance check 7: labels the times of a new city approximate while offline', async () => {
+test('labels the times of a new city approximate while offline (acceptance check 7)', async () => {
   await openTimesForNewCity();
 
   expect(screen.getByText('Approximate')).toBeOnTheScreen();

@@ -9,7 +9,7 @@ function expectButton(name) {
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 }
 
-test('acceptance check 1: shows Hormazd, Farvardin, 1394 and Navroze after sunrise on 2024-08-15', async () => {
+test('shows Hormazd, Farvardin, 1394 and Navroze after sunrise on 2024-08-15 (acceptance check 1)', async () => {
   await launchApp({ now: '2024-08-15T10:00+05:30' });
 
   expectButton(NEW_YEAR);
@@ -31,9 +31,14 @@ test('announces the Roj and festivals that begin at sunrise', async () => {
   );
 });
 
+test('shows Ushahin one second before sunrise', async () => {
+  await launchApp({ now: '2024-08-15T06:19:59+05:30' });
+
+  expectButton('Ushahin Geh, until 6:20 am');
+});
+
 test('changes the Roj and Geh by itself at the minute shown', async () => {
   const { services } = await launchApp({ now: '2024-08-15T06:19:59+05:30' });
-  expectButton('Ushahin Geh, until 6:20 am');
 
   await runAndSettle(() => services.clock.advanceBy(1000));
 
@@ -101,6 +106,11 @@ test('lists the next three events, soonest first', async () => {
   const titles = screen.getAllByText(/^Born/).map(title => title.props.children);
 
   expect(titles).toEqual(['Born 1964-08-19', 'Born 1964-09-01', 'Born 1964-12-01']);
+});
+
+test('shows the age and the countdown of an upcoming birthday', async () => {
+  await launchApp({ events: [buildEvent({ date: '1964-08-19', repeat: 'yearlyGregorian' })] });
+
   expect(screen.getByText('Birthday · turns 60 · in 4 days')).toBeOnTheScreen();
 });
 

@@ -37,7 +37,7 @@ async function openApp(now, seed = {}) {
   await runtime.runTasks('launch');
 }
 
-async function placeWidget(widgetName, size = 'medium') {
+async function addWidget(widgetName, size = 'medium') {
   const widget = { info: { widgetName, widgetId: nativeState.widgets.length, ...SIZES[size] }, drawings: [] };
   nativeState.widgets.push(widget);
   await runHeadlessTask('RNWidgetBackgroundTask', { ...widget.info, widgetAction: 'WIDGET_ADDED' });
@@ -72,28 +72,37 @@ beforeEach(() => {
 });
 
 describe.each(['small', 'medium'])('the %s Today widget', size => {
-  test('acceptance check 11: shows the Roj, Mah, Geh and year, and the new Geh after a Gah boundary', async () => {
+  const dayTexts = ['Thu, 15 Aug', 'Hormazd', 'Mah Farvardin', '1394 YZ · Mumbai', 'Navroze'];
+
+  test('shows the Roj, Mah, Geh and year (acceptance check 11)', async () => {
     await openApp('2024-08-15T09:00:00+05:30');
     startProcess('2024-08-15T10:00:00+05:30');
-    const dayTexts = ['Thu, 15 Aug', 'Hormazd', 'Mah Farvardin', '1394 YZ · Mumbai', 'Navroze'];
 
-    const widget = await placeWidget('TodayWidget', size);
+    const widget = await addWidget('TodayWidget', size);
+
     expect(listTexts(widget)).toEqual([...dayTexts, 'Havan', 'until 12:43 pm']);
+  });
+
+  test('shows the new Geh after a Gah boundary (acceptance check 11)', async () => {
+    await openApp('2024-08-15T09:00:00+05:30');
+    startProcess('2024-08-15T10:00:00+05:30');
+    const widget = await addWidget('TodayWidget', size);
 
     await fireAlarmInNewProcess();
+
     expect(listTexts(widget)).toEqual([...dayTexts, 'Rapithwin', 'until 3:43 pm']);
   });
 
   test('names the coming Roj before sunrise', async () => {
     await openApp('2024-08-15T05:00:00+05:30');
 
-    expect(listTexts(await placeWidget('TodayWidget', size))).toContain('Hormazd from 6:20 am');
+    expect(listTexts(await addWidget('TodayWidget', size))).toContain('Hormazd from 6:20 am');
   });
 
   test('has labelled links to Today and Times', async () => {
     await openApp('2024-08-15T10:00:00+05:30');
 
-    expect(listLinks(await placeWidget('TodayWidget', size))).toEqual([
+    expect(listLinks(await addWidget('TodayWidget', size))).toEqual([
       ['divo://today', 'Roj Hormazd, Mah Farvardin, 1394 YZ, Navroze, Thu, 15 Aug, Mumbai'],
       ['divo://times', 'Geh, Havan, until 12:43 pm'],
     ]);
@@ -102,7 +111,7 @@ describe.each(['small', 'medium'])('the %s Today widget', size => {
 
 test('each alarm sets the next, through midnight and sunrise', async () => {
   await openApp('2024-08-15T10:00:00+05:30');
-  const widget = await placeWidget('TodayWidget');
+  const widget = await addWidget('TodayWidget');
   const summaries = [];
 
   for (let index = 0; index < 6; index++) {
@@ -127,7 +136,7 @@ describe('an update request', () => {
     startProcess('2024-08-15T06:25:00+05:30');
     const getMany = jest.spyOn(services.storage, 'getMany');
 
-    const widget = await placeWidget('TodayWidget');
+    const widget = await addWidget('TodayWidget');
 
     expect(listTexts(widget)).toEqual(expect.arrayContaining(['Hormazd', 'Mah Farvardin', 'Havan']));
     expect(getMany).not.toHaveBeenCalled();
@@ -137,7 +146,7 @@ describe('an update request', () => {
     await openApp('2024-08-15T10:00:00+05:30');
     nativeState.alarmsByTaskId.clear();
 
-    const widget = await placeWidget('TodayWidget');
+    const widget = await addWidget('TodayWidget');
     await fireAlarmInNewProcess();
 
     expect(listTexts(widget)).toContain('Rapithwin');
@@ -147,7 +156,7 @@ describe('an update request', () => {
     await openApp('2024-07-01T10:00:00+05:30');
     startProcess('2024-08-15T10:00:00+05:30');
 
-    await placeWidget('TodayWidget');
+    await addWidget('TodayWidget');
 
     const snapshot = JSON.parse(await createAsyncStorage('widgets').getItem('snapshot'));
     expect(snapshot.expiresAtMs).toBe(Date.parse('2024-10-15T00:00:00+05:30'));
@@ -157,7 +166,7 @@ describe('an update request', () => {
     await openApp('2024-01-01T10:00:00+05:30');
     startProcess('2024-08-15T10:00:00+05:30');
 
-    const widget = await placeWidget('TodayWidget');
+    const widget = await addWidget('TodayWidget');
 
     expect(listTexts(widget, 0)).toContain('Open the app');
     expect(listTexts(widget)).toContain('Hormazd');
@@ -169,14 +178,14 @@ describe('an update request', () => {
     await storage.setItem('snapshot', (await storage.getItem('snapshot')).replace('Open the app', 'ઍપ ખોલો'));
     startProcess('2024-08-15T10:00:00+05:30');
 
-    expect(listTexts(await placeWidget('TodayWidget'), 0)).toContain('ઍપ ખોલો');
+    expect(listTexts(await addWidget('TodayWidget'), 0)).toContain('ઍપ ખોલો');
   });
 
   test('replaces a corrupt snapshot in the process that wrote it', async () => {
     await openApp('2024-08-15T10:00:00+05:30');
     await createAsyncStorage('widgets').setItem('snapshot', '{"version":1,"tod');
 
-    expect(listTexts(await placeWidget('TodayWidget'))).toContain('Hormazd');
+    expect(listTexts(await addWidget('TodayWidget'))).toContain('Hormazd');
   });
 });
 
@@ -184,7 +193,7 @@ describe.each(['TodayWidget', 'EventsWidget'])('%s', widgetName => {
   test('shows "Open the app" when there is no snapshot', async () => {
     startProcess('2024-08-15T10:00:00+05:30');
 
-    expect(listTexts(await placeWidget(widgetName))).toEqual(['Open the app', 'Tap to update']);
+    expect(listTexts(await addWidget(widgetName))).toEqual(['Open the app', 'Tap to update']);
   });
 
   test('shows "Open the app" for a corrupt snapshot that cannot be rebuilt', async () => {
@@ -194,13 +203,13 @@ describe.each(['TodayWidget', 'EventsWidget'])('%s', widgetName => {
     startProcess('2024-08-15T10:00:00+05:30');
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
 
-    expect(listTexts(await placeWidget(widgetName))).toEqual(['Open the app', 'Tap to update']);
+    expect(listTexts(await addWidget(widgetName))).toEqual(['Open the app', 'Tap to update']);
   });
 
   test('is drawn in light and dark', async () => {
     await openApp('2024-08-15T10:00:00+05:30');
 
-    expect((await placeWidget(widgetName)).drawings.at(-1)).toMatchObject({
+    expect((await addWidget(widgetName)).drawings.at(-1)).toMatchObject({
       light: { props: { backgroundColor: COLORS_BY_SCHEME.light.background } },
       dark: { props: { backgroundColor: COLORS_BY_SCHEME.dark.background } },
     });
@@ -218,7 +227,7 @@ describe('the Events widget', () => {
   ])('lists the next events that fit the %s size', async (size, expectedTitles) => {
     await openApp('2024-08-15T10:00:00+05:30', { events });
 
-    const texts = listTexts(await placeWidget('EventsWidget', size));
+    const texts = listTexts(await addWidget('EventsWidget', size));
 
     expect(texts.filter(text => text.startsWith('Cousin'))).toEqual(expectedTitles);
   });
@@ -226,7 +235,7 @@ describe('the Events widget', () => {
   test('has labelled links to Agenda and to each event', async () => {
     await openApp('2024-08-15T10:00:00+05:30', { events });
 
-    expect(listLinks(await placeWidget('EventsWidget', 'small'))).toEqual([
+    expect(listLinks(await addWidget('EventsWidget', 'small'))).toEqual([
       ['divo://agenda', 'Upcoming events'],
       [`divo://event/${events[0].id}`, 'Cousin 15, Birthday · turns 60, Today'],
       [`divo://event/${events[1].id}`, 'Cousin 16, Birthday · turns 60, Tomorrow'],
@@ -236,6 +245,6 @@ describe('the Events widget', () => {
   test('says when there are no upcoming events', async () => {
     await openApp('2024-08-15T10:00:00+05:30');
 
-    expect(listTexts(await placeWidget('EventsWidget'))).toContain('No upcoming events');
+    expect(listTexts(await addWidget('EventsWidget'))).toContain('No upcoming events');
   });
 });

@@ -123,7 +123,7 @@ test('notes that look like ICS lines stay text', () => {
   expect(text.match(/^BEGIN:VEVENT/gm)).toHaveLength(1);
 });
 
-test('a birthday and a Roj birthday are one entry until they part', () => {
+test('a birthday and a Roj birthday are one entry until their dates differ', () => {
   expect(listEntries({ date: '2026-08-15', repeat: 'yearlyGregorianAndParsi' }, '2028-12-31')).toEqual([
     '2026-08-15 Rustom',
     '2027-08-15 Rustom',
