@@ -28,7 +28,7 @@ const TIME_ZONE_CHANGES = [
   ['2026-08-31T12:00Z', 'Europe/London'],
   ['2026-11-12T09:30Z', 'America/Toronto'],
   ['2026-11-26T11:00Z', 'Europe/London'],
-].map(([arrival, timeZone]) => ({ arrivalMs: Date.parse(arrival), timeZone }));
+].map(([arrival, timeZone]) => ({ atMs: Date.parse(arrival), timeZone }));
 
 function listExpectedReminders() {
   return EVENTS.flatMap(event =>
@@ -70,7 +70,7 @@ function changeTimeZone({ deviceSettings, pushGateway }, timeZone, platform) {
   }
 }
 
-/** Runs a discrete-event simulation: each step performs the soonest delivery, flight, fetch or launch. */
+/** Runs a discrete-event simulation: each step performs the soonest delivery, zone change, fetch or launch. */
 async function simulateYear({ platform, hasBackgroundFetch }) {
   let phone = await launchReminders({
     now: new Date(START_MS).toISOString(),
@@ -82,8 +82,8 @@ async function simulateYear({ platform, hasBackgroundFetch }) {
   const getDeliveryDelayMs = createDelaySource(HOUR_MS);
   const getLaunchDelayMs = createDelaySource(12 * HOUR_MS);
   const actions = new Set(
-    TIME_ZONE_CHANGES.map(({ arrivalMs, timeZone }) => ({
-      atMs: arrivalMs,
+    TIME_ZONE_CHANGES.map(({ atMs, timeZone }) => ({
+      atMs,
       runAction: () => changeTimeZone(services, timeZone, platform),
     })),
   );

@@ -31,9 +31,9 @@ const EVENTS = buildSampleEvents(3);
 const itemIndex = fc.nat(5);
 const buildAction = (type, fields) => fc.record({ type: fc.constant(type), ...fields });
 const editAction = fc.oneof(
-  { weight: 5, arbitrary: buildAction('save', { itemIndex }) },
-  buildAction('delete', { itemIndex }),
-  buildAction('resolve', { itemIndex, choice: fc.constantFrom('useCopy', 'keepBoth', 'dismiss') }),
+  { weight: 5, arbitrary: buildAction('saveEvent', { itemIndex }) },
+  buildAction('deleteEvent', { itemIndex }),
+  buildAction('resolveConflict', { itemIndex, choice: fc.constantFrom('useCopy', 'keepBoth', 'dismiss') }),
 );
 const fault = fc.oneof(
   { weight: 3, arbitrary: fc.constantFrom('none', 'offline', 'serverError', 'lostResponse', 'lateRequest') },
@@ -41,7 +41,7 @@ const fault = fc.oneof(
 );
 const action = fc.oneof(
   { weight: 8, arbitrary: editAction },
-  { weight: 7, arbitrary: buildAction('sync', { faults: fc.array(fault, { maxLength: 3 }) }) },
+  { weight: 7, arbitrary: buildAction('runSync', { faults: fc.array(fault, { maxLength: 3 }) }) },
   { weight: 2, arbitrary: buildAction('signIn', { login: fc.constantFrom(TEST_LOGIN, ...LOGINS) }) },
   buildAction('signOut'),
   buildAction('deliverLateRequest', { itemIndex }),
@@ -87,20 +87,20 @@ function buildInterceptor(model, phone, faultOrAction) {
 }
 
 const ACTIONS = {
-  async save(model, phone, { itemIndex }) {
+  async saveEvent(model, phone, { itemIndex }) {
     const event = { ...selectItem(EVENTS, itemIndex), title: `Edit ${model.editsByTitle.size}` };
     markSuperseded(model, findEvent(phone, event.id));
     model.editsByTitle.set(event.title, { email: phone.getState().session?.email });
     await phone.saveEvent(event);
   },
-  async delete(model, phone, { itemIndex }) {
+  async deleteEvent(model, phone, { itemIndex }) {
     const event = selectItem(phone.getState().events, itemIndex);
     if (event) {
       markSuperseded(model, event);
       await phone.eventStore.deleteEvent(event.id);
     }
   },
-  async resolve(model, phone, { itemIndex, choice }) {
+  async resolveConflict(model, phone, { itemIndex, choice }) {
     const copy = selectItem(phone.getState().conflictCopies, itemIndex);
     if (!copy) {
       return;
@@ -111,7 +111,7 @@ const ACTIONS = {
     markSuperseded(model, choice === 'dismiss' ? copy : replacedEvent);
     model.editsByTitle.get(copy.title).isSavedAgain ||= choice !== 'dismiss';
   },
-  async sync(model, phone, { faults }) {
+  async runSync(model, phone, { faults }) {
     phone.interceptRequests(...faults.map(item => buildInterceptor(model, phone, item)));
     await phone.runSync();
     phone.services.account.state.interceptors.length = 0;
