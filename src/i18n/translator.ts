@@ -17,27 +17,37 @@ export type Message = { key: MessageKey; values?: MessageValues };
 
 export type Translator = Locale & ((key: MessageKey, values?: MessageValues) => string);
 
-const MAX_CACHED_TEXT_COUNT = 5000;
+/** Matches `{{name}}`, and `{{name, number}}` for a number with digit grouping. */
+export const PLACEHOLDER_PATTERN = /\{\{(\w+)(, number)?\}\}/g;
 
 export function createTranslator({ language, nameScript }: Locale, catalog: Catalog): Translator {
   const i18next = createInstance();
-  void i18next.init({
-    lng: language,
-    resources: { [language]: { translation: catalog } },
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
-  // An i18next lookup is slow without a JIT compiler, and lists repeat the same few texts.
-  const cachedTexts = new Map<string, string>();
+  void i18next.init({ lng: language, resources: { [language]: { translation: catalog } }, initAsync: false });
+  const cachedTemplates = new Map<string, string>();
+  let numberFormat: Intl.NumberFormat | undefined;
+
+  /** `i18next.t` is slow without a JIT compiler, so it runs once for each `key` and `count`. */
+  function getTemplate(key: MessageKey, values?: MessageValues): string {
+    const cacheKey = values?.count === undefined ? key : `${key}:${values.count}:${values.ordinal}`;
+    const template = cachedTemplates.get(cacheKey) ?? i18next.t(key, { ...values, skipInterpolation: true });
+    cachedTemplates.set(cacheKey, template);
+    return template;
+  }
+
+  function formatNumber(value: number): string {
+    numberFormat ??= new Intl.NumberFormat(language);
+    return numberFormat.format(value);
+  }
 
   function translateMessage(key: MessageKey, values?: MessageValues): string {
-    const cacheKey = values ? key + JSON.stringify(values) : key;
-    const text = cachedTexts.get(cacheKey) ?? i18next.t(key, { ...values });
-    if (cachedTexts.size >= MAX_CACHED_TEXT_COUNT) {
-      cachedTexts.clear();
+    const template = getTemplate(key, values);
+    if (!values) {
+      return template;
     }
-    cachedTexts.set(cacheKey, text);
-    return text;
+    return template.replace(PLACEHOLDER_PATTERN, (placeholder, name: string, numberSuffix?: string) => {
+      const value = values[name] ?? placeholder;
+      return numberSuffix && typeof value === 'number' ? formatNumber(value) : String(value);
+    });
   }
 
   return Object.assign(translateMessage, { language, nameScript });
