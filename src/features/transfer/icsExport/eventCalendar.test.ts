@@ -9,6 +9,7 @@ import {
   parseVevents,
 } from '../../../../tests/support/transfer';
 import { ENGLISH } from '../../../../tests/support/translators';
+import { createTranslator } from '../../../i18n/translator';
 import { buildDateRange } from '../../calendar/isoDate';
 import { convertToInstantMs } from '../../calendar/timeZone';
 import { listEventOccurrences, listOccurrenceDates } from '../../events/recurrence';
@@ -121,6 +122,18 @@ test('notes that look like ICS lines stay text', () => {
   const text = exportEvent(buildEvent({ notes: 'a\r\nEND:VEVENT\rBEGIN:VEVENT\nSUMMARY:b' }));
 
   expect(text.match(/^BEGIN:VEVENT/gm)).toHaveLength(1);
+});
+
+test.each([
+  ['eventCalendar', 'X-WR-CALNAME:a\\, b'],
+  ['alarmDescription', 'DESCRIPTION:a\\, b'],
+])('escapes the translated %s', (messageName, expectedLine) => {
+  const catalog = { transfer: { ics: { [messageName]: 'a, b' } } };
+  const t = createTranslator({ language: 'en', nameScript: 'english' }, catalog);
+
+  const text = finishJob(buildEventCalendar([buildEvent({ reminders: [0] })], NOW_MS, t));
+
+  expect(text.split('\r\n')).toContain(expectedLine);
 });
 
 test('a birthday and a Roj birthday are one entry until their dates differ', () => {

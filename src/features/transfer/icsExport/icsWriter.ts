@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import { memoizeByTranslator } from '../../../i18n/memoizeByTranslator';
 import type { Translator } from '../../../i18n/translator';
 import type { IsoDate } from '../../../types/calendar';
 import { parseMinuteOfDay } from '../../calendar/clockTime';
@@ -23,6 +24,9 @@ const LINE_ENDING = '\r\n';
 
 // ical.js does not count the space that starts a continuation line, and the limit is 75 octets.
 ICAL.foldLength = 74;
+
+// Without a default type, ical.js would add `VALUE=TEXT` to the calendar's name.
+Object.assign(ICAL.design.icalendar.property, { 'x-wr-calname': { defaultType: 'text' } });
 
 function buildTextProperty(name: string, text: string): JcalProperty {
   return [name, {}, 'text', removeControlCharacters(text)];
@@ -60,12 +64,15 @@ function joinLines(lines: string[]): string {
   return lines.join(LINE_ENDING) + LINE_ENDING;
 }
 
+const getAlarmDescriptionLine = memoizeByTranslator(t =>
+  serializeProperty(buildTextProperty('description', t('transfer.ics.alarmDescription'))),
+);
+
 /** An all-day trigger is relative to midnight, whereas `minutesBefore` is relative to 08:00. */
 function listAlarmLines(minutesBefore: number, { time }: Entry, t: Translator): string[] {
   const offsetMinutes = (time ? 0 : ALL_DAY_START_MINUTE) - minutesBefore;
   const trigger = serializeProperty(buildDurationProperty('trigger', offsetMinutes * MINUTE_MS));
-  const description = `DESCRIPTION:${t('transfer.ics.alarmDescription')}`;
-  return ['BEGIN:VALARM', 'ACTION:DISPLAY', description, trigger, 'END:VALARM'];
+  return ['BEGIN:VALARM', 'ACTION:DISPLAY', getAlarmDescriptionLine(t), trigger, 'END:VALARM'];
 }
 
 export function serializeEntry(entry: Entry, nowMs: number, t: Translator): string {
@@ -101,7 +108,7 @@ export function serializeCalendar(name: string, componentTexts: string[]): strin
     'VERSION:2.0',
     'PRODID:-//Divo//Parsi calendar//EN',
     'CALSCALE:GREGORIAN',
-    `X-WR-CALNAME:${name}`,
+    serializeProperty(buildTextProperty('x-wr-calname', name)),
   ];
   return joinLines(headerLines) + componentTexts.join('') + joinLines(['END:VCALENDAR']);
 }
