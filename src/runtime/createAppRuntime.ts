@@ -65,7 +65,7 @@ export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader
         void runTasks('foreground');
       }
     });
-    const stopAccount = account.startRetries();
+    const stopSyncRetries = account.startRetries();
     dependencies.quarantineStore.loadState().catch(console.error);
     // React Native mounts a frame only after the pending microtasks, so the tasks start from a timer.
     const launchTimerId = setTimeout(() => void runTasks('launch'), 0);
@@ -73,7 +73,7 @@ export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader
       clearTimeout(launchTimerId);
       unsubscribe();
       stopTicker();
-      stopAccount();
+      stopSyncRetries();
     };
   }
 

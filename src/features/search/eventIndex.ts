@@ -21,7 +21,8 @@ type EventChange = { previous?: EventContent; current?: EventContent };
 /** An event is also found by the name of its type, in the language of `t` and in English. */
 function buildDocument({ id, title, type, notes }: EventContent, t: Translator): SearchDocument {
   const typeKey: MessageKey = `events.types.${type}`;
-  return { id, name: title, keywords: `${t(typeKey)} ${ENGLISH_TRANSLATOR(typeKey)} ${notes}` };
+  const typeNames = new Set([t(typeKey), ENGLISH_TRANSLATOR(typeKey)]);
+  return { id, name: title, keywords: [...typeNames, notes].join(' ') };
 }
 
 function hasSameText(first: EventContent, second: EventContent): boolean {

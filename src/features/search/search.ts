@@ -37,24 +37,22 @@ function searchAlmanacItems<Item>(
   return [...new Set(items)];
 }
 
+function findResultRule(result: AlmanacResult, settings: FestivalSettings): FestivalRule | undefined {
+  switch (result.kind) {
+    case 'festival':
+      return findFestivalRule(result.festivalId, settings);
+    case 'temple':
+      return findFestivalRule(result.temple.id, settings);
+    case 'day':
+      return result.day.kind === 'roj' ? getRojCelebration(result.day.rojIndex) : undefined;
+    default:
+      return undefined;
+  }
+}
+
 /** Searches festivals, Roj celebrations and temple Salgrehs. */
 export function searchFestivals(query: string, settings: FestivalSettings, t: Translator): FestivalRule[] {
-  return searchAlmanacItems(
-    query,
-    result => {
-      switch (result.kind) {
-        case 'festival':
-          return findFestivalRule(result.festivalId, settings);
-        case 'temple':
-          return findFestivalRule(result.temple.id, settings);
-        case 'day':
-          return result.day.kind === 'roj' ? getRojCelebration(result.day.rojIndex) : undefined;
-        default:
-          return undefined;
-      }
-    },
-    t,
-  );
+  return searchAlmanacItems(query, result => findResultRule(result, settings), t);
 }
 
 export function searchTemples(query: string, t: Translator): FireTemple[] {

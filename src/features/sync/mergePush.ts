@@ -56,11 +56,8 @@ function createRecord(draft: Draft, version: EventVersion, originalEventId: stri
 
 function writeConflictCopy(draft: Draft, supersededVersion: EventVersion, writer: EditId): void {
   if (!supersededVersion.deleted) {
-    const record = createRecord(
-      draft,
-      { ...supersededVersion, id: deriveConflictCopyId(supersededVersion.id, writer) },
-      supersededVersion.id,
-    );
+    const copyId = deriveConflictCopyId(supersededVersion.id, writer);
+    const record = createRecord(draft, { ...supersededVersion, id: copyId }, supersededVersion.id);
     writeEvent(draft, { record, writer, handledEdits: [] });
     draft.conflictCopies.push(record);
   }

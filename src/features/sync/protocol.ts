@@ -35,7 +35,7 @@ export type RejectedEvent = {
   id: string | null;
   /** A ValidationCode or `malformedEvent`. An earlier server sends none, and a later one may send others. */
   code?: string;
-  /** English text, for a phone that cannot word `code`. */
+  /** English text, for a phone that cannot translate `code`. */
   reason: string;
 };
 

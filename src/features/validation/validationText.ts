@@ -21,7 +21,7 @@ export function formatValidationCode(code: ValidationCode, t: Translator): strin
   return t(`validation.${code}`, MESSAGE_VALUES[code]);
 }
 
-/** Words the `message` of a yup error. A rule that no form can break has no code, and keeps yup's text. */
+/** Translates the `message` of a yup error. A rule that no form can break has no code, and keeps yup's text. */
 export function formatValidationMessage(message: string, t: Translator): string {
   return isValidationCode(message) ? formatValidationCode(message, t) : message;
 }
