@@ -17,6 +17,10 @@ const RESTRICTED_SYNTAX = [
     message: 'Use the Clock service.',
   },
   { selector: 'Literal[value=/^#[0-9a-fA-F]{6,8}$/]', message: 'Use a theme colour.' },
+  {
+    selector: 'JSXOpeningElement[name.name="Pressable"]:not(FunctionDeclaration[id.name="Touchable"] *)',
+    message: 'Use Touchable, which filters double taps.',
+  },
 ];
 
 const LITERAL_TEXT_MESSAGE = 'Move this text to src/i18n/locales/en';

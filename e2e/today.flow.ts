@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import {
   getButton,
   getVisibleText,
+  offsetClickTimestamps,
   openApp,
   openFromMore,
   openTab,
@@ -10,6 +11,7 @@ import {
 } from './support/app';
 
 test('acceptance check 1: a fresh install shows Hormazd, Farvardin, 1394 and Navroze', async ({ page }) => {
+  await offsetClickTimestamps(page);
   await page.goto('/?now=2024-08-15T10:00+05:30');
 
   await pressButton(page, 'Choose my city');

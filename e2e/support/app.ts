@@ -3,12 +3,31 @@ import type { Seed } from '../../dev/preview/previewWindow';
 
 export type AppOptions = Seed & { now?: string };
 
+/**
+ * Playwright clicks faster than a person can read, so each click is stamped one more second late. The second
+ * click of `dblclick` is not, and stays a double tap.
+ */
+export async function offsetClickTimestamps(page: Page) {
+  await page.addInitScript(() => {
+    let offsetMs = 0;
+    addEventListener(
+      'click',
+      event => {
+        offsetMs += event.detail > 1 ? 0 : 1000;
+        Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs, configurable: true });
+      },
+      { capture: true },
+    );
+  });
+}
+
 /** Opens the preview with `settings` and `events` stored. A reload keeps what the app has stored since. */
 export async function openApp(
   page: Page,
   { now = '2024-08-15T10:00:00+05:30', settings, events }: AppOptions = {},
 ) {
   await page.addInitScript(`window.divoSeed = ${JSON.stringify({ settings, events })}`);
+  await offsetClickTimestamps(page);
   await page.goto(`/?now=${encodeURIComponent(now)}`);
   await expect(page.locator('#phone').getByRole('button').first()).toBeVisible({ timeout: 60_000 });
 }

@@ -34,7 +34,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isBusy, isDi
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       fill={fill}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
       {isBusy ? (

@@ -4,12 +4,18 @@ import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Touchable } from './Touchable';
 
-type Props = ViewProps & { fill?: ColorName; onPress?(): void };
+type Props = ViewProps & { fill?: ColorName; isRepeatable?: boolean; onPress?(): void };
 
-export function Card({ fill = 'surface', onPress, style, children, ...viewProps }: Props) {
+export function Card({ fill = 'surface', isRepeatable, onPress, style, children, ...viewProps }: Props) {
   const { colors } = useTheme();
   return onPress ? (
-    <Touchable {...viewProps} fill={fill} onPress={() => onPress()} style={[styles.card, style]}>
+    <Touchable
+      {...viewProps}
+      fill={fill}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
+      style={[styles.card, style]}
+    >
       {children}
     </Touchable>
   ) : (

@@ -18,7 +18,7 @@ export function Chip({ label, isSelected, onPress }: Props) {
       role={isButton ? 'button' : 'radio'}
       aria-checked={isSelected}
       fill={isSelected ? 'brandFill' : 'surface'}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.chip}
     >
       <AppText variant="secondaryStrong" color={isSelected ? 'onBrandFill' : unselectedColor}>

@@ -4,15 +4,23 @@ import { radius, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type Props = { icon: LucideIcon; label: string; onPress(): void; isPrimary?: boolean; isDisabled?: boolean };
+type Props = {
+  icon: LucideIcon;
+  label: string;
+  onPress(): void;
+  isPrimary?: boolean;
+  isDisabled?: boolean;
+  isRepeatable?: boolean;
+};
 
-export function IconButton({ icon, label, onPress, isPrimary, isDisabled }: Props) {
+export function IconButton({ icon, label, onPress, isPrimary, isDisabled, isRepeatable }: Props) {
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       fill={isPrimary ? 'brandFill' : 'surface'}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={styles.button}
     >
       <Icon icon={icon} color={isPrimary ? 'onBrandFill' : 'brand'} />

@@ -1,8 +1,9 @@
 import { use, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/useTheme';
+import { Touchable } from '../atoms/Touchable';
 import { OpenOverlaysContext } from './OpenOverlaysContext';
 
 type Props = { label: string; alignment: 'center' | 'flex-end'; onClose(): void; children: ReactNode };
@@ -36,7 +37,14 @@ export function Overlay({ label, alignment, onClose, children }: Props) {
           { justifyContent: alignment, paddingTop: insets.top, backgroundColor: colors.backdrop },
         ]}
       >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Touchable
+          role={undefined}
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+          pressedStyle={{}}
+        />
         {children}
       </KeyboardAvoidingView>
     </Modal>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -7,6 +7,7 @@ import { MOTION_DURATION_MS, radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
+import { Touchable } from '../atoms/Touchable';
 
 type TabProps = { label: string; icon: LucideIcon; isActive: boolean; onPress(): void };
 
@@ -19,14 +20,15 @@ function Tab({ label, icon, isActive, onPress }: TabProps) {
     transform: [{ translateY: withTiming(isActive ? ACTIVE_OFFSET : 0, { duration: MOTION_DURATION_MS }) }],
   }));
   return (
-    <Pressable
+    <Touchable
       role="tab"
       aria-label={label}
       // iOS has no trait for the tab role.
       accessibilityHint={t('app.tabHint')}
       aria-selected={isActive}
       onPress={onPress}
-      style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+      style={styles.tab}
+      pressedStyle={styles.pressed}
     >
       <Animated.View
         style={[styles.circle, raisedStyle, { backgroundColor: isActive ? colors.brandFill : 'transparent' }]}
@@ -36,7 +38,7 @@ function Tab({ label, icon, isActive, onPress }: TabProps) {
       <AppText variant="label" color={isActive ? 'brand' : 'textSecondary'} maxFontSizeMultiplier={1.15}>
         {label}
       </AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 

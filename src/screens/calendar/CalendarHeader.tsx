@@ -56,11 +56,13 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
         />
         <Row>
           <IconButton
+            isRepeatable
             icon={ChevronLeft}
             label={t(`calendar.units.${unit}.previous`)}
             onPress={() => onStep(-1)}
           />
           <IconButton
+            isRepeatable
             icon={ChevronRight}
             label={t(`calendar.units.${unit}.next`)}
             onPress={() => onStep(1)}

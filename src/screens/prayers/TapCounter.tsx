@@ -44,6 +44,7 @@ export function TapCounter({ targetCount }: { targetCount: number }) {
     <Row>
       <View aria-live="polite" style={styles.counter}>
         <Card
+          isRepeatable
           fill={isComplete ? 'accentFill' : 'brandFill'}
           onPress={isComplete ? undefined : () => changeCount(tapCount + 1)}
           style={styles.card}
@@ -61,6 +62,7 @@ export function TapCounter({ targetCount }: { targetCount: number }) {
         <IconButton icon={RotateCcw} label={t('prayers.counter.reset')} onPress={() => changeCount(0)} />
       ) : (
         <IconButton
+          isRepeatable
           icon={Minus}
           label={t('prayers.counter.undo')}
           isDisabled={tapCount === 0}

@@ -16,12 +16,14 @@ export function TextSizeButtons() {
   return (
     <>
       <IconButton
+        isRepeatable
         icon={AArrowDown}
         label={t('prayers.reader.smallerText')}
         isDisabled={smallerScales.length === 0}
         onPress={() => void updateSettings({ readerTextScale: Math.max(...smallerScales) })}
       />
       <IconButton
+        isRepeatable
         icon={AArrowUp}
         label={t('prayers.reader.largerText')}
         isDisabled={largerScales.length === 0}

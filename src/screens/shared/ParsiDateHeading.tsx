@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { DisplayName } from '../../components/atoms/DisplayName';
 import { Icon } from '../../components/atoms/Icon';
 import { Row } from '../../components/atoms/Row';
+import { Touchable } from '../../components/atoms/Touchable';
 import {
   formatMahAndYear,
   formatParsiDate,
@@ -22,11 +23,10 @@ export function ParsiDateHeading({ parsiDate }: { parsiDate: ParsiDate }) {
   const navigation = useAppNavigation();
   const reckoning = useSetting('reckoning');
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={formatParsiDate(parsiDate, t)}
       onPress={() => navigation.navigate('RojDetail', { day: parsiDate })}
-      style={({ pressed }) => pressed && styles.pressed}
+      pressedStyle={styles.pressed}
     >
       <Row style={styles.captionRow}>
         <AppText variant="secondaryStrong" color="accentFill">
@@ -39,7 +39,7 @@ export function ParsiDateHeading({ parsiDate }: { parsiDate: ParsiDate }) {
       </Row>
       <DisplayName name={getDayName(parsiDate, t)} color="onBrandFill" />
       <AppText color="onBrandFill">{formatMahAndYear(parsiDate, t)}</AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 

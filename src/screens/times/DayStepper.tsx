@@ -28,6 +28,7 @@ export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
     <>
       <Row>
         <IconButton
+          isRepeatable
           icon={ChevronLeft}
           label={t('times.day.previous')}
           isDisabled={date <= SELECTABLE_RANGE.startDate}
@@ -42,6 +43,7 @@ export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
           </AppText>
         </Card>
         <IconButton
+          isRepeatable
           icon={ChevronRight}
           label={t('times.day.next')}
           isDisabled={date >= SELECTABLE_RANGE.endDate}

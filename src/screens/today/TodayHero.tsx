@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Pill } from '../../components/atoms/Pill';
 import { Row } from '../../components/atoms/Row';
+import { Touchable } from '../../components/atoms/Touchable';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { formatDuration } from '../../features/calendar/clockTime';
 import { formatGahTitle } from '../../features/calendar/parsiNames';
@@ -29,12 +30,12 @@ function CurrentGah({ schedule, gah }: { schedule: DaySchedule; gah: Gah }) {
   const title = formatGahTitle(gah.id, t);
   const endText = t('today.gah.end', { time: formatTime(gah.endMs) });
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={formatList([title, endText], t)}
       accessibilityHint={t('today.gah.hint')}
       onPress={() => navigation.navigate('Times')}
-      style={({ pressed }) => [styles.gah, pressed && styles.pressed]}
+      style={styles.gah}
+      pressedStyle={styles.pressed}
     >
       <DayArc schedule={schedule} currentGah={gah} />
       <Row canWrap style={styles.summary}>
@@ -46,7 +47,7 @@ function CurrentGah({ schedule, gah }: { schedule: DaySchedule; gah: Gah }) {
         </View>
         <Countdown endMs={gah.endMs} />
       </Row>
-    </Pressable>
+    </Touchable>
   );
 }
 
