@@ -20,6 +20,16 @@ test.each(Object.values(WIDGET_NAMES))('%s is a provider class that the manifest
   expect(listCaptures(manifest, /<receiver\s+android:name="([^"]+)"/g)).toContain(`.widgets.${widgetName}`);
 });
 
+test('background fetch is headless while the activity is paused, so that JavaScript timers run', () => {
+  const source = readText(`${ANDROID_SOURCE_DIRECTORY}/java/com/divocalendar/MainActivity.kt`);
+
+  const calls = Array.from(source.matchAll(/fun (\w+)\(\) {[^}]*setHeadless\((\w+)\)/g), match =>
+    match.slice(1),
+  );
+
+  expect(Object.fromEntries(calls)).toEqual({ onPause: 'true', onResume: 'false' });
+});
+
 test('every resource that the XML files reference exists', () => {
   const definedResources = listFiles([RESOURCE_DIRECTORY], /\.(xml|png)$/).flatMap(listDefinedResources);
   // The prefix abc_ marks a resource of AppCompat.
