@@ -80,6 +80,27 @@ test('Info.plist names a scene delegate, without which iOS 27 ends the app at la
   );
 });
 
+describe('the backup policy', () => {
+  test.each([
+    ['deviceStorage.ts', false],
+    ['deviceAccount.ts', true],
+  ])('sets the exclusion of the database in %s to %s', (fileName, isExcluded) => {
+    const source = readText(`src/services/device/${fileName}`);
+
+    const [databaseName] = listCaptures(source, /createAsyncStorage\('(.+?)'\)/g);
+
+    expect(readText('ios/Divo/BackupPolicy.swift')).toContain(
+      `(databaseName: "${databaseName}", isExcluded: ${isExcluded})`,
+    );
+  });
+
+  test('is applied at every launch, also one that connects no scene', () => {
+    expect(readText('ios/Divo/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^{]+{\s+BackupPolicy\.applyToDatabases\(\)/,
+    );
+  });
+});
+
 test('the widget kinds are the widget names', () => {
   const kinds = listCaptures(readText('ios/DivoWidgets/DivoWidgetBundle.swift'), /kind: "(\w+)"/g);
 
