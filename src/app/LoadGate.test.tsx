@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { buildEvent } from '../../dev/sampleEvents';
 import { seedStorage } from '../../dev/seedStorage';
+import { launchSignedIn } from '../../tests/support/accountApp';
 import { pressButton, renderApp, restartApp } from '../../tests/support/launchApp';
 import { createAppRuntime } from '../runtime/createAppRuntime';
 
@@ -69,4 +70,46 @@ test('does not repeat an acknowledged quarantine report', async () => {
   await restartApp(services);
 
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+describe('on a full disk', () => {
+  async function restartWithUnreadableRecords(keys) {
+    const { services } = await launchSignedIn([buildEvent({ title: 'Freny', reminders: [0] })]);
+    keys.forEach(key => services.storage.entries.set(key, '{"vers'));
+    services.storage.failures.write = true;
+    await restartApp(services);
+    return services;
+  }
+
+  // The tasks log each cache that they cannot write.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => console.error.mockRestore());
+
+  test('shows the readable event when every other record is unreadable', async () => {
+    await restartWithUnreadableRecords([
+      'settings',
+      'session',
+      'sunTimes',
+      'notificationLog',
+      'event:corrupt',
+      'journal:v1:corrupt',
+    ]);
+
+    expect(screen.getByText('Freny')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['session', /sign-in could not be read/],
+    ['journal:v1:corrupt', /recently added events could not be read/],
+  ])('reports that %s is unreadable', async (key, expectedText) => {
+    await restartWithUnreadableRecords([key]);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('keeps the reminders when the session is unreadable', async () => {
+    const { pushGateway } = await restartWithUnreadableRecords(['session']);
+
+    expect(JSON.stringify([...pushGateway.pending.values()])).toContain('Freny');
+  });
 });

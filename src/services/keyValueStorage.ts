@@ -5,3 +5,6 @@ export type KeyValueStorage = {
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 };
+
+/** `getAllKeys` lists a key with this prefix only for an unreadable part of a large write. */
+export const JOURNAL_KEY_PREFIX = 'journal:v1:';

@@ -1,9 +1,10 @@
 import { boolean, number, object, string, type ObjectSchema } from 'yup';
 import { isIsoDate } from '../features/calendar/isoDate';
 import { MAH_COUNT, ROJ_COUNT } from '../features/calendar/parsiDate';
+import { EVENT_ID_PATTERN, EVENT_TIME_PATTERN } from '../features/events/eventPatterns';
 import { STORED_EVENT_MIGRATIONS } from '../features/formats/migrations';
 import { isPlainObject } from '../features/objects';
-import type { PendingEdit, Session, StoredEvent } from '../features/sync/replica';
+import { getRecordKey, type PendingEdit, type Session, type StoredEvent } from '../features/sync/replica';
 import { RECKONINGS } from '../types/calendar';
 import { EVENT_REPEATS, EVENT_TYPES } from '../types/event';
 import type { RecordFormat } from './recordStorage';
@@ -13,6 +14,14 @@ export const SESSION_KEY = 'session';
 
 /** Replaces an event whose removal is committed, until `removedKey` itself is removed. */
 type RemovalMarker = { removedKey: string };
+
+export function getStorageKey(record: StoredEvent): string {
+  return EVENT_KEY_PREFIX + getRecordKey(record);
+}
+
+function isMatchOrNull(value: string | null, pattern: RegExp): boolean {
+  return value === null || (typeof value === 'string' && pattern.test(value));
+}
 
 function isIndexOrNull(index: number | null, maxIndex: number): boolean {
   return index === null || (Number.isInteger(index) && index >= 1 && index <= maxIndex);
@@ -25,15 +34,15 @@ function isValidPendingEdit({ editSequence, rejection }: PendingEdit): boolean {
 function hasValidSyncFields({ ownerId, originalEventId, revision, pendingEdit }: StoredEvent): boolean {
   return (
     (ownerId === null || typeof ownerId === 'string') &&
-    (originalEventId === null || typeof originalEventId === 'string') &&
+    isMatchOrNull(originalEventId, EVENT_ID_PATTERN) &&
     (revision === null || Number.isInteger(revision)) &&
     (pendingEdit === null || isValidPendingEdit(pendingEdit))
   );
 }
 
 /**
- * Checks the fields that would make a screen or a task throw. The full schema ran before the write,
- * and is too slow to repeat for every event at launch.
+ * Checks the fields that would hide an event, or make a screen or a task throw. The full schema ran before
+ * the write, and is too slow to repeat for every event at launch.
  */
 function parseStoredEvent(data: unknown): StoredEvent {
   const event = data as StoredEvent;
@@ -41,7 +50,11 @@ function parseStoredEvent(data: unknown): StoredEvent {
     typeof event.id === 'string' &&
     typeof event.title === 'string' &&
     typeof event.notes === 'string' &&
-    (event.time === null || typeof event.time === 'string') &&
+    typeof event.deleted === 'boolean' &&
+    typeof event.isBeforeSunrise === 'boolean' &&
+    typeof event.isYearKnown === 'boolean' &&
+    !Number.isNaN(Date.parse(event.updatedAt)) &&
+    isMatchOrNull(event.time, EVENT_TIME_PATTERN) &&
     (event.timeZone === null || typeof event.timeZone === 'string') &&
     isIsoDate(event.date) &&
     EVENT_TYPES.includes(event.type) &&
@@ -51,7 +64,7 @@ function parseStoredEvent(data: unknown): StoredEvent {
     isIndexOrNull(event.monthlyRojIndex, ROJ_COUNT) &&
     isIndexOrNull(event.mahIndex, MAH_COUNT) &&
     isIndexOrNull(event.gathaIndex, 6) &&
-    Array.isArray(event.reminders) &&
+    event.reminders.every(Number.isInteger) &&
     isPlainObject(event.observanceDateOverrides) &&
     hasValidSyncFields(event);
   if (!isReadable) {
@@ -64,15 +77,26 @@ export function isRemovalMarker(data: unknown): data is RemovalMarker {
   return isPlainObject(data) && typeof data.removedKey === 'string';
 }
 
+/** The key repeats `id` and `ownerId`, so it reveals a corrupt value of either. */
+function parseEventAtKey(data: unknown, key: string): StoredEvent {
+  const event = parseStoredEvent(data);
+  if (getStorageKey(event) !== key) {
+    throw new TypeError(`id (${event.id}) and ownerId (${event.ownerId}) must match key (${key})`);
+  }
+  return event;
+}
+
 export const EVENT_FORMAT: RecordFormat<StoredEvent | RemovalMarker> = {
   migrations: STORED_EVENT_MIGRATIONS,
-  parseData: data => (isRemovalMarker(data) ? data : parseStoredEvent(data)),
+  parseData: (data, key) => (isRemovalMarker(data) ? data : parseEventAtKey(data, key)),
 };
 
 const sessionSchema: ObjectSchema<Session> = object({
   id: string().required(),
   userId: string().required(),
-  email: string().required(),
+  email: string().defined(),
+  isEmailConfirmed: boolean(),
+  requestedEmail: string(),
   cursor: number().required(),
   editSequence: number().required(),
   latestUpdatedAtMs: number().required(),

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import type { KeyValueStorage } from '../services/keyValueStorage';
-import { EVENT_KEY_PREFIX } from './eventRecords';
+import { JOURNAL_KEY_PREFIX, type KeyValueStorage } from '../services/keyValueStorage';
+import { EVENT_KEY_PREFIX, SESSION_KEY } from './eventRecords';
 import { QUARANTINE_KEY_PREFIX } from './recordStorage';
 import { SETTINGS_KEY } from './settingsStore';
 
@@ -12,7 +12,12 @@ const REPORTED_KEY_PREFIX = 'reported:';
  * from storage, because a headless task may have quarantined them in another process.
  */
 export function createQuarantineStore(storage: KeyValueStorage) {
-  const { setState, ...store } = createStore(() => ({ eventCount: 0, includesSettings: false }));
+  const { setState, ...store } = createStore(() => ({
+    eventCount: 0,
+    includesJournal: false,
+    includesSession: false,
+    includesSettings: false,
+  }));
   let unreportedKeys: string[] = [];
 
   async function loadState(): Promise<void> {
@@ -22,7 +27,12 @@ export function createQuarantineStore(storage: KeyValueStorage) {
     );
     const countKeys = (prefix: string) =>
       unreportedKeys.filter(key => key.startsWith(QUARANTINE_KEY_PREFIX + prefix)).length;
-    setState({ eventCount: countKeys(EVENT_KEY_PREFIX), includesSettings: countKeys(SETTINGS_KEY) > 0 });
+    setState({
+      eventCount: countKeys(EVENT_KEY_PREFIX),
+      includesJournal: countKeys(JOURNAL_KEY_PREFIX) > 0,
+      includesSession: countKeys(SESSION_KEY) > 0,
+      includesSettings: countKeys(SETTINGS_KEY) > 0,
+    });
   }
 
   async function acknowledgeReport(): Promise<void> {
@@ -30,5 +40,16 @@ export function createQuarantineStore(storage: KeyValueStorage) {
     await storage.setMany(Object.fromEntries(unreportedKeys.map(key => [REPORTED_KEY_PREFIX + key, ''])));
   }
 
-  return { ...store, loadState, acknowledgeReport };
+  /** Erases every quarantined record, because unreadable text has no reliable owner. */
+  async function eraseRecords(): Promise<void> {
+    const keys = (await storage.getAllKeys()).filter(
+      key => key.startsWith(QUARANTINE_KEY_PREFIX) || key.startsWith(REPORTED_KEY_PREFIX),
+    );
+    if (keys.length > 0) {
+      await storage.removeMany(keys);
+    }
+    setState(store.getInitialState());
+  }
+
+  return { ...store, loadState, acknowledgeReport, eraseRecords };
 }

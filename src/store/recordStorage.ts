@@ -6,11 +6,17 @@ import {
   type Migrations,
 } from '../features/formats/versioning';
 import type { KeyValueStorage } from '../services/keyValueStorage';
+import { createRepairableStorage, type RepairableStorage, type Repairs } from './repairableStorage';
 
-/** `parseData` receives the migrated data, and throws when it is not valid. */
-export type RecordFormat<Value> = { migrations: Migrations; parseData(data: unknown): Value };
+export type RecordFormat<Value> = {
+  migrations: Migrations;
+  /** Receives the migrated data of the record at `key`, and throws when it is not valid. */
+  parseData(data: unknown, key: string): Value;
+  /** Replaces an unreadable record, which is otherwise removed. */
+  fallbackValue?: Value;
+};
 
-export type RecordStorage = KeyValueStorage & {
+export type RecordStorage = RepairableStorage & {
   /**
    * Reads the records at `keys`, omitting absent ones. An older record is migrated in memory, and an
    * unreadable one is moved to a quarantine key. Rejects when the read fails, or with NewerSchemaError
@@ -25,49 +31,38 @@ export function encodeRecord<Value>(value: Value, format: RecordFormat<Value>): 
   return JSON.stringify({ version: getCurrentVersion(format.migrations), data: value });
 }
 
-function decodeRecord<Value>(text: string, format: RecordFormat<Value>): Value {
+function decodeRecord<Value>(key: string, text: string, format: RecordFormat<Value>): Value {
   const { version, data } = JSON.parse(text);
-  return format.parseData(migrateData(data, version, format.migrations));
+  return format.parseData(migrateData(data, version, format.migrations), key);
 }
 
-export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
-  async function quarantineRecords(entries: [key: string, text: string][]): Promise<void> {
-    const keys = entries.map(([key]) => key);
-    await storage.setMany(
-      Object.fromEntries(
-        entries.map(([key, text]) => [`${QUARANTINE_KEY_PREFIX}${key}:${createUuid()}`, text]),
-      ),
-    );
-    await storage.removeMany(keys);
-  }
+export function createRecordStorage(keyValueStorage: KeyValueStorage): RecordStorage {
+  const storage = createRepairableStorage(keyValueStorage);
 
   async function readRecords<Value>(keys: string[], format: RecordFormat<Value>): Promise<Value[]> {
+    const { fallbackValue } = format;
     const values: Value[] = [];
-    const unreadableEntries: [string, string][] = [];
+    const repairs: Repairs = {};
     for (const [key, text] of Object.entries(await storage.getMany(keys))) {
       if (text === null) {
         continue;
       }
       try {
-        values.push(decodeRecord(text, format));
+        values.push(decodeRecord(key, text, format));
       } catch (error) {
         if (error instanceof NewerSchemaError) {
           throw error;
         }
-        unreadableEntries.push([key, text]);
+        repairs[`${QUARANTINE_KEY_PREFIX}${key}:${createUuid()}`] = text;
+        repairs[key] = fallbackValue ? encodeRecord(fallbackValue, format) : null;
+        if (fallbackValue) {
+          values.push(fallbackValue);
+        }
       }
     }
-    if (unreadableEntries.length > 0) {
-      await quarantineRecords(unreadableEntries);
-    }
+    await storage.applyRepairs(repairs);
     return values;
   }
 
-  return {
-    getAllKeys: () => storage.getAllKeys(),
-    getMany: keys => storage.getMany(keys),
-    setMany: entries => storage.setMany(entries),
-    removeMany: keys => storage.removeMany(keys),
-    readRecords,
-  };
+  return { ...storage, readRecords };
 }

@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import {
   getRecordKey,
   type Replica,
@@ -5,11 +6,21 @@ import {
   type Session,
   type StoredEvent,
 } from '../features/sync/replica';
-import { EVENT_FORMAT, EVENT_KEY_PREFIX, isRemovalMarker, SESSION_FORMAT, SESSION_KEY } from './eventRecords';
+import { recoverSession } from '../features/sync/sessionRecovery';
+import { JOURNAL_KEY_PREFIX } from '../services/keyValueStorage';
+import {
+  EVENT_FORMAT,
+  EVENT_KEY_PREFIX,
+  getStorageKey,
+  isRemovalMarker,
+  SESSION_FORMAT,
+  SESSION_KEY,
+} from './eventRecords';
 import { encodeRecord, type RecordStorage } from './recordStorage';
 
-function getStorageKey(record: StoredEvent): string {
-  return EVENT_KEY_PREFIX + getRecordKey(record);
+/** An unreadable journal record held events, so it is quarantined like an unreadable event. */
+function isEventKey(key: string): boolean {
+  return key.startsWith(EVENT_KEY_PREFIX) || key.startsWith(JOURNAL_KEY_PREFIX);
 }
 
 async function removeMarkers(storage: RecordStorage, keys: string[]): Promise<void> {
@@ -24,7 +35,7 @@ async function removeMarkers(storage: RecordStorage, keys: string[]): Promise<vo
 }
 
 export async function readReplica(storage: RecordStorage): Promise<Replica> {
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(EVENT_KEY_PREFIX));
+  const keys = (await storage.getAllKeys()).filter(isEventKey);
   const [values, [storedSession = null]] = await Promise.all([
     storage.readRecords(keys, EVENT_FORMAT),
     storage.readRecords([SESSION_KEY], SESSION_FORMAT),
@@ -39,11 +50,15 @@ export async function readReplica(storage: RecordStorage): Promise<Replica> {
     }
   }
   await removeMarkers(storage, markerKeys);
-  // A pull from the start brings back the server's copy of a quarantined event. The cursor is stored
-  // now, because the process may end before it syncs.
   const hasQuarantinedEvents = values.length < keys.length;
-  const session = storedSession && hasQuarantinedEvents ? { ...storedSession, cursor: 0 } : storedSession;
-  await writeReplicaChange(storage, { session }, storedSession);
+  let session = storedSession ?? recoverSession({ session: null, records }, createUuid);
+  if (session && hasQuarantinedEvents) {
+    // A pull from the start brings back the server's copy of a quarantined event.
+    session = { ...session, cursor: 0 };
+  }
+  if (session !== storedSession) {
+    await storage.applyRepairs({ [SESSION_KEY]: encodeRecord(session, SESSION_FORMAT) });
+  }
   return { records, session };
 }
 

@@ -12,6 +12,8 @@ export function createSettingsStore(storage: RecordStorage): PersistedStore<Sett
     format: {
       migrations: SETTINGS_MIGRATIONS,
       parseData: data => settingsSchema.required().validateSync(data, { strict: true }),
+      // Onboarding ends with a write, so it would hide the events on a full disk.
+      fallbackValue: { ...DEFAULT_SETTINGS, hasCompletedOnboarding: true },
     },
     initialState: DEFAULT_SETTINGS,
   });

@@ -25,7 +25,7 @@ export function createTaskDependencies(services: Services, loadCatalog = loadBun
     services,
     recordStorage,
     noticeStore: createNoticeStore(),
-    quarantineStore: createQuarantineStore(services.storage),
+    quarantineStore: createQuarantineStore(recordStorage),
     deviceStore: createDeviceStore(services),
     settingsStore,
     getTranslator: createTranslatorGetter(settingsStore, loadCatalog),

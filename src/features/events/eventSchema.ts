@@ -15,6 +15,7 @@ import {
   MAX_REMINDER_MINUTES,
   MAX_TITLE_LENGTH,
 } from './eventLimits';
+import { EVENT_ID_PATTERN, EVENT_TIME_PATTERN } from './eventPatterns';
 import { isObservanceId } from './observanceNames';
 import { isParsiRepeat } from './recurrence';
 
@@ -72,9 +73,7 @@ function buildIndexSchema(maxIndex: number) {
 
 /** The rules for an event, shared by the editor, the importers, sync and the server. */
 export const eventContentSchema: ObjectSchema<EventContent> = object({
-  id: string()
-    .required()
-    .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, 'id must be a UUID'),
+  id: string().required().matches(EVENT_ID_PATTERN, 'id must be a UUID'),
   title: buildTextSchema(MAX_TITLE_LENGTH, 'titleTooLong')
     .trim()
     .required('titleRequired' satisfies ValidationCode),
@@ -83,7 +82,7 @@ export const eventContentSchema: ObjectSchema<EventContent> = object({
     .required('dateRequired' satisfies ValidationCode)
     .test('date', 'dateInvalid' satisfies ValidationCode, isSupportedDate),
   time: string()
-    .matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeInvalid' satisfies ValidationCode)
+    .matches(EVENT_TIME_PATTERN, 'timeInvalid' satisfies ValidationCode)
     .nullable()
     .defined(),
   timeZone: string()

@@ -44,16 +44,18 @@ export function CityNotice() {
 export function QuarantineNotice() {
   const t = useTranslator();
   const { quarantineStore } = useRuntime();
-  const { eventCount, includesSettings } = useStore(quarantineStore);
-  if (eventCount === 0 && !includesSettings) {
-    return null;
-  }
+  const { eventCount, includesJournal, includesSession, includesSettings } = useStore(quarantineStore);
   const message = [
     eventCount > 0 && t('today.unreadableEvents', { count: eventCount }),
+    includesJournal && t('today.unreadableJournal'),
+    includesSession && t('today.unreadableSession'),
     includesSettings && t('today.unreadableSettings'),
   ]
     .filter(Boolean)
     .join(' ');
+  if (message === '') {
+    return null;
+  }
   return (
     <Notice
       isError

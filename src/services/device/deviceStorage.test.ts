@@ -72,22 +72,47 @@ test('keeps a value that is written after a large write', async () => {
   expect(await createDeviceStorage().getMany(['event:7'])).toEqual({ 'event:7': 'edited' });
 });
 
-describe('when a large write is interrupted after its commit', () => {
+describe('when the disk becomes full during the replay of a large write', () => {
   let storage;
 
   beforeEach(async () => {
     storage = createDeviceStorage();
     remainingWriteCount = 3;
     await storage.setMany(ENTRIES);
-    await expect(storage.getAllKeys()).rejects.toThrow('disk is full');
-    remainingWriteCount = Infinity;
+    await Promise.allSettled([storage.setMany({ settings: 'refused' })]);
   });
 
-  test('the next operation completes it', async () => {
-    expect(await storage.getMany(KEYS)).toEqual(ENTRIES);
+  test('the next launch lists every key', async () => {
+    expect(await createDeviceStorage().getAllKeys()).toEqual(KEYS);
   });
 
-  test('the next launch completes it', async () => {
+  test('the next launch reads every value', async () => {
     expect(await createDeviceStorage().getMany(KEYS)).toEqual(ENTRIES);
   });
+
+  test('the first write with free space completes it', async () => {
+    remainingWriteCount = Infinity;
+
+    await storage.setMany({ 'event:1999': 'edited' });
+
+    expect(Object.fromEntries(database.entries)).toEqual({ ...ENTRIES, 'event:1999': 'edited' });
+  });
+});
+
+test('lists an unreadable journal record under its own key, also after a write', async () => {
+  await database.setMany({ 'journal:v1:corrupt': '[["event:1","val' });
+  const storage = createDeviceStorage();
+
+  await storage.setMany({ settings: 'value' });
+
+  expect(await storage.getAllKeys()).toEqual(['journal:v1:corrupt', 'settings']);
+});
+
+test('reads again after a failed read', async () => {
+  const storage = createDeviceStorage();
+  database.failures.read = true;
+  await Promise.allSettled([storage.getAllKeys()]);
+  database.failures.read = false;
+
+  expect(await storage.getAllKeys()).toEqual([]);
 });
