@@ -10,6 +10,7 @@ import { buildEmulatorConfig } from '../dev/emulatorConfig';
 import { buildEvent } from '../dev/sampleEvents';
 import { enterCredentials, enterPassword, expectUpToDate, openAccount, signIn } from './support/account';
 import { getButton, getVisibleText, openApp, openTab, pressButton, selectOption } from './support/app';
+import { pickFieldValue } from './support/events';
 
 const EVENT = buildEvent({ title: 'Jashan at home', type: 'custom', date: '2024-08-16', repeat: 'none' });
 
@@ -68,6 +69,7 @@ test('acceptance check 9: an event created on phone A appears on phone B after a
 
   await returnToAgenda(page);
   await pressButton(page, 'Add event');
+  await pickFieldValue(page, 'Date of birth', '2024-08-15');
   await saveTitle(page, 'રુસ્તમ 🪔');
   await pressButton(page, 'Back');
   await openAccount(page);

@@ -13,6 +13,7 @@ test('acceptance check 3: a Roj birthday is in Agenda, Calendar and Search, and 
 }) => {
   await openApp(page);
   await startEvent(page, 'Test');
+  await pickFieldValue(page, 'Date of birth', '2024-08-15');
   await selectFieldOption(page, 'Repeat', 'Yearly by Roj');
   await pressButton(page, 'Save');
   await expect(getButton(page, /Roj birthday · turns 1/)).toContainText('15 Aug 2025');
@@ -57,6 +58,7 @@ test('acceptance check 8: with notifications denied, the event saves and the not
   await openApp(page);
   await setSystemState(page, { permission: 'denied' });
   await startEvent(page, 'Test');
+  await pickFieldValue(page, 'Date of birth', '1969-07-27');
 
   await pressButton(page, 'Save');
 
@@ -101,6 +103,7 @@ test('Save scrolls to the first error', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page);
   await startEvent(page, '');
+  await pickFieldValue(page, 'Date of birth', '1969-07-27');
   await enterText(page, 'Notes', 'a'.repeat(501));
 
   await pressButton(page, 'Save');

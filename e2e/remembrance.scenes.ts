@@ -1,6 +1,6 @@
 import { buildEvent } from '../dev/sampleEvents';
 import { getButton, pressButton, selectOption } from './support/app';
-import { openEvent, startEvent } from './support/events';
+import { openEvent, pickFieldValue, startEvent } from './support/events';
 import { defineScene } from './support/scenes';
 
 const EVENT = buildEvent({
@@ -23,6 +23,13 @@ defineScene('remembrance', { events: [EVENT] }, page => openEvent(page, EVENT));
 defineScene('remembrance-changed', { events: [EVENT] }, async page => {
   await openEvent(page, EVENT);
   await getButton(page, /^Restore/).scrollIntoViewIfNeeded();
+});
+
+defineScene('remembrance-corrected', { events: [EVENT] }, async page => {
+  await openEvent(page, EVENT);
+  await pressButton(page, 'Edit');
+  await pickFieldValue(page, 'Date of passing', '2023-08-08');
+  await pressButton(page, 'Save');
 });
 
 defineScene('remembrance-gatha', { events: [GATHA_EVENT], settings: { nameScript: 'gujarati' } }, page =>

@@ -34,6 +34,12 @@ export function useDeviceTimeZone(): string {
   return selectKnownTimeZone(timeZone, city.timeZone);
 }
 
+/** Returns the Gregorian date in the phone's zone, which personal events follow. */
+export function useDeviceToday(): IsoDate {
+  const timeZone = useDeviceTimeZone();
+  return useClockValue(nowMs => getLocalDate(nowMs, timeZone));
+}
+
 /** Returns a function that formats an instant as the clock time in the selected city. */
 export function useCityTimeFormatter(): (instantMs: number) => string {
   const t = useTranslator();

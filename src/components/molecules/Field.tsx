@@ -6,7 +6,7 @@ import { AppText } from '../atoms/AppText';
 
 export type FieldProps = { label: string; hint?: string; error?: string };
 
-/** Puts a label above a form control, and its error or hint below it. */
+/** Puts a label above a form control, and its error and hint below it. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
     <View style={styles.field}>
@@ -15,7 +15,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
       </AppText>
       {children}
       {error ? <AlertText message={error} /> : null}
-      {hint && !error ? (
+      {hint ? (
         <AppText variant="secondary" color="textSecondary">
           {hint}
         </AppText>

@@ -1,5 +1,5 @@
 import type { IsoDate, ParsiDay, Reckoning } from '../../types/calendar';
-import type { EventContent } from '../../types/event';
+import type { EventContent, EventType } from '../../types/event';
 import { listYearlyParsiDates } from '../calendar/dateSeries';
 import { addDays, convertToEpochDay } from '../calendar/isoDate';
 import { convertToParsiDate, getEpochDayInYear, getParsiYear } from '../calendar/parsiDate';
@@ -7,6 +7,11 @@ import { getItemAt } from '../collections';
 
 type EventStart = Pick<EventContent, 'date' | 'isBeforeSunrise' | 'reckoning'>;
 type ParsiIndexes = Pick<EventContent, 'rojIndex' | 'mahIndex' | 'gathaIndex'>;
+
+/** Returns whether the date of an event of `type` is a date of birth or of passing. */
+export function isBirthOrDeath(type: EventType): boolean {
+  return type === 'birthday' || type === 'remembrance';
+}
 
 /** Returns the date on whose sunrise the event's Parsi day began. */
 export function getSunriseDate({ date, isBeforeSunrise }: Omit<EventStart, 'reckoning'>): IsoDate {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { RECKONINGS } from '../../types/calendar';
 import { EVENT_REPEATS, EVENT_TYPES } from '../../types/event';
-import { applyEdits, buildNewEvent, isSunriseAnswerMissing } from './eventEdits';
+import { applyEdits, buildNewEvent } from './eventEdits';
 import { parseEventContent } from './eventSchema';
 
 const TODAY = '2024-08-15';
@@ -50,6 +50,13 @@ describe('a new event', () => {
     });
   });
 
+  test('drops a time and its reminder when it becomes a birthday', () => {
+    expect(editNewEvent({ type: 'birthday', time: '03:30' })).toMatchObject({
+      time: null,
+      reminders: [780, 0],
+    });
+  });
+
   test('keeps the repeat of its initial values', () => {
     expect(editNewEvent({ type: 'custom' }, { repeat: 'yearlyParsi' }).repeat).toBe('yearlyParsi');
   });
@@ -86,16 +93,10 @@ test('gives a one-time event the yearly Baj when it becomes a remembrance', () =
   expect(applyEdits({ ...EVENT, repeat: 'none' }, { type: 'remembrance' }, TODAY).repeat).toBe('yearlyParsi');
 });
 
-test.each([
-  { name: 'a stored birthday', stored: EVENT, expected: true },
-  {
-    name: 'a stored remembrance with no year',
-    stored: { ...EVENT, type: 'remembrance', isYearKnown: false },
-    expected: true,
-  },
-  { name: 'a stored remembrance', stored: { ...EVENT, type: 'remembrance' }, expected: false },
-])('isSunriseAnswerMissing is $expected for a date of death on $name', ({ stored, expected }) => {
-  expect(isSunriseAnswerMissing({ ...EVENT, type: 'remembrance' }, {}, stored)).toBe(expected);
+test('drops the time when a stored event becomes a birthday', () => {
+  const event = buildEvent({ type: 'custom', time: '03:30', timeZone: 'Europe/London' });
+
+  expect(applyEdits(event, { type: 'birthday' }, TODAY)).toMatchObject({ time: null, timeZone: null });
 });
 
 describe('for any stored event', () => {

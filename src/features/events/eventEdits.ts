@@ -3,7 +3,13 @@ import { EVENT_REPEATS, type EventContent, type EventRepeat, type EventType } fr
 import type { Settings } from '../../types/settings';
 import { addDays } from '../calendar/isoDate';
 import { convertToTimedReminders, getDefaultReminders } from '../reminders/leadTimes';
-import { buildYearlessStart, computeParsiIndexes, convertToParsiIndexes, getEventParsiDay } from './eventDay';
+import {
+  buildYearlessStart,
+  computeParsiIndexes,
+  convertToParsiIndexes,
+  getEventParsiDay,
+  isBirthOrDeath,
+} from './eventDay';
 import { EVENT_DEFAULTS } from './eventSchema';
 import { isGregorianRepeat, isParsiRepeat } from './recurrence';
 
@@ -44,7 +50,10 @@ export function buildNewEvent(options: NewEventOptions, edits: EventEdits): Even
     date: today,
     reckoning,
     repeat: DEFAULT_REPEATS[type],
-    reminders: getDefaultReminders({ type, time }, defaultReminderMinutes),
+    reminders: getDefaultReminders(
+      { type, time: isBirthOrDeath(type) ? null : time },
+      defaultReminderMinutes,
+    ),
     ...initialValues,
   };
   const isDateFromRoj = event.isYearKnown && (event.rojIndex !== null || event.gathaIndex !== null);
@@ -91,9 +100,20 @@ function deriveDateFields(base: EventContent, edits: EventEdits, today: IsoDate)
   };
 }
 
+/** A birth or death has no ceremony time, unless it was already stored with one. */
+function deriveTimeFields(base: EventContent, { type = base.type }: EventEdits): Partial<EventContent> {
+  const hasStoredTime = type === base.type && base.time !== null;
+  return isBirthOrDeath(type) && !hasStoredTime ? { time: null, timeZone: null } : {};
+}
+
 /** Returns `base` with `edits` and the fields that depend on them. The result is not yet validated. */
 export function applyEdits(base: EventContent, edits: EventEdits, today: IsoDate): EventContent {
-  const { parsiDay, ...event } = { ...base, ...edits, ...deriveDateFields(base, edits, today) };
+  const { parsiDay, ...event } = {
+    ...base,
+    ...edits,
+    ...deriveDateFields(base, edits, today),
+    ...deriveTimeFields(base, edits),
+  };
   const repeat = listRepeatChoices(event, base).includes(event.repeat) ? event.repeat : 'yearlyParsi';
   const isTimeAdded = base.time === null && event.time !== null;
   return {
@@ -102,18 +122,4 @@ export function applyEdits(base: EventContent, edits: EventEdits, today: IsoDate
     reminders: isTimeAdded ? convertToTimedReminders(event.reminders) : event.reminders,
     ...(isParsiRepeat(repeat) ? convertToParsiIndexes(getEventParsiDay(event)) : {}),
   };
-}
-
-/** Every observance depends on whether a death was before sunrise, so the editor assumes no answer. */
-export function isSunriseAnswerMissing(
-  event: EventContent,
-  edits: EventEdits,
-  storedEvent?: EventContent,
-): boolean {
-  const hasDateOfDeath = ({ type, isYearKnown }: EventContent) => type === 'remembrance' && isYearKnown;
-  const isAnswered =
-    edits.isBeforeSunrise !== undefined ||
-    event.isBeforeSunrise ||
-    (storedEvent !== undefined && hasDateOfDeath(storedEvent));
-  return hasDateOfDeath(event) && !isAnswered;
 }

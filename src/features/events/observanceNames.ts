@@ -23,6 +23,11 @@ export function parseCustomaryDate(id: string): IsoDate | null {
   return isIsoDate(date) && isInRange(date, SUPPORTED_RANGE) ? date : null;
 }
 
+/** Returns `id` without its customary date. */
+export function getObservanceKind(id: string): string {
+  return id.replace(/-.*/, '');
+}
+
 function isFirstYearId(id: string): id is (typeof FIRST_YEAR_IDS)[number] {
   return FIRST_YEAR_IDS.some(firstYearId => firstYearId === id);
 }

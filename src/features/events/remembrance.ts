@@ -36,19 +36,21 @@ function computeFirstYearDates(event: EventContent): DatesById {
   return dates;
 }
 
-/** An override before `event.date` is left over from a corrected date of death, and is ignored. */
+/** An override before `event.date`, which an import or a merge can bring, is ignored. */
 function buildObservance(event: EventContent, id: string, customaryDate: IsoDate): Observance {
   const overrideDate = event.observanceDateOverrides[id];
   const isOverridden = overrideDate !== undefined && overrideDate >= event.date;
   return { id, customaryDate, date: isOverridden ? overrideDate : customaryDate };
 }
 
-/** A Siroza is the day before its ceremony, also when the family has moved that ceremony. */
+/** A Siroza is the day before its ceremony, also when the family has moved that ceremony, but not before the death. */
 function listCeremonies(event: EventContent, firstYearDates: DatesById): Observance[] {
   const ceremonies = Object.entries(firstYearDates).map(([id, date]) => buildObservance(event, id, date));
   const sirozas = ceremonies
     .filter(({ id }) => IDS_WITH_SIROZA.includes(id))
-    .map(({ id, date }) => buildObservance(event, `${id}Siroza`, addDays(date, -1)));
+    .map(({ id, date }) =>
+      buildObservance(event, `${id}Siroza`, date > event.date ? addDays(date, -1) : date),
+    );
   return [...ceremonies, ...sirozas];
 }
 

@@ -54,3 +54,12 @@ test('formats the death, each ceremony with the family’s date, and the advice'
   ]);
   expect(lines.at(-1)).toBe(ENGLISH('remembrance.priestAdvice'));
 });
+
+test('lists no Siroza before the death when Masiso is moved to the day of death', () => {
+  const [firstYear] = buildSchedule(
+    { ...EVENT, observanceDateOverrides: { masiso: EVENT.date } },
+    EVENT.date,
+  );
+
+  expect(firstYear.observances.filter(({ date }) => date < EVENT.date)).toEqual([]);
+});

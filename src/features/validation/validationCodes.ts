@@ -8,6 +8,7 @@ export const VALIDATION_CODES = [
   'notesTooLong',
   'dateRequired',
   'dateInvalid',
+  'deathInFuture',
   'timeInvalid',
   'timeZoneUnknown',
   'parsiDayRequired',

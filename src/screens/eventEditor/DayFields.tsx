@@ -63,9 +63,10 @@ function SunriseField({ form: { event, base, errors, sunriseAnswer, editFields }
 /** The day of the event, entered by Gregorian date or by Roj and Mah. */
 export function DayFields({ form }: { form: EventForm }) {
   const t = useTranslator();
-  const { event, base, storedEvent, errors, sunriseAnswer, editFields } = form;
+  const { event, base, storedEvent, errors, enteredDate, sunriseAnswer, editFields } = form;
   const appReckoning = useSetting('reckoning');
   const isByRoj = isEnteredByRoj(event);
+  const isDayComplete = enteredDate !== null && errors.date === undefined && sunriseAnswer !== null;
   const usesOtherReckoning = [appReckoning, base.reckoning, event.reckoning].some(
     reckoning => reckoning !== 'shenshai',
   );
@@ -86,7 +87,7 @@ export function DayFields({ form }: { form: EventForm }) {
           label={t(DATE_LABEL_KEYS[event.type] ?? 'events.fields.date')}
           hint={event.type === 'remembrance' ? t('editor.day.dateOfPassingHint') : undefined}
           error={errors.date}
-          value={event.date}
+          value={enteredDate}
           onChange={date => editFields({ date })}
         />
       )}
@@ -95,7 +96,7 @@ export function DayFields({ form }: { form: EventForm }) {
       {(isByRoj || usesOtherReckoning) && (
         <ReckoningField value={event.reckoning} onChange={reckoning => editFields({ reckoning })} />
       )}
-      {sunriseAnswer !== null && <DayPreview event={event} />}
+      {isDayComplete && <DayPreview event={event} />}
     </>
   );
 }

@@ -14,6 +14,7 @@ import { StackScreen } from '../shared/StackScreen';
 import { DeleteEventButton } from './DeleteEventButton';
 import { EditorFooter } from './EditorFooter';
 import { EventFields } from './EventFields';
+import { useChangedDatesPrompt } from './useChangedDatesPrompt';
 import { useEventForm } from './useEventForm';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useStoredEvent } from './useStoredEvent';
@@ -32,7 +33,8 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   const [writeError, setWriteError] = useState<Message | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
   const { storedEvent, isDeleted, writeEvent } = useStoredEvent(eventId);
-  const form = useEventForm({ storedEvent, initialValues, onSubmit: saveEvent });
+  const { requestSave, changedDatesDialog } = useChangedDatesPrompt(storedEvent, saveEvent);
+  const form = useEventForm({ storedEvent, initialValues, onSubmit: requestSave });
   const { leaveScreen, discardDialog } = useLeaveGuard(form.hasChanges);
 
   async function saveEvent(event: EventContent): Promise<void> {
@@ -88,6 +90,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
           <DeleteEventButton title={storedEvent.title} onConfirm={() => void deleteEvent(storedEvent)} />
         )}
       </EventFields>
+      {changedDatesDialog}
       {discardDialog}
     </StackScreen>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { TextField } from '../../components/molecules/TextField';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { isBirthOrDeath } from '../../features/events/eventDay';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
@@ -68,10 +69,10 @@ const FIELD_GROUPS: FieldGroup[] = [
 /** The scrolling body of the editor. `children` follow the last field. */
 export function EventFields({ form, children }: { form: EventForm; children: ReactNode }) {
   const t = useTranslator();
-  const { event, errors, editFields } = form;
+  const { event, errors, changeType } = form;
   const { scrollRef, contentRef, errorRef, notesRef, revealFocusedNotes } = useFormScroll(form);
-  // The observances of a remembrance are at different times of day, so one time would mislead.
-  const hidesTime = event.type === 'remembrance' && event.time === null;
+  // `time` is that of a ceremony, and would be mistaken for the time of birth or death.
+  const hidesTime = isBirthOrDeath(event.type) && event.time === null;
   const groups = FIELD_GROUPS.filter(({ fields }) => !(hidesTime && fields.includes('time')));
   const firstInvalidGroup = groups.find(({ fields }) => fields.some(field => errors[field]));
   return (
@@ -81,7 +82,7 @@ export function EventFields({ form, children }: { form: EventForm; children: Rea
           label={t('events.fields.type')}
           options={listTypeOptions(t)}
           value={event.type}
-          onChange={type => editFields({ type })}
+          onChange={changeType}
         />
         {groups.map(group => (
           <View

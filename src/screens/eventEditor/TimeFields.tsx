@@ -6,6 +6,8 @@ import { Button } from '../../components/atoms/Button';
 import { PickerField } from '../../components/molecules/PickerField';
 import { Sheet } from '../../components/organisms/Sheet';
 import { formatEventTime, formatTimeZone } from '../../features/agenda/occurrenceText';
+import { isBirthOrDeath } from '../../features/events/eventDay';
+import { isEnteredByRoj } from '../../features/events/eventEdits';
 import { useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import { CitySearch } from '../shared/CitySearch';
@@ -63,6 +65,7 @@ export function TimeFields({ form }: { form: EventForm }) {
     <>
       <PickerField
         label={t('events.fields.time')}
+        hint={isBirthOrDeath(event.type) && !isEnteredByRoj(event) ? t('editor.time.rojHint') : undefined}
         error={errors.time}
         icon={Clock}
         valueText={formatEventTime({ ...event, timeZone: null }, hourFormat, t) ?? t('editor.time.allDay')}

@@ -60,7 +60,7 @@ test('removes the zone with the time', async () => {
 });
 
 test('turns "The evening before" into "1 day before" when a time is added', async () => {
-  const { runtime, services } = await startEditing(buildEvent({ reminders: [780, 0] }));
+  const { runtime, services } = await startEditing(buildEvent({ type: 'navjote', reminders: [780, 0] }));
 
   await pickValue(services, 'Time: All day', '16:00');
   await pressButton('Save');

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
-import { getStoredEvents, launchOnNewEvent, selectFieldOption } from '../../../tests/support/eventActions';
+import {
+  getStoredEvents,
+  launchOnNewEvent,
+  pickValue,
+  selectFieldOption,
+} from '../../../tests/support/eventActions';
 import {
   enterText,
   launchApp,
@@ -10,16 +15,17 @@ import {
   restartApp,
 } from '../../../tests/support/launchApp';
 
-async function saveRojBirthday() {
+async function saveRojBirthday(services) {
   await enterText('Title', 'Test');
+  await pickValue(services, /^Date of birth/, '2024-08-15');
   await selectFieldOption('Repeat', 'Yearly by Roj');
   await pressButton('Save');
 }
 
 describe('a new Roj birthday (acceptance check 3)', () => {
   beforeEach(async () => {
-    await launchOnNewEvent();
-    await saveRojBirthday();
+    const { services } = await launchOnNewEvent();
+    await saveRojBirthday(services);
   });
 
   test('recurs after 365 days', () => {
@@ -102,7 +108,7 @@ describe('with notifications denied (acceptance check 8)', () => {
     const { runtime, services } = await launchOnNewEvent();
     services.pushGateway.state.permission = 'denied';
 
-    await saveRojBirthday();
+    await saveRojBirthday(services);
 
     expect(getStoredEvents(runtime)).toMatchObject([{ title: 'Test', reminders: [780, 0] }]);
   });
@@ -111,7 +117,7 @@ describe('with notifications denied (acceptance check 8)', () => {
     const { services } = await launchOnNewEvent();
     services.pushGateway.state.permission = 'denied';
 
-    await saveRojBirthday();
+    await saveRojBirthday(services);
 
     expect(screen.getByRole('heading', { name: 'Test' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
@@ -122,7 +128,7 @@ test('asks for the permission on saving', async () => {
   const { services } = await launchOnNewEvent();
   services.pushGateway.state.permission = 'undetermined';
 
-  await saveRojBirthday();
+  await saveRojBirthday(services);
 
   expect(services.pushGateway.state.permission).toBe('granted');
 });
@@ -131,14 +137,14 @@ test('schedules the reminders once the permission is granted on saving', async (
   const { services } = await launchOnNewEvent();
   services.pushGateway.state.permission = 'undetermined';
 
-  await saveRojBirthday();
+  await saveRojBirthday(services);
 
   expect(services.pushGateway.listPending()[0].fireAtMs).toBe(Date.parse('2025-08-14T19:00:00+05:30'));
 });
 
 test('shows a saved event on Today after a restart', async () => {
   const { services } = await launchOnNewEvent();
-  await saveRojBirthday();
+  await saveRojBirthday(services);
 
   await restartApp(services);
 

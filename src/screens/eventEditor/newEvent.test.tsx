@@ -19,6 +19,7 @@ import { MAX_EVENT_COUNT } from '../../features/events/eventLimits';
 async function startEvent(options) {
   const app = await launchOnNewEvent(options);
   await enterText('Title', 'Freny');
+  await pickValue(app.services, /^Date of birth/, '2024-08-15');
   return app;
 }
 
@@ -103,6 +104,7 @@ test('uses the reckoning of the setting', async () => {
 
 test('saves a time in the zone of a chosen city, with a reminder an hour before', async () => {
   const { runtime, services } = await startEvent();
+  await pressControl('radio', 'Navjote');
 
   await pickValue(services, 'Time: All day', '18:30');
   await pressButton(/^Time zone/);

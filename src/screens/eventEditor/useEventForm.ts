@@ -2,28 +2,28 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { ValidationError } from 'yup';
+import { getLatestLocalDate } from '../../features/calendar/timeZone';
 import {
-  applyEdits,
-  buildNewEvent,
+  buildStoredBase,
+  changeEventType,
+  isDateMissing,
+  isDeathInFuture,
   isSunriseAnswerMissing,
-  type EventEdits,
-} from '../../features/events/eventEdits';
+  type EditorSource,
+} from '../../features/events/dayEntry';
+import { applyEdits, buildNewEvent, type EventEdits } from '../../features/events/eventEdits';
 import { eventContentSchema, parseEventContent } from '../../features/events/eventSchema';
 import { hasSameContent } from '../../features/sync/eventContent';
 import type { ValidationCode } from '../../features/validation/validationCodes';
 import { formatValidationMessage } from '../../features/validation/validationText';
-import { useToday } from '../../hooks/useClock';
+import { useClockValue, useDeviceToday } from '../../hooks/useClock';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
-import type { EventContent } from '../../types/event';
+import type { EventContent, EventType } from '../../types/event';
 
 type FieldErrors = Partial<Record<keyof EventContent, string>>;
 
-type Options = {
-  storedEvent?: EventContent;
-  initialValues?: Partial<EventContent>;
-  onSubmit(event: EventContent): Promise<void>;
-};
+type Options = EditorSource & { onSubmit(event: EventContent): Promise<void> };
 
 export type EventForm = ReturnType<typeof useEventForm>;
 
@@ -45,22 +45,36 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
   const t = useTranslator();
   // Both are fixed when the editor opens: a repeated Save replaces one event, and midnight moves no date.
   const [id] = useState(() => createUuid());
-  const [today] = useState(useToday());
+  const [today] = useState(useDeviceToday());
+  // A date of passing is that of the place of death, where it can already be tomorrow.
+  const latestDate = useClockValue(getLatestLocalDate);
   const reckoning = useSetting('reckoning');
   const defaultReminderMinutes = useSetting('defaultReminderMinutes');
 
   const getBase = (edits: EventEdits) =>
-    storedEvent ?? buildNewEvent({ id, today, reckoning, defaultReminderMinutes, initialValues }, edits);
+    storedEvent
+      ? buildStoredBase(storedEvent, edits, today)
+      : buildNewEvent({ id, today, reckoning, defaultReminderMinutes, initialValues }, edits);
   const buildResult = (edits: EventEdits) => applyEdits(getBase(edits), edits, today);
+
+  function collectDayErrors(event: EventContent, edits: EventEdits): FieldErrors {
+    const dayErrors: Partial<Record<keyof EventContent, ValidationCode>> = {};
+    if (isDateMissing(event, edits, { storedEvent, initialValues })) {
+      dayErrors.date = 'dateRequired';
+    } else if (isDeathInFuture(event, latestDate, storedEvent)) {
+      dayErrors.date = 'deathInFuture';
+    }
+    if (isSunriseAnswerMissing(event, edits, storedEvent)) {
+      dayErrors.isBeforeSunrise = 'sunriseAnswerRequired';
+    }
+    return dayErrors;
+  }
 
   const { values, errors, submitCount, isSubmitting, setValues, submitForm } = useFormik<EventEdits>({
     initialValues: {},
     validate(edits) {
       const event = buildResult(edits);
-      const schemaErrors = collectSchemaErrors(event);
-      return isSunriseAnswerMissing(event, edits, storedEvent)
-        ? { ...schemaErrors, isBeforeSunrise: 'sunriseAnswerRequired' satisfies ValidationCode }
-        : schemaErrors;
+      return { ...collectSchemaErrors(event), ...collectDayErrors(event, edits) };
     },
     onSubmit: edits => onSubmit(parseEventContent(buildResult(edits))),
   });
@@ -76,11 +90,13 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
     base: getBase(values),
     storedEvent,
     errors: visibleErrors,
+    enteredDate: isDateMissing(event, values, { storedEvent, initialValues }) ? null : event.date,
     sunriseAnswer: isSunriseAnswerMissing(event, values, storedEvent) ? null : event.isBeforeSunrise,
     hasChanges: !hasSameContent(event, buildResult({})),
     isSubmitting,
     submitCount,
     editFields: (edits: EventEdits) => void setValues(previousEdits => ({ ...previousEdits, ...edits })),
+    changeType: (type: EventType) => void setValues(edits => changeEventType(edits, event.type, type)),
     submitForm,
   };
 }

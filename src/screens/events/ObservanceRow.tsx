@@ -47,7 +47,7 @@ function useSaveObservanceDate(event: EventContent, observance: Observance) {
     // Sync can replace `event` while Android's picker dialog holds this callback.
     const storedEvent = findCalendarEvent(eventStore.getState(), event.id) ?? event;
     const changedEvent = setObservanceDate(storedEvent, observance, date);
-    if (date < event.date && date !== observance.customaryDate) {
+    if (date < event.date) {
       return setErrorCode('tooEarly');
     }
     if (Object.keys(changedEvent.observanceDateOverrides).length > MAX_OVERRIDE_COUNT) {
