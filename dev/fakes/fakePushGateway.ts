@@ -48,6 +48,7 @@ export function createFakePushGateway(clock: Clock) {
   }
 
   const gateway: PushGateway = {
+    needsBackupAlarm: false,
     async register() {
       calls.push({ method: 'register' });
       if (state.permission === 'undetermined' || state.permission === 'deniedOrUndetermined') {
@@ -62,7 +63,8 @@ export function createFakePushGateway(clock: Clock) {
       calls.push({ method: 'cancel', id });
       pending.delete(id);
     },
-    display: async payload => void delivered.push({ id: 'immediate', fireAtMs: clock.getNowMs(), payload }),
+    display: async (payload, id = 'immediate') =>
+      void delivered.push({ id, fireAtMs: clock.getNowMs(), payload }),
     listPendingIds: async () => [...pending.keys()],
     getPermission: async () => state.permission,
     listRestrictions: async () => state.restrictions,

@@ -8,6 +8,7 @@ export function createFakeWidgetBridge() {
     async writeSnapshot(snapshotText: string) {
       state.snapshotText = snapshotText;
     },
+    hasWidgetsToDraw: async () => true,
     async drawWidgets(content: WidgetContent) {
       state.content = content;
     },

@@ -23,6 +23,8 @@ async function handleWidgetUpdate(runtime: AppRuntime, request: WidgetUpdateRequ
     await runtime.loadState();
     await runtime.widgets.rebuildWidgets();
   }
+  // Once a process has set one alarm, background-fetch ignores those that only earlier processes have set.
+  await runtime.reminders.restoreBackupAlarm();
 }
 
 /** Registers the work that the system starts while the app is closed. */

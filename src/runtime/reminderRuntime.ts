@@ -2,8 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import type { TaskDependencies } from '../store/taskDependencies';
 import { createNotificationLogStore } from '../store/notificationLogStore';
 import { createNotificationPermissionStore } from '../store/notificationPermissionStore';
-import { createReminderReconciler } from '../tasks/reconcileReminders';
+import { createReminderReconciler, scheduleBackupAlarm } from '../tasks/reconcileReminders';
 import type { Trigger } from '../tasks/trigger';
+import { watchReminderEdits } from '../tasks/watchReminderEdits';
 
 export function createReminderRuntime(dependencies: TaskDependencies) {
   const logStore = createNotificationLogStore(dependencies.recordStorage);
@@ -37,5 +38,20 @@ export function createReminderRuntime(dependencies: TaskDependencies) {
     await refreshReminders('dataChange').catch(console.error);
   }
 
-  return { logStore, permissionStore, lastRunStore, loadState, refreshReminders, requestPermission };
+  /** Sets the backup alarm from the stored plan. It needs no `loadState`. */
+  async function restoreBackupAlarm(): Promise<void> {
+    const { services } = dependencies;
+    await scheduleBackupAlarm(services, await logStore.readStoredPlan(), services.clock.getNowMs());
+  }
+
+  return {
+    logStore,
+    permissionStore,
+    lastRunStore,
+    loadState,
+    watchEdits: () => watchReminderEdits(dependencies, logStore),
+    refreshReminders,
+    requestPermission,
+    restoreBackupAlarm,
+  };
 }

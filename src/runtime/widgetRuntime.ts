@@ -1,10 +1,11 @@
 import type { TaskDependencies } from '../store/taskDependencies';
+import { applyTimeout } from '../tasks/applyTimeout';
 import { createRefreshWidgetsTask } from '../tasks/refreshWidgets';
 import { createSerialTask } from '../tasks/serialTask';
 
 export function createWidgetRuntime(dependencies: TaskDependencies) {
   let runRefreshTask = createRefreshWidgetsTask(dependencies);
-  const refreshWidgets = createSerialTask(() => runRefreshTask());
+  const refreshWidgets = createSerialTask(() => applyTimeout(runRefreshTask()));
 
   /** Stores and draws the snapshot even when nothing has changed since the last run. */
   function rebuildWidgets(): Promise<void> {

@@ -11,13 +11,16 @@ export type SystemSettingsPage = 'notifications' | DeliveryRestriction;
 export type SystemPermission = NotificationPermission | 'deniedOrUndetermined';
 
 export type PushGateway = {
+  /** True on Android, where a due notification can stay pending and never be displayed. */
+  needsBackupAlarm: boolean;
   /** Shows the permission prompt, if the system still allows one, and resolves after the answer. */
   register(): Promise<void>;
   /** Replaces a pending notification with the same `id`. A past `fireAtMs` fires within seconds. */
   schedule(id: string, fireAtMs: number, payload: PushPayload): Promise<void>;
   /** Cancels a pending notification. One that was delivered stays in the tray. */
   cancel(id: string): Promise<void>;
-  display(payload: PushPayload): Promise<void>;
+  /** Displays a notification now. It silently replaces one in the tray that has the same `id`. */
+  display(payload: PushPayload, id?: string): Promise<void>;
   listPendingIds(): Promise<string[]>;
   getPermission(): Promise<SystemPermission>;
   listRestrictions(): Promise<DeliveryRestriction[]>;

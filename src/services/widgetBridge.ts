@@ -12,6 +12,8 @@ export type WidgetUpdateRequest = {
 /** On iOS, WidgetKit selects and draws the snapshot's entries, so only `writeSnapshot` has an effect. */
 export type WidgetBridge = {
   writeSnapshot(snapshotText: string): Promise<void>;
+  /** Resolves to whether a widget that the app draws is placed. */
+  hasWidgetsToDraw(): Promise<boolean>;
   /** Draws every placed widget. */
   drawWidgets(content: WidgetContent): Promise<void>;
   /** Call it while the bundle loads, because a request can start the process with no UI. */

@@ -1,11 +1,14 @@
+import { computeBackupAlarmMs, isLost } from '../features/reminders/backupAlarm';
 import { computeDeliveryState } from '../features/reminders/deliveryState';
 import { addChannelName } from '../features/reminders/notificationContent';
 import { planReminders, type ReminderPlan } from '../features/reminders/planReminders';
 import type { ReminderContext } from '../features/reminders/reminder';
+import type { Services } from '../services/services';
 import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
 import type { NotificationLogStore } from '../store/notificationLogStore';
 import type { NotificationPermissionStore } from '../store/notificationPermissionStore';
 import type { ScheduledNotification } from '../types/notification';
+import { applyTimeout } from './applyTimeout';
 import { createSerialTask } from './serialTask';
 
 type Stores = { logStore: NotificationLogStore; permissionStore: NotificationPermissionStore };
@@ -27,16 +30,33 @@ function readContext(dependencies: TaskDependencies): ReminderContext {
   };
 }
 
-/** Runs every operation in order, even after one fails, and then rejects if any failed. */
-async function runAllOperations(operations: (() => Promise<void>)[]): Promise<void> {
+/**
+ * Runs the stages in order, and the operations of one stage concurrently, so that their timeouts overlap.
+ * It continues after a failure, and rejects at the end.
+ */
+async function runAllStages(stages: (() => Promise<void>)[][]): Promise<void> {
   const errors: unknown[] = [];
-  for (const runOperation of operations) {
-    await runOperation().catch(error => errors.push(error));
+  for (const operations of stages) {
+    await Promise.all(
+      operations.map(runOperation => applyTimeout(runOperation()).catch(error => errors.push(error))),
+    );
   }
   if (errors.length > 0) {
     throw new Error(
-      `${errors.length} of ${operations.length} reminder operations failed; the first: ${errors[0]}`,
+      `${errors.length} of ${stages.flat().length} reminder operations failed; the first: ${errors[0]}`,
     );
+  }
+}
+
+/** Schedules a run of the tasks for shortly after the next reminder of `plan`. */
+export async function scheduleBackupAlarm(
+  { backgroundScheduler }: Services,
+  plan: ScheduledNotification[],
+  nowMs: number,
+): Promise<void> {
+  const runAtMs = computeBackupAlarmMs(plan, nowMs);
+  if (runAtMs !== null) {
+    await backgroundScheduler.scheduleRun(runAtMs);
   }
 }
 
@@ -70,16 +90,26 @@ export function createReminderReconciler(
     confirmedJsonById.set(notification.id, JSON.stringify(notification));
   }
 
+  /** The log holds `notification`, so it counts as delivered once its trigger is cancelled. */
+  async function displayLostNotification(notification: ScheduledNotification): Promise<void> {
+    await pushGateway.cancel(notification.id);
+    await pushGateway
+      .display(addChannelName(notification.payload, dependencies.getTranslator()), notification.id)
+      .catch(() => scheduleNotification(notification));
+  }
+
   async function reconcileReminders(): Promise<void> {
-    const permission = await permissionStore.refreshPermission();
-    const pendingIds = new Set(await pushGateway.listPendingIds());
-    const context = readContext(dependencies);
+    const permission = await applyTimeout(permissionStore.refreshPermission());
+    const pendingIds = new Set(await applyTimeout(pushGateway.listPendingIds()));
+    const log = logStore.getState();
+    const context = { ...readContext(dependencies), extraReminders: log.extraReminders };
     pruneConfirmations(pendingIds, context.timeZone);
 
-    const delivery = computeDeliveryState(logStore.getState(), {
+    const delivery = computeDeliveryState(log, {
       nowMs: context.nowMs,
       pendingIds,
       confirmedIds: new Set(confirmedJsonById.keys()),
+      hasBackupAlarm: pushGateway.needsBackupAlarm,
     });
     const isEnabled = permission === 'granted' && context.settings.notificationsEnabled;
     const { inFlight, upcoming } = isEnabled ? planReminders(context, delivery) : EMPTY_PLAN;
@@ -88,13 +118,22 @@ export function createReminderReconciler(
       pendingId => !notifications.some(({ id }) => id === pendingId),
     );
     const changedNotifications = upcoming.filter(notification => !isConfirmed(notification));
+    const lostNotifications = inFlight.filter(
+      notification => pushGateway.needsBackupAlarm && isLost(notification, context.nowMs),
+    );
 
     // The log is written first, so that no delivery goes unrecorded when the process is killed part-way.
     // Cancelling precedes scheduling, so that the system's limit is never exceeded.
-    await runAllOperations([
-      () => logStore.saveLog({ notifications, deliveredReminders: delivery.deliveredReminders }),
-      ...obsoleteIds.map(id => () => pushGateway.cancel(id)),
-      ...changedNotifications.map(notification => () => scheduleNotification(notification)),
+    await runAllStages([
+      [
+        () => logStore.saveLog({ notifications, deliveredReminders: delivery.deliveredReminders }),
+        () => scheduleBackupAlarm(dependencies.services, notifications, context.nowMs),
+      ],
+      [
+        ...obsoleteIds.map(id => () => pushGateway.cancel(id)),
+        ...lostNotifications.map(notification => () => displayLostNotification(notification)),
+      ],
+      changedNotifications.map(notification => () => scheduleNotification(notification)),
     ]);
   }
 

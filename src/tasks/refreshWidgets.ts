@@ -57,6 +57,13 @@ export function createRefreshWidgetsTask(dependencies: TaskDependencies): () => 
     return { options, snapshot, snapshotText };
   }
 
+  /** Placing a widget causes an update request, which sets its first alarm. */
+  async function scheduleNextRun({ todayEntry }: WidgetContent): Promise<void> {
+    if (await widgetBridge.hasWidgetsToDraw()) {
+      await backgroundScheduler.scheduleRun(todayEntry.endMs);
+    }
+  }
+
   return async function refreshWidgets() {
     if (!dependencies.settingsStore.getState().hasCompletedOnboarding) {
       return;
@@ -65,10 +72,7 @@ export function createRefreshWidgetsTask(dependencies: TaskDependencies): () => 
     publication = await publishSnapshot(readTimelineOptions(dependencies, nowMs));
     const content = findWidgetContent(publication.snapshot, nowMs);
     if (content && !shallow(content, drawnContent)) {
-      await Promise.all([
-        widgetBridge.drawWidgets(content),
-        backgroundScheduler.scheduleRun(content.todayEntry.endMs),
-      ]);
+      await Promise.all([widgetBridge.drawWidgets(content), scheduleNextRun(content)]);
       drawnContent = content;
     }
   };

@@ -1,3 +1,5 @@
+import type { IsoDate } from './calendar';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export type NotificationPayload = {
@@ -14,9 +16,9 @@ export type PushPayload = NotificationPayload & { channelName: string };
 
 export type ScheduledNotification = {
   id: string;
-  /** The id of the event, festival or Gah. Null for a summary and for the renewal notice. */
+  /** The id of the event, festival or Gah. Null for a summary and for a renewal notice. */
   sourceId: string | null;
-  /** The reminders that it delivers: several for a summary, and none for the renewal notice. */
+  /** The reminders that it delivers: several for a summary, and none for a renewal notice. */
   reminderIds: string[];
   fireAtMs: number;
   payload: NotificationPayload;
@@ -24,9 +26,13 @@ export type ScheduledNotification = {
 
 export type DeliveredReminder = { id: string; fireAtMs: number };
 
+/** A reminder for an occurrence whose lead times had all passed when the user saved it. */
+export type ExtraReminder = { sourceId: string; date: IsoDate };
+
 export type NotificationLog = {
   /** The latest plan. */
   notifications: ScheduledNotification[];
   /** Recent deliveries, which travel westwards would otherwise schedule again. */
   deliveredReminders: DeliveredReminder[];
+  extraReminders?: ExtraReminder[];
 };

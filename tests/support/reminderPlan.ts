@@ -1,4 +1,4 @@
-import { RENEWAL_NOTICE_ID } from '../../src/features/reminders/notificationContent';
+import { GAH_RENEWAL_NOTICE_ID, RENEWAL_NOTICE_ID } from '../../src/features/reminders/notificationContent';
 import { planReminders } from '../../src/features/reminders/planReminders';
 import { DEFAULT_SETTINGS } from '../../src/features/settings/settingsSchema';
 import { computeSunTimes } from '../../src/features/times/sunTimes';
@@ -25,7 +25,7 @@ export function buildPlanWithNotice({
 }
 
 export function omitRenewalNotice(notifications) {
-  return notifications.filter(({ id }) => id !== RENEWAL_NOTICE_ID);
+  return notifications.filter(({ id }) => id !== RENEWAL_NOTICE_ID && id !== GAH_RENEWAL_NOTICE_ID);
 }
 
 export function buildPlan(options) {

@@ -4,7 +4,7 @@ import { LOOKBACK_MS } from './reminder';
 
 const MAX_DELIVERY_DELAY_MS = DAY_MS;
 
-/** A force-stop on Android cancels alarms that notifee still lists. An inexact alarm is at most this late. */
+/** A trigger from another process or zone may be listed and yet never fire. It is given this long. */
 const MAX_UNCONFIRMED_DELAY_MS = HOUR_MS;
 
 export type DeliveryState = {
@@ -20,15 +20,18 @@ type SystemState = {
   pendingIds: ReadonlySet<string>;
   /** The notifications that this process scheduled in the phone's current zone. */
   confirmedIds: ReadonlySet<string>;
+  /** Whether the app displays an overdue notification itself, so that none needs a new trigger. */
+  hasBackupAlarm: boolean;
 };
 
 /** Infers what became of each logged notification. One that is due and no longer pending was delivered. */
 export function computeDeliveryState(
   log: NotificationLog,
-  { nowMs, pendingIds, confirmedIds }: SystemState,
+  { nowMs, pendingIds, confirmedIds, hasBackupAlarm }: SystemState,
 ): DeliveryState {
   function isInFlight({ id, fireAtMs }: ScheduledNotification): boolean {
-    const maxDelayMs = confirmedIds.has(id) ? MAX_DELIVERY_DELAY_MS : MAX_UNCONFIRMED_DELAY_MS;
+    const maxDelayMs =
+      hasBackupAlarm || confirmedIds.has(id) ? MAX_DELIVERY_DELAY_MS : MAX_UNCONFIRMED_DELAY_MS;
     return pendingIds.has(id) && fireAtMs >= nowMs - maxDelayMs && fireAtMs <= nowMs + MINUTE_MS;
   }
 

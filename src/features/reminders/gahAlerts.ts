@@ -4,7 +4,7 @@ import { getLocalDate } from '../calendar/timeZone';
 import { buildDaySchedule } from '../times/daySchedule';
 import { LOOKAHEAD_DAYS, LOOKBACK_MS, type GahAlert, type ReminderContext } from './reminder';
 
-/** Lists, in order, the recent and future alerts, a day at a time until `isComplete` or the end of the lookahead. */
+/** Lists, in order, the current and future alerts, a day at a time until `isComplete` or the end of the lookahead. */
 export function listGahAlerts(
   { nowMs, settings, getSunTimes }: ReminderContext,
   isComplete: (alerts: GahAlert[]) => boolean,
@@ -18,7 +18,7 @@ export function listGahAlerts(
   let date = getLocalDate(nowMs - LOOKBACK_MS, city.timeZone);
   while (date <= endDate && !isComplete(alerts)) {
     const { gahs } = buildDaySchedule(date, { city, reckoning, getSunTimes });
-    for (const gah of gahs.filter(({ id }) => gahAlertIds.includes(id))) {
+    for (const gah of gahs.filter(({ id, endMs }) => gahAlertIds.includes(id) && endMs > nowMs)) {
       alerts.push({ kind: 'gah', id: `${gah.id}:${date}:${city.id}`, fireAtMs: gah.startMs, gah, date });
     }
     date = addDays(date, 1);

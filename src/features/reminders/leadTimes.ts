@@ -4,7 +4,7 @@ import type { EventContent } from '../../types/event';
 const HOUR_MINUTES = 60;
 export const DAY_MINUTES = 24 * HOUR_MINUTES;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
-const EVENING_BEFORE_MINUTES = 13 * HOUR_MINUTES;
+export const EVENING_BEFORE_MINUTES = 13 * HOUR_MINUTES;
 
 /** Reminders for all-day events and festivals count back from this time in the phone's zone. */
 export const ALL_DAY_START_MINUTE = 8 * HOUR_MINUTES;
@@ -52,9 +52,25 @@ export function formatLeadTime(minutesBefore: number, timing: Timing, t: Transla
     : t('notifications.leadTimes.minutes', { count: minutesBefore });
 }
 
-/** Replaces "The evening before", which is 03:00 when it counts back from an event at 16:00. */
-export function convertToTimedReminders(reminders: number[]): number[] {
-  return [...new Set(reminders.map(minutes => (minutes === EVENING_BEFORE_MINUTES ? DAY_MINUTES : minutes)))];
+/** "The evening before" would be 03:00 for an event at 16:00, and "1 hour before" 07:00 for an all-day one. */
+function convertLeadTime(minutesBefore: number, timing: Timing): number {
+  if (minutesBefore === EVENING_BEFORE_MINUTES) {
+    return timing === 'timed' ? DAY_MINUTES : minutesBefore;
+  }
+  return timing === 'timed' ? minutesBefore : minutesBefore - (minutesBefore % DAY_MINUTES);
+}
+
+/** Converts the lead times of an edited event to its timing, except those that `base` has with the same timing. */
+export function convertEditedReminders(event: EventContent, base: EventContent): number[] {
+  const timing = getTiming(event);
+  const keptLeadTimes = timing === getTiming(base) ? base.reminders : [];
+  return [
+    ...new Set(
+      event.reminders.map(minutes =>
+        keptLeadTimes.includes(minutes) ? minutes : convertLeadTime(minutes, timing),
+      ),
+    ),
+  ];
 }
 
 /** Returns the reminders of a new event. A remembrance has one a week ahead, to book prayers. */

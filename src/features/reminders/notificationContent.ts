@@ -16,11 +16,12 @@ import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import { isParsiRepeat } from '../events/recurrence';
 import { buildLink } from '../links/appLinks';
 import { joinDetails } from '../text';
-import type { GahAlert, OccurrenceReminder, ReminderContext } from './reminder';
+import { getSourceId, type GahAlert, type OccurrenceReminder, type TextContext } from './reminder';
 
 const MAX_SUMMARY_LINE_COUNT = 5;
 
 export const RENEWAL_NOTICE_ID = 'renewalNotice';
+export const GAH_RENEWAL_NOTICE_ID = 'gahRenewalNotice';
 
 export function addChannelName(payload: NotificationPayload, t: Translator): PushPayload {
   return { ...payload, channelName: t(`notifications.channels.${payload.channel}`) };
@@ -46,7 +47,7 @@ function formatRoj(date: IsoDate, reckoning: Reckoning, settings: Settings, t: T
   return reckoning === settings.reckoning ? text : formatWithReckoning(text, reckoning, t);
 }
 
-function listEventLines(occurrence: EventOccurrence, { settings, hourFormat, t }: ReminderContext): string[] {
+function listEventLines(occurrence: EventOccurrence, { settings, hourFormat, t }: TextContext): string[] {
   const { event, date, basis } = occurrence;
   const reckoning = isParsiRepeat(event.repeat) ? event.reckoning : settings.reckoning;
   return [
@@ -59,7 +60,7 @@ function listEventLines(occurrence: EventOccurrence, { settings, hourFormat, t }
   ];
 }
 
-function listFestivalLines({ date, rule }: FestivalOccurrence, { settings, t }: ReminderContext): string[] {
+function listFestivalLines({ date, rule }: FestivalOccurrence, { settings, t }: TextContext): string[] {
   const dayText = formatDay(date, t);
   return [
     rule.durationDays > 1 ? t('dates.daysFrom', { count: rule.durationDays, date: dayText }) : dayText,
@@ -69,10 +70,10 @@ function listFestivalLines({ date, rule }: FestivalOccurrence, { settings, t }: 
 
 export function buildOccurrenceNotification(
   { id, fireAtMs, occurrence }: OccurrenceReminder,
-  context: ReminderContext,
+  context: TextContext,
 ): ScheduledNotification {
   const isEvent = occurrence.kind === 'event';
-  const sourceId = isEvent ? occurrence.event.id : occurrence.rule.id;
+  const sourceId = getSourceId(occurrence);
   const lines = isEvent ? listEventLines(occurrence, context) : listFestivalLines(occurrence, context);
   const payload: NotificationPayload = {
     channel: 'reminders',
@@ -85,7 +86,7 @@ export function buildOccurrenceNotification(
 
 export function buildGahNotification(
   { id, fireAtMs, gah, date }: GahAlert,
-  { settings, hourFormat, t }: ReminderContext,
+  { settings, hourFormat, t }: TextContext,
 ): ScheduledNotification {
   const { name, timeZone } = settings.city;
   const formatTime = (instantMs: number) => formatClockTime(instantMs, timeZone, hourFormat, t);
@@ -136,15 +137,19 @@ export function buildSummaryNotification(
 }
 
 /** Builds the notice that asks the user to open the app, so that it can schedule the omitted reminders. */
-export function buildRenewalNotice(fireAtMs: number, t: Translator): ScheduledNotification {
+export function buildRenewalNotice(
+  id: typeof RENEWAL_NOTICE_ID | typeof GAH_RENEWAL_NOTICE_ID,
+  fireAtMs: number,
+  t: Translator,
+): ScheduledNotification {
   return {
-    id: RENEWAL_NOTICE_ID,
+    id,
     sourceId: null,
     reminderIds: [],
     fireAtMs,
     payload: {
       channel: 'reminders',
-      title: t('notifications.renewal.title'),
+      title: t(id === RENEWAL_NOTICE_ID ? 'notifications.renewal.title' : 'notifications.renewal.gahTitle'),
       body: t('notifications.renewal.body'),
       url: buildLink({ screen: 'today' }),
     },

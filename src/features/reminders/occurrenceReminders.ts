@@ -1,19 +1,18 @@
 import type { DateRange, IsoDate } from '../../types/calendar';
 import type { EventContent, EventOccurrence } from '../../types/event';
-import type { Settings } from '../../types/settings';
 import type { Interval } from '../../types/times';
 import type { Occurrence } from '../agenda/occurrences';
-import { getOccurrenceKey } from '../agenda/occurrenceText';
-import { parseMinuteOfDay } from '../calendar/clockTime';
 import { DAY_MS, MINUTE_MS } from '../calendar/durations';
 import { convertFromEpochDay } from '../calendar/isoDate';
-import { convertToInstantMs, selectKnownTimeZone } from '../calendar/timeZone';
 import { groupItems } from '../collections';
 import { listEventOccurrences } from '../events/recurrence';
-import { listFestivalStartDates } from '../festivals/festivalOccurrences';
-import { findFestivalRule } from '../festivals/festivalRules';
-import { ALL_DAY_START_MINUTE } from './leadTimes';
-import type { OccurrenceReminder, ReminderContext } from './reminder';
+import { expandSubscription, type FestivalSubscription } from './festivalSubscriptions';
+import { getSourceId, type OccurrenceReminder, type TimingContext } from './reminder';
+import { buildExtraReminder, buildReminders } from './reminderTimes';
+
+export type ReminderSources = { events: readonly EventContent[]; festivals: FestivalSubscription[] };
+
+type RemindedOccurrence = { occurrence: Occurrence; leadTimes: number[] };
 
 /** Events are immutable, so a plan that follows a save expands only the saved event. */
 const expansionCache = new WeakMap<EventContent, { range: DateRange; occurrences: EventOccurrence[] }>();
@@ -42,82 +41,56 @@ function getOccurrenceRange({ startMs, endMs }: Interval, maxMinutesBefore: numb
   };
 }
 
-/** The lead time of an all-day occurrence is wall-clock time, so "the evening before" is 19:00 across DST. */
-function getAllDayFireAtMs({ date }: Occurrence, minutesBefore: number, timeZone: string): number {
-  return convertToInstantMs(date, ALL_DAY_START_MINUTE - minutesBefore, timeZone);
-}
-
-function buildReminder(
-  occurrence: Occurrence,
-  minutesBefore: number,
-  deviceTimeZone: string,
-): OccurrenceReminder {
-  const id = `${getOccurrenceKey(occurrence)}:${minutesBefore}`;
-  if (occurrence.kind === 'festival' || occurrence.event.time === null) {
-    const fireAtMs = getAllDayFireAtMs(occurrence, minutesBefore, deviceTimeZone);
-    return { kind: 'occurrence', id, fireAtMs, occurrence };
-  }
-  const { time, timeZone } = occurrence.event;
-  const knownTimeZone = selectKnownTimeZone(timeZone, deviceTimeZone);
-  const startMs = convertToInstantMs(occurrence.date, parseMinuteOfDay(time), knownTimeZone);
-  return {
-    kind: 'occurrence',
-    // An event that is moved to later in the day reminds again.
-    id: `${id}:${time}:${timeZone ?? 'local'}`,
-    fireAtMs: startMs - minutesBefore * MINUTE_MS,
-    occurrence,
-  };
-}
-
-function listEventReminders({ events, timeZone }: ReminderContext, interval: Interval): OccurrenceReminder[] {
+/** Lists at least every occurrence that begins in `interval` or within its longest lead time after it. */
+export function listRemindedOccurrences(
+  { events, festivals }: ReminderSources,
+  interval: Interval,
+): RemindedOccurrence[] {
   const eventsByMaxLeadTime = groupItems(
     events.filter(event => event.reminders.length > 0),
     event => Math.max(...event.reminders),
   );
-  const occurrences = [...eventsByMaxLeadTime].flatMap(([maxMinutesBefore, group]) => {
-    const range = getOccurrenceRange(interval, maxMinutesBefore);
-    return group.flatMap(event => expandEvent(event, range));
-  });
-  return occurrences.flatMap(occurrence =>
-    occurrence.event.reminders.map(minutesBefore => buildReminder(occurrence, minutesBefore, timeZone)),
+  const eventOccurrences = [...eventsByMaxLeadTime]
+    .flatMap(([maxMinutesBefore, group]) => {
+      const range = getOccurrenceRange(interval, maxMinutesBefore);
+      return group.flatMap(event => expandEvent(event, range));
+    })
+    .map(occurrence => ({ occurrence, leadTimes: occurrence.event.reminders }));
+  const festivalOccurrences = festivals.flatMap(festival =>
+    expandSubscription(festival, getOccurrenceRange(interval, festival.minutesBefore)).map(occurrence => ({
+      occurrence,
+      leadTimes: [festival.minutesBefore],
+    })),
   );
-}
-
-function listFestivalSubscriptions(settings: Settings) {
-  const templeReminders = settings.followedTempleIds.map(festivalId => ({
-    festivalId,
-    minutesBefore: settings.defaultReminderMinutes,
-  }));
-  return [...settings.festivalReminders.filter(({ enabled }) => enabled), ...templeReminders].flatMap(
-    ({ festivalId, minutesBefore }) => {
-      const rule = findFestivalRule(festivalId, settings);
-      return rule ? [{ rule, minutesBefore }] : [];
-    },
-  );
-}
-
-function listFestivalReminders(
-  { settings, timeZone }: ReminderContext,
-  interval: Interval,
-): OccurrenceReminder[] {
-  return listFestivalSubscriptions(settings).flatMap(({ rule, minutesBefore }) =>
-    listFestivalStartDates(rule, getOccurrenceRange(interval, minutesBefore), settings.reckoning).map(date =>
-      buildReminder({ kind: 'festival', date, rule, dayNumber: 1 }, minutesBefore, timeZone),
-    ),
-  );
+  return [...eventOccurrences, ...festivalOccurrences];
 }
 
 /** Returns whether an event or festival that has a reminder occurs after `date`. */
-export function hasRemindersAfter({ events, settings }: ReminderContext, date: IsoDate): boolean {
+export function hasRemindersAfter({ events, festivals }: ReminderSources, date: IsoDate): boolean {
   return (
-    listFestivalSubscriptions(settings).length > 0 ||
+    festivals.length > 0 ||
     events.some(event => event.reminders.length > 0 && (event.repeat !== 'none' || event.date > date))
   );
 }
 
-/** Lists, in no order, the event and festival reminders that fire in `interval`. */
-export function listOccurrenceReminders(context: ReminderContext, interval: Interval): OccurrenceReminder[] {
-  return [...listEventReminders(context, interval), ...listFestivalReminders(context, interval)].filter(
-    ({ fireAtMs }) => fireAtMs >= interval.startMs && fireAtMs < interval.endMs,
-  );
+/** Lists, in no order, the reminders of `sources` that fire in `interval`. */
+export function listOccurrenceReminders(
+  sources: ReminderSources,
+  interval: Interval,
+  { timeZone, extraReminders = [] }: TimingContext,
+): OccurrenceReminder[] {
+  const extraRemindersBySourceId = groupItems(extraReminders, ({ sourceId }) => sourceId);
+  return listRemindedOccurrences(sources, interval)
+    .flatMap(({ occurrence, leadTimes }) => {
+      const reminders = buildReminders(occurrence, leadTimes, timeZone);
+      if (
+        !extraRemindersBySourceId.get(getSourceId(occurrence))?.some(({ date }) => date === occurrence.date)
+      ) {
+        return reminders;
+      }
+      // Sync may since have added a lead time for the same instant.
+      const extraReminder = buildExtraReminder(occurrence, timeZone);
+      return [...reminders.filter(({ fireAtMs }) => fireAtMs !== extraReminder.fireAtMs), extraReminder];
+    })
+    .filter(({ fireAtMs }) => fireAtMs >= interval.startMs && fireAtMs < interval.endMs);
 }

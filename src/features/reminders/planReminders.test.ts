@@ -120,6 +120,19 @@ describe('festivals', () => {
     expect(buildPlan({ settings: buildFestivalSettings('sarosh-roj') })).toHaveLength(12);
   });
 
+  test('reminds once for a Parab whose Roj also reminds in each Mah', () => {
+    const festivalReminders = ['adar-roj', 'parab-adar'].flatMap(
+      id => buildFestivalSettings(id).festivalReminders,
+    );
+
+    const plan = buildPlan({ now: '2025-04-01T10:00+05:30', settings: { festivalReminders } });
+
+    expect(plan.slice(0, 2).map(({ id }) => id)).toEqual([
+      'parab-adar:2025-04-20:0',
+      'adar-roj:2025-05-20:0',
+    ]);
+  });
+
   test('reminds of a followed temple at the default lead time, in its own reckoning', () => {
     const settings = { followedTempleIds: [kadmiTempleId], defaultReminderMinutes: 1440 };
 

@@ -3,9 +3,10 @@ import { DAY_MS, MINUTE_MS } from '../calendar/durations';
 import { addDays } from '../calendar/isoDate';
 import { convertToInstantMs, getLocalDate } from '../calendar/timeZone';
 import type { DeliveryState } from './deliveryState';
+import { listFestivalSubscriptions } from './festivalSubscriptions';
 import { listGahAlerts } from './gahAlerts';
 import { ALL_DAY_START_MINUTE } from './leadTimes';
-import { hasRemindersAfter, listOccurrenceReminders } from './occurrenceReminders';
+import { hasRemindersAfter, listOccurrenceReminders, type ReminderSources } from './occurrenceReminders';
 import {
   compareByFireTime,
   LOOKAHEAD_DAYS,
@@ -41,14 +42,16 @@ function estimateWindowDays({ events }: ReminderContext): number {
 
 /** Lists recent and future reminders, in a window that widens until more are upcoming than can be pending. */
 function listSoonestReminders(
+  sources: ReminderSources,
   context: ReminderContext,
   isUpcoming: (reminder: Reminder) => boolean,
 ): OccurrenceReminder[] {
   for (let dayCount = estimateWindowDays(context); ; dayCount *= WINDOW_GROWTH_FACTOR) {
-    const reminders = listOccurrenceReminders(context, {
+    const interval = {
       startMs: context.nowMs - LOOKBACK_MS,
       endMs: context.nowMs + Math.min(dayCount, LOOKAHEAD_DAYS) * DAY_MS,
-    });
+    };
+    const reminders = listOccurrenceReminders(sources, interval, context);
     // The last instant is not counted: a summary could hold it, and the plan would then appear complete.
     const fireTimesMs = reminders.filter(isUpcoming).map(({ fireAtMs }) => fireAtMs);
     const lastFireAtMs = fireTimesMs.reduce((first, second) => Math.max(first, second), 0);
@@ -61,10 +64,9 @@ function listSoonestReminders(
 }
 
 /** Returns 08:00 on the last full day of the lookahead, or Infinity when no reminder follows that day. */
-function computeExpiryMs(context: ReminderContext): number {
-  const { nowMs, timeZone } = context;
+function computeExpiryMs(sources: ReminderSources, { nowMs, timeZone }: ReminderContext): number {
   const lastDate = addDays(getLocalDate(nowMs, timeZone), LOOKAHEAD_DAYS - 1);
-  return hasRemindersAfter(context, lastDate)
+  return hasRemindersAfter(sources, lastDate)
     ? convertToInstantMs(lastDate, ALL_DAY_START_MINUTE, timeZone)
     : Infinity;
 }
@@ -80,7 +82,8 @@ export function planReminders(context: ReminderContext, delivery: DeliveryState)
   const isOverdue = ({ id, fireAtMs }: Reminder) =>
     fireAtMs <= nowMs && !handledIds.has(id) && delivery.pendingReminderIds.has(id);
 
-  const reminders = listSoonestReminders(context, isUpcoming);
+  const sources = { events: context.events, festivals: listFestivalSubscriptions(context.settings) };
+  const reminders = listSoonestReminders(sources, context, isUpcoming);
   const gahAlerts = listGahAlerts(context, alerts => alerts.filter(isUpcoming).length > MAX_PENDING_COUNT);
   const existingIds = new Set([...reminders, ...gahAlerts].map(({ id }) => id));
   const inFlight = delivery.inFlight.filter(({ reminderIds }) => reminderIds.some(id => existingIds.has(id)));
@@ -91,7 +94,7 @@ export function planReminders(context: ReminderContext, delivery: DeliveryState)
   const candidates = {
     reminders: [...overdueReminders, ...reminders.filter(isUpcoming)].sort(compareByFireTime),
     gahAlerts: gahAlerts.filter(isUpcoming),
-    expiryMs: computeExpiryMs(context),
+    expiryMs: computeExpiryMs(sources, context),
   };
   const upcoming = allocateSlots(candidates, MAX_PENDING_COUNT - inFlight.length, context);
   return { inFlight, upcoming: upcoming.sort(compareByFireTime) };

@@ -1,6 +1,7 @@
 import type { Translator } from '../../i18n/translator';
 import type { IsoDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
+import type { ExtraReminder, ScheduledNotification } from '../../types/notification';
 import type { Settings } from '../../types/settings';
 import type { Gah } from '../../types/times';
 import type { Occurrence } from '../agenda/occurrences';
@@ -13,16 +14,17 @@ export const LOOKAHEAD_DAYS = 366;
 /** How long a past reminder stays relevant: 24 hours of late delivery plus 26 hours between zones. */
 export const LOOKBACK_MS = 3 * DAY_MS;
 
-export type ReminderContext = {
+export type TimingContext = {
   nowMs: number;
   /** The phone's zone. */
   timeZone: string;
-  hourFormat: HourFormat;
-  settings: Settings;
-  events: readonly EventContent[];
-  getSunTimes: ScheduleOptions['getSunTimes'];
-  t: Translator;
+  extraReminders?: ExtraReminder[];
 };
+
+export type TextContext = { settings: Settings; hourFormat: HourFormat; t: Translator };
+
+export type ReminderContext = TimingContext &
+  TextContext & { events: readonly EventContent[]; getSunTimes: ScheduleOptions['getSunTimes'] };
 
 /** `id` does not depend on the phone's zone, so a reminder keeps its identity when the phone travels. */
 type ReminderTime = { id: string; fireAtMs: number };
@@ -34,4 +36,12 @@ export type Reminder = OccurrenceReminder | GahAlert;
 /** Orders by time and then by id, so that a plan does not depend on the order of the events. */
 export function compareByFireTime(first: ReminderTime, second: ReminderTime): number {
   return first.fireAtMs - second.fireAtMs || Number(first.id > second.id) - Number(first.id < second.id);
+}
+
+export function getSourceId(occurrence: Occurrence): string {
+  return occurrence.kind === 'event' ? occurrence.event.id : occurrence.rule.id;
+}
+
+export function isRenewalNotice({ reminderIds }: ScheduledNotification): boolean {
+  return reminderIds.length === 0;
 }

@@ -1,15 +1,19 @@
 import type { ScheduledNotification } from '../../types/notification';
-import { DAY_MS, MINUTE_MS } from '../calendar/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../calendar/durations';
 import { groupItems } from '../collections';
 import {
   buildGahNotification,
   buildOccurrenceNotification,
   buildRenewalNotice,
   buildSummaryNotification,
+  GAH_RENEWAL_NOTICE_ID,
+  RENEWAL_NOTICE_ID,
 } from './notificationContent';
 import type { GahAlert, OccurrenceReminder, ReminderContext } from './reminder';
+import { getNextMorningMs, moveToWakingHours } from './wakingHours';
 
-const GAH_SLOT_COUNT = 20;
+/** 20 alerts and their renewal notice. */
+const GAH_SLOT_COUNT = 21;
 
 /** Each instant this near gets a slot before any gets a second, because the app may not run again in time. */
 export const RESERVED_PERIOD_MS = 2 * DAY_MS;
@@ -17,11 +21,14 @@ export const RESERVED_PERIOD_MS = 2 * DAY_MS;
 /** Both lists are in order of `fireAtMs`, and may be incomplete after `expiryMs`. */
 type Candidates = { reminders: OccurrenceReminder[]; gahAlerts: GahAlert[]; expiryMs: number };
 
-/** `renewAtMs` is the time for the renewal notice, or Infinity when nothing is omitted. */
-type Allocation = { notifications: ScheduledNotification[]; renewAtMs: number };
+/** Returns the first of `preferredTimesMs` that is still ahead when moved to waking hours, or else the next 08:00. */
+function selectNoticeTimeMs(preferredTimesMs: number[], { nowMs, timeZone }: ReminderContext): number {
+  const wakingTimesMs = preferredTimesMs.map(instantMs => moveToWakingHours(instantMs, timeZone));
+  return wakingTimesMs.find(instantMs => instantMs > nowMs) ?? getNextMorningMs(nowMs, timeZone);
+}
 
-function getTimeAfterLastMs(notifications: ScheduledNotification[], { nowMs }: ReminderContext): number {
-  return (notifications.at(-1)?.fireAtMs ?? nowMs) + MINUTE_MS;
+function getLastFireAtMs(notifications: ScheduledNotification[], { nowMs }: ReminderContext): number {
+  return notifications.at(-1)?.fireAtMs ?? nowMs;
 }
 
 /** Fits the reminders of one instant into `slotCount` notifications, of which the last may be a summary. */
@@ -39,11 +46,12 @@ function fitGroup(
     : notifications;
 }
 
-function allocateReminders(
+/** `firstOmittedMs` is the time of the first reminder that does not fit, or null when all fit. */
+function fitReminders(
   reminders: OccurrenceReminder[],
   slotCount: number,
   context: ReminderContext,
-): Allocation {
+): { notifications: ScheduledNotification[]; firstOmittedMs: number | null } {
   const groups = groupItems(reminders, ({ fireAtMs }) => fireAtMs);
   const notifications: ScheduledNotification[] = [];
   let reservedCount = [...groups.keys()].filter(
@@ -52,44 +60,62 @@ function allocateReminders(
   for (const [fireAtMs, group] of groups) {
     const freeCount = slotCount - notifications.length;
     if (freeCount <= 0) {
-      const dayBeforeMs = fireAtMs - DAY_MS;
-      const renewAtMs =
-        dayBeforeMs > context.nowMs ? dayBeforeMs : getTimeAfterLastMs(notifications, context);
-      return { notifications, renewAtMs };
+      return { notifications, firstOmittedMs: fireAtMs };
     }
     reservedCount = Math.max(reservedCount - 1, 0);
     notifications.push(...fitGroup(group, Math.max(freeCount - reservedCount, 1), context));
   }
-  return { notifications, renewAtMs: Infinity };
+  return { notifications, firstOmittedMs: null };
 }
 
-function allocateGahAlerts(alerts: GahAlert[], slotCount: number, context: ReminderContext): Allocation {
-  const notifications = alerts.slice(0, slotCount).map(alert => buildGahNotification(alert, context));
-  return {
-    notifications,
-    renewAtMs: alerts.length > slotCount ? getTimeAfterLastMs(notifications, context) : Infinity,
-  };
+function allocateReminders(
+  { reminders, expiryMs }: Candidates,
+  slotCount: number,
+  context: ReminderContext,
+): ScheduledNotification[] {
+  const needsNoticeSlot = expiryMs !== Infinity || reminders.length > slotCount;
+  const { notifications, firstOmittedMs } = fitReminders(
+    reminders,
+    needsNoticeSlot ? slotCount - 1 : slotCount,
+    context,
+  );
+  if (firstOmittedMs === null && expiryMs === Infinity) {
+    return notifications;
+  }
+  const noticeAtMs = selectNoticeTimeMs(
+    firstOmittedMs === null
+      ? [expiryMs]
+      : [firstOmittedMs - DAY_MS, getLastFireAtMs(notifications, context) + MINUTE_MS],
+    context,
+  );
+  return [...notifications, buildRenewalNotice(RENEWAL_NOTICE_ID, noticeAtMs, context.t)];
 }
 
-/** Builds at most `slotCount` notifications for the soonest candidates, with a renewal notice if any is omitted. */
+/** Gah alerts have no end, so one slot is always their renewal notice. */
+function allocateGahAlerts(
+  alerts: GahAlert[],
+  slotCount: number,
+  context: ReminderContext,
+): ScheduledNotification[] {
+  if (alerts.length === 0 || slotCount === 0) {
+    return [];
+  }
+  const notifications = alerts.slice(0, slotCount - 1).map(alert => buildGahNotification(alert, context));
+  const noticeAtMs = selectNoticeTimeMs([getLastFireAtMs(notifications, context) - HOUR_MS], context);
+  return [...notifications, buildRenewalNotice(GAH_RENEWAL_NOTICE_ID, noticeAtMs, context.t)];
+}
+
+/** Builds at most `slotCount` notifications for the soonest candidates, with a notice for each list that is cut short. */
 export function allocateSlots(
-  { reminders, gahAlerts, expiryMs }: Candidates,
+  candidates: Candidates,
   slotCount: number,
   context: ReminderContext,
 ): ScheduledNotification[] {
   if (slotCount <= 0) {
     return [];
   }
-  const needsNoticeSlot = expiryMs !== Infinity || reminders.length + gahAlerts.length > slotCount;
-  const contentSlotCount = needsNoticeSlot ? slotCount - 1 : slotCount;
-  const reminderSlotCount = contentSlotCount - Math.min(gahAlerts.length, GAH_SLOT_COUNT);
-  const reminderAllocation = allocateReminders(reminders, reminderSlotCount, context);
-  const gahSlotCount = contentSlotCount - reminderAllocation.notifications.length;
-  const gahAllocation = allocateGahAlerts(gahAlerts, gahSlotCount, context);
-
-  const notifications = [...reminderAllocation.notifications, ...gahAllocation.notifications];
-  const renewAtMs = Math.min(reminderAllocation.renewAtMs, gahAllocation.renewAtMs, expiryMs);
-  return renewAtMs === Infinity
-    ? notifications
-    : [...notifications, buildRenewalNotice(renewAtMs, context.t)];
+  const { gahAlerts } = candidates;
+  const reminderSlotCount = gahAlerts.length === 0 ? slotCount : Math.max(slotCount - GAH_SLOT_COUNT, 1);
+  const notifications = allocateReminders(candidates, reminderSlotCount, context);
+  return [...notifications, ...allocateGahAlerts(gahAlerts, slotCount - notifications.length, context)];
 }

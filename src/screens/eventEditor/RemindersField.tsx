@@ -12,10 +12,12 @@ import { MAX_REMINDER_COUNT } from '../../features/events/eventLimits';
 import { formatLeadTime, getTiming, LEAD_TIMES } from '../../features/reminders/leadTimes';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
+import { NextEventReminder } from '../shared/NextReminder';
 import { PermissionNotice } from '../shared/PermissionNotice';
 import type { EventForm } from './useEventForm';
 
-export function RemindersField({ form: { event, errors, editFields } }: { form: EventForm }) {
+export function RemindersField({ form }: { form: EventForm }) {
+  const { event, storedEvent, hasChanges, errors, editFields } = form;
   const t = useTranslator();
   const [isAdding, setIsAdding] = useState(false);
   const { reminders } = event;
@@ -44,6 +46,7 @@ export function RemindersField({ form: { event, errors, editFields } }: { form: 
             />
           </Card>
         ))}
+        {reminders.length > 0 && <NextEventReminder event={event} isUnsaved={!storedEvent || hasChanges} />}
         {reminders.length < MAX_REMINDER_COUNT && (
           <Button
             label={t('editor.reminders.add')}

@@ -1,5 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -14,6 +15,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { useOpenSystemSettings } from '../shared/useOpenSystemSettings';
 
 const RESTRICTION_NOTICES = [
+  { restriction: 'reminderChannel', icon: BellOff },
   { restriction: 'exactAlarms', icon: AlarmClock },
   { restriction: 'battery', icon: BatteryWarning },
   { restriction: 'powerManager', icon: Smartphone },
@@ -27,11 +29,15 @@ export function DeliverySection() {
   const openSystemSettings = useOpenSystemSettings();
   const showToast = useToast();
 
-  function sendTestNotification(): void {
-    services.pushGateway.display(addChannelName(buildTestPayload(t), t)).then(
-      () => showToast('notifications.delivery.testSent'),
-      () => showToast('notifications.delivery.testFailed'),
-    );
+  /** Android accepts a notification for a blocked channel without an error, so the channel is read first. */
+  async function sendTestNotification(): Promise<void> {
+    await reminders.permissionStore.refreshRestrictions();
+    if (reminders.permissionStore.getState().restrictions.includes('reminderChannel')) {
+      showToast('notifications.delivery.testBlocked');
+      return;
+    }
+    await services.pushGateway.display(addChannelName(buildTestPayload(t), t));
+    showToast('notifications.delivery.testSent');
   }
 
   return (
@@ -53,7 +59,9 @@ export function DeliverySection() {
         variant="secondary"
         icon={BellRing}
         label={t('notifications.delivery.sendTest')}
-        onPress={sendTestNotification}
+        onPress={() =>
+          void sendTestNotification().catch(() => showToast('notifications.delivery.testFailed'))
+        }
       />
     </Section>
   );

@@ -36,6 +36,14 @@ describe('coming up', () => {
     expect(screen.getAllByText(/^Reminds/)).toHaveLength(13);
   });
 
+  test('shows a reminder that is 13 months away, with its year', async () => {
+    await openNotifications({
+      events: [buildEvent({ type: 'navjote', date: '2025-09-15', repeat: 'none', reminders: [0] })],
+    });
+
+    expect(screen.getByText('Reminds Mon, 15 Sep 2025, 8:00 am')).toBeOnTheScreen();
+  });
+
   test('says what to do when there is no reminder', async () => {
     await openNotifications({ events: [] });
 
@@ -69,7 +77,7 @@ describe('settings', () => {
     await pressButton(/^Usual reminder/);
     await pressControl('radio', 'That morning');
 
-    expect(screen.getByText('Reminds Fri, 1 Aug, 8:00 am')).toBeOnTheScreen();
+    expect(screen.getByText('Reminds Fri, 1 Aug 2025, 8:00 am')).toBeOnTheScreen();
   });
 
   test('alerts for Second Havan with the Rapithwin switch', async () => {
@@ -134,6 +142,15 @@ test('sends a test notification', async () => {
   await pressButton('Send a test');
 
   expect(pushGateway.delivered).toMatchObject([{ payload: { title: 'Test from Divo' } }]);
+});
+
+test('says that no test was sent while the channel is blocked', async () => {
+  const { pushGateway } = await openNotifications();
+  pushGateway.state.restrictions = ['reminderChannel'];
+
+  await pressButton('Send a test');
+
+  expect(screen.getByText(/^No test was sent/)).toBeOnTheScreen();
 });
 
 test('offers a retry after a reminder fails to schedule', async () => {

@@ -5,16 +5,17 @@ import { Button } from '../../components/atoms/Button';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
-import { formatClockTime } from '../../features/calendar/clockTime';
-import { formatDate } from '../../features/calendar/dateFormat';
-import { getLocalDate } from '../../features/calendar/timeZone';
 import { parseLink } from '../../features/links/appLinks';
-import { RENEWAL_NOTICE_ID } from '../../features/reminders/notificationContent';
+import { listDistantReminders } from '../../features/reminders/nextReminder';
+import { buildOccurrenceNotification } from '../../features/reminders/notificationContent';
+import { isRenewalNotice } from '../../features/reminders/reminder';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeviceTimeZone, useHourFormat, useNowMs } from '../../hooks/useClock';
+import { useEvents } from '../../hooks/useEvents';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { ScheduledNotification } from '../../types/notification';
+import { useFireTimeFormatter } from '../shared/useFireTimeFormatter';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 10;
@@ -22,9 +23,7 @@ const PAGE_ROW_COUNT = 10;
 function NotificationRow({ notification: { fireAtMs, payload } }: { notification: ScheduledNotification }) {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
-  const timeZone = useDeviceTimeZone();
-  const hourFormat = useHourFormat();
-  const dateText = formatDate(getLocalDate(fireAtMs, timeZone), 'short', t);
+  const formatFireTime = useFireTimeFormatter();
   const target = parseLink(payload.url);
 
   function openSource(id: string): void {
@@ -40,26 +39,34 @@ function NotificationRow({ notification: { fireAtMs, payload } }: { notification
       onPress={'id' in target ? () => openSource(target.id) : undefined}
     >
       <AppText variant="secondaryStrong" color="accent">
-        {t('notifications.upcoming.fireTime', {
-          date: dateText,
-          time: formatClockTime(fireAtMs, timeZone, hourFormat, t),
-        })}
+        {t('notifications.upcoming.fireTime', formatFireTime(fireAtMs))}
       </AppText>
     </ListRow>
   );
 }
 
-/** Omits Gah alerts, which at five a day would fill the list. */
+/** Lists the plan and the events beyond it. It omits Gah alerts, which at five a day would fill the list. */
+function useUpcomingReminders(): ScheduledNotification[] {
+  const { reminders, settingsStore } = useRuntime();
+  const plan = useStore(reminders.logStore, log => log.notifications);
+  const nowMs = useNowMs();
+  const textContext = { settings: useStore(settingsStore), hourFormat: useHourFormat(), t: useTranslator() };
+  const distantNotifications = listDistantReminders(useEvents(), { nowMs, timeZone: useDeviceTimeZone() })
+    .filter(reminder => !plan.some(({ id }) => id === reminder.id))
+    .map(reminder => buildOccurrenceNotification(reminder, textContext));
+  return [...plan, ...distantNotifications].filter(
+    notification =>
+      notification.fireAtMs > nowMs &&
+      notification.payload.channel === 'reminders' &&
+      !isRenewalNotice(notification),
+  );
+}
+
 export function UpcomingSection() {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
-  const notifications = useStore(useRuntime().reminders.logStore, log => log.notifications);
-  const nowMs = useNowMs();
+  const upcomingReminders = useUpcomingReminders();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const upcomingReminders = notifications.filter(
-    ({ id, fireAtMs, payload }) =>
-      fireAtMs > nowMs && payload.channel === 'reminders' && id !== RENEWAL_NOTICE_ID,
-  );
   return (
     <Section title={t('notifications.upcoming.title')}>
       {upcomingReminders.slice(0, rowCount).map(notification => (

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressButton, pressControl } from '../../../tests/support/launchApp';
+import { launchApp, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
 
 const ROJ_ADAR_DATE = '2024-08-23';
 const ROJ_SAROSH_DATE = '2024-08-31';
@@ -58,6 +58,7 @@ test('shows the Parab as the Salgreh', async () => {
 
 test.each([
   [ROJ_ADAR_DATE, 'Remind me of the Salgreh', 'parab-adar'],
+  [ROJ_ADAR_DATE, 'Remind me every Mah', 'adar-roj'],
   [ROJ_SAROSH_DATE, 'Remind me every Mah', 'sarosh-roj'],
 ])('on %s, "%s" turns on the reminder for %s', async (date, switchName, festivalId) => {
   const { runtime } = await openDetailFromToday(date);
@@ -65,6 +66,14 @@ test.each([
   await pressControl('switch', switchName);
 
   expect(runtime.settingsStore.getState().festivalReminders).toMatchObject([{ festivalId, enabled: true }]);
+});
+
+test('is also the page of the Roj’s monthly celebration', async () => {
+  const { services } = await launchApp();
+
+  await runAndSettle(() => services.links.emit('divo://festival/adar-roj'));
+
+  expect(screen.getByRole('switch', { name: 'Remind me of the Salgreh' })).toBeVisible();
 });
 
 test('shows a Gatha day with its hymn', async () => {

@@ -1,6 +1,6 @@
 import { AppText } from '../../components/atoms/AppText';
 import { Section } from '../../components/molecules/Section';
-import { getSalgrehRule } from '../../features/festivals/festivalRules';
+import { getRojCelebration, getSalgrehRule } from '../../features/festivals/festivalRules';
 import { useTranslator } from '../../i18n/useTranslator';
 import { FestivalRow } from '../shared/FestivalRow';
 import { FestivalReminderToggle } from '../shared/FestivalReminderToggle';
@@ -13,9 +13,10 @@ export function SalgrehSection({ rojIndex }: { rojIndex: number }) {
     <Section title={t('roj.salgreh.title')}>
       <AppText color="textSecondary">{isParab ? t('roj.salgreh.yearly') : t('roj.salgreh.monthly')}</AppText>
       {isParab && <FestivalRow rule={rule} />}
+      {isParab && <FestivalReminderToggle festivalId={rule.id} title={t('roj.salgreh.remindYearly')} />}
       <FestivalReminderToggle
-        festivalId={rule.id}
-        title={isParab ? t('roj.salgreh.remindYearly') : t('roj.salgreh.remindMonthly')}
+        festivalId={getRojCelebration(rojIndex).id}
+        title={t('roj.salgreh.remindMonthly')}
       />
     </Section>
   );

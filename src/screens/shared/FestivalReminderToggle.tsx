@@ -7,7 +7,8 @@ import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { FestivalReminder } from '../../types/settings';
-import { formatFireTime, listLeadTimeOptions } from './leadTimeOptions';
+import { listLeadTimeOptions } from './leadTimeOptions';
+import { NextFestivalReminder } from './NextReminder';
 import { PermissionNotice } from './PermissionNotice';
 
 /** `title` is the label of the switch. */
@@ -42,11 +43,11 @@ export function FestivalReminderToggle({ festivalId, title }: { festivalId: stri
           <PermissionNotice />
           <SelectField
             label={t('festivals.reminder.leadTime')}
-            hint={formatFireTime(reminder.minutesBefore, hourFormat, t)}
             options={listLeadTimeOptions(hourFormat, t)}
             value={reminder.minutesBefore}
             onChange={minutesBefore => updateReminder({ minutesBefore })}
           />
+          <NextFestivalReminder festivalId={festivalId} />
         </>
       )}
     </View>

@@ -130,6 +130,22 @@ test('each alarm sets the next, through midnight and sunrise', async () => {
   ]);
 });
 
+test('sets no alarm while no widget is placed', async () => {
+  await openApp('2024-08-15T10:00:00+05:30');
+
+  expect(nativeState.alarmsByTaskId.size).toBe(0);
+});
+
+test('sets no further alarm after the last widget is removed', async () => {
+  await openApp('2024-08-15T10:00:00+05:30');
+  await addWidget('TodayWidget');
+  nativeState.widgets = [];
+
+  await fireAlarmInNewProcess();
+
+  expect(nativeState.alarmsByTaskId.size).toBe(0);
+});
+
 describe('an update request', () => {
   test('draws from a week-old snapshot without reading the events', async () => {
     await openApp('2024-08-08T10:00:00+05:30');
@@ -139,7 +155,7 @@ describe('an update request', () => {
     const widget = await addWidget('TodayWidget');
 
     expect(listTexts(widget)).toEqual(expect.arrayContaining(['Hormazd', 'Mah Farvardin', 'Havan']));
-    expect(getMany).not.toHaveBeenCalled();
+    expect(getMany.mock.calls).toEqual([[['notificationLog']]]);
   });
 
   test('restores a lost alarm', async () => {
@@ -150,6 +166,17 @@ describe('an update request', () => {
     await fireAlarmInNewProcess();
 
     expect(listTexts(widget)).toContain('Rapithwin');
+  });
+
+  test('sets the backup alarm of the next reminder in its own process', async () => {
+    const events = [buildEvent({ date: '2024-08-16', repeat: 'none', reminders: [0] })];
+    await openApp('2024-08-15T10:00:00+05:30', { events });
+    nativeState.alarmsByTaskId.clear();
+    startProcess('2024-08-15T11:00:00+05:30');
+
+    await addWidget('TodayWidget');
+
+    expect([...nativeState.alarmsByTaskId.keys()]).toContain(`alarm-${Date.parse('2024-08-16T08:01+05:30')}`);
   });
 
   test('extends a snapshot that has under 30 days left', async () => {

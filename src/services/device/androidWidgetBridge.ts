@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
+import { getWidgetInfo, registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 import { renderAndroidMessage, renderAndroidWidget } from '../../widgets/renderAndroidWidget';
 import { WIDGET_NAMES } from '../../widgets/widgetNames';
 import type { WidgetBridge } from '../widgetBridge';
@@ -11,6 +11,10 @@ export function createAndroidWidgetBridge(): WidgetBridge {
   const storage = createAsyncStorage('widgets');
   return {
     writeSnapshot: snapshotText => storage.setItem(SNAPSHOT_KEY, snapshotText),
+    async hasWidgetsToDraw() {
+      const widgetLists = await Promise.all(Object.values(WIDGET_NAMES).map(getWidgetInfo));
+      return widgetLists.flat().length > 0;
+    },
     async drawWidgets(content) {
       await Promise.all(
         Object.values(WIDGET_NAMES).map(widgetName =>

@@ -5,6 +5,7 @@ import { createAndroidWidgetBridge } from './androidWidgetBridge';
 const iosWidgetBridge: WidgetBridge = {
   // Implemented in ios/Divo/WidgetSnapshotModule.swift.
   writeSnapshot: snapshotText => NativeModules.WidgetSnapshotModule.writeSnapshot(snapshotText),
+  hasWidgetsToDraw: async () => false,
   async drawWidgets() {},
   registerUpdateHandler() {},
 };

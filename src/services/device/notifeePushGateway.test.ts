@@ -123,6 +123,24 @@ test.each([
   expect(native.displayNotification.mock.lastCall).toMatchObject([expectedText]);
 });
 
+test('alerts once when a trigger and its backup are both displayed', async () => {
+  const { gateway, native } = createGateway('android');
+
+  await gateway.schedule('id', FIRE_AT_MS, PAYLOAD);
+  await gateway.display(PAYLOAD, 'id');
+
+  const expectedNotification = { id: 'id', android: { onlyAlertOnce: true } };
+  expect(native.createTriggerNotification.mock.lastCall[0]).toMatchObject(expectedNotification);
+  expect(native.displayNotification.mock.lastCall[0]).toMatchObject(expectedNotification);
+});
+
+test.each([
+  ['android', true],
+  ['ios', false],
+])('on %s, needsBackupAlarm is %s', (platform, expectedValue) => {
+  expect(createGateway(platform).gateway.needsBackupAlarm).toBe(expectedValue);
+});
+
 test('cancels the trigger and not a displayed notification', async () => {
   const { gateway, native } = createGateway('ios');
 

@@ -41,6 +41,8 @@ function buildNotification({ channel, title, body, url }: PushPayload): Notifica
       smallIcon: 'ic_notification',
       color: COLORS_BY_SCHEME.light.brandFill,
       showTimestamp: true,
+      // A delayed trigger and its backup have the same id, and either can be displayed first.
+      onlyAlertOnce: true,
       style: { type: AndroidStyle.BIGTEXT, text: encodeText(body) },
       // Without `pressAction`, a tap does not open the app.
       pressAction: { id: 'default' },
@@ -121,14 +123,15 @@ function openSettings(page: SystemSettingsPage): Promise<void> {
 /** Call it from the entry point, where notifee requires its background handler to be registered. */
 export function createNotifeePushGateway(): PushGateway {
   return {
+    needsBackupAlarm: Platform.OS === 'android',
     async register() {
       await notifee.requestPermission();
     },
     schedule,
     cancel: id => notifee.cancelTriggerNotification(id),
-    async display(payload) {
+    async display(payload, id) {
       await notifee.createChannel(buildChannel(payload));
-      await notifee.displayNotification(buildNotification(payload));
+      await notifee.displayNotification({ ...buildNotification(payload), ...(id && { id }) });
     },
     listPendingIds: () => notifee.getTriggerNotificationIds(),
     getPermission,
