@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { buildEvent } from '../dev/sampleEvents';
 import { getButton, getVisibleText, openApp, pressButton } from './support/app';
-import { openFestival, openNotifications } from './support/notifications';
+import { followLowerTemple, openFestival, openNotifications, setSystemState } from './support/notifications';
 
 // The preview shows its control panel only in a wide window.
 test.use({ viewport: { width: 1100, height: 900 } });
@@ -51,4 +51,13 @@ test('lists the reminders once permission is given', async ({ page }) => {
   await pressButton(page, 'Allow notifications');
 
   await expect(getVisibleText(page, 'Reminds Mon, 19 Aug, 7:00 pm')).toBeVisible();
+});
+
+test('shows the permission notice beside a temple that is far down the list', async ({ page }) => {
+  await openApp(page);
+  await setSystemState(page, { permission: 'denied' });
+
+  await followLowerTemple(page);
+
+  await expect(getVisibleText(page, /^Divo cannot remind you/)).toBeInViewport();
 });

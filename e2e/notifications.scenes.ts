@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildEvent } from '../dev/sampleEvents';
 import { getButton, pressButton, type AppOptions } from './support/app';
-import { openFestival, openNotifications, setSystemState } from './support/notifications';
+import { followLowerTemple, openFestival, openNotifications, setSystemState } from './support/notifications';
 import { defineScene } from './support/scenes';
 
 const LONG_TITLE = 'Dinshawji and Shirinbai Sodabottleopenerwala’s wedding at Colaba Agiary, Mumbai.';
@@ -48,6 +48,16 @@ defineScene('notifications-festival-toggle', options, async page => {
   await setSystemState(page, { permission: 'undetermined' });
   await openFestival(page, /Khordad Sal/);
   await getButton(page, /^When to remind/).scrollIntoViewIfNeeded();
+});
+
+defineScene('notifications-next-reminder', options, async page => {
+  await openFestival(page, /Khordad Sal/);
+  await page.getByText(/^Next reminder/).scrollIntoViewIfNeeded();
+});
+
+defineScene('notifications-temple-denied', {}, async page => {
+  await setSystemState(page, { permission: 'denied' });
+  await followLowerTemple(page);
 });
 
 defineScene('notifications-lead-time', {}, async page => {

@@ -11,6 +11,13 @@ export async function openFestival(page: Page, name: RegExp) {
   await getButton(page, name).first().click();
 }
 
+export async function followLowerTemple(page: Page) {
+  await openFromMore(page, /^Fire temples/);
+  const templeSwitch = page.getByRole('switch').nth(8);
+  await templeSwitch.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await templeSwitch.click();
+}
+
 /** Changes the phone's notification settings, and returns to the app. */
 export async function setSystemState(page: Page, state: Partial<FakeServices['pushGateway']['state']>) {
   await page.evaluate(change => {

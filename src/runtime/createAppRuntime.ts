@@ -42,6 +42,7 @@ export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader
     await Promise.all([settingsStore, sunTimesStore, eventStore, reminders].map(store => store.loadState()));
     isLoaded = true;
     account.watchEdits();
+    reminders.watchEdits();
     settingsStore.subscribe(() => void runTasks('dataChange'));
     eventStore.subscribe((state, previousState) => {
       if (state.events !== previousState.events) {

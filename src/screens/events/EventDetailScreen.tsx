@@ -14,6 +14,7 @@ import { formatLeadTime, getTiming } from '../../features/reminders/leadTimes';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
+import { NextEventReminder } from '../shared/NextReminder';
 import { PermissionNotice } from '../shared/PermissionNotice';
 import { StackScreen } from '../shared/StackScreen';
 import { EventSummary } from './EventSummary';
@@ -30,7 +31,9 @@ function DetailsSection({ event }: { event: EventContent }) {
     <Section title={t('events.detail.details')}>
       <ListRow icon={Repeat} title={repeatText.label} subtitle={repeatText.description} />
       {reminderLabels.length > 0 ? (
-        <ListRow icon={Bell} title={t('events.fields.reminders')} subtitle={reminderLabels.join('\n')} />
+        <ListRow icon={Bell} title={t('events.fields.reminders')} subtitle={reminderLabels.join('\n')}>
+          <NextEventReminder event={event} />
+        </ListRow>
       ) : (
         <ListRow icon={BellOff} title={t('events.detail.noReminders')} />
       )}

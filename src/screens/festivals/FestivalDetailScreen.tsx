@@ -3,6 +3,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { FESTIVALS } from '../../data/festivals';
 import { getItemAt } from '../../features/collections';
 import { listNextFestivalRanges } from '../../features/festivals/festivalOccurrences';
 import {
@@ -12,11 +13,11 @@ import {
 } from '../../features/festivals/festivalRules';
 import { describeFestival, formatDateRule } from '../../features/festivals/festivalText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useFestivalSettings, useSetting } from '../../hooks/useSettings';
+import { useFestivalSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { FestivalRule } from '../../types/festival';
 import { FestivalReminderToggle } from '../shared/FestivalReminderToggle';
-import { PermissionNotice } from '../shared/PermissionNotice';
+import { NamedDayDetail } from '../shared/NamedDayDetail';
 import { NamedDayRow } from '../shared/NamedDayRow';
 import { StackScreen } from '../shared/StackScreen';
 import { FollowTempleSwitch } from '../shared/FollowTempleSwitch';
@@ -26,19 +27,15 @@ import { useUpcomingOptions } from '../shared/useUpcomingOptions';
 
 function ReminderControl({ rule }: { rule: FestivalRule }) {
   const t = useTranslator();
-  const isFollowed = useSetting('followedTempleIds').includes(rule.id);
   if (!isTempleSalgreh(rule)) {
     return <FestivalReminderToggle festivalId={rule.id} title={t('festivals.reminder.title')} />;
   }
   return (
-    <>
-      <FollowTempleSwitch
-        templeId={rule.id}
-        title={t('temples.follow.title')}
-        subtitle={t('temples.follow.subtitle')}
-      />
-      {isFollowed && <PermissionNotice />}
-    </>
+    <FollowTempleSwitch
+      templeId={rule.id}
+      title={t('temples.follow.title')}
+      subtitle={t('temples.follow.subtitle')}
+    />
   );
 }
 
@@ -48,6 +45,10 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
   const { name, summary, description } = describeFestival(rule, t);
   const nextRanges = listNextFestivalRanges(rule, NEXT_DATE_COUNT, upcomingOptions);
   const rojIndex = findCelebratedRojIndex(rule);
+  // An ordinary Roj celebration has no text of its own, and its reminder belongs beside that of the Salgreh.
+  if (rojIndex !== undefined && !FESTIVALS.some(({ id }) => id === rule.id)) {
+    return <NamedDayDetail key={rule.id} day={{ kind: 'roj', rojIndex }} />;
+  }
   return (
     <StackScreen
       title={isTempleSalgreh(rule) ? t('temples.detailTitle') : t(`festivals.categories.${rule.category}`)}

@@ -10,7 +10,7 @@ import {
 import type { Translator } from '../../i18n/translator';
 
 /** Returns "At 7:00 pm": the time of day at which the reminder of an all-day occurrence fires. */
-export function formatFireTime(minutesBefore: number, hourFormat: HourFormat, t: Translator): string {
+function formatFireTime(minutesBefore: number, hourFormat: HourFormat, t: Translator): string {
   const minuteOfDay = computeModulo(ALL_DAY_START_MINUTE - minutesBefore, DAY_MINUTES);
   return t('notifications.fireTime', { time: formatMinuteOfDay(minuteOfDay, hourFormat, t) });
 }

@@ -35,7 +35,12 @@ const TempleRow = memo(function TempleRow({ temple }: { temple: FireTemple }) {
   const ruleText = formatDateRule(rule, upcomingOptions.reckoning, t);
   const dateText = formatFestivalDates(getNextFestivalRange(rule, upcomingOptions), t);
   return (
-    <FollowTempleSwitch templeId={temple.id} title={temple.name} subtitle={`${ruleText}\n${dateText}`} />
+    <FollowTempleSwitch
+      isInList
+      templeId={temple.id}
+      title={temple.name}
+      subtitle={`${ruleText}\n${dateText}`}
+    />
   );
 });
 
@@ -51,7 +56,8 @@ export function FireTemplesScreen() {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   const city = useSetting('city');
-  const isAnyFollowed = useSetting('followedTempleIds').length > 0;
+  // A switch that is turned on later shows the permission notice itself.
+  const [wasAnyFollowed] = useState(useSetting('followedTempleIds').length > 0);
   const [query, setQuery] = useState('');
   const temples = query === '' ? sortTemples(FIRE_TEMPLES, city.name) : searchTemples(query, t);
   return (
@@ -75,7 +81,7 @@ export function FireTemplesScreen() {
         ListHeaderComponent={
           <View style={styles.header}>
             {query === '' && <AppText color="textSecondary">{t('temples.introduction')}</AppText>}
-            {isAnyFollowed && <PermissionNotice />}
+            {wasAnyFollowed && <PermissionNotice />}
           </View>
         }
         ListEmptyComponent={<NoResults message={t('temples.noResults')} />}

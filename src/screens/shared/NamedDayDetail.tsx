@@ -1,0 +1,82 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Card } from '../../components/atoms/Card';
+import { Section } from '../../components/molecules/Section';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { buildDateRange } from '../../features/calendar/isoDate';
+import { ROJ_COUNT } from '../../features/calendar/parsiDate';
+import { formatNamedDay } from '../../features/calendar/parsiNames';
+import { getItemAt } from '../../features/collections';
+import { getDayMeaning } from '../../features/festivals/dayMeaning';
+import { listNextNamedDayDates } from '../../features/festivals/festivalOccurrences';
+import { listDayPrayers, listKhordehAvestaTitles } from '../../features/prayers/prayerGroups';
+import { useTranslator } from '../../i18n/useTranslator';
+import type { NamedDay } from '../../types/calendar';
+import { DetailHero } from './DetailHero';
+import { NEXT_DATE_COUNT, NextDatesSection } from './NextDatesSection';
+import { useUpcomingOptions } from './useUpcomingOptions';
+import { KhordehAvestaCard } from './KhordehAvestaCard';
+import { PrayerRow } from './PrayerRow';
+import { StackScreen } from './StackScreen';
+import { SalgrehSection } from './SalgrehSection';
+
+function LabelledValue({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible>
+      <AppText variant="secondary" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong">{value}</AppText>
+    </View>
+  );
+}
+
+function PrayersSection({ day }: { day: NamedDay }) {
+  const t = useTranslator();
+  const prayers = listDayPrayers(day);
+  const khordehAvestaTitles = listKhordehAvestaTitles(day, t);
+  if (prayers.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('prayers.title')}>
+      {prayers.map(prayer => (
+        <PrayerRow key={prayer.id} prayer={prayer} icon={BookOpen} />
+      ))}
+      {khordehAvestaTitles.length > 0 && <KhordehAvestaCard titles={khordehAvestaTitles} />}
+    </Section>
+  );
+}
+
+/** The screen of a Roj or Gatha day. */
+export function NamedDayDetail({ day }: { day: NamedDay }) {
+  const t = useTranslator();
+  const nextRanges = listNextNamedDayDates(day, NEXT_DATE_COUNT, useUpcomingOptions()).map(date =>
+    buildDateRange(date, 1),
+  );
+  const { yazad, avestanName, meaning, significance } = getDayMeaning(day, t);
+  return (
+    <StackScreen
+      title={
+        day.kind === 'roj'
+          ? t('roj.title', { number: day.rojIndex, rojCount: ROJ_COUNT })
+          : t('dates.parsi.gathaDay', { number: day.gathaIndex })
+      }
+    >
+      <ScrollContent>
+        <DetailHero name={formatNamedDay(day, t)} summary={meaning} nextRange={getItemAt(nextRanges, 0)} />
+        <AppText>{significance}</AppText>
+        {avestanName !== null && (
+          <Card>
+            {yazad !== null && <LabelledValue label={t('roj.yazad')} value={yazad} />}
+            <LabelledValue label={t('roj.avestanName')} value={avestanName} />
+          </Card>
+        )}
+        <PrayersSection day={day} />
+        {day.kind === 'roj' && <SalgrehSection rojIndex={day.rojIndex} />}
+        <NextDatesSection ranges={nextRanges} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
