@@ -28,6 +28,8 @@ export function createReminderRuntime(dependencies: TaskDependencies) {
       lastRunStore.setState({ hasFailed: false });
     } catch (error) {
       lastRunStore.setState({ hasFailed: true });
+      // Only a run sets the next alarm, and this one may have failed before that step.
+      restoreBackupAlarm().catch(console.error);
       throw error;
     }
   }

@@ -89,6 +89,15 @@ test('retries a failed display on the next run', async () => {
   expect(phone.pushGateway.delivered).toHaveLength(1);
 });
 
+test('sets the next alarm although the run fails', async () => {
+  const phone = await launchOnAndroid({ events: [EVENT, buildOneOffEvent('2024-08-21')] });
+  jest.spyOn(phone.pushGateway, 'listPendingIds').mockRejectedValueOnce(new Error('Simulated failure'));
+
+  await fireAlarmInNewProcess(phone).catch(() => new Promise(resolve => setImmediate(resolve)));
+
+  expect(phone.backgroundScheduler.state.runAtMs).toBe(Date.parse('2024-08-21T08:01+05:30'));
+});
+
 test('displays only the alert of the current Gah when the alarm is hours late', async () => {
   const phone = await launchOnAndroid({ settings: { gahAlertIds: GAH_IDS } });
   phone.clock.advanceBy(8 * HOUR_MS);

@@ -257,6 +257,8 @@ describe('failures', () => {
   });
 
   test('does not repeat a delivery after a kill that followed scheduling', async () => {
+    // The timers of a killed process never fire.
+    jest.useFakeTimers();
     const phone = await launchReminders();
     const { schedule } = phone.pushGateway;
     await phone.eventStore.saveEvents([event]);

@@ -2,7 +2,7 @@ import type { IsoDate, ParsiDay } from '../../types/calendar';
 import { EVENT_REPEATS, type EventContent, type EventRepeat, type EventType } from '../../types/event';
 import type { Settings } from '../../types/settings';
 import { addDays } from '../calendar/isoDate';
-import { convertToTimedReminders, getDefaultReminders } from '../reminders/leadTimes';
+import { convertEditedReminders, getDefaultReminders } from '../reminders/leadTimes';
 import {
   buildYearlessStart,
   computeParsiIndexes,
@@ -115,11 +115,10 @@ export function applyEdits(base: EventContent, edits: EventEdits, today: IsoDate
     ...deriveTimeFields(base, edits),
   };
   const repeat = listRepeatChoices(event, base).includes(event.repeat) ? event.repeat : 'yearlyParsi';
-  const isTimeAdded = base.time === null && event.time !== null;
   return {
     ...event,
     repeat,
-    reminders: isTimeAdded ? convertToTimedReminders(event.reminders) : event.reminders,
+    reminders: convertEditedReminders(event, base),
     ...(isParsiRepeat(repeat) ? convertToParsiIndexes(getEventParsiDay(event)) : {}),
   };
 }

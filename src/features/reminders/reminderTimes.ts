@@ -4,6 +4,7 @@ import { getOccurrenceKey } from '../agenda/occurrenceText';
 import { parseMinuteOfDay } from '../calendar/clockTime';
 import { MINUTE_MS } from '../calendar/durations';
 import { convertToInstantMs, selectKnownTimeZone } from '../calendar/timeZone';
+import { isBirthOrDeath } from '../events/eventDay';
 import { isDawnObservance } from '../events/observanceTiming';
 import { ALL_DAY_START_MINUTE, EVENING_BEFORE_MINUTES } from './leadTimes';
 import type { OccurrenceReminder } from './reminder';
@@ -15,7 +16,7 @@ function hasTimeOfBirthOrDeath(occurrence: Occurrence): boolean {
     return false;
   }
   const { time, repeat, type } = occurrence.event;
-  return time !== null && repeat !== 'none' && (type === 'birthday' || type === 'remembrance');
+  return time !== null && repeat !== 'none' && isBirthOrDeath(type);
 }
 
 /** The lead time is wall-clock time, so "the evening before" is 19:00 across DST. */

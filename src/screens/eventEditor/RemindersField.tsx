@@ -17,7 +17,7 @@ import { PermissionNotice } from '../shared/PermissionNotice';
 import type { EventForm } from './useEventForm';
 
 export function RemindersField({ form }: { form: EventForm }) {
-  const { event, storedEvent, hasChanges, errors, editFields } = form;
+  const { event, storedEvent, enteredDate, hasChanges, errors, editFields } = form;
   const t = useTranslator();
   const [isAdding, setIsAdding] = useState(false);
   const { reminders } = event;
@@ -46,7 +46,9 @@ export function RemindersField({ form }: { form: EventForm }) {
             />
           </Card>
         ))}
-        {reminders.length > 0 && <NextEventReminder event={event} isUnsaved={!storedEvent || hasChanges} />}
+        {reminders.length > 0 && enteredDate !== null && (
+          <NextEventReminder event={event} isUnsaved={!storedEvent || hasChanges} />
+        )}
         {reminders.length < MAX_REMINDER_COUNT && (
           <Button
             label={t('editor.reminders.add')}
