@@ -1,3 +1,9 @@
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { Agent } from 'node:https';
+import { connect } from 'node:net';
 import { createRequestHandler } from './requestHandler';
 
 async function sendRequest({ verifyIdToken = async () => ({ uid: 'owner' }), operation = async () => ({}) }) {
@@ -23,6 +29,58 @@ test('answers 500, not 401, when Auth is unavailable', async () => {
   });
 
   expect(response.status).toHaveBeenCalledWith(500);
+});
+
+describe('with the verifier of firebase-admin', () => {
+  const projectId = 'demo-divo';
+
+  function buildIdToken(claims) {
+    const payload = {
+      aud: projectId,
+      iss: `https://securetoken.google.com/${projectId}`,
+      sub: 'owner',
+      ...claims,
+    };
+    return [{ alg: 'RS256', kid: 'key-id' }, payload, 'signature']
+      .map(part => Buffer.from(JSON.stringify(part)).toString('base64url'))
+      .join('.');
+  }
+
+  /** The agent connects every request of the SDK to a local server, which answers with `sendKeys`. */
+  async function verifyWithKeyServer(idToken, sendKeys) {
+    const server = createServer((_, response) => sendKeys(response)).listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    const httpAgent = Object.assign(new Agent(), {
+      createConnection: () => connect(server.address().port, '127.0.0.1'),
+    });
+    const app = initializeApp({ projectId, httpAgent, credential: { getAccessToken: jest.fn() } });
+    const { response } = await sendRequest({
+      verifyIdToken: () => getAuth(app).verifyIdToken(idToken, true),
+    });
+    server.close();
+    await deleteApp(app);
+    return response;
+  }
+
+  test.each([
+    ['an error status', response => response.writeHead(500).end()],
+    ['a reply that is not HTTP', response => response.socket.end('text')],
+  ])('answers 500 when the fetch of the keys gets %s', async (_, sendKeys) => {
+    const response = await verifyWithKeyServer(buildIdToken(), sendKeys);
+
+    expect(response.status).toHaveBeenCalledWith(500);
+  });
+
+  test.each([
+    ['is not a JWT', 'text', {}],
+    ['is for another project', buildIdToken({ aud: 'other' }), {}],
+    ['names an unknown key', buildIdToken(), {}],
+    ['has an invalid signature', buildIdToken(), { 'key-id': 'public key' }],
+  ])('answers 401 when the ID token %s', async (_, idToken, keys) => {
+    const response = await verifyWithKeyServer(idToken, keyResponse => keyResponse.end(JSON.stringify(keys)));
+
+    expect(response.status).toHaveBeenCalledWith(401);
+  });
 });
 
 test('neither logs nor returns the message of an unexpected error', async () => {

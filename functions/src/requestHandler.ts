@@ -6,9 +6,7 @@ import { RequestError } from './requestError';
 /** About twice the size of a full batch of the largest valid events. */
 const MAX_BODY_BYTES = 5_000_000;
 
-/** Any other failure of the verification is an outage, which must not look like a revoked sign-in. */
 const INVALID_TOKEN_CODES: unknown[] = [
-  'auth/argument-error',
   'auth/id-token-expired',
   'auth/id-token-revoked',
   'auth/invalid-id-token',
@@ -27,6 +25,18 @@ export function getErrorCode(error: unknown): unknown {
   return isPlainObject(error) ? error.code : undefined;
 }
 
+/**
+ * Any other failure of the verification is an outage, which must not look like a revoked sign-in.
+ * firebase-admin also reports a failed fetch of Google's public keys as `auth/argument-error`, and only
+ * the message differs: each one about the token names it.
+ */
+function isInvalidTokenError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'auth/argument-error'
+    ? String(error).includes('ID token')
+    : INVALID_TOKEN_CODES.includes(code);
+}
+
 async function authenticateUser(request: Request, auth: Dependencies['auth']): Promise<string> {
   const idToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   if (idToken === undefined) {
@@ -36,7 +46,7 @@ async function authenticateUser(request: Request, auth: Dependencies['auth']): P
     const checkRevoked = true;
     return (await auth.verifyIdToken(idToken, checkRevoked)).uid;
   } catch (error) {
-    throw INVALID_TOKEN_CODES.includes(getErrorCode(error))
+    throw isInvalidTokenError(error)
       ? new RequestError(401, 'unauthenticated', 'the ID token is invalid, expired or revoked')
       : error;
   }
