@@ -4,6 +4,7 @@ import { formatDate } from '../../features/calendar/dateFormat';
 import { useToday } from '../../hooks/useClock';
 import { useCurrentSchedule } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
+import { SyncNotices } from '../shared/SyncNotices';
 import { TabScreen } from '../shared/TabScreen';
 import { RojMeaning } from './RojMeaning';
 import { SkyCards } from './SkyCards';
@@ -21,6 +22,7 @@ export function TodayScreen() {
     <TabScreen>
       <ScrollContent>
         <QuarantineNotice />
+        <SyncNotices />
         <CityNotice />
         <AppText role="heading" variant="heading">
           {formatDate(today, 'full', t)}
