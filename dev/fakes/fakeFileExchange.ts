@@ -25,5 +25,6 @@ export function createFakeFileExchange() {
       return state.saveOutcome === 'saved';
     },
     shareFile: async (file: TextFile) => void sharedFiles.push(file),
+    async eraseCachedFiles() {},
   };
 }

@@ -19,5 +19,10 @@ async function downloadFile({ name, mimeType, text }: TextFile): Promise<void> {
 
 /** Picks through a file input. Saving and sharing both download the file. */
 export function createBrowserFileExchange(): FileExchange {
-  return { pickFile, saveFile: file => downloadFile(file).then(() => true), shareFile: downloadFile };
+  return {
+    pickFile,
+    saveFile: file => downloadFile(file).then(() => true),
+    shareFile: downloadFile,
+    async eraseCachedFiles() {},
+  };
 }

@@ -15,4 +15,6 @@ export type FileExchange = {
   saveFile(file: TextFile): Promise<boolean>;
   /** Has no result, because Android reports many completed shares as cancelled. */
   shareFile(file: TextFile): Promise<void>;
+  /** Erases the app's own copies of the files that were saved or shared. */
+  eraseCachedFiles(): Promise<void>;
 };

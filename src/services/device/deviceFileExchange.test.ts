@@ -11,7 +11,7 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('react-native-file-access', () => ({
   Dirs: { CacheDir: '/App Data/Caches' },
-  FileSystem: { readFile: jest.fn(), writeFile: jest.fn() },
+  FileSystem: { readFile: jest.fn(), writeFile: jest.fn(), ls: jest.fn(), unlink: jest.fn() },
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
@@ -79,4 +79,12 @@ test('shares a cache file, and asks that cancelling be no error', async () => {
   await fileExchange.shareFile(FILE);
 
   expect(Share.open).toHaveBeenCalledWith({ url: FILE_URI, type: FILE.mimeType, failOnCancel: false });
+});
+
+test('erases only the exported files from the cache directory', async () => {
+  FileSystem.ls.mockResolvedValue(['installation-id', 'divo-backup-2024-08-15.json', 'http-cache']);
+
+  await fileExchange.eraseCachedFiles();
+
+  expect(FileSystem.unlink.mock.calls).toEqual([['/App Data/Caches/divo-backup-2024-08-15.json']]);
 });

@@ -3,6 +3,8 @@ import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 import type { FileExchange, TextFile } from '../fileExchange';
 
+const EXPORT_NAME_PATTERN = /^divo-.+\.\w+$/;
+
 function ignoreCancellation(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
     return null;
@@ -45,6 +47,11 @@ export function createDeviceFileExchange(): FileExchange {
 
     async shareFile(file) {
       await Share.open({ url: await writeCacheFile(file), type: file.mimeType, failOnCancel: false });
+    },
+
+    async eraseCachedFiles() {
+      const names = (await FileSystem.ls(Dirs.CacheDir)).filter(name => EXPORT_NAME_PATTERN.test(name));
+      await Promise.all(names.map(name => FileSystem.unlink(`${Dirs.CacheDir}/${name}`)));
     },
   };
 }
