@@ -6,7 +6,7 @@ const GAHAMBAR_ALIASES = ['Gambhar', 'Ghambar', 'Gahanbar'];
 export const FESTIVALS = [
   {
     id: 'navroze',
-    searchAliases: ['Navroz', 'Navruz', 'Nowroz', 'Parsi New Year', 'Nowruz', 'Pateti'],
+    searchAliases: ['Navroz', 'Navruz', 'Nowroz', 'Parsi New Year', 'Nowruz', 'Pateti', 'Saal Mubarak'],
     category: 'festival',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex: 1, mahIndex: 1 },
@@ -258,7 +258,7 @@ export const FESTIVALS = [
   },
   {
     id: 'bahman-mah',
-    searchAliases: ['Bahman Mahino', 'Boman Mahino'],
+    searchAliases: ['Bahman Mahino', 'Boman Mahino', 'No meat month', 'Vegetarian month'],
     category: 'observance',
     kind: 'parsiDate',
     day: { kind: 'roj', rojIndex: 1, mahIndex: 11 },
@@ -349,7 +349,7 @@ export const FESTIVALS = [
   },
   {
     id: 'an-roja',
-    searchAliases: ['Anroja', 'Unrojo'],
+    searchAliases: ['Anroja', 'Unrojo', 'Meat', 'Non-veg', 'Vegetarian'],
     category: 'observance',
     kind: 'everyMonthRoj',
     rojIndexes: [2, 12, 14, 21],

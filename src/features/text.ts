@@ -15,10 +15,19 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-/** Lowercases `text` and removes Latin diacritics, for matching. Gujarati vowel signs are kept. */
+/** The short form of each long Gujarati i and u, as a letter and as a vowel sign. Writers use either. */
+const SHORT_GUJARATI_VOWELS: Record<string, string> = {
+  ઈ: 'ઇ',
+  ઊ: 'ઉ',
+  '\u0ac0': '\u0abf',
+  '\u0ac2': '\u0ac1',
+};
+
+/** Lowercases `text` and removes Latin diacritics and Gujarati vowel length, for matching. */
 export function foldText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ઈ|ઊ|\u0ac0|\u0ac2/g, vowel => SHORT_GUJARATI_VOWELS[vowel] ?? vowel)
     .toLowerCase();
 }

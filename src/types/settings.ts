@@ -15,6 +15,8 @@ export type Settings = {
   city: City;
   /** False while `city` is the default that the user did not choose. */
   hasChosenCity: boolean;
+  /** The city for which the user has folded Today's time zone notice to one line. */
+  foldedNoticeCityId: string | null;
   theme: ThemePreference;
   reckoning: Reckoning;
   muktadDayCount: 10 | 18;

@@ -10,10 +10,22 @@ import { Card } from '../atoms/Card';
 import { Icon } from '../atoms/Icon';
 import { Row } from '../atoms/Row';
 
-type Props = { message: string; isError?: boolean; icon?: LucideIcon; action?: ButtonProps };
+type Props = {
+  message: string;
+  isError?: boolean;
+  icon?: LucideIcon;
+  action?: ButtonProps;
+  dismissAction?: ButtonProps;
+};
 
 /** An inline banner, with an optional next step. */
-export function Notice({ message, isError, icon = isError ? CircleAlert : Info, action }: Props) {
+export function Notice({
+  message,
+  isError,
+  icon = isError ? CircleAlert : Info,
+  action,
+  dismissAction,
+}: Props) {
   return (
     <Card fill="surfaceRaised" style={styles.card}>
       <Row style={styles.row}>
@@ -27,6 +39,7 @@ export function Notice({ message, isError, icon = isError ? CircleAlert : Info, 
         )}
       </Row>
       {action && <Button variant="secondary" {...action} />}
+      {dismissAction && <Button variant="text" {...dismissAction} />}
     </Card>
   );
 }

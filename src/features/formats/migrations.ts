@@ -10,6 +10,7 @@ type AddedFields = { settings: Partial<Settings>; event: Partial<EventContent>; 
 /** The fields that version 2 adds, with the values that version 1 data receives. */
 const VERSION_2_FIELDS: AddedFields = {
   settings: {
+    foldedNoticeCityId: null,
     language: 'en',
   },
   event: {},

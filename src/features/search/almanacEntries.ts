@@ -13,6 +13,7 @@ import { getDayMeaning, listLongPrayerTitles } from '../festivals/dayMeaning';
 import { findCelebratedRojIndex } from '../festivals/festivalRules';
 import { describeFestival } from '../festivals/festivalText';
 import { describePrayer, listPrayers, type Prayer } from '../prayers/prayerCatalog';
+import type { MoonDay } from '../times/moon';
 
 /** Something that ships with the app and that Search can open. */
 export type AlmanacResult =
@@ -21,6 +22,7 @@ export type AlmanacResult =
   | { kind: 'mah'; mahIndex: number }
   | { kind: 'gah'; gahId: GahId }
   | { kind: 'choghadiya' }
+  | { kind: 'moonDay'; moonDay: MoonDay }
   | { kind: 'prayer'; prayer: Prayer }
   | { kind: 'omittedPrayer'; prayerId: OmittedPrayer['id'] }
   | { kind: 'temple'; temple: FireTemple };
@@ -43,12 +45,26 @@ const KEYWORDS = {
   prayer: ['prayers'],
 };
 
+const MOON_DAY_ALIASES: Record<MoonDay, string[]> = {
+  amas: ['Amavas', 'Amavasya', 'No moon', 'અમાસ'],
+  poonam: ['Purnima', 'Full moon', 'પૂનમ'],
+};
+
 function buildChoghadiyaEntry(t: Translator): AlmanacEntry {
   return {
     result: { kind: 'choghadiya' },
     names: [t('times.choghadiya')],
     aliases: ['Chogadia', 'ચોઘડિયા'],
     keywords: ['auspicious times', 'sunrise', 'sunset'],
+  };
+}
+
+function buildMoonDayEntry(moonDay: MoonDay, t: Translator): AlmanacEntry {
+  return {
+    result: { kind: 'moonDay', moonDay },
+    names: [t(`times.moonDays.${moonDay}`)],
+    aliases: MOON_DAY_ALIASES[moonDay],
+    keywords: [],
   };
 }
 
@@ -95,11 +111,12 @@ function listFestivalKeywords(rule: FestivalRule): string[] {
 }
 
 function buildFestivalEntry(rule: FestivalRule, t: Translator): AlmanacEntry {
+  const { name, summary } = describeFestival(rule, t);
   return {
     result: { kind: 'festival', festivalId: rule.id },
-    names: [describeFestival(rule, t).name],
+    names: [name],
     aliases: rule.searchAliases,
-    keywords: listFestivalKeywords(rule),
+    keywords: [...listFestivalKeywords(rule), summary],
   };
 }
 
@@ -143,6 +160,8 @@ function listEntriesInLanguage(t: Translator): AlmanacEntry[] {
     // Both forms of Muktad have the same id, name and aliases.
     ...[...FESTIVALS, MUKTAD_BY_DAY_COUNT[10]].map(rule => buildFestivalEntry(rule, t)),
     buildChoghadiyaEntry(t),
+    buildMoonDayEntry('amas', t),
+    buildMoonDayEntry('poonam', t),
     ...listPrayers().map(prayer => buildPrayerEntry(prayer, t)),
     ...OMITTED_PRAYERS.map(prayer => buildOmittedPrayerEntry(prayer, t)),
     ...FIRE_TEMPLES.map(buildTempleEntry),

@@ -3,9 +3,16 @@ import type { Translator } from '../../i18n/translator';
 import { getItemAt } from '../collections';
 import { listAlmanacEntries, type AlmanacEntry, type AlmanacResult } from './almanacEntries';
 import { splitTerms } from './searchTerms';
-import { createTextIndex, searchTextIndex, type SearchDocument, type TypoTolerance } from './textIndex';
+import {
+  createTextIndex,
+  searchTextIndex,
+  searchWords,
+  type SearchDocument,
+  type TermQuery,
+  type Tolerance,
+} from './textIndex';
 
-type AlmanacIndex = { search(query: string, tolerance: TypoTolerance): AlmanacResult[] };
+type AlmanacIndex = { search(query: string, tolerance: Tolerance): AlmanacResult[] };
 
 /** A joined name has no spaces: "khordadsal" for "Khordad Sal". */
 type IndexedEntry = AlmanacEntry & { joinedNames: string[]; joinedAliases: string[]; terms: Set<string> };
@@ -33,8 +40,7 @@ function buildDocument(
 }
 
 /** Lists matches of a whole name, then of a whole alias, then of whole words. An entry can repeat. */
-function listExactMatches(entries: IndexedEntry[], query: string): IndexedEntry[] {
-  const queryTerms = splitTerms(query);
+function listExactMatches(entries: IndexedEntry[], queryTerms: string[]): IndexedEntry[] {
   if (queryTerms.length === 0) {
     return [];
   }
@@ -55,15 +61,14 @@ export function buildAlmanacIndex(t: Translator): AlmanacIndex {
   const entries = listAlmanacEntries(t).map(buildIndexedEntry);
   const textIndex = createTextIndex();
   textIndex.addAll(entries.map(buildDocument));
-  return {
-    search(query, tolerance) {
-      const scoredMatches = searchTextIndex(textIndex, query, tolerance).map(id =>
-        getItemAt(entries, Number(id)),
-      );
-      const matches = new Set([...listExactMatches(entries, query), ...scoredMatches]);
-      return Array.from(matches, ({ result }) => result);
-    },
-  };
+
+  function searchEntries(termQuery: TermQuery): AlmanacResult[] {
+    const scoredMatches = searchTextIndex(textIndex, termQuery).map(id => getItemAt(entries, Number(id)));
+    const matches = new Set([...listExactMatches(entries, termQuery.terms), ...scoredMatches]);
+    return Array.from(matches, ({ result }) => result);
+  }
+
+  return { search: (query, tolerance) => searchWords(query, tolerance, searchEntries) };
 }
 
 /** Returns the index of the bundled content, which is built on the first call for each translator. */

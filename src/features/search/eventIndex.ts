@@ -3,9 +3,15 @@ import type { MessageKey } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
 import { mapWithProgress, type Job } from '../transfer/job';
-import { createTextIndex, searchTextIndex, type SearchDocument, type TypoTolerance } from './textIndex';
+import {
+  createTextIndex,
+  searchTextIndex,
+  searchWords,
+  type SearchDocument,
+  type Tolerance,
+} from './textIndex';
 
-export type EventIndexReader = { search(query: string, tolerance: TypoTolerance): EventContent[] };
+export type EventIndexReader = { search(query: string, tolerance: Tolerance): EventContent[] };
 
 export type EventIndex = EventIndexReader & {
   /**
@@ -63,6 +69,8 @@ export function createEventIndex(t: Translator): EventIndex {
       yield* mapWithProgress(listChanges(events), applyChange);
     },
     search: (query, tolerance) =>
-      searchTextIndex(textIndex, query, tolerance).flatMap(id => indexedEvents.get(id) ?? []),
+      searchWords(query, tolerance, termQuery => searchTextIndex(textIndex, termQuery)).flatMap(
+        id => indexedEvents.get(id) ?? [],
+      ),
   };
 }

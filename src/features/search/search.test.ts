@@ -54,6 +54,14 @@ describe('bundled content', () => {
     ['uziran geh', { gahId: 'uzirin' }],
     ['chogadiya', { kind: 'choghadiya' }],
     ['ashem vohu', { prayer: { id: 'ashem-vohu' } }],
+    ['Muktad dates', { festivalId: 'muktad' }],
+    ['when is muktad in 2027', { festivalId: 'muktad' }],
+    ['Muktad flowers', { festivalId: 'muktad' }],
+    ['Navroz Mubarak', { festivalId: 'navroze' }],
+    ['Nirang for protection', { prayer: { id: 'kem-na-mazda' } }],
+    ['meat', { festivalId: 'an-roja' }],
+    ['Amas', { moonDay: 'amas' }],
+    ['full moon', { moonDay: 'poonam' }],
     ['udwada', { temple: { name: 'Iranshah Atash Behram' } }],
   ])('ranks first for %s the result %j', (query, expectedResult) => {
     expect(searchWithEvents(query)[0]).toMatchObject(expectedResult);
@@ -132,6 +140,39 @@ describe('personal events', () => {
     expect(listMatchingEvents(query, [buildEvent({ title: 'Perin 🌹' }), event])).toEqual([event]);
   });
 
+  test.each([
+    ['Khurshid', 'Khorshed Mami'],
+    ['Mehr', 'Meher Aunty'],
+    ['Firoze', 'Pheroze Kaka'],
+    ['Gul', 'Gool'],
+    ['Kavasji', 'Cowasjee'],
+    ['Navroji', 'Naoroji'],
+    ['Freni', 'Frenny'],
+    ['Rustom uncle', 'Rustom'],
+    ['Rustom Poona', 'Rustom'],
+    ['Bapawaji baj', 'Bapawaji'],
+    ['Meher roj', 'Meher Aunty'],
+  ])('ranks first for %s the event %s', (query, title) => {
+    const event = buildEvent({ title });
+
+    expect(searchWithEvents(query, [buildEvent({ title: 'Jal uncle' }), event])[0]).toEqual({
+      kind: 'event',
+      event,
+    });
+  });
+
+  test('lists a distant spelling of an event after the bundled content that matches closely', () => {
+    const event = buildEvent({ title: 'Bomi' });
+
+    expect(searchWithEvents('boman', [event]).at(-1)).toEqual({ kind: 'event', event });
+  });
+
+  test('ranks the typed spelling above another', () => {
+    const events = [buildEvent({ title: 'Gul' }), buildEvent({ title: 'Gool' })];
+
+    expect(listMatchingEvents('gool', events).map(({ title }) => title)).toEqual(['Gool', 'Gul']);
+  });
+
   test('ranks a match in the title above one in the notes', () => {
     const notesMatch = buildEvent({ title: 'Perin', notes: 'Call Freny' });
     const titleMatch = buildEvent({ title: 'Freny' });
@@ -161,5 +202,5 @@ test('searchFestivals finds each of the 30 Roj celebrations once', () => {
 });
 
 test('searchTemples finds a city by its former name', () => {
-  expect(searchTemples('poona', ENGLISH)).toMatchObject([{ city: 'Pune' }]);
+  expect(searchTemples('poona', ENGLISH)).toMatchObject([{ city: 'Pune' }, { city: 'Pune' }]);
 });

@@ -6,20 +6,36 @@ import { findFestivalRule, getRojCelebration, type FestivalSettings } from '../f
 import type { AlmanacResult } from './almanacEntries';
 import { getAlmanacIndex } from './almanacIndex';
 import type { EventIndexReader } from './eventIndex';
-import { searchWithRetry } from './textIndex';
+import type { Tolerance } from './textIndex';
 
 export type SearchResult = AlmanacResult | { kind: 'event'; event: EventContent };
 
-/** Lists the matching personal events and then the matching bundled content, each best first. */
+/**
+ * Lists the matching personal events and then the matching bundled content, each best first. Events that
+ * match only with a high tolerance are never left out for bundled content, but follow its close matches.
+ */
 export function searchEverything(
   query: string,
   eventIndex: EventIndexReader | null,
   t: Translator,
 ): SearchResult[] {
-  return searchWithRetry(tolerance => [
-    ...(eventIndex?.search(query, tolerance) ?? []).map((event): SearchResult => ({ kind: 'event', event })),
-    ...getAlmanacIndex(t).search(query, tolerance),
-  ]);
+  const searchEvents = (tolerance: Tolerance) =>
+    (eventIndex?.search(query, tolerance) ?? []).map((event): SearchResult => ({ kind: 'event', event }));
+  const almanacIndex = getAlmanacIndex(t);
+  const closeEvents = searchEvents('low');
+  const closeEntries = almanacIndex.search(query, 'low');
+  if (closeEvents.length > 0) {
+    return [...closeEvents, ...closeEntries];
+  }
+  return closeEntries.length > 0
+    ? [...closeEntries, ...searchEvents('high')]
+    : [...searchEvents('high'), ...almanacIndex.search(query, 'high')];
+}
+
+/** Raises the tolerance only when nothing is found, so that a correct spelling gets no distant matches. */
+function searchWithRetry<Result>(search: (tolerance: Tolerance) => Result[]): Result[] {
+  const results = search('low');
+  return results.length > 0 ? results : search('high');
 }
 
 /** Lists the distinct items that `selectItem` returns for the matching bundled content. */

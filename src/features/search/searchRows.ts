@@ -17,6 +17,7 @@ const GROUP_IDS: Record<SearchResult['kind'], SearchGroupId> = {
   mah: 'days',
   gah: 'times',
   choghadiya: 'times',
+  moonDay: 'moon',
   prayer: 'prayers',
   omittedPrayer: 'prayers',
   temple: 'temples',

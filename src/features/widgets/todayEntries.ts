@@ -13,6 +13,7 @@ import {
   getGahName,
   getReckoningName,
 } from '../calendar/parsiNames';
+import { formatCityName } from '../cities/cityText';
 import { getItemAt } from '../collections';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { joinDetails } from '../text';
@@ -66,7 +67,7 @@ function formatParsiDayTexts(occurrences: DayOccurrences, options: TodayOptions)
       dayName: getDayName(parsiDate, t),
       mahText: formatMahOrGathaDay(parsiDate, t),
       yearText: formatYear(parsiDate.year, options),
-      cityName: city.name,
+      cityName: formatCityName(city, t),
       festivalText: formatFestivals(occurrences, t),
     },
   };

@@ -1,5 +1,6 @@
 import { AppText } from '../../components/atoms/AppText';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { formatCityName } from '../../features/cities/cityText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -23,7 +24,9 @@ export function CityPickerScreen({ navigation }: ScreenProps<'CityPicker'>) {
     <StackScreen title={t('city.title')}>
       <ScrollContent>
         <CitySearch onSelect={selectCity}>
-          <AppText color="textSecondary">{t('city.current', { city: currentCity.name })}</AppText>
+          <AppText color="textSecondary">
+            {t('city.current', { city: formatCityName(currentCity, t) })}
+          </AppText>
           <LocateButton onSelect={selectCity} />
         </CitySearch>
       </ScrollContent>

@@ -72,6 +72,29 @@ test('selects Mumbai and shows a banner when the city is skipped', async () => {
 });
 
 test.each([
+  ['America/Toronto', 'Toronto'],
+  ['Asia/Katmandu', 'Kathmandu'],
+  ['UTC', 'Mumbai'],
+])('selects for a phone in %s the default city %s', async (timeZone, expectedName) => {
+  await renderApp(createFakeServices({ timeZone }));
+
+  await pressButton('Skip for now');
+  await pressButton('Not now');
+
+  expectCity(expectedName);
+});
+
+test('names a location in the country after the nearest city', async () => {
+  const services = await openCityList();
+  services.location.state.result = { status: 'found', coordinates: { lat: 43.75, lng: -102.9 } };
+
+  await pressButton('Use my location');
+  await pressButton('Not now');
+
+  expectCity('Near Rapid City');
+});
+
+test.each([
   ['Allow notifications', 'granted'],
   ['Not now', 'undetermined'],
 ])('leaves the permission after "%s" %s', async (label, expectedPermission) => {

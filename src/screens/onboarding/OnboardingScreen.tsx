@@ -2,6 +2,7 @@ import type { NavigationProp } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { ScreenFrame } from '../../components/organisms/ScreenFrame';
+import { findDefaultCity } from '../../features/cities/cityList';
 import { useStackScreenOptions } from '../../hooks/useAppNavigation';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -13,7 +14,7 @@ type StepParamList = { WelcomeStep: undefined; CityListStep: undefined; Notifica
 const Steps = createNativeStackNavigator<StepParamList>();
 
 export function OnboardingScreen() {
-  const { reminders, refreshSunTimes } = useRuntime();
+  const { reminders, refreshSunTimes, deviceStore } = useRuntime();
   const updateSettings = useUpdateSettings();
   const screenOptions = useStackScreenOptions();
   const [city, setCity] = useState<City | null>(null);
@@ -24,7 +25,12 @@ export function OnboardingScreen() {
   }
 
   async function completeOnboarding(): Promise<void> {
-    if (await updateSettings({ hasCompletedOnboarding: true, ...(city && { city, hasChosenCity: true }) })) {
+    const isSaved = await updateSettings({
+      hasCompletedOnboarding: true,
+      city: city ?? findDefaultCity(deviceStore.getState().timeZone),
+      hasChosenCity: city !== null,
+    });
+    if (isSaved) {
       refreshSunTimes().catch(console.error);
     }
   }

@@ -9,6 +9,7 @@ import { Row } from '../../components/atoms/Row';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { formatCityName } from '../../features/cities/cityText';
 import { formatList } from '../../features/text';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
@@ -62,7 +63,7 @@ export function NotificationStep({ city, onChangeCity, onAllow, onDecline }: Not
       {city && (
         <ListRow
           icon={MapPin}
-          title={formatList([city.name, city.country], t)}
+          title={formatList([formatCityName(city, t), city.country], t)}
           subtitle={t('city.change')}
           onPress={onChangeCity}
         />

@@ -49,6 +49,14 @@ test('points to the Khordeh Avesta for an omitted prayer', async () => {
   expect(screen.getByText('Not in Divo. See your Khordeh Avesta.')).toBeVisible();
 });
 
+test('lists the next dates of Amas', async () => {
+  await launchAndSearch('amas', { now: '2027-01-08T10:00:00+05:30' });
+
+  expect(screen.getByRole('button', { name: /Amas/ })).toHaveTextContent(
+    /6 Feb 2027.*8 Mar 2027.*6 Apr 2027/,
+  );
+});
+
 describe('a group of eight results', () => {
   const events = Array.from({ length: 8 }, () => buildEvent({ title: 'Rustom' }));
 

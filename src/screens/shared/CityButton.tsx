@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Icon } from '../../components/atoms/Icon';
 import { Touchable } from '../../components/atoms/Touchable';
+import { formatCityName } from '../../features/cities/cityText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -11,10 +12,10 @@ import { radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 export function CityButton() {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const city = useSetting('city');
+  const cityName = formatCityName(useSetting('city'), t);
   return (
     <Touchable
-      aria-label={t('city.button.label', { city: city.name })}
+      aria-label={t('city.button.label', { city: cityName })}
       accessibilityHint={t('city.button.hint')}
       fill="surface"
       onPress={() => navigation.navigate('CityPicker')}
@@ -22,7 +23,7 @@ export function CityButton() {
     >
       <Icon icon={MapPin} />
       <AppText variant="bodyStrong" color="brand" maxFontSizeMultiplier={1.4} style={styles.name}>
-        {city.name}
+        {cityName}
       </AppText>
     </Touchable>
   );

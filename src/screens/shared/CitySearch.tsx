@@ -6,8 +6,7 @@ import { Prompt } from '../../components/molecules/Prompt';
 import { SearchField } from '../../components/molecules/SearchField';
 import { isTimeZone } from '../../features/calendar/timeZone';
 import { searchCities } from '../../features/cities/citySearch';
-import { formatList } from '../../features/text';
-import type { Translator } from '../../i18n/translator';
+import { formatCityArea } from '../../features/cities/cityText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { City } from '../../types/city';
@@ -17,11 +16,6 @@ type Props = {
   /** Shown above the suggestions while the field is empty. */
   children?: ReactNode;
 };
-
-function formatCityName({ name, region }: City, t: Translator): string {
-  const nearbyCity = region?.match(/^near (.+)/)?.[1];
-  return nearbyCity ? t('city.search.nearCity', { city: name, nearbyCity }) : formatList([name, region], t);
-}
 
 export function CitySearch({ onSelect, children }: Props) {
   const t = useTranslator();
@@ -33,11 +27,12 @@ export function CitySearch({ onSelect, children }: Props) {
     <View style={styles.list}>
       <SearchField label={t('city.search.label')} query={query} onChange={setQuery} />
       {query === '' && children}
-      {cities.map(city => (
+      {/* Index keys let a keystroke update the rows, which is faster than mounting new ones. */}
+      {cities.map((city, index) => (
         <ListRow
-          key={city.id}
-          title={formatCityName(city, t)}
-          subtitle={city.country}
+          key={index}
+          title={city.name}
+          subtitle={formatCityArea(city, t)}
           onPress={() => onSelect(city)}
         />
       ))}

@@ -1,13 +1,39 @@
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useStore } from 'zustand';
+import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { getUtcOffsetMs } from '../../features/calendar/timeZone';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClockValue, useDeviceTimeZone } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
+import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import type { City } from '../../types/city';
+
+function TimeZoneNotice({ city, onChangeCity }: { city: City; onChangeCity(): void }) {
+  const t = useTranslator();
+  const updateSettings = useUpdateSettings();
+  const isFolded = useSetting('foldedNoticeCityId') === city.id;
+  return isFolded ? (
+    <Button
+      variant="text"
+      icon={Globe}
+      label={t('today.keptTimeZone', { city: city.name })}
+      onPress={() => void updateSettings({ foldedNoticeCityId: null })}
+    />
+  ) : (
+    <Notice
+      icon={Globe}
+      message={t('today.otherTimeZone', { city: city.name })}
+      action={{ label: t('city.change'), onPress: onChangeCity }}
+      dismissAction={{
+        label: t('today.keepTimeZone', { city: city.name }),
+        onPress: () => void updateSettings({ foldedNoticeCityId: city.id }),
+      }}
+    />
+  );
+}
 
 export function CityNotice() {
   const t = useTranslator();
@@ -29,16 +55,7 @@ export function CityNotice() {
       />
     );
   }
-  if (isInOtherZone) {
-    return (
-      <Notice
-        icon={Globe}
-        message={t('today.otherTimeZone', { city: city.name })}
-        action={{ label: t('city.change'), onPress }}
-      />
-    );
-  }
-  return null;
+  return isInOtherZone ? <TimeZoneNotice city={city} onChangeCity={onPress} /> : null;
 }
 
 export function QuarantineNotice() {
