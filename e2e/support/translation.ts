@@ -13,7 +13,8 @@ export function recordPickedFile(page: Page, text: string) {
 
 async function listUserTexts(page: Page): Promise<string[]> {
   const enteredTexts = await page.evaluate(() => {
-    const records = [...window.divo.runtime.eventStore.getState().records.values()];
+    const state = window.divo.runtime.eventStore.getState();
+    const records = [...state.records.values(), ...state.trashEntries.map(({ content }) => content)];
     const inputs = [...document.querySelectorAll<HTMLInputElement>(':is(input, textarea):not(#panel *)')];
     return [...records.flatMap(({ title, notes }) => [title, notes]), ...inputs.map(({ value }) => value)];
   });

@@ -3,12 +3,15 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AlertText } from '../components/atoms/AlertText';
+import { AppText } from '../components/atoms/AppText';
 import { Card } from '../components/atoms/Card';
+import { Touchable } from '../components/atoms/Touchable';
 import { useTranslator } from '../i18n/useTranslator';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { spacing } from '../theme/metrics';
+import { radius, spacing, TOUCH_TARGET_SIZE } from '../theme/metrics';
 
 const TOAST_DURATION_MS = 6000;
+const ACTION_TOAST_DURATION_MS = 12_000;
 const TAB_BAR_CLEARANCE = 84;
 
 export function Toast() {
@@ -21,24 +24,63 @@ export function Toast() {
     if (message === null) {
       return undefined;
     }
-    return services.clock.startTimer(() => noticeStore.setState({ toastMessage: null }), TOAST_DURATION_MS);
+    const durationMs = message.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    return services.clock.startTimer(() => noticeStore.setState({ toastMessage: null }), durationMs);
   }, [message, noticeStore, services]);
 
   if (message === null) {
     return null;
   }
+  const { key, values, action } = message;
   return (
-    <Card fill="text" style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
+    <Card
+      fill="text"
+      style={[
+        styles.toast,
+        action ? styles.withAction : styles.withoutAction,
+        { bottom: insets.bottom + TAB_BAR_CLEARANCE },
+      ]}
+    >
       <AlertText
-        message={t(message.key, message.values)}
+        message={t(key, values)}
         variant="secondaryStrong"
         color="background"
-        isCentered
+        isCentered={!action}
+        style={styles.message}
       />
+      {action && (
+        <Touchable
+          fill="background"
+          onPress={() => {
+            noticeStore.setState({ toastMessage: null });
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <AppText variant="bodyStrong" color="brand">
+            {t(action.labelKey)}
+          </AppText>
+        </Touchable>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'none' },
+  toast: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  withAction: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
+  withoutAction: { pointerEvents: 'none' },
+  message: { flex: 1 },
+  action: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.md,
+  },
 });

@@ -19,6 +19,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { FireTemplesScreen } from '../screens/temples/FireTemplesScreen';
 import { TimesScreen } from '../screens/times/TimesScreen';
 import { TransferScreen } from '../screens/transfer/TransferScreen';
+import { TrashScreen } from '../screens/trash/TrashScreen';
 import type { RootStackParamList } from '../types/routes';
 import { Tabs } from './Tabs';
 
@@ -48,6 +49,7 @@ export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: 
           <Stack.Screen name="Account" getComponent={() => AccountScreen} />
           <Stack.Screen name="Conflicts" getComponent={() => ConflictsScreen} />
           <Stack.Screen name="Transfer" getComponent={() => TransferScreen} />
+          <Stack.Screen name="Trash" getComponent={() => TrashScreen} />
           <Stack.Screen name="About" getComponent={() => AboutScreen} />
           <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
         </>

@@ -6,14 +6,14 @@ import { STORED_EVENT_MIGRATIONS } from '../features/formats/migrations';
 import { isPlainObject } from '../features/objects';
 import { getRecordKey, type PendingEdit, type Session, type StoredEvent } from '../features/sync/replica';
 import { RECKONINGS } from '../types/calendar';
-import { EVENT_REPEATS, EVENT_TYPES } from '../types/event';
+import { EVENT_REPEATS, EVENT_TYPES, type EventContent } from '../types/event';
 import type { RecordFormat } from './recordStorage';
 
 export const EVENT_KEY_PREFIX = 'event:';
 export const SESSION_KEY = 'session';
 
 /** Replaces an event whose removal is committed, until `removedKey` itself is removed. */
-type RemovalMarker = { removedKey: string };
+export type RemovalMarker = { removedKey: string };
 
 export function getStorageKey(record: StoredEvent): string {
   return EVENT_KEY_PREFIX + getRecordKey(record);
@@ -31,8 +31,11 @@ function isValidPendingEdit({ editSequence, rejection }: PendingEdit): boolean {
   return Number.isInteger(editSequence) && (rejection === null || isPlainObject(rejection));
 }
 
-function hasValidSyncFields({ ownerId, originalEventId, revision, pendingEdit }: StoredEvent): boolean {
+function hasValidSyncFields(event: StoredEvent): boolean {
+  const { deleted, updatedAt, ownerId, originalEventId, revision, pendingEdit } = event;
   return (
+    typeof deleted === 'boolean' &&
+    !Number.isNaN(Date.parse(updatedAt)) &&
     (ownerId === null || typeof ownerId === 'string') &&
     isMatchOrNull(originalEventId, EVENT_ID_PATTERN) &&
     (revision === null || Number.isInteger(revision)) &&
@@ -44,16 +47,13 @@ function hasValidSyncFields({ ownerId, originalEventId, revision, pendingEdit }:
  * Checks the fields that would hide an event, or make a screen or a task throw. The full schema ran before
  * the write, and is too slow to repeat for every event at launch.
  */
-function parseStoredEvent(data: unknown): StoredEvent {
-  const event = data as StoredEvent;
-  const isReadable =
+export function hasValidContent(event: EventContent): boolean {
+  return (
     typeof event.id === 'string' &&
     typeof event.title === 'string' &&
     typeof event.notes === 'string' &&
-    typeof event.deleted === 'boolean' &&
     typeof event.isBeforeSunrise === 'boolean' &&
     typeof event.isYearKnown === 'boolean' &&
-    !Number.isNaN(Date.parse(event.updatedAt)) &&
     isMatchOrNull(event.time, EVENT_TIME_PATTERN) &&
     (event.timeZone === null || typeof event.timeZone === 'string') &&
     isIsoDate(event.date) &&
@@ -65,9 +65,13 @@ function parseStoredEvent(data: unknown): StoredEvent {
     isIndexOrNull(event.mahIndex, MAH_COUNT) &&
     isIndexOrNull(event.gathaIndex, 6) &&
     event.reminders.every(Number.isInteger) &&
-    isPlainObject(event.observanceDateOverrides) &&
-    hasValidSyncFields(event);
-  if (!isReadable) {
+    isPlainObject(event.observanceDateOverrides)
+  );
+}
+
+function parseStoredEvent(data: unknown): StoredEvent {
+  const event = data as StoredEvent;
+  if (!hasValidContent(event) || !hasValidSyncFields(event)) {
     throw new TypeError(`stored event (${event.id}) has a missing or invalid field`);
   }
   return event;

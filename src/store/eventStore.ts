@@ -1,15 +1,18 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
-import {
-  planConflictResolution,
-  planDelete,
-  planEdit,
-  planSave,
-  type ConflictChoice,
-} from '../features/sync/editChanges';
+import { planConflictResolution, planKeep, type ConflictChoice } from '../features/sync/conflictChanges';
+import { planDelete, planEdit, planSave } from '../features/sync/editChanges';
 import { applyReplicaChange, buildEventState, type EventState } from '../features/sync/eventState';
 import type { AccountUser, Replica, ReplicaChange, SignedInReplica } from '../features/sync/replica';
+import {
+  planBackupRestore,
+  planDeletionUndo,
+  planEventImport,
+  planTrashRestore,
+  type BackupRecords,
+} from '../features/sync/restoreChanges';
 import { planSignIn, planSignOut, type PendingEditPolicy } from '../features/sync/sessionChanges';
+import { planTrashChange } from '../features/sync/trash';
 import type { Clock } from '../services/system';
 import type { EventContent } from '../types/event';
 import type { ReadonlyStore } from './persistedStore';
@@ -17,17 +20,25 @@ import type { RecordStorage } from './recordStorage';
 import { readReplica, writeReplicaChange } from './replicaStorage';
 import { createWriteQueue } from './writeQueue';
 
-/** Each change is one atomic write. Its promise resolves after the write, or rejects with nothing changed. */
+/**
+ * Each change is one atomic write. Its promise resolves after the write, or rejects with EventLimitError or
+ * the storage error, with nothing changed. Each EventContent must come from `parseEventContent`.
+ */
 export type EventStore = ReadonlyStore<EventState> & {
   loadState(): Promise<void>;
-  /**
-   * Creates or replaces events. Each of `contents` must come from `parseEventContent`. Rejects with
-   * EventLimitError or the storage error. `updatedAtById` replaces the clock for events restored from a backup.
-   */
-  saveEvents(contents: EventContent[], updatedAtById?: ReadonlyMap<string, string>): Promise<void>;
+  /** Creates or edits events. */
+  saveEvents(contents: EventContent[]): Promise<void>;
   /** Saves a form that was opened on `original`, without losing a version that sync has brought since. */
   saveEditedEvent(content: EventContent, original: EventContent): Promise<void>;
+  /** Adds the events that the calendar lacks. */
+  importEvents(contents: EventContent[]): Promise<void>;
+  /** Adds the events and conflict copies that the phone lacks, and replaces the events in `replacedIds`. */
+  restoreBackup(backup: BackupRecords, replacedIds: ReadonlySet<string>): Promise<void>;
+  restoreTrashEntries(entryIds: string[]): Promise<void>;
   deleteEvent(eventId: string): Promise<void>;
+  deleteEvents(eventIds: string[]): Promise<void>;
+  undoDeletion(eventIds: string[]): Promise<void>;
+  keepResurrectedEvent(eventId: string): Promise<void>;
   resolveConflict(copyId: string, choice: ConflictChoice): Promise<void>;
   startSession(user: AccountUser): Promise<void>;
   endSession(policy: PendingEditPolicy): Promise<void>;
@@ -36,13 +47,18 @@ export type EventStore = ReadonlyStore<EventState> & {
 };
 
 export function createEventStore(storage: RecordStorage, clock: Clock): EventStore {
-  const { setState, ...store } = createStore(() => buildEventState({ session: null, records: new Map() }));
+  const { setState, ...store } = createStore(() =>
+    buildEventState({ session: null, records: new Map(), trash: new Map() }),
+  );
   const enqueueWrite = createWriteQueue();
 
   function commitChange(planChange: (replica: Replica, nowMs: number) => ReplicaChange): Promise<void> {
     return enqueueWrite(async () => {
       const state = store.getState();
-      const change = planChange(state, clock.getNowMs());
+      const nowMs = clock.getNowMs();
+      const replicaChange = planChange(state, nowMs);
+      const trashChange = planTrashChange(state, replicaChange, { nowMs, createId: createUuid });
+      const change = { ...replicaChange, ...trashChange };
       await writeReplicaChange(storage, change, state.session);
       setState(applyReplicaChange(state, change));
     });
@@ -50,19 +66,27 @@ export function createEventStore(storage: RecordStorage, clock: Clock): EventSto
 
   return {
     ...store,
-    loadState: () => enqueueWrite(async () => setState(buildEventState(await readReplica(storage)))),
-    saveEvents: (contents, updatedAtById) =>
-      commitChange((replica, nowMs) => planSave(replica, contents, nowMs, updatedAtById)),
+    loadState: () =>
+      enqueueWrite(async () => setState(buildEventState(await readReplica(storage, clock.getNowMs())))),
+    saveEvents: contents => commitChange((replica, nowMs) => planSave(replica, contents, nowMs)),
     saveEditedEvent: (content, original) =>
       commitChange((replica, nowMs) => planEdit(replica, { content, original }, nowMs)),
-    deleteEvent: eventId => commitChange((replica, nowMs) => planDelete(replica, eventId, nowMs)),
+    importEvents: contents => commitChange(replica => planEventImport(replica, contents)),
+    restoreBackup: (backup, replacedIds) =>
+      commitChange((replica, nowMs) => planBackupRestore(replica, { backup, replacedIds }, nowMs)),
+    restoreTrashEntries: entryIds =>
+      commitChange((replica, nowMs) => planTrashRestore(replica, entryIds, nowMs)),
+    deleteEvent: eventId => commitChange((replica, nowMs) => planDelete(replica, [eventId], nowMs)),
+    deleteEvents: eventIds => commitChange((replica, nowMs) => planDelete(replica, eventIds, nowMs)),
+    undoDeletion: eventIds => commitChange((replica, nowMs) => planDeletionUndo(replica, eventIds, nowMs)),
+    keepResurrectedEvent: eventId => commitChange(replica => planKeep(replica, eventId)),
     resolveConflict: (copyId, choice) =>
       commitChange((replica, nowMs) => planConflictResolution(replica, { copyId, choice }, nowMs)),
     startSession: user => commitChange(replica => planSignIn(replica, user, createUuid)),
     endSession: policy => commitChange(replica => planSignOut(replica, policy)),
     commitInSession: (sessionId, planChange) =>
-      commitChange(({ session, records }) =>
-        session?.id === sessionId ? planChange({ session, records }) : { session },
+      commitChange(({ session, records, trash }) =>
+        session?.id === sessionId ? planChange({ session, records, trash }) : { session },
       ),
   };
 }

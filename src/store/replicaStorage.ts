@@ -5,8 +5,10 @@ import {
   type ReplicaChange,
   type Session,
   type StoredEvent,
+  type TrashEntry,
 } from '../features/sync/replica';
 import { recoverSession } from '../features/sync/sessionRecovery';
+import { isExpired, type TrashChange } from '../features/sync/trash';
 import { JOURNAL_KEY_PREFIX } from '../services/keyValueStorage';
 import {
   EVENT_FORMAT,
@@ -17,28 +19,49 @@ import {
   SESSION_KEY,
 } from './eventRecords';
 import { encodeRecord, type RecordStorage } from './recordStorage';
+import { getTrashKey, TRASH_ENTRY_FORMAT, TRASH_KEY_PREFIX } from './trashRecords';
 
 /** An unreadable journal record held events, so it is quarantined like an unreadable event. */
 function isEventKey(key: string): boolean {
   return key.startsWith(EVENT_KEY_PREFIX) || key.startsWith(JOURNAL_KEY_PREFIX);
 }
 
-async function removeMarkers(storage: RecordStorage, keys: string[]): Promise<void> {
+async function removeObsoleteKeys(storage: RecordStorage, keys: string[]): Promise<void> {
   if (keys.length === 0) {
     return;
   }
   try {
     await storage.removeMany(keys);
   } catch {
-    // The removal is already committed. A marker holds no content, and the next launch removes it.
+    // Each key holds a marker or an expired trash entry. Neither is loaded, and the next launch removes it.
   }
 }
 
-export async function readReplica(storage: RecordStorage): Promise<Replica> {
-  const keys = (await storage.getAllKeys()).filter(isEventKey);
-  const [values, [storedSession = null]] = await Promise.all([
+/** Also removes the expired entries. */
+async function readTrash(storage: RecordStorage, keys: string[], nowMs: number): Promise<Replica['trash']> {
+  const trash = new Map<string, TrashEntry>();
+  const obsoleteKeys = [];
+  for (const value of await storage.readRecords(keys, TRASH_ENTRY_FORMAT)) {
+    if (isRemovalMarker(value)) {
+      obsoleteKeys.push(value.removedKey);
+    } else if (isExpired(value, nowMs)) {
+      obsoleteKeys.push(getTrashKey(value));
+    } else {
+      trash.set(value.id, value);
+    }
+  }
+  await removeObsoleteKeys(storage, obsoleteKeys);
+  return trash;
+}
+
+export async function readReplica(storage: RecordStorage, nowMs: number): Promise<Replica> {
+  const allKeys = await storage.getAllKeys();
+  const keys = allKeys.filter(isEventKey);
+  const trashKeys = allKeys.filter(key => key.startsWith(TRASH_KEY_PREFIX));
+  const [values, [storedSession = null], trash] = await Promise.all([
     storage.readRecords(keys, EVENT_FORMAT),
     storage.readRecords([SESSION_KEY], SESSION_FORMAT),
+    readTrash(storage, trashKeys, nowMs),
   ]);
   const records = new Map<string, StoredEvent>();
   const markerKeys = [];
@@ -49,9 +72,9 @@ export async function readReplica(storage: RecordStorage): Promise<Replica> {
       records.set(getRecordKey(value), value);
     }
   }
-  await removeMarkers(storage, markerKeys);
+  await removeObsoleteKeys(storage, markerKeys);
   const hasQuarantinedEvents = values.length < keys.length;
-  let session = storedSession ?? recoverSession({ session: null, records }, createUuid);
+  let session = storedSession ?? recoverSession({ session: null, records, trash }, createUuid);
   if (session && hasQuarantinedEvents) {
     // A pull from the start brings back the server's copy of a quarantined event.
     session = { ...session, cursor: 0 };
@@ -59,7 +82,7 @@ export async function readReplica(storage: RecordStorage): Promise<Replica> {
   if (session !== storedSession) {
     await storage.applyRepairs({ [SESSION_KEY]: encodeRecord(session, SESSION_FORMAT) });
   }
-  return { records, session };
+  return { records, session, trash };
 }
 
 /**
@@ -68,13 +91,22 @@ export async function readReplica(storage: RecordStorage): Promise<Replica> {
  */
 export async function writeReplicaChange(
   storage: RecordStorage,
-  { session, savedRecords = [], removedRecords = [] }: ReplicaChange,
+  {
+    session,
+    savedRecords = [],
+    removedRecords = [],
+    savedTrashEntries,
+    removedTrashEntries,
+  }: ReplicaChange & TrashChange,
   previousSession: Session | null,
 ): Promise<void> {
   const removedKeys = removedRecords.map(getStorageKey);
+  const removedTrashKeys = removedTrashEntries.map(getTrashKey);
   const entries = [
     ...removedKeys.map(removedKey => [removedKey, encodeRecord({ removedKey }, EVENT_FORMAT)]),
     ...savedRecords.map(record => [getStorageKey(record), encodeRecord(record, EVENT_FORMAT)]),
+    ...removedTrashKeys.map(removedKey => [removedKey, encodeRecord({ removedKey }, TRASH_ENTRY_FORMAT)]),
+    ...savedTrashEntries.map(entry => [getTrashKey(entry), encodeRecord(entry, TRASH_ENTRY_FORMAT)]),
   ];
   if (session !== previousSession) {
     entries.push([SESSION_KEY, encodeRecord(session, SESSION_FORMAT)]);
@@ -82,5 +114,5 @@ export async function writeReplicaChange(
   if (entries.length > 0) {
     await storage.setMany(Object.fromEntries(entries));
   }
-  await removeMarkers(storage, removedKeys);
+  await removeObsoleteKeys(storage, [...removedKeys, ...removedTrashKeys]);
 }

@@ -21,11 +21,11 @@ function createExportJob(
   kind: ExportKind,
   nowMs: number,
 ): Job<string> {
-  const { events } = eventStore.getState();
+  const { events, conflictCopies } = eventStore.getState();
   const settings = settingsStore.getState();
   switch (kind) {
     case 'backup':
-      return serializeBackup(events, settings, nowMs);
+      return serializeBackup({ events, conflictCopies }, settings, nowMs);
     case 'events':
       return buildEventCalendar(events, nowMs, getTranslator());
     case 'festivals':

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { buildSampleEvents } from '../../dev/sampleEvents';
 import { APIA, LONDON } from '../../tests/support/cities';
+import { buildPickedFile, exportBackup, JOB_CONTROL, restoreBackup } from '../../tests/support/fileActions';
 import { eventArbitrary, readFixture } from '../../tests/support/transfer';
+import { EventLimitError } from '../features/events/eventLimits';
 import { parseEventContent } from '../features/events/eventSchema';
-import { listDifferingPreferences } from '../features/transfer/backup/mergeSettings';
 import { createTaskDependencies } from '../store/taskDependencies';
 import { NAME_SCRIPTS, RECKONINGS } from '../types/calendar';
 import { THEME_PREFERENCES } from '../types/settings';
 import { GAH_IDS } from '../types/times';
-import { buildExportFile } from './exportFiles';
 import { applyImport, applyRestore, previewImport, previewRestore } from './importFiles';
 
-const CONTROL = { onProgress() {}, signal: new AbortController().signal };
-const MAX_BYTE_COUNT = 20 * 1024 * 1024;
+const LARGE_FILE_TIMEOUT_MS = 60_000;
 
 const settingsArbitrary = fc.record({
   city: fc.constantFrom(APIA, { ...LONDON, region: 'England' }),
@@ -40,15 +40,6 @@ async function createPhone({ settings, events = [], now } = {}) {
   return dependencies;
 }
 
-function buildPickedFile(text, overrides) {
-  return { name: 'file', byteCount: null, readText: async () => text, ...overrides };
-}
-
-async function restoreBackup(phone, { text }) {
-  const plan = await previewRestore(phone, buildPickedFile(text), CONTROL);
-  await applyRestore(phone, plan, listDifferingPreferences(phone.settingsStore.getState(), plan.settings));
-}
-
 test('a backup restored on a new phone loses no event, reminder choice or setting', async () => {
   await fc.assert(
     fc.asyncProperty(
@@ -58,7 +49,7 @@ test('a backup restored on a new phone loses no event, reminder choice or settin
         const oldPhone = await createPhone({ settings, events });
         const newPhone = await createPhone();
 
-        await restoreBackup(newPhone, await buildExportFile(oldPhone, 'backup', CONTROL));
+        await restoreBackup(newPhone, await exportBackup(oldPhone));
 
         expect(newPhone.eventStore.getState().events.map(parseEventContent)).toEqual(events);
         expect(newPhone.settingsStore.getState()).toEqual(oldPhone.settingsStore.getState());
@@ -67,27 +58,51 @@ test('a backup restored on a new phone loses no event, reminder choice or settin
   );
 });
 
-test('a restored event keeps its edit time, so that it never outranks a later edit', async () => {
-  const phone = await createPhone();
+test(
+  'restores a backup of 10,000 events with the longest titles and notes',
+  async () => {
+    const longestText = { title: '🪔'.repeat(80), notes: '🪔'.repeat(500) };
+    const oldPhone = await createPhone({
+      events: buildSampleEvents(10_000).map(event => ({ ...event, ...longestText })),
+    });
+    const newPhone = await createPhone();
 
-  await restoreBackup(phone, { text: readFixture('backup-v1.json') });
+    await restoreBackup(newPhone, await exportBackup(oldPhone));
 
-  expect(phone.eventStore.getState().events[0].updatedAt).toBe('2024-03-02T09:15:00.000Z');
+    expect(newPhone.eventStore.getState().events).toHaveLength(10_000);
+  },
+  LARGE_FILE_TIMEOUT_MS,
+);
+
+test('an empty phone takes the backup of a phone that sync took past the event limit', async () => {
+  const { eventStore } = await createPhone();
+
+  await eventStore.restoreBackup({ events: buildSampleEvents(10_001), conflictCopies: [] }, new Set());
+
+  expect(eventStore.getState().events).toHaveLength(10_001);
+});
+
+test("refuses a backup that would exceed the event limit together with the phone's own events", async () => {
+  const phone = await createPhone({ events: buildSampleEvents(9_998) });
+
+  await expect(
+    previewRestore(phone, buildPickedFile(readFixture('backup-v1.json')), JOB_CONTROL),
+  ).rejects.toThrow(EventLimitError);
 });
 
 test('a restore keeps an edit that was stored while its preview was open', async () => {
   const phone = await createPhone();
-  const plan = await previewRestore(phone, buildPickedFile(readFixture('backup-v1.json')), CONTROL);
-  await phone.eventStore.saveEvents([parseEventContent({ ...plan.items[0].event, title: 'Edited' })]);
+  const backup = await previewRestore(phone, buildPickedFile(readFixture('backup-v1.json')), JOB_CONTROL);
+  await phone.eventStore.saveEvents([{ ...backup.events[0], title: 'Edited' }]);
 
-  await applyRestore(phone, plan, []);
+  await applyRestore(phone, backup, { preferenceKeys: [], replacedIds: [] });
 
   expect(phone.eventStore.getState().events[0].title).toBe('Edited');
 });
 
 test('an import keeps an event that was stored while its preview was open', async () => {
   const phone = await createPhone();
-  const plan = await previewImport(phone, buildPickedFile(readFixture('google-style.ics')), CONTROL);
+  const plan = await previewImport(phone, buildPickedFile(readFixture('google-style.ics')), JOB_CONTROL);
   await phone.eventStore.saveEvents([{ ...plan.additions[0].event, title: 'Edited' }]);
 
   await applyImport(phone, plan, { rojRepeatIds: new Set(), defaultReminderIds: new Set() });
@@ -95,25 +110,25 @@ test('an import keeps an event that was stored while its preview was open', asyn
   expect(phone.eventStore.getState().events[0].title).toBe('Edited');
 });
 
-describe.each([previewImport, previewRestore])('%p', previewFile => {
+describe.each([
+  [previewImport, 20],
+  [previewRestore, 40],
+])('%p', (previewFile, maxMegabytes) => {
+  const byteCount = maxMegabytes * 1024 * 1024 + 1;
   const failRead = () => Promise.reject(new Error('read failed'));
 
   test.each([
+    [`a file over ${maxMegabytes} MB without reading it`, { byteCount, readText: failRead }, 'tooLarge'],
     [
-      'a file over 20 MB without reading it',
-      { byteCount: MAX_BYTE_COUNT + 1, readText: failRead },
-      'tooLarge',
-    ],
-    [
-      'a file over 20 MB of unreported size',
-      { readText: async () => 'a'.repeat(MAX_BYTE_COUNT + 1) },
+      `a file over ${maxMegabytes} MB of unreported size`,
+      { readText: async () => 'a'.repeat(byteCount) },
       'tooLarge',
     ],
     ['a zip archive', { name: 'calendars.ical.zip' }, 'zipArchive'],
     ['a file that cannot be read', { readText: failRead }, 'unreadable'],
   ])('refuses %s', async (_, overrides, reason) => {
-    await expect(previewFile(await createPhone(), buildPickedFile('', overrides), CONTROL)).rejects.toThrow(
-      reason,
-    );
+    await expect(
+      previewFile(await createPhone(), buildPickedFile('', overrides), JOB_CONTROL),
+    ).rejects.toThrow(reason);
   });
 });

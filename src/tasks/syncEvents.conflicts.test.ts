@@ -1,7 +1,10 @@
 import { buildEvent } from '../../dev/sampleEvents';
 import {
+  createConflict,
   createPhone,
   createPhonePair,
+  describeTrash,
+  listTitles,
   loseResponse,
   openPhone,
   summarizePhone,
@@ -12,16 +15,6 @@ import { DAY_MS, MINUTE_MS } from '../features/calendar/durations';
 const EVENT = buildEvent({ title: 'Original' });
 const EDIT_A = { ...EVENT, title: 'Edit A' };
 const EDIT_B = { ...EVENT, title: 'Edit B' };
-
-/** B edits first and A a minute later; both then hold Edit A, with Edit B as a conflict copy. */
-async function createConflict() {
-  const { phoneA, phoneB } = await createPhonePair([EVENT]);
-  await phoneB.saveEvent(EDIT_B);
-  phoneA.services.clock.advanceBy(MINUTE_MS);
-  await phoneA.saveEvent(EDIT_A);
-  await syncInOrder(phoneB, phoneA, phoneB);
-  return { phoneA, phoneB, copyId: phoneB.getState().conflictCopies[0].id };
-}
 
 test('a lost response leaves one conflict copy', async () => {
   const { phoneA, phoneB } = await createPhonePair([EVENT]);
@@ -39,7 +32,7 @@ test.each([
   ['keepBoth', ['Edit A', 'Edit B']],
   ['dismiss', ['Edit A']],
 ])('the choice %s on both phones leaves %j and no copy', async (choice, expectedTitles) => {
-  const { phoneA, phoneB, copyId } = await createConflict();
+  const { phoneA, phoneB, copyId } = await createConflict(EVENT);
 
   await phoneA.eventStore.resolveConflict(copyId, choice);
   await phoneB.eventStore.resolveConflict(copyId, choice);
@@ -47,6 +40,60 @@ test.each([
 
   expect(summarizePhone(phoneA)).toEqual({ events: expectedTitles, copies: [] });
 });
+
+test.each([
+  ['useCopy', 'keepBoth'],
+  ['keepBoth', 'useCopy'],
+  ['useCopy', 'dismiss'],
+  ['dismiss', 'useCopy'],
+  ['keepBoth', 'dismiss'],
+  ['dismiss', 'keepBoth'],
+])('both versions survive %s on one phone and then %s on the other', async (firstChoice, secondChoice) => {
+  const { phoneA, phoneB, copyId } = await createConflict(EVENT);
+
+  await phoneA.eventStore.resolveConflict(copyId, firstChoice);
+  await phoneB.eventStore.resolveConflict(copyId, secondChoice);
+  await syncInOrder(phoneA, phoneB, phoneA);
+
+  const { events, copies } = summarizePhone(phoneA);
+  expect(new Set([...events, ...copies])).toEqual(new Set(['Edit A', 'Edit B']));
+});
+
+test('keeping a version does not displace an edit that the phone has not received', async () => {
+  const { phoneA, phoneB, copyId } = await createConflict(EVENT);
+  phoneA.services.clock.advanceBy(MINUTE_MS);
+  await phoneA.saveEvent({ ...EVENT, title: 'Later edit' });
+  phoneB.services.clock.advanceBy(10 * MINUTE_MS);
+
+  await phoneB.eventStore.resolveConflict(copyId, 'dismiss');
+  await syncInOrder(phoneA, phoneB);
+
+  expect(summarizePhone(phoneB)).toEqual({ events: ['Later edit'], copies: ['Edit A'] });
+});
+
+test('ignores a second choice for one conflict', async () => {
+  const { phoneA, copyId } = await createConflict(EVENT);
+
+  await Promise.all(['dismiss', 'useCopy'].map(choice => phoneA.eventStore.resolveConflict(copyId, choice)));
+
+  expect(summarizePhone(phoneA)).toEqual({ events: ['Edit A'], copies: [] });
+});
+
+test.each([
+  ['useCopy', ['Edit A: replaced'], []],
+  ['keepBoth', [], []],
+  ['dismiss', ['Edit B: dismissed'], ['Edit B: dismissed']],
+])(
+  "the choice %s leaves %j in the phone's trash and %j in the other's",
+  async (choice, ...expectedTrashes) => {
+    const { phoneA, phoneB, copyId } = await createConflict(EVENT);
+
+    await phoneA.eventStore.resolveConflict(copyId, choice);
+    await syncInOrder(phoneA, phoneB);
+
+    expect([phoneA, phoneB].map(describeTrash)).toEqual(expectedTrashes);
+  },
+);
 
 test('keeps a version that was pulled while the editor was open as a conflict copy', async () => {
   const { phoneA, phoneB } = await createPhonePair([EVENT]);
@@ -95,43 +142,68 @@ test('treats a phone restored from a system backup as another device', async () 
   expect(summarizePhone(restoredPhone)).toEqual({ events: ['Edit A'], copies: ['Edit B'] });
 });
 
-describe('an event restored from a backup file', () => {
-  const BACKUP_UPDATED_AT = '2024-03-02T09:15:00.000Z';
-
-  function restoreEvent({ eventStore }) {
-    return eventStore.saveEvents([EVENT], new Map([[EVENT.id, BACKUP_UPDATED_AT]]));
+describe("a deletion that loses to another phone's edit", () => {
+  async function deleteBeforeEdit() {
+    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+    await phoneA.eventStore.deleteEvent(EVENT.id);
+    phoneB.services.clock.advanceBy(MINUTE_MS);
+    await phoneB.saveEvent(EDIT_B);
+    return { phoneA, phoneB };
   }
 
-  test('wins over a deletion that the phone had received', async () => {
-    const { phoneA, phoneB } = await createPhonePair([EVENT]);
+  function listResurrectedTitles(phone) {
+    return listTitles(phone.getState().resurrectedEvents);
+  }
+
+  test('is reported when the edit reached the server first', async () => {
+    const { phoneA, phoneB } = await deleteBeforeEdit();
+
+    await syncInOrder(phoneB, phoneA);
+
+    expect(listResurrectedTitles(phoneA)).toEqual(['Edit B']);
+  });
+
+  test('is reported when the edit reached the server later', async () => {
+    const { phoneA, phoneB } = await deleteBeforeEdit();
+
+    await syncInOrder(phoneA, phoneB, phoneA);
+
+    expect(listResurrectedTitles(phoneA)).toEqual(['Edit B']);
+  });
+
+  test('is still reported after a restart', async () => {
+    const { phoneA, phoneB } = await deleteBeforeEdit();
+    await syncInOrder(phoneB, phoneA);
+
+    expect(listResurrectedTitles(await openPhone(phoneA.services))).toEqual(['Edit B']);
+  });
+
+  test('is no longer reported once the user keeps the event', async () => {
+    const { phoneA, phoneB } = await deleteBeforeEdit();
+    await syncInOrder(phoneB, phoneA);
+
+    await phoneA.eventStore.keepResurrectedEvent(EVENT.id);
+    await phoneA.runSync();
+
+    expect(listResurrectedTitles(phoneA)).toEqual([]);
+  });
+
+  test('succeeds when it is repeated', async () => {
+    const { phoneA, phoneB } = await deleteBeforeEdit();
+    await syncInOrder(phoneB, phoneA);
+
     await phoneA.eventStore.deleteEvent(EVENT.id);
     await syncInOrder(phoneA, phoneB);
 
-    await restoreEvent(phoneB);
+    expect(summarizePhone(phoneB)).toEqual({ events: [], copies: [] });
+  });
+
+  test('leaves that edit in place when it is undone', async () => {
+    const { phoneA, phoneB } = await deleteBeforeEdit();
     await syncInOrder(phoneB, phoneA);
 
-    expect(summarizePhone(phoneA)).toEqual({ events: ['Original'], copies: [] });
-  });
+    await phoneA.eventStore.undoDeletion([EVENT.id]);
 
-  test('loses to a later edit that the phone had not received', async () => {
-    const { phoneA, phoneB } = await createPhonePair();
-    await phoneA.saveEvent(EDIT_A);
-    phoneB.services.clock.advanceBy(MINUTE_MS);
-
-    await restoreEvent(phoneB);
-    await syncInOrder(phoneA, phoneB);
-
-    expect(summarizePhone(phoneB)).toEqual({ events: ['Edit A'], copies: ['Original'] });
-  });
-
-  test('loses to a later edit in the account when it was restored before signing in', async () => {
-    const { backend } = await createPhonePair([EDIT_A]);
-    const phone = await createPhone(backend);
-    phone.services.clock.advanceBy(MINUTE_MS);
-
-    await restoreEvent(phone);
-    await phone.signIn();
-
-    expect(summarizePhone(phone)).toEqual({ events: ['Edit A'], copies: ['Original'] });
+    expect(summarizePhone(phoneA).events).toEqual(['Edit B']);
   });
 });

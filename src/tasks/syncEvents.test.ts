@@ -135,7 +135,7 @@ describe('push and pull', () => {
 
     await phoneA.runSync();
 
-    expect(await phoneA.services.storage.getAllKeys()).toEqual(['session']);
+    expect(await phoneA.services.storage.getAllKeys()).toEqual(['session', expect.stringMatching(/^trash:/)]);
   });
 
   test('pushes an edit that was made during a push', async () => {

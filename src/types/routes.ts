@@ -30,6 +30,7 @@ export type RootStackParamList = {
   Account: undefined;
   Conflicts: undefined;
   Transfer: undefined;
+  Trash: undefined;
   About: undefined;
   Privacy: undefined;
 };

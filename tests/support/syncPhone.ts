@@ -4,6 +4,7 @@ import { createFakeAccountServices } from '../../dev/fakes/fakeAccount';
 import { createFakeBackend } from '../../dev/fakes/fakeBackend';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { TEST_LOGIN } from '../../dev/testLogin';
+import { MINUTE_MS } from '../../src/features/calendar/durations';
 import { createAccountRuntime } from '../../src/runtime/accountRuntime';
 import { AccountError } from '../../src/services/account';
 import { createTaskDependencies } from '../../src/store/taskDependencies';
@@ -65,6 +66,16 @@ export async function syncInOrder(...phones) {
   }
 }
 
+/** B edits `event` first and A a minute later. Both then hold "Edit A", with "Edit B" as a conflict copy. */
+export async function createConflict(event) {
+  const { backend, phoneA, phoneB } = await createPhonePair([event]);
+  await phoneB.saveEvent({ ...event, title: 'Edit B' });
+  phoneA.services.clock.advanceBy(MINUTE_MS);
+  await phoneA.saveEvent({ ...event, title: 'Edit A' });
+  await syncInOrder(phoneB, phoneA, phoneB);
+  return { backend, phoneA, phoneB, copyId: phoneB.getState().conflictCopies[0].id };
+}
+
 export function listTitles(events) {
   return events.map(({ title }) => title).sort();
 }
@@ -73,6 +84,13 @@ export function listTitles(events) {
 export function summarizePhone({ eventStore }) {
   const { events, conflictCopies } = eventStore.getState();
   return { events: listTitles(events), copies: listTitles(conflictCopies) };
+}
+
+export function describeTrash({ eventStore }) {
+  return eventStore
+    .getState()
+    .trashEntries.map(({ content, cause }) => `${content.title}: ${cause}`)
+    .sort();
 }
 
 export function listServerRecords(backend, { email } = TEST_LOGIN) {

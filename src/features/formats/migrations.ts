@@ -14,7 +14,9 @@ const VERSION_2_FIELDS: AddedFields = {
     language: 'en',
   },
   event: {},
-  backup: {},
+  backup: {
+    conflictCopies: [],
+  },
 };
 
 function upgradeSettingsToVersion2(settings: Fields): Fields {

@@ -1,7 +1,7 @@
-// Plans the changes that the user makes on this phone.
+// Plans the edits and deletions that the user makes on this phone.
 import type { EventContent } from '../../types/event';
 import { EventLimitError, MAX_EVENT_COUNT } from '../events/eventLimits';
-import { deriveKeptEventId } from './derivedIds';
+import { computeUpdatedAt } from './editTime';
 import { hasSameContent } from './eventContent';
 import {
   buildPendingFields,
@@ -14,26 +14,15 @@ import {
   type StoredEvent,
 } from './replica';
 
-export type ConflictChoice = 'useCopy' | 'keepBoth' | 'dismiss';
+export type Edit = { content: EventContent; editedAtMs: number; overrides?: Partial<StoredEvent> };
 
 const LOCAL_FIELDS = { ownerId: null, syncState: 'local', revision: null, pendingEdit: null } as const;
 
-/** An edit follows every edit and deletion that the phone has received, even when `editedAtMs` is earlier. */
-function computeUpdatedAt({ session }: Replica, editedAtMs: number): string {
-  return new Date(Math.max(editedAtMs, (session?.latestUpdatedAtMs ?? 0) + 1)).toISOString();
-}
-
-function planWrite(
-  replica: Replica,
-  contents: EventContent[],
-  nowMs: number,
-  overrides?: Partial<StoredEvent>,
-): ReplicaChange {
+export function planWrite(replica: Replica, edits: Edit[]): ReplicaChange {
   const session = replica.session && { ...replica.session, editSequence: replica.session.editSequence + 1 };
-  const updatedAt = computeUpdatedAt(replica, nowMs);
-  const savedRecords = contents.map(content => ({
+  const savedRecords = edits.map(({ content, editedAtMs, overrides }) => ({
     ...content,
-    updatedAt,
+    updatedAt: computeUpdatedAt(replica, editedAtMs),
     deleted: false,
     originalEventId: null,
     ...(session ? buildPendingFields(session, findRecord(replica, content.id)) : LOCAL_FIELDS),
@@ -43,37 +32,30 @@ function planWrite(
 }
 
 /** Sync can take a phone past the limit, so only a save that adds an event is refused. */
-function assertWithinLimit(replica: Replica, contents: EventContent[]): void {
+export function assertWithinLimit(
+  replica: Replica,
+  contents: EventContent[],
+  maxEventCount = MAX_EVENT_COUNT,
+): void {
   const addedIds = new Set(contents.map(({ id }) => id).filter(id => !findCalendarEvent(replica, id)));
   if (addedIds.size === 0) {
     return;
   }
   const eventCount = listRecords(replica).filter(isCalendarEvent).length + addedIds.size;
-  if (eventCount > MAX_EVENT_COUNT) {
+  if (eventCount > maxEventCount) {
     throw new EventLimitError(eventCount);
   }
 }
 
 /** Skips unchanged events, which would otherwise compete with real edits on other phones. */
-export function planSave(
-  replica: Replica,
-  contents: EventContent[],
-  nowMs: number,
-  updatedAtById?: ReadonlyMap<string, string>,
-): ReplicaChange {
+export function planSave(replica: Replica, contents: EventContent[], nowMs: number): ReplicaChange {
   assertWithinLimit(replica, contents);
   const changedContents = contents.filter(content => {
     const current = findCalendarEvent(replica, content.id);
     return !current || !hasSameContent(current, content);
   });
-  const { session, savedRecords } = planWrite(replica, changedContents, nowMs);
-  return {
-    session,
-    savedRecords: savedRecords?.map(record => {
-      const editedAt = updatedAtById?.get(record.id);
-      return editedAt ? { ...record, updatedAt: computeUpdatedAt(replica, Date.parse(editedAt)) } : record;
-    }),
-  };
+  const edits = changedContents.map(content => ({ content, editedAtMs: nowMs }));
+  return planWrite(replica, edits);
 }
 
 /**
@@ -91,35 +73,22 @@ export function planEdit(
   }
   return hasSameContent(content, original)
     ? { session: replica.session }
-    : planWrite(replica, [content], nowMs, { revision: null });
+    : planWrite(replica, [{ content, editedAtMs: nowMs, overrides: { revision: null } }]);
 }
 
-/** An account's event always leaves a tombstone, because an earlier push of it may still be in transit. */
-export function planDelete(replica: Replica, id: string, nowMs: number): ReplicaChange {
-  const { session } = replica;
-  const record = findRecord(replica, id);
-  if (!record) {
-    return { session };
+/** An account's record always leaves a tombstone, because an earlier push of it may still be in transit. */
+export function planRecordDeletion(replica: Replica, records: StoredEvent[], nowMs: number): ReplicaChange {
+  if (!replica.session) {
+    return { session: null, removedRecords: records };
   }
-  return session
-    ? planWrite(replica, [record], nowMs, { deleted: true })
-    : { session, removedRecords: [record] };
+  const edits = records.map(content => ({ content, editedAtMs: nowMs, overrides: { deleted: true } }));
+  return planWrite(replica, edits);
 }
 
-export function planConflictResolution(
-  replica: Replica,
-  { copyId, choice }: { copyId: string; choice: ConflictChoice },
-  nowMs: number,
-): ReplicaChange {
-  const copy = findRecord(replica, copyId);
-  if (!copy?.originalEventId) {
-    return { session: replica.session };
-  }
-  const deletion = planDelete(replica, copyId, nowMs);
-  if (choice === 'dismiss') {
-    return deletion;
-  }
-  const id = choice === 'useCopy' ? copy.originalEventId : deriveKeptEventId(copyId);
-  const save = planSave(replica, [{ ...copy, id }], nowMs);
-  return { ...save, savedRecords: [save, deletion].flatMap(change => change.savedRecords ?? []) };
+export function planDelete(replica: Replica, eventIds: string[], nowMs: number): ReplicaChange {
+  const records = eventIds.flatMap(id => findCalendarEvent(replica, id) ?? []);
+  return {
+    ...planRecordDeletion(replica, records, nowMs),
+    discardedVersions: records.map(record => ({ record, cause: 'deleted' })),
+  };
 }

@@ -1,16 +1,18 @@
 import type { PersonalEvent } from '../../types/event';
+import { isConflictCopy, type ConflictCopy } from './conflictCopies';
 import { hasSameContent } from './eventContent';
 import {
   getRecordKey,
   isCalendarEvent,
-  isConflictCopy,
   isPending,
   listRecords,
   type PendingEvent,
   type Replica,
   type ReplicaChange,
   type StoredEvent,
+  type TrashEntry,
 } from './replica';
+import { applyTrashChange, listResurrectedEvents, listTrashEntries, type TrashChange } from './trash';
 
 /** The replica, and the lists that the current user sees of it. */
 export type EventState = Replica & {
@@ -19,9 +21,12 @@ export type EventState = Replica & {
    * only when their content changes, so read up-to-date sync fields from `records`.
    */
   events: PersonalEvent[];
-  conflictCopies: StoredEvent[];
+  conflictCopies: ConflictCopy[];
+  /** The events that were deleted on this phone and that sync has brought back. */
+  resurrectedEvents: StoredEvent[];
   /** The edits and deletions that the server has not accepted yet. */
   pendingRecords: PendingEvent[];
+  trashEntries: TrashEntry[];
 };
 
 export function buildEventState(replica: Replica): EventState {
@@ -30,7 +35,9 @@ export function buildEventState(replica: Replica): EventState {
     ...replica,
     events: records.filter(isCalendarEvent),
     conflictCopies: records.filter(isConflictCopy),
+    resurrectedEvents: listResurrectedEvents(replica),
     pendingRecords: records.filter(isPending),
+    trashEntries: listTrashEntries(replica),
   };
 }
 
@@ -44,7 +51,7 @@ function hasSameEvents(events: PersonalEvent[], otherEvents: PersonalEvent[]): b
   );
 }
 
-export function applyReplicaChange(state: EventState, change: ReplicaChange): EventState {
+export function applyReplicaChange(state: EventState, change: ReplicaChange & TrashChange): EventState {
   const { session, savedRecords = [], removedRecords = [] } = change;
   if (session?.id === state.session?.id && savedRecords.length + removedRecords.length === 0) {
     return { ...state, session };
@@ -52,6 +59,6 @@ export function applyReplicaChange(state: EventState, change: ReplicaChange): Ev
   const records = new Map(state.records);
   removedRecords.forEach(record => records.delete(getRecordKey(record)));
   savedRecords.forEach(record => records.set(getRecordKey(record), record));
-  const nextState = buildEventState({ session, records });
+  const nextState = buildEventState({ session, records, trash: applyTrashChange(state, change) });
   return hasSameEvents(state.events, nextState.events) ? { ...nextState, events: state.events } : nextState;
 }

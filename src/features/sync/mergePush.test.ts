@@ -2,6 +2,7 @@ import { buildSampleEvents } from '../../../dev/sampleEvents';
 import { addEditFields } from '../../../tests/support/pushedEvents';
 import { MAX_EVENT_COUNT } from '../events/eventLimits';
 import { deriveConflictCopyId } from './derivedIds';
+import { UNTOUCHED_IMPORT_UPDATED_AT } from './editTime';
 import { INITIAL_COUNTERS, mergePush } from './mergePush';
 
 const NOW = '2024-08-15T12:00:00.000Z';
@@ -51,8 +52,15 @@ test.each([
     ['tombstone synced', 'Stored conflict'],
   ],
   ['an earlier concurrent deletion', { deleted: true, updatedAt: EARLIER }, ['Stored synced']],
+  ['an untouched import', { updatedAt: UNTOUCHED_IMPORT_UPDATED_AT }, ['Stored synced']],
 ])('merges %s', (_, fields, expectedRecords) => {
   expect(describeResponse(mergeEdit(fields))).toEqual(expectedRecords);
+});
+
+test('an untouched import with the stored content leaves the stored record unchanged', () => {
+  const { response } = mergeEdit({ title: 'Stored', updatedAt: UNTOUCHED_IMPORT_UPDATED_AT });
+
+  expect(response.events).toMatchObject([{ revision: NOW_MS, updatedAt: STORED_EVENT.updatedAt }]);
 });
 
 test('lets a device replace its own write from an old base revision', () => {

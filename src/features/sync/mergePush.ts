@@ -2,6 +2,7 @@
 import { MAX_EVENT_COUNT } from '../events/eventLimits';
 import type { ValidationCode } from '../validation/validationCodes';
 import { deriveConflictCopyId, type EditId } from './derivedIds';
+import { isUntouchedImport } from './editTime';
 import { hasSameContent } from './eventContent';
 import type { EventVersion, PushedEvent, PushRequest, SyncRecord } from './protocol';
 
@@ -55,7 +56,7 @@ function createRecord(draft: Draft, version: EventVersion, originalEventId: stri
 }
 
 function writeConflictCopy(draft: Draft, supersededVersion: EventVersion, writer: EditId): void {
-  if (!supersededVersion.deleted) {
+  if (!supersededVersion.deleted && !isUntouchedImport(supersededVersion)) {
     const copyId = deriveConflictCopyId(supersededVersion.id, writer);
     const record = createRecord(draft, { ...supersededVersion, id: copyId }, supersededVersion.id);
     writeEvent(draft, { record, writer, handledEdits: [] });
@@ -63,10 +64,12 @@ function writeConflictCopy(draft: Draft, supersededVersion: EventVersion, writer
   }
 }
 
+/** An untouched import conflicts even with the same content, so that it never resets the stored `updatedAt`. */
 function isConflict({ record, writer }: ServerEvent, pushed: PushedEvent, deviceId: string): boolean {
   const isEquivalent =
     record.deleted || pushed.deleted ? record.deleted === pushed.deleted : hasSameContent(record, pushed);
-  return pushed.baseRevision !== record.revision && writer.deviceId !== deviceId && !isEquivalent;
+  const isConcurrent = pushed.baseRevision !== record.revision && writer.deviceId !== deviceId;
+  return isConcurrent && (!isEquivalent || isUntouchedImport(pushed));
 }
 
 function isHandled({ handledEdits }: ServerEvent, pushed: PushedEvent, deviceId: string): boolean {

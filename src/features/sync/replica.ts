@@ -1,5 +1,5 @@
 // The phone's copy of the events. Pure functions plan each change, and the event store commits it atomically.
-import type { PersonalEvent } from '../../types/event';
+import type { EventContent, PersonalEvent } from '../../types/event';
 import type { ValidationCode } from '../validation/validationCodes';
 
 /** The server's English `reason` is kept only when it came with no code that this release knows. */
@@ -35,10 +35,27 @@ export type Session = AccountUser & {
   hasUnreadableEvents: boolean;
 };
 
+/** `deleted` is a deletion on this phone, and `dismissed` a conflict copy that was not kept. */
+export const TRASH_CAUSES = ['deleted', 'deletedElsewhere', 'replaced', 'dismissed'] as const;
+type TrashCause = (typeof TRASH_CAUSES)[number];
+
+/** One event can have several entries. `content.id` is the event's id, also for a conflict copy. */
+export type TrashEntry = {
+  id: string;
+  ownerId: string | null;
+  removedAtMs: number;
+  cause: TrashCause;
+  content: EventContent;
+};
+
+export type DiscardedVersion = { record: StoredEvent; cause: TrashCause };
+
 export type Replica = {
   session: Session | null;
   /** Every record by `getRecordKey`, including the pending edits of accounts that are signed out. */
   records: ReadonlyMap<string, StoredEvent>;
+  /** Every entry by its id, including those of accounts that are signed out. */
+  trash: ReadonlyMap<string, TrashEntry>;
 };
 
 export type SignedInReplica = Replica & { session: Session };
@@ -47,6 +64,9 @@ export type ReplicaChange = {
   session: Session | null;
   savedRecords?: StoredEvent[];
   removedRecords?: StoredEvent[];
+  /** The versions that go to the trash. */
+  discardedVersions?: DiscardedVersion[];
+  erasedTrashEntries?: TrashEntry[];
 };
 
 /** The key includes the owner, because a backup or an import can put one id into two accounts. */
@@ -54,7 +74,7 @@ export function getRecordKey({ id, ownerId }: Pick<StoredEvent, 'id' | 'ownerId'
   return ownerId === null ? id : `${ownerId}:${id}`;
 }
 
-function getCurrentOwnerId({ session }: Replica): string | null {
+export function getCurrentOwnerId({ session }: Replica): string | null {
   return session?.userId ?? null;
 }
 
@@ -82,10 +102,6 @@ export function isCalendarEvent(record: StoredEvent): boolean {
 export function findCalendarEvent(replica: Replica, id: string): StoredEvent | undefined {
   const record = findRecord(replica, id);
   return record && isCalendarEvent(record) ? record : undefined;
-}
-
-export function isConflictCopy(record: StoredEvent): boolean {
-  return !record.deleted && record.originalEventId !== null;
 }
 
 /** Returns the sync fields of an edit that `session` makes on top of `previous`. */

@@ -1,4 +1,6 @@
 // Plans the changes of sign-in and sign-out.
+import { isLocalCopy } from './conflictCopies';
+import { isUntouchedImport } from './editTime';
 import { hasSameContent } from './eventContent';
 import {
   buildPendingFields,
@@ -10,8 +12,9 @@ import {
   type Session,
   type StoredEvent,
 } from './replica';
+import { listAccountTrashEntries } from './trash';
 
-/** What sign-out does with the edits that have not reached the server. */
+/** What sign-out does with the edits that have not reached the server, and with the account's trash. */
 export type PendingEditPolicy = 'hold' | 'erase';
 
 /** Starts a session, and gives it the events that have no owner. `createId` returns a random UUID. */
@@ -32,6 +35,9 @@ export function planSignIn(replica: Replica, user: AccountUser, createId: () => 
   };
 
   function assignOwner(record: StoredEvent): StoredEvent {
+    if (isLocalCopy(record)) {
+      return { ...record, ownerId: user.userId };
+    }
     const held = heldRecordsById.get(record.id);
     const wouldOverwriteHeldEdit = held && !held.deleted && !hasSameContent(held, record);
     return wouldOverwriteHeldEdit
@@ -40,13 +46,23 @@ export function planSignIn(replica: Replica, user: AccountUser, createId: () => 
   }
 
   const localRecords = listRecords(replica, null);
-  return { session, savedRecords: localRecords.map(assignOwner), removedRecords: localRecords };
+  const losesToHeldEdit = (record: StoredEvent) =>
+    heldRecordsById.has(record.id) && (isUntouchedImport(record) || isLocalCopy(record));
+  const savedRecords = localRecords.filter(record => !losesToHeldEdit(record)).map(assignOwner);
+  return { session, savedRecords, removedRecords: localRecords };
 }
 
 export function planSignOut(replica: Replica, policy: PendingEditPolicy): ReplicaChange {
   const accountRecords = replica.session ? listRecords(replica) : [];
+  if (policy === 'erase') {
+    return {
+      session: null,
+      removedRecords: accountRecords,
+      erasedTrashEntries: listAccountTrashEntries(replica),
+    };
+  }
   return {
     session: null,
-    removedRecords: accountRecords.filter(record => policy === 'erase' || !isPending(record)),
+    removedRecords: accountRecords.filter(record => !isPending(record) && !isLocalCopy(record)),
   };
 }

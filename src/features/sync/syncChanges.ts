@@ -1,19 +1,27 @@
 // Plans the changes that the server's responses cause.
 import { isValidationCode } from '../validation/validationCodes';
-import { getEventContent } from './eventContent';
+import { isConflictCopy, isCopyInCalendar } from './conflictCopies';
+import { isUntouchedImport } from './editTime';
+import { getEventContent, hasSameContent } from './eventContent';
 import type { PullResponse, PushedEvent, PushResponse, RejectedEvent, SyncRecord } from './protocol';
 import {
+  findCalendarEvent,
   findRecord,
+  isCalendarEvent,
   isPending,
   isRejected,
   listRecords,
+  type DiscardedVersion,
   type PendingEvent,
   type Rejection,
   type ReplicaChange,
   type SignedInReplica,
+  type StoredEvent,
 } from './replica';
 
 export type PullPage = PullResponse & { hasUnreadableEvents: boolean };
+
+type RecordChanges = { savedRecords: StoredEvent[]; removedRecords: StoredEvent[] };
 
 /** Applies when the server stored an edit, but answered with a record that this release cannot read. */
 const UNREADABLE_RECORD_REJECTION: Rejection = { code: 'updateRequired' };
@@ -34,12 +42,34 @@ function setRejection(record: PendingEvent, rejection: Rejection | null): Pendin
   return { ...record, pendingEdit: { ...record.pendingEdit, rejection } };
 }
 
+/** An edit that loses is not listed, because it becomes a conflict copy. An untouched import does not. */
+function listDiscardedVersions(
+  replica: SignedInReplica,
+  { savedRecords, removedRecords }: RecordChanges,
+): DiscardedVersion[] {
+  const findNextEvent = (eventId: string) =>
+    savedRecords.find(({ id }) => id === eventId) ?? findCalendarEvent(replica, eventId);
+  const deletedEvents = removedRecords.filter(isCalendarEvent);
+  const dismissedCopies = removedRecords
+    .filter(isConflictCopy)
+    .filter(copy => !isCopyInCalendar(copy, findNextEvent));
+  const replacedImports = savedRecords.flatMap(saved => {
+    const record = findCalendarEvent(replica, saved.id);
+    return record?.pendingEdit && isUntouchedImport(record) && !hasSameContent(record, saved) ? record : [];
+  });
+  return [
+    ...deletedEvents.map(record => ({ record, cause: 'deletedElsewhere' }) as const),
+    ...dismissedCopies.map(record => ({ record, cause: 'dismissed' }) as const),
+    ...replacedImports.map(record => ({ record, cause: 'replaced' }) as const),
+  ];
+}
+
 /** Stores `received`. A pending record is replaced only when its id is in `confirmedIds`. */
 function planServerRecords(
   replica: SignedInReplica,
   received: SyncRecord[],
   confirmedIds: ReadonlySet<string>,
-): Required<ReplicaChange> & Pick<SignedInReplica, 'session'> {
+): ReplicaChange & RecordChanges & Pick<SignedInReplica, 'session'> {
   const applicableRecords = received.filter(
     ({ id }) => confirmedIds.has(id) || !findRecord(replica, id)?.pendingEdit,
   );
@@ -47,14 +77,18 @@ function planServerRecords(
     replica.session.latestUpdatedAtMs,
     ...received.map(({ updatedAt }) => Date.parse(updatedAt)),
   );
-  return {
-    session: { ...replica.session, latestUpdatedAtMs },
+  const recordChanges = {
     savedRecords: applicableRecords.flatMap(record =>
       record.deleted ? [] : { ...record, pendingEdit: null },
     ),
     removedRecords: applicableRecords
       .filter(record => record.deleted)
       .flatMap(({ id }) => findRecord(replica, id) ?? []),
+  };
+  return {
+    ...recordChanges,
+    session: { ...replica.session, latestUpdatedAtMs },
+    discardedVersions: listDiscardedVersions(replica, recordChanges),
   };
 }
 

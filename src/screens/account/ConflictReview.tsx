@@ -1,28 +1,31 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Pill } from '../../components/atoms/Pill';
 import { Row } from '../../components/atoms/Row';
 import { Section } from '../../components/molecules/Section';
-import { EventLimitError } from '../../features/events/eventLimits';
-import type { ConflictChoice } from '../../features/sync/editChanges';
+import type { ConflictChoice } from '../../features/sync/conflictChanges';
+import type { ConflictCopy } from '../../features/sync/conflictCopies';
+import { hasKnownEditTime } from '../../features/sync/editTime';
 import { findCalendarEvent } from '../../features/sync/replica';
-import { listVersionFields } from '../../features/sync/versionFields';
 import { useEventState } from '../../hooks/useAccount';
-import { useHourFormat } from '../../hooks/useClock';
-import { useToast } from '../../hooks/useToast';
+import type { MessageName } from '../../i18n/messageKey';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { PersonalEvent } from '../../types/event';
+import { VersionFields } from '../shared/VersionFields';
 import { useInstantFormatter } from './useInstantFormatter';
+
+export type ResultName = MessageName<'account.conflict.results'>;
+
+/** `write` is the store's write of the choice. */
+type ReviewProps = { onChoice(resultName: ResultName, write: Promise<void>): void };
 
 type VersionCardProps = { event: PersonalEvent; otherVersion?: PersonalEvent; children: ReactNode };
 
 function VersionCard({ event, otherVersion, children }: VersionCardProps) {
   const t = useTranslator();
-  const hourFormat = useHourFormat();
   const formatEdited = useInstantFormatter('edited');
   const isCurrent = event.originalEventId === null;
   const versionName = isCurrent ? t('account.conflict.currentVersion') : t('account.conflict.copy');
@@ -31,42 +34,24 @@ function VersionCard({ event, otherVersion, children }: VersionCardProps) {
       <Row>
         <Pill label={versionName} tone={isCurrent ? 'accent' : 'neutral'} />
       </Row>
-      {listVersionFields(event, otherVersion, { hourFormat, t }).map(({ id, text, isDifferent }) => (
-        <View key={id}>
-          <AppText variant="secondary" color={isDifferent ? 'accent' : 'textSecondary'}>
-            {isDifferent
-              ? t('account.conflict.differingField', { label: t(`events.fields.${id}`) })
-              : t(`events.fields.${id}`)}
-          </AppText>
-          <AppText variant={isDifferent ? 'bodyStrong' : 'body'}>{text}</AppText>
-        </View>
-      ))}
-      <AppText variant="secondary" color="textSecondary">
-        {formatEdited(Date.parse(event.updatedAt))}
-      </AppText>
+      <VersionFields event={event} otherVersion={otherVersion} />
+      {hasKnownEditTime(event) && (
+        <AppText variant="secondary" color="textSecondary">
+          {formatEdited(Date.parse(event.updatedAt))}
+        </AppText>
+      )}
       {children}
     </Card>
   );
 }
 
 /** Shows a conflict copy beside the version that won, with the choices that resolve it. */
-export function ConflictReview({ copy }: { copy: PersonalEvent }) {
+export function ConflictReview({ copy, onChoice }: ReviewProps & { copy: ConflictCopy }) {
   const t = useTranslator();
-  const { eventStore, services } = useRuntime();
-  const showToast = useToast();
-  const currentVersion = useEventState(state => findCalendarEvent(state, copy.originalEventId ?? copy.id));
-
-  async function resolveConflict(choice: ConflictChoice): Promise<void> {
-    try {
-      await eventStore.resolveConflict(copy.id, choice);
-      services.haptics.playSuccess();
-      showToast(`account.conflict.results.${choice}`);
-    } catch (error) {
-      showToast(
-        error instanceof EventLimitError ? 'account.conflict.calendarFull' : 'account.failures.deviceError',
-      );
-    }
-  }
+  const { eventStore } = useRuntime();
+  const currentVersion = useEventState(state => findCalendarEvent(state, copy.originalEventId));
+  const resolveConflict = (choice: ConflictChoice) =>
+    onChoice(choice, eventStore.resolveConflict(copy.id, choice));
 
   return (
     <Section
@@ -103,6 +88,28 @@ export function ConflictReview({ copy }: { copy: PersonalEvent }) {
       <AppText variant="secondary" color="textSecondary" isCentered>
         {t('account.conflict.dismissHint')}
       </AppText>
+    </Section>
+  );
+}
+
+/** Shows an event that was deleted on this phone and that another phone has brought back. */
+export function ResurrectionReview({ event, onChoice }: ReviewProps & { event: PersonalEvent }) {
+  const t = useTranslator();
+  const { eventStore } = useRuntime();
+  return (
+    <Section title={t('account.conflict.resurrected')}>
+      <VersionCard event={event}>
+        <Button
+          label={t('account.conflict.keepEvent')}
+          variant="secondary"
+          onPress={() => onChoice('keepEvent', eventStore.keepResurrectedEvent(event.id))}
+        />
+        <Button
+          label={t('account.conflict.deleteAgain')}
+          variant="destructive"
+          onPress={() => onChoice('deleteAgain', eventStore.deleteEvent(event.id))}
+        />
+      </VersionCard>
     </Section>
   );
 }

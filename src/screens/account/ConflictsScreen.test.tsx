@@ -75,6 +75,66 @@ test('reports a choice that could not be saved, and keeps both versions', async 
   expect(screen.getByLabelText('Set aside')).toBeVisible();
 });
 
+describe('a choice for the first of two conflicts', () => {
+  async function resolveFirstConflict() {
+    const events = [EVENT, buildEvent()];
+    const { otherPhone, runtime } = await launchSignedIn(events);
+    await otherPhone.eventStore.saveEvents(events.map(event => ({ ...event, notes: 'In Navsari' })));
+    await otherPhone.runSync();
+    await runAndSettle(() =>
+      runtime.eventStore.saveEvents(events.map(event => ({ ...event, notes: 'In Udvada' }))),
+    );
+    await openOwnAgenda();
+    await pressButton('Compare versions');
+    const [button] = screen.getAllByRole('button', { name: 'Use this one' });
+    await runAndSettle(() => void fireEvent.press(button));
+  }
+
+  test('leaves no choice for a second tap to land on', async () => {
+    await resolveFirstConflict();
+
+    expect(screen.queryByRole('button', { name: /Use this one|Keep both|Dismiss/ })).toBeNull();
+  });
+
+  test('leads to the second on request', async () => {
+    await resolveFirstConflict();
+
+    await pressButton('Show the next');
+
+    expect(screen.getByLabelText('Set aside')).toHaveTextContent(/Rustom/);
+  });
+});
+
+describe("a deletion that lost to another phone's edit", () => {
+  async function launchWithLostDeletion() {
+    const { otherPhone, runtime } = await launchSignedIn([EVENT]);
+    otherPhone.services.clock.advanceBy(1000);
+    await otherPhone.saveEvent({ ...EVENT, title: 'Dinner in Navsari' });
+    await otherPhone.runSync();
+    await runAndSettle(() => runtime.eventStore.deleteEvent(EVENT.id));
+    await openOwnAgenda();
+  }
+
+  test('is reported', async () => {
+    await launchWithLostDeletion();
+
+    expect(screen.getByText(/^1 event that you deleted is back/)).toBeVisible();
+  });
+
+  test.each([
+    ['Keep it', 1],
+    ['Delete it again', 0],
+  ])('is settled by "%s"', async (buttonName, expectedEventCount) => {
+    await launchWithLostDeletion();
+    await pressButton('Keep or delete');
+
+    await pressButton(buttonName);
+    await pressButton('Done');
+
+    expect(screen.queryAllByText('Dinner in Navsari')).toHaveLength(expectedEventCount);
+  });
+});
+
 test('shows a rejected event with the reason', async () => {
   await launchSignedIn([{ ...EVENT, notes: 'x'.repeat(501) }]);
   await openOwnAgenda();

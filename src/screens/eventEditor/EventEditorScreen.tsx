@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { Notice } from '../../components/molecules/Notice';
 import { EventLimitError, MAX_EVENT_COUNT } from '../../features/events/eventLimits';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useRestoreReporter } from '../../hooks/useRestoreReporter';
 import { useToast } from '../../hooks/useToast';
 import type { Message } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -30,6 +31,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   const { eventId, initialValues } = route.params ?? {};
   const { eventStore, reminders, services } = useRuntime();
   const showToast = useToast();
+  const reportRestore = useRestoreReporter();
   const [writeError, setWriteError] = useState<Message | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
   const { storedEvent, isDeleted, writeEvent } = useStoredEvent(eventId);
@@ -61,7 +63,8 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
       setWriteError({ key: 'editor.deletion.failed' });
       return;
     }
-    showToast('editor.deletion.completed');
+    const undoDeletion = () => reportRestore(eventStore.undoDeletion([id]));
+    showToast('editor.deletion.completed', {}, { labelKey: 'transfer.trash.undo', onPress: undoDeletion });
     const { routes, index } = navigation.getState();
     leaveScreen(StackActions.pop(routes[index - 1]?.name === 'EventDetail' ? 2 : 1));
   }

@@ -10,6 +10,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
@@ -118,6 +119,12 @@ export function MoreScreen() {
             title={t('more.transferTitle')}
             subtitle={t('more.subtitles.transfer')}
             onPress={() => navigate('Transfer')}
+          />
+          <ListRow
+            icon={Trash}
+            title={t('transfer.trash.title')}
+            subtitle={t('transfer.trash.subtitle')}
+            onPress={() => navigate('Trash')}
           />
           <ListRow
             icon={Info}

@@ -1,5 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Copy from 'lucide-react-native/icons/copy';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { Notice } from '../../components/molecules/Notice';
 import { isRejected } from '../../features/sync/replica';
 import { useEventState, useSyncStatus } from '../../hooks/useAccount';
@@ -12,6 +13,7 @@ export function ReviewNotices() {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   const conflictCount = useEventState(state => state.conflictCopies.length);
+  const resurrectedCount = useEventState(state => state.resurrectedEvents.length);
   const rejectedCount = useEventState(state => state.pendingRecords.filter(isRejected).length);
   const hasUnreadableEvents = useEventState(state => state.session?.hasUnreadableEvents);
   const openReview = () => navigate('Conflicts');
@@ -22,6 +24,13 @@ export function ReviewNotices() {
           icon={Copy}
           message={t('account.notices.conflicts', { count: conflictCount })}
           action={{ label: t('account.notices.compareVersions'), onPress: openReview }}
+        />
+      )}
+      {resurrectedCount > 0 && (
+        <Notice
+          icon={Undo}
+          message={t('account.notices.resurrections', { count: resurrectedCount })}
+          action={{ label: t('account.notices.reviewResurrections'), onPress: openReview }}
         />
       )}
       {rejectedCount > 0 && (

@@ -27,15 +27,16 @@ type Props<Item> = {
 export function PreviewList<Item>({ title, message, groups, renderItem, children }: Props<Item>) {
   const t = useTranslator();
   const visibleGroups = groups.filter(group => group.items.length > 0);
-  const [groupIndex, setGroupIndex] = useState(0);
-  const options = visibleGroups.map(({ id, items }, index) => ({
-    value: index,
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectedGroup = visibleGroups.find(({ id }) => id === selectedId) ?? visibleGroups[0];
+  const options = visibleGroups.map(({ id, items }) => ({
+    value: id,
     label: t(`transfer.groups.${id}`, { itemCount: items.length }),
   }));
   return (
     <ListContent
       tabIndex={0}
-      data={visibleGroups[groupIndex]?.items}
+      data={selectedGroup?.items}
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -54,8 +55,8 @@ export function PreviewList<Item>({ title, message, groups, renderItem, children
               <ChipGroup
                 label={t('transfer.groupLabel')}
                 options={options}
-                value={groupIndex}
-                onChange={setGroupIndex}
+                value={selectedGroup?.id}
+                onChange={setSelectedId}
               />
             </View>
           )}

@@ -2,54 +2,87 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
-import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getLocalDate } from '../../features/calendar/timeZone';
+import type { Backup } from '../../features/transfer/backup/backupFile';
+import { compareBackup, type EventDifference } from '../../features/transfer/backup/compareBackup';
 import { isDefaultPreference, listDifferingPreferences } from '../../features/transfer/backup/mergeSettings';
-import { isWritten, type RestoreItem, type RestorePlan } from '../../features/transfer/backup/planRestore';
 import { useDeviceTimeZone } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { applyRestore } from '../../tasks/importFiles';
+import type { EventContent } from '../../types/event';
 import { StackScreen } from '../shared/StackScreen';
 import { ConfirmFooter } from './ConfirmFooter';
 import { EventPreviewRow } from './EventPreviewRow';
+import { PreferenceSwitches } from './PreferenceSwitches';
 import { PreviewList, PreviewRow } from './PreviewList';
-import { listRestoreChanges, PREFERENCE_FORMATTERS } from './restoreText';
+import { listRestoreChanges } from './restoreText';
 import type { StepCallbacks } from './useTransferFlow';
+import { VersionChoice } from './VersionChoice';
 
 /** A string is the title of an unreadable event. */
-function RestoreRow({ item }: { item: RestoreItem | string }) {
-  const t = useTranslator();
-  return typeof item === 'string' ? (
-    <PreviewRow title={item} date={null} messages={[t('transfer.skipReasons.unreadable')]} />
-  ) : (
-    <EventPreviewRow
-      event={item.event}
-      messages={item.action === 'add' ? [] : [t(`transfer.restore.actions.${item.action}`)]}
-    />
-  );
+type Item = EventDifference | EventContent | string;
+
+/** Follows the store, because a sync can change an event while the preview is open. */
+function useBackupComparison(backup: Backup) {
+  const replica = useStore(useRuntime().eventStore);
+  return compareBackup(backup, replica);
 }
 
-export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { plan: RestorePlan }) {
+export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { backup: Backup }) {
   const t = useTranslator();
   const runtime = useRuntime();
   const settings = useStore(runtime.settingsStore);
-  const backupDate = getLocalDate(Date.parse(plan.createdAt), useDeviceTimeZone());
-  const differingKeys = listDifferingPreferences(settings, plan.settings);
-  const [selectedKeys, setSelectedKeys] = useState(
-    differingKeys.filter(key => isDefaultPreference(settings, key)),
+  const comparison = useBackupComparison(backup);
+  const backupDate = getLocalDate(Date.parse(backup.createdAt), useDeviceTimeZone());
+  const [preferenceKeys, setPreferenceKeys] = useState(
+    listDifferingPreferences(settings, backup.settings).filter(key => isDefaultPreference(settings, key)),
   );
-  const changes = listRestoreChanges(plan, settings, selectedKeys.length, t);
+  const [isSelectedById, setIsSelectedById] = useState<Record<string, boolean>>({});
+  const differingIds = comparison.differences.map(({ backupVersion }) => backupVersion.id);
+  const replacedIds = differingIds.filter(id => isSelectedById[id]);
+  const choices = { preferenceKeys, replacedIds };
+  const changes = listRestoreChanges({ backup, comparison, choices }, settings, t);
   const hasChanges = changes.length > 0;
+  const noChangeText = t(
+    differingIds.length > 0 ? 'transfer.restore.nothingChosen' : 'transfer.restore.nothingNew',
+  );
 
   async function saveBackupContents(): Promise<void> {
-    await applyRestore(runtime, plan, selectedKeys);
+    await applyRestore(runtime, backup, choices);
     if (runtime.settingsStore.getState().notificationsEnabled) {
       void runtime.reminders.requestPermission();
     }
-    onSaved({ key: 'transfer.restore.completed' }, { key: 'transfer.restore.nextStep' });
+    onSaved(
+      { key: 'transfer.restore.completed' },
+      replacedIds.length > 0
+        ? { key: 'transfer.restore.replacedVersions', values: { count: replacedIds.length } }
+        : { key: 'transfer.restore.nextStep' },
+    );
+  }
+
+  function renderItem(item: Item) {
+    if (typeof item === 'string') {
+      return <PreviewRow title={item} date={null} messages={[t('transfer.skipReasons.unreadable')]} />;
+    }
+    if ('backupVersion' in item) {
+      const { id } = item.backupVersion;
+      return (
+        <VersionChoice
+          {...item}
+          isBackupSelected={isSelectedById[id] ?? false}
+          onChange={isSelected => setIsSelectedById({ ...isSelectedById, [id]: isSelected })}
+        />
+      );
+    }
+    return (
+      <EventPreviewRow
+        event={item}
+        messages={'originalEventId' in item ? [t('transfer.restore.copyHint')] : []}
+      />
+    );
   }
 
   return (
@@ -63,43 +96,40 @@ export function RestorePreview({ plan, onSaved, onClose }: StepCallbacks & { pla
         )
       }
     >
-      <PreviewList<RestoreItem | string>
+      <PreviewList<Item>
         title={t('transfer.restore.backupDate', { date: formatDate(backupDate, 'long', t) })}
-        message={hasChanges ? changes.join('\n') : t('transfer.restore.nothingNew')}
+        message={hasChanges ? changes.join('\n') : noChangeText}
         groups={[
-          { id: 'toAdd', items: plan.items.filter(item => item.action === 'add') },
-          { id: 'toUpdate', items: plan.items.filter(item => item.action === 'update') },
-          { id: 'unchanged', items: plan.items.filter(item => !isWritten(item)) },
-          { id: 'damaged', items: plan.unreadableTitles },
+          { id: 'different', items: comparison.differences },
+          { id: 'toAdd', items: comparison.missingEvents },
+          { id: 'setAside', items: comparison.missingCopies },
+          { id: 'unchanged', items: comparison.identicalEvents },
+          { id: 'damaged', items: backup.unreadableTitles },
         ]}
-        renderItem={item => <RestoreRow item={item} />}
+        renderItem={renderItem}
       >
-        {plan.unreadableTitles.length > 0 && (
+        {backup.unreadableTitles.length > 0 && (
           <Notice
             isError
-            message={t('transfer.restore.damagedEvents', { count: plan.unreadableTitles.length })}
+            message={t('transfer.restore.damagedEvents', { count: backup.unreadableTitles.length })}
           />
         )}
-        {differingKeys.length > 0 && <Section title={t('transfer.restore.settings')} />}
-        {differingKeys.map(key => {
-          const formatValue = PREFERENCE_FORMATTERS[key];
-          return (
-            <SwitchRow
-              key={key}
-              title={t('common.labelAndValue', {
-                label: t(`settings.names.${key}`),
-                value: formatValue(plan.settings, t),
-              })}
-              subtitle={t('transfer.restore.currentValue', { value: formatValue(settings, t) })}
-              value={selectedKeys.includes(key)}
-              onChange={isOn =>
-                setSelectedKeys(
-                  isOn ? [...selectedKeys, key] : selectedKeys.filter(selectedKey => selectedKey !== key),
-                )
-              }
-            />
-          );
-        })}
+        {differingIds.length > 0 && (
+          <Notice message={t('transfer.restore.differences', { count: differingIds.length })} />
+        )}
+        {differingIds.length > 1 && (
+          <SwitchRow
+            title={t('transfer.restore.selectAll')}
+            value={replacedIds.length === differingIds.length}
+            onChange={isOn => setIsSelectedById(Object.fromEntries(differingIds.map(id => [id, isOn])))}
+          />
+        )}
+        <PreferenceSwitches
+          currentSettings={settings}
+          backupSettings={backup.settings}
+          selectedKeys={preferenceKeys}
+          onChange={setPreferenceKeys}
+        />
       </PreviewList>
     </StackScreen>
   );

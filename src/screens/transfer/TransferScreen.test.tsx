@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
 import {
   launchApp,
@@ -101,11 +101,11 @@ test('a file that finishes loading after Cancel opens no preview', async () => {
 
 test('says why a file is refused', async () => {
   const { files } = await openTransfer();
-  files.queueFile('', { byteCount: 30_000_000 });
+  files.queueFile('', { byteCount: 50_000_000 });
 
   await pressButton(/^Restore a backup/);
 
-  expect(screen.getByText(/larger than 20 MB/)).toBeVisible();
+  expect(screen.getByText(/larger than 40 MB/)).toBeVisible();
 });
 
 test('the import preview says why an event is skipped', async () => {
@@ -237,4 +237,47 @@ test('a restore replaces a default setting, and keeps one that was chosen on thi
   await pressButton('Restore');
 
   expect(runtime.settingsStore.getState()).toMatchObject({ muktadDayCount: 18, city: { name: 'Mumbai' } });
+});
+
+describe('events that differ from the backup', () => {
+  const EDITED_EVENTS = JSON.parse(readFixture('backup-v1.json'))
+    .events.slice(0, 2)
+    .map(({ id, title }) => buildEvent({ id, title: `${title} edited` }));
+  const getFirstEventOption = name =>
+    within(screen.getByLabelText('Freny Mistry edited')).getByRole('radio', { name });
+  const listFirstTitles = events => events.slice(0, 2).map(({ title }) => title);
+
+  test("keep the phone's version by default", async () => {
+    const { getEvents } = await openRestorePreview({ events: EDITED_EVENTS });
+
+    await pressButton('Restore');
+
+    expect(listFirstTitles(getEvents())).toEqual(['Freny Mistry edited', 'Homi Daruwalla edited']);
+  });
+
+  test("take the backup's version where the user chooses it", async () => {
+    const { getEvents } = await openRestorePreview({ events: EDITED_EVENTS });
+
+    await runAndSettle(() => void fireEvent.press(getFirstEventOption('In the backup')));
+    await pressButton('Restore');
+
+    expect(listFirstTitles(getEvents())).toEqual(['Freny Mistry', 'Homi Daruwalla edited']);
+  });
+
+  test("can all take the backup's version with one switch", async () => {
+    const { getEvents } = await openRestorePreview({ events: EDITED_EVENTS });
+
+    await pressControl('switch', 'Use the backup for all of them');
+    await pressButton('Restore');
+
+    expect(listFirstTitles(getEvents())).toEqual(['Freny Mistry', 'Homi Daruwalla']);
+  });
+
+  test('appear in the preview when they are stored while it is open', async () => {
+    const { runtime } = await openRestorePreview();
+
+    await runAndSettle(() => runtime.eventStore.saveEvents(EDITED_EVENTS));
+
+    expect(getFirstEventOption('On this phone')).toBeChecked();
+  });
 });

@@ -40,7 +40,7 @@ export function TransferScreen() {
     case 'importPreview':
       return <ImportPreview plan={step.plan} onSaved={showResult} onClose={returnToMenu} />;
     case 'restorePreview':
-      return <RestorePreview plan={step.plan} onSaved={showResult} onClose={returnToMenu} />;
+      return <RestorePreview backup={step.backup} onSaved={showResult} onClose={returnToMenu} />;
     case 'finished':
       return (
         <PromptStep

@@ -1,10 +1,14 @@
 import { getReckoningName } from '../../features/calendar/parsiNames';
 import { formatLeadTime } from '../../features/reminders/leadTimes';
+import type { Backup } from '../../features/transfer/backup/backupFile';
+import type { BackupComparison } from '../../features/transfer/backup/compareBackup';
 import { findMissingChoices, type PreferenceKey } from '../../features/transfer/backup/mergeSettings';
-import type { RestoreAction, RestorePlan } from '../../features/transfer/backup/planRestore';
 import type { MessageName } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
+import type { RestoreChoices } from '../../tasks/importFiles';
 import type { Settings } from '../../types/settings';
+
+type Restore = { backup: Backup; comparison: BackupComparison; choices: RestoreChoices };
 
 export const PREFERENCE_FORMATTERS: Record<PreferenceKey, (settings: Settings, t: Translator) => string> = {
   city: ({ city }) => city.name,
@@ -21,22 +25,21 @@ export const PREFERENCE_FORMATTERS: Record<PreferenceKey, (settings: Settings, t
 
 /** Returns one line for each kind of change, such as "3 events to add". */
 export function listRestoreChanges(
-  plan: RestorePlan,
+  { backup, comparison, choices }: Restore,
   currentSettings: Settings,
-  preferenceCount: number,
   t: Translator,
 ): string[] {
-  const countItems = (action: RestoreAction) => plan.items.filter(item => item.action === action).length;
   const { festivalReminders, gahAlertIds, followedTempleIds } = findMissingChoices(
     currentSettings,
-    plan.settings,
+    backup.settings,
   );
   const changes: { count: number; name: MessageName<'transfer.changes'> }[] = [
-    { count: countItems('add'), name: 'eventsToAdd' },
-    { count: countItems('update'), name: 'eventsToUpdate' },
+    { count: comparison.missingEvents.length, name: 'eventsToAdd' },
+    { count: choices.replacedIds.length, name: 'eventsToUpdate' },
+    { count: comparison.missingCopies.length, name: 'copiesToAdd' },
     { count: festivalReminders.length + gahAlertIds.length, name: 'remindersToAdd' },
     { count: followedTempleIds.length, name: 'templesToFollow' },
-    { count: preferenceCount, name: 'settingsToChange' },
+    { count: choices.preferenceKeys.length, name: 'settingsToChange' },
   ];
   return changes
     .filter(({ count }) => count > 0)

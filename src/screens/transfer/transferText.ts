@@ -5,7 +5,7 @@ import {
   MAX_REMINDER_COUNT,
   MAX_TITLE_LENGTH,
 } from '../../features/events/eventLimits';
-import { FileRefusalError, MAX_FILE_MEGABYTES } from '../../features/transfer/fileRefusal';
+import { FileRefusalError } from '../../features/transfer/fileRefusal';
 import type { Adjustment } from '../../features/transfer/icsImport/importTypes';
 import type { MessageKey } from '../../i18n/messageKey';
 import type { Message, MessageValues, Translator } from '../../i18n/translator';
@@ -23,7 +23,7 @@ export function formatAdjustment(adjustment: Adjustment, t: Translator): string 
 /** Explains a refusal, or returns the message of `fallbackKey` for any other error. */
 export function describeTransferError(error: unknown, fallbackKey: MessageKey): Message {
   if (error instanceof FileRefusalError) {
-    return { key: `transfer.refusals.${error.reason}`, values: { maxMegabytes: MAX_FILE_MEGABYTES } };
+    return { key: `transfer.refusals.${error.reason}`, values: error.values };
   }
   return error instanceof EventLimitError
     ? { key: 'transfer.eventLimit', values: { count: MAX_EVENT_COUNT } }

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import type { RestorePlan } from '../../features/transfer/backup/planRestore';
+import type { Backup } from '../../features/transfer/backup/backupFile';
 import type { ImportPlan } from '../../features/transfer/icsImport/importTypes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
@@ -24,7 +24,7 @@ type Step =
   | { name: 'failed'; message: Message; retryLabelKey: MessageKey; onRetry(): void }
   | { name: 'fileReady'; kind: ExportKind; file: TextFile }
   | { name: 'importPreview'; plan: ImportPlan }
-  | { name: 'restorePreview'; plan: RestorePlan }
+  | { name: 'restorePreview'; backup: Backup }
   | { name: 'finished'; title: Message; message: Message };
 
 type Operation = {
@@ -109,7 +109,7 @@ export function useTransferFlow() {
       computeNextStep: async control =>
         kind === 'calendar'
           ? { name: 'importPreview', plan: await previewImport(runtime, file, control) }
-          : { name: 'restorePreview', plan: await previewRestore(runtime, file, control) },
+          : { name: 'restorePreview', backup: await previewRestore(runtime, file, control) },
     });
   };
 

@@ -1,27 +1,32 @@
 import { array, object, string } from 'yup';
-import type { EventContent, PersonalEvent } from '../../../types/event';
 import type { Settings } from '../../../types/settings';
-import { parseEventContent } from '../../events/eventSchema';
+import { eventContentSchema, parseEventContent } from '../../events/eventSchema';
 import { BACKUP_MIGRATIONS } from '../../formats/migrations';
 import { getCurrentVersion, migrateData, NewerSchemaError } from '../../formats/versioning';
 import { isPlainObject } from '../../objects';
 import { settingsSchema } from '../../settings/settingsSchema';
+import type { ConflictCopyContent } from '../../sync/conflictCopies';
+import type { BackupRecords } from '../../sync/restoreChanges';
 import { compactEvent } from '../compactEvent';
-import { assertEventCount, FileRefusalError } from '../fileRefusal';
+import { assertFileSize, FileRefusalError } from '../fileRefusal';
 import { formatTitle } from '../icsImport/entryText';
 import { mapWithProgress, type Job } from '../job';
+import { assertJsonValueCount, assertListLengths, MAX_BACKUP_MEGABYTES } from './backupLimits';
 
-export type BackupEvent = EventContent & Pick<PersonalEvent, 'updatedAt'>;
-
-export type Backup = {
+export type Backup = BackupRecords & {
   createdAt: string;
   settings: Settings;
-  events: BackupEvent[];
-  /** One title for each event of the file that is not valid. */
+  /** One title for each event or conflict copy of the file that is not valid. */
   unreadableTitles: string[];
 };
 
+/** Hermes provides this class, but React Native does not declare its type. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 const FORMAT_NAME = 'divo-backup';
+
+/** The progress after the events, and before the conflict copies. */
+const EVENTS_PROGRESS = 0.95;
 
 function isInstant(value: unknown): value is string {
   return typeof value === 'string' && /^\d{4}-\d\d-\d\dT/.test(value) && !Number.isNaN(Date.parse(value));
@@ -31,28 +36,44 @@ const envelopeSchema = object({
   createdAt: string().required().test('instant', '${path} must be an ISO 8601 instant', isInstant),
   settings: settingsSchema.required(),
   events: array().required(),
+  conflictCopies: array().required(),
 });
 
-export function* serializeBackup(
-  events: readonly BackupEvent[],
-  settings: Settings,
-  nowMs: number,
-): Job<string> {
-  return JSON.stringify({
+const eventIdSchema = eventContentSchema.pick(['id']);
+
+function compactConflictCopy(copy: ConflictCopyContent) {
+  return { ...compactEvent(copy), originalEventId: copy.originalEventId };
+}
+
+/** Throws FileRefusalError instead of returning a file that `parseBackup` would refuse. */
+export function* serializeBackup(records: BackupRecords, settings: Settings, nowMs: number): Job<string> {
+  const backup = {
     format: FORMAT_NAME,
     version: getCurrentVersion(BACKUP_MIGRATIONS),
     createdAt: new Date(nowMs).toISOString(),
     settings,
-    events: yield* mapWithProgress(events, event => ({ ...compactEvent(event), updatedAt: event.updatedAt })),
-  });
+    events: yield* mapWithProgress(records.events, compactEvent, { endProgress: EVENTS_PROGRESS }),
+    conflictCopies: yield* mapWithProgress(records.conflictCopies, compactConflictCopy, {
+      startProgress: EVENTS_PROGRESS,
+    }),
+  };
+  assertListLengths(backup);
+  const fileText = JSON.stringify(backup);
+  assertJsonValueCount(fileText);
+  assertFileSize(new TextEncoder().encode(fileText).length, MAX_BACKUP_MEGABYTES);
+  return fileText;
 }
 
 function parseJson(fileText: string): unknown {
+  if (!fileText.includes(FORMAT_NAME)) {
+    throw new FileRefusalError('notBackup');
+  }
+  assertJsonValueCount(fileText);
   try {
     // `trim` removes a byte order mark.
     return JSON.parse(fileText.trim());
   } catch {
-    throw new FileRefusalError(fileText.includes(FORMAT_NAME) ? 'damagedBackup' : 'notBackup');
+    throw new FileRefusalError('damagedBackup');
   }
 }
 
@@ -60,6 +81,7 @@ function migrateBackup(data: unknown): unknown {
   if (!isPlainObject(data) || data.format !== FORMAT_NAME) {
     throw new FileRefusalError('notBackup');
   }
+  assertListLengths(data);
   try {
     return migrateData(data, data.version, BACKUP_MIGRATIONS);
   } catch (error) {
@@ -74,24 +96,36 @@ function parseEnvelope(data: unknown) {
   return envelopeSchema.cast(data, { stripUnknown: true });
 }
 
-function parseBackupEvent(input: unknown): BackupEvent | null {
-  if (!isPlainObject(input) || !isInstant(input.updatedAt)) {
-    return null;
-  }
-  try {
-    return { ...parseEventContent(input), updatedAt: new Date(input.updatedAt).toISOString() };
-  } catch {
-    return null;
-  }
+function parseConflictCopy(input: { originalEventId?: unknown }): ConflictCopyContent {
+  const { id: originalEventId } = eventIdSchema.validateSync({ id: input.originalEventId }, { strict: true });
+  return { ...parseEventContent(input), originalEventId };
 }
 
-/** Throws FileRefusalError or EventLimitError. An invalid event does not prevent the others from being read. */
-export function* parseBackup(fileText: string, endProgress: number): Job<Backup> {
-  const { events: inputs, ...sections } = parseEnvelope(migrateBackup(parseJson(fileText)));
-  assertEventCount(inputs.length);
-  const events = yield* mapWithProgress(inputs, parseBackupEvent, { endProgress });
-  const unreadableTitles = inputs
-    .filter((_, index) => events[index] === null)
-    .map(input => formatTitle(typeof input?.title === 'string' ? input.title : ''));
-  return { ...sections, events: events.filter(event => event !== null), unreadableTitles };
+/** Throws FileRefusalError. An invalid event does not prevent the others from being read. */
+export function* parseBackup(fileText: string): Job<Backup> {
+  const envelope = parseEnvelope(migrateBackup(parseJson(fileText)));
+  const unreadableTitles: string[] = [];
+
+  function parseOrReport<Input, Result>(input: Input, parseInput: (input: Input) => Result): Result[] {
+    try {
+      return [parseInput(input)];
+    } catch {
+      unreadableTitles.push(
+        isPlainObject(input) && typeof input.title === 'string' ? formatTitle(input.title) : '',
+      );
+      return [];
+    }
+  }
+
+  const events = yield* mapWithProgress(envelope.events, input => parseOrReport(input, parseEventContent), {
+    endProgress: EVENTS_PROGRESS,
+  });
+  const copies = yield* mapWithProgress(
+    envelope.conflictCopies,
+    input => parseOrReport(input, parseConflictCopy),
+    {
+      startProgress: EVENTS_PROGRESS,
+    },
+  );
+  return { ...envelope, events: events.flat(), conflictCopies: copies.flat(), unreadableTitles };
 }

@@ -21,6 +21,29 @@ test("keeps the phone's reminder for a festival that both have", () => {
   expect(mergeSettings(current, backup, []).festivalReminders).toEqual([reminder]);
 });
 
+test('restores a festival reminder that was switched off on the phone', () => {
+  const reminder = { festivalId: 'navroze', enabled: true, minutesBefore: 0 };
+  const current = buildSettings({ festivalReminders: [{ ...reminder, enabled: false, minutesBefore: 780 }] });
+  const backup = buildSettings({ festivalReminders: [reminder] });
+
+  expect(mergeSettings(current, backup, []).festivalReminders).toEqual([reminder]);
+});
+
+test('switches off no festival reminder', () => {
+  const reminder = { festivalId: 'navroze', enabled: true, minutesBefore: 0 };
+  const current = buildSettings({ festivalReminders: [reminder] });
+  const backup = buildSettings({ festivalReminders: [{ ...reminder, enabled: false }] });
+
+  expect(mergeSettings(current, backup, []).festivalReminders).toEqual([reminder]);
+});
+
+test('drops unknown and repeated temple ids', () => {
+  const templeId = 'iranshah-atash-behram-udvada';
+  const backup = buildSettings({ followedTempleIds: [templeId, 'unknown', templeId] });
+
+  expect(mergeSettings(DEFAULT_SETTINGS, backup, []).followedTempleIds).toEqual([templeId]);
+});
+
 test('takes only the selected preferences', () => {
   const backup = buildSettings({ theme: 'dark', reckoning: 'kadmi' });
 

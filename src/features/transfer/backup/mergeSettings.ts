@@ -1,4 +1,5 @@
-import type { Settings } from '../../../types/settings';
+import type { FestivalReminder, Settings } from '../../../types/settings';
+import { findFestivalRule } from '../../festivals/festivalRules';
 import { DEFAULT_SETTINGS } from '../../settings/settingsSchema';
 
 /** The settings that hold one value, so that a restore must choose between the backup's and the phone's. */
@@ -29,13 +30,32 @@ export function isDefaultPreference(settings: Settings, key: PreferenceKey): boo
   return key === 'city' ? !settings.hasChosenCity : settings[key] === DEFAULT_SETTINGS[key];
 }
 
-/** Returns the reminders, Geh alerts and followed temples that only `backup` has. */
+/** Of several reminders for one festival, the last is kept. */
+function indexReminders(reminders: FestivalReminder[]): Map<string, FestivalReminder> {
+  return new Map(reminders.map(reminder => [reminder.festivalId, reminder]));
+}
+
+function listMissingIds<Id>(currentIds: Id[], backupIds: Id[]): Id[] {
+  return [...new Set(backupIds)].filter(id => !currentIds.includes(id));
+}
+
+/**
+ * Returns the reminders, Geh alerts and followed temples that only `backup` has, or has switched on. Unknown
+ * and repeated ids are dropped, so that no restore takes a list past the limit of a backup.
+ */
 export function findMissingChoices(current: Settings, backup: Settings): Choices {
-  const festivalIds = new Set(current.festivalReminders.map(reminder => reminder.festivalId));
+  const isKnownFestival = (festivalId: string) => findFestivalRule(festivalId, backup) !== undefined;
+  const currentRemindersById = indexReminders(current.festivalReminders);
+  function isMissingReminder({ festivalId, enabled }: FestivalReminder): boolean {
+    const currentReminder = currentRemindersById.get(festivalId);
+    return currentReminder ? enabled && !currentReminder.enabled : isKnownFestival(festivalId);
+  }
   return {
-    festivalReminders: backup.festivalReminders.filter(reminder => !festivalIds.has(reminder.festivalId)),
-    gahAlertIds: backup.gahAlertIds.filter(id => !current.gahAlertIds.includes(id)),
-    followedTempleIds: backup.followedTempleIds.filter(id => !current.followedTempleIds.includes(id)),
+    festivalReminders: backup.festivalReminders.filter(isMissingReminder),
+    gahAlertIds: listMissingIds(current.gahAlertIds, backup.gahAlertIds),
+    followedTempleIds: listMissingIds(current.followedTempleIds, backup.followedTempleIds).filter(
+      isKnownFestival,
+    ),
   };
 }
 
@@ -46,11 +66,12 @@ export function mergeSettings(
   preferenceKeys: PreferenceKey[],
 ): Settings {
   const missingChoices = findMissingChoices(current, backup);
+  const remindersById = indexReminders([...current.festivalReminders, ...missingChoices.festivalReminders]);
   return {
     ...current,
     ...Object.fromEntries(preferenceKeys.map(key => [key, backup[key]])),
     hasChosenCity: current.hasChosenCity || preferenceKeys.includes('city'),
-    festivalReminders: [...current.festivalReminders, ...missingChoices.festivalReminders],
+    festivalReminders: [...remindersById.values()],
     gahAlertIds: [...current.gahAlertIds, ...missingChoices.gahAlertIds],
     followedTempleIds: [...current.followedTempleIds, ...missingChoices.followedTempleIds],
   };

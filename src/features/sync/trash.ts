@@ -1,0 +1,80 @@
+// The trash holds the versions that have left the calendar. Users see it as "Recently removed". It is never synced.
+import { DAY_MS } from '../calendar/durations';
+import { groupItems } from '../collections';
+import { getEventContent, hasSameContent } from './eventContent';
+import {
+  findCalendarEvent,
+  type DiscardedVersion,
+  type Replica,
+  type ReplicaChange,
+  type StoredEvent,
+  type TrashEntry,
+} from './replica';
+
+export const TRASH_RETENTION_DAYS = 30;
+
+export type TrashChange = { savedTrashEntries: TrashEntry[]; removedTrashEntries: TrashEntry[] };
+
+export function isExpired({ removedAtMs }: TrashEntry, nowMs: number): boolean {
+  return nowMs - removedAtMs > TRASH_RETENTION_DAYS * DAY_MS;
+}
+
+/** Lists the entries that have no owner and those of the signed-in account. */
+export function listTrashEntries({ session, trash }: Replica): TrashEntry[] {
+  return [...trash.values()].filter(({ ownerId }) => ownerId === null || ownerId === session?.userId);
+}
+
+export function listAccountTrashEntries({ session, trash }: Replica): TrashEntry[] {
+  return [...trash.values()].filter(({ ownerId }) => ownerId === session?.userId);
+}
+
+/** Lists the events that were deleted on this phone and that sync has brought back. */
+export function listResurrectedEvents(replica: Replica): StoredEvent[] {
+  return listAccountTrashEntries(replica)
+    .filter(({ cause }) => cause === 'deleted')
+    .flatMap(({ content }) => findCalendarEvent(replica, content.id) ?? [])
+    .filter(({ syncState }) => syncState === 'synced');
+}
+
+function buildEntry({ record, cause }: DiscardedVersion, id: string, removedAtMs: number): TrashEntry {
+  const content = { ...getEventContent(record), id: record.originalEventId ?? record.id };
+  return { id, ownerId: record.ownerId, removedAtMs, cause, content };
+}
+
+/**
+ * Adds the versions that `change` discards, and removes the entries that it brings back or repeats. A `deleted`
+ * entry keeps that cause until the user next changes the event on this phone, which `listResurrectedEvents`
+ * relies on. `createId` returns a random UUID.
+ */
+export function planTrashChange(
+  replica: Replica,
+  { savedRecords = [], discardedVersions = [], erasedTrashEntries = [] }: ReplicaChange,
+  { nowMs, createId }: { nowMs: number; createId(): string },
+): TrashChange {
+  const addedEntries = discardedVersions.map(version => buildEntry(version, createId(), nowMs));
+  const newContents = [...savedRecords, ...addedEntries.map(({ content }) => content)];
+  const newContentsById = groupItems(newContents, ({ id }) => id);
+  const isRedundant = ({ content }: TrashEntry) =>
+    newContentsById.get(content.id)?.some(newContent => hasSameContent(newContent, content));
+
+  const editedIds = new Set(
+    savedRecords.filter(({ syncState }) => syncState !== 'synced').map(({ id }) => id),
+  );
+  const changeableEntries = listTrashEntries(replica).filter(
+    ({ cause, content }) => cause !== 'deleted' || editedIds.has(content.id),
+  );
+  const supersededDeletions = changeableEntries
+    .filter(entry => entry.cause === 'deleted' && !isRedundant(entry))
+    .map((entry): TrashEntry => ({ ...entry, cause: 'replaced' }));
+  return {
+    savedTrashEntries: [...supersededDeletions, ...addedEntries],
+    removedTrashEntries: [...erasedTrashEntries, ...changeableEntries.filter(isRedundant)],
+  };
+}
+
+export function applyTrashChange({ trash }: Replica, change: TrashChange): Replica['trash'] {
+  const nextTrash = new Map(trash);
+  change.removedTrashEntries.forEach(({ id }) => nextTrash.delete(id));
+  change.savedTrashEntries.forEach(entry => nextTrash.set(entry.id, entry));
+  return nextTrash;
+}
