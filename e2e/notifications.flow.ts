@@ -59,5 +59,5 @@ test('shows the permission notice beside a temple that is far down the list', as
 
   await followLowerTemple(page);
 
-  await expect(getVisibleText(page, /^Divo cannot remind you/)).toBeInViewport();
+  await expect(getButton(page, 'Open settings')).toBeInViewport({ ratio: 1 });
 });

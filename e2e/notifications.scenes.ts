@@ -52,7 +52,7 @@ defineScene('notifications-festival-toggle', options, async page => {
 
 defineScene('notifications-next-reminder', options, async page => {
   await openFestival(page, /Khordad Sal/);
-  await page.getByText(/^Next reminder/).scrollIntoViewIfNeeded();
+  await page.getByRole('switch').evaluate(element => element.scrollIntoView());
 });
 
 defineScene('notifications-temple-denied', {}, async page => {

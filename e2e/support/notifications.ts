@@ -13,9 +13,7 @@ export async function openFestival(page: Page, name: RegExp) {
 
 export async function followLowerTemple(page: Page) {
   await openFromMore(page, /^Fire temples/);
-  const templeSwitch = page.getByRole('switch').nth(8);
-  await templeSwitch.evaluate(element => element.scrollIntoView({ block: 'center' }));
-  await templeSwitch.click();
+  await page.getByRole('switch').nth(8).click();
 }
 
 /** Changes the phone's notification settings, and returns to the app. */

@@ -5,23 +5,14 @@ import { listFestivalSubscriptions } from '../../features/reminders/festivalSubs
 import { findNextReminder } from '../../features/reminders/nextReminder';
 import type { ReminderSources } from '../../features/reminders/occurrenceReminders';
 import { useDeviceTimeZone, useNowMs } from '../../hooks/useClock';
-import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventContent } from '../../types/event';
+import { useCanRemind } from './useCanRemind';
 import { useFireTimeFormatter } from './useFireTimeFormatter';
 
 /** With `isUnsaved`, the result includes the extra reminder that a save would add. */
 type Props = { sources: ReminderSources; isUnsaved?: boolean };
-
-function useCanRemind(): boolean {
-  const isEnabled = useSetting('notificationsEnabled');
-  const isAllowed = useStore(
-    useRuntime().reminders.permissionStore,
-    ({ permission, restrictions }) => permission === 'granted' && !restrictions.includes('reminderChannel'),
-  );
-  return isEnabled && isAllowed;
-}
 
 function useNextFireAtMs({ sources, isUnsaved }: Props): number | undefined {
   const context = {
