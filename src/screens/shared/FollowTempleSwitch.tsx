@@ -23,6 +23,9 @@ export function FollowTempleSwitch({ templeId, title, subtitle, isInList = false
   const isFollowed = useSetting('followedTempleIds').includes(templeId);
   const updateSettings = useUpdateSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (isSheetOpen && canRemind) {
+    setIsSheetOpen(false);
+  }
 
   function setFollowed(shouldFollow: boolean): void {
     setIsSheetOpen(isInList && shouldFollow && !canRemind);
@@ -37,7 +40,7 @@ export function FollowTempleSwitch({ templeId, title, subtitle, isInList = false
       <SwitchRow title={title} subtitle={subtitle} value={isFollowed} onChange={setFollowed} />
       {isFollowed && <NextFestivalReminder festivalId={templeId} />}
       {isFollowed && (canRemind || !isInList) && <PermissionNotice />}
-      {isFollowed && isSheetOpen && !canRemind && (
+      {isFollowed && isSheetOpen && (
         <Sheet title={t('notifications.permission.sheetTitle')} onClose={() => setIsSheetOpen(false)}>
           <PermissionNotice />
         </Sheet>
