@@ -1,3 +1,4 @@
+import { LONDON } from '../tests/support/cities';
 import { pressButton } from './support/app';
 import { defineScene } from './support/scenes';
 
@@ -11,6 +12,12 @@ defineScene('onboarding-notifications', firstLaunch, async page => {
   await pressButton(page, 'Choose my city');
   await pressButton(page, 'Use my location');
 });
+
+defineScene('city-other-zone', { settings: { city: LONDON } });
+
+defineScene('city-other-zone-folded', { settings: { city: { ...LONDON, isOutsideCity: true } } }, page =>
+  pressButton(page, 'Keep London time'),
+);
 
 for (const [name, query] of [
   ['city-picker', 'springfield'],

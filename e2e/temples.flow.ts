@@ -31,11 +31,13 @@ test('adds an unlisted Agiary by Roj and Mah', async ({ page }) => {
   await openApp(page);
   await openFromMore(page, /^Fire temples/);
 
+  await enterQuery(page, 'Our Agiary');
   await pressButton(page, 'Add my Agiary');
-  await page.getByRole('textbox').first().fill('Our Agiary');
   await pressButton(page, /^Roj:/);
   await selectOption(page, /Bahman/);
   await pressButton(page, 'Save');
+  await expect(getVisibleText(page, 'Next dates')).toBeVisible();
+  await pressButton(page, 'Back');
 
-  await expect(getButton(page, /Yearly by Roj Fri, 16 Aug 2024/)).toBeVisible();
+  await expect(getButton(page, /^Our Agiary Roj Bahman, Mah Farvardin Fri, 16 Aug 2024/)).toBeVisible();
 });

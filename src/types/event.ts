@@ -17,6 +17,8 @@ export type EventContent = {
   id: string;
   title: string;
   type: EventType;
+  /** True for the Salgreh of a fire temple that the user added. `title` is then the temple's name. */
+  isTempleSalgreh: boolean;
   /** The first occurrence. */
   date: IsoDate;
   /** `HH:mm`, or null for an all-day event. */

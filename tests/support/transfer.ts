@@ -98,6 +98,7 @@ export const eventArbitrary = fc
     ),
     isBeforeSunrise: fc.boolean(),
     isYearKnown: fc.boolean(),
+    isTempleSalgreh: fc.boolean(),
     monthlyRojIndex: fc.integer({ min: 1, max: 30 }),
     time: fc.constantFrom(null, null, '00:00', '02:30', '23:59'),
     timeZone: fc.constantFrom(null, 'Asia/Kolkata', 'America/Toronto', 'Pacific/Auckland'),

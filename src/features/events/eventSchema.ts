@@ -21,6 +21,7 @@ import { isParsiRepeat } from './recurrence';
 
 /** The values of the fields that an input may omit. Backups rely on them, so a value never changes. */
 export const EVENT_DEFAULTS = {
+  isTempleSalgreh: false,
   time: null,
   timeZone: null,
   reckoning: 'shenshai',
@@ -78,6 +79,7 @@ export const eventContentSchema: ObjectSchema<EventContent> = object({
     .trim()
     .required('titleRequired' satisfies ValidationCode),
   type: string().oneOf(EVENT_TYPES).required(),
+  isTempleSalgreh: boolean().required(),
   date: string()
     .required('dateRequired' satisfies ValidationCode)
     .test('date', 'dateInvalid' satisfies ValidationCode, isSupportedDate),

@@ -24,7 +24,10 @@ function formatYearlyLabel(occurrence: EventOccurrence, basis: YearlyBasis, t: T
 
 /** Returns what the day is for the event: "Roj birthday · turns 60", "25th anniversary" or "Dasmu". */
 export function formatOccurrenceLabel(occurrence: EventOccurrence, t: Translator): string {
-  const { type, isYearKnown } = occurrence.event;
+  const { type, isYearKnown, isTempleSalgreh } = occurrence.event;
+  if (isTempleSalgreh) {
+    return t('temples.salgreh');
+  }
   switch (occurrence.basis) {
     case 'observance':
       return getObservanceName(occurrence.observanceId, t);

@@ -1,7 +1,13 @@
 import type { FireTemple } from '../../data/fireTemples';
+import type { EventContent } from '../../types/event';
 import { groupItems } from '../collections';
 
-export type TempleListRow = { kind: 'cityHeader'; city: string } | { kind: 'temple'; temple: FireTemple };
+export type TempleListRow = { key: string } & (
+  | { kind: 'myTemplesHeader' }
+  | { kind: 'cityHeader'; city: string }
+  | { kind: 'ownTemple'; event: EventContent }
+  | { kind: 'temple' | 'followedTemple'; temple: FireTemple }
+);
 
 /** Orders `temples` with those of `userCity` first, and the others alphabetically by city. */
 export function sortTemples(temples: readonly FireTemple[], userCity: string): FireTemple[] {
@@ -10,9 +16,28 @@ export function sortTemples(temples: readonly FireTemple[], userCity: string): F
 }
 
 /** Groups `temples` under a header for each city, in order of first appearance. */
-export function listTemplesByCity(temples: FireTemple[]): TempleListRow[] {
+function listTemplesByCity(temples: FireTemple[]): TempleListRow[] {
   return [...groupItems(temples, ({ city }) => city)].flatMap(([city, cityTemples]): TempleListRow[] => [
-    { kind: 'cityHeader', city },
-    ...cityTemples.map((temple): TempleListRow => ({ kind: 'temple', temple })),
+    { key: city, kind: 'cityHeader', city },
+    ...cityTemples.map((temple): TempleListRow => ({ key: temple.id, kind: 'temple', temple })),
   ]);
+}
+
+/** Lists `ownTemples` and the followed `temples` under one header, and then the other `temples` by city. */
+export function buildTempleRows(
+  ownTemples: EventContent[],
+  temples: FireTemple[],
+  followedTempleIds: string[],
+): TempleListRow[] {
+  const isFollowed = ({ id }: FireTemple) => followedTempleIds.includes(id);
+  const myRows = [
+    ...ownTemples.map((event): TempleListRow => ({ key: event.id, kind: 'ownTemple', event })),
+    ...temples
+      .filter(isFollowed)
+      .map((temple): TempleListRow => ({ key: temple.id, kind: 'followedTemple', temple })),
+  ];
+  const otherRows = listTemplesByCity(temples.filter(temple => !isFollowed(temple)));
+  return myRows.length > 0
+    ? [{ key: 'myTemples', kind: 'myTemplesHeader' }, ...myRows, ...otherRows]
+    : otherRows;
 }

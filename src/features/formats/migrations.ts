@@ -13,7 +13,7 @@ const VERSION_2_FIELDS: AddedFields = {
     foldedNoticeCityId: null,
     language: 'en',
   },
-  event: {},
+  event: { isTempleSalgreh: false },
   backup: {
     conflictCopies: [],
   },

@@ -24,15 +24,20 @@ export type EventIndex = EventIndexReader & {
 /** An added event has no `previous`, and a deleted event has no `current`. */
 type EventChange = { previous?: EventContent; current?: EventContent };
 
+const INDEXED_FIELDS = ['title', 'type', 'isTempleSalgreh', 'notes'] as const;
+
 /** An event is also found by the name of its type, in the language of `t` and in English. */
-function buildDocument({ id, title, type, notes }: EventContent, t: Translator): SearchDocument {
-  const typeKey: MessageKey = `events.types.${type}`;
+function buildDocument(
+  { id, title, type, isTempleSalgreh, notes }: EventContent,
+  t: Translator,
+): SearchDocument {
+  const typeKey: MessageKey = isTempleSalgreh ? 'temples.salgreh' : `events.types.${type}`;
   const typeNames = new Set([t(typeKey), ENGLISH_TRANSLATOR(typeKey)]);
   return { id, name: title, keywords: [...typeNames, notes].join(' ') };
 }
 
 function hasSameText(first: EventContent, second: EventContent): boolean {
-  return first.title === second.title && first.type === second.type && first.notes === second.notes;
+  return INDEXED_FIELDS.every(field => first[field] === second[field]);
 }
 
 export function createEventIndex(t: Translator): EventIndex {

@@ -5,7 +5,7 @@ import type { FestivalRule } from '../../types/festival';
 import { findFestivalRule, getRojCelebration, type FestivalSettings } from '../festivals/festivalRules';
 import type { AlmanacResult } from './almanacEntries';
 import { getAlmanacIndex } from './almanacIndex';
-import type { EventIndexReader } from './eventIndex';
+import { createEventIndex, type EventIndexReader } from './eventIndex';
 import type { Tolerance } from './textIndex';
 
 export type SearchResult = AlmanacResult | { kind: 'event'; event: EventContent };
@@ -36,6 +36,13 @@ export function searchEverything(
 function searchWithRetry<Result>(search: (tolerance: Tolerance) => Result[]): Result[] {
   const results = search('low');
   return results.length > 0 ? results : search('high');
+}
+
+/** Indexes `events` for this one query, so it suits only a short list. */
+export function searchEventList(query: string, events: EventContent[], t: Translator): EventContent[] {
+  const eventIndex = createEventIndex(t);
+  Array.from(eventIndex.indexEvents(events));
+  return searchWithRetry(tolerance => eventIndex.search(query, tolerance));
 }
 
 /** Lists the distinct items that `selectItem` returns for the matching bundled content. */

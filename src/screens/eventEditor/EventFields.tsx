@@ -16,7 +16,11 @@ import type { EventForm } from './useEventForm';
 import { useFormScroll } from './useFormScroll';
 
 type GroupProps = { form: EventForm; notesRef: Ref<TextInput> };
-type FieldGroup = { fields: (keyof EventContent)[]; Component: ComponentType<GroupProps> };
+type FieldGroup = {
+  fields: (keyof EventContent)[];
+  Component: ComponentType<GroupProps>;
+  isHidden?(event: EventContent): boolean;
+};
 
 function listTypeOptions(t: Translator) {
   return EVENT_TYPES.map(value => ({
@@ -29,8 +33,8 @@ function TitleField({ form: { event, errors, editFields } }: { form: EventForm }
   const t = useTranslator();
   return (
     <TextField
-      label={t('events.fields.title')}
-      placeholder={t(`editor.titlePlaceholders.${event.type}`)}
+      label={event.isTempleSalgreh ? t('temples.nameLabel') : t('events.fields.title')}
+      placeholder={event.isTempleSalgreh ? undefined : t(`editor.titlePlaceholders.${event.type}`)}
       autoCapitalize="words"
       autoCorrect={false}
       returnKeyType="done"
@@ -56,12 +60,17 @@ function NotesField({ form: { event, errors, editFields }, notesRef }: GroupProp
   );
 }
 
+/** `time` is that of a ceremony. It would be mistaken for the time of birth or death, and a Salgreh has none. */
+function isTimeHidden({ type, isTempleSalgreh, time }: EventContent): boolean {
+  return (isBirthOrDeath(type) || isTempleSalgreh) && time === null;
+}
+
 /** In screen order. `fields` are those whose errors the group shows. */
 const FIELD_GROUPS: FieldGroup[] = [
   { fields: ['title'], Component: TitleField },
   { fields: ['date', 'rojIndex', 'isBeforeSunrise'], Component: DayFields },
-  { fields: ['monthlyRojIndex'], Component: RepeatFields },
-  { fields: ['time', 'timeZone'], Component: TimeFields },
+  { fields: ['monthlyRojIndex'], Component: RepeatFields, isHidden: event => event.isTempleSalgreh },
+  { fields: ['time', 'timeZone'], Component: TimeFields, isHidden: isTimeHidden },
   { fields: ['reminders'], Component: RemindersField },
   { fields: ['notes'], Component: NotesField },
 ];
@@ -71,19 +80,19 @@ export function EventFields({ form, children }: { form: EventForm; children: Rea
   const t = useTranslator();
   const { event, errors, changeType } = form;
   const { scrollRef, contentRef, errorRef, notesRef, revealFocusedNotes } = useFormScroll(form);
-  // `time` is that of a ceremony, and would be mistaken for the time of birth or death.
-  const hidesTime = isBirthOrDeath(event.type) && event.time === null;
-  const groups = FIELD_GROUPS.filter(({ fields }) => !(hidesTime && fields.includes('time')));
+  const groups = FIELD_GROUPS.filter(({ isHidden }) => !isHidden?.(event));
   const firstInvalidGroup = groups.find(({ fields }) => fields.some(field => errors[field]));
   return (
     <ScrollContent ref={scrollRef} onLayout={revealFocusedNotes}>
       <View ref={contentRef} collapsable={false} style={styles.fields}>
-        <ChipGroup
-          label={t('events.fields.type')}
-          options={listTypeOptions(t)}
-          value={event.type}
-          onChange={changeType}
-        />
+        {!event.isTempleSalgreh && (
+          <ChipGroup
+            label={t('events.fields.type')}
+            options={listTypeOptions(t)}
+            value={event.type}
+            onChange={changeType}
+          />
+        )}
         {groups.map(group => (
           <View
             key={group.fields[0]}

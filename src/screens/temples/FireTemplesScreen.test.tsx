@@ -22,7 +22,7 @@ async function openTemples(options) {
 
 test.each([
   [MUMBAI.name, MUMBAI],
-  ['Bharuch', LONDON],
+  ['Bardoli', LONDON],
 ])('lists %s first: the user’s city, or else the first by name', async (expectedCity, city) => {
   await openTemples({ settings: { city } });
 

@@ -1,65 +1,58 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Section } from '../../components/molecules/Section';
-import { FIRE_TEMPLES, type FireTemple } from '../../data/fireTemples';
-import { getNextFestivalRange } from '../../features/festivals/festivalOccurrences';
-import { buildTempleSalgreh } from '../../features/festivals/festivalRules';
-import { formatDateRule, formatFestivalDates } from '../../features/festivals/festivalText';
-import { listTemplesByCity, sortTemples, type TempleListRow } from '../../features/festivals/templesByCity';
-import { searchTemples } from '../../features/search/search';
+import { FIRE_TEMPLES } from '../../data/fireTemples';
+import { buildTempleRows, sortTemples, type TempleListRow } from '../../features/festivals/templesByCity';
+import { searchEventList, searchTemples } from '../../features/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useEvents } from '../../hooks/useEvents';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { EventContent } from '../../types/event';
-import { useUpcomingOptions } from '../shared/useUpcomingOptions';
 import { PermissionNotice } from '../shared/PermissionNotice';
 import { NoResults } from '../shared/NoResults';
 import { SearchableList } from '../shared/SearchableList';
 import { StackScreen } from '../shared/StackScreen';
-import { FollowTempleSwitch } from '../shared/FollowTempleSwitch';
+import { OwnTempleRow, TempleRow } from './TempleRows';
 
 const AGIARY_EVENT_VALUES: Partial<EventContent> = {
   type: 'custom',
   repeat: 'yearlyParsi',
   isYearKnown: false,
+  isTempleSalgreh: true,
 };
-
-const TempleRow = memo(function TempleRow({ temple }: { temple: FireTemple }) {
-  const t = useTranslator();
-  const upcomingOptions = useUpcomingOptions();
-  const rule = buildTempleSalgreh(temple);
-  const ruleText = formatDateRule(rule, upcomingOptions.reckoning, t);
-  const dateText = formatFestivalDates(getNextFestivalRange(rule, upcomingOptions), t);
-  return (
-    <FollowTempleSwitch
-      isInList
-      templeId={temple.id}
-      title={temple.name}
-      subtitle={`${ruleText}\n${dateText}`}
-    />
-  );
-});
-
-function getRowKey(row: TempleListRow): string {
-  return row.kind === 'cityHeader' ? row.city : row.temple.id;
-}
-
-function renderRow({ item }: { item: TempleListRow }) {
-  return item.kind === 'cityHeader' ? <Section title={item.city} /> : <TempleRow temple={item.temple} />;
-}
 
 export function FireTemplesScreen() {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   const city = useSetting('city');
-  // A switch that is turned on later shows the permission notice itself.
-  const [wasAnyFollowed] = useState(useSetting('followedTempleIds').length > 0);
+  const ownTemples = useEvents().filter(event => event.isTempleSalgreh);
+  // A switch that is turned on later stays in its position, and shows the permission notice itself.
+  const [initialFollowedIds] = useState(useSetting('followedTempleIds'));
   const [query, setQuery] = useState('');
-  const temples = query === '' ? sortTemples(FIRE_TEMPLES, city.name) : searchTemples(query, t);
+  const rows =
+    query === ''
+      ? buildTempleRows(ownTemples, sortTemples(FIRE_TEMPLES, city.name), initialFollowedIds)
+      : buildTempleRows(searchEventList(query, ownTemples, t), searchTemples(query, t), initialFollowedIds);
+
+  function renderRow({ item }: { item: TempleListRow }) {
+    switch (item.kind) {
+      case 'myTemplesHeader':
+        return <Section title={t('temples.mine')} />;
+      case 'cityHeader':
+        return <Section title={item.city} />;
+      case 'ownTemple':
+        return <OwnTempleRow event={item.event} />;
+      case 'temple':
+      case 'followedTemple':
+        return <TempleRow temple={item.temple} showsCity={item.kind === 'followedTemple'} />;
+    }
+  }
+
   return (
     <StackScreen
       title={t('temples.title')}
@@ -68,20 +61,19 @@ export function FireTemplesScreen() {
           variant="secondary"
           icon={Plus}
           label={t('temples.addAgiary')}
-          onPress={() => navigate('EventEditor', { initialValues: AGIARY_EVENT_VALUES })}
+          onPress={() => navigate('EventEditor', { initialValues: { ...AGIARY_EVENT_VALUES, title: query } })}
         />
       }
     >
       <SearchableList
         label={t('temples.searchLabel')}
         onQueryChange={setQuery}
-        data={listTemplesByCity(temples)}
-        keyExtractor={getRowKey}
+        data={rows}
         renderItem={renderRow}
         ListHeaderComponent={
           <View style={styles.header}>
             {query === '' && <AppText color="textSecondary">{t('temples.introduction')}</AppText>}
-            {wasAnyFollowed && <PermissionNotice />}
+            {initialFollowedIds.length > 0 && <PermissionNotice />}
           </View>
         }
         ListEmptyComponent={<NoResults message={t('temples.noResults')} />}
