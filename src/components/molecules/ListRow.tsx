@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
@@ -7,7 +6,7 @@ import { spacing } from '../../theme/metrics';
 import { AppText } from '../atoms/AppText';
 import { IconBadge } from '../atoms/Badge';
 import { Card } from '../atoms/Card';
-import { Icon } from '../atoms/Icon';
+import { Chevron } from '../atoms/Chevron';
 
 type Props = AccessibilityProps & {
   title: string;
@@ -71,7 +70,7 @@ export function ListRow({
         {isNarrow && <View style={styles.stacked}>{status}</View>}
       </View>
       {!isNarrow && status}
-      {trailing ?? (hasChevron && <Icon icon={ChevronRight} color={secondaryColor} />)}
+      {trailing ?? (hasChevron && <Chevron color={secondaryColor} />)}
     </Card>
   );
 }

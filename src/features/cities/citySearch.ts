@@ -6,7 +6,7 @@ import { getAreaIndex, listKeys, normalizeName, type CityRow } from './cityRows'
 /** One way to read a query: `name` is a city among `rows`, which the remaining words have selected. */
 type Interpretation = { name: string; rows: CityRow[] };
 
-const MAX_RESULT_COUNT = 12;
+const MAX_RESULT_COUNT = 8;
 const MAX_WORD_COUNT = 6;
 const COMPASS_POINTS = ['north', 'south', 'east', 'west'];
 

@@ -40,7 +40,11 @@ export function createTextIndex(): TextIndex {
   // Most words occur many times, and folding them is slower than indexing them.
   const variantsByTerm = new Map<string, string[]>();
 
-  function listVariants(term: string): string[] {
+  function listVariants(term: string, field?: string): string[] {
+    // Keywords are mostly ordinary English, and their keys would double the index.
+    if (field === 'keywords') {
+      return [term];
+    }
     const variants = variantsByTerm.get(term) ?? [...new Set([term, getSpellingKey(term)])];
     variantsByTerm.set(term, variants);
     return variants;

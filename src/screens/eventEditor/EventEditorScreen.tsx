@@ -78,9 +78,10 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   if (eventId !== undefined && !storedEvent) {
     return <MissingEventScreen />;
   }
+  const defaultTitle = storedEvent ? t('editor.editTitle') : t('editor.newTitle');
   return (
     <StackScreen
-      title={storedEvent ? t('editor.editTitle') : t('editor.newTitle')}
+      title={form.event.isTempleSalgreh ? t('temples.editorTitle') : defaultTitle}
       footer={
         <EditorFooter isSaving={form.isSubmitting} onSave={submitForm} onCancel={navigation.goBack}>
           {writeError !== null && <Notice isError message={t(writeError.key, writeError.values)} />}

@@ -16,6 +16,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { formatCityName } from '../../features/cities/cityText';
 import { formatList } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
@@ -73,7 +74,7 @@ export function MoreScreen() {
           <ListRow
             icon={MapPin}
             title={t('city.title')}
-            subtitle={formatList([city.name, city.country], t)}
+            subtitle={formatList([formatCityName(city, t), city.country], t)}
             onPress={() => navigate('CityPicker')}
           />
           <ListRow

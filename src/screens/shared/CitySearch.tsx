@@ -17,32 +17,35 @@ type Props = {
   children?: ReactNode;
 };
 
+function CityResults({ query, onSelect }: { query: string; onSelect(city: City): void }) {
+  const t = useTranslator();
+  // No date can be computed for a city whose zone is unknown to this phone.
+  const cities = searchCities(query).filter(city => isTimeZone(city.timeZone));
+  if (cities.length === 0) {
+    return (
+      <Prompt icon={MapPinOff} title={t('city.search.emptyTitle')} message={t('city.search.emptyMessage')} />
+    );
+  }
+  // Index keys let a keystroke update the rows, which is faster than mounting new ones.
+  return cities.map((city, index) => (
+    <ListRow
+      key={index}
+      title={city.name}
+      subtitle={formatCityArea(city, t)}
+      onPress={() => onSelect(city)}
+    />
+  ));
+}
+
 export function CitySearch({ onSelect, children }: Props) {
   const t = useTranslator();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  // No date can be computed for a city whose zone is unknown to this phone.
-  const cities = searchCities(deferredQuery).filter(city => isTimeZone(city.timeZone));
   return (
     <View style={styles.list}>
       <SearchField label={t('city.search.label')} query={query} onChange={setQuery} />
       {query === '' && children}
-      {/* Index keys let a keystroke update the rows, which is faster than mounting new ones. */}
-      {cities.map((city, index) => (
-        <ListRow
-          key={index}
-          title={city.name}
-          subtitle={formatCityArea(city, t)}
-          onPress={() => onSelect(city)}
-        />
-      ))}
-      {cities.length === 0 && (
-        <Prompt
-          icon={MapPinOff}
-          title={t('city.search.emptyTitle')}
-          message={t('city.search.emptyMessage')}
-        />
-      )}
+      <CityResults query={deferredQuery} onSelect={onSelect} />
     </View>
   );
 }

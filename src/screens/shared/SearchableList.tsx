@@ -37,6 +37,8 @@ export function SearchableList<Item>({ label, autoFocus, onQueryChange, ...listP
       {/* A list that mounts empty adds its first rows in slow batches, so it is mounted again with them. */}
       <ListContent
         key={listProps.data?.length ? listKey : 'empty'}
+        // Every keystroke renders the whole window, so it is kept short.
+        windowSize={3}
         onScroll={() => (hasScrolledRef.current = true)}
         {...listProps}
       />

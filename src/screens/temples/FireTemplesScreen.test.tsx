@@ -103,6 +103,6 @@ test('opens the editor on Roj and Mah for an unlisted Agiary', async () => {
 
   await pressButton('Add my Agiary');
 
-  expect(screen.getByRole('heading', { name: 'New event' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'My Agiary' })).toBeVisible();
   expect(screen.getByRole('button', { name: /^Mah:/ })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { getReckoningName } from '../../features/calendar/parsiNames';
+import { formatCityName } from '../../features/cities/cityText';
 import { formatLeadTime } from '../../features/reminders/leadTimes';
 import type { Backup } from '../../features/transfer/backup/backupFile';
 import type { BackupComparison } from '../../features/transfer/backup/compareBackup';
@@ -11,7 +12,7 @@ import type { Settings } from '../../types/settings';
 type Restore = { backup: Backup; comparison: BackupComparison; choices: RestoreChoices };
 
 export const PREFERENCE_FORMATTERS: Record<PreferenceKey, (settings: Settings, t: Translator) => string> = {
-  city: ({ city }) => city.name,
+  city: ({ city }, t) => formatCityName(city, t),
   reckoning: ({ reckoning }, t) => getReckoningName(reckoning, t),
   muktadDayCount: ({ muktadDayCount }, t) => t('dates.duration.days', { count: muktadDayCount }),
   nameScript: ({ nameScript }, t) => t(`settings.nameScripts.${nameScript}`),

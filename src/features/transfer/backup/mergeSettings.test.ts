@@ -50,6 +50,12 @@ test('takes only the selected preferences', () => {
   expect(mergeSettings(DEFAULT_SETTINGS, backup, ['theme'])).toEqual(buildSettings({ theme: 'dark' }));
 });
 
+test('restores the folded time zone notice with its city', () => {
+  const backup = buildSettings({ city: LONDON, foldedNoticeCityId: LONDON.id });
+
+  expect(mergeSettings(DEFAULT_SETTINGS, backup, ['city']).foldedNoticeCityId).toBe(LONDON.id);
+});
+
 test('does not offer a default city that the user never chose', () => {
   expect(
     listDifferingPreferences(buildSettings({ city: LONDON, hasChosenCity: true }), DEFAULT_SETTINGS),

@@ -71,6 +71,7 @@ export function mergeSettings(
     ...current,
     ...Object.fromEntries(preferenceKeys.map(key => [key, backup[key]])),
     hasChosenCity: current.hasChosenCity || preferenceKeys.includes('city'),
+    foldedNoticeCityId: (preferenceKeys.includes('city') ? backup : current).foldedNoticeCityId,
     festivalReminders: [...remindersById.values()],
     gahAlertIds: [...current.gahAlertIds, ...missingChoices.gahAlertIds],
     followedTempleIds: [...current.followedTempleIds, ...missingChoices.followedTempleIds],
