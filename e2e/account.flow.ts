@@ -98,6 +98,21 @@ test('acceptance check 10: deleting the account empties the cloud and the phone,
   await expect(getVisibleText(page, /^Nothing of yours/)).toBeVisible();
 });
 
+test('a deletion whose response was lost is completed by a retry', async ({ page }) => {
+  const user = await createEmulatorUser();
+  await openApp(page, { events: [EVENT] });
+  await signIn(page, user);
+  await page.route('**/deleteAccount', route => route.fetch().then(() => route.abort()));
+  await pressButton(page, 'Delete account');
+  await enterPassword(page, user.password);
+  await pressButton(page, 'Delete everything');
+  await getVisibleText(page, /^Divo could not connect/).waitFor();
+
+  await pressButton(page, 'Delete everything');
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+});
+
 test('two offline edits of one event can both be kept', async ({ page, secondPage }) => {
   const user = await createEmulatorUser();
   await openApp(page, { events: [EVENT] });

@@ -57,6 +57,14 @@ async function deleteEventOffline(page: Page) {
   }, EVENT.id);
 }
 
+async function signUpWithMistypedAddress(page: Page) {
+  await openAccount(page);
+  await selectOption(page, 'New account');
+  await enterCredentials(page, { ...TEST_LOGIN, email: 'freny@gmial.example' });
+  await pressButton(page, 'Create account');
+  await getVisibleText(page, 'Correct the address').scrollIntoViewIfNeeded();
+}
+
 defineAccountScene('account-unavailable', 'none', openAccount);
 
 defineScene('account-sign-in', {}, openAccount);
@@ -72,6 +80,20 @@ defineAccountScene('account-wrong-password', 'memory', async page => {
   await openAccount(page);
   await enterCredentials(page, { ...TEST_LOGIN, password: 'incorrect' });
   await pressButton(page, 'Sign in');
+  await pressButton(page, 'Move and sign in');
+});
+
+defineAccountScene('account-move-events', 'memory', async page => {
+  await openAccount(page);
+  await enterCredentials(page, TEST_LOGIN);
+  await pressButton(page, 'Sign in');
+});
+
+defineAccountScene('account-unconfirmed', 'memory', signUpWithMistypedAddress);
+
+defineAccountScene('account-correct-address', 'memory', async page => {
+  await signUpWithMistypedAddress(page);
+  await pressButton(page, 'Correct the address');
 });
 
 defineScene('account-password-reset', {}, async page => {
@@ -101,6 +123,18 @@ defineSignedInScene('account-agenda-notices', async page => {
   await storeVariant(page, { pendingEdit: REJECTED_EDIT });
   await pressButton(page, 'Back');
   await openTab(page, 'Agenda');
+});
+
+defineSignedInScene('account-today-notice', async page => {
+  await storeVariant(page, CONFLICT_COPY);
+  await pressButton(page, 'Back');
+  await openTab(page, 'Today');
+});
+
+defineSignedInScene('account-event-notice', async page => {
+  await storeVariant(page, CONFLICT_COPY);
+  await page.evaluate(eventId => window.divo.fakes.links.emit(`divo://event/${eventId}`), EVENT.id);
+  await getVisibleText(page, /^This event was changed/).waitFor();
 });
 
 defineSignedInScene('account-conflict', async page => {

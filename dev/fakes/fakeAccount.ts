@@ -14,9 +14,13 @@ type FakeAccountState = {
   requestNames: FunctionName[];
 };
 
-/** The token includes the password, so that a change of password revokes it. */
-function buildIdToken({ userId, password }: FakeUser): string {
-  return `${userId}:${password}`;
+/** The token includes the credentials, so that a change of address or password revokes it. */
+function buildIdToken({ userId, email, password }: FakeUser): string {
+  return `${userId}:${email}:${password}`;
+}
+
+function convertToAccountUser({ userId, email, isEmailConfirmed }: FakeUser) {
+  return { userId, email, isEmailConfirmed };
 }
 
 function cloneThroughJson(body: object): object {
@@ -48,7 +52,7 @@ export function createFakeAccountServices(
       throw new AccountError('invalidCredentials');
     }
     state.idToken = buildIdToken(user);
-    return { userId: user.userId, email };
+    return convertToAccountUser(user);
   }
 
   async function getIdToken(userId: string): Promise<string> {
@@ -56,6 +60,13 @@ export function createFakeAccountServices(
       throw new AccountError('unauthenticated');
     }
     return state.idToken;
+  }
+
+  async function isUserDeleted(): Promise<boolean> {
+    const { idToken } = state;
+    return (
+      idToken !== null && ![...backend.usersByEmail.values()].some(({ userId }) => idToken.startsWith(userId))
+    );
   }
 
   async function callFunction(name: FunctionName, body: object, idToken: string): Promise<object> {
@@ -70,8 +81,13 @@ export function createFakeAccountServices(
     state,
     auth: {
       signIn,
-      signUp: async credentials => signIn(backend.createUser(credentials)),
+      signUp: async credentials => signIn(backend.createUser(credentials, { isEmailConfirmed: false })),
       sendPasswordReset: async () => {},
+      fetchUser: async () => convertToAccountUser(verifyIdToken(state.idToken)),
+      sendConfirmation: async () => backend.sendConfirmation(verifyIdToken(state.idToken)),
+      requestEmailChange: async (_, newEmail) =>
+        backend.sendConfirmation(verifyIdToken(state.idToken), newEmail),
+      isUserDeleted,
       async signOut() {
         state.idToken = null;
       },

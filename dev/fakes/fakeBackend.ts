@@ -20,6 +20,7 @@ export type FakeBackend = ReturnType<typeof createFakeBackend>;
 
 export type FakeUser = Credentials & {
   userId: string;
+  isEmailConfirmed: boolean;
   counters: AccountCounters;
   storedEvents: Map<string, ServerEvent>;
 };
@@ -34,19 +35,30 @@ function listRecordsSince({ storedEvents }: FakeUser, sinceRevision: number): Sy
 /** The real validation and merge rules over maps, in place of Auth and Firestore. Phones can share one. */
 export function createFakeBackend(clock: Pick<Clock, 'getNowMs'>, pageSize = MAX_PULL_EVENT_COUNT) {
   const usersByEmail = new Map<string, FakeUser>();
+  const sentEmails: { recipient: string; openLink(): void }[] = [];
 
-  function createUser(credentials: Credentials): FakeUser {
+  function createUser(credentials: Credentials, { isEmailConfirmed = true } = {}): FakeUser {
     if (usersByEmail.has(credentials.email)) {
       throw new AccountError('emailInUse');
     }
     const user = {
       ...credentials,
       userId: createUuid(),
+      isEmailConfirmed,
       counters: INITIAL_COUNTERS,
       storedEvents: new Map(),
     };
     usersByEmail.set(user.email, user);
     return user;
+  }
+
+  /** Opening the link makes `recipient` the confirmed address of `user`. */
+  function sendConfirmation(user: FakeUser, recipient = user.email): void {
+    function openLink(): void {
+      usersByEmail.delete(user.email);
+      usersByEmail.set(recipient, Object.assign(user, { email: recipient, isEmailConfirmed: true }));
+    }
+    sentEmails.push({ recipient, openLink });
   }
 
   async function storeEvents(user: FakeUser, request: PushRequest) {
@@ -71,5 +83,5 @@ export function createFakeBackend(clock: Pick<Clock, 'getNowMs'>, pageSize = MAX
     }
   }
 
-  return { usersByEmail, createUser, handleRequest };
+  return { usersByEmail, sentEmails, createUser, sendConfirmation, handleRequest };
 }

@@ -23,6 +23,10 @@ export async function expectUpToDate(page: Page) {
 export async function signIn(page: Page, credentials: Credentials) {
   await openAccount(page);
   await enterCredentials(page, credentials);
+  const hasEvents = await page.evaluate(() => window.divo.runtime.eventStore.getState().events.length > 0);
   await pressButton(page, 'Sign in');
+  if (hasEvents) {
+    await pressButton(page, 'Move and sign in');
+  }
   await expectUpToDate(page);
 }

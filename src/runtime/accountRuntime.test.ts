@@ -8,6 +8,7 @@ import {
   createFailingInterceptor,
   listServerRecords,
   listTitles,
+  loseResponse,
   openPhone,
   OTHER_LOGIN,
   runBeforeResponse,
@@ -139,6 +140,17 @@ describe('sign-out', () => {
     expect(phoneA.getState().records.size).toBe(0);
   });
 
+  test('neither waits for a hanging renewal of the sign-in nor is undone by it', async () => {
+    const { phoneA } = await createPhonePair([EVENT]);
+    const { auth } = phoneA.services.account;
+    const { signIn } = auth;
+    auth.signIn = credentials => phoneA.account.signOut('hold').then(() => signIn(credentials));
+
+    await Promise.allSettled([phoneA.signIn()]);
+
+    expect(phoneA.getState().session).toBeNull();
+  });
+
   test.each([
     [0, ['Synced']],
     [1, []],
@@ -218,6 +230,46 @@ describe('account deletion', () => {
     await phone.account.deleteAccount(OTHER_LOGIN.password);
 
     expect(readStoredText(phone)).toContain('Held');
+  });
+
+  test('erases quarantined text', async () => {
+    const { services } = (await createPhonePair()).phoneA;
+    services.storage.entries.set('event:corrupt', '{"title":"Rustom');
+    const phone = await openPhone(services);
+
+    await phone.account.deleteAccount(TEST_LOGIN.password);
+
+    expect(readStoredText(phone)).not.toContain('Rustom');
+  });
+
+  test('erases the cached export files', async () => {
+    const { account, services } = (await createPhonePair()).phoneA;
+    const eraseCachedFiles = jest.spyOn(services.fileExchange, 'eraseCachedFiles');
+
+    await account.deleteAccount(TEST_LOGIN.password);
+
+    expect(eraseCachedFiles).toHaveBeenCalled();
+  });
+
+  async function loseDeletionResponse() {
+    const { phoneA } = await createPhonePair([EVENT]);
+    phoneA.interceptRequests(loseResponse);
+    await Promise.allSettled([phoneA.account.deleteAccount(TEST_LOGIN.password)]);
+    return openPhone(phoneA.services);
+  }
+
+  test('clears the phone when it is retried after a lost response', async () => {
+    const phone = await loseDeletionResponse();
+
+    await phone.account.deleteAccount(TEST_LOGIN.password);
+
+    expect(readStoredText(phone)).not.toMatch(/Synced|example\.com/);
+  });
+
+  test('a sign-in after a lost response reports the deletion, not a wrong password', async () => {
+    const phone = await loseDeletionResponse();
+
+    await expect(phone.signIn()).rejects.toMatchObject({ code: 'userDeleted' });
   });
 
   test('keeps the events when the server does not confirm', async () => {

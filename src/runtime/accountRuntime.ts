@@ -1,15 +1,18 @@
 import type { AccountUser, Session } from '../features/sync/replica';
 import type { PendingEditPolicy } from '../features/sync/sessionChanges';
-import { AccountError, type AccountServices, type Credentials } from '../services/account';
+import { planUserUpdate } from '../features/sync/userUpdate';
+import { AccountError, getFailureCode, type AccountServices, type Credentials } from '../services/account';
 import type { TaskDependencies } from '../store/taskDependencies';
 import { createWriteQueue } from '../store/writeQueue';
 import { callAsUser } from '../tasks/syncEvents';
 import { createSyncScheduler } from '../tasks/syncScheduler';
 import type { Trigger } from '../tasks/trigger';
 
+const SIGN_OUT_SYNC_TIMEOUT_MS = 5_000;
+
 /** The stored session, not Firebase, decides who is signed in, so launch never waits for Firebase. */
 export function createAccountRuntime(dependencies: TaskDependencies) {
-  const { services, eventStore } = dependencies;
+  const { services, eventStore, quarantineStore } = dependencies;
   const { statusStore, runSync, runManualSync, startRetries, resetStatus } =
     createSyncScheduler(dependencies);
   const enqueueOperation = createWriteQueue();
@@ -29,25 +32,93 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
     return session;
   }
 
-  /** Starts a session for `user`, or continues the current one, which must be theirs. */
-  async function acceptUser(user: AccountUser): Promise<void> {
-    const { session } = eventStore.getState();
+  /** Discards Firebase's sign-in when `acceptSignIn` rejects, so that no tokens stay without their session. */
+  async function signOutOnFailure(acceptSignIn: () => Promise<void>): Promise<void> {
     try {
-      if (!session) {
-        await eventStore.startSession(user);
-      } else if (session.userId !== user.userId) {
-        throw new AccountError('userMismatch', `userId (${user.userId}) must be ${session.userId}`);
-      }
+      await acceptSignIn();
     } catch (error) {
       await getAccountServices().auth.signOut();
       throw error;
     }
   }
 
-  async function authenticateUser(method: 'signIn' | 'signUp', credentials: Credentials): Promise<void> {
-    await acceptUser(await getAccountServices().auth[method](credentials));
+  async function saveUser(user: AccountUser): Promise<void> {
+    const session = getSession();
+    if (session.userId !== user.userId) {
+      throw new AccountError('userMismatch', `userId (${user.userId}) must be ${session.userId}`);
+    }
+    await eventStore.commitInSession(session.id, replica => planUserUpdate(replica, user));
+  }
+
+  /** Signs the session's user in again. Firebase refuses a deleted user as it does a wrong password. */
+  async function renewSignIn(credentials: Credentials): Promise<void> {
+    const { auth } = getAccountServices();
+    try {
+      const user = await auth.signIn(credentials);
+      await signOutOnFailure(() => saveUser(user));
+    } catch (error) {
+      const isUserDeleted = getFailureCode(error) === 'invalidCredentials' && (await auth.isUserDeleted());
+      throw isUserDeleted ? new AccountError('userDeleted') : error;
+    }
+  }
+
+  function restartSync(): void {
     resetStatus();
     void runSync();
+  }
+
+  async function startSession(user: AccountUser): Promise<void> {
+    await signOutOnFailure(() => eventStore.startSession(user));
+  }
+
+  async function signIn(credentials: Credentials): Promise<void> {
+    if (eventStore.getState().session) {
+      await renewSignIn(credentials);
+    } else {
+      await startSession(await getAccountServices().auth.signIn(credentials));
+    }
+    restartSync();
+  }
+
+  async function signUp(credentials: Credentials): Promise<void> {
+    const { auth } = getAccountServices();
+    if (eventStore.getState().session) {
+      throw new AccountError('userMismatch', 'session must be null');
+    }
+    const user = await auth.signUp(credentials);
+    await startSession(user);
+    restartSync();
+    // A failure leaves the address unconfirmed, and Account then offers a new link.
+    auth.sendConfirmation(user.userId).catch(() => {});
+  }
+
+  async function requestEmailChange(newEmail: string, password: string): Promise<void> {
+    const { id, userId, email } = getSession();
+    await renewSignIn({ email, password });
+    await getAccountServices().auth.requestEmailChange(userId, newEmail);
+    await eventStore.commitInSession(id, ({ session }) => ({
+      session: { ...session, requestedEmail: newEmail },
+    }));
+  }
+
+  async function refreshUnconfirmedUser(): Promise<void> {
+    const { session } = eventStore.getState();
+    if (services.account && session && !session.isEmailConfirmed) {
+      await saveUser(await services.account.auth.fetchUser(session.userId));
+    }
+  }
+
+  /** Never rejects. A failed refresh has the same cause as a failed sync, which `statusStore` reports. */
+  async function syncAndRefreshUser(startSync: () => Promise<void>): Promise<void> {
+    await Promise.allSettled([startSync(), refreshUnconfirmedUser()]);
+  }
+
+  /** Resolves after a sync, or after a short timeout, so that a hanging server cannot block sign-out. */
+  function syncBeforeSignOut(): Promise<void> {
+    const timeout = new Promise<void>(resolve =>
+      services.clock.startTimer(resolve, SIGN_OUT_SYNC_TIMEOUT_MS),
+    );
+    return Promise.race([runManualSync(), timeout]);
   }
 
   /** The credentials go first: a crash in between then looks like a revoked sign-in, which loses nothing. */
@@ -57,12 +128,18 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
     resetStatus();
   }
 
+  /** Can be repeated after any failure, a lost response included, because the credentials go last. */
   async function deleteAccount(password: string): Promise<void> {
     const account = getAccountServices();
     const session = getSession();
-    await acceptUser(await account.auth.signIn({ email: session.email, password }));
-    await callAsUser({ account, session }, 'deleteAccount', {});
-    await signOut('erase');
+    if (!(await account.auth.isUserDeleted())) {
+      await renewSignIn({ email: session.email, password });
+      await callAsUser({ account, session }, 'deleteAccount', {});
+    }
+    await Promise.all([quarantineStore.eraseRecords(), services.fileExchange.eraseCachedFiles()]);
+    await eventStore.endSession('erase');
+    await account.auth.signOut();
+    resetStatus();
   }
 
   /** Watches for edits itself, because a `dataChange` also follows a pull or a change of settings. */
@@ -76,7 +153,7 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
 
   async function syncOnTrigger(trigger: Trigger): Promise<void> {
     if (trigger !== 'dataChange' && trigger !== 'zoneChange') {
-      await runSync();
+      await syncAndRefreshUser(runSync);
     }
   }
 
@@ -85,10 +162,15 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
     watchEdits,
     syncOnTrigger,
     startRetries,
-    syncNow: runManualSync,
-    signIn: (credentials: Credentials) => enqueueOperation(() => authenticateUser('signIn', credentials)),
-    signUp: (credentials: Credentials) => enqueueOperation(() => authenticateUser('signUp', credentials)),
-    signOut: (policy: PendingEditPolicy) => enqueueOperation(() => signOut(policy)),
+    syncNow: () => syncAndRefreshUser(runManualSync),
+    syncBeforeSignOut,
+    // It is not queued behind a request. A renewal that ends after it finds no session, and is discarded.
+    signOut,
+    signIn: (credentials: Credentials) => enqueueOperation(() => signIn(credentials)),
+    signUp: (credentials: Credentials) => enqueueOperation(() => signUp(credentials)),
+    requestEmailChange: (newEmail: string, password: string) =>
+      enqueueOperation(() => requestEmailChange(newEmail, password)),
+    sendConfirmation: () => getAccountServices().auth.sendConfirmation(getSession().userId),
     deleteAccount: (password: string) => enqueueOperation(() => deleteAccount(password)),
     sendPasswordReset: (email: string) => getAccountServices().auth.sendPasswordReset(email),
   };

@@ -14,6 +14,7 @@ export type AccountErrorCode =
   | 'weakPassword'
   | 'tooManyAttempts'
   | 'userDisabled'
+  | 'userDeleted'
   | 'userMismatch';
 
 export class AccountError extends Error {
@@ -38,7 +39,14 @@ export type AuthService = {
   signUp(credentials: Credentials): Promise<AccountUser>;
   /** Also resolves when no account has that address. */
   sendPasswordReset(email: string): Promise<void>;
-  /** Works offline. */
+  /** Reads the current address of the signed-in `userId`, and whether it is confirmed. */
+  fetchUser(userId: string): Promise<AccountUser>;
+  sendConfirmation(userId: string): Promise<void>;
+  /** Sends a link to `newEmail` that makes it the user's address. It needs a recent `signIn`. */
+  requestEmailChange(userId: string, newEmail: string): Promise<void>;
+  /** Resolves to true only when the server says that the user who last signed in no longer exists. */
+  isUserDeleted(): Promise<boolean>;
+  /** Never waits for the network. */
   signOut(): Promise<void>;
   /** Rejects with the code `unauthenticated` unless `userId` is signed in. */
   getIdToken(userId: string, options: { forceRefresh: boolean }): Promise<string>;

@@ -21,7 +21,13 @@ export type StoredEvent = PersonalEvent & {
 
 export type PendingEvent = StoredEvent & { pendingEdit: PendingEdit };
 
-export type AccountUser = { userId: string; email: string };
+export type AccountUser = {
+  userId: string;
+  /** Empty in a recovered session, until Firebase has reported it. */
+  email: string;
+  /** Absent until Firebase has reported it. */
+  isEmailConfirmed?: boolean;
+};
 
 /** Lasts from a sign-in to the next sign-out. */
 export type Session = AccountUser & {
@@ -33,6 +39,8 @@ export type Session = AccountUser & {
   lastSyncedAtMs: number | null;
   /** True when a pull skipped a record that this release cannot read. */
   hasUnreadableEvents: boolean;
+  /** The address that replaces `email` once the user opens the link that was sent to it. */
+  requestedEmail?: string;
 };
 
 /** `deleted` is a deletion on this phone, and `dismissed` a conflict copy that was not kept. */

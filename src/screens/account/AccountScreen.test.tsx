@@ -15,10 +15,10 @@ import { createBackend, createPhone, listServerRecords } from '../../../tests/su
 
 const EVENT = buildEvent({ reminders: [0] });
 
-async function openSignInForm() {
+async function openSignInForm(events = []) {
   const backend = createBackend();
   const { services } = await createPhone(backend);
-  await launchApp({ services, events: [EVENT] });
+  await launchApp({ services, events });
   await openAccount();
   return { backend, services };
 }
@@ -118,6 +118,38 @@ describe('signed out', () => {
   });
 });
 
+describe('signing in on a phone that has events', () => {
+  async function submitWithEvents() {
+    const phone = await openSignInForm([EVENT, buildEvent()]);
+    await submitCredentials(TEST_LOGIN);
+    return phone;
+  }
+
+  test('says how many will move, and to which address', async () => {
+    await submitWithEvents();
+
+    expect(
+      screen.getByText(`The 2 events on this phone will move to ${TEST_LOGIN.email}`, { exact: false }),
+    ).toBeVisible();
+  });
+
+  test('stays signed out with the events after Cancel', async () => {
+    await submitWithEvents();
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText(/Signing in adds your 2 events/)).toBeVisible();
+  });
+
+  test('uploads them once the user agrees', async () => {
+    const { backend } = await submitWithEvents();
+
+    await pressButton('Move and sign in');
+
+    expect(listServerRecords(backend)).toHaveLength(2);
+  });
+});
+
 describe('signed in', () => {
   test('launches signed in while Firebase has not answered', async () => {
     const { services } = await launchSignedIn([EVENT]);
@@ -168,6 +200,29 @@ describe('signed in', () => {
     await pressButton('Sign out');
 
     expect(screen.getByText(/^2 changes could not be synced/)).toBeVisible();
+  });
+
+  test('allows sign-out after 5 seconds when the server hangs', async () => {
+    const { services } = await launchSignedIn([EVENT]);
+    services.account.state.interceptors.push(() => new Promise(() => {}));
+    await openAccount();
+    await pressButton('Sign out');
+
+    await runAndSettle(() => services.clock.advanceBy(5_000));
+    await pressButton('Yes, sign out');
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  });
+
+  test('sends a password reset link to the address of the account', async () => {
+    const { services } = await launchSignedIn([]);
+    const sendPasswordReset = jest.spyOn(services.account.auth, 'sendPasswordReset');
+    await openAccount();
+
+    await pressButton('Forgot your password?');
+    await pressButton('Send link');
+
+    expect(sendPasswordReset).toHaveBeenCalledWith(TEST_LOGIN.email);
   });
 
   test('does not delete the account after a wrong password', async () => {

@@ -8,9 +8,10 @@ import { useToast } from '../../hooks/useToast';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { PasswordField } from './CredentialFields';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { useAccountForm } from './useAccountForm';
 
-function DeleteAccountDialog({ onClose }: { onClose(): void }) {
+function DeleteAccountDialog({ email, onClose }: { email: string; onClose(): void }) {
   const t = useTranslator();
   const { account } = useRuntime();
   const showToast = useToast();
@@ -45,12 +46,13 @@ function DeleteAccountDialog({ onClose }: { onClose(): void }) {
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />
+      <ForgotPasswordButton email={email} />
       <Button label={t('common.cancel')} variant="text" isDisabled={form.isSubmitting} onPress={onClose} />
     </Dialog>
   );
 }
 
-export function DeleteAccountButton() {
+export function DeleteAccountButton({ email }: { email: string }) {
   const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -61,7 +63,7 @@ export function DeleteAccountButton() {
         variant="destructive"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <DeleteAccountDialog onClose={() => setIsOpen(false)} />}
+      {isOpen && <DeleteAccountDialog email={email} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,23 +1,25 @@
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
-import { passwordFormSchema } from '../../features/sync/credentialSchemas';
+import { signInSchema } from '../../features/sync/credentialSchemas';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { PasswordField } from './CredentialFields';
+import { EmailField, PasswordField } from './CredentialFields';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { useAccountForm } from './useAccountForm';
 
-/** Renews a revoked sign-in. The address is fixed, because the events on the phone belong to that account. */
+/** Renews a revoked sign-in. The address is editable, because correcting it also revokes the sign-in. */
 export function SignInAgainForm({ email }: { email: string }) {
   const t = useTranslator();
   const { account } = useRuntime();
   const form = useAccountForm({
-    schema: passwordFormSchema,
-    initialValues: { password: '' },
-    onSubmit: ({ password }) => account.signIn({ email, password }),
+    schema: signInSchema,
+    initialValues: { email, password: '' },
+    onSubmit: account.signIn,
   });
+  const emailProps = form.getFieldProps('email');
   return (
     <>
+      <EmailField {...emailProps} />
       <PasswordField
         {...form.getFieldProps('password')}
         returnKeyType="go"
@@ -29,7 +31,7 @@ export function SignInAgainForm({ email }: { email: string }) {
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />
-      <ForgotPasswordButton email={email} />
+      <ForgotPasswordButton email={emailProps.value} />
     </>
   );
 }

@@ -69,7 +69,7 @@ export function SignOutButton() {
   async function openDialog(): Promise<void> {
     setIsOpen(true);
     setIsSyncing(true);
-    await account.syncNow();
+    await account.syncBeforeSignOut();
     setIsSyncing(false);
   }
 

@@ -9,10 +9,12 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { FailureCode } from '../../services/account';
 import { DeleteAccountButton } from './DeleteAccountButton';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { SignInAgainForm } from './SignInAgainForm';
 import { SignOutButton } from './SignOutButton';
 import { ReviewNotices } from '../shared/SyncNotices';
 import { SyncSummary } from './SyncSummary';
+import { UnconfirmedEmailSection } from './UnconfirmedEmailSection';
 
 /** Sync retries these two failures by itself, so their messages do not ask the user to. */
 function getSyncFailureKey(code: FailureCode): MessageKey {
@@ -25,12 +27,13 @@ export function SignedInView({ session }: { session: Session }) {
   const t = useTranslator();
   const { account } = useRuntime();
   const { isSyncing, failureCode } = useSyncStatus();
+  const isRevoked = failureCode === 'unauthenticated';
   return (
     <>
       <SyncSummary session={session} />
       {failureCode !== null && <Notice message={t(getSyncFailureKey(failureCode))} />}
-      {failureCode === 'unauthenticated' ? (
-        <SignInAgainForm email={session.email} />
+      {isRevoked ? (
+        <SignInAgainForm email={session.requestedEmail ?? session.email} />
       ) : (
         <Button
           label={t('account.signedIn.syncNow')}
@@ -39,10 +42,12 @@ export function SignedInView({ session }: { session: Session }) {
           onPress={account.syncNow}
         />
       )}
+      {session.isEmailConfirmed === false && !isRevoked && <UnconfirmedEmailSection session={session} />}
       <ReviewNotices />
       <Section title={t('account.signedIn.manage')}>
         <SignOutButton />
-        <DeleteAccountButton />
+        <DeleteAccountButton email={session.email} />
+        {!isRevoked && <ForgotPasswordButton email={session.email} />}
       </Section>
     </>
   );

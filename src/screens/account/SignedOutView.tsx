@@ -11,11 +11,11 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { EmailField, PasswordField } from './CredentialFields';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
+import { MoveEventsDialog, type MoveEventsQuestion } from './MoveEventsDialog';
 import { useAccountForm } from './useAccountForm';
 
-function Introduction() {
+function Introduction({ eventCount }: { eventCount: number }) {
   const t = useTranslator();
-  const eventCount = useEvents().length;
   return (
     <HeroCard>
       <AppText role="heading" variant="heading" color="onBrandFill">
@@ -35,10 +35,22 @@ export function SignedOutView() {
   const { account, services } = useRuntime();
   const passwordInput = useRef<TextInput>(null);
   const [isNewUser, setIsNewUser] = useState(false);
+  const [question, setQuestion] = useState<MoveEventsQuestion | null>(null);
+  const eventCount = useEvents().length;
+
+  async function confirmMove(email: string): Promise<boolean> {
+    const isAccepted = await new Promise<boolean>(onAnswer => setQuestion({ email, eventCount, onAnswer }));
+    setQuestion(null);
+    return isAccepted;
+  }
+
   const form = useAccountForm({
     schema: isNewUser ? signUpSchema : signInSchema,
     initialValues: { email: '', password: '' },
     async onSubmit(credentials) {
+      if (!isNewUser && eventCount > 0 && !(await confirmMove(credentials.email))) {
+        return;
+      }
       await (isNewUser ? account.signUp(credentials) : account.signIn(credentials));
       services.haptics.playSuccess();
     },
@@ -56,7 +68,7 @@ export function SignedOutView() {
 
   return (
     <>
-      <Introduction />
+      <Introduction eventCount={eventCount} />
       <ChipGroup
         label={t('account.signedOut.mode')}
         options={modeOptions}
@@ -79,10 +91,11 @@ export function SignedOutView() {
       {form.failureMessage !== null && <Notice isError message={form.failureMessage} />}
       <Button
         label={isNewUser ? t('account.signedOut.createAccount') : t('account.signedOut.signIn')}
-        isBusy={form.isSubmitting}
+        isBusy={form.isSubmitting && !question}
         onPress={form.submitForm}
       />
       {!isNewUser && <ForgotPasswordButton email={emailProps.value} />}
+      {question && <MoveEventsDialog {...question} />}
     </>
   );
 }

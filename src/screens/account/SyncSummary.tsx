@@ -44,14 +44,16 @@ export function SyncSummary({
   const { icon, label } = describeStatus(useSyncStatus(), isComplete, t);
   return (
     <HeroCard>
-      <View>
-        <AppText variant="secondary" color="onBrandFill">
-          {t('account.summary.emailLabel')}
-        </AppText>
-        <AppText variant="heading" color="onBrandFill">
-          {email}
-        </AppText>
-      </View>
+      {email !== '' && (
+        <View>
+          <AppText variant="secondary" color="onBrandFill">
+            {t('account.summary.emailLabel')}
+          </AppText>
+          <AppText variant="heading" color="onBrandFill">
+            {email}
+          </AppText>
+        </View>
+      )}
       <Row>
         <IconBadge icon={icon} color="accentFill" />
         <View style={styles.status}>

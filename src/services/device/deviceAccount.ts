@@ -6,6 +6,7 @@ import { readFirebaseConfig } from '../../config/firebaseConfig';
 import type { AccountServices } from '../account';
 import { createFirebaseAuth } from '../firebase/firebaseAuth';
 import { createFunctionsClient } from '../firebase/functionsClient';
+import { createStoredSignIn } from '../firebase/storedSignIn';
 
 /** Neither system backs up or transfers the cache directory, so a restored phone gets an id of its own. */
 async function getInstallationId(): Promise<string> {
@@ -20,11 +21,13 @@ async function getInstallationId(): Promise<string> {
 }
 
 export function createDeviceAccountServices(config = readFirebaseConfig()): AccountServices | null {
-  return (
-    config && {
-      auth: createFirebaseAuth(config, () => getReactNativePersistence(createAsyncStorage('divo-auth'))),
-      syncApi: createFunctionsClient(config.functionsUrl),
-      getInstallationId,
-    }
-  );
+  if (!config) {
+    return null;
+  }
+  const storedSignIn = createStoredSignIn(createAsyncStorage('divo-auth'), config.apiKey);
+  return {
+    auth: createFirebaseAuth(config, storedSignIn.createPersistence, storedSignIn),
+    syncApi: createFunctionsClient(config.functionsUrl),
+    getInstallationId,
+  };
 }
