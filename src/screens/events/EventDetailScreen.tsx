@@ -18,6 +18,7 @@ import { NextEventReminder } from '../shared/NextReminder';
 import { PermissionNotice } from '../shared/PermissionNotice';
 import { StackScreen } from '../shared/StackScreen';
 import { EventSummary } from './EventSummary';
+import { EventSyncNotices } from './EventSyncNotices';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
 import { NextOccurrences } from './NextOccurrences';
 import { RemembranceSchedule } from './RemembranceSchedule';
@@ -57,6 +58,7 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
     >
       <ScrollContent key={event.id}>
         {event.reminders.length > 0 && <PermissionNotice />}
+        <EventSyncNotices eventId={event.id} />
         <EventSummary event={event} />
         {event.notes.trim() !== '' && (
           <Section title={t('events.fields.notes')}>
