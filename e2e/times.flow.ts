@@ -36,3 +36,11 @@ test('acceptance check 7: a new city has approximate times while offline', async
   await expect(getVisibleText(page, 'Approximate')).toBeVisible();
   await expect(getSlots(page)).toHaveCount(16);
 });
+
+test('the Choghadiya card of Today opens Times on the current slot', async ({ page }) => {
+  await openApp(page, { now: '2024-08-15T22:00+05:30' });
+
+  await pressButton(page, /Choghadiya/);
+
+  await expect(getSlots(page).filter({ hasText: 'Now' })).toBeInViewport({ ratio: 1 });
+});

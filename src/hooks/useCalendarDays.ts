@@ -6,6 +6,6 @@ import { useFestivalSettings, useSetting } from './useSettings';
 export function useCalendarDays({ startDate, endDate }: DateRange): CalendarDay[] {
   const events = useEvents();
   const settings = useFestivalSettings();
-  const { timeZone } = useSetting('city');
-  return listCalendarDays({ startDate, endDate }, events, { ...settings, timeZone });
+  const city = useSetting('city');
+  return listCalendarDays({ startDate, endDate }, events, { ...settings, city });
 }

@@ -1,3 +1,4 @@
+import { buildDayAfterSunrise, buildDayBeforeSunrise, type DeviceDay } from '../features/events/deviceDay';
 import {
   buildDaySchedule,
   findDaySchedule,
@@ -8,7 +9,7 @@ import { findCurrentInterval } from '../features/times/interval';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { IsoDate } from '../types/calendar';
 import type { Interval } from '../types/times';
-import { useClockValue } from './useClock';
+import { useClockValue, useDeviceTimeZone, useDeviceToday } from './useClock';
 import { useSetting } from './useSettings';
 
 function useScheduleOptions(): ScheduleOptions {
@@ -27,6 +28,14 @@ export function useDaySchedule(date: IsoDate): DaySchedule {
 export function useCurrentSchedule(): DaySchedule {
   const options = useScheduleOptions();
   return useDaySchedule(useClockValue(nowMs => findDaySchedule(nowMs, options).date));
+}
+
+/** Returns the day against which personal events are today, ahead or past. */
+export function useDeviceDay(): DeviceDay {
+  const today = useDeviceToday();
+  const timeZone = useDeviceTimeZone();
+  const isBeforeSunrise = useCurrentSchedule().date < today;
+  return isBeforeSunrise ? buildDayBeforeSunrise(today, timeZone) : buildDayAfterSunrise(today, timeZone);
 }
 
 /** Returns the Gah or Choghadiya of `intervals` that is running now. */

@@ -1,7 +1,8 @@
-import { listDayOccurrences, type DayOccurrences } from '../features/agenda/occurrences';
+import { listDeviceDayOccurrences, type DayOccurrences } from '../features/agenda/occurrences';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { DateRange } from '../types/calendar';
 import type { PersonalEvent } from '../types/event';
+import { useDeviceTimeZone } from './useClock';
 import { useFestivalSettings } from './useSettings';
 import { useStoreWhileFocused } from './useStoreWhileFocused';
 
@@ -9,8 +10,9 @@ export function useEvents(): PersonalEvent[] {
   return useStoreWhileFocused(useRuntime().eventStore, state => state.events);
 }
 
-export function useDayOccurrences({ startDate, endDate }: DateRange): DayOccurrences[] {
+export function useDeviceDayOccurrences({ startDate, endDate }: DateRange): DayOccurrences[] {
   const events = useEvents();
   const settings = useFestivalSettings();
-  return listDayOccurrences({ startDate, endDate }, events, settings);
+  const deviceTimeZone = useDeviceTimeZone();
+  return listDeviceDayOccurrences({ startDate, endDate }, events, { ...settings, deviceTimeZone });
 }

@@ -10,7 +10,7 @@ import {
   replaceEventsEntries,
   type TimelineOptions,
 } from '../features/widgets/widgetTimeline';
-import type { TaskDependencies } from '../store/taskDependencies';
+import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
 
 type Publication = { options: TimelineOptions; snapshot: WidgetSnapshot; snapshotText: string };
 
@@ -23,6 +23,7 @@ function readTimelineOptions(dependencies: TaskDependencies, nowMs: number): Tim
     followedTempleIds,
     today: getLocalDate(nowMs, city.timeZone),
     events: dependencies.eventStore.getState().events,
+    deviceTimeZone: readDeviceTimeZone(dependencies),
     hourFormat: dependencies.services.deviceSettings.getHourFormat(),
     getSunTimes: dependencies.sunTimesStore.getSunTimes,
     t: dependencies.getTranslator(),

@@ -122,6 +122,7 @@ describe('WidgetSnapshot.swift', () => {
     ...DEFAULT_SETTINGS,
     today: '2024-08-15',
     events: [buildEvent()],
+    deviceTimeZone: 'Asia/Kolkata',
     hourFormat: '12h',
     getSunTimes: computeSunTimes,
     t: ENGLISH,

@@ -35,9 +35,9 @@ export function IconBadge({ icon, color = 'brand', isLarge }: IconBadgeProps) {
   );
 }
 
-type DateBadgeProps = { date: IsoDate; color?: ColorName; caption?: 'shortMonth' | 'shortWeekday' };
+type DateBadgeProps = { date: IsoDate; color?: ColorName };
 
-export function DateBadge({ date, color = 'brand', caption = 'shortMonth' }: DateBadgeProps) {
+export function DateBadge({ date, color = 'brand' }: DateBadgeProps) {
   const t = useTranslator();
   return (
     <Badge color={color} size={56}>
@@ -45,7 +45,7 @@ export function DateBadge({ date, color = 'brand', caption = 'shortMonth' }: Dat
         {getDayOfMonth(date)}
       </AppText>
       <AppText variant="label" color={color} maxFontSizeMultiplier={1.3}>
-        {formatDate(date, caption, t)}
+        {formatDate(date, 'shortMonth', t)}
       </AppText>
     </Badge>
   );

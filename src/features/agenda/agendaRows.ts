@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
-import { addDays, SELECTABLE_RANGE } from '../calendar/isoDate';
+import { SELECTABLE_RANGE } from '../calendar/isoDate';
+import { buildDayAfterSunrise, getDeviceDate } from '../events/deviceDay';
 import { listUpcomingEvents, type DayOccurrences, type Occurrence } from './occurrences';
 
 export type AgendaFilter = 'all' | 'festivals' | 'mine';
@@ -17,16 +18,25 @@ export function buildAgendaRows(days: DayOccurrences[], filter: AgendaFilter): A
   });
 }
 
+function findNextEventDate(
+  date: IsoDate,
+  events: readonly EventContent[],
+  deviceTimeZone: string,
+): IsoDate | undefined {
+  const [occurrence] = listUpcomingEvents(events, buildDayAfterSunrise(date, deviceTimeZone), 1);
+  return occurrence && getDeviceDate(occurrence, deviceTimeZone);
+}
+
 /**
- * Returns the date on which the page after `endDate` starts, or null when there is none.
+ * Returns the start of the first page on or after `date`, or null when there is none.
  * A page of personal events starts on the next event, so that it is never empty.
  */
-export function findNextPageStart(
-  endDate: IsoDate,
+export function findPageStart(
+  date: IsoDate,
   filter: AgendaFilter,
   events: readonly EventContent[],
+  deviceTimeZone: string,
 ): IsoDate | null {
-  const nextDate = addDays(endDate, 1);
-  const startDate = filter === 'mine' ? listUpcomingEvents(events, nextDate, 1)[0]?.date : nextDate;
+  const startDate = filter === 'mine' ? findNextEventDate(date, events, deviceTimeZone) : date;
   return startDate !== undefined && startDate <= SELECTABLE_RANGE.endDate ? startDate : null;
 }

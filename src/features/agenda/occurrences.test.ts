@@ -1,6 +1,7 @@
 import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
 import { ENGLISH } from '../../../tests/support/translators';
 import { buildDateRange } from '../calendar/isoDate';
+import { buildDayAfterSunrise } from '../events/deviceDay';
 import { describeFestival } from '../festivals/festivalText';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import { listDayOccurrences, listUpcomingEvents } from './occurrences';
@@ -10,7 +11,9 @@ function getDay(date, events = []) {
 }
 
 function listUpcomingDates(events, startDate) {
-  return listUpcomingEvents(events, startDate, 3).map(({ date }) => date);
+  return listUpcomingEvents(events, buildDayAfterSunrise(startDate, 'Asia/Kolkata'), 3).map(
+    ({ date }) => date,
+  );
 }
 
 describe('listDayOccurrences', () => {
@@ -72,6 +75,15 @@ describe('listUpcomingEvents', () => {
     const event = buildEvent({ date: '1960-08-14', repeat: 'yearlyGregorian' });
 
     expect(listUpcomingDates([event], '2023-08-15')).toEqual(['2024-08-14']);
+  });
+
+  test('orders events in different zones by their start', () => {
+    const events = [
+      buildEvent({ date: '2024-08-15', time: '22:00', timeZone: 'America/Toronto', repeat: 'none' }),
+      buildEvent({ date: '2024-08-16', time: '07:00', repeat: 'none' }),
+    ];
+
+    expect(listUpcomingDates(events, '2024-08-15')).toEqual(['2024-08-16', '2024-08-15']);
   });
 
   test('finds an event that begins years later', () => {

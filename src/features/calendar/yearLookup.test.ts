@@ -1,7 +1,7 @@
 import { RECKONINGS } from '../../types/calendar';
 import { isInRange, SUPPORTED_RANGE } from './isoDate';
 import { convertToParsiDate } from './parsiDate';
-import { listDatesInYear, PARSI_YEARS } from './yearLookup';
+import { findMonthInYear, listDatesInYear, PARSI_YEARS } from './yearLookup';
 
 const NAVROZE = { kind: 'roj', rojIndex: 1, mahIndex: 1 };
 const PATETI = { kind: 'gatha', gathaIndex: 5 };
@@ -29,4 +29,14 @@ test.each(RECKONINGS)('keeps the first and last %s years inside the supported ra
 
   expect(isInRange(firstDate, SUPPORTED_RANGE)).toBe(true);
   expect(isInRange(lastDate, SUPPORTED_RANGE)).toBe(true);
+});
+
+test.each([
+  [8, '1394', 'shenshai', '2024-08-15'],
+  [7, '1394', 'shenshai', '2025-07-01'],
+  [7, '1394', 'kadmi', '2024-07-16'],
+  [7, '1200', 'shenshai', null],
+  [7, '2101', 'shenshai', null],
+])('finds month %i of the year %s (%s) on %s', (month, yearText, reckoning, expected) => {
+  expect(findMonthInYear(month, yearText, reckoning)).toBe(expected);
 });

@@ -1,6 +1,14 @@
 import type { DateRange, IsoDate, ParsiDay, Reckoning } from '../../types/calendar';
 import { listYearlyParsiDates } from './dateSeries';
-import { addDays, getYear, SUPPORTED_RANGE } from './isoDate';
+import {
+  addDays,
+  getMonth,
+  getYear,
+  isInRange,
+  listDates,
+  SELECTABLE_RANGE,
+  SUPPORTED_RANGE,
+} from './isoDate';
 import { convertToIsoDate } from './parsiDate';
 
 export const GREGORIAN_YEARS = {
@@ -10,6 +18,9 @@ export const GREGORIAN_YEARS = {
 
 /** The years that lie wholly inside `SUPPORTED_RANGE` in every reckoning. */
 export const PARSI_YEARS = { min: 1070, max: 1568 };
+
+/** The years that lie wholly inside `SELECTABLE_RANGE` in every reckoning. */
+export const SELECTABLE_PARSI_YEARS = { min: 1270, max: 1468 };
 
 const YEAR_PATTERN = /^(?:yz|ay|ad)?(\d{4})(?:yz|ay|ad|ce)?$/;
 const GUJARATI_DIGITS = '૦૧૨૩૪૫૬૭૮૯';
@@ -43,4 +54,14 @@ function findYearRange(year: number, reckoning: Reckoning): DateRange | null {
 export function listDatesInYear(day: ParsiDay, yearText: string, reckoning: Reckoning): IsoDate[] | null {
   const range = findYearRange(parseYear(yearText), reckoning);
   return range && listYearlyParsiDates(day, reckoning, range);
+}
+
+/**
+ * Returns the first date of the Gregorian `month` in the Gregorian or Yazdegardi year that `yearText` names, or null
+ * when there is no such selectable date. For the month of a Parsi new year, that is the new year's day.
+ */
+export function findMonthInYear(month: number, yearText: string, reckoning: Reckoning): IsoDate | null {
+  const yearRange = findYearRange(parseYear(yearText), reckoning);
+  const date = yearRange && listDates(yearRange).find(yearDate => getMonth(yearDate) === month);
+  return date && isInRange(date, SELECTABLE_RANGE) ? date : null;
 }

@@ -1,5 +1,6 @@
 import type { Translator } from '../../i18n/translator';
-import type { DateRange, ParsiDate } from '../../types/calendar';
+import type { DateRange, ParsiDate, Reckoning } from '../../types/calendar';
+import type { City } from '../../types/city';
 import type { EventContent } from '../../types/event';
 import { listDayOccurrences, type DayOccurrences, type Occurrence } from '../agenda/occurrences';
 import { listOccurrenceTitles } from '../agenda/occurrenceText';
@@ -7,22 +8,23 @@ import { formatDate } from '../calendar/dateFormat';
 import { convertToParsiDate } from '../calendar/parsiDate';
 import { formatParsiDay, getMahName } from '../calendar/parsiNames';
 import { groupItems } from '../collections';
+import { isParsiRepeat } from '../events/recurrence';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { formatList } from '../text';
 import { findMoonDay, type MoonDay } from '../times/moon';
 
 export type CalendarDay = DayOccurrences & { parsiDate: ParsiDate; moonDay: MoonDay | null };
 
-/** Builds the view model of a month, a week or a day. `timeZone` is that of the selected city. */
+/** Builds the view model of a month, a week or a day. */
 export function listCalendarDays(
   range: DateRange,
   events: readonly EventContent[],
-  settings: FestivalSettings & { timeZone: string },
+  settings: FestivalSettings & { city: City },
 ): CalendarDay[] {
   return listDayOccurrences(range, events, settings).map(day => ({
     ...day,
     parsiDate: convertToParsiDate(day.date, settings.reckoning),
-    moonDay: findMoonDay(day.date, settings.timeZone),
+    moonDay: findMoonDay(day.date, settings.city),
   }));
 }
 
@@ -36,6 +38,11 @@ export function listPageOccurrences(days: CalendarDay[]): Occurrence[] {
 
 export function isAgiaryDay({ observances }: CalendarDay): boolean {
   return observances.some(({ rule }) => rule.id === 'fire-temple-days');
+}
+
+/** Lists the distinct reckonings by which `events` repeat. */
+export function listEventReckonings(events: readonly EventContent[]): Reckoning[] {
+  return [...new Set(events.filter(({ repeat }) => isParsiRepeat(repeat)).map(({ reckoning }) => reckoning))];
 }
 
 /** Returns "Amardad – Shehrevar 1396", or "Aspandarmad – Gathas 1393 · Farvardin 1394" across a new year. */

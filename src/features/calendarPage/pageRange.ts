@@ -1,4 +1,6 @@
+import type { Translator } from '../../i18n/translator';
 import type { DateRange, IsoDate } from '../../types/calendar';
+import { formatDate } from '../calendar/dateFormat';
 import {
   addDays,
   buildDateRange,
@@ -25,11 +27,27 @@ export function getPageRange(date: IsoDate, unit: PageUnit): DateRange {
   };
 }
 
-/** Returns a date on the page `pageCount` pages away, or `date` itself when that page is not selectable. */
+/** Returns a date on the page `pageCount` pages away, limited to `SELECTABLE_RANGE`. */
 export function addPages(date: IsoDate, pageCount: number, unit: PageUnit): IsoDate {
   const nextDate =
     unit === 'week'
       ? addDays(date, pageCount * DAYS_PER_WEEK)
       : buildIsoDate(getYear(date), getMonth(date) + pageCount, 1);
-  return isInRange(nextDate, SELECTABLE_RANGE) ? nextDate : date;
+  if (isInRange(nextDate, SELECTABLE_RANGE)) {
+    return nextDate;
+  }
+  return pageCount < 0 ? SELECTABLE_RANGE.startDate : SELECTABLE_RANGE.endDate;
+}
+
+/** Returns "August 1987" for a month, and "26 Jul to 1 Aug 1987" for a week. */
+export function formatPageTitle(date: IsoDate, unit: PageUnit, t: Translator): string {
+  if (unit === 'month') {
+    return formatDate(date, 'monthAndYear', t);
+  }
+  const { startDate, endDate } = getPageRange(date, unit);
+  const isInOneYear = getYear(startDate) === getYear(endDate);
+  return t('dates.range', {
+    startDate: formatDate(startDate, isInOneYear ? 'compactWithoutYear' : 'compact', t),
+    endDate: formatDate(endDate, 'compact', t),
+  });
 }

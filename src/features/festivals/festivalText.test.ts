@@ -26,12 +26,13 @@ test.each([
 });
 
 test.each([
-  ['2024-08-01', 'In 4 days'],
-  ['2024-08-04', 'Tomorrow'],
-  ['2024-08-07', 'Today, day 3 of 10'],
-  ['2024-08-15', 'Until sunrise'],
-])('formats the countdown on %s as "%s"', (today, expectedText) => {
-  expect(formatCountdown({ startDate: '2024-08-05', endDate: '2024-08-14' }, today, ENGLISH)).toBe(
-    expectedText,
-  );
+  ['2024-08-01', '2024-08-01', 'In 4 days'],
+  ['2024-08-04', '2024-08-03', 'Tomorrow'],
+  ['2024-08-05', '2024-08-04', 'Today, from sunrise'],
+  ['2024-08-07', '2024-08-07', 'Today, day 3 of 10'],
+  ['2024-08-15', '2024-08-14', 'Day 10 of 10, until sunrise'],
+])('formats the countdown on %s, during the Roj of %s, as "%s"', (today, rojDate, expectedText) => {
+  const range = { startDate: '2024-08-05', endDate: '2024-08-14' };
+
+  expect(formatCountdown(range, { today, rojDate }, ENGLISH)).toBe(expectedText);
 });

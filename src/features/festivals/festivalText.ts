@@ -4,7 +4,7 @@ import type { Translator } from '../../i18n/translator';
 import type { DateRange, IsoDate, NamedDay, Reckoning } from '../../types/calendar';
 import type { FestivalRule } from '../../types/festival';
 import { formatDate } from '../calendar/dateFormat';
-import { buildIsoDate, countDaysBetween, getYear, isInRange } from '../calendar/isoDate';
+import { buildIsoDate, countDaysBetween, getYear } from '../calendar/isoDate';
 import { formatParsiDay, formatWithReckoning, getDayName } from '../calendar/parsiNames';
 import { formatList } from '../text';
 import { getDayMeaning } from './dayMeaning';
@@ -98,23 +98,27 @@ export function formatFestivalDates({ startDate, endDate }: DateRange, t: Transl
 }
 
 /**
- * Returns "In 4 days", "Today" or "Today, day 3 of 10". A `range` that ended yesterday reads
- * "Until sunrise", because it is listed only while its last Parsi day is running.
+ * Returns "In 4 days", "Today", "Today, day 3 of 10" or "Until sunrise" for a `range` that is not over.
+ * `rojDate` is the date of the running Parsi day, which before sunrise is the day before `today`.
  */
-export function formatCountdown(range: DateRange, today: IsoDate, t: Translator): string {
-  const { startDate, endDate } = range;
-  if (endDate < today) {
-    return t('festivals.countdown.untilSunrise');
+export function formatCountdown(
+  { startDate, endDate }: DateRange,
+  { today, rojDate }: { today: IsoDate; rojDate: IsoDate },
+  t: Translator,
+): string {
+  if (rojDate < startDate) {
+    const dayCount = countDaysBetween(today, startDate);
+    if (dayCount > 1) {
+      return t('festivals.countdown.inDays', { count: dayCount });
+    }
+    return t(dayCount === 0 ? 'festivals.countdown.fromSunrise' : 'dates.tomorrow');
   }
-  if (startDate !== endDate && isInRange(today, range)) {
-    return t('festivals.countdown.underWay', {
-      dayNumber: countDaysBetween(startDate, today) + 1,
-      dayCount: countDaysBetween(startDate, endDate) + 1,
-    });
+  const isBeforeSunrise = rojDate < today;
+  if (startDate === endDate) {
+    return t(isBeforeSunrise ? 'festivals.countdown.untilSunrise' : 'dates.today');
   }
-  const dayCount = countDaysBetween(today, startDate);
-  if (dayCount > 1) {
-    return t('festivals.countdown.inDays', { count: dayCount });
-  }
-  return t(dayCount === 0 ? 'dates.today' : 'dates.tomorrow');
+  return t(isBeforeSunrise ? 'festivals.countdown.underWayUntilSunrise' : 'festivals.countdown.underWay', {
+    dayNumber: countDaysBetween(startDate, rojDate) + 1,
+    dayCount: countDaysBetween(startDate, endDate) + 1,
+  });
 }

@@ -12,6 +12,7 @@ import { formatGahTitle, formatParsiDay, formatWithReckoning } from '../calendar
 import { getLocalDate } from '../calendar/timeZone';
 import { getItemAt } from '../collections';
 import { getSunriseDate } from '../events/eventDay';
+import { formatDeviceTime } from '../events/eventText';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import { isParsiRepeat } from '../events/recurrence';
 import { buildLink } from '../links/appLinks';
@@ -47,13 +48,17 @@ function formatRoj(date: IsoDate, reckoning: Reckoning, settings: Settings, t: T
   return reckoning === settings.reckoning ? text : formatWithReckoning(text, reckoning, t);
 }
 
-function listEventLines(occurrence: EventOccurrence, { settings, hourFormat, t }: TextContext): string[] {
+function listEventLines(
+  occurrence: EventOccurrence,
+  { settings, timeZone, hourFormat, t }: TextContext,
+): string[] {
   const { event, date, basis } = occurrence;
   const reckoning = isParsiRepeat(event.repeat) ? event.reckoning : settings.reckoning;
   return [
     joinDetails(
       formatDay(date, t),
       formatEventTime(event, hourFormat, t),
+      formatDeviceTime(occurrence, timeZone, hourFormat, t),
       formatOccurrenceLabel(occurrence, t),
     ),
     formatRoj(basis === 'first' ? getSunriseDate(event) : date, reckoning, settings, t),

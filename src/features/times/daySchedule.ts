@@ -28,7 +28,8 @@ export type DaySchedule = {
   choghadiyas: Choghadiya[];
 };
 
-function getDayStartMs({ sunriseMs, solarNoonMs }: SunTimes): number {
+/** Returns the instant at which the Roj changes. */
+export function getDayStartMs({ sunriseMs, solarNoonMs }: SunTimes): number {
   return roundToMinute(sunriseMs ?? solarNoonMs - 6 * HOUR_MS);
 }
 

@@ -1,19 +1,21 @@
 import { getMoonIllumination } from 'suncalc';
 import type { Translator } from '../../i18n/translator';
 import type { IsoDate } from '../../types/calendar';
+import type { City } from '../../types/city';
 import { computeModulo } from '../arithmetic';
 import { DAY_MS } from '../calendar/durations';
 import { addDays, convertToEpochDay } from '../calendar/isoDate';
-import { convertToInstantMs } from '../calendar/timeZone';
 import { getItemAt } from '../collections';
+import { getDayStartMs } from './daySchedule';
+import { computeSunTimes } from './sunTimes';
 
 export type MoonDay = 'amas' | 'poonam';
 
 const REFERENCE_CONJUNCTION_MS = Date.parse('2000-01-06T18:14:00Z');
 const SYNODIC_MONTH_DAYS = 29.530588;
 
-/** Covers the error of the mean age (18 hours), the zone offset (14 hours) and half a day. */
-const MOON_DAY_MARGIN_DAYS = 2;
+/** Covers the error of the mean age (18 hours), and the 37 hours from noon UTC to the last city's next sunrise. */
+const MOON_DAY_MARGIN_DAYS = 2.5;
 
 // To Parsis the "new moon" is Chandrat, the first crescent, so the dark phase is "No moon".
 const PHASE_IDS = [
@@ -40,18 +42,18 @@ export function getMoonPhaseName(phase: number, t: Translator): string {
   return t(`times.moonPhases.${phaseId}`);
 }
 
-function isWaxingAtMidnight(date: IsoDate, timeZone: string): boolean {
-  return getMoonIllumination(new Date(convertToInstantMs(date, 0, timeZone))).waxing;
+function isWaxingAtSunrise(date: IsoDate, city: City): boolean {
+  return getMoonIllumination(new Date(getDayStartMs(computeSunTimes(city, date)))).waxing;
 }
 
-/** Returns whether the true conjunction (Amas) or opposition (Poonam) falls on `date` in `timeZone`. */
-export function findMoonDay(date: IsoDate, timeZone: string): MoonDay | null {
+/** Returns whether the true conjunction (Amas) or opposition (Poonam) is between the sunrise of `date` and the next. */
+export function findMoonDay(date: IsoDate, city: City): MoonDay | null {
   const halfCyclePhase = computeMoonPhase((convertToEpochDay(date) + 0.5) * DAY_MS) % 0.5;
   if (Math.min(halfCyclePhase, 0.5 - halfCyclePhase) * SYNODIC_MONTH_DAYS > MOON_DAY_MARGIN_DAYS) {
     return null;
   }
-  const isWaxingAtEnd = isWaxingAtMidnight(addDays(date, 1), timeZone);
-  if (isWaxingAtMidnight(date, timeZone) === isWaxingAtEnd) {
+  const isWaxingAtEnd = isWaxingAtSunrise(addDays(date, 1), city);
+  if (isWaxingAtSunrise(date, city) === isWaxingAtEnd) {
     return null;
   }
   return isWaxingAtEnd ? 'amas' : 'poonam';

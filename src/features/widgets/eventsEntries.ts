@@ -1,23 +1,35 @@
 import type { Translator } from '../../i18n/translator';
 import type { DateRange, IsoDate } from '../../types/calendar';
-import type { City } from '../../types/city';
 import type { EventContent, EventOccurrence } from '../../types/event';
-import { listDayOccurrences, listUpcomingEvents } from '../agenda/occurrences';
+import { listDeviceDayOccurrences, listUpcomingEvents } from '../agenda/occurrences';
 import { formatOccurrenceDetails } from '../agenda/occurrenceText';
-import type { HourFormat } from '../calendar/clockTime';
+import { formatMinuteOfDay, type HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { addDays, countDaysBetween } from '../calendar/isoDate';
+import {
+  buildDayAfterSunrise,
+  buildDayBeforeSunrise,
+  findDeviceStart,
+  getDeviceDate,
+  isUpcoming,
+  lastsUntilSunrise,
+  type DeviceDay,
+} from '../events/deviceDay';
+import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { buildLink } from '../links/appLinks';
-import { listTimelineDays } from './timelineDays';
+import { joinDetails } from '../text';
+import { getDayStartMs, type ScheduleOptions } from '../times/daySchedule';
+import { listTimelineDays, type TimelineDay } from './timelineDays';
 import type { EventRow, EventsEntry } from './widgetSnapshot';
 
-export type EventsOptions = FestivalSettings & {
-  events: readonly EventContent[];
-  city: City;
-  hourFormat: HourFormat;
-  t: Translator;
-};
+export type EventsOptions = ScheduleOptions &
+  FestivalSettings & {
+    events: readonly EventContent[];
+    deviceTimeZone: string;
+    hourFormat: HourFormat;
+    t: Translator;
+  };
 
 const ROW_COUNT = 3;
 /** With many events, these days after the range fill its last entries and save a second pass. */
@@ -25,53 +37,100 @@ const LOOKAHEAD_DAYS = 7;
 /** A later date could be mistaken for one of this year. */
 const MAX_DAYS_WITHOUT_YEAR = 330;
 
+/** Selects the `occurrences` of one date that can be shown on that date, or before the next sunrise. */
+function selectDayCandidates(occurrences: EventOccurrence[], deviceTimeZone: string): EventOccurrence[] {
+  const rojOccurrences = occurrences.filter(occurrence => lastsUntilSunrise(occurrence, deviceTimeZone));
+  return [...new Set([...occurrences.slice(0, ROW_COUNT), ...rojOccurrences.slice(0, ROW_COUNT)])];
+}
+
 /** Lists, in order, enough occurrences to fill the rows of each date of `range`. */
 function listCandidateOccurrences(range: DateRange, options: EventsOptions): EventOccurrence[] {
-  const endDate = addDays(range.endDate, LOOKAHEAD_DAYS);
-  const occurrences = listDayOccurrences({ ...range, endDate }, options.events, options).flatMap(day =>
-    day.events.slice(0, ROW_COUNT),
+  const { events, deviceTimeZone } = options;
+  const searchRange = {
+    startDate: addDays(range.startDate, -1),
+    endDate: addDays(range.endDate, LOOKAHEAD_DAYS),
+  };
+  const occurrences = listDeviceDayOccurrences(searchRange, events, options).flatMap(day =>
+    selectDayCandidates(day.events, deviceTimeZone),
   );
-  const isLastEntryFull = occurrences.filter(({ date }) => date >= range.endDate).length >= ROW_COUNT;
+  const lastDay = buildDayAfterSunrise(range.endDate, deviceTimeZone);
+  if (occurrences.filter(occurrence => isUpcoming(occurrence, lastDay)).length >= ROW_COUNT) {
+    return occurrences;
+  }
+  const laterDay = buildDayAfterSunrise(addDays(searchRange.endDate, 1), deviceTimeZone);
   // Twice the row count is requested, because `selectOccurrences` can omit repeats.
-  return isLastEntryFull
-    ? occurrences
-    : [...occurrences, ...listUpcomingEvents(options.events, addDays(endDate, 1), 2 * ROW_COUNT)];
+  return [...occurrences, ...listUpcomingEvents(events, laterDay, 2 * ROW_COUNT)];
 }
 
 /** Returns what `listUpcomingEvents` would for all events, without expanding them for each date. */
-function selectOccurrences(candidates: EventOccurrence[], today: IsoDate): EventOccurrence[] {
-  const occurrences = candidates.filter(({ date }) => date >= today);
+function selectOccurrences(candidates: EventOccurrence[], day: DeviceDay): EventOccurrence[] {
+  const occurrences = candidates.filter(occurrence => isUpcoming(occurrence, day));
   const lastOccurrence = occurrences[ROW_COUNT - 1];
-  if (lastOccurrence && countDaysBetween(today, lastOccurrence.date) <= MAX_DAYS_WITHOUT_YEAR) {
+  if (lastOccurrence && countDaysBetween(day.today, lastOccurrence.date) <= MAX_DAYS_WITHOUT_YEAR) {
     return occurrences.slice(0, ROW_COUNT);
   }
   // Only a few events remain, and `listUpcomingEvents` decides which of their distant repeats to list.
-  return listUpcomingEvents([...new Set(occurrences.map(({ event }) => event))], today, ROW_COUNT);
+  return listUpcomingEvents([...new Set(occurrences.map(({ event }) => event))], day, ROW_COUNT);
 }
 
 function formatRowDate(date: IsoDate, today: IsoDate, t: Translator): string {
   const dayCount = countDaysBetween(today, date);
+  if (dayCount < 0) {
+    return t('widgets.untilSunrise');
+  }
   if (dayCount > 1) {
     return formatDate(date, dayCount > MAX_DAYS_WITHOUT_YEAR ? 'compact' : 'short', t);
   }
   return t(dayCount === 0 ? 'dates.today' : 'dates.tomorrow');
 }
 
-function buildRow(occurrence: EventOccurrence, today: IsoDate, { hourFormat, t }: EventsOptions): EventRow {
-  return {
-    title: occurrence.event.title,
-    dateText: formatRowDate(occurrence.date, today, t),
-    detailText: formatOccurrenceDetails(occurrence, hourFormat, t),
-    link: buildLink({ screen: 'event', id: occurrence.event.id }),
-  };
+/** A row has room for one time, so an event in another zone shows only that of the phone. */
+function formatRowDetails(
+  occurrence: EventOccurrence,
+  { deviceTimeZone, hourFormat, t }: EventsOptions,
+): string {
+  const start = findDeviceStart(occurrence, deviceTimeZone);
+  if (start === null) {
+    return formatOccurrenceDetails(occurrence, hourFormat, t);
+  }
+  const time = formatMinuteOfDay(start.minuteOfDay, hourFormat, t);
+  return joinDetails(formatOccurrenceLabel(occurrence, t), t('events.deviceTime', { time }));
 }
 
-/** Lists one entry for each date of `range`, with the next three personal events as of that date. */
+function buildRows(candidates: EventOccurrence[], day: DeviceDay, options: EventsOptions): EventRow[] {
+  return selectOccurrences(candidates, day).map(occurrence => ({
+    title: occurrence.event.title,
+    dateText: formatRowDate(getDeviceDate(occurrence, day.timeZone), day.today, options.t),
+    detailText: formatRowDetails(occurrence, options),
+    link: buildLink({ screen: 'event', id: occurrence.event.id }),
+  }));
+}
+
+/** Returns one entry, or two when an event of the previous Roj lasts until a sunrise on `date`. */
+function listDayEntries(
+  { date, startMs, endMs }: TimelineDay,
+  candidates: EventOccurrence[],
+  options: EventsOptions,
+): EventsEntry[] {
+  const { city, deviceTimeZone, getSunTimes } = options;
+  const earlyDay = buildDayBeforeSunrise(date, deviceTimeZone);
+  const hasRunningEvent = candidates.some(
+    occurrence => occurrence.date === earlyDay.rojDate && lastsUntilSunrise(occurrence, deviceTimeZone),
+  );
+  // The sunrise of a city in another zone can be outside the phone's date.
+  const boundaryMs = hasRunningEvent ? getDayStartMs(getSunTimes(city, date)) : startMs;
+  return [
+    { startMs, endMs: Math.min(boundaryMs, endMs), day: earlyDay },
+    { startMs: Math.max(boundaryMs, startMs), endMs, day: buildDayAfterSunrise(date, deviceTimeZone) },
+  ]
+    .filter(part => part.startMs < part.endMs)
+    .map(({ day, ...interval }) => ({ ...interval, rows: buildRows(candidates, day, options) }));
+}
+
+/** Lists the next three personal events for each date of `range`, which is in `options.deviceTimeZone`. */
 export function listEventsEntries(range: DateRange, options: EventsOptions): EventsEntry[] {
   const candidates = listCandidateOccurrences(range, options);
-  return listTimelineDays(range, options.city.timeZone).map(({ date, startMs, endMs }) => ({
-    startMs,
-    endMs,
-    rows: selectOccurrences(candidates, date).map(occurrence => buildRow(occurrence, date, options)),
-  }));
+  return listTimelineDays(range, options.deviceTimeZone).flatMap(day =>
+    listDayEntries(day, candidates, options),
+  );
 }

@@ -58,7 +58,7 @@ export type TodayEntry = InferType<typeof todayEntrySchema>;
 export type EventRow = InferType<typeof eventRowSchema>;
 export type EventsEntry = InferType<typeof eventsEntrySchema>;
 
-/** Each list is in order and has no gaps. Both end at `expiresAtMs`. */
+/** Each list is in order and has no gaps. Both reach `expiresAtMs`. */
 export type WidgetSnapshot = {
   version: number;
   expiresAtMs: number;

@@ -11,6 +11,7 @@ import { DAY_MS } from '../calendar/durations';
 import { addDays, buildDateRange } from '../calendar/isoDate';
 import { formatMahAndYear, getDayName, getGahName } from '../calendar/parsiNames';
 import { getLocalDate } from '../calendar/timeZone';
+import { buildDayAfterSunrise, buildDayBeforeSunrise } from '../events/deviceDay';
 import { describeFestival } from '../festivals/festivalText';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import { findDaySchedule } from '../times/daySchedule';
@@ -23,6 +24,7 @@ const OPTIONS = {
   ...DEFAULT_SETTINGS,
   today: '2024-08-08',
   events: [],
+  deviceTimeZone: 'Asia/Kolkata',
   hourFormat: '12h',
   getSunTimes: computeSunTimes,
   t: ENGLISH,
@@ -128,6 +130,27 @@ describe('Events entries', () => {
     expect(getRows([buildEvent({ date: '2024-08-14', repeat: 'none' })])).toEqual([]);
   });
 
+  test('keep a Roj birthday until sunrise', () => {
+    const { eventsEntry } = getContentAt('2024-08-15T03:00+05:30', {
+      events: [buildEvent({ date: '2023-08-15' })],
+    });
+
+    expect(eventsEntry.rows).toMatchObject([{ dateText: 'Until sunrise' }]);
+  });
+
+  test('show an event in another zone at the date and time of the phone', () => {
+    const event = buildEvent({
+      type: 'navjote',
+      date: '2024-08-14',
+      time: '20:00',
+      timeZone: 'America/Toronto',
+    });
+
+    expect(getRows([event])).toMatchObject([
+      { dateText: 'Today', detailText: 'Navjote · 5:30 am your time' },
+    ]);
+  });
+
   test('name remembrance days by their ceremony', () => {
     const rows = getRows([buildEvent({ type: 'remembrance', date: '2024-08-14' })]);
 
@@ -203,15 +226,23 @@ describe('at any instant of the 60 days', () => {
     const singleEvents = ['2027-05-01', '2031-01-01', '2032-01-01'].map(date =>
       buildEvent({ date, repeat: 'none' }),
     );
-    const eventsArbitrary = fc.oneof(
-      fc.subarray([...buildSampleEvents(7), ...singleEvents], { maxLength: 4 }),
-      fc.subarray(buildSampleEvents(500)),
-    );
+    const settingsArbitrary = fc.record({
+      events: fc.oneof(
+        fc.subarray([...buildSampleEvents(7), ...singleEvents], { maxLength: 4 }),
+        fc.subarray(buildSampleEvents(500)),
+      ),
+      today: dateArbitrary,
+      deviceTimeZone: fc.constantFrom(LONDON.timeZone, APIA.timeZone, 'America/Los_Angeles'),
+    });
     fc.assert(
-      fc.property(eventsArbitrary, dateArbitrary, offsetArbitrary, (events, today, offsetMs) => {
-        const snapshot = buildWidgetTimeline({ ...OPTIONS, city: LONDON, events, today });
-        const instantMs = snapshot.eventsEntries[0].startMs + offsetMs;
-        const occurrences = listUpcomingEvents(events, getLocalDate(instantMs, LONDON.timeZone), 3);
+      fc.property(settingsArbitrary, offsetArbitrary, (settings, offsetMs) => {
+        const options = { ...OPTIONS, city: LONDON, ...settings };
+        const snapshot = buildWidgetTimeline(options);
+        const instantMs = snapshot.todayEntries[0].startMs + offsetMs;
+        const today = getLocalDate(instantMs, options.deviceTimeZone);
+        const buildDay =
+          findDaySchedule(instantMs, options).date < today ? buildDayBeforeSunrise : buildDayAfterSunrise;
+        const occurrences = listUpcomingEvents(options.events, buildDay(today, options.deviceTimeZone), 3);
 
         expect(findWidgetContent(snapshot, instantMs).eventsEntry.rows).toMatchObject(
           occurrences.map(occurrence => ({

@@ -7,7 +7,7 @@ import { formatDate } from '../../features/calendar/dateFormat';
 import { addDays, getYear } from '../../features/calendar/isoDate';
 import { convertToParsiDate } from '../../features/calendar/parsiDate';
 import { formatParsiDay } from '../../features/calendar/parsiNames';
-import { useToday } from '../../hooks/useClock';
+import { useDeviceToday } from '../../hooks/useClock';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
@@ -15,7 +15,7 @@ import type { IsoDate } from '../../types/calendar';
 
 export const AgendaDateHeader = memo(function AgendaDateHeader({ date }: { date: IsoDate }) {
   const t = useTranslator();
-  const today = useToday();
+  const today = useDeviceToday();
   const reckoning = useSetting('reckoning');
   return (
     <View style={styles.header}>

@@ -105,12 +105,18 @@ describe('paging', () => {
     expect(screen.getByText('Shown up to 10 February 2025')).toBeVisible();
   });
 
+  test('extends an empty first page to an event 180 days ahead', async () => {
+    await openEventsOn(['2025-02-11']);
+
+    expect(listDateHeaders()).toEqual(['Tue, 11 Feb 2025']);
+  });
+
   test('skips empty pages to reach a distant event', async () => {
-    await openEventsOn(['2027-01-01']);
+    await openEventsOn(['2024-11-12', '2027-01-01']);
 
     await pressButton('Show later dates');
 
-    expect(listDateHeaders()).toEqual(['Fri, 1 Jan 2027']);
+    expect(listDateHeaders()).toEqual(['Tue, 12 Nov', 'Fri, 1 Jan 2027']);
   });
 
   test('renders only the first rows of 1,000 events', async () => {

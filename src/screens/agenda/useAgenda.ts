@@ -2,34 +2,41 @@ import { useState } from 'react';
 import {
   AGENDA_PAGE_DAYS,
   buildAgendaRows,
-  findNextPageStart,
+  findPageStart,
   type AgendaFilter,
 } from '../../features/agenda/agendaRows';
-import { buildDateRange, countDaysBetween } from '../../features/calendar/isoDate';
-import { useToday } from '../../hooks/useClock';
-import { useDayOccurrences, useEvents } from '../../hooks/useEvents';
+import { addDays, buildDateRange, countDaysBetween } from '../../features/calendar/isoDate';
+import { useDeviceTimeZone, useDeviceToday } from '../../hooks/useClock';
+import { useDeviceDayOccurrences, useEvents } from '../../hooks/useEvents';
 
 /** Returns the rows from today to `endDate`. `loadNextPage` is undefined when no later page exists. */
 export function useAgenda() {
-  const today = useToday();
+  const today = useDeviceToday();
+  const deviceTimeZone = useDeviceTimeZone();
   const events = useEvents();
   const [filter, setFilter] = useState<AgendaFilter>('all');
-  const [dayCount, setDayCount] = useState(AGENDA_PAGE_DAYS);
+  const [requestedDayCount, setRequestedDayCount] = useState(AGENDA_PAGE_DAYS);
+  // The range grows to the first page that has rows, so the list is empty only when nothing is ahead.
+  const emptyDayCount = countDaysBetween(
+    today,
+    findPageStart(today, filter, events, deviceTimeZone) ?? today,
+  );
+  const dayCount = emptyDayCount < requestedDayCount ? requestedDayCount : emptyDayCount + AGENDA_PAGE_DAYS;
   const range = buildDateRange(today, dayCount);
-  const days = useDayOccurrences(range);
+  const days = useDeviceDayOccurrences(range);
   const rows = buildAgendaRows(days, filter);
-  const nextPageStart = findNextPageStart(range.endDate, filter, events);
+  const nextPageStart = findPageStart(addDays(range.endDate, 1), filter, events, deviceTimeZone);
   return {
     rows,
     endDate: range.endDate,
     filter,
     selectFilter(nextFilter: AgendaFilter) {
       setFilter(nextFilter);
-      setDayCount(AGENDA_PAGE_DAYS);
+      setRequestedDayCount(AGENDA_PAGE_DAYS);
     },
     loadNextPage:
       nextPageStart === null
         ? undefined
-        : () => setDayCount(countDaysBetween(today, nextPageStart) + AGENDA_PAGE_DAYS),
+        : () => setRequestedDayCount(countDaysBetween(today, nextPageStart) + AGENDA_PAGE_DAYS),
   };
 }

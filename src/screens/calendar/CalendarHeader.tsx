@@ -9,10 +9,10 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
 import { Touchable } from '../../components/atoms/Touchable';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
-import { formatDate } from '../../features/calendar/dateFormat';
-import type { PageUnit } from '../../features/calendarPage/pageRange';
+import { SELECTABLE_RANGE } from '../../features/calendar/isoDate';
+import { formatPageTitle, getPageRange, type PageUnit } from '../../features/calendarPage/pageRange';
 import { useTranslator } from '../../i18n/useTranslator';
-import { radius, spacing } from '../../theme/metrics';
+import { radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 import { MonthSheet } from './MonthSheet';
 
@@ -30,6 +30,7 @@ const PAGE_UNITS: PageUnit[] = ['month', 'week'];
 export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate, onStep }: Props) {
   const t = useTranslator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { startDate, endDate } = getPageRange(date, unit);
   return (
     <View style={styles.header}>
       <Touchable
@@ -38,8 +39,13 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
         style={styles.titleButton}
       >
         <Row>
-          <AppText accessibilityLiveRegion="polite" variant="title" color="brand" style={styles.title}>
-            {formatDate(date, 'monthAndYear', t)}
+          <AppText
+            accessibilityLiveRegion="polite"
+            variant={unit === 'month' ? 'title' : 'heading'}
+            color="brand"
+            style={styles.title}
+          >
+            {formatPageTitle(date, unit, t)}
           </AppText>
           <Icon icon={ChevronDown} />
         </Row>
@@ -59,12 +65,14 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
             isRepeatable
             icon={ChevronLeft}
             label={t(`calendar.units.${unit}.previous`)}
+            isDisabled={startDate <= SELECTABLE_RANGE.startDate}
             onPress={() => onStep(-1)}
           />
           <IconButton
             isRepeatable
             icon={ChevronRight}
             label={t(`calendar.units.${unit}.next`)}
+            isDisabled={endDate >= SELECTABLE_RANGE.endDate}
             onPress={() => onStep(1)}
           />
         </Row>
@@ -78,7 +86,7 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, marginBottom: spacing.sm },
-  titleButton: { borderRadius: radius.sm },
+  titleButton: { minHeight: TOUCH_TARGET_SIZE, borderRadius: radius.sm },
   title: { flexShrink: 1 },
   controls: { justifyContent: 'space-between' },
 });

@@ -12,6 +12,8 @@ import {
   runAndSettle,
 } from '../../../tests/support/launchApp';
 
+const YEAR_ERROR = 'Enter a year from 1900 to 2100, or from 1270 to 1468 YZ.';
+
 async function openCalendar(options) {
   const app = await launchApp(options);
   await openTab('Calendar');
@@ -139,7 +141,7 @@ test('rejects a year outside the selectable range', async () => {
 
   await submitMonth('Jul', '69');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Enter a year from 1900 to 2100.');
+  expect(screen.getByRole('alert')).toHaveTextContent(YEAR_ERROR);
 });
 
 test('announces a field error to a screen reader', async () => {
@@ -148,7 +150,7 @@ test('announces a field error to a screen reader', async () => {
 
   await submitMonth('Jul', '69');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a year from 1900 to 2100.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(YEAR_ERROR);
 });
 
 test('shares a day as text, without personal events', async () => {
@@ -160,4 +162,62 @@ test('shares a day as text, without personal events', async () => {
   expect(services.sharing.sharedTexts).toEqual([
     'Thursday, 15 August 2024\nRoj Hormazd, Mah Farvardin, 1394 YZ (Shenshai)\nNavroze',
   ]);
+});
+
+test('marks Amas on the day whose night holds the conjunction', async () => {
+  await openCalendar({ now: '2027-01-08T10:00+05:30' });
+
+  expect(screen.getByLabelText(/Amas/)).toHaveAccessibleName(/^Thursday, 7 January/);
+});
+
+describe('a week that spans two months', () => {
+  beforeEach(async () => {
+    await openCalendar();
+    await submitMonth('Aug', '1987');
+    await pressControl('radio', 'Week');
+  });
+
+  test('has its range as the title', () => {
+    expect(screen.getByText('26 Jul to 1 Aug 1987')).toBeOnTheScreen();
+  });
+
+  test('shows the month on a row', () => {
+    expect(listDayButtons()[0]).toHaveTextContent(/^26Jul/);
+  });
+});
+
+test('opens a month of a Yazdegardi year', async () => {
+  await openCalendar();
+
+  await submitMonth('Jul', '1338 YZ');
+
+  expect(screen.getByText('July 1969')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Previous month', 'Jan', '1900'],
+  ['Next month', 'Dec', '2100'],
+])('disables "%s" in %s %s', async (name, month, year) => {
+  await openCalendar();
+
+  await submitMonth(month, year);
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
+test.each([
+  ['Kadmi', 'under the Kadmi setting', { settings: { reckoning: 'kadmi' } }],
+  ['Shenshai', 'beside a Kadmi event', { events: [buildEvent({ reckoning: 'kadmi' })] }],
+])('names %s %s', async (name, _, options) => {
+  await openCalendar(options);
+
+  expect(screen.getByText(`1394 (${name})`, { exact: false })).toBeOnTheScreen();
+});
+
+test('shows the Kadmi date on the day of a Kadmi Roj birthday', async () => {
+  await openCalendar({ events: [buildEvent({ date: '2023-08-16', reckoning: 'kadmi' })] });
+
+  await pressButton(/^Thursday, 15 August 2024/);
+
+  expect(screen.getByText('Roj Hormazd, Mah Ardibehesht, 1394 YZ (Kadmi)')).toBeOnTheScreen();
 });

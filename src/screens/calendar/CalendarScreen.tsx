@@ -6,11 +6,19 @@ import { ListContent } from '../../components/organisms/ScrollContent';
 import { SwipePager } from '../../components/organisms/SwipePager';
 import type { Occurrence } from '../../features/agenda/occurrences';
 import { isInRange } from '../../features/calendar/isoDate';
-import { formatMahSpan, listPageOccurrences } from '../../features/calendarPage/calendarDays';
+import { formatWithReckoning } from '../../features/calendar/parsiNames';
+import {
+  formatMahSpan,
+  listEventReckonings,
+  listPageOccurrences,
+  type CalendarDay,
+} from '../../features/calendarPage/calendarDays';
 import { addPages, getPageRange, type PageUnit } from '../../features/calendarPage/pageRange';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCalendarDays } from '../../hooks/useCalendarDays';
 import { useToday } from '../../hooks/useClock';
+import { useEvents } from '../../hooks/useEvents';
+import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { LARGE_FONT_SCALE } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
@@ -24,6 +32,16 @@ function renderOccurrence({ item }: { item: Occurrence }) {
   return <OccurrenceRow occurrence={item} showsDate />;
 }
 
+/** Names the reckoning of the page, unless the setting and all events are Shenshai. */
+function useMahSpan(days: CalendarDay[]): string {
+  const t = useTranslator();
+  const reckoning = useSetting('reckoning');
+  const events = useEvents();
+  const isAllShenshai = [reckoning, ...listEventReckonings(events)].every(value => value === 'shenshai');
+  const mahSpan = formatMahSpan(days, t);
+  return isAllShenshai ? mahSpan : formatWithReckoning(mahSpan, reckoning, t);
+}
+
 export function CalendarScreen() {
   const t = useTranslator();
   const navigation = useAppNavigation();
@@ -34,6 +52,7 @@ export function CalendarScreen() {
   const date = selectedDate ?? today;
   const range = getPageRange(date, unit);
   const days = useCalendarDays(range);
+  const mahSpan = useMahSpan(days);
   // The list is below the grid, so it renders after it.
   const occurrences = useDeferredValue(unit === 'month' ? listPageOccurrences(days) : [], []);
   const Page = unit === 'month' ? MonthGrid : WeekList;
@@ -59,7 +78,7 @@ export function CalendarScreen() {
           <>
             <CalendarHeader
               date={date}
-              mahSpan={formatMahSpan(days, t)}
+              mahSpan={mahSpan}
               unit={unit}
               onChangeUnit={setUnit}
               onChangeDate={showPage}

@@ -6,36 +6,41 @@ import { Button } from '../../components/atoms/Button';
 import { Sheet } from '../../components/organisms/Sheet';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { buildIsoDate, getMonth, getYear, SELECTABLE_RANGE } from '../../features/calendar/isoDate';
-import { parseYear } from '../../features/calendar/yearLookup';
+import { findMonthInYear, SELECTABLE_PARSI_YEARS } from '../../features/calendar/yearLookup';
+import { useSetting } from '../../hooks/useSettings';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { IsoDate } from '../../types/calendar';
 
 type Props = { date: IsoDate; onSelect(date: IsoDate): void; onClose(): void };
 
-const MIN_YEAR = getYear(SELECTABLE_RANGE.startDate);
-const MAX_YEAR = getYear(SELECTABLE_RANGE.endDate);
+const YEAR_LIMITS = {
+  minYear: getYear(SELECTABLE_RANGE.startDate),
+  maxYear: getYear(SELECTABLE_RANGE.endDate),
+  minParsiYear: SELECTABLE_PARSI_YEARS.min,
+  maxParsiYear: SELECTABLE_PARSI_YEARS.max,
+};
 
 function listMonthOptions(t: Translator) {
   return Array.from({ length: 12 }, (_, index) => ({
     value: index + 1,
-    label: formatDate(buildIsoDate(MIN_YEAR, index + 1, 1), 'shortMonth', t),
+    label: formatDate(buildIsoDate(YEAR_LIMITS.minYear, index + 1, 1), 'shortMonth', t),
   }));
 }
 
 export function MonthSheet({ date, onSelect, onClose }: Props) {
   const t = useTranslator();
+  const reckoning = useSetting('reckoning');
   const [month, setMonth] = useState(getMonth(date));
   const [yearText, setYearText] = useState(String(getYear(date)));
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const year = parseYear(yearText);
-  const isYearValid = year >= MIN_YEAR && year <= MAX_YEAR;
+  const monthDate = findMonthInYear(month, yearText, reckoning);
 
   function submitMonth(): void {
     setHasSubmitted(true);
-    if (isYearValid) {
+    if (monthDate !== null) {
       onClose();
-      onSelect(buildIsoDate(year, month, 1));
+      onSelect(monthDate);
     }
   }
 
@@ -51,16 +56,13 @@ export function MonthSheet({ date, onSelect, onClose }: Props) {
       </Field>
       <TextField
         label={t('dates.fields.year')}
+        hint={t('dates.fields.yearHint')}
         value={yearText}
         onChangeText={setYearText}
         onSubmitEditing={submitMonth}
         inputMode="numeric"
         selectTextOnFocus
-        error={
-          hasSubmitted && !isYearValid
-            ? t('calendar.monthSheet.yearError', { minYear: MIN_YEAR, maxYear: MAX_YEAR })
-            : undefined
-        }
+        error={hasSubmitted && monthDate === null ? t('dates.fields.yearError', YEAR_LIMITS) : undefined}
       />
       <Button label={t('calendar.monthSheet.confirm')} onPress={submitMonth} />
     </Sheet>

@@ -4,6 +4,7 @@ import { DateBadge } from '../../components/atoms/Badge';
 import { Row } from '../../components/atoms/Row';
 import { ListRow } from '../../components/molecules/ListRow';
 import { formatFestivalDay, getOccurrenceTitle } from '../../features/agenda/occurrenceText';
+import { formatDate } from '../../features/calendar/dateFormat';
 import { formatMah, formatNamedDay } from '../../features/calendar/parsiNames';
 import { isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
 import { formatOccurrenceLabel } from '../../features/events/occurrenceLabel';
@@ -39,9 +40,10 @@ function WeekRow({ day, isToday, onOpen }: DayProps) {
   return (
     <ListRow
       aria-label={formatDayLabel(day, isToday, t)}
-      leading={<DateBadge date={date} caption="shortWeekday" color={isToday ? 'onBrandFill' : 'brand'} />}
+      leading={<DateBadge date={date} color={isToday ? 'onBrandFill' : 'brand'} />}
       title={formatNamedDay(parsiDate, t)}
       subtitle={joinDetails(
+        formatDate(date, 'weekday', t),
         parsiDate.kind === 'roj' && formatMah(parsiDate.mahIndex, t),
         isAgiaryDay(day) && t('calendar.agiaryDay'),
         moonDay && t(`times.moonDays.${moonDay}`),

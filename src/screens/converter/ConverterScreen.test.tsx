@@ -38,6 +38,39 @@ describe('date to Roj', () => {
     expect(screen.getByRole('radio', { name: '1393 YZ · Shenshai' })).toHaveTextContent(/Gatha Vahishtoisht/);
   });
 
+  test('says how long a Roj lasts', async () => {
+    await openConverter();
+
+    expect(screen.getByText(/until the next sunrise/)).toBeOnTheScreen();
+  });
+
+  test('carries the result to the other direction', async () => {
+    const { services } = await openConverter();
+    await pickValue(services, /^Date:/, '1969-07-27');
+
+    await pressControl('radio', 'Roj to date');
+
+    expect(screen.getByText('Sunday, 27 July 1969')).toBeOnTheScreen();
+  });
+
+  test('carries no year from an untouched date', async () => {
+    await openConverter();
+
+    await pressControl('radio', 'Roj to date');
+
+    expect(screen.getByLabelText('Year')).toHaveDisplayValue('');
+  });
+
+  test('names both reckonings on a day that is opened from a Kadmi result', async () => {
+    await openConverter();
+    await pressControl('radio', /Kadmi/);
+
+    await pressButton(/^15 August 2025/);
+
+    expect(screen.getByText('Roj · Shenshai')).toBeOnTheScreen();
+    expect(screen.getByText('Roj Hormazd, Mah Ardibehesht, 1395 YZ (Kadmi)')).toBeOnTheScreen();
+  });
+
   test('follows the Gujarati setting', async () => {
     await openConverter({ settings: { nameScript: 'gujarati' } });
 
@@ -104,6 +137,30 @@ describe('Roj to date', () => {
     expect(getStoredEvents(runtime)).toMatchObject([
       { ...expected, rojIndex: 3, mahIndex: 12, repeat: 'yearlyParsi' },
     ]);
+  });
+
+  test('says when the Roj ends', async () => {
+    await enterRojAndMah();
+
+    expect(screen.getByText(/until the next sunrise, on Monday, 14 July/)).toBeOnTheScreen();
+  });
+
+  test('carries the result to the other direction', async () => {
+    await enterRojAndMah();
+    await enterText('Year', '1338');
+
+    await pressControl('radio', 'Date to Roj');
+
+    expect(screen.getByRole('button', { name: 'Date: 27 July 1969' })).toBeOnTheScreen();
+  });
+
+  test('keeps the Mah after a Gatha was chosen', async () => {
+    await enterRojAndMah();
+    await selectFieldOption('Roj', 'Gatha Ahunavad');
+
+    await selectFieldOption('Roj', 'Behram');
+
+    expect(screen.getByRole('button', { name: 'Mah: Aspandarmad' })).toBeOnTheScreen();
   });
 
   test('names the supported years for any other', async () => {

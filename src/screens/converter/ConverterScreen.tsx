@@ -19,7 +19,7 @@ export function ConverterScreen() {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   const converter = useConverter();
-  const { input, nextDates, eventStart, updateInput } = converter;
+  const { input, nextDates, eventStart, selectDirection } = converter;
   return (
     <StackScreen
       title={t('converter.title')}
@@ -37,7 +37,7 @@ export function ConverterScreen() {
           label={t('converter.directionLabel')}
           options={DIRECTIONS.map(value => ({ value, label: t(`converter.directions.${value}`) }))}
           value={input.direction}
-          onChange={direction => updateInput({ direction })}
+          onChange={selectDirection}
         />
         {input.direction === 'toParsi' ? (
           <ToParsiPanel converter={converter} />

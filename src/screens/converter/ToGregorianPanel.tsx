@@ -3,6 +3,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { TextField } from '../../components/molecules/TextField';
 import { formatDate } from '../../features/calendar/dateFormat';
+import { addDays } from '../../features/calendar/isoDate';
 import { convertToParsiDate, countGathaDays } from '../../features/calendar/parsiDate';
 import { formatParsiDate } from '../../features/calendar/parsiNames';
 import { GREGORIAN_YEARS, PARSI_YEARS } from '../../features/calendar/yearLookup';
@@ -31,6 +32,9 @@ function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; re
       <AppText variant="secondary" color="onBrandFill">
         {formatParsiDate(parsiDate, t)}
       </AppText>
+      <AppText variant="secondary" color="onBrandFill">
+        {t('converter.resultDuration', { date: formatDate(addDays(date, 1), 'fullWithoutYear', t) })}
+      </AppText>
       {isDayMissing && (
         <AppText variant="secondaryStrong" color="onBrandFill">
           {t('converter.noSixthGatha')}
@@ -42,10 +46,9 @@ function DateResult({ date, day, reckoning }: { date: IsoDate; day: ParsiDay; re
 
 export function ToGregorianPanel({ converter }: { converter: Converter }) {
   const t = useTranslator();
-  const { input, day, datesInYear, nextDates, updateInput } = converter;
+  const { input, day, resultDates, updateInput } = converter;
   const [isTyping, setIsTyping] = useState(false);
   const isYearIncomplete = isTyping && input.yearText.length < YEAR_DIGIT_COUNT;
-  const resultDates = datesInYear?.length === 0 ? nextDates.slice(0, 1) : datesInYear;
   return (
     <>
       <ParsiDayFields
@@ -56,8 +59,10 @@ export function ToGregorianPanel({ converter }: { converter: Converter }) {
       <TextField
         label={t('dates.fields.year')}
         placeholder={t('common.optional')}
-        hint={t('converter.yearHint')}
-        error={datesInYear === null && !isYearIncomplete ? t('converter.yearError', YEAR_LIMITS) : undefined}
+        hint={t('dates.fields.yearHint')}
+        error={
+          resultDates === null && !isYearIncomplete ? t('dates.fields.yearError', YEAR_LIMITS) : undefined
+        }
         inputMode="numeric"
         returnKeyType="done"
         value={input.yearText}

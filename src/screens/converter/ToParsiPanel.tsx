@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
 import { Icon } from '../../components/atoms/Icon';
 import { ListRow } from '../../components/molecules/ListRow';
 import { convertToParsiDate } from '../../features/calendar/parsiDate';
@@ -48,6 +49,9 @@ export function ToParsiPanel({ converter: { input, updateInput } }: { converter:
           );
         })}
       </View>
+      <AppText variant="secondary" color="textSecondary">
+        {t('converter.rojDuration')}
+      </AppText>
     </>
   );
 }

@@ -3,11 +3,12 @@ import { DateBadge } from '../../components/atoms/Badge';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
+import { listUpcomingOccurrences } from '../../features/events/deviceDay';
 import { formatUpcomingDate } from '../../features/events/eventText';
 import { formatOccurrenceLabel } from '../../features/events/occurrenceLabel';
-import { listNextOccurrences } from '../../features/events/recurrence';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useToday } from '../../hooks/useClock';
+import { useHourFormat } from '../../hooks/useClock';
+import { useDeviceDay } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 
@@ -16,8 +17,9 @@ const OCCURRENCE_COUNT = 5;
 export function NextOccurrences({ event }: { event: EventContent }) {
   const t = useTranslator();
   const navigation = useAppNavigation();
-  const today = useToday();
-  const occurrences = listNextOccurrences(event, today, OCCURRENCE_COUNT);
+  const day = useDeviceDay();
+  const hourFormat = useHourFormat();
+  const occurrences = listUpcomingOccurrences(event, day, OCCURRENCE_COUNT);
   return (
     <Section title={t('dates.nextDates')}>
       {occurrences.map(occurrence => (
@@ -25,7 +27,7 @@ export function NextOccurrences({ event }: { event: EventContent }) {
           key={getOccurrenceKey(occurrence)}
           leading={<DateBadge date={occurrence.date} color="personalEvent" />}
           title={formatOccurrenceLabel(occurrence, t)}
-          subtitle={formatUpcomingDate(occurrence.date, today, t)}
+          subtitle={formatUpcomingDate(occurrence, day, hourFormat, t)}
           onPress={() => navigation.navigate('DayDetail', { date: occurrence.date })}
         />
       ))}

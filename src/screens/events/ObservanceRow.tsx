@@ -6,17 +6,18 @@ import { Button } from '../../components/atoms/Button';
 import { Icon } from '../../components/atoms/Icon';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Notice } from '../../components/molecules/Notice';
-import { formatDate, formatRelativeDate } from '../../features/calendar/dateFormat';
+import { formatDate } from '../../features/calendar/dateFormat';
 import { convertToParsiDate } from '../../features/calendar/parsiDate';
 import { formatParsiDay } from '../../features/calendar/parsiNames';
 import { MAX_OVERRIDE_COUNT } from '../../features/events/eventLimits';
 import { parseEventContent } from '../../features/events/eventSchema';
+import { formatDaysUntil } from '../../features/events/eventText';
 import { getObservanceName } from '../../features/events/observanceNames';
 import type { Observance } from '../../features/events/remembrance';
 import { getTimeOfDayNote, setObservanceDate } from '../../features/events/remembranceSchedule';
 import { findCalendarEvent } from '../../features/sync/replica';
 import { joinDetails } from '../../features/text';
-import { useToday } from '../../hooks/useClock';
+import { useDeviceToday } from '../../hooks/useClock';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -69,7 +70,7 @@ function useSaveObservanceDate(event: EventContent, observance: Observance) {
 export function ObservanceRow({ event, observance, isNext }: Props) {
   const t = useTranslator();
   const { id, date, customaryDate } = observance;
-  const today = useToday();
+  const today = useDeviceToday();
   const { errorCode, saveDate } = useSaveObservanceDate(event, observance);
   const name = getObservanceName(id, t);
   const { openPicker, pickerSheet } = useDateTimePicker({
@@ -88,7 +89,7 @@ export function ObservanceRow({ event, observance, isNext }: Props) {
   return (
     <>
       <ListRow
-        title={joinDetails(name, isNext && formatRelativeDate(date, today, t))}
+        title={joinDetails(name, isNext && formatDaysUntil(date, today, t))}
         accessibilityHint={t('remembrance.dateChange.hint')}
         isHighlighted={isNext}
         trailing={<Icon icon={Pencil} color={secondaryColor} />}

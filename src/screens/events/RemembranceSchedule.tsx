@@ -3,7 +3,7 @@ import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { getMonthlyRojIndex } from '../../features/events/eventDay';
 import { buildSchedule, formatScheduleText } from '../../features/events/remembranceSchedule';
-import { useToday } from '../../hooks/useClock';
+import { useDeviceDay } from '../../hooks/useDaySchedule';
 import { useShareText } from '../../hooks/useShareText';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
@@ -11,13 +11,13 @@ import { ObservanceRow } from './ObservanceRow';
 
 export function RemembranceSchedule({ event, onEdit }: { event: EventContent; onEdit(): void }) {
   const t = useTranslator();
-  const today = useToday();
+  const { rojDate } = useDeviceDay();
   const shareText = useShareText();
-  const sections = buildSchedule(event, today);
+  const sections = buildSchedule(event, rojDate);
   const nextDate = sections
     .flatMap(({ observances }) => observances.map(({ date }) => date))
     .sort()
-    .find(date => date >= today);
+    .find(date => date >= rojDate);
   return (
     <>
       {event.isYearKnown && getMonthlyRojIndex(event) === null && (
@@ -31,7 +31,7 @@ export function RemembranceSchedule({ event, onEdit }: { event: EventContent; on
         action={{
           label: t('remembrance.share'),
           icon: Share,
-          onPress: () => shareText(formatScheduleText(event, today, t)),
+          onPress: () => shareText(formatScheduleText(event, rojDate, t)),
         }}
       />
       {sections.map(({ id, observances }) => (

@@ -5,13 +5,13 @@ import { memo } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
 import { getYear } from '../../features/calendar/isoDate';
 import { formatGahTitle, formatMah } from '../../features/calendar/parsiNames';
-import { listNextOccurrences } from '../../features/events/recurrence';
+import { listUpcomingOccurrences } from '../../features/events/deviceDay';
 import { getNextMahRange } from '../../features/festivals/festivalOccurrences';
 import { findFestivalRule } from '../../features/festivals/festivalRules';
 import { formatFestivalDates } from '../../features/festivals/festivalText';
 import type { SearchResult } from '../../features/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useToday } from '../../hooks/useClock';
+import { useDeviceDay } from '../../hooks/useDaySchedule';
 import { useFestivalSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
@@ -24,8 +24,8 @@ import { OccurrenceRow } from '../shared/OccurrenceRow';
 /** Shows the next occurrence, or the only one of an event that is over. */
 function EventResultRow({ event }: { event: EventContent }) {
   const t = useTranslator();
-  const today = useToday();
-  const occurrence = listNextOccurrences(event, today, 1)[0] ?? {
+  const day = useDeviceDay();
+  const occurrence = listUpcomingOccurrences(event, day, 1)[0] ?? {
     kind: 'event',
     date: event.date,
     event,
@@ -36,7 +36,7 @@ function EventResultRow({ event }: { event: EventContent }) {
     <OccurrenceRow
       showsDate
       occurrence={occurrence}
-      note={year === getYear(today) ? undefined : t('search.results.inYear', { year })}
+      note={year === getYear(day.today) ? undefined : t('search.results.inYear', { year })}
     />
   );
 }

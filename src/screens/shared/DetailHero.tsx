@@ -3,11 +3,11 @@ import { AppText } from '../../components/atoms/AppText';
 import { Pill } from '../../components/atoms/Pill';
 import { Row } from '../../components/atoms/Row';
 import { HeroCard } from '../../components/organisms/HeroCard';
-import { formatCountdown, formatFestivalDates } from '../../features/festivals/festivalText';
-import { useToday } from '../../hooks/useClock';
+import { formatFestivalDates } from '../../features/festivals/festivalText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { DateRange } from '../../types/calendar';
+import { useCountdownText } from './useCountdownText';
 
 type Props = { caption?: string; name: string; summary: string; nextRange: DateRange };
 
@@ -17,7 +17,7 @@ const LONG_NAME_PATTERN = /\w{12}|.{36}/;
 /** The top card of Festival Detail and Roj Detail. */
 export function DetailHero({ caption, name, summary, nextRange }: Props) {
   const t = useTranslator();
-  const today = useToday();
+  const countdownText = useCountdownText(nextRange);
   const isLongName = LONG_NAME_PATTERN.test(name);
   return (
     <HeroCard>
@@ -40,7 +40,7 @@ export function DetailHero({ caption, name, summary, nextRange }: Props) {
         </AppText>
       </View>
       <Row canWrap>
-        <Pill label={formatCountdown(nextRange, today, t)} />
+        <Pill label={countdownText} />
         <AppText variant="secondaryStrong" color="onBrandFill" style={styles.dates}>
           {formatFestivalDates(nextRange, t)}
         </AppText>

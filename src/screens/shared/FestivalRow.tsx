@@ -3,20 +3,20 @@ import { AppText } from '../../components/atoms/AppText';
 import { DateBadge } from '../../components/atoms/Badge';
 import { ListRow } from '../../components/molecules/ListRow';
 import { getNextFestivalRange } from '../../features/festivals/festivalOccurrences';
-import { describeFestival, formatCountdown } from '../../features/festivals/festivalText';
+import { describeFestival } from '../../features/festivals/festivalText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useToday } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { FestivalRule } from '../../types/festival';
+import { useCountdownText } from './useCountdownText';
 import { useUpcomingOptions } from './useUpcomingOptions';
 
 /** A festival with its next occurrence. A tap opens its detail. */
 export const FestivalRow = memo(function FestivalRow({ rule }: { rule: FestivalRule }) {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
-  const today = useToday();
   const { name, summary } = describeFestival(rule, t);
   const nextRange = getNextFestivalRange(rule, useUpcomingOptions());
+  const countdownText = useCountdownText(nextRange);
   return (
     <ListRow
       leading={<DateBadge date={nextRange.startDate} color="accent" />}
@@ -25,7 +25,7 @@ export const FestivalRow = memo(function FestivalRow({ rule }: { rule: FestivalR
       onPress={() => navigate('FestivalDetail', { festivalId: rule.id })}
     >
       <AppText variant="secondaryStrong" color="accent">
-        {formatCountdown(nextRange, today, t)}
+        {countdownText}
       </AppText>
     </ListRow>
   );

@@ -11,9 +11,11 @@ import { DateBadge } from '../../components/atoms/Badge';
 import { ListRow } from '../../components/molecules/ListRow';
 import type { Occurrence } from '../../features/agenda/occurrences';
 import { formatOccurrenceDetails, getOccurrenceTitle } from '../../features/agenda/occurrenceText';
+import type { DeviceDay } from '../../features/events/deviceDay';
+import { formatDeviceTime, formatEventCountdown } from '../../features/events/eventText';
 import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useHourFormat } from '../../hooks/useClock';
+import { useDeviceTimeZone, useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventType } from '../../types/event';
 import type { FestivalRule } from '../../types/festival';
@@ -36,22 +38,35 @@ type Props = {
   occurrence: Occurrence;
   /** Shows the date in place of the icon, for a list without date headers. */
   showsDate?: boolean;
-  /** Appended to the secondary line, such as "in 4 days". */
+  /** Adds the countdown of a personal event from this day, such as "in 4 days". */
+  countdownDay?: DeviceDay;
+  /** Appended to the secondary line. */
   note?: string;
 };
 
 /** A festival or a personal event on one date. A tap opens its detail. */
-export const OccurrenceRow = memo(function OccurrenceRow({ occurrence, showsDate, note }: Props) {
+export const OccurrenceRow = memo(function OccurrenceRow({
+  occurrence,
+  showsDate,
+  countdownDay,
+  note,
+}: Props) {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const hourFormat = useHourFormat();
+  const deviceTimeZone = useDeviceTimeZone();
   const isFestival = occurrence.kind === 'festival';
   const color = isFestival ? 'accent' : 'personalEvent';
   const icon = isFestival ? FESTIVAL_ICONS[occurrence.rule.category] : EVENT_ICONS[occurrence.event.type];
+  const timingText =
+    !isFestival &&
+    (countdownDay
+      ? formatEventCountdown(occurrence, countdownDay, hourFormat, t)
+      : formatDeviceTime(occurrence, deviceTimeZone, hourFormat, t));
   return (
     <ListRow
       title={getOccurrenceTitle(occurrence, t)}
-      subtitle={joinDetails(formatOccurrenceDetails(occurrence, hourFormat, t), note)}
+      subtitle={joinDetails(formatOccurrenceDetails(occurrence, hourFormat, t), timingText, note)}
       icon={showsDate ? undefined : icon}
       iconColor={color}
       leading={showsDate && <DateBadge date={occurrence.date} color={color} />}

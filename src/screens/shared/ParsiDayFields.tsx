@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ChipGroup, type Option } from '../../components/molecules/ChipGroup';
 import { Field } from '../../components/molecules/Field';
 import { SelectField } from '../../components/organisms/SelectField';
@@ -18,18 +19,21 @@ export function listRojOptions(t: Translator): Option<number>[] {
   return buildIndexOptions(ROJ_COUNT, rojIndex => getDayName({ kind: 'roj', rojIndex }, t));
 }
 
-/** The Gatha days follow the 30 Roj in the same list. A Gatha day has no Mah field. */
+/** The Gatha days follow the 30 Roj in the same list. A Gatha day has no Mah field; the Mah returns with a Roj. */
 export function ParsiDayFields({ value, reckoning, error, onChange }: Props) {
   const t = useTranslator();
+  const [lastMahIndex, setLastMahIndex] = useState(1);
   const gathaOptions = buildIndexOptions(getMaxGathaIndex(reckoning), gathaIndex =>
     formatNamedDay({ kind: 'gatha', gathaIndex }, t),
   ).map(option => ({ ...option, value: ROJ_COUNT + option.value }));
 
   function selectDay(dayIndex: number): void {
+    const mahIndex = value.kind === 'roj' ? value.mahIndex : lastMahIndex;
+    setLastMahIndex(mahIndex);
     onChange(
       dayIndex > ROJ_COUNT
         ? { kind: 'gatha', gathaIndex: dayIndex - ROJ_COUNT }
-        : { kind: 'roj', rojIndex: dayIndex, mahIndex: value.kind === 'roj' ? value.mahIndex : 1 },
+        : { kind: 'roj', rojIndex: dayIndex, mahIndex },
     );
   }
 

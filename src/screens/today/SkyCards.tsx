@@ -7,34 +7,43 @@ import { Moon } from '../../components/atoms/Moon';
 import { Row } from '../../components/atoms/Row';
 import { CHOGHADIYA_QUALITIES } from '../../features/times/choghadiya';
 import type { DaySchedule } from '../../features/times/daySchedule';
-import { computeMoonPhase, getMoonPhaseName } from '../../features/times/moon';
+import { computeMoonPhase, findMoonDay, getMoonPhaseName } from '../../features/times/moon';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter, useClockValue } from '../../hooks/useClock';
 import { useCurrentInterval } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { LARGE_FONT_SCALE, spacing } from '../../theme/metrics';
+import type { IsoDate } from '../../types/calendar';
 import type { Choghadiya } from '../../types/times';
 import { QUALITY_COLORS, QualityLabel } from '../shared/QualityLabel';
 
 /** The moon is redrawn this many times in each cycle. */
 const MOON_FRAME_COUNT = 200;
 
-function MoonSummary() {
+function MoonSummary({ date }: { date: IsoDate }) {
   const t = useTranslator();
-  const { lat } = useSetting('city');
+  const city = useSetting('city');
+  const moonDay = findMoonDay(date, city);
   const phase = useClockValue(
     nowMs => Math.round(computeMoonPhase(nowMs) * MOON_FRAME_COUNT) / MOON_FRAME_COUNT,
   );
   const phaseName = useClockValue(nowMs => getMoonPhaseName(computeMoonPhase(nowMs), t));
   return (
     <>
-      <Moon phase={phase} isSouthernHemisphere={lat < 0} />
+      <Moon phase={phase} isSouthernHemisphere={city.lat < 0} />
       <View>
         <AppText variant="secondary" color="textSecondary">
           {t('today.moon')}
         </AppText>
-        <AppText variant="bodyStrong">{phaseName}</AppText>
+        <Row canWrap style={styles.nameRow}>
+          <AppText variant="bodyStrong">{moonDay ? t(`times.moonDays.${moonDay}`) : phaseName}</AppText>
+          {moonDay && (
+            <AppText variant="secondary" color="textSecondary">
+              {phaseName}
+            </AppText>
+          )}
+        </Row>
       </View>
     </>
   );
@@ -73,7 +82,7 @@ export function SkyCards({ schedule }: { schedule: DaySchedule }) {
   return (
     <View style={[styles.cards, isSideBySide && styles.row]}>
       <Card accessible style={isSideBySide && styles.column}>
-        <MoonSummary />
+        <MoonSummary date={schedule.date} />
       </Card>
       {choghadiya && (
         <Card onPress={() => navigation.navigate('Times')} style={isSideBySide && styles.column}>

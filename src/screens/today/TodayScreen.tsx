@@ -34,7 +34,7 @@ export function TodayScreen() {
           date={schedule.date}
           title={isBeforeSunrise ? t('today.observedUntilSunrise') : t('today.observedToday')}
         />
-        <UpcomingEvents today={today} />
+        <UpcomingEvents />
         <RojMeaning day={schedule.parsiDate} />
       </ScrollContent>
     </TabScreen>

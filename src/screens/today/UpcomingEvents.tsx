@@ -3,20 +3,20 @@ import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { listUpcomingEvents } from '../../features/agenda/occurrences';
 import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
-import { formatRelativeDate } from '../../features/calendar/dateFormat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDeviceDay } from '../../hooks/useDaySchedule';
 import { useEvents } from '../../hooks/useEvents';
 import { useTranslator } from '../../i18n/useTranslator';
-import type { IsoDate } from '../../types/calendar';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
 
 const EVENT_COUNT = 3;
 
-export function UpcomingEvents({ today }: { today: IsoDate }) {
+export function UpcomingEvents() {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const events = useEvents();
-  const occurrences = listUpcomingEvents(events, today, EVENT_COUNT);
+  const day = useDeviceDay();
+  const occurrences = listUpcomingEvents(events, day, EVENT_COUNT);
   return (
     <Section title={t('today.events.title')}>
       {occurrences.map(occurrence => (
@@ -24,7 +24,7 @@ export function UpcomingEvents({ today }: { today: IsoDate }) {
           key={getOccurrenceKey(occurrence)}
           occurrence={occurrence}
           showsDate
-          note={formatRelativeDate(occurrence.date, today, t)}
+          countdownDay={day}
         />
       ))}
       {occurrences.length === 0 && (

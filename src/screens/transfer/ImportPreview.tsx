@@ -6,7 +6,7 @@ import { formatParsiDay } from '../../features/calendar/parsiNames';
 import { getEventParsiDay } from '../../features/events/eventDay';
 import { canAddReminders, canAddRojRepeat } from '../../features/transfer/icsImport/importChoices';
 import type { Addition, ImportPlan, SkippedEntry } from '../../features/transfer/icsImport/importTypes';
-import { useToday } from '../../hooks/useClock';
+import { useDeviceToday } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { applyImport } from '../../tasks/importFiles';
@@ -33,7 +33,7 @@ function classifyAdditions({ additions }: ImportPlan, today: IsoDate) {
 export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan: ImportPlan }) {
   const t = useTranslator();
   const runtime = useRuntime();
-  const today = useToday();
+  const today = useDeviceToday();
   const { orderedAdditions, adjustedAdditions, hasRojCandidates, defaultRojRepeatIds, reminderCandidateIds } =
     classifyAdditions(plan, today);
   // Null while the Roj birthday is not offered event by event.
