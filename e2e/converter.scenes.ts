@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openFromMore, selectOption } from './support/app';
+import { openFromMore, pressButton, selectOption } from './support/app';
 import { enterText, pickFieldValue } from './support/events';
 import { defineScene } from './support/scenes';
 
@@ -12,6 +12,12 @@ async function enterYear(page: Page, yearText: string) {
 defineScene('converter', {}, async page => {
   await openFromMore(page, /^Date converter/);
   await pickFieldValue(page, 'Date', '1969-07-27');
+});
+
+defineScene('converter-kadmi-day', {}, async page => {
+  await openFromMore(page, /^Date converter/);
+  await selectOption(page, /Kadmi/);
+  await pressButton(page, /^15 August 2025/);
 });
 
 defineScene('converter-roj', {}, page => enterYear(page, '1964'));

@@ -15,6 +15,12 @@ defineScene('today-gujarati', { now: '2024-09-16T21:00+05:30', settings: { nameS
 
 defineScene('today-polar', { now: '2026-12-21T12:00+01:00', settings: { city: TROMSO } });
 
+defineScene(
+  'today-poonam',
+  { now: '2024-08-20T03:00+05:30', events: [buildEvent({ date: '2023-08-20' })] },
+  page => getButton(page, /Rustom/).scrollIntoViewIfNeeded(),
+);
+
 defineScene('today-empty', {}, page => getButton(page, 'Today’s prayer').scrollIntoViewIfNeeded());
 
 defineScene(

@@ -13,7 +13,7 @@ async function handleWidgetUpdate(runtime: AppRuntime, request: WidgetUpdateRequ
   const content = parseWidgetContent(request.snapshotText, nowMs);
   if (content) {
     request.drawWidget(content);
-    await backgroundScheduler.scheduleRun(content.todayEntry.endMs);
+    await backgroundScheduler.scheduleRun(content.endMs);
   } else {
     // The settings may not be loaded yet, but an expired snapshot is in the user's language.
     const labels = parseWidgetLabels(request.snapshotText) ?? buildWidgetLabels(runtime.getTranslator());

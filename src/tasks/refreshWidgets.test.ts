@@ -43,6 +43,15 @@ test.each([
   expect(backgroundScheduler.state.runAtMs).toBe(Date.parse(expectedInstant));
 });
 
+test('schedules the next run for the midnight of a phone in another zone', async () => {
+  const { runtime, deviceSettings, backgroundScheduler } = await startRuntime();
+
+  deviceSettings.state.timeZone = 'America/Los_Angeles';
+  await runtime.widgets.refreshWidgets();
+
+  expect(backgroundScheduler.state.runAtMs).toBe(Date.parse('2024-08-15T00:00-07:00'));
+});
+
 test('draws an edited event', async () => {
   const { runtime, widgetBridge } = await startRuntime();
 

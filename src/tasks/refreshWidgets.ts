@@ -59,9 +59,9 @@ export function createRefreshWidgetsTask(dependencies: TaskDependencies): () => 
   }
 
   /** Placing a widget causes an update request, which sets its first alarm. */
-  async function scheduleNextRun({ todayEntry }: WidgetContent): Promise<void> {
+  async function scheduleNextRun({ endMs }: WidgetContent): Promise<void> {
     if (await widgetBridge.hasWidgetsToDraw()) {
-      await backgroundScheduler.scheduleRun(todayEntry.endMs);
+      await backgroundScheduler.scheduleRun(endMs);
     }
   }
 

@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { IsoDate, NamedDay } from './calendar';
+import type { IsoDate, NamedDay, Reckoning } from './calendar';
 import type { EventContent } from './event';
 
 export type TabParamList = {
@@ -13,8 +13,9 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  DayDetail: { date: IsoDate };
-  Times: { date: IsoDate } | undefined;
+  /** `reckoning` is shown beside the user's own. */
+  DayDetail: { date: IsoDate; reckoning?: Reckoning };
+  Times: { date?: IsoDate; section?: 'choghadiya' } | undefined;
   CityPicker: undefined;
   Search: undefined;
   Festivals: undefined;

@@ -21,7 +21,11 @@ export type TimingContext = {
   extraReminders?: ExtraReminder[];
 };
 
-export type TextContext = { settings: Settings; hourFormat: HourFormat; t: Translator };
+export type TextContext = Pick<TimingContext, 'timeZone'> & {
+  settings: Settings;
+  hourFormat: HourFormat;
+  t: Translator;
+};
 
 export type ReminderContext = TimingContext &
   TextContext & { events: readonly EventContent[]; getSunTimes: ScheduleOptions['getSunTimes'] };

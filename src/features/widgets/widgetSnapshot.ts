@@ -67,11 +67,13 @@ export type WidgetSnapshot = {
   eventsEntries: EventsEntry[];
 };
 
-/** What the two widgets show at one instant. It holds until `todayEntry.endMs`. */
+/** What the two widgets show at one instant. */
 export type WidgetContent = {
   todayEntry: TodayEntry;
   eventsEntry: EventsEntry;
   labels: WidgetLabels;
+  /** The first instant at which either entry is outdated. */
+  endMs: number;
   snapshotExpiresAtMs: number;
 };
 
@@ -79,9 +81,16 @@ export type WidgetContent = {
 export function findWidgetContent(snapshot: WidgetSnapshot, instantMs: number): WidgetContent | null {
   const todayEntry = findCurrentInterval(snapshot.todayEntries, instantMs);
   const eventsEntry = findCurrentInterval(snapshot.eventsEntries, instantMs);
-  return todayEntry && eventsEntry
-    ? { todayEntry, eventsEntry, labels: snapshot.labels, snapshotExpiresAtMs: snapshot.expiresAtMs }
-    : null;
+  if (!todayEntry || !eventsEntry) {
+    return null;
+  }
+  return {
+    todayEntry,
+    eventsEntry,
+    labels: snapshot.labels,
+    endMs: Math.min(todayEntry.endMs, eventsEntry.endMs),
+    snapshotExpiresAtMs: snapshot.expiresAtMs,
+  };
 }
 
 /** Throws when `snapshotText` is null, unreadable or of another version. The entries are not validated. */

@@ -13,7 +13,9 @@ import { HeroCard } from '../../components/organisms/HeroCard';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import { getOccurrenceKey, listOccurrenceTitles } from '../../features/agenda/occurrenceText';
 import { formatDate } from '../../features/calendar/dateFormat';
+import { convertToParsiDate } from '../../features/calendar/parsiDate';
 import { formatParsiDate, formatWithReckoning } from '../../features/calendar/parsiNames';
+import { listEventReckonings } from '../../features/calendarPage/calendarDays';
 import { getItemAt } from '../../features/collections';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useCalendarDays } from '../../hooks/useCalendarDays';
@@ -21,6 +23,7 @@ import { useSetting } from '../../hooks/useSettings';
 import { useShareText } from '../../hooks/useShareText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
+import { RECKONINGS, type Reckoning } from '../../types/calendar';
 import { ObservanceTags } from '../shared/ObservanceTags';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
 import { ParsiDateHeading } from '../shared/ParsiDateHeading';
@@ -32,11 +35,20 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
   const day = getItemAt(useCalendarDays({ startDate: date, endDate: date }), 0);
   const reckoning = useSetting('reckoning');
   const shareText = useShareText();
+  const usedReckonings = [
+    route.params.reckoning,
+    ...listEventReckonings(day.events.map(({ event }) => event)),
+  ];
+  const otherReckonings = RECKONINGS.filter(value => value !== reckoning && usedReckonings.includes(value));
+
+  function formatDateIn(dateReckoning: Reckoning): string {
+    return formatWithReckoning(formatParsiDate(convertToParsiDate(date, dateReckoning), t), dateReckoning, t);
+  }
 
   function shareDate(): void {
-    const parsiDateText = formatWithReckoning(formatParsiDate(day.parsiDate, t), reckoning, t);
+    const parsiDateTexts = [reckoning, ...otherReckonings].map(formatDateIn);
     shareText(
-      [formatDate(date, 'full', t), parsiDateText, ...listOccurrenceTitles(day.festivals, t)].join('\n'),
+      [formatDate(date, 'full', t), ...parsiDateTexts, ...listOccurrenceTitles(day.festivals, t)].join('\n'),
     );
   }
 
@@ -59,7 +71,12 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
         ListHeaderComponent={
           <View style={styles.header}>
             <HeroCard>
-              <ParsiDateHeading parsiDate={day.parsiDate} />
+              <ParsiDateHeading parsiDate={day.parsiDate} namesReckoning={otherReckonings.length > 0} />
+              {otherReckonings.map(otherReckoning => (
+                <AppText key={otherReckoning} variant="secondaryStrong" color="accentFill">
+                  {formatDateIn(otherReckoning)}
+                </AppText>
+              ))}
               {day.moonDay && (
                 <Row>
                   <Pill label={t(`calendar.day.moonDays.${day.moonDay}`)} />

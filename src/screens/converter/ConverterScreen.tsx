@@ -50,7 +50,7 @@ export function ConverterScreen() {
               key={date}
               title={formatDate(date, 'long', t)}
               subtitle={formatDate(date, 'weekday', t)}
-              onPress={() => navigate('DayDetail', { date })}
+              onPress={() => navigate('DayDetail', { date, reckoning: input.reckoning })}
             />
           ))}
         </Section>

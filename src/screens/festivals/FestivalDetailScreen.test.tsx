@@ -34,7 +34,7 @@ test('shows a Kadmi temple in its own reckoning and in the user’s', async () =
   await openFestival('dadyseth-atash-behram-mumbai');
 
   expect(screen.getByText('Roj Sarosh, Mah Farvardin (Kadmi)')).toBeVisible();
-  expect(screen.getByText('Roj Govad, Mah Aspandarmad, 1394 YZ')).toBeVisible();
+  expect(screen.getByText('Roj Govad, Mah Aspandarmad, 1394 YZ (Shenshai)')).toBeVisible();
 });
 
 test.each([

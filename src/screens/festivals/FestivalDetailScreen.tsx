@@ -47,7 +47,7 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
   const rojIndex = findCelebratedRojIndex(rule);
   // An ordinary Roj celebration has no text of its own, and its reminder belongs beside that of the Salgreh.
   if (rojIndex !== undefined && !FESTIVALS.some(({ id }) => id === rule.id)) {
-    return <NamedDayDetail key={rule.id} day={{ kind: 'roj', rojIndex }} />;
+    return <NamedDayDetail day={{ kind: 'roj', rojIndex }} />;
   }
   return (
     <StackScreen
@@ -65,7 +65,7 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
         {rojIndex !== undefined && (
           <NamedDayRow day={{ kind: 'roj', rojIndex }} subtitle={t('festivals.rojLink')} />
         )}
-        <NextDatesSection ranges={nextRanges} />
+        <NextDatesSection ranges={nextRanges} sourceReckoning={rule.reckoning} />
       </ScrollContent>
     </StackScreen>
   );
@@ -75,7 +75,8 @@ export function FestivalDetailScreen({ route, navigation }: ScreenProps<'Festiva
   const t = useTranslator();
   const rule = findFestivalRule(route.params.festivalId, useFestivalSettings());
   if (rule) {
-    return <FestivalDetail rule={rule} />;
+    // A link can replace `festivalId` on an open screen. The key resets the scroll position.
+    return <FestivalDetail key={rule.id} rule={rule} />;
   }
   return (
     <StackScreen title={t('festivals.categories.festival')}>

@@ -50,8 +50,14 @@ function useUpcomingReminders(): ScheduledNotification[] {
   const { reminders, settingsStore } = useRuntime();
   const plan = useStore(reminders.logStore, log => log.notifications);
   const nowMs = useNowMs();
-  const textContext = { settings: useStore(settingsStore), hourFormat: useHourFormat(), t: useTranslator() };
-  const distantNotifications = listDistantReminders(useEvents(), { nowMs, timeZone: useDeviceTimeZone() })
+  const timeZone = useDeviceTimeZone();
+  const textContext = {
+    settings: useStore(settingsStore),
+    timeZone,
+    hourFormat: useHourFormat(),
+    t: useTranslator(),
+  };
+  const distantNotifications = listDistantReminders(useEvents(), { nowMs, timeZone })
     .filter(reminder => !plan.some(({ id }) => id === reminder.id))
     .map(reminder => buildOccurrenceNotification(reminder, textContext));
   return [...plan, ...distantNotifications].filter(

@@ -60,7 +60,7 @@ function MahResultRow({ mahIndex }: { mahIndex: number }) {
   );
 }
 
-function TimesResultRow({ title }: { title: string }) {
+function TimesResultRow({ title, section }: { title: string; section?: 'choghadiya' }) {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   return (
@@ -68,7 +68,7 @@ function TimesResultRow({ title }: { title: string }) {
       icon={Clock}
       title={title}
       subtitle={t('search.results.times')}
-      onPress={() => navigate('Times')}
+      onPress={() => navigate('Times', { section })}
     />
   );
 }
@@ -89,7 +89,7 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
     case 'gah':
       return <TimesResultRow title={formatGahTitle(result.gahId, t)} />;
     case 'choghadiya':
-      return <TimesResultRow title={t('times.choghadiya')} />;
+      return <TimesResultRow title={t('times.choghadiya')} section={result.kind} />;
     case 'prayer':
       return <PrayerRow icon={BookOpen} prayer={result.prayer} />;
     case 'omittedPrayer':

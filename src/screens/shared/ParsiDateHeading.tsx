@@ -17,8 +17,14 @@ import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { ParsiDate } from '../../types/calendar';
 
+type Props = {
+  parsiDate: ParsiDate;
+  /** Names even Shenshai, for a screen that also shows another reckoning. */
+  namesReckoning?: boolean;
+};
+
 /** The Roj, Mah and year at the top of a hero card. A tap opens Roj Detail. */
-export function ParsiDateHeading({ parsiDate }: { parsiDate: ParsiDate }) {
+export function ParsiDateHeading({ parsiDate, namesReckoning }: Props) {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const reckoning = useSetting('reckoning');
@@ -32,7 +38,7 @@ export function ParsiDateHeading({ parsiDate }: { parsiDate: ParsiDate }) {
         <AppText variant="secondaryStrong" color="accentFill">
           {joinDetails(
             t(`dates.parsi.dayKinds.${parsiDate.kind}`),
-            reckoning !== 'shenshai' && getReckoningName(reckoning, t),
+            (namesReckoning || reckoning !== 'shenshai') && getReckoningName(reckoning, t),
           )}
         </AppText>
         <Icon icon={ChevronRight} color="accentFill" />

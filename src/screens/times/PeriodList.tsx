@@ -4,6 +4,7 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../components/atoms/Pill';
 import { ListRow } from '../../components/molecules/ListRow';
@@ -72,19 +73,22 @@ function PeriodRow({ name, interval, isCurrent, icon, quality }: RowProps) {
   );
 }
 
+type Props = { schedule: DaySchedule; currentSlotRef: Ref<View> };
+
 /** The five Gahs, and the day and night Choghadiya. */
-export function PeriodList({ schedule: { gahs, choghadiyas } }: { schedule: DaySchedule }) {
+export function PeriodList({ schedule: { gahs, choghadiyas }, currentSlotRef }: Props) {
   const t = useTranslator();
   const currentGah = useCurrentInterval(gahs);
   const currentSlot = useCurrentInterval(choghadiyas);
   const renderSlot = (slot: Choghadiya, index: number) => (
-    <PeriodRow
-      key={index}
-      name={t(`times.choghadiyas.${slot.id}`)}
-      quality={CHOGHADIYA_QUALITIES[slot.id]}
-      interval={slot}
-      isCurrent={slot === currentSlot}
-    />
+    <View key={index} ref={slot === currentSlot ? currentSlotRef : undefined} collapsable={false}>
+      <PeriodRow
+        name={t(`times.choghadiyas.${slot.id}`)}
+        quality={CHOGHADIYA_QUALITIES[slot.id]}
+        interval={slot}
+        isCurrent={slot === currentSlot}
+      />
+    </View>
   );
   return (
     <>

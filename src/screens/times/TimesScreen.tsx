@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import SunDim from 'lucide-react-native/icons/sun-dim';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Chip } from '../../components/atoms/Chip';
@@ -16,12 +16,14 @@ import { useCurrentSchedule, useDaySchedule } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
+import type { IsoDate } from '../../types/calendar';
 import { CityButton } from '../shared/CityButton';
 import { StackScreen } from '../shared/StackScreen';
 import { ApproximateLabel } from './ApproximateLabel';
 import { DayStepper } from './DayStepper';
 import { MethodSheet } from './MethodSheet';
 import { PeriodList } from './PeriodList';
+import { useInitialScroll } from './useInitialScroll';
 
 function SunTime({ kind, instantMs }: { kind: 'sunrise' | 'sunset'; instantMs: number }) {
   const t = useTranslator();
@@ -42,14 +44,48 @@ function SunTime({ kind, instantMs }: { kind: 'sunrise' | 'sunset'; instantMs: n
   );
 }
 
-export function TimesScreen({ navigation, route }: ScreenProps<'Times'>) {
+type DayTimesProps = { date: IsoDate; startsOnChoghadiya: boolean; onChangeDate(date: IsoDate): void };
+
+function DayTimes({ date, startsOnChoghadiya, onChangeDate }: DayTimesProps) {
   const t = useTranslator();
   const city = useSetting('city');
+  const schedule = useDaySchedule(date);
+  const { scrollRef, contentRef, rowRef, revealRow } = useInitialScroll();
+  const hasSunTimes = schedule.gahs.length > 0;
+  return (
+    <ScrollContent ref={scrollRef} onContentSizeChange={startsOnChoghadiya ? revealRow : undefined}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <DayStepper schedule={schedule} onChange={onChangeDate} />
+        <Row canWrap style={styles.cityRow}>
+          <CityButton />
+          {hasSunTimes && <ApproximateLabel key={`${city.id}:${date}`} city={city} date={date} />}
+        </Row>
+        {hasSunTimes ? (
+          <>
+            <Row canWrap>
+              <SunTime kind="sunrise" instantMs={schedule.startMs} />
+              <SunTime kind="sunset" instantMs={getSunsetMs(schedule)} />
+            </Row>
+            <PeriodList schedule={schedule} currentSlotRef={rowRef} />
+          </>
+        ) : (
+          <Prompt
+            icon={SunDim}
+            title={t('times.unavailable.title')}
+            message={t('times.unavailable.message', { city: city.name })}
+          />
+        )}
+      </View>
+    </ScrollContent>
+  );
+}
+
+export function TimesScreen({ navigation, route }: ScreenProps<'Times'>) {
+  const t = useTranslator();
   const currentDate = useCurrentSchedule().date;
   const date = route.params?.date ?? currentDate;
-  const schedule = useDaySchedule(date);
+  const section = route.params?.section;
   const [isMethodOpen, setIsMethodOpen] = useState(false);
-  const hasSunTimes = schedule.gahs.length > 0;
 
   return (
     <StackScreen
@@ -63,34 +99,20 @@ export function TimesScreen({ navigation, route }: ScreenProps<'Times'>) {
         </>
       }
     >
-      <ScrollContent>
-        <DayStepper schedule={schedule} onChange={nextDate => navigation.setParams({ date: nextDate })} />
-        <Row canWrap style={styles.cityRow}>
-          <CityButton />
-          {hasSunTimes && <ApproximateLabel key={`${city.id}:${date}`} city={city} date={date} />}
-        </Row>
-        {hasSunTimes ? (
-          <>
-            <Row canWrap>
-              <SunTime kind="sunrise" instantMs={schedule.startMs} />
-              <SunTime kind="sunset" instantMs={getSunsetMs(schedule)} />
-            </Row>
-            <PeriodList schedule={schedule} />
-          </>
-        ) : (
-          <Prompt
-            icon={SunDim}
-            title={t('times.unavailable.title')}
-            message={t('times.unavailable.message', { city: city.name })}
-          />
-        )}
-      </ScrollContent>
+      {/* A link replaces the parameters of an open screen. The key resets the scroll position. */}
+      <DayTimes
+        key={section}
+        date={date}
+        startsOnChoghadiya={section === 'choghadiya'}
+        onChangeDate={nextDate => navigation.setParams({ date: nextDate })}
+      />
       {isMethodOpen && <MethodSheet onClose={() => setIsMethodOpen(false)} />}
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { gap: spacing.md },
   cityRow: { justifyContent: 'center' },
   sunTime: { flexGrow: 1, alignItems: 'center', gap: 0, padding: spacing.sm },
 });

@@ -85,7 +85,10 @@ export function SkyCards({ schedule }: { schedule: DaySchedule }) {
         <MoonSummary date={schedule.date} />
       </Card>
       {choghadiya && (
-        <Card onPress={() => navigation.navigate('Times')} style={isSideBySide && styles.column}>
+        <Card
+          onPress={() => navigation.navigate('Times', { section: 'choghadiya' })}
+          style={isSideBySide && styles.column}
+        >
           <ChoghadiyaSummary choghadiya={choghadiya} />
         </Card>
       )}
