@@ -1,7 +1,8 @@
 import { buildEvent } from '../../dev/sampleEvents';
-import { launchReminders } from '../../tests/support/reminderPhone';
+import { launchReminders, startReminders } from '../../tests/support/reminderPhone';
 import { expectFireTimes } from '../../tests/support/reminderPlan';
 
+const DUE_MS = Date.parse('2024-08-20T08:00+05:30');
 const EVENT = buildEvent({ type: 'custom', date: '2024-08-20', repeat: 'none', reminders: [780, 0] });
 
 /** Android ends a headless task after this time. */
@@ -25,7 +26,7 @@ beforeEach(() => jest.useFakeTimers());
 test('schedules the other reminders when one call never settles', async () => {
   const { pushGateway } = await saveWithUnsettledCall('schedule');
 
-  expectFireTimes(pushGateway.listPending(), ['2024-08-20T08:00+05:30']);
+  expectFireTimes(pushGateway.listPending(), [DUE_MS]);
 });
 
 describe.each(['schedule', 'listPendingIds', 'getPermission'])('when a call to %s never settles', method => {
@@ -42,4 +43,24 @@ describe.each(['schedule', 'listPendingIds', 'getPermission'])('when a call to %
 
     expect(phone.pushGateway.listPending()).toHaveLength(2);
   });
+});
+
+test('does not repeat a delivery after a kill that followed scheduling', async () => {
+  const phone = await launchReminders();
+  const { schedule } = phone.pushGateway;
+  await phone.eventStore.saveEvents([{ ...EVENT, reminders: [0] }]);
+  await new Promise(resolveScheduled => {
+    jest.spyOn(phone.pushGateway, 'schedule').mockImplementationOnce((...args) => {
+      resolveScheduled(schedule(...args));
+      return new Promise(() => {});
+    });
+    phone.reconcileReminders();
+  });
+  phone.clock.setNowMs(DUE_MS);
+  phone.pushGateway.fireDueNotifications();
+  phone.deviceSettings.state.timeZone = 'Europe/London';
+
+  await startReminders(phone.services);
+
+  expect(phone.pushGateway.listPending()).toEqual([]);
 });
