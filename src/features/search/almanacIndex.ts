@@ -41,10 +41,11 @@ function buildDocument(
 
 /** Lists matches of a whole name, then of a whole alias, then of whole words. An entry can repeat. */
 function listExactMatches(entries: IndexedEntry[], queryTerms: string[]): IndexedEntry[] {
-  if (queryTerms.length === 0) {
+  const joinedQuery = queryTerms.join('');
+  // One letter is the start of a word, and not an initial as in "D B Mehta".
+  if (joinedQuery.length <= 1) {
     return [];
   }
-  const joinedQuery = queryTerms.join('');
   const wordMatches = entries.filter(({ terms }) => queryTerms.every(term => terms.has(term)));
   return [
     ...entries.filter(({ joinedNames }) => joinedNames.includes(joinedQuery)),
