@@ -20,6 +20,7 @@ import { useUpcomingOptions } from '../shared/useUpcomingOptions';
 import { PrayerRow } from '../shared/PrayerRow';
 import { NamedDayRow } from '../shared/NamedDayRow';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
+import { MoonDayRow } from './MoonDayRow';
 
 /** Shows the next occurrence, or the only one of an event that is over. */
 function EventResultRow({ event }: { event: EventContent }) {
@@ -90,6 +91,8 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
       return <TimesResultRow title={formatGahTitle(result.gahId, t)} />;
     case 'choghadiya':
       return <TimesResultRow title={t('times.choghadiya')} section={result.kind} />;
+    case 'moonDay':
+      return <MoonDayRow moonDay={result.moonDay} />;
     case 'prayer':
       return <PrayerRow icon={BookOpen} prayer={result.prayer} />;
     case 'omittedPrayer':
