@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { buildSampleEvents } from '../dev/sampleEvents';
+import { buildEvent, buildSampleEvents } from '../dev/sampleEvents';
+import type { EventContent } from '../src/types/event';
 import { getVisibleText, pressButton, selectOption } from './support/app';
 import { defineScene } from './support/scenes';
 import { openTransfer, pickFile } from './transfer.support';
@@ -69,4 +70,17 @@ defineScene('transfer-import-finished', {}, async page => {
 defineScene('transfer-restore', {}, async page => {
   await openTransfer(page);
   await pickFile(page, /^Restore a backup/, BACKUP_TEXT);
+});
+
+const EDITED_EVENTS = JSON.parse(BACKUP_TEXT).events.map((event: EventContent) =>
+  buildEvent({ ...event, notes: 'Order sev and ravo' }),
+);
+
+defineScene('transfer-restore-differences', { events: EDITED_EVENTS.slice(0, 2) }, async page => {
+  await openTransfer(page);
+  await pickFile(page, /^Restore a backup/, BACKUP_TEXT);
+  await page
+    .getByRole('radio', { name: /^In the backup/ })
+    .first()
+    .click();
 });
