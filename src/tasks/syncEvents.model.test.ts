@@ -203,7 +203,6 @@ test(
       { seed: SEED, numRuns: HISTORY_COUNT },
     );
 
-    console.log(actionCounts, process.cpuUsage());
     expect(COUNTED_ACTIONS.filter(name => actionCounts[name] >= MIN_ACTION_COUNT)).toEqual(COUNTED_ACTIONS);
   },
   TIMEOUT_MS,
