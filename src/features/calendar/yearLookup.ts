@@ -26,7 +26,7 @@ const YEAR_PATTERN = /^(?:yz|ay|ad)?(\d{4})(?:yz|ay|ad|ce)?$/;
 const GUJARATI_DIGITS = '૦૧૨૩૪૫૬૭૮૯';
 
 /** Reads "1964", "1334 Y.Z." or "૧૩૩૪". Returns NaN for other text. */
-export function parseYear(yearText: string): number {
+function parseYear(yearText: string): number {
   const normalizedText = yearText
     .toLowerCase()
     .replace(/[\s.,]/g, '')

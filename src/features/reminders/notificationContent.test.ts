@@ -26,7 +26,7 @@ test('names the time and the zone of a timed event', () => {
   });
 
   expect(getFirstPayload({ events: [event] }).body).toContain(
-    'Tuesday, 20 August · 6:30 pm London time · Navjote',
+    'Tuesday, 20 August · 6:30 pm London time · 11:00 pm your time · Navjote',
   );
 });
 
