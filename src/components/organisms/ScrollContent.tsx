@@ -1,5 +1,13 @@
 import type { Ref } from 'react';
-import { FlatList, ScrollView, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  View,
+  type CellRendererProps,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
 import { spacing } from '../../theme/metrics';
 
 /** The scrolling body of a screen. */
@@ -14,16 +22,22 @@ export function ScrollContent(props: ScrollViewProps & { ref?: Ref<ScrollView> }
   );
 }
 
+/** Spaces rows with padding, because FlatList renders every row when its window ends in a `gap` between cells. */
+function PaddedCell<Item>({ cellKey, index, item, style, ...viewProps }: CellRendererProps<Item>) {
+  return <View {...viewProps} style={[style, styles.cell]} />;
+}
+
 /** The virtualized body of a screen, for a list of unbounded length. */
 export function ListContent<Item>(props: FlatListProps<Item>) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-
       maxToRenderPerBatch={5}
       windowSize={7}
       contentContainerStyle={[styles.content, styles.list]}
+      CellRendererComponent={PaddedCell}
+      ListHeaderComponentStyle={styles.cell}
       {...props}
     />
   );
@@ -36,5 +50,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxs,
     paddingBottom: spacing.xl,
   },
-  list: { gap: spacing.xs },
+  list: { gap: 0 },
+  cell: { paddingBottom: spacing.xs },
 });
