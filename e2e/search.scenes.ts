@@ -12,4 +12,6 @@ defineScene('search-many-events', { events: buildSampleEvents(100) }, page => op
 
 defineScene('search-omitted-prayers', {}, page => openSearch(page, 'nirang'));
 
+defineScene('search-moon', {}, page => openSearch(page, 'amas'));
+
 defineScene('search-no-results', {}, page => openSearch(page, 'qqqqqq'));

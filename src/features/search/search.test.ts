@@ -59,7 +59,7 @@ describe('bundled content', () => {
     ['Muktad flowers', { festivalId: 'muktad' }],
     ['Navroz Mubarak', { festivalId: 'navroze' }],
     ['Nirang for protection', { prayer: { id: 'kem-na-mazda' } }],
-    ['d', { kind: 'mah' }],
+    ['d', { kind: 'day' }],
     ['meat', { festivalId: 'an-roja' }],
     ['Amas', { moonDay: 'amas' }],
     ['full moon', { moonDay: 'poonam' }],
