@@ -63,7 +63,8 @@ export function lastsUntilSunrise(occurrence: EventOccurrence, deviceTimeZone: s
 
 /** Returns whether `occurrence` is current or still ahead. */
 export function isUpcoming(occurrence: EventOccurrence, { timeZone, today, rojDate }: DeviceDay): boolean {
-  return getDeviceDate(occurrence, timeZone) >= (lastsUntilSunrise(occurrence, timeZone) ? rojDate : today);
+  const date = getDeviceDate(occurrence, timeZone);
+  return date >= today || (date === rojDate && lastsUntilSunrise(occurrence, timeZone));
 }
 
 /** Lists the first `maxCount` occurrences of `event` that are upcoming on `day`. */
