@@ -62,6 +62,15 @@ test('keeps the address and the requested one across a restart, until the link i
   });
 });
 
+test('a correction back to the current address clears the requested one', async () => {
+  const { phone } = await signUpWithMistypedAddress();
+  await phone.account.requestEmailChange(CORRECT_EMAIL, TEST_LOGIN.password);
+
+  await phone.account.requestEmailChange(MISTYPED_LOGIN.email, TEST_LOGIN.password);
+
+  expect(phone.getState().session.requestedEmail).toBeUndefined();
+});
+
 test('a recovered session gets its address at the next sync', async () => {
   const { services } = (await createPhonePair([buildEvent()])).phoneA;
   services.storage.entries.set('session', '{"vers');

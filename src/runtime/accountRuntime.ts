@@ -92,13 +92,14 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
     auth.sendConfirmation(user.userId).catch(() => {});
   }
 
+  /** Requesting the current address clears `requestedEmail`, and sends a new confirmation link. */
   async function requestEmailChange(newEmail: string, password: string): Promise<void> {
+    const { auth } = getAccountServices();
     const { id, userId, email } = getSession();
+    const requestedEmail = newEmail === email ? undefined : newEmail;
     await renewSignIn({ email, password });
-    await getAccountServices().auth.requestEmailChange(userId, newEmail);
-    await eventStore.commitInSession(id, ({ session }) => ({
-      session: { ...session, requestedEmail: newEmail },
-    }));
+    await (requestedEmail ? auth.requestEmailChange(userId, requestedEmail) : auth.sendConfirmation(userId));
+    await eventStore.commitInSession(id, ({ session }) => ({ session: { ...session, requestedEmail } }));
   }
 
   async function refreshUnconfirmedUser(): Promise<void> {

@@ -18,9 +18,7 @@ export function CorrectEmailDialog({ session, onClose }: { session: Session; onC
     schema: signInSchema,
     initialValues: { email: session.requestedEmail ?? session.email, password: '' },
     async onSubmit({ email, password }) {
-      await (email === session.email
-        ? account.sendConfirmation()
-        : account.requestEmailChange(email, password));
+      await account.requestEmailChange(email, password);
       showToast('account.confirmation.linkSent', { email });
       onClose();
     },

@@ -46,8 +46,8 @@ function DeleteAccountDialog({ email, onClose }: { email: string; onClose(): voi
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />
-      <ForgotPasswordButton email={email} />
       <Button label={t('common.cancel')} variant="text" isDisabled={form.isSubmitting} onPress={onClose} />
+      <ForgotPasswordButton email={email} />
     </Dialog>
   );
 }

@@ -1,5 +1,4 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { getReactNativePersistence } from 'firebase/auth';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { v4 as createUuid, validate as isUuid } from 'uuid';
 import { readFirebaseConfig } from '../../config/firebaseConfig';
