@@ -115,10 +115,18 @@ describe("a deletion that lost to another phone's edit", () => {
     await openOwnAgenda();
   }
 
-  test('is reported', async () => {
+  test('is reported in Agenda', async () => {
     await launchWithLostDeletion();
 
     expect(screen.getByText(/^1 event that you deleted is back/)).toBeVisible();
+  });
+
+  test('is reported on the event', async () => {
+    await launchWithLostDeletion();
+
+    await pressButton(/Dinner in Navsari/);
+
+    expect(screen.getByText(/^You deleted this event/)).toBeVisible();
   });
 
   test.each([

@@ -1,5 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Copy from 'lucide-react-native/icons/copy';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { Notice } from '../../components/molecules/Notice';
 import { isRejected } from '../../features/sync/replica';
 import { useEventState, useSyncStatus } from '../../hooks/useAccount';
@@ -15,6 +16,7 @@ export function EventSyncNotices({ eventId }: { eventId: string }) {
   const hasConflict = useEventState(state =>
     state.conflictCopies.some(copy => copy.originalEventId === eventId),
   );
+  const isResurrected = useEventState(state => state.resurrectedEvents.some(({ id }) => id === eventId));
   const pendingRecord = useEventState(state => state.pendingRecords.find(({ id }) => id === eventId));
   const openReview = () => navigate('Conflicts');
   return (
@@ -38,6 +40,13 @@ export function EventSyncNotices({ eventId }: { eventId: string }) {
           icon={Copy}
           message={t('account.eventNotices.conflict')}
           action={{ label: t('account.notices.compareVersions'), onPress: openReview }}
+        />
+      )}
+      {isResurrected && (
+        <Notice
+          icon={Undo}
+          message={t('account.eventNotices.resurrection')}
+          action={{ label: t('account.notices.reviewResurrections'), onPress: openReview }}
         />
       )}
     </>

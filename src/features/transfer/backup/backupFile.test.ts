@@ -92,6 +92,7 @@ test.each([
     '1,001 festival reminders',
     () => ({ settings: { ...FIXTURE.settings, festivalReminders: Array(1_001).fill({}) } }),
   ],
+  ['1,001 unknown settings', () => ({ settings: { ...FIXTURE.settings, ...Array(1_001).fill(0) } })],
   ['20,001 events', () => ({ events: Array(20_001).fill({}) })],
   ['20,001 conflict copies', () => ({ conflictCopies: Array(20_001).fill({}) })],
   ['two million values inside one event', () => ({ events: [{ reminders: Array(2e6).fill(0) }] })],

@@ -25,11 +25,17 @@ export function assertJsonValueCount(fileText: string): void {
   }
 }
 
+function countEntries(value: unknown): number {
+  if (Array.isArray(value)) {
+    return value.length;
+  }
+  return isPlainObject(value) ? Object.keys(value).length : 0;
+}
+
+/** Checks `fields` and each of its values. The keys of an object count as a list. */
 function hasLongerList(fields: unknown, maxLength: number): boolean {
-  return (
-    isPlainObject(fields) &&
-    Object.values(fields).some(value => Array.isArray(value) && value.length > maxLength)
-  );
+  const isTooLong = (value: unknown) => countEntries(value) > maxLength;
+  return isPlainObject(fields) && (isTooLong(fields) || Object.values(fields).some(isTooLong));
 }
 
 /** Must precede the schema, because yup validates every item of an oversized list. */
