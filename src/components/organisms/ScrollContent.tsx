@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxs,
     paddingBottom: spacing.xl,
   },
-  list: { gap: 0 },
-  cell: { paddingBottom: spacing.xs },
+  list: { gap: 0, paddingTop: 0 },
+  cell: { paddingVertical: spacing.xxs },
 });
