@@ -1,5 +1,6 @@
 /// <reference lib="es2024.string" />
 import { array, object, string, ValidationError, type Schema } from 'yup';
+import { CONTENT_FIELDS } from '../../src/features/events/eventSchema';
 import { isPlainObject } from '../../src/features/objects';
 import type { MergeResponse } from '../../src/features/sync/mergePush';
 import {
@@ -10,6 +11,7 @@ import {
   type RejectedEvent,
 } from '../../src/features/sync/protocol';
 import { counterSchema, parseEventVersion } from '../../src/features/sync/wireSchemas';
+import type { EventContent } from '../../src/types/event';
 import { buildRejectedEvent, convertToRejectedEvent, describeValidationError } from './rejections';
 import { RequestError } from './requestError';
 
@@ -32,14 +34,28 @@ function parseBody<Body>(schema: Schema<Body>, body: object): Body {
   }
 }
 
+/** Firestore stores UTF-8, which cannot encode a lone surrogate. */
+function buildWellFormedTexts({ title, notes, ceremonyDetails }: EventContent): Partial<EventContent> {
+  const ceremonies = Object.entries(ceremonyDetails).map(([id, details]) => [
+    id,
+    details.place === undefined ? details : { ...details, place: details.place.toWellFormed() },
+  ]);
+  return {
+    title: title.toWellFormed(),
+    notes: notes.toWellFormed(),
+    ceremonyDetails: Object.fromEntries(ceremonies),
+  };
+}
+
 function parsePushedEvent(input: unknown): PushedEvent {
   const version = parseEventVersion(input);
   const { baseRevision, editSequence } = editSchema.validateSync(input, { strict: true });
   const event = { ...version, baseRevision, editSequence };
-  // Firestore stores UTF-8, which cannot encode a lone surrogate.
-  return event.deleted
-    ? event
-    : { ...event, title: event.title.toWellFormed(), notes: event.notes.toWellFormed() };
+  if (event.deleted) {
+    return event;
+  }
+  const absentFields = CONTENT_FIELDS.filter(field => isPlainObject(input) && input[field] === undefined);
+  return { ...event, ...buildWellFormedTexts(event), absentFields };
 }
 
 /** Validates a push, passes its valid events to `storeEvents`, and rejects each invalid event alone. */

@@ -11,6 +11,7 @@ import { EventEditorScreen } from '../screens/eventEditor/EventEditorScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { FestivalDetailScreen } from '../screens/festivals/FestivalDetailScreen';
 import { FestivalsScreen } from '../screens/festivals/FestivalsScreen';
+import { NaamgrahanScreen } from '../screens/naamgrahan/NaamgrahanScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PrayerReaderScreen } from '../screens/prayers/PrayerReaderScreen';
@@ -44,6 +45,7 @@ export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: 
           <Stack.Screen name="PrayerReader" getComponent={() => PrayerReaderScreen} />
           <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
           <Stack.Screen name="EventEditor" getComponent={() => EventEditorScreen} />
+          <Stack.Screen name="Naamgrahan" getComponent={() => NaamgrahanScreen} />
           <Stack.Screen name="Converter" getComponent={() => ConverterScreen} />
           <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
           <Stack.Screen name="Account" getComponent={() => AccountScreen} />

@@ -14,7 +14,7 @@ export type AppRuntime = ReturnType<typeof createAppRuntime>;
 /** Creates the stores and tasks of one phone. Nothing is read or scheduled until `loadState`. */
 export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader) {
   const dependencies = createTaskDependencies(services, loadCatalog);
-  const { deviceStore, settingsStore, sunTimesStore, eventStore } = dependencies;
+  const { deviceStore, settingsStore, sunTimesStore, eventStore, listStores } = dependencies;
   const account = createAccountRuntime(dependencies);
   const reminders = createReminderRuntime(dependencies);
   const widgets = createWidgetRuntime(dependencies);
@@ -39,7 +39,8 @@ export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader
     if (isLoaded) {
       return;
     }
-    await Promise.all([settingsStore, sunTimesStore, eventStore, reminders].map(store => store.loadState()));
+    const stores = [settingsStore, sunTimesStore, eventStore, reminders, ...Object.values(listStores)];
+    await Promise.all(stores.map(store => store.loadState()));
     isLoaded = true;
     account.watchEdits();
     reminders.watchEdits();

@@ -65,7 +65,8 @@ export function hasValidContent(event: EventContent): boolean {
     isIndexOrNull(event.mahIndex, MAH_COUNT) &&
     isIndexOrNull(event.gathaIndex, 6) &&
     event.reminders.every(Number.isInteger) &&
-    isPlainObject(event.observanceDateOverrides)
+    isPlainObject(event.observanceDateOverrides) &&
+    isPlainObject(event.ceremonyDetails)
   );
 }
 

@@ -4,6 +4,7 @@ import type { Services } from '../services/services';
 import { createTranslatorGetter } from './currentTranslator';
 import { createDeviceStore } from './deviceStore';
 import { createEventStore } from './eventStore';
+import { createListStores } from './listStores';
 import { createNoticeStore } from './noticeStore';
 import { createQuarantineStore } from './quarantineStore';
 import { createRecordStorage } from './recordStorage';
@@ -29,6 +30,7 @@ export function createTaskDependencies(services: Services, loadCatalog = loadBun
     deviceStore: createDeviceStore(services),
     settingsStore,
     getTranslator: createTranslatorGetter(settingsStore, loadCatalog),
+    listStores: createListStores(recordStorage),
     sunTimesStore: createSunTimesStore(recordStorage),
     eventStore: createEventStore(recordStorage, services.clock),
   };

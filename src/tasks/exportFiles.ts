@@ -7,6 +7,7 @@ import {
 import { buildEventCalendar } from '../features/transfer/icsExport/eventCalendar';
 import type { Job } from '../features/transfer/job';
 import type { TextFile } from '../services/fileExchange';
+import { getLocalLists } from '../store/listStores';
 import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
 import { runJob, type JobControl } from './runJob';
 
@@ -17,7 +18,7 @@ const JSON_TYPE = { extension: 'json', mimeType: 'application/json' };
 const ICS_TYPE = { extension: 'ics', mimeType: 'text/calendar' };
 
 function createExportJob(
-  { eventStore, settingsStore, getTranslator }: TaskDependencies,
+  { eventStore, settingsStore, listStores, getTranslator }: TaskDependencies,
   kind: ExportKind,
   nowMs: number,
 ): Job<string> {
@@ -25,7 +26,7 @@ function createExportJob(
   const settings = settingsStore.getState();
   switch (kind) {
     case 'backup':
-      return serializeBackup({ events, conflictCopies }, settings, nowMs);
+      return serializeBackup({ events, conflictCopies, settings, lists: getLocalLists(listStores) }, nowMs);
     case 'events':
       return buildEventCalendar(events, nowMs, getTranslator());
     case 'festivals':

@@ -12,6 +12,15 @@ export const EVENT_REPEATS = [
 ] as const;
 export type EventRepeat = (typeof EVENT_REPEATS)[number];
 
+/** What the family has arranged for one ceremony of a remembrance. */
+export type CeremonyDetails = {
+  /** Only for a ceremony whose id `observanceDateOverrides` cannot hold, such as the Paidust. */
+  date?: IsoDate;
+  /** `HH:mm`, in the local time of the ceremony. */
+  time?: string;
+  place?: string;
+};
+
 /** The fields that the user controls. */
 export type EventContent = {
   id: string;
@@ -39,6 +48,8 @@ export type EventContent = {
   monthlyRojIndex: number | null;
   /** Remembrance dates that differ from the customary ones, by observance id. */
   observanceDateOverrides: Record<string, IsoDate>;
+  /** By observance id. */
+  ceremonyDetails: Record<string, CeremonyDetails>;
   /** Minutes before each occurrence. */
   reminders: number[];
   notes: string;

@@ -26,6 +26,7 @@ export type RootStackParamList = {
   EventDetail: { eventId: string };
   /** Edits `eventId`, or creates an event that starts from `initialValues`. */
   EventEditor: { eventId?: string; initialValues?: Partial<EventContent> } | undefined;
+  Naamgrahan: { group: 'departed' | 'living' } | undefined;
   Converter: undefined;
   Notifications: undefined;
   Account: undefined;

@@ -33,6 +33,7 @@ export function buildStoredBase(storedEvent: EventContent, edits: EventEdits, to
     isYearKnown: true,
     monthlyRojIndex: null,
     observanceDateOverrides: {},
+    ceremonyDetails: {},
   };
   return { ...event, ...computeParsiIndexes(event) };
 }

@@ -13,7 +13,14 @@ import {
 import { EVENT_DEFAULTS } from './eventSchema';
 import { isGregorianRepeat, isParsiRepeat } from './recurrence';
 
-type DerivedField = 'id' | 'rojIndex' | 'mahIndex' | 'gathaIndex' | 'isYearKnown' | 'observanceDateOverrides';
+type DerivedField =
+  | 'id'
+  | 'rojIndex'
+  | 'mahIndex'
+  | 'gathaIndex'
+  | 'isYearKnown'
+  | 'observanceDateOverrides'
+  | 'ceremonyDetails';
 
 /**
  * Only the fields that the user has set in the editor. Every other field comes from the base event,

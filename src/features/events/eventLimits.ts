@@ -4,6 +4,7 @@ export const MAX_NOTES_LENGTH = 500;
 export const MAX_REMINDER_COUNT = 3;
 export const MAX_REMINDER_MINUTES = 366 * 24 * 60;
 export const MAX_OVERRIDE_COUNT = 200;
+export const MAX_PLACE_LENGTH = 120;
 
 export class EventLimitError extends Error {
   constructor(eventCount: number) {

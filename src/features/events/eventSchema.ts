@@ -1,22 +1,23 @@
 import { array, boolean, mixed, number, object, string, ValidationError, type ObjectSchema } from 'yup';
 import { RECKONINGS, type IsoDate } from '../../types/calendar';
-import { EVENT_REPEATS, EVENT_TYPES, type EventContent } from '../../types/event';
+import { EVENT_REPEATS, EVENT_TYPES, type CeremonyDetails, type EventContent } from '../../types/event';
 import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../calendar/isoDate';
 import { MAH_COUNT, ROJ_COUNT } from '../calendar/parsiDate';
 import { isTimeZone } from '../calendar/timeZone';
 import { isPlainObject } from '../objects';
-import { countCharacters } from '../text';
+import { buildTextSchema, isWithinLength } from '../validation/textSchema';
 import type { ValidationCode } from '../validation/validationCodes';
 import { getMaxGathaIndex } from './eventDay';
 import {
   MAX_NOTES_LENGTH,
   MAX_OVERRIDE_COUNT,
+  MAX_PLACE_LENGTH,
   MAX_REMINDER_COUNT,
   MAX_REMINDER_MINUTES,
   MAX_TITLE_LENGTH,
 } from './eventLimits';
 import { EVENT_ID_PATTERN, EVENT_TIME_PATTERN } from './eventPatterns';
-import { isObservanceId } from './observanceNames';
+import { isObservanceId, isOverrideId } from './observanceNames';
 import { isParsiRepeat } from './recurrence';
 
 /** The values of the fields that an input may omit. Backups rely on them, so a value never changes. */
@@ -32,6 +33,7 @@ export const EVENT_DEFAULTS = {
   isYearKnown: true,
   monthlyRojIndex: null,
   observanceDateOverrides: {},
+  ceremonyDetails: {},
   reminders: [],
   notes: '',
 } satisfies Partial<EventContent>;
@@ -44,7 +46,28 @@ function isOverrideMap(value: unknown): value is Record<string, IsoDate> {
   return (
     isPlainObject(value) &&
     Object.keys(value).length <= MAX_OVERRIDE_COUNT &&
-    Object.entries(value).every(([id, date]) => isObservanceId(id) && isSupportedDate(date))
+    Object.entries(value).every(([id, date]) => isOverrideId(id) && isSupportedDate(date))
+  );
+}
+
+function isValidCeremony(
+  id: string,
+  { date, time, place, ...otherFields }: Record<string, unknown>,
+): boolean {
+  return (
+    isObservanceId(id) &&
+    Object.keys(otherFields).length === 0 &&
+    (date === undefined || (!isOverrideId(id) && isSupportedDate(date))) &&
+    (time === undefined || (typeof time === 'string' && EVENT_TIME_PATTERN.test(time))) &&
+    (place === undefined || (typeof place === 'string' && isWithinLength(place, MAX_PLACE_LENGTH)))
+  );
+}
+
+function isCeremonyMap(value: unknown): value is Record<string, CeremonyDetails> {
+  return (
+    isPlainObject(value) &&
+    Object.keys(value).length <= MAX_OVERRIDE_COUNT &&
+    Object.entries(value).every(([id, details]) => isPlainObject(details) && isValidCeremony(id, details))
   );
 }
 
@@ -54,18 +77,6 @@ function hasValidParsiDay({ repeat, reckoning, rojIndex, mahIndex, gathaIndex }:
   }
   const hasNoIndex = rojIndex === null && mahIndex === null;
   return hasNoIndex ? !isParsiRepeat(repeat) : rojIndex !== null && mahIndex !== null;
-}
-
-function buildTextSchema(maxLength: number, tooLongCode: ValidationCode) {
-  return string()
-    .defined()
-    .test({
-      name: 'maxLength',
-      message: tooLongCode,
-      skipAbsent: true,
-      // A character is at most two UTF-16 code units, so longer text is refused without counting.
-      test: text => text.length <= 2 * maxLength && countCharacters(text) <= maxLength,
-    });
 }
 
 function buildIndexSchema(maxIndex: number) {
@@ -115,6 +126,9 @@ export const eventContentSchema: ObjectSchema<EventContent> = object({
   observanceDateOverrides: mixed(isOverrideMap)
     .required()
     .typeError('observanceDateInvalid' satisfies ValidationCode),
+  ceremonyDetails: mixed(isCeremonyMap)
+    .required()
+    .typeError('ceremonyDetailsInvalid' satisfies ValidationCode),
   reminders: array(number().integer().min(0).max(MAX_REMINDER_MINUTES).required())
     .required()
     .max(MAX_REMINDER_COUNT, 'tooManyReminders' satisfies ValidationCode)

@@ -2,7 +2,11 @@ import type { Translator } from '../../i18n/translator';
 import type { IsoDate } from '../../types/calendar';
 import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../calendar/isoDate';
 
+/** A version 1 phone refuses an event whose `observanceDateOverrides` has one of these ids. */
+const VERSION_2_IDS = ['paidust', 'sarosh1', 'sarosh2', 'sarosh3', 'dawnUthamna'] as const;
+
 const FIRST_YEAR_IDS = [
+  ...VERSION_2_IDS,
   'uthamna',
   'chaharum',
   'dasmu',
@@ -34,6 +38,11 @@ function isFirstYearId(id: string): id is (typeof FIRST_YEAR_IDS)[number] {
 
 export function isObservanceId(id: string): boolean {
   return isFirstYearId(id) || parseCustomaryDate(id) !== null;
+}
+
+/** Returns whether the changed date of `id` is stored in `observanceDateOverrides`, not in `ceremonyDetails`. */
+export function isOverrideId(id: string): boolean {
+  return isObservanceId(id) && !VERSION_2_IDS.some(version2Id => version2Id === id);
 }
 
 export function getObservanceName(id: string, t: Translator): string {

@@ -13,9 +13,13 @@ const VERSION_2_FIELDS: AddedFields = {
     foldedNoticeCityId: null,
     language: 'en',
   },
-  event: { isTempleSalgreh: false },
+  event: {
+    ceremonyDetails: {},
+    isTempleSalgreh: false,
+  },
   backup: {
     conflictCopies: [],
+    naamgrahan: [],
   },
 };
 

@@ -1,9 +1,10 @@
 // The server's merge rules. The Cloud Function runs them inside a Firestore transaction.
 import { MAX_EVENT_COUNT } from '../events/eventLimits';
+import { eventContentSchema } from '../events/eventSchema';
 import type { ValidationCode } from '../validation/validationCodes';
 import { deriveConflictCopyId, type EditId } from './derivedIds';
 import { isUntouchedImport } from './editTime';
-import { hasSameContent } from './eventContent';
+import { hasSameContent, hasSameField } from './eventContent';
 import type { EventVersion, PushedEvent, PushRequest, SyncRecord } from './protocol';
 
 export type ServerEvent = {
@@ -76,6 +77,18 @@ function isHandled({ handledEdits }: ServerEvent, pushed: PushedEvent, deviceId:
   return handledEdits.some(edit => edit.deviceId === deviceId && edit.editSequence >= pushed.editSequence);
 }
 
+/** An absent field keeps its stored value, so an earlier release erases no field that it does not know. */
+function fillAbsentFields(draft: Draft, { absentFields = [], ...pushed }: PushedEvent): PushedEvent {
+  const record = findEvent(draft, pushed.id)?.record;
+  if (!record || record.deleted || pushed.deleted) {
+    return pushed;
+  }
+  const keptFields = absentFields.filter(field => !hasSameField(record, pushed, field));
+  const filled = { ...pushed, ...Object.fromEntries(keptFields.map(field => [field, record[field]])) };
+  // A stored `rojIndex` cannot be kept beside a pushed `gathaIndex`.
+  return keptFields.length > 0 && eventContentSchema.isValidSync(filled, { strict: true }) ? filled : pushed;
+}
+
 /** Returns the record that is stored afterwards, or null when the event would exceed MAX_EVENT_COUNT. */
 function mergeEvent(draft: Draft, pushed: PushedEvent, deviceId: string): SyncRecord | null {
   const stored = findEvent(draft, pushed.id);
@@ -112,7 +125,7 @@ export function mergePush({ deviceId, events }: PushRequest, input: MergeInput):
   const draft: Draft = { ...input, counters, changedEvents: new Map(), conflictCopies: [] };
   const response: MergeResponse = { events: [], rejectedEvents: [] };
   for (const event of events) {
-    const record = mergeEvent(draft, event, deviceId);
+    const record = mergeEvent(draft, fillAbsentFields(draft, event), deviceId);
     if (record) {
       response.events.push(record);
     } else {

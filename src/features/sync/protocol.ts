@@ -19,6 +19,8 @@ export type PushedEvent = EventVersion & {
   /** The revision that the edit started from, or null when it started from none that is current. */
   baseRevision: number | null;
   editSequence: number;
+  /** Set by the server: the fields that the request lacks, and that hold their default values. */
+  absentFields?: (keyof EventContent)[];
 };
 
 export type SyncRecord = EventVersion & {

@@ -2,9 +2,11 @@ import type { Translator } from '../../i18n/translator';
 import {
   MAX_EVENT_COUNT,
   MAX_NOTES_LENGTH,
+  MAX_PLACE_LENGTH,
   MAX_REMINDER_COUNT,
   MAX_TITLE_LENGTH,
 } from '../events/eventLimits';
+import { MAX_FIRST_NAME_LENGTH } from '../naamgrahan/naamgrahanLimits';
 import { MIN_PASSWORD_LENGTH } from '../sync/credentialSchemas';
 import { isValidationCode, type ValidationCode } from './validationCodes';
 
@@ -12,6 +14,8 @@ import { isValidationCode, type ValidationCode } from './validationCodes';
 const MESSAGE_VALUES: Partial<Record<ValidationCode, { count: number }>> = {
   titleTooLong: { count: MAX_TITLE_LENGTH },
   notesTooLong: { count: MAX_NOTES_LENGTH },
+  placeTooLong: { count: MAX_PLACE_LENGTH },
+  firstNameTooLong: { count: MAX_FIRST_NAME_LENGTH },
   tooManyReminders: { count: MAX_REMINDER_COUNT },
   accountFull: { count: MAX_EVENT_COUNT },
   passwordTooShort: { count: MIN_PASSWORD_LENGTH },

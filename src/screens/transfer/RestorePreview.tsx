@@ -11,6 +11,7 @@ import { isDefaultPreference, listDifferingPreferences } from '../../features/tr
 import { useDeviceTimeZone } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { getLocalLists } from '../../store/listStores';
 import { applyRestore } from '../../tasks/importFiles';
 import type { EventContent } from '../../types/event';
 import { StackScreen } from '../shared/StackScreen';
@@ -44,7 +45,12 @@ export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { b
   const differingIds = comparison.differences.map(({ backupVersion }) => backupVersion.id);
   const replacedIds = differingIds.filter(id => isSelectedById[id]);
   const choices = { preferenceKeys, replacedIds };
-  const changes = listRestoreChanges({ backup, comparison, choices }, settings, t);
+  const changes = listRestoreChanges(
+    { backup, comparison, choices },
+    settings,
+    getLocalLists(runtime.listStores),
+    t,
+  );
   const hasChanges = changes.length > 0;
   const noChangeText = t(
     differingIds.length > 0 ? 'transfer.restore.nothingChosen' : 'transfer.restore.nothingNew',

@@ -1,5 +1,6 @@
 import { getReckoningName } from '../../features/calendar/parsiNames';
 import { formatCityName } from '../../features/cities/cityText';
+import { listMissingItems } from '../../features/localLists/localLists';
 import { formatLeadTime } from '../../features/reminders/leadTimes';
 import type { Backup } from '../../features/transfer/backup/backupFile';
 import type { BackupComparison } from '../../features/transfer/backup/compareBackup';
@@ -7,6 +8,7 @@ import { findMissingChoices, type PreferenceKey } from '../../features/transfer/
 import type { MessageName } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
 import type { RestoreChoices } from '../../tasks/importFiles';
+import { LIST_NAMES, type LocalLists } from '../../types/localLists';
 import type { Settings } from '../../types/settings';
 
 type Restore = { backup: Backup; comparison: BackupComparison; choices: RestoreChoices };
@@ -28,6 +30,7 @@ export const PREFERENCE_FORMATTERS: Record<PreferenceKey, (settings: Settings, t
 export function listRestoreChanges(
   { backup, comparison, choices }: Restore,
   currentSettings: Settings,
+  currentLists: LocalLists,
   t: Translator,
 ): string[] {
   const { festivalReminders, gahAlertIds, followedTempleIds } = findMissingChoices(
@@ -40,6 +43,10 @@ export function listRestoreChanges(
     { count: comparison.missingCopies.length, name: 'copiesToAdd' },
     { count: festivalReminders.length + gahAlertIds.length, name: 'remindersToAdd' },
     { count: followedTempleIds.length, name: 'templesToFollow' },
+    ...LIST_NAMES.map(name => ({
+      count: listMissingItems<{ id: string }>(currentLists[name], backup.lists[name]).length,
+      name,
+    })),
     { count: choices.preferenceKeys.length, name: 'settingsToChange' },
   ];
   return changes

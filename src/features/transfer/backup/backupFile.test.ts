@@ -2,6 +2,7 @@ import { buildEvent } from '../../../../dev/sampleEvents';
 import { finishJob, NOW_MS, readFixture } from '../../../../tests/support/transfer';
 import { EVENT_DEFAULTS } from '../../events/eventSchema';
 import { DEFAULT_SETTINGS } from '../../settings/settingsSchema';
+import { LIST_NAMES } from '../../../types/localLists';
 import { parseBackup, serializeBackup } from './backupFile';
 
 const FIXTURE_TEXT = readFixture('backup-v1.json');
@@ -9,7 +10,8 @@ const FIXTURE = JSON.parse(FIXTURE_TEXT);
 const EVENT = buildEvent();
 
 function createBackup(events, conflictCopies = []) {
-  return finishJob(serializeBackup({ events, conflictCopies }, DEFAULT_SETTINGS, NOW_MS));
+  const lists = Object.fromEntries(LIST_NAMES.map(name => [name, []]));
+  return finishJob(serializeBackup({ events, conflictCopies, settings: DEFAULT_SETTINGS, lists }, NOW_MS));
 }
 
 function openBackup(text) {

@@ -1,8 +1,10 @@
 import { array, object, string } from 'yup';
+import { LIST_NAMES, type LocalLists } from '../../../types/localLists';
 import type { Settings } from '../../../types/settings';
 import { eventContentSchema, parseEventContent } from '../../events/eventSchema';
 import { BACKUP_MIGRATIONS } from '../../formats/migrations';
-import { getCurrentVersion, migrateData, NewerSchemaError } from '../../formats/versioning';
+import { getCurrentVersion, migrateData, NewerSchemaError, type Fields } from '../../formats/versioning';
+import { parseList } from '../../localLists/localLists';
 import { isPlainObject } from '../../objects';
 import { settingsSchema } from '../../settings/settingsSchema';
 import type { ConflictCopyContent } from '../../sync/conflictCopies';
@@ -13,9 +15,10 @@ import { formatTitle } from '../icsImport/entryText';
 import { mapWithProgress, type Job } from '../job';
 import { assertJsonValueCount, assertListLengths, MAX_BACKUP_MEGABYTES } from './backupLimits';
 
-export type Backup = BackupRecords & {
+type BackupContents = BackupRecords & { settings: Settings; lists: LocalLists };
+
+export type Backup = BackupContents & {
   createdAt: string;
-  settings: Settings;
   /** One title for each event or conflict copy of the file that is not valid. */
   unreadableTitles: string[];
 };
@@ -46,12 +49,16 @@ function compactConflictCopy(copy: ConflictCopyContent) {
 }
 
 /** Throws FileRefusalError instead of returning a file that `parseBackup` would refuse. */
-export function* serializeBackup(records: BackupRecords, settings: Settings, nowMs: number): Job<string> {
+export function* serializeBackup(
+  { settings, lists, ...records }: BackupContents,
+  nowMs: number,
+): Job<string> {
   const backup = {
     format: FORMAT_NAME,
     version: getCurrentVersion(BACKUP_MIGRATIONS),
     createdAt: new Date(nowMs).toISOString(),
     settings,
+    ...lists,
     events: yield* mapWithProgress(records.events, compactEvent, { endProgress: EVENTS_PROGRESS }),
     conflictCopies: yield* mapWithProgress(records.conflictCopies, compactConflictCopy, {
       startProgress: EVENTS_PROGRESS,
@@ -77,13 +84,13 @@ function parseJson(fileText: string): unknown {
   }
 }
 
-function migrateBackup(data: unknown): unknown {
+function migrateBackup(data: unknown): Fields {
   if (!isPlainObject(data) || data.format !== FORMAT_NAME) {
     throw new FileRefusalError('notBackup');
   }
   assertListLengths(data);
   try {
-    return migrateData(data, data.version, BACKUP_MIGRATIONS);
+    return migrateData(data, data.version, BACKUP_MIGRATIONS) as Fields;
   } catch (error) {
     throw new FileRefusalError(error instanceof NewerSchemaError ? 'newerBackup' : 'damagedBackup');
   }
@@ -96,6 +103,14 @@ function parseEnvelope(data: unknown) {
   return envelopeSchema.cast(data, { stripUnknown: true });
 }
 
+function parseLists(data: Fields): LocalLists {
+  try {
+    return Object.fromEntries(LIST_NAMES.map(name => [name, parseList(name, data[name])])) as LocalLists;
+  } catch {
+    throw new FileRefusalError('damagedBackup');
+  }
+}
+
 function parseConflictCopy(input: { originalEventId?: unknown }): ConflictCopyContent {
   const { id: originalEventId } = eventIdSchema.validateSync({ id: input.originalEventId }, { strict: true });
   return { ...parseEventContent(input), originalEventId };
@@ -103,7 +118,9 @@ function parseConflictCopy(input: { originalEventId?: unknown }): ConflictCopyCo
 
 /** Throws FileRefusalError. An invalid event does not prevent the others from being read. */
 export function* parseBackup(fileText: string): Job<Backup> {
-  const envelope = parseEnvelope(migrateBackup(parseJson(fileText)));
+  const data = migrateBackup(parseJson(fileText));
+  const envelope = parseEnvelope(data);
+  const lists = parseLists(data);
   const unreadableTitles: string[] = [];
 
   function parseOrReport<Input, Result>(input: Input, parseInput: (input: Input) => Result): Result[] {
@@ -127,5 +144,5 @@ export function* parseBackup(fileText: string): Job<Backup> {
       startProgress: EVENTS_PROGRESS,
     },
   );
-  return { ...envelope, events: events.flat(), conflictCopies: copies.flat(), unreadableTitles };
+  return { ...envelope, lists, events: events.flat(), conflictCopies: copies.flat(), unreadableTitles };
 }

@@ -1,4 +1,5 @@
 // The limits of a backup. They are checked when one is written too, so Divo can restore every backup that it makes.
+import { LIST_NAMES } from '../../../types/localLists';
 import { MAX_EVENT_COUNT } from '../../events/eventLimits';
 import type { Fields } from '../../formats/versioning';
 import { isPlainObject } from '../../objects';
@@ -10,8 +11,8 @@ export const MAX_BACKUP_MEGABYTES = 40;
 /** A full phone that signs in to a full account holds the events of both. */
 const MAX_BACKUP_EVENT_COUNT = 2 * MAX_EVENT_COUNT;
 
-const MAX_SETTINGS_LIST_LENGTH = 1_000;
-const LIST_LIMITS = { maxEventCount: MAX_BACKUP_EVENT_COUNT, maxListLength: MAX_SETTINGS_LIST_LENGTH };
+const MAX_LIST_LENGTH = 1_000;
+const LIST_LIMITS = { maxEventCount: MAX_BACKUP_EVENT_COUNT, maxListLength: MAX_LIST_LENGTH };
 
 const MAX_JSON_VALUE_COUNT = 2_000_000;
 
@@ -42,7 +43,8 @@ function hasLongerList(fields: unknown, maxLength: number): boolean {
 export function assertListLengths(backup: Fields): void {
   if (
     hasLongerList(backup, MAX_BACKUP_EVENT_COUNT) ||
-    hasLongerList(backup.settings, MAX_SETTINGS_LIST_LENGTH)
+    hasLongerList(backup.settings, MAX_LIST_LENGTH) ||
+    LIST_NAMES.some(name => countEntries(backup[name]) > MAX_LIST_LENGTH)
   ) {
     throw new FileRefusalError('tooManyEntries', LIST_LIMITS);
   }

@@ -12,6 +12,7 @@ import events from './events.json';
 import festivals from './festivals.json';
 import meanings from './meanings.json';
 import more from './more.json';
+import naamgrahan from './naamgrahan.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import prayers from './prayers.json';
@@ -41,6 +42,7 @@ export const ENGLISH_CATALOG = {
   festivals,
   meanings,
   more,
+  naamgrahan,
   notifications,
   onboarding,
   prayers,

@@ -1,0 +1,1 @@
+export const MAX_FIRST_NAME_LENGTH = 80;
