@@ -4,6 +4,7 @@ import { createEmitter } from './emitter';
 import { createFakeBackgroundScheduler } from './fakeBackgroundScheduler';
 import { createFakeClock } from './fakeClock';
 import { createFakeFileExchange } from './fakeFileExchange';
+import { createFakePdfRenderer } from './fakePdfRenderer';
 import { createFakePushGateway } from './fakePushGateway';
 import { createFakeStorage } from './fakeStorage';
 import {
@@ -33,6 +34,7 @@ export function createFakeServices({ now = '2024-08-15T10:00:00+05:30', timeZone
     links: createEmitter<string>(),
     location: createFakeLocation(),
     network: createEmitter<boolean>(),
+    pdfRenderer: createFakePdfRenderer(),
     pushGateway: createFakePushGateway(clock),
     sharing: createFakeSharing(),
     splash: { hide() {} },

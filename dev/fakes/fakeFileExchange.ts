@@ -1,10 +1,10 @@
-import type { PickedFile, TextFile } from '../../src/services/fileExchange';
+import type { GeneratedFile, PickedFile } from '../../src/services/fileExchange';
 
 /** Each `pickFile` resolves to the next queued file, or is cancelled when there is none. */
 export function createFakeFileExchange() {
   const queuedFiles: PickedFile[] = [];
-  const savedFiles: TextFile[] = [];
-  const sharedFiles: TextFile[] = [];
+  const savedFiles: GeneratedFile[] = [];
+  const sharedFiles: (GeneratedFile & { message?: string })[] = [];
   const state = { saveOutcome: 'saved' as 'saved' | 'cancelled' | 'failed' };
   return {
     state,
@@ -15,7 +15,7 @@ export function createFakeFileExchange() {
       queuedFiles.push({ name: 'picked-file', byteCount, readText: async () => text, ...overrides });
     },
     pickFile: async () => queuedFiles.shift() ?? null,
-    async saveFile(file: TextFile) {
+    async saveFile(file: GeneratedFile) {
       if (state.saveOutcome === 'failed') {
         throw new Error('Simulated file write failure');
       }
@@ -24,7 +24,7 @@ export function createFakeFileExchange() {
       }
       return state.saveOutcome === 'saved';
     },
-    shareFile: async (file: TextFile) => void sharedFiles.push(file),
+    shareFile: async (file: GeneratedFile, message?: string) => void sharedFiles.push({ ...file, message }),
     async eraseCachedFiles() {},
   };
 }

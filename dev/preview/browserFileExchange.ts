@@ -1,4 +1,4 @@
-import type { FileExchange, PickedFile, TextFile } from '../../src/services/fileExchange';
+import type { FileExchange, GeneratedFile, PickedFile } from '../../src/services/fileExchange';
 
 function pickFile(): Promise<PickedFile | null> {
   return new Promise(resolve => {
@@ -11,9 +11,11 @@ function pickFile(): Promise<PickedFile | null> {
   });
 }
 
-async function downloadFile({ name, mimeType, text }: TextFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
+async function downloadFile(file: GeneratedFile): Promise<void> {
+  const content =
+    'text' in file ? file.text : Uint8Array.from(atob(file.base64), character => character.charCodeAt(0));
+  const href = URL.createObjectURL(new Blob([content], { type: file.mimeType }));
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
   URL.revokeObjectURL(href);
 }
 

@@ -10,6 +10,7 @@ import type { FakeClock } from '../fakes/fakeClock';
 import { seedStorage } from '../seedStorage';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFileExchange } from './browserFileExchange';
+import { browserPdfRenderer } from './browserPdfRenderer';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewAccountServices } from './previewAccount';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
@@ -53,6 +54,7 @@ export async function mountPreview(): Promise<void> {
     storage: createDeviceStorage(),
     dateTimePicker: { kind: 'inline', Picker: BrowserDateTimePicker },
     fileExchange: createBrowserFileExchange(),
+    pdfRenderer: browserPdfRenderer,
     account: createPreviewAccountServices(fakes.network),
   };
   if (window.divoSeed && (await services.storage.getAllKeys()).length === 0) {

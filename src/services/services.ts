@@ -4,6 +4,7 @@ import type { DateTimePicker } from './dateTimePicker';
 import type { FileExchange } from './fileExchange';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocationService } from './location';
+import type { PdfRenderer } from './pdfRenderer';
 import type { PushGateway } from './pushGateway';
 import type {
   AppStateService,
@@ -32,6 +33,7 @@ export type Services = {
   links: LinkService;
   location: LocationService;
   network: NetworkStatus;
+  pdfRenderer: PdfRenderer;
   pushGateway: PushGateway;
   sharing: Sharing;
   splash: Splash;

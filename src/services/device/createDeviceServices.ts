@@ -6,6 +6,7 @@ import { createDeviceDateTimePicker } from './deviceDateTimePicker';
 import { createDeviceFileExchange } from './deviceFileExchange';
 import { createDeviceLinks } from './deviceLinks';
 import { deviceLocation } from './deviceLocation';
+import { devicePdfRenderer } from './devicePdfRenderer';
 import { createDeviceStorage } from './deviceStorage';
 import {
   deviceAppState,
@@ -34,6 +35,7 @@ export function createDeviceServices(): Services {
     links: createDeviceLinks(),
     location: deviceLocation,
     network: deviceNetwork,
+    pdfRenderer: devicePdfRenderer,
     pushGateway: createNotifeePushGateway(),
     sharing: deviceSharing,
     splash: deviceSplash,

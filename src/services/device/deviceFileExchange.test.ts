@@ -81,6 +81,18 @@ test('shares a cache file, and asks that cancelling be no error', async () => {
   expect(Share.open).toHaveBeenCalledWith({ url: FILE_URI, type: FILE.mimeType, failOnCancel: false });
 });
 
+test('shares a line of text with a file', async () => {
+  await fileExchange.shareFile(FILE, 'Navroze Mubarak');
+
+  expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ message: 'Navroze Mubarak' }));
+});
+
+test('decodes a binary file into the cache directory', async () => {
+  await fileExchange.shareFile({ name: 'divo-card.png', mimeType: 'image/png', base64: 'iVBORw==' });
+
+  expect(FileSystem.writeFile).toHaveBeenCalledWith('/App Data/Caches/divo-card.png', 'iVBORw==', 'base64');
+});
+
 test('erases only the exported files from the cache directory', async () => {
   FileSystem.ls.mockResolvedValue(['installation-id', 'divo-backup-2024-08-15.json', 'http-cache']);
 

@@ -1,7 +1,7 @@
 import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
-import type { FileExchange, TextFile } from '../fileExchange';
+import type { FileExchange, GeneratedFile } from '../fileExchange';
 
 const EXPORT_NAME_PATTERN = /^divo-.+\.\w+$/;
 
@@ -13,9 +13,11 @@ function ignoreCancellation(error: unknown): null {
 }
 
 /** Returns the file's URI. The system evicts the file; a receiving app may read it after the sheet closes. */
-async function writeCacheFile({ name, text }: TextFile): Promise<string> {
-  const path = `${Dirs.CacheDir}/${name}`;
-  await FileSystem.writeFile(path, text);
+async function writeCacheFile(file: GeneratedFile): Promise<string> {
+  const path = `${Dirs.CacheDir}/${file.name}`;
+  await ('text' in file
+    ? FileSystem.writeFile(path, file.text)
+    : FileSystem.writeFile(path, file.base64, 'base64'));
   return encodeURI(`file://${path}`);
 }
 
@@ -45,8 +47,13 @@ export function createDeviceFileExchange(): FileExchange {
       return documents !== null;
     },
 
-    async shareFile(file) {
-      await Share.open({ url: await writeCacheFile(file), type: file.mimeType, failOnCancel: false });
+    async shareFile(file, message) {
+      await Share.open({
+        url: await writeCacheFile(file),
+        type: file.mimeType,
+        message,
+        failOnCancel: false,
+      });
     },
 
     async eraseCachedFiles() {
