@@ -8,6 +8,7 @@ import type { Services } from '../../src/services/services';
 import { createFakeServices } from '../fakes/createFakeServices';
 import type { FakeClock } from '../fakes/fakeClock';
 import { seedStorage } from '../seedStorage';
+import { applyFontScale } from './applyFontScale';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFileExchange } from './browserFileExchange';
 import { browserPdfRenderer } from './browserPdfRenderer';
@@ -62,6 +63,10 @@ export async function mountPreview(): Promise<void> {
   }
   advanceInRealTime(fakes.clock);
   suppressClickAfterDrag();
+  const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
+  if (fontScale > 0) {
+    applyFontScale(fontScale);
+  }
 
   const runtime = createAppRuntime(services, language => window.divoCatalog ?? loadBundledCatalog(language));
   window.divo = { runtime, fakes };

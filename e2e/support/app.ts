@@ -3,6 +3,9 @@ import type { Seed } from '../../dev/preview/previewWindow';
 
 export type AppOptions = Seed & { now?: string };
 
+/** The emulated system text size, such as 2 for 200%. Empty for the default size. */
+export const FONT_SCALE = process.env.FONT_SCALE ?? '';
+
 /**
  * Playwright clicks faster than a person can read, so each click is stamped one more second late. The second
  * click of `dblclick` is not, and stays a double tap.
@@ -28,7 +31,7 @@ export async function openApp(
 ) {
   await page.addInitScript(`window.divoSeed = ${JSON.stringify({ settings, events })}`);
   await offsetClickTimestamps(page);
-  await page.goto(`/?now=${encodeURIComponent(now)}`);
+  await page.goto(`/?now=${encodeURIComponent(now)}&fontScale=${FONT_SCALE}`);
   await expect(page.locator('#phone').getByRole('button').first()).toBeVisible({ timeout: 60_000 });
 }
 

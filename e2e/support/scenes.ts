@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
-import { openApp, type AppOptions } from './app';
+import { FONT_SCALE, openApp, type AppOptions } from './app';
 import { expectNoEnglish, switchToPseudoLocale } from './translation';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -42,7 +42,7 @@ export function defineScene(name: string, options: AppOptions, openScene?: (page
     await openApp(page, options);
     await openScene?.(page);
     if (project.name === 'screenshots') {
-      await saveScreenshots(page, name);
+      await saveScreenshots(page, FONT_SCALE ? `${name}-x${FONT_SCALE}` : name);
       return;
     }
     await checkAccessibility(page);
