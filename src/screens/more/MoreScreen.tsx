@@ -1,14 +1,10 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
-import Clock from 'lucide-react-native/icons/clock';
 import Flower from 'lucide-react-native/icons/flower-2';
 import FolderSync from 'lucide-react-native/icons/folder-sync';
 import Info from 'lucide-react-native/icons/info';
-import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -29,6 +25,7 @@ import {
   listThemeOptions,
 } from '../shared/settingOptions';
 import { SettingRow } from '../shared/SettingRow';
+import { ToolTiles } from './ToolTiles';
 
 export function MoreScreen() {
   const t = useTranslator();
@@ -40,36 +37,7 @@ export function MoreScreen() {
         <AppText role="heading" variant="title" color="brand">
           {t('more.title')}
         </AppText>
-        <Section title={t('more.sections.almanac')}>
-          <ListRow
-            icon={Clock}
-            iconColor="accent"
-            title={t('times.title')}
-            subtitle={t('more.subtitles.times')}
-            onPress={() => navigate('Times')}
-          />
-          <ListRow
-            icon={Sparkles}
-            iconColor="accent"
-            title={t('festivals.title')}
-            subtitle={t('more.subtitles.festivals')}
-            onPress={() => navigate('Festivals')}
-          />
-          <ListRow
-            icon={ArrowLeftRight}
-            iconColor="accent"
-            title={t('converter.title')}
-            subtitle={t('more.subtitles.converter')}
-            onPress={() => navigate('Converter')}
-          />
-          <ListRow
-            icon={Landmark}
-            iconColor="accent"
-            title={t('temples.title')}
-            subtitle={t('more.subtitles.temples')}
-            onPress={() => navigate('FireTemples')}
-          />
-        </Section>
+        <ToolTiles />
         <Section title={t('more.sections.settings')}>
           <ListRow
             icon={MapPin}

@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Clock from 'lucide-react-native/icons/clock';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { Tile, TileGrid, type TileTone } from '../../components/molecules/Tile';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { MessageKey } from '../../i18n/messageKey';
+import { useTranslator } from '../../i18n/useTranslator';
+import type { ParameterlessRoute } from '../../types/parameterlessRoute';
+
+type Tool = {
+  route: ParameterlessRoute;
+  icon: LucideIcon;
+  titleKey: MessageKey;
+  subtitleKey: MessageKey;
+  tone?: TileTone;
+};
+
+const TOOLS: Tool[] = [
+  { route: 'Times', icon: Clock, titleKey: 'times.title', subtitleKey: 'more.subtitles.times', tone: 'deep' },
+  {
+    route: 'Festivals',
+    icon: Sparkles,
+    titleKey: 'festivals.title',
+    subtitleKey: 'more.subtitles.festivals',
+    tone: 'gold',
+  },
+  {
+    route: 'Converter',
+    icon: ArrowLeftRight,
+    titleKey: 'converter.title',
+    subtitleKey: 'more.subtitles.converter',
+  },
+  { route: 'FireTemples', icon: Landmark, titleKey: 'temples.title', subtitleKey: 'more.subtitles.temples' },
+];
+
+export function ToolTiles() {
+  const t = useTranslator();
+  const { navigate } = useAppNavigation();
+  return (
+    <TileGrid>
+      {TOOLS.map(({ route, icon, titleKey, subtitleKey, tone }) => (
+        <Tile
+          key={route}
+          icon={icon}
+          title={t(titleKey)}
+          subtitle={t(subtitleKey)}
+          tone={tone}
+          onPress={() => navigate(route)}
+        />
+      ))}
+    </TileGrid>
+  );
+}
