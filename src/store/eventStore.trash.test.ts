@@ -87,6 +87,19 @@ test('keeps an event that another phone deleted', async () => {
   expect(describeTrash(phoneB)).toEqual(['Original: deletedElsewhere']);
 });
 
+test('keeps a deleted event whose deletion the server rejects', async () => {
+  const { phoneA } = await createPhonePair([EVENT]);
+  await phoneA.eventStore.deleteEvent(EVENT.id);
+  phoneA.interceptRequests(async () => ({
+    events: [],
+    rejectedEvents: [{ id: EVENT.id, reason: 'Refused' }],
+  }));
+
+  await phoneA.runSync();
+
+  expect(describeTrash(phoneA)).toEqual(['Original: deleted']);
+});
+
 test('Undo after a sync restores the event on the other phone and empties its trash', async () => {
   const { phoneA, phoneB } = await deleteOnPhoneA();
 

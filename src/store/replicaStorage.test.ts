@@ -41,6 +41,18 @@ test('pulls the events of an unreadable journal record again', async () => {
   expect(summarizePhone(phone).events).toEqual(['Synced']);
 });
 
+test('stays signed out although a synced event was not removed', async () => {
+  const { phoneA } = await createPhonePair([EVENT]);
+  const { entries } = phoneA.services.storage;
+  const [key, text] = [...entries].find(([storedKey]) => storedKey.endsWith(EVENT.id));
+  await phoneA.account.signOut('hold');
+  entries.set(key, text);
+
+  const phone = await restartWithUnreadableRecord(phoneA, 'journal:v1:corrupt');
+
+  expect(phone.getState().session).toBeNull();
+});
+
 describe('after an unreadable session', () => {
   test('a pending edit still reaches the other phones', async () => {
     const { phoneA, phoneB } = await createPhonePair([EVENT]);

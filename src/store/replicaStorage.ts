@@ -58,7 +58,7 @@ export async function readReplica(storage: RecordStorage, nowMs: number): Promis
   const allKeys = await storage.getAllKeys();
   const keys = allKeys.filter(isEventKey);
   const trashKeys = allKeys.filter(key => key.startsWith(TRASH_KEY_PREFIX));
-  const [values, [storedSession = null], trash] = await Promise.all([
+  const [values, [storedSession], trash] = await Promise.all([
     storage.readRecords(keys, EVENT_FORMAT),
     storage.readRecords([SESSION_KEY], SESSION_FORMAT),
     readTrash(storage, trashKeys, nowMs),
@@ -74,12 +74,16 @@ export async function readReplica(storage: RecordStorage, nowMs: number): Promis
   }
   await removeObsoleteKeys(storage, markerKeys);
   const hasQuarantinedEvents = values.length < keys.length;
-  let session = storedSession ?? recoverSession({ session: null, records, trash }, createUuid);
+  // A stored null means a sign-out, which must not be undone.
+  let session =
+    storedSession === undefined
+      ? recoverSession({ session: null, records, trash }, createUuid)
+      : storedSession;
   if (session && hasQuarantinedEvents) {
     // A pull from the start brings back the server's copy of a quarantined event.
     session = { ...session, cursor: 0 };
   }
-  if (session !== storedSession) {
+  if (session && session !== storedSession) {
     await storage.applyRepairs({ [SESSION_KEY]: encodeRecord(session, SESSION_FORMAT) });
   }
   return { records, session, trash };

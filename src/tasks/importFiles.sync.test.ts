@@ -203,6 +203,51 @@ describe('an untouched import', () => {
     expect(describeTrash(newPhone)).toEqual(['Dentist: deletedElsewhere', 'Frenny: replaced']);
   });
 
+  test('moves to the trash when a backup that another phone restored replaces it', async () => {
+    const backend = createBackend();
+    const [phoneA, phoneB] = [await createPhone(backend), await createPhone(backend)];
+    const oldPhone = await createPhone(backend);
+    const [importedEvent] = await importCalendar(phoneA, CALENDAR_TEXT);
+    await phoneA.signIn();
+    await oldPhone.saveEvent({ ...importedEvent, title: 'Backed up' });
+    await restoreBackup(phoneB, await exportBackup(oldPhone));
+
+    await phoneB.signIn();
+    await phoneA.runSync();
+
+    expect(describeTrash(phoneA)).toEqual(['Frenny: replaced']);
+  });
+
+  describe('and a deletion made while signed out', () => {
+    async function deleteBeforeSignIn() {
+      const backend = createBackend();
+      const [phoneA, phoneB] = [await createPhone(backend), await createPhone(backend)];
+      const [, deletedEvent] = await importCalendar(phoneA, CALENDAR_TEXT);
+      await phoneA.eventStore.deleteEvent(deletedEvent.id);
+      await importCalendar(phoneB, CALENDAR_TEXT);
+      return { phoneA, phoneB };
+    }
+
+    test('the deletion wins when it reaches the account first', async () => {
+      const { phoneA, phoneB } = await deleteBeforeSignIn();
+      await phoneA.signIn();
+
+      await phoneB.signIn();
+      await phoneA.runSync();
+
+      expect(summarizePhone(phoneA)).toEqual({ events: ['Frenny'], copies: [] });
+    });
+
+    test('the event returns with a notice when the account already has it', async () => {
+      const { phoneA, phoneB } = await deleteBeforeSignIn();
+      await phoneB.signIn();
+
+      await phoneA.signIn();
+
+      expect(phoneA.getState().resurrectedEvents).toMatchObject([{ title: 'Dentist' }]);
+    });
+  });
+
   test('competes as any edit does once it is edited', async () => {
     const { phoneA, newPhone, misspeltEvent } = await importOnTwoPhones();
     await phoneA.runSync();

@@ -1,6 +1,7 @@
 // Plans the changes of sign-in and sign-out.
+import type { EventContent } from '../../types/event';
 import { isLocalCopy } from './conflictCopies';
-import { isUntouchedImport } from './editTime';
+import { isUntouchedImport, UNTOUCHED_IMPORT_UPDATED_AT } from './editTime';
 import { hasSameContent } from './eventContent';
 import {
   buildPendingFields,
@@ -12,10 +13,24 @@ import {
   type Session,
   type StoredEvent,
 } from './replica';
-import { listAccountTrashEntries } from './trash';
+import { listAccountTrashEntries, listDeletedEvents } from './trash';
 
 /** What sign-out does with the edits that have not reached the server, and with the account's trash. */
 export type PendingEditPolicy = 'hold' | 'erase';
+
+/**
+ * Builds the tombstone of an event that was deleted while signed out. The stored record wins a tie, so this
+ * `updatedAt` deletes nothing that the account has, and still wins against a later untouched import.
+ */
+function buildSignInTombstone(session: Session, content: EventContent): StoredEvent {
+  return {
+    ...content,
+    ...buildPendingFields(session, undefined),
+    updatedAt: UNTOUCHED_IMPORT_UPDATED_AT,
+    deleted: true,
+    originalEventId: null,
+  };
+}
 
 /** Starts a session, and gives it the events that have no owner. `createId` returns a random UUID. */
 export function planSignIn(replica: Replica, user: AccountUser, createId: () => string): ReplicaChange {
@@ -48,8 +63,11 @@ export function planSignIn(replica: Replica, user: AccountUser, createId: () => 
   const localRecords = listRecords(replica, null);
   const losesToHeldEdit = (record: StoredEvent) =>
     heldRecordsById.has(record.id) && (isUntouchedImport(record) || isLocalCopy(record));
-  const savedRecords = localRecords.filter(record => !losesToHeldEdit(record)).map(assignOwner);
-  return { session, savedRecords, removedRecords: localRecords };
+  const movedRecords = localRecords.filter(record => !losesToHeldEdit(record)).map(assignOwner);
+  const tombstones = listDeletedEvents(replica)
+    .filter(({ id }) => !heldRecordsById.has(id))
+    .map(content => buildSignInTombstone(session, content));
+  return { session, savedRecords: [...tombstones, ...movedRecords], removedRecords: localRecords };
 }
 
 export function planSignOut(replica: Replica, policy: PendingEditPolicy): ReplicaChange {

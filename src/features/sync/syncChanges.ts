@@ -1,7 +1,7 @@
 // Plans the changes that the server's responses cause.
 import { isValidationCode } from '../validation/validationCodes';
 import { isConflictCopy, isCopyInCalendar } from './conflictCopies';
-import { isUntouchedImport } from './editTime';
+import { hasKnownEditTime, isUntouchedImport } from './editTime';
 import { getEventContent, hasSameContent } from './eventContent';
 import type { PullResponse, PushedEvent, PushResponse, RejectedEvent, SyncRecord } from './protocol';
 import {
@@ -42,6 +42,12 @@ function setRejection(record: PendingEvent, rejection: Rejection | null): Pendin
   return { ...record, pendingEdit: { ...record.pendingEdit, rejection } };
 }
 
+/** Returns true when `record` is an untouched import whose push lost, or that another phone's file replaced. */
+function isReplacedImport(record: StoredEvent, received: StoredEvent): boolean {
+  const isConcurrent = isPending(record) || !hasKnownEditTime(received);
+  return isConcurrent && isUntouchedImport(record) && !hasSameContent(record, received);
+}
+
 /** An edit that loses is not listed, because it becomes a conflict copy. An untouched import does not. */
 function listDiscardedVersions(
   replica: SignedInReplica,
@@ -55,7 +61,7 @@ function listDiscardedVersions(
     .filter(copy => !isCopyInCalendar(copy, findNextEvent));
   const replacedImports = savedRecords.flatMap(saved => {
     const record = findCalendarEvent(replica, saved.id);
-    return record?.pendingEdit && isUntouchedImport(record) && !hasSameContent(record, saved) ? record : [];
+    return record && isReplacedImport(record, saved) ? record : [];
   });
   return [
     ...deletedEvents.map(record => ({ record, cause: 'deletedElsewhere' }) as const),

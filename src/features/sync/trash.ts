@@ -1,4 +1,5 @@
 // The trash holds the versions that have left the calendar. Users see it as "Recently removed". It is never synced.
+import type { EventContent } from '../../types/event';
 import { DAY_MS } from '../calendar/durations';
 import { groupItems } from '../collections';
 import { getEventContent, hasSameContent } from './eventContent';
@@ -28,11 +29,20 @@ export function listAccountTrashEntries({ session, trash }: Replica): TrashEntry
   return [...trash.values()].filter(({ ownerId }) => ownerId === session?.userId);
 }
 
+function isDeletion({ cause }: TrashEntry): boolean {
+  return cause === 'deleted';
+}
+
+/** Lists the events that were deleted on this phone, each once. */
+export function listDeletedEvents(replica: Replica): EventContent[] {
+  const deletions = listTrashEntries(replica).filter(isDeletion);
+  return [...new Map(deletions.map(({ content }) => [content.id, content])).values()];
+}
+
 /** Lists the events that were deleted on this phone and that sync has brought back. */
 export function listResurrectedEvents(replica: Replica): StoredEvent[] {
-  return listAccountTrashEntries(replica)
-    .filter(({ cause }) => cause === 'deleted')
-    .flatMap(({ content }) => findCalendarEvent(replica, content.id) ?? [])
+  return listDeletedEvents(replica)
+    .flatMap(({ id }) => findCalendarEvent(replica, id) ?? [])
     .filter(({ syncState }) => syncState === 'synced');
 }
 
@@ -52,19 +62,21 @@ export function planTrashChange(
   { nowMs, createId }: { nowMs: number; createId(): string },
 ): TrashChange {
   const addedEntries = discardedVersions.map(version => buildEntry(version, createId(), nowMs));
-  const newContents = [...savedRecords, ...addedEntries.map(({ content }) => content)];
+  const liveRecords = savedRecords.filter(({ deleted }) => !deleted);
+  const newContents = [...liveRecords, ...addedEntries.map(({ content }) => content)];
   const newContentsById = groupItems(newContents, ({ id }) => id);
   const isRedundant = ({ content }: TrashEntry) =>
     newContentsById.get(content.id)?.some(newContent => hasSameContent(newContent, content));
 
-  const editedIds = new Set(
-    savedRecords.filter(({ syncState }) => syncState !== 'synced').map(({ id }) => id),
-  );
+  const editedIds = new Set([
+    ...liveRecords.filter(({ syncState }) => syncState !== 'synced').map(({ id }) => id),
+    ...addedEntries.filter(isDeletion).map(({ content }) => content.id),
+  ]);
   const changeableEntries = listTrashEntries(replica).filter(
-    ({ cause, content }) => cause !== 'deleted' || editedIds.has(content.id),
+    entry => !isDeletion(entry) || editedIds.has(entry.content.id),
   );
   const supersededDeletions = changeableEntries
-    .filter(entry => entry.cause === 'deleted' && !isRedundant(entry))
+    .filter(entry => isDeletion(entry) && !isRedundant(entry))
     .map((entry): TrashEntry => ({ ...entry, cause: 'replaced' }));
   return {
     savedTrashEntries: [...supersededDeletions, ...addedEntries],
