@@ -103,6 +103,7 @@ const sessionSchema: ObjectSchema<Session> = object({
   isEmailConfirmed: boolean(),
   requestedEmail: string(),
   cursor: number().required(),
+  pulledEventVersion: number(),
   editSequence: number().required(),
   latestUpdatedAtMs: number().required(),
   lastSyncedAtMs: number().nullable().defined(),

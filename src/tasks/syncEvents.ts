@@ -1,7 +1,12 @@
 import { deriveDeviceId } from '../features/sync/derivedIds';
 import { MAX_PUSH_EVENT_COUNT, type FunctionName, type PushRequest } from '../features/sync/protocol';
 import { isRejected, type Session } from '../features/sync/replica';
-import { buildPushedEvent, planPullResult, planPushResult } from '../features/sync/syncChanges';
+import {
+  buildPushedEvent,
+  getSinceRevision,
+  planPullResult,
+  planPushResult,
+} from '../features/sync/syncChanges';
 import { parsePullResponse, parsePushResponse } from '../features/sync/wireSchemas';
 import { getFailureCode, type AccountServices } from '../services/account';
 import type { Clock } from '../services/system';
@@ -53,7 +58,8 @@ async function pullNextPage(context: SyncContext): Promise<boolean> {
   if (session?.id !== context.session.id) {
     return false;
   }
-  const page = parsePullResponse(await callAsUser(context, 'pullEvents', { sinceRevision: session.cursor }));
+  const sinceRevision = getSinceRevision(session);
+  const page = parsePullResponse(await callAsUser(context, 'pullEvents', { sinceRevision }));
   await eventStore.commitInSession(session.id, replica => planPullResult(replica, page, clock.getNowMs()));
   return page.hasMore;
 }

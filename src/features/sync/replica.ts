@@ -33,6 +33,8 @@ export type AccountUser = {
 export type Session = AccountUser & {
   id: string;
   cursor: number;
+  /** The version of the event format in which the records up to `cursor` were pulled. */
+  pulledEventVersion?: number;
   editSequence: number;
   /** The latest `updatedAt` received. New edits are stamped after it, even when the phone's clock is behind. */
   latestUpdatedAtMs: number;

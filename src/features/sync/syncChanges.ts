@@ -1,4 +1,6 @@
 // Plans the changes that the server's responses cause.
+import { STORED_EVENT_MIGRATIONS } from '../formats/migrations';
+import { getCurrentVersion } from '../formats/versioning';
 import { isValidationCode } from '../validation/validationCodes';
 import { isConflictCopy, isCopyInCalendar } from './conflictCopies';
 import { hasKnownEditTime, isUntouchedImport } from './editTime';
@@ -15,6 +17,7 @@ import {
   type PendingEvent,
   type Rejection,
   type ReplicaChange,
+  type Session,
   type SignedInReplica,
   type StoredEvent,
 } from './replica';
@@ -25,6 +28,8 @@ type RecordChanges = { savedRecords: StoredEvent[]; removedRecords: StoredEvent[
 
 /** Applies when the server stored an edit, but answered with a record that this release cannot read. */
 const UNREADABLE_RECORD_REJECTION: Rejection = { code: 'updateRequired' };
+
+const EVENT_VERSION = getCurrentVersion(STORED_EVENT_MIGRATIONS);
 
 export function buildPushedEvent(record: PendingEvent): PushedEvent {
   const { id, updatedAt, revision, pendingEdit } = record;
@@ -116,6 +121,11 @@ export function planPushResult(
   return { ...change, savedRecords: [...change.savedRecords, ...rejectedRecords] };
 }
 
+/** An earlier release dropped the fields that it did not know, so an upgrade pulls every record again. */
+export function getSinceRevision({ cursor, pulledEventVersion }: Session): number {
+  return pulledEventVersion === EVENT_VERSION ? cursor : 0;
+}
+
 export function planPullResult(replica: SignedInReplica, page: PullPage, nowMs: number): ReplicaChange {
   const { session, ...recordChanges } = planServerRecords(replica, page.events, new Set());
   return {
@@ -123,6 +133,7 @@ export function planPullResult(replica: SignedInReplica, page: PullPage, nowMs: 
     session: {
       ...session,
       cursor: page.cursor,
+      pulledEventVersion: EVENT_VERSION,
       lastSyncedAtMs: page.hasMore ? session.lastSyncedAtMs : nowMs,
       hasUnreadableEvents: session.hasUnreadableEvents || page.hasUnreadableEvents,
     },
