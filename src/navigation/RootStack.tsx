@@ -15,6 +15,7 @@ import { NaamgrahanScreen } from '../screens/naamgrahan/NaamgrahanScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PrayerReaderScreen } from '../screens/prayers/PrayerReaderScreen';
+import { PrayNowScreen } from '../screens/prayers/PrayNowScreen';
 import { RojDetailScreen } from '../screens/roj/RojDetailScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { FireTemplesScreen } from '../screens/temples/FireTemplesScreen';
@@ -42,6 +43,7 @@ export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: 
           <Stack.Screen name="FestivalDetail" getComponent={() => FestivalDetailScreen} />
           <Stack.Screen name="RojDetail" getComponent={() => RojDetailScreen} />
           <Stack.Screen name="FireTemples" getComponent={() => FireTemplesScreen} />
+          <Stack.Screen name="PrayNow" getComponent={() => PrayNowScreen} />
           <Stack.Screen name="PrayerReader" getComponent={() => PrayerReaderScreen} />
           <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
           <Stack.Screen name="EventEditor" getComponent={() => EventEditorScreen} />

@@ -18,6 +18,8 @@ function openLink(url: string, navigation: Navigation): void {
       return navigation.navigate('Tabs', { screen: 'Agenda' }, { pop: true });
     case 'times':
       return navigation.navigate('Times');
+    case 'pray':
+      return navigation.navigate('PrayNow');
     case 'notifications':
       return navigation.navigate('Notifications');
     case 'event':

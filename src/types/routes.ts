@@ -22,6 +22,8 @@ export type RootStackParamList = {
   FestivalDetail: { festivalId: string };
   RojDetail: { day: NamedDay };
   FireTemples: undefined;
+  /** The daily prayers of the current Gah. */
+  PrayNow: undefined;
   PrayerReader: { prayerId: string };
   EventDetail: { eventId: string };
   /** Edits `eventId`, or creates an event that starts from `initialValues`. */

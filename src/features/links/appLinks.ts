@@ -1,6 +1,7 @@
 /** A destination that a widget or a notification opens through a `divo://` URL. */
 export type LinkTarget =
-  { screen: 'today' | 'times' | 'agenda' | 'notifications' } | { screen: 'event' | 'festival'; id: string };
+  | { screen: 'today' | 'times' | 'agenda' | 'pray' | 'notifications' }
+  | { screen: 'event' | 'festival'; id: string };
 
 const LINK_PATTERN = /^divo:\/\/([a-z]+)(?:\/([\w-]+))?\/?$/;
 
@@ -14,7 +15,7 @@ export function parseLink(url: string): LinkTarget {
   if ((screen === 'event' || screen === 'festival') && id !== undefined) {
     return { screen, id };
   }
-  if (screen === 'times' || screen === 'agenda' || screen === 'notifications') {
+  if (screen === 'times' || screen === 'agenda' || screen === 'pray' || screen === 'notifications') {
     return { screen };
   }
   return { screen: 'today' };

@@ -15,9 +15,13 @@ import { TapCounter } from './TapCounter';
 import { TextSizeButtons } from './TextSizeButtons';
 
 export function PrayerReaderScreen({ route }: ScreenProps<'PrayerReader'>) {
+  return <PrayerReader prayerId={route.params.prayerId} />;
+}
+
+export function PrayerReader({ prayerId }: { prayerId: string }) {
   const t = useTranslator();
   useFocusEffect(useRuntime().services.display.keepAwake);
-  const prayer = getPrayer(route.params.prayerId);
+  const prayer = getPrayer(prayerId);
   const { repetitionCount } = prayer;
   const { title, meaning } = describePrayer(prayer, t);
   return (

@@ -1,0 +1,5 @@
+import { PrayerReader } from './PrayerReaderScreen';
+
+export function PrayNowScreen() {
+  return <PrayerReader prayerId="kusti" />;
+}
