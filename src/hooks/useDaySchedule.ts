@@ -2,21 +2,23 @@ import { buildDayAfterSunrise, buildDayBeforeSunrise, type DeviceDay } from '../
 import {
   buildDaySchedule,
   findDaySchedule,
+  listOverlappingGahs,
   type DaySchedule,
   type ScheduleOptions,
 } from '../features/times/daySchedule';
 import { findCurrentInterval } from '../features/times/interval';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { IsoDate } from '../types/calendar';
-import type { Interval } from '../types/times';
+import type { Gah, Interval } from '../types/times';
 import { useClockValue, useDeviceTimeZone, useDeviceToday } from './useClock';
 import { useSetting } from './useSettings';
 
-function useScheduleOptions(): ScheduleOptions {
+export function useScheduleOptions(): ScheduleOptions {
   const { getSunTimes } = useRuntime().sunTimesStore;
   const city = useSetting('city');
   const reckoning = useSetting('reckoning');
-  return { city, reckoning, getSunTimes };
+  const timetable = useSetting('timetable');
+  return { city, reckoning, timetable, getSunTimes };
 }
 
 export function useDaySchedule(date: IsoDate): DaySchedule {
@@ -38,7 +40,12 @@ export function useDeviceDay(): DeviceDay {
   return isBeforeSunrise ? buildDayBeforeSunrise(today, timeZone) : buildDayAfterSunrise(today, timeZone);
 }
 
-/** Returns the Gah or Choghadiya of `intervals` that is running now. */
+/** Returns the item of `intervals` that is running now. For a Gah, call `useCurrentGah`. */
 export function useCurrentInterval<Item extends Interval>(intervals: Item[]): Item | undefined {
   return useClockValue(nowMs => findCurrentInterval(intervals, nowMs));
+}
+
+/** Returns the running Gah, or undefined on a polar day. An early Havan runs before its Roj has begun. */
+export function useCurrentGah(): Gah | undefined {
+  return useCurrentInterval(listOverlappingGahs(useCurrentSchedule()));
 }

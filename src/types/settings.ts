@@ -1,7 +1,7 @@
 import type { NameScript, Reckoning } from './calendar';
 import type { City } from './city';
 import type { Language } from './language';
-import type { GahId } from './times';
+import type { GahId, Timetable } from './times';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
@@ -19,6 +19,7 @@ export type Settings = {
   foldedNoticeCityId: string | null;
   theme: ThemePreference;
   reckoning: Reckoning;
+  timetable: Timetable;
   muktadDayCount: 10 | 18;
   language: Language;
   nameScript: NameScript;

@@ -9,7 +9,7 @@ export function listGahAlerts(
   { nowMs, settings, getSunTimes }: ReminderContext,
   isComplete: (alerts: GahAlert[]) => boolean,
 ): GahAlert[] {
-  const { city, reckoning, gahAlertIds } = settings;
+  const { city, reckoning, timetable, gahAlertIds } = settings;
   if (gahAlertIds.length === 0) {
     return [];
   }
@@ -17,7 +17,7 @@ export function listGahAlerts(
   const endDate = getLocalDate(nowMs + LOOKAHEAD_DAYS * DAY_MS, city.timeZone);
   let date = getLocalDate(nowMs - LOOKBACK_MS, city.timeZone);
   while (date <= endDate && !isComplete(alerts)) {
-    const { gahs } = buildDaySchedule(date, { city, reckoning, getSunTimes });
+    const { gahs } = buildDaySchedule(date, { city, reckoning, timetable, getSunTimes });
     for (const gah of gahs.filter(({ id, endMs }) => gahAlertIds.includes(id) && endMs > nowMs)) {
       alerts.push({ kind: 'gah', id: `${gah.id}:${date}:${city.id}`, fireAtMs: gah.startMs, gah, date });
     }

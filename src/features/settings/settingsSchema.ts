@@ -5,6 +5,7 @@ import { THEME_PREFERENCES, type Settings } from '../../types/settings';
 import { GAH_IDS } from '../../types/times';
 import { isTimeZone } from '../calendar/timeZone';
 import { MAX_REMINDER_MINUTES } from '../events/eventLimits';
+import { timetableSchema } from '../times/timetableSchema';
 
 export const MIN_READER_TEXT_SCALE = 0.85;
 export const MAX_READER_TEXT_SCALE = 1.8;
@@ -24,6 +25,7 @@ export const DEFAULT_SETTINGS: Settings = {
   foldedNoticeCityId: null,
   theme: 'system',
   reckoning: 'shenshai',
+  timetable: { kind: 'sun', agiaryTimes: null },
   muktadDayCount: 10,
   language: 'en',
   nameScript: 'english',
@@ -54,6 +56,7 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   foldedNoticeCityId: string().nullable().defined(),
   theme: string().oneOf(THEME_PREFERENCES).required(),
   reckoning: string().oneOf(RECKONINGS).required(),
+  timetable: timetableSchema.required(),
   muktadDayCount: number<10 | 18>().oneOf([10, 18]).required(),
   language: string().oneOf(LANGUAGES).required(),
   nameScript: string().oneOf(NAME_SCRIPTS).required(),

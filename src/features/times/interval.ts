@@ -14,6 +14,15 @@ export function divideInterval(interval: Interval, partCount: number): Interval[
   return parts;
 }
 
+/** Returns `interval` without the parts that are outside `limits`. The two must overlap. */
+export function clipInterval<Item extends Interval>(interval: Item, limits: Interval): Item {
+  return {
+    ...interval,
+    startMs: Math.max(interval.startMs, limits.startMs),
+    endMs: Math.min(interval.endMs, limits.endMs),
+  };
+}
+
 /** Finds the interval that contains `instantMs`, with boundaries rounded to the minute as displayed. */
 export function findCurrentInterval<Item extends Interval>(
   intervals: Item[],

@@ -17,7 +17,8 @@ import { formatCityName } from '../cities/cityText';
 import { getItemAt } from '../collections';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { joinDetails } from '../text';
-import { buildDaySchedule, type ScheduleOptions } from '../times/daySchedule';
+import { buildDaySchedule, listOverlappingGahs, type ScheduleOptions } from '../times/daySchedule';
+import { clipInterval } from '../times/interval';
 import { listTimelineDays, type TimelineDay } from './timelineDays';
 import type { TodayEntry } from './widgetSnapshot';
 
@@ -52,7 +53,12 @@ function formatYear(year: number, { reckoning, t }: TodayOptions): string {
 
 function formatParsiDayTexts(occurrences: DayOccurrences, options: TodayOptions) {
   const { city, t } = options;
-  const { parsiDate, startMs, endMs, gahs } = buildDaySchedule(occurrences.date, options);
+  const schedule = buildDaySchedule(occurrences.date, options);
+  const { parsiDate, startMs, endMs } = schedule;
+  // An early Havan has one period under each Roj.
+  const gahPeriods = listOverlappingGahs(schedule).map(gah =>
+    clipInterval(formatGahPeriod(gah, options), schedule),
+  );
   const polarPeriod = {
     startMs,
     endMs,
@@ -61,7 +67,7 @@ function formatParsiDayTexts(occurrences: DayOccurrences, options: TodayOptions)
   };
   return {
     startMs,
-    periods: gahs.length > 0 ? gahs.map(gah => formatGahPeriod(gah, options)) : [polarPeriod],
+    periods: gahPeriods.length > 0 ? gahPeriods : [polarPeriod],
     texts: {
       dayText: formatNamedDay(parsiDate, t),
       dayName: getDayName(parsiDate, t),
@@ -89,17 +95,15 @@ function listDayEntries(
     periods
       .filter(period => period.startMs < day.endMs && period.endMs > day.startMs)
       .map(period => ({
-        ...period,
+        ...clipInterval(period, day),
         ...texts,
-        startMs: Math.max(period.startMs, day.startMs),
-        endMs: Math.min(period.endMs, day.endMs),
         dateText,
         nextDayText: period.startMs < sunriseDay.startMs ? nextDayText : null,
       })),
   );
 }
 
-/** Lists one entry for each Gah boundary and midnight of `range`. */
+/** Lists one entry for each Gah boundary, sunrise and midnight of `range`. */
 export function listTodayEntries(range: DateRange, options: TodayOptions): TodayEntry[] {
   // The previous Parsi day runs until sunrise, and at high latitudes the next can begin before midnight.
   const parsiRange = { startDate: addDays(range.startDate, -1), endDate: addDays(range.endDate, 1) };

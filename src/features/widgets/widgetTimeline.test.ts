@@ -14,7 +14,7 @@ import { getLocalDate } from '../calendar/timeZone';
 import { buildDayAfterSunrise, buildDayBeforeSunrise } from '../events/deviceDay';
 import { describeFestival } from '../festivals/festivalText';
 import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
-import { findDaySchedule } from '../times/daySchedule';
+import { findDaySchedule, listOverlappingGahs } from '../times/daySchedule';
 import { findCurrentInterval } from '../times/interval';
 import { computeSunTimes } from '../times/sunTimes';
 import { findWidgetContent, parseWidgetContent } from './widgetSnapshot';
@@ -166,7 +166,7 @@ describe('at any instant of the 60 days', () => {
     const { city, hourFormat, t } = options;
     const today = getLocalDate(instantMs, city.timeZone);
     const schedule = findDaySchedule(instantMs, options);
-    const gah = findCurrentInterval(schedule.gahs, instantMs);
+    const gah = findCurrentInterval(listOverlappingGahs(schedule), instantMs);
 
     expect(entry.dateText).toBe(formatDate(today, 'short', ENGLISH));
     expect(entry.dayName).toBe(getDayName(schedule.parsiDate, t));

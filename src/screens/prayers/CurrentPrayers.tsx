@@ -6,7 +6,7 @@ import { findRojInvocation, getGahDedication } from '../../features/prayers/pray
 import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter } from '../../hooks/useClock';
-import { useCurrentInterval, useCurrentSchedule } from '../../hooks/useDaySchedule';
+import { useCurrentGah, useCurrentSchedule } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { NamedDay } from '../../types/calendar';
@@ -49,8 +49,8 @@ function DayInvocationRow({ day }: { day: NamedDay }) {
 
 /** The dedication of the running Gah and the invocation of the running Roj. */
 export function CurrentPrayers() {
-  const { gahs, parsiDate } = useCurrentSchedule();
-  const gah = useCurrentInterval(gahs);
+  const { parsiDate } = useCurrentSchedule();
+  const gah = useCurrentGah();
   return (
     <View style={styles.rows}>
       {gah && <GahDedicationRow gah={gah} />}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/atoms/Card';
 import { listPassages, type Passage } from '../../features/prayers/passages';
 import { describePrayer, type Prayer, type PrayerText } from '../../features/prayers/prayerCatalog';
-import { useCurrentInterval, useCurrentSchedule } from '../../hooks/useDaySchedule';
+import { useCurrentGah } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { CountedPrayer } from './CountedPrayer';
@@ -57,7 +57,7 @@ function PassageView({ passage }: { passage: Passage }) {
 /** The recitation note and the text of `prayer`. */
 export function PrayerBody({ prayer }: { prayer: Prayer }) {
   const t = useTranslator();
-  const gah = useCurrentInterval(useCurrentSchedule().gahs);
+  const gah = useCurrentGah();
   return (
     <>
       <Instruction>{describePrayer(prayer, t).recitationNote}</Instruction>

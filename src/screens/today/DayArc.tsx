@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
-import { getSunsetMs, type DaySchedule } from '../../features/times/daySchedule';
+import { getSunsetMs, listOverlappingGahs, type DaySchedule } from '../../features/times/daySchedule';
+import { clipInterval } from '../../features/times/interval';
 import { useNowMs } from '../../hooks/useClock';
 import { useTheme } from '../../theme/useTheme';
 import type { Gah } from '../../types/times';
@@ -51,7 +52,11 @@ function Sun({ schedule }: { schedule: DaySchedule }) {
 /** The sun's path through the five Gahs. `schedule` must not be a polar day. */
 export function DayArc({ schedule, currentGah }: { schedule: DaySchedule; currentGah: Gah }) {
   const { colors } = useTheme();
-  const segments = schedule.gahs.map(gah => ({ gah, points: formatGahPoints(gah, schedule) }));
+  const segments = listOverlappingGahs(schedule).map(gah => ({
+    startMs: gah.startMs,
+    isCurrent: gah.startMs === currentGah.startMs,
+    points: formatGahPoints(clipInterval(gah, schedule), schedule),
+  }));
   return (
     <View aria-hidden style={styles.arc}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
@@ -64,15 +69,15 @@ export function DayArc({ schedule, currentGah }: { schedule: DaySchedule; curren
           strokeDasharray="2 5"
           opacity={0.35}
         />
-        {segments.map(({ gah, points }) => (
+        {segments.map(({ startMs, isCurrent, points }) => (
           <Polyline
-            key={gah.id}
+            key={startMs}
             points={points}
             fill="none"
-            stroke={gah === currentGah ? colors.accentFill : colors.onBrandFill}
+            stroke={isCurrent ? colors.accentFill : colors.onBrandFill}
             strokeWidth={3.5}
             strokeLinecap="round"
-            opacity={gah === currentGah ? 1 : 0.4}
+            opacity={isCurrent ? 1 : 0.4}
           />
         ))}
         <Sun schedule={schedule} />

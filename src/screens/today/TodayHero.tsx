@@ -10,7 +10,7 @@ import { formatList } from '../../features/text';
 import type { DaySchedule } from '../../features/times/daySchedule';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter, useNowMs } from '../../hooks/useClock';
-import { useCurrentInterval } from '../../hooks/useDaySchedule';
+import { useCurrentGah } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { Gah } from '../../types/times';
@@ -53,7 +53,7 @@ function CurrentGah({ schedule, gah }: { schedule: DaySchedule; gah: Gah }) {
 
 export function TodayHero({ schedule }: { schedule: DaySchedule }) {
   const t = useTranslator();
-  const gah = useCurrentInterval(schedule.gahs);
+  const gah = useCurrentGah();
   return (
     <HeroCard gahId={gah?.id}>
       <ParsiDateHeading parsiDate={schedule.parsiDate} />

@@ -16,6 +16,7 @@ type Restore = { backup: Backup; comparison: BackupComparison; choices: RestoreC
 export const PREFERENCE_FORMATTERS: Record<PreferenceKey, (settings: Settings, t: Translator) => string> = {
   city: ({ city }, t) => formatCityName(city, t),
   reckoning: ({ reckoning }, t) => getReckoningName(reckoning, t),
+  timetable: ({ timetable }, t) => t(`settings.timetables.${timetable.kind}`),
   muktadDayCount: ({ muktadDayCount }, t) => t('dates.duration.days', { count: muktadDayCount }),
   nameScript: ({ nameScript }, t) => t(`settings.nameScripts.${nameScript}`),
   theme: ({ theme }, t) => t(`settings.themes.${theme}`),

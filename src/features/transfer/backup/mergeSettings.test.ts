@@ -50,6 +50,15 @@ test('takes only the selected preferences', () => {
   expect(mergeSettings(DEFAULT_SETTINGS, backup, ['theme'])).toEqual(buildSettings({ theme: 'dark' }));
 });
 
+test.each([
+  ['sun', []],
+  ['meanNoon', ['timetable']],
+])('compares a %s timetable with the default by value', (kind, expectedKeys) => {
+  const backup = buildSettings({ timetable: { kind, agiaryTimes: null } });
+
+  expect(listDifferingPreferences(DEFAULT_SETTINGS, backup)).toEqual(expectedKeys);
+});
+
 test('restores the folded time zone notice with its city', () => {
   const backup = buildSettings({ city: LONDON, foldedNoticeCityId: LONDON.id });
 

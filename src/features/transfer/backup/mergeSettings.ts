@@ -1,11 +1,13 @@
 import type { FestivalReminder, Settings } from '../../../types/settings';
 import { findFestivalRule } from '../../festivals/festivalRules';
+import { isDeepEqual } from '../../objects';
 import { DEFAULT_SETTINGS } from '../../settings/settingsSchema';
 
 /** The settings that hold one value, so that a restore must choose between the backup's and the phone's. */
 const PREFERENCE_KEYS = [
   'city',
   'reckoning',
+  'timetable',
   'muktadDayCount',
   'nameScript',
   'theme',
@@ -21,13 +23,13 @@ export function listDifferingPreferences(current: Settings, backup: Settings): P
   return PREFERENCE_KEYS.filter(key =>
     key === 'city'
       ? backup.hasChosenCity && (!current.hasChosenCity || backup.city.id !== current.city.id)
-      : backup[key] !== current[key],
+      : !isDeepEqual(backup[key], current[key]),
   );
 }
 
 /** Settings have no edit time, so a value other than the default may be newer than the backup's. */
 export function isDefaultPreference(settings: Settings, key: PreferenceKey): boolean {
-  return key === 'city' ? !settings.hasChosenCity : settings[key] === DEFAULT_SETTINGS[key];
+  return key === 'city' ? !settings.hasChosenCity : isDeepEqual(settings[key], DEFAULT_SETTINGS[key]);
 }
 
 /** Of several reminders for one festival, the last is kept. */
