@@ -3,7 +3,7 @@ import type { Unsubscribe } from './system';
 
 /** An Android setting that can block or delay a reminder although permission is granted. */
 export type DeliveryRestriction =
-  'reminderChannel' | 'exactAlarms' | 'battery' | 'powerManager' | 'hibernation';
+  'reminderChannel' | 'gahAlertChannel' | 'exactAlarms' | 'battery' | 'powerManager' | 'hibernation';
 
 export type SystemSettingsPage = 'notifications' | DeliveryRestriction;
 

@@ -70,6 +70,16 @@ describe('after the last lead time', () => {
     ]);
   });
 
+  test('a remembrance does not remind of Chaharum after its dawn', async () => {
+    const runtime = await launchRuntime({ now: '2027-01-10T20:00+05:30' });
+
+    await runtime.eventStore.saveEvents([
+      buildEvent({ type: 'remembrance', date: '2027-01-08', reminders: [0] }),
+    ]);
+
+    expect((await listPendingWithinMonth(runtime)).filter(({ id }) => id.includes('chaharum'))).toEqual([]);
+  });
+
   test('turning on the master switch reminds of a stored event', async () => {
     const runtime = await launchRuntime({ settings: { notificationsEnabled: false }, events: [JASHAN] });
 

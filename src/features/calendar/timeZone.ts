@@ -2,12 +2,10 @@
 import { LEGACY_TIME_ZONE_NAMES } from '../../data/legacyTimeZoneNames';
 import type { IsoDate } from '../../types/calendar';
 import { computeModulo } from '../arithmetic';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+import { DAY_MS, MINUTE_MS } from './durations';
 import { convertFromEpochDay, convertToEpochDay } from './isoDate';
 
 type ZoneCache = { formatter: Intl.DateTimeFormat; offsetMsByEpochDay: Map<number, number> };
-
-const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 const zoneCaches = new Map<string, ZoneCache>();
 
@@ -95,9 +93,10 @@ export function getLocalDate(instantMs: number, timeZone: string): IsoDate {
   return convertFromEpochDay(Math.floor((instantMs + getUtcOffsetMs(instantMs, timeZone)) / DAY_MS));
 }
 
-/** Returns the date in the zone that is furthest ahead of UTC. */
-export function getLatestLocalDate(instantMs: number): IsoDate {
-  return convertFromEpochDay(Math.floor((instantMs + MAX_UTC_OFFSET_MS) / DAY_MS));
+/** Returns the date in that one of `timeZones` which is furthest ahead of UTC. */
+export function getLatestLocalDate(instantMs: number, timeZones: string[]): IsoDate {
+  const maxOffsetMs = Math.max(...timeZones.map(timeZone => getUtcOffsetMs(instantMs, timeZone)));
+  return convertFromEpochDay(Math.floor((instantMs + maxOffsetMs) / DAY_MS));
 }
 
 /** Returns the wall-clock time as minutes after midnight. */

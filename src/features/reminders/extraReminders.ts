@@ -1,12 +1,13 @@
 import type { ExtraReminder } from '../../types/notification';
 import { getLocalDate } from '../calendar/timeZone';
+import { isDawnObservance } from '../events/observanceTiming';
 import { listRemindedOccurrences, type ReminderSources } from './occurrenceReminders';
 import { getSourceId, LOOKBACK_MS, type TimingContext } from './reminder';
 import { buildExtraReminder, buildReminders } from './reminderTimes';
 
 /**
  * Returns all extra reminders after the user has saved `savedSources`. Each of their coming occurrences
- * that has no lead time ahead gets one.
+ * that has no lead time ahead gets one, except an observance at dawn, for which 08:00 is too late.
  */
 export function updateExtraReminders(
   savedSources: ReminderSources,
@@ -23,6 +24,7 @@ export function updateExtraReminders(
   const addedReminders = listRemindedOccurrences(savedSources, { startMs: nowMs, endMs: nowMs })
     .filter(
       ({ occurrence, leadTimes }) =>
+        !(occurrence.kind === 'event' && isDawnObservance(occurrence)) &&
         buildExtraReminder(occurrence, timeZone).fireAtMs > nowMs &&
         buildReminders(occurrence, leadTimes, timeZone).every(({ fireAtMs }) => fireAtMs <= nowMs),
     )

@@ -1,5 +1,6 @@
 import { buildEvent } from '../../../dev/sampleEvents';
 import { buildFestivalSettings, buildPlan } from '../../../tests/support/reminderPlan';
+import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 
 function getFirstPayload(options) {
   return buildPlan(options)[0].payload;
@@ -87,4 +88,10 @@ test('writes the name of a Roj celebration in Gujarati', () => {
   const settings = { ...buildFestivalSettings('hormazd-roj'), nameScript: 'gujarati' };
 
   expect(getFirstPayload({ settings }).title).toBe('હોરમઝદ Roj');
+});
+
+test('does not attribute the Gah times of a position outside a city to that city', () => {
+  const city = { ...DEFAULT_SETTINGS.city, isOutsideCity: true };
+
+  expect(getFirstPayload({ settings: { city, gahAlertIds: ['havan'] } }).body).toContain('near Mumbai');
 });

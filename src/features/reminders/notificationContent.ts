@@ -93,9 +93,9 @@ export function buildGahNotification(
   { id, fireAtMs, gah, date }: GahAlert,
   { settings, hourFormat, t }: TextContext,
 ): ScheduledNotification {
-  const { name, timeZone } = settings.city;
+  const { name, timeZone, isOutsideCity } = settings.city;
   const formatTime = (instantMs: number) => formatClockTime(instantMs, timeZone, hourFormat, t);
-  const periodText = t('notifications.gahPeriod', {
+  const periodText = t(isOutsideCity ? 'notifications.gahPeriodNearCity' : 'notifications.gahPeriod', {
     startTime: formatTime(gah.startMs),
     endTime: formatTime(gah.endMs),
     city: name,

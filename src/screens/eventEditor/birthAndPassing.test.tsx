@@ -52,7 +52,11 @@ describe('a date of passing after the date of the phone', () => {
     expect(events).toEqual([]);
   });
 
-  test('is accepted when that date has begun further east', async () => {
+  test('is refused in Mumbai until midnight', async () => {
+    expect(await saveDeath('2027-01-09', { now: '2027-01-08T23:50+05:30' })).toEqual([]);
+  });
+
+  test('is accepted when that date has begun in India', async () => {
     const events = await saveDeath('2027-01-09', {
       now: '2027-01-08T22:00-05:00',
       timeZone: 'America/Toronto',

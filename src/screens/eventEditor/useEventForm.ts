@@ -16,9 +16,10 @@ import { eventContentSchema, parseEventContent } from '../../features/events/eve
 import { hasSameContent } from '../../features/sync/eventContent';
 import type { ValidationCode } from '../../features/validation/validationCodes';
 import { formatValidationMessage } from '../../features/validation/validationText';
-import { useClockValue, useDeviceToday } from '../../hooks/useClock';
+import { useClockValue, useDeviceTimeZone, useDeviceToday } from '../../hooks/useClock';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
+import type { IsoDate } from '../../types/calendar';
 import type { EventContent, EventType } from '../../types/event';
 
 type FieldErrors = Partial<Record<keyof EventContent, string>>;
@@ -40,14 +41,19 @@ function collectSchemaErrors(event: EventContent): FieldErrors {
   }
 }
 
+/** A date of passing is that of the place of death. That is often India, where it can already be tomorrow. */
+function useLatestDateOfDeath(): IsoDate {
+  const timeZones = [useDeviceTimeZone(), useSetting('city').timeZone, 'Asia/Kolkata'];
+  return useClockValue(nowMs => getLatestLocalDate(nowMs, timeZones));
+}
+
 /** The form's values are the user's edits; `event` is the result that the fields show and Save stores. */
 export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) {
   const t = useTranslator();
   // Both are fixed when the editor opens: a repeated Save replaces one event, and midnight moves no date.
   const [id] = useState(() => createUuid());
   const [today] = useState(useDeviceToday());
-  // A date of passing is that of the place of death, where it can already be tomorrow.
-  const latestDate = useClockValue(getLatestLocalDate);
+  const latestDate = useLatestDateOfDeath();
   const reckoning = useSetting('reckoning');
   const defaultReminderMinutes = useSetting('defaultReminderMinutes');
 

@@ -1,4 +1,7 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useStore } from 'zustand';
 import { AppText } from '../../components/atoms/AppText';
+import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { getGahName } from '../../features/calendar/parsiNames';
@@ -6,7 +9,9 @@ import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import type { MessageKey } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
+import { useRuntime } from '../../runtime/RuntimeContext';
 import type { GahId } from '../../types/times';
+import { useOpenSystemSettings } from '../shared/useOpenSystemSettings';
 
 type SwitchGahIds = [GahId] | [GahId, GahId];
 
@@ -26,6 +31,25 @@ function formatSwitchTitle([gahId, otherGahId]: SwitchGahIds, t: Translator): st
     : gah;
 }
 
+function BlockedChannelNotice() {
+  const t = useTranslator();
+  const { permissionStore } = useRuntime().reminders;
+  const isBlocked = useStore(permissionStore, state => state.restrictions.includes('gahAlertChannel'));
+  const openSystemSettings = useOpenSystemSettings();
+  return (
+    isBlocked && (
+      <Notice
+        icon={BellOff}
+        message={t('notifications.gahAlerts.blocked')}
+        action={{
+          label: t('notifications.gahAlerts.unblock'),
+          onPress: () => openSystemSettings('gahAlertChannel'),
+        }}
+      />
+    )
+  );
+}
+
 export function GahAlertSection() {
   const t = useTranslator();
   const city = useSetting('city');
@@ -42,8 +66,14 @@ export function GahAlertSection() {
   return (
     <Section title={t('notifications.channels.gahAlerts')}>
       <AppText variant="secondary" color="textSecondary">
-        {t('notifications.gahAlerts.introduction', { city: city.name })}
+        {t(
+          city.isOutsideCity
+            ? 'notifications.gahAlerts.introductionNearCity'
+            : 'notifications.gahAlerts.introduction',
+          { city: city.name },
+        )}
       </AppText>
+      <BlockedChannelNotice />
       {GAH_SWITCHES.map(({ gahIds, subtitleKey }) => (
         <SwitchRow
           key={gahIds[0]}

@@ -123,6 +123,7 @@ describe('permission', () => {
   test.each([
     [{ permission: 'denied' }, 'Open settings', 'notifications'],
     [{ restrictions: ['reminderChannel'] }, 'Open settings', 'reminderChannel'],
+    [{ restrictions: ['gahAlertChannel'] }, 'Allow Geh alerts', 'gahAlertChannel'],
     [{ restrictions: ['exactAlarms'] }, 'Allow alarms', 'exactAlarms'],
     [{ restrictions: ['battery'] }, 'Battery settings', 'battery'],
     [{ restrictions: ['powerManager'] }, 'Power settings', 'powerManager'],

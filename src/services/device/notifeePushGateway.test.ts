@@ -181,6 +181,7 @@ describe('system settings', () => {
 
     expect(await gateway.listRestrictions()).toEqual([
       'reminderChannel',
+      'gahAlertChannel',
       'exactAlarms',
       'battery',
       'powerManager',
@@ -191,6 +192,7 @@ describe('system settings', () => {
   test.each([
     ['notifications', 'openNotificationSettings', [null]],
     ['reminderChannel', 'openNotificationSettings', ['reminders']],
+    ['gahAlertChannel', 'openNotificationSettings', ['gahAlerts']],
     ['exactAlarms', 'openAlarmPermissionSettings', []],
     ['battery', 'openBatteryOptimizationSettings', []],
     ['powerManager', 'openPowerManagerSettings', []],

@@ -92,6 +92,7 @@ async function getPermission(): Promise<SystemPermission> {
 async function listRestrictions(): Promise<DeliveryRestriction[]> {
   const checks: [DeliveryRestriction, boolean][] = [
     ['reminderChannel', await notifee.isChannelBlocked('reminders')],
+    ['gahAlertChannel', await notifee.isChannelBlocked('gahAlerts')],
     ['exactAlarms', !(await canScheduleExactAlarms())],
     ['battery', await notifee.isBatteryOptimizationEnabled()],
     // Only the presence of a manufacturer's power manager can be read, not its setting for this app.
@@ -109,6 +110,8 @@ function openSettings(page: SystemSettingsPage): Promise<void> {
       return Platform.OS === 'ios' ? Linking.openSettings() : notifee.openNotificationSettings();
     case 'reminderChannel':
       return notifee.openNotificationSettings('reminders');
+    case 'gahAlertChannel':
+      return notifee.openNotificationSettings('gahAlerts');
     case 'exactAlarms':
       return notifee.openAlarmPermissionSettings();
     case 'battery':
