@@ -45,11 +45,7 @@ export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader
     account.watchEdits();
     reminders.watchEdits();
     settingsStore.subscribe(() => void runTasks('dataChange'));
-    eventStore.subscribe((state, previousState) => {
-      if (state.events !== previousState.events) {
-        void runTasks('dataChange');
-      }
-    });
+    dependencies.calendarStore.subscribe(() => void runTasks('dataChange'));
     deviceStore.subscribe((state, previousState) => {
       if (state.timeZone !== previousState.timeZone) {
         void runTasks('zoneChange');

@@ -1,6 +1,7 @@
 import { selectKnownTimeZone } from '../features/calendar/timeZone';
 import { loadBundledCatalog } from '../i18n/catalogs';
 import type { Services } from '../services/services';
+import { createCalendarStore } from './calendarStore';
 import { createTranslatorGetter } from './currentTranslator';
 import { createDeviceStore } from './deviceStore';
 import { createEventStore } from './eventStore';
@@ -22,6 +23,7 @@ export function readDeviceTimeZone({ services, settingsStore }: TaskDependencies
 export function createTaskDependencies(services: Services, loadCatalog = loadBundledCatalog) {
   const recordStorage = createRecordStorage(services.storage);
   const settingsStore = createSettingsStore(recordStorage);
+  const eventStore = createEventStore(recordStorage, services.clock);
   return {
     services,
     recordStorage,
@@ -32,6 +34,7 @@ export function createTaskDependencies(services: Services, loadCatalog = loadBun
     getTranslator: createTranslatorGetter(settingsStore, loadCatalog),
     listStores: createListStores(recordStorage),
     sunTimesStore: createSunTimesStore(recordStorage),
-    eventStore: createEventStore(recordStorage, services.clock),
+    eventStore,
+    calendarStore: createCalendarStore(eventStore),
   };
 }

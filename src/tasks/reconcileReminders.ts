@@ -17,14 +17,14 @@ const EMPTY_PLAN: ReminderPlan = { inFlight: [], upcoming: [] };
 
 /** Reads the clock and the zone from the services, because `deviceStore` is not refreshed in the background. */
 function readContext(dependencies: TaskDependencies): ReminderContext {
-  const { services, settingsStore, eventStore, sunTimesStore } = dependencies;
+  const { services, settingsStore, calendarStore, sunTimesStore } = dependencies;
   const settings = settingsStore.getState();
   return {
     nowMs: services.clock.getNowMs(),
     timeZone: readDeviceTimeZone(dependencies),
     hourFormat: services.deviceSettings.getHourFormat(),
     settings,
-    events: eventStore.getState().events,
+    events: calendarStore.getState().events,
     getSunTimes: sunTimesStore.getSunTimes,
     t: dependencies.getTranslator(),
   };

@@ -22,7 +22,7 @@ function readTimelineOptions(dependencies: TaskDependencies, nowMs: number): Tim
     muktadDayCount,
     followedTempleIds,
     today: getLocalDate(nowMs, city.timeZone),
-    events: dependencies.eventStore.getState().events,
+    events: dependencies.calendarStore.getState().events,
     deviceTimeZone: readDeviceTimeZone(dependencies),
     hourFormat: dependencies.services.deviceSettings.getHourFormat(),
     getSunTimes: dependencies.sunTimesStore.getSunTimes,

@@ -53,6 +53,8 @@ export type EventContent = {
   /** Minutes before each occurrence. */
   reminders: number[];
   notes: string;
+  /** True when the owner's followers receive the event. */
+  isShared: boolean;
 };
 
 export type PersonalEvent = EventContent & {
@@ -65,9 +67,17 @@ export type PersonalEvent = EventContent & {
   originalEventId: string | null;
 };
 
+/** An event as the calendar shows it: one of the user's own, or a read-only one that a relative shares. */
+export type CalendarEvent = EventContent & {
+  /** Set on a followed event, whose `id` then includes the owner's. */
+  followedFrom?: { ownerId: string; ownerName: string };
+  /** The followed events that are shown as this one. Each has this event's `id` and `reminders`. */
+  duplicates?: CalendarEvent[];
+};
+
 /** The rule that puts an event on a date. */
 export type OccurrenceBasis = 'first' | 'gregorian' | 'parsi' | 'gregorianAndParsi' | 'monthlyRoj';
 
-export type EventOccurrence = { kind: 'event'; date: IsoDate; event: EventContent } & (
+export type EventOccurrence = { kind: 'event'; date: IsoDate; event: CalendarEvent } & (
   { basis: OccurrenceBasis } | { basis: 'observance'; observanceId: string }
 );

@@ -1,5 +1,5 @@
 import type { Translator } from '../../i18n/translator';
-import type { EventContent } from '../../types/event';
+import type { CalendarEvent, EventContent } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import { formatMinuteOfDay, parseMinuteOfDay, type HourFormat } from '../calendar/clockTime';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
@@ -52,6 +52,11 @@ export function formatEventTime(
     : t('dates.timeInZone', { time: timeText, zone: formatTimeZone(timeZone, t) });
 }
 
+/** Returns "From Freny" for a followed event, or null for one of the user's own. */
+export function formatEventOwner({ followedFrom }: CalendarEvent, t: Translator): string | null {
+  return followedFrom ? t('family.fromOwner', { name: followedFrom.ownerName }) : null;
+}
+
 /** Returns the secondary line that goes with `getOccurrenceTitle`. */
 export function formatOccurrenceDetails(
   occurrence: Occurrence,
@@ -60,5 +65,9 @@ export function formatOccurrenceDetails(
 ): string {
   return occurrence.kind === 'festival'
     ? joinDetails(formatFestivalDay(occurrence, t), describeFestival(occurrence.rule, t).summary)
-    : joinDetails(formatOccurrenceLabel(occurrence, t), formatEventTime(occurrence.event, hourFormat, t));
+    : joinDetails(
+        formatOccurrenceLabel(occurrence, t),
+        formatEventTime(occurrence.event, hourFormat, t),
+        formatEventOwner(occurrence.event, t),
+      );
 }

@@ -36,6 +36,7 @@ export const EVENT_DEFAULTS = {
   ceremonyDetails: {},
   reminders: [],
   notes: '',
+  isShared: false,
 } satisfies Partial<EventContent>;
 
 function isSupportedDate(value: unknown): boolean {
@@ -139,6 +140,7 @@ export const eventContentSchema: ObjectSchema<EventContent> = object({
       test: reminders => new Set(reminders).size === reminders.length,
     }),
   notes: buildTextSchema(MAX_NOTES_LENGTH, 'notesTooLong'),
+  isShared: boolean().required(),
 });
 
 export const CONTENT_FIELDS = Object.keys(eventContentSchema.fields) as (keyof EventContent)[];

@@ -16,6 +16,7 @@ const VERSION_2_FIELDS: AddedFields = {
   },
   event: {
     ceremonyDetails: {},
+    isShared: false,
     isTempleSalgreh: false,
   },
   backup: {

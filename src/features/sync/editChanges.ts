@@ -2,7 +2,7 @@
 import type { EventContent } from '../../types/event';
 import { EventLimitError, MAX_EVENT_COUNT } from '../events/eventLimits';
 import { computeUpdatedAt } from './editTime';
-import { hasSameContent } from './eventContent';
+import { hasSameContent, hasSameContentAndSharing } from './eventContent';
 import {
   buildPendingFields,
   findCalendarEvent,
@@ -52,7 +52,7 @@ export function planSave(replica: Replica, contents: EventContent[], nowMs: numb
   assertWithinLimit(replica, contents);
   const changedContents = contents.filter(content => {
     const current = findCalendarEvent(replica, content.id);
-    return !current || !hasSameContent(current, content);
+    return !current || !hasSameContentAndSharing(current, content);
   });
   const edits = changedContents.map(content => ({ content, editedAtMs: nowMs }));
   return planWrite(replica, edits);
@@ -72,7 +72,7 @@ export function planEdit(
     return planSave(replica, [content], nowMs);
   }
   return hasSameContent(content, original)
-    ? { session: replica.session }
+    ? planSave(replica, [{ ...current, isShared: content.isShared }], nowMs)
     : planWrite(replica, [{ content, editedAtMs: nowMs, overrides: { revision: null } }]);
 }
 

@@ -22,6 +22,11 @@ export function hasSameField(
     : isDeepEqual(first[field], second[field]);
 }
 
+/** Ignores `isShared`, which belongs to the event and not to one version of it. */
 export function hasSameContent(first: EventContent, second: EventContent): boolean {
-  return CONTENT_FIELDS.every(field => hasSameField(first, second, field));
+  return CONTENT_FIELDS.every(field => field === 'isShared' || hasSameField(first, second, field));
+}
+
+export function hasSameContentAndSharing(first: EventContent, second: EventContent): boolean {
+  return first.isShared === second.isShared && hasSameContent(first, second);
 }

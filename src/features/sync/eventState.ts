@@ -1,6 +1,6 @@
 import type { PersonalEvent } from '../../types/event';
 import { isConflictCopy, type ConflictCopy } from './conflictCopies';
-import { hasSameContent } from './eventContent';
+import { hasSameContentAndSharing } from './eventContent';
 import {
   getRecordKey,
   isCalendarEvent,
@@ -17,7 +17,7 @@ import { applyTrashChange, listResurrectedEvents, listTrashEntries, type TrashCh
 /** The replica, and the lists that the current user sees of it. */
 export type EventState = Replica & {
   /**
-   * The events that appear in the calendar: no tombstones and no conflict copies. The array is replaced
+   * The user's own events: no tombstones and no conflict copies. The array is replaced
    * only when their content changes, so read up-to-date sync fields from `records`.
    */
   events: PersonalEvent[];
@@ -46,7 +46,7 @@ function hasSameEvents(events: PersonalEvent[], otherEvents: PersonalEvent[]): b
     events.length === otherEvents.length &&
     events.every((event, index) => {
       const otherEvent = otherEvents[index];
-      return otherEvent === event || (otherEvent && hasSameContent(event, otherEvent));
+      return otherEvent === event || (otherEvent && hasSameContentAndSharing(event, otherEvent));
     })
   );
 }

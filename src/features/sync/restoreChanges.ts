@@ -20,7 +20,7 @@ export type BackupRecords = { events: EventContent[]; conflictCopies: ConflictCo
 
 /**
  * Every import, restore, Undo and conflict choice saves through this function. A version that it replaces
- * goes to the trash. Throws EventLimitError.
+ * goes to the trash, and `isShared` keeps its current value. Throws EventLimitError.
  */
 export function planVersionSave(replica: Replica, edits: Edit[], maxEventCount?: number): ReplicaChange {
   const contents = edits.map(({ content }) => content);
@@ -29,7 +29,11 @@ export function planVersionSave(replica: Replica, edits: Edit[], maxEventCount?:
     const record = findCalendarEvent(replica, content.id);
     return record && !hasSameContent(record, content) ? { record, cause: 'replaced' } : [];
   });
-  return { ...planWrite(replica, edits), discardedVersions };
+  const editsWithSharing = edits.map(({ content, ...edit }) => ({
+    ...edit,
+    content: { ...content, isShared: findCalendarEvent(replica, content.id)?.isShared ?? false },
+  }));
+  return { ...planWrite(replica, editsWithSharing), discardedVersions };
 }
 
 function buildEdits(contents: EventContent[], editedAtMs: number, overrides?: Edit['overrides']): Edit[] {

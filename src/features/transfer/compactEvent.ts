@@ -2,7 +2,10 @@ import type { EventContent } from '../../types/event';
 import { EVENT_DEFAULTS } from '../events/eventSchema';
 import { hasSameField } from '../sync/eventContent';
 
-const OPTIONAL_FIELDS = Object.keys(EVENT_DEFAULTS) as (keyof EventContent)[];
+/** No file carries `isShared`. */
+const OPTIONAL_FIELDS = Object.keys(EVENT_DEFAULTS).filter(
+  field => field !== 'isShared',
+) as (keyof EventContent)[];
 
 /** Returns the least that `parseEventContent` needs to rebuild `event`: no default, account or sync field. */
 export function compactEvent(event: EventContent): Record<string, unknown> {

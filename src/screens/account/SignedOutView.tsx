@@ -6,7 +6,7 @@ import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Notice } from '../../components/molecules/Notice';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { signInSchema, signUpSchema } from '../../features/sync/credentialSchemas';
-import { useEvents } from '../../hooks/useEvents';
+import { useOwnEvents } from '../../hooks/useEvents';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { EmailField, PasswordField } from './CredentialFields';
@@ -36,7 +36,7 @@ export function SignedOutView() {
   const passwordInput = useRef<TextInput>(null);
   const [isNewUser, setIsNewUser] = useState(false);
   const [question, setQuestion] = useState<MoveEventsQuestion | null>(null);
-  const eventCount = useEvents().length;
+  const eventCount = useOwnEvents().length;
 
   async function confirmMove(email: string): Promise<boolean> {
     const isAccepted = await new Promise<boolean>(onAnswer => setQuestion({ email, eventCount, onAnswer }));

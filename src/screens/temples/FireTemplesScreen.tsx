@@ -8,7 +8,7 @@ import { FIRE_TEMPLES } from '../../data/fireTemples';
 import { buildTempleRows, sortTemples, type TempleListRow } from '../../features/festivals/templesByCity';
 import { searchEventList, searchTemples } from '../../features/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useEvents } from '../../hooks/useEvents';
+import { useOwnEvents } from '../../hooks/useEvents';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
@@ -30,7 +30,7 @@ export function FireTemplesScreen() {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   const city = useSetting('city');
-  const ownTemples = useEvents().filter(event => event.isTempleSalgreh);
+  const ownTemples = useOwnEvents().filter(event => event.isTempleSalgreh);
   // A switch that is turned on later stays in its position, and shows the permission notice itself.
   const [initialFollowedIds] = useState(useSetting('followedTempleIds'));
   const [query, setQuery] = useState('');

@@ -8,7 +8,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { useEvents } from '../../hooks/useEvents';
+import { useOwnEvents } from '../../hooks/useEvents';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { ExportKind } from '../../tasks/exportFiles';
 import { StackScreen } from '../shared/StackScreen';
@@ -18,7 +18,7 @@ type Props = { onExport(kind: ExportKind): void; onImport(kind: ImportKind): voi
 
 export function TransferMenu({ onExport, onImport }: Props) {
   const t = useTranslator();
-  const eventCount = useEvents().length;
+  const eventCount = useOwnEvents().length;
   const hasEvents = eventCount > 0;
   return (
     <StackScreen title={t('transfer.title')}>

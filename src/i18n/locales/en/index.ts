@@ -9,6 +9,7 @@ import converter from './converter.json';
 import dates from './dates.json';
 import editor from './editor.json';
 import events from './events.json';
+import family from './family.json';
 import festivals from './festivals.json';
 import meanings from './meanings.json';
 import more from './more.json';
@@ -39,6 +40,7 @@ export const ENGLISH_CATALOG = {
   dates,
   editor,
   events,
+  family,
   festivals,
   meanings,
   more,
