@@ -49,3 +49,14 @@ test('an upgraded phone receives the fields that the earlier release dropped', a
 
   expect(phone.getState().events).toMatchObject([{ isTempleSalgreh: true }]);
 });
+
+test('an edit that was pending at the upgrade keeps the fields that the earlier release dropped', async () => {
+  const { phoneB } = await createPhonePair([EVENT]);
+  await phoneB.saveEvent({ ...EVENT, title: 'Edited' });
+  rewriteAsVersion1(phoneB.services.storage);
+  const phone = await openPhone(phoneB.services);
+
+  await phone.runSync();
+
+  expect(phone.getState().events).toMatchObject([{ title: 'Edited', isTempleSalgreh: true }]);
+});

@@ -1,12 +1,8 @@
 import { deriveDeviceId } from '../features/sync/derivedIds';
+import { getSinceRevision, omitUnpulledFields } from '../features/sync/formatUpgrade';
 import { MAX_PUSH_EVENT_COUNT, type FunctionName, type PushRequest } from '../features/sync/protocol';
 import { isRejected, type Session } from '../features/sync/replica';
-import {
-  buildPushedEvent,
-  getSinceRevision,
-  planPullResult,
-  planPushResult,
-} from '../features/sync/syncChanges';
+import { buildPushedEvent, planPullResult, planPushResult } from '../features/sync/syncChanges';
 import { parsePullResponse, parsePushResponse } from '../features/sync/wireSchemas';
 import { getFailureCode, type AccountServices } from '../services/account';
 import type { Clock } from '../services/system';
@@ -44,7 +40,7 @@ async function pushNextBatch(context: SyncContext, installationId: string): Prom
     .slice(0, MAX_PUSH_EVENT_COUNT);
   const request: PushRequest = {
     deviceId: deriveDeviceId(installationId, editSessionId),
-    events: batch.map(buildPushedEvent),
+    events: batch.map(record => omitUnpulledFields(buildPushedEvent(record), session)),
   };
   const response = parsePushResponse(await callAsUser(context, 'pushEvents', request));
   await context.eventStore.commitInSession(session.id, replica => planPushResult(replica, batch, response));

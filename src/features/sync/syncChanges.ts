@@ -1,10 +1,9 @@
 // Plans the changes that the server's responses cause.
-import { STORED_EVENT_MIGRATIONS } from '../formats/migrations';
-import { getCurrentVersion } from '../formats/versioning';
 import { isValidationCode } from '../validation/validationCodes';
 import { isConflictCopy, isCopyInCalendar } from './conflictCopies';
 import { hasKnownEditTime, isUntouchedImport } from './editTime';
 import { getEventContent, hasSameContent } from './eventContent';
+import { EVENT_VERSION } from './formatUpgrade';
 import type { PullResponse, PushedEvent, PushResponse, RejectedEvent, SyncRecord } from './protocol';
 import {
   findCalendarEvent,
@@ -17,7 +16,6 @@ import {
   type PendingEvent,
   type Rejection,
   type ReplicaChange,
-  type Session,
   type SignedInReplica,
   type StoredEvent,
 } from './replica';
@@ -28,8 +26,6 @@ type RecordChanges = { savedRecords: StoredEvent[]; removedRecords: StoredEvent[
 
 /** Applies when the server stored an edit, but answered with a record that this release cannot read. */
 const UNREADABLE_RECORD_REJECTION: Rejection = { code: 'updateRequired' };
-
-const EVENT_VERSION = getCurrentVersion(STORED_EVENT_MIGRATIONS);
 
 export function buildPushedEvent(record: PendingEvent): PushedEvent {
   const { id, updatedAt, revision, pendingEdit } = record;
@@ -119,11 +115,6 @@ export function planPushResult(
     .map(record => setRejection(record, rejectionsById.get(record.id) ?? UNREADABLE_RECORD_REJECTION));
   const change = planServerRecords(replica, events, new Set(settledRecords.map(({ id }) => id)));
   return { ...change, savedRecords: [...change.savedRecords, ...rejectedRecords] };
-}
-
-/** An earlier release dropped the fields that it did not know, so an upgrade pulls every record again. */
-export function getSinceRevision({ cursor, pulledEventVersion }: Session): number {
-  return pulledEventVersion === EVENT_VERSION ? cursor : 0;
 }
 
 export function planPullResult(replica: SignedInReplica, page: PullPage, nowMs: number): ReplicaChange {
