@@ -1,21 +1,17 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/atoms/AppText';
-import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { getGahName } from '../../features/calendar/parsiNames';
-import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import type { MessageKey } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
-import { useRuntime } from '../../runtime/RuntimeContext';
 import type { GahId } from '../../types/times';
-import { useOpenSystemSettings } from '../shared/useOpenSystemSettings';
+import { BlockedGahAlertsNotice } from '../shared/BlockedGahAlertsNotice';
+import { useGahAlert } from '../shared/useGahAlert';
 
 type SwitchGahIds = [GahId] | [GahId, GahId];
 
-/** Rapithwin and Second Havan share a switch, so that the noon alert does not stop with the season. */
 const GAH_SWITCHES: { gahIds: SwitchGahIds; subtitleKey: MessageKey }[] = [
   { gahIds: ['havan'], subtitleKey: 'notifications.gahAlerts.startTimes.havan' },
   { gahIds: ['rapithwin', 'secondHavan'], subtitleKey: 'notifications.gahAlerts.startTimes.rapithwin' },
@@ -31,38 +27,22 @@ function formatSwitchTitle([gahId, otherGahId]: SwitchGahIds, t: Translator): st
     : gah;
 }
 
-function BlockedChannelNotice() {
+function GahSwitch({ gahIds, subtitleKey }: (typeof GAH_SWITCHES)[number]) {
   const t = useTranslator();
-  const { permissionStore } = useRuntime().reminders;
-  const isBlocked = useStore(permissionStore, state => state.restrictions.includes('gahAlertChannel'));
-  const openSystemSettings = useOpenSystemSettings();
+  const { isEnabled, setIsEnabled } = useGahAlert(gahIds[0]);
   return (
-    isBlocked && (
-      <Notice
-        icon={BellOff}
-        message={t('notifications.gahAlerts.blocked')}
-        action={{
-          label: t('notifications.gahAlerts.unblock'),
-          onPress: () => openSystemSettings('gahAlertChannel'),
-        }}
-      />
-    )
+    <SwitchRow
+      title={formatSwitchTitle(gahIds, t)}
+      subtitle={t(subtitleKey)}
+      value={isEnabled}
+      onChange={setIsEnabled}
+    />
   );
 }
 
 export function GahAlertSection() {
   const t = useTranslator();
   const city = useSetting('city');
-  const enabledIds = useSetting('gahAlertIds');
-  const updateSettings = useUpdateSettings();
-
-  function updateAlerts(gahIds: GahId[], isEnabled: boolean): void {
-    void updateSettings(({ gahAlertIds }) => {
-      const otherIds = gahAlertIds.filter(id => !gahIds.includes(id));
-      return { gahAlertIds: isEnabled ? [...otherIds, ...gahIds] : otherIds };
-    });
-  }
-
   return (
     <Section title={t('notifications.channels.gahAlerts')}>
       <AppText variant="secondary" color="textSecondary">
@@ -73,15 +53,9 @@ export function GahAlertSection() {
           { city: city.name },
         )}
       </AppText>
-      <BlockedChannelNotice />
-      {GAH_SWITCHES.map(({ gahIds, subtitleKey }) => (
-        <SwitchRow
-          key={gahIds[0]}
-          title={formatSwitchTitle(gahIds, t)}
-          subtitle={t(subtitleKey)}
-          value={gahIds.some(id => enabledIds.includes(id))}
-          onChange={isEnabled => updateAlerts(gahIds, isEnabled)}
-        />
+      <BlockedGahAlertsNotice />
+      {GAH_SWITCHES.map(gahSwitch => (
+        <GahSwitch key={gahSwitch.gahIds[0]} {...gahSwitch} />
       ))}
     </Section>
   );

@@ -35,10 +35,10 @@ export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
           onPress={() => onChange(addDays(date, -1))}
         />
         <Card accessibilityHint={t('times.day.pickerHint')} onPress={openPicker} style={styles.date}>
-          <AppText variant="bodyStrong" isCentered>
+          <AppText variant="bodyStrong" isCentered maxFontSizeMultiplier={1.5}>
             {formatDate(date, 'medium', t)}
           </AppText>
-          <AppText variant="secondary" color="accent" isCentered>
+          <AppText variant="secondary" color="accent" isCentered maxFontSizeMultiplier={1.5}>
             {formatNamedDay(parsiDate, t)}
           </AppText>
         </Card>

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { TROMSO } from '../../../tests/support/cities';
-import { launchApp, openTab, pressButton } from '../../../tests/support/launchApp';
+import {
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '../../../tests/support/launchApp';
 
 async function openTimes(options) {
   const app = await launchApp(options);
@@ -96,4 +102,36 @@ test.each(['2026-06-21', '2026-12-21'])('hides the periods in Tromsø on %s', as
 
   expect(screen.getByText('Sun times unavailable')).toBeOnTheScreen();
   expect(screen.queryByText('Day Choghadiya')).toBeNull();
+});
+
+test('counts down to the end of the current Geh', async () => {
+  const { services } = await openTimes({ now: '2024-08-15T10:00+05:30' });
+
+  await runAndSettle(() => services.clock.advanceBy(60_000));
+
+  expect(screen.getByText('2 hr 42 min left')).toBeOnTheScreen();
+});
+
+test('turns on the alerts of both noon Gehs with the bell of Rapithwin', async () => {
+  const { runtime } = await openTimes();
+
+  await pressControl('switch', 'Alert when Rapithwin begins');
+
+  expect(runtime.settingsStore.getState().gahAlertIds).toEqual(['rapithwin', 'secondHavan']);
+});
+
+test('turns off an alert with its bell', async () => {
+  await openTimes({ settings: { gahAlertIds: ['havan'] } });
+
+  await pressControl('switch', 'Alert when Havan begins');
+
+  expect(screen.getByRole('switch', { name: 'Alert when Havan begins' })).not.toBeChecked();
+});
+
+test('offers to turn notifications on when an alert cannot arrive', async () => {
+  await openTimes({ settings: { notificationsEnabled: false } });
+
+  await pressControl('switch', 'Alert when Havan begins');
+
+  expect(screen.getByRole('button', { name: /^Turn/ })).toBeOnTheScreen();
 });

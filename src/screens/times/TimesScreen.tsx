@@ -2,16 +2,13 @@ import Info from 'lucide-react-native/icons/info';
 import SunDim from 'lucide-react-native/icons/sun-dim';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { Chip } from '../../components/atoms/Chip';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { getSunsetMs } from '../../features/times/daySchedule';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useCityTimeFormatter } from '../../hooks/useClock';
 import { useCurrentSchedule, useDaySchedule } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -19,30 +16,14 @@ import { spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 import { CityButton } from '../shared/CityButton';
 import { StackScreen } from '../shared/StackScreen';
+import { SunTimes } from '../shared/SunTimes';
 import { ApproximateLabel } from './ApproximateLabel';
+import { ChoghadiyaTables } from './ChoghadiyaTables';
 import { DayStepper } from './DayStepper';
+import { GahList } from './GahList';
 import { MethodSheet } from './MethodSheet';
-import { PeriodList } from './PeriodList';
+import { TimesHero } from './TimesHero';
 import { useInitialScroll } from './useInitialScroll';
-
-function SunTime({ kind, instantMs }: { kind: 'sunrise' | 'sunset'; instantMs: number }) {
-  const t = useTranslator();
-  const timeText = useCityTimeFormatter()(instantMs);
-  return (
-    <Card
-      accessible
-      role="group"
-      aria-label={t(`times.sun.${kind}.withTime`, { time: timeText })}
-      fill="surfaceRaised"
-      style={styles.sunTime}
-    >
-      <AppText variant="secondary" color="textSecondary">
-        {t(`times.sun.${kind}.name`)}
-      </AppText>
-      <AppText variant="heading">{timeText}</AppText>
-    </Card>
-  );
-}
 
 type DayTimesProps = { date: IsoDate; startsOnChoghadiya: boolean; onChangeDate(date: IsoDate): void };
 
@@ -55,18 +36,19 @@ function DayTimes({ date, startsOnChoghadiya, onChangeDate }: DayTimesProps) {
   return (
     <ScrollContent ref={scrollRef} onContentSizeChange={startsOnChoghadiya ? revealRow : undefined}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
+        <TimesHero />
         <DayStepper schedule={schedule} onChange={onChangeDate} />
-        <Row canWrap style={styles.cityRow}>
-          <CityButton />
-          {hasSunTimes && <ApproximateLabel key={`${city.id}:${date}`} city={city} date={date} />}
-        </Row>
+        <Card fill="surfaceRaised" style={styles.sunCard}>
+          <Row canWrap style={styles.cityRow}>
+            <CityButton />
+            {hasSunTimes && <ApproximateLabel key={`${city.id}:${date}`} city={city} date={date} />}
+          </Row>
+          {hasSunTimes && <SunTimes schedule={schedule} />}
+        </Card>
         {hasSunTimes ? (
           <>
-            <Row canWrap>
-              <SunTime kind="sunrise" instantMs={schedule.startMs} />
-              <SunTime kind="sunset" instantMs={getSunsetMs(schedule)} />
-            </Row>
-            <PeriodList schedule={schedule} currentSlotRef={rowRef} />
+            <GahList gahs={schedule.gahs} />
+            <ChoghadiyaTables choghadiyas={schedule.choghadiyas} currentSlotRef={rowRef} />
           </>
         ) : (
           <Prompt
@@ -114,5 +96,5 @@ export function TimesScreen({ navigation, route }: ScreenProps<'Times'>) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   cityRow: { justifyContent: 'center' },
-  sunTime: { flexGrow: 1, alignItems: 'center', gap: 0, padding: spacing.sm },
+  sunCard: { gap: spacing.sm },
 });
