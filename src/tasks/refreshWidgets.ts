@@ -15,10 +15,12 @@ import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependen
 type Publication = { options: TimelineOptions; snapshot: WidgetSnapshot; snapshotText: string };
 
 function readTimelineOptions(dependencies: TaskDependencies, nowMs: number): TimelineOptions {
-  const { city, reckoning, muktadDayCount, followedTempleIds } = dependencies.settingsStore.getState();
+  const { city, reckoning, timetable, muktadDayCount, followedTempleIds } =
+    dependencies.settingsStore.getState();
   return {
     city,
     reckoning,
+    timetable,
     muktadDayCount,
     followedTempleIds,
     today: getLocalDate(nowMs, city.timeZone),

@@ -1,8 +1,9 @@
 import type { IsoDate } from '../../types/calendar';
 import type { City } from '../../types/city';
 import type { AgiaryTimes, Timetable, TimetableKind } from '../../types/times';
+import { computeModulo } from '../arithmetic';
 import { DAY_MS, HOUR_MS, MINUTE_MS, roundToMinute } from '../calendar/durations';
-import { convertToEpochDay } from '../calendar/isoDate';
+import { convertToEpochDay, getYear } from '../calendar/isoDate';
 import { getUtcOffsetMs } from '../calendar/timeZone';
 import { getItemAt } from '../collections';
 import { computeSunBoundaries, findUnorderedIndex, type GahBoundaries, type SolarDay } from './gah';
@@ -21,22 +22,52 @@ function findAgiaryTimes({ city, timetable }: TimetableOptions): AgiaryTimes | n
     : null;
 }
 
+/** Returns the name of the city to which the stored Agiary times belong, unless that is `city`. */
+export function findOtherAgiaryCityName({ city, timetable }: TimetableOptions): string | undefined {
+  return timetable?.agiaryTimes?.cityId === city.id ? undefined : timetable?.agiaryTimes?.cityName;
+}
+
 /** Returns the kind that is in effect in `city`. Outside the Agiary's own city, the Gahs follow the sun. */
 export function getTimetableKind(options: TimetableOptions): TimetableKind {
   const kind = options.timetable?.kind ?? 'sun';
   return kind === 'agiary' && !findAgiaryTimes(options) ? 'sun' : kind;
 }
 
-/** Returns the lesser of the offsets in January and July, one of which is in winter in either hemisphere. */
-function getStandardOffsetMs(date: IsoDate, timeZone: string): number {
-  const year = Number(date.slice(0, 4));
-  return Math.min(getUtcOffsetMs(Date.UTC(year, 0), timeZone), getUtcOffsetMs(Date.UTC(year, 6), timeZone));
+/** Returns the offsets in January and July, one of which is in winter in either hemisphere. */
+function getSeasonalOffsetsMs(date: IsoDate, timeZone: string): [number, number] {
+  const year = getYear(date);
+  return [getUtcOffsetMs(Date.UTC(year, 0), timeZone), getUtcOffsetMs(Date.UTC(year, 6), timeZone)];
 }
 
-/** Returns the 12:00 of local mean time that is nearest to `solarNoonMs`. */
-function computeMeanNoonMs(solarNoonMs: number, { lng }: City): number {
+function getStandardOffsetMs(date: IsoDate, timeZone: string): number {
+  // A historical offset can have seconds.
+  return roundToMinute(Math.min(...getSeasonalOffsetsMs(date, timeZone)));
+}
+
+export function hasDaylightSavingTime(date: IsoDate, timeZone: string): boolean {
+  const [januaryOffsetMs, julyOffsetMs] = getSeasonalOffsetsMs(date, timeZone);
+  return januaryOffsetMs !== julyOffsetMs;
+}
+
+/** Returns the 12:00 of local mean time that is nearest to `instantMs`. */
+export function computeMeanNoonMs(instantMs: number, { lng }: City): number {
   const utcTimeMs = 12 * HOUR_MS - lng * MS_PER_DEGREE_OF_LONGITUDE;
-  return roundToMinute(Math.round((solarNoonMs - utcTimeMs) / DAY_MS) * DAY_MS + utcTimeMs);
+  return roundToMinute(Math.round((instantMs - utcTimeMs) / DAY_MS) * DAY_MS + utcTimeMs);
+}
+
+/** Returns the times of the mean noon timetable, for the user to adjust. */
+export function suggestAgiaryTimes(city: City, date: IsoDate): AgiaryTimes {
+  const noonMs = computeMeanNoonMs(convertToEpochDay(date) * DAY_MS, city);
+  const rapithwinMinuteOfDay =
+    computeModulo(noonMs + getStandardOffsetMs(date, city.timeZone), DAY_MS) / MINUTE_MS;
+  return {
+    cityId: city.id,
+    cityName: city.name,
+    havanMinutesBeforeSunrise: 0,
+    rapithwinMinuteOfDay,
+    uzirinMinuteOfDay: rapithwinMinuteOfDay + 3 * 60,
+    aiwisruthremMinutesAfterSunset: 0,
+  };
 }
 
 /** Returns the boundaries that the mean noon or Agiary timetable gives for `date`. They can be out of order. */
@@ -49,10 +80,7 @@ export function computeRequestedBoundaries(
   if (!times) {
     return computeSunBoundaries({ ...solarDay, noonMs: computeMeanNoonMs(solarDay.noonMs, options.city) });
   }
-  // Offsets before about 1920 are not whole minutes.
-  const midnightMs = roundToMinute(
-    convertToEpochDay(date) * DAY_MS - getStandardOffsetMs(date, options.city.timeZone),
-  );
+  const midnightMs = convertToEpochDay(date) * DAY_MS - getStandardOffsetMs(date, options.city.timeZone);
   const rapithwinMs = midnightMs + times.rapithwinMinuteOfDay * MINUTE_MS;
   const havanLeadMs = times.havanMinutesBeforeSunrise * MINUTE_MS;
   return [

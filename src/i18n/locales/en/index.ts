@@ -17,12 +17,14 @@ import naamgrahan from './naamgrahan.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import prayers from './prayers.json';
+import print from './print.json';
 import remembrance from './remembrance.json';
 import roj from './roj.json';
 import search from './search.json';
 import settings from './settings.json';
 import temples from './temples.json';
 import times from './times.json';
+import timetable from './timetable.json';
 import today from './today.json';
 import transfer from './transfer.json';
 import validation from './validation.json';
@@ -48,12 +50,14 @@ export const ENGLISH_CATALOG = {
   notifications,
   onboarding,
   prayers,
+  print,
   remembrance,
   roj,
   search,
   settings,
   temples,
   times,
+  timetable,
   today,
   transfer,
   validation,

@@ -1,0 +1,44 @@
+/** Bounds the advance widths of the bundled bold fonts. The first pattern that matches applies. */
+const CHARACTER_WIDTHS = [
+  { pattern: /[\u0300-\u036f\u0a81\u0a82\u0ac1-\u0ac8\u0acd]/, widthEm: 0 },
+  { pattern: /[\u0abe-\u0ac0\u0ac9-\u0acc]|[ ijlI'’]/, widthEm: 0.3 },
+  { pattern: /[frt.,:()·]/, widthEm: 0.43 },
+  { pattern: /[mwMW@%]/, widthEm: 1.05 },
+  { pattern: /[a-z]/, widthEm: 0.63 },
+  { pattern: /[!-\u024f\u0a80-\u0aff]/, widthEm: 0.8 },
+];
+
+/** The width of an emoji. */
+const MAX_CHARACTER_WIDTH_EM = 1.3;
+
+const cachedWidthsEm = new Map<string, number>();
+
+function estimateWidthEm(text: string): number {
+  let totalEm = 0;
+  for (const character of text) {
+    let widthEm = cachedWidthsEm.get(character);
+    if (widthEm === undefined) {
+      widthEm =
+        CHARACTER_WIDTHS.find(({ pattern }) => pattern.test(character))?.widthEm ?? MAX_CHARACTER_WIDTH_EM;
+      cachedWidthsEm.set(character, widthEm);
+    }
+    totalEm += widthEm;
+  }
+  return totalEm;
+}
+
+/** Estimates how many lines `text` takes when it wraps at `lineWidthEm`. It errs towards too many. */
+export function estimateLineCount(text: string, lineWidthEm: number): number {
+  let lineCount = 0;
+  let remainingEm = 0;
+  for (const word of text.split(' ')) {
+    const widthEm = estimateWidthEm(word);
+    remainingEm -= estimateWidthEm(' ') + widthEm;
+    if (remainingEm < 0) {
+      const wordLineCount = Math.ceil(widthEm / lineWidthEm);
+      lineCount += wordLineCount;
+      remainingEm = wordLineCount * lineWidthEm - widthEm;
+    }
+  }
+  return lineCount;
+}

@@ -1,0 +1,87 @@
+import type { Translator } from '../../i18n/translator';
+import { formatDate, WEEKDAY_IDS } from '../calendar/dateFormat';
+import { getDayOfMonth, getWeekdayIndex } from '../calendar/isoDate';
+import { getDayName, getReckoningName } from '../calendar/parsiNames';
+import { formatMahSpan, isAgiaryDay, type CalendarDay } from '../calendarPage/calendarDays';
+import { getPageRange } from '../calendarPage/pageRange';
+import { getItemAt, groupItems } from '../collections';
+import { html, type Html } from '../print/html';
+import type { Paper } from '../print/paper';
+import { listDayEntries, type DayEntry } from './dayEntries';
+import { renderGahTable, type GahTableOptions } from './gahTable';
+import { LAMP, renderSymbol, SYMBOL_IDS, TORAN } from './pageArtwork';
+import { fitMonthGrid, type PrintedDay } from './pageLayout';
+
+export type PageOptions = GahTableOptions & { paper: Paper };
+
+function getTintClass({ festivals }: CalendarDay): string {
+  if (festivals.length === 0) {
+    return '';
+  }
+  return festivals.some(({ rule }) => rule.category === 'solemn') ? 'solemn' : 'festive';
+}
+
+function renderEntry({ kind, title, detail }: DayEntry): Html {
+  return html`<p class="entry ${kind}"><b>${title}</b>${detail}</p>`;
+}
+
+function renderDay(day: PrintedDay, t: Translator): Html {
+  const symbols = [
+    day.moonDay && renderSymbol(day.moonDay),
+    isAgiaryDay(day) && renderSymbol('agiaryDay'),
+    day.observances.some(({ rule }) => rule.id === 'an-roja') && renderSymbol('anRoja'),
+  ];
+  return html`<div data-date="${day.date}" class="${getTintClass(day)}">
+    <p class="date ${isAgiaryDay(day) && 'red'}"><b>${getDayOfMonth(day.date)}</b>${symbols}</p>
+    <p class="roj">${getDayName(day.parsiDate, t)}</p>
+    ${day.entries.map(renderEntry)}
+  </div>`;
+}
+
+function renderWeek(days: PrintedDay[], fontSizePt: number, t: Translator): Html {
+  const firstWeekdayIndex = getWeekdayIndex(getItemAt(days, 0).date);
+  const cells = WEEKDAY_IDS.map((_, weekdayIndex) => {
+    const day = days[weekdayIndex - firstWeekdayIndex];
+    return day ? renderDay(day, t) : html`<div></div>`;
+  });
+  return html`<div class="week" style="font-size: ${fontSizePt}pt">${cells}</div>`;
+}
+
+function renderHeader(days: CalendarDay[], { reckoning, t }: PageOptions): Html {
+  return html`<header>
+    ${TORAN}
+    <div class="titles">
+      ${LAMP}
+      <h1>${formatDate(getItemAt(days, 0).date, 'monthAndYear', t)}</h1>
+      <p class="mah-span">
+        <b>${formatMahSpan(days, t)}</b>
+        ${t('print.page.reckoning', { reckoning: getReckoningName(reckoning, t) })}
+      </p>
+    </div>
+  </header>`;
+}
+
+function renderFooter(days: CalendarDay[], options: PageOptions): Html {
+  const { t } = options;
+  const legendItems = SYMBOL_IDS.map(
+    id => html`<span>${renderSymbol(id)}${t(`print.page.legend.${id}`)}</span>`,
+  );
+  const dates = days.map(({ date }) => date);
+  return html`<footer>
+    <p class="legend">${legendItems}</p>
+    ${renderGahTable(dates, options)}
+  </footer>`;
+}
+
+/** Renders `days`, which are one Gregorian month, as one page. */
+export function renderMonthPage(days: CalendarDay[], options: PageOptions): Html {
+  const { paper, hourFormat, t } = options;
+  const printedDays = days.map(day => ({ ...day, entries: listDayEntries(day, hourFormat, t) }));
+  const daysByWeek = groupItems(printedDays, ({ date }) => getPageRange(date, 'week').startDate);
+  const { weeks, fontSizePt } = fitMonthGrid([...daysByWeek.values()], paper, t);
+  return html`<section class="page">
+    ${renderHeader(days, options)}
+    <div class="weekdays">${WEEKDAY_IDS.map(id => html`<b>${t(`dates.weekdays.${id}`)}</b>`)}</div>
+    ${weeks.map(week => renderWeek(week, fontSizePt, t))} ${renderFooter(days, options)}
+  </section>`;
+}

@@ -1,0 +1,29 @@
+import type { EventContent } from '../../types/event';
+import { listCalendarDays } from '../calendarPage/calendarDays';
+import { groupItems } from '../collections';
+import type { FestivalSettings } from '../festivals/festivalRules';
+import { html } from '../print/html';
+import type { PrintDocument } from '../print/printDocument';
+import { renderMonthPage, type PageOptions } from './monthPage';
+import { buildPageStyles } from './pageStyles';
+import { formatPeriod, getPrintedRange, serializePeriod, type PrintPeriod } from './printPeriod';
+
+export type WallCalendarOptions = PrintPeriod &
+  PageOptions &
+  FestivalSettings & { events: readonly EventContent[] };
+
+/** Builds a calendar with one page for each Gregorian month of the period. */
+export function buildWallCalendar(options: WallCalendarOptions): PrintDocument {
+  const { events, paper, t } = options;
+  const days = listCalendarDays(getPrintedRange(options), events, options);
+  const daysByMonth = groupItems(days, ({ date }) => date.slice(0, 7));
+  return {
+    baseName: `divo-calendar-${serializePeriod(options)}`,
+    title: t('print.page.documentTitle', { period: formatPeriod(options, t) }),
+    language: t.language,
+    paper,
+    orientation: 'portrait',
+    css: buildPageStyles(paper),
+    body: html`${[...daysByMonth.values()].map(monthDays => renderMonthPage(monthDays, options))}`,
+  };
+}
