@@ -16,5 +16,15 @@ service cloud.firestore {
         allow read: if isOwner();
       }
     }
+
+    // A share is a role, and an invitation grants one. A follower reads through pullShares, never
+    // directly, because the owner's event documents hold notes.
+    match /shares/{shareId} {
+      allow read, write: if false;
+    }
+
+    match /invitations/{codeHash} {
+      allow read, write: if false;
+    }
   }
 }

@@ -1,17 +1,18 @@
-// Waits for the Auth emulator, and creates the test login in it.
+// Waits for the Auth emulator, and creates the test logins in it.
 import { inMemoryPersistence } from 'firebase/auth';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { getFailureCode } from '../src/services/account';
+import { getFailureCode, type Credentials } from '../src/services/account';
 import { createFirebaseAuth } from '../src/services/firebase/firebaseAuth';
 import { buildEmulatorConfig } from './emulatorConfig';
-import { TEST_LOGIN } from './testLogin';
+import { TEST_LOGINS } from './testLogin';
 
 const RETRY_DELAY_MS = 1_000;
 const TIMEOUT_MS = 300_000;
 
-async function seedTestLogin(): Promise<void> {
-  const auth = createFirebaseAuth(buildEmulatorConfig(), () => inMemoryPersistence);
-  const attemptSignUp = () => auth.signUp(TEST_LOGIN).then(() => null, getFailureCode);
+const auth = createFirebaseAuth(buildEmulatorConfig(), () => inMemoryPersistence);
+
+async function seedTestLogin(login: Credentials): Promise<void> {
+  const attemptSignUp = () => auth.signUp(login).then(() => null, getFailureCode);
   const deadlineMs = Date.now() + TIMEOUT_MS;
   let failureCode = await attemptSignUp();
   while (failureCode === 'unreachable' && Date.now() < deadlineMs) {
@@ -19,11 +20,17 @@ async function seedTestLogin(): Promise<void> {
     failureCode = await attemptSignUp();
   }
   if (failureCode === null || failureCode === 'emailInUse') {
-    console.log(`Test login: ${TEST_LOGIN.email}, password ${TEST_LOGIN.password}`);
+    console.log(`Test login: ${login.email}, password ${login.password}`);
   } else {
-    console.error(`The Auth emulator did not create the test login (${failureCode}).`);
+    console.error(`The Auth emulator did not create ${login.email} (${failureCode}).`);
     process.exitCode = 1;
   }
 }
 
-void seedTestLogin();
+async function seedTestLogins(): Promise<void> {
+  for (const login of TEST_LOGINS) {
+    await seedTestLogin(login);
+  }
+}
+
+void seedTestLogins();

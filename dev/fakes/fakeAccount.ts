@@ -1,6 +1,12 @@
 import { v4 as createUuid } from 'uuid';
+import { RequestError } from '../../functions/src/requestError';
 import type { FunctionName } from '../../src/features/sync/protocol';
-import { AccountError, type AccountServices, type Credentials } from '../../src/services/account';
+import {
+  AccountError,
+  classifyErrorResponse,
+  type AccountServices,
+  type Credentials,
+} from '../../src/services/account';
 import type { FakeBackend, FakeUser } from './fakeBackend';
 
 /** Stands between the phone and the backend for one request. `send` delivers it. */
@@ -25,6 +31,12 @@ function convertToAccountUser({ userId, email, isEmailConfirmed }: FakeUser) {
 
 function cloneThroughJson(body: object): object {
   return JSON.parse(JSON.stringify(body));
+}
+
+function throwAsAccountError(error: unknown): never {
+  throw error instanceof RequestError
+    ? new AccountError(classifyErrorResponse(error.status, error.code), error.message)
+    : error;
 }
 
 /** One phone's connection to `backend`. */
@@ -71,7 +83,9 @@ export function createFakeAccountServices(
 
   async function callFunction(name: FunctionName, body: object, idToken: string): Promise<object> {
     const send = async () =>
-      cloneThroughJson(await backend.handleRequest(verifyIdToken(idToken), name, cloneThroughJson(body)));
+      backend
+        .handleRequest(verifyIdToken(idToken), name, cloneThroughJson(body))
+        .then(cloneThroughJson, throwAsAccountError);
     state.requestNames.push(name);
     const intercept = state.interceptors.shift();
     return intercept ? intercept(send) : send();

@@ -1,11 +1,9 @@
 import { v4 as createUuid } from 'uuid';
+import type { FamilyContext } from '../../functions/src/family/familyDatabase';
+import { handleFamilyRequest } from '../../functions/src/family/familyRequests';
+import { deleteGrants } from '../../functions/src/family/shares';
 import { handlePush, parseSinceRevision } from '../../functions/src/requests';
-import {
-  INITIAL_COUNTERS,
-  mergePush,
-  type AccountCounters,
-  type ServerEvent,
-} from '../../src/features/sync/mergePush';
+import { INITIAL_COUNTERS, mergePush } from '../../src/features/sync/mergePush';
 import {
   buildPullResponse,
   MAX_PULL_EVENT_COUNT,
@@ -15,15 +13,11 @@ import {
 } from '../../src/features/sync/protocol';
 import { AccountError, type Credentials } from '../../src/services/account';
 import type { Clock } from '../../src/services/system';
+import { createFakeFamilyDatabase, type FakeAccountData } from './fakeFamilyDatabase';
 
 export type FakeBackend = ReturnType<typeof createFakeBackend>;
 
-export type FakeUser = Credentials & {
-  userId: string;
-  isEmailConfirmed: boolean;
-  counters: AccountCounters;
-  storedEvents: Map<string, ServerEvent>;
-};
+export type FakeUser = Credentials & FakeAccountData & { userId: string; isEmailConfirmed: boolean };
 
 function listRecordsSince({ storedEvents }: FakeUser, sinceRevision: number): SyncRecord[] {
   return [...storedEvents.values()]
@@ -32,10 +26,13 @@ function listRecordsSince({ storedEvents }: FakeUser, sinceRevision: number): Sy
     .sort((first, second) => first.revision - second.revision);
 }
 
-/** The real validation and merge rules over maps, in place of Auth and Firestore. Phones can share one. */
+/** The real rules of the functions over maps, in place of Auth and Firestore. Phones can share one. */
 export function createFakeBackend(clock: Pick<Clock, 'getNowMs'>, pageSize = MAX_PULL_EVENT_COUNT) {
   const usersByEmail = new Map<string, FakeUser>();
   const sentEmails: { recipient: string; openLink(): void }[] = [];
+  const familyDatabase = createFakeFamilyDatabase(userId =>
+    [...usersByEmail.values()].find(user => user.userId === userId),
+  );
 
   function createUser(credentials: Credentials, { isEmailConfirmed = true } = {}): FakeUser {
     if (usersByEmail.has(credentials.email)) {
@@ -69,6 +66,17 @@ export function createFakeBackend(clock: Pick<Clock, 'getNowMs'>, pageSize = MAX
     return result.response;
   }
 
+  function createFamilyContext({ userId, email }: FakeUser): FamilyContext {
+    return {
+      database: familyDatabase,
+      userId,
+      email,
+      nowMs: clock.getNowMs(),
+      getRandomIndex: length => Math.floor(Math.random() * length),
+      hashCode: code => code,
+    };
+  }
+
   async function handleRequest(user: FakeUser, name: FunctionName, body: object): Promise<object> {
     switch (name) {
       case 'pushEvents':
@@ -79,7 +87,10 @@ export function createFakeBackend(clock: Pick<Clock, 'getNowMs'>, pageSize = MAX
       }
       case 'deleteAccount':
         usersByEmail.delete(user.email);
+        await deleteGrants(createFamilyContext(user));
         return {};
+      default:
+        return handleFamilyRequest(createFamilyContext(user), name, body);
     }
   }
 

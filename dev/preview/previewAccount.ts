@@ -7,7 +7,7 @@ import { buildEmulatorConfig } from '../emulatorConfig';
 import { applyNetworkStatus } from '../fakes/applyNetworkStatus';
 import { createFakeAccountServices } from '../fakes/fakeAccount';
 import { createFakeBackend } from '../fakes/fakeBackend';
-import { TEST_LOGIN } from '../testLogin';
+import { TEST_LOGINS } from '../testLogin';
 
 function connectToEmulators(): AccountServices {
   const config = buildEmulatorConfig();
@@ -21,7 +21,7 @@ function connectToEmulators(): AccountServices {
 
 function connectToFakeBackend(): AccountServices {
   const backend = createFakeBackend({ getNowMs: Date.now });
-  backend.createUser(TEST_LOGIN);
+  TEST_LOGINS.forEach(login => backend.createUser(login));
   return createFakeAccountServices(backend);
 }
 

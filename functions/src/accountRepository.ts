@@ -1,28 +1,25 @@
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../src/features/calendar/durations';
+import { mergePush, type MergeResponse, type ServerEvent } from '../../src/features/sync/mergePush';
 import {
-  INITIAL_COUNTERS,
-  mergePush,
-  type MergeResponse,
-  type ServerEvent,
-} from '../../src/features/sync/mergePush';
-import {
-  ACCOUNT_DELETED_CODE,
   buildPullResponse,
   MAX_PULL_EVENT_COUNT,
   type PullResponse,
   type PushRequest,
 } from '../../src/features/sync/protocol';
 import { decodeCounters, decodeEvent, encodeDocument, encodeEvent } from './documents';
-import { RequestError } from './requestError';
+import { assertNotDeleted } from './requestError';
 
 /** Outlasts every request and ID token, and leaves time to retry an interrupted deletion. */
 const DELETION_MARKER_TTL_MS = 30 * DAY_MS;
 
-function assertNotDeleted(deletionMarker: DocumentSnapshot | undefined): void {
-  if (deletionMarker?.exists) {
-    throw new RequestError(401, ACCOUNT_DELETED_CODE, 'deletion of this account has started');
-  }
+export function getAccountReferences(firestore: Firestore, userId: string) {
+  const userReference = firestore.collection('users').doc(userId);
+  return {
+    markerReference: firestore.collection('accountDeletions').doc(userId),
+    userReference,
+    eventCollection: userReference.collection('events'),
+  };
 }
 
 function decodeExistingEvents(snapshots: DocumentSnapshot[]): Map<string, ServerEvent> {
@@ -36,9 +33,7 @@ function decodeExistingEvents(snapshots: DocumentSnapshot[]): Map<string, Server
 
 /** Gives access to the documents of `userId`, which must come from a verified ID token. */
 export function createAccountRepository(firestore: Firestore, userId: string) {
-  const markerReference = firestore.collection('accountDeletions').doc(userId);
-  const userReference = firestore.collection('users').doc(userId);
-  const eventCollection = userReference.collection('events');
+  const { markerReference, userReference, eventCollection } = getAccountReferences(firestore, userId);
 
   /** Reading the marker in the transaction orders the push wholly before or after the start of a deletion. */
   async function mergeInTransaction(transaction: Transaction, request: PushRequest): Promise<MergeResponse> {
@@ -48,12 +43,11 @@ export function createAccountRepository(firestore: Firestore, userId: string) {
       userReference,
       ...eventIds.map(id => eventCollection.doc(id)),
     );
-    assertNotDeleted(markerSnapshot);
-    const userData = userSnapshot?.data();
+    assertNotDeleted(markerSnapshot?.exists === true);
     const { counters, changedEvents, response } = mergePush(request, {
       ownerId: userId,
       nowMs: Date.now(),
-      counters: userData ? decodeCounters(userData) : INITIAL_COUNTERS,
+      counters: decodeCounters(userSnapshot?.data()),
       storedEvents: decodeExistingEvents(eventSnapshots),
     });
     changedEvents.forEach(event => transaction.set(eventCollection.doc(event.record.id), encodeEvent(event)));
@@ -73,7 +67,7 @@ export function createAccountRepository(firestore: Firestore, userId: string) {
       .orderBy('revision')
       .limit(MAX_PULL_EVENT_COUNT + 1);
     const [markerSnapshot, { docs }] = await Promise.all([markerReference.get(), query.get()]);
-    assertNotDeleted(markerSnapshot);
+    assertNotDeleted(markerSnapshot.exists);
     const records = docs.map(snapshot => decodeEvent(snapshot.data()).record);
     return buildPullResponse(records, sinceRevision, MAX_PULL_EVENT_COUNT);
   }

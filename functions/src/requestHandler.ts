@@ -19,7 +19,10 @@ type Dependencies = {
   logError(message: string, details: object): void;
 };
 
-export type Operation = (userId: string, body: object) => Promise<object>;
+/** The claims of a verified ID token. */
+export type Caller = { userId: string; email: string };
+
+export type Operation = (caller: Caller, body: object) => Promise<object>;
 
 export function getErrorCode(error: unknown): unknown {
   return isPlainObject(error) ? error.code : undefined;
@@ -37,14 +40,15 @@ function isInvalidTokenError(error: unknown): boolean {
     : INVALID_TOKEN_CODES.includes(code);
 }
 
-async function authenticateUser(request: Request, auth: Dependencies['auth']): Promise<string> {
+async function authenticateUser(request: Request, auth: Dependencies['auth']): Promise<Caller> {
   const idToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   if (idToken === undefined) {
     throw new RequestError(401, 'unauthenticated', 'the Authorization header must be "Bearer <ID token>"');
   }
   try {
     const checkRevoked = true;
-    return (await auth.verifyIdToken(idToken, checkRevoked)).uid;
+    const { uid, email = '' } = await auth.verifyIdToken(idToken, checkRevoked);
+    return { userId: uid, email };
   } catch (error) {
     throw isInvalidTokenError(error)
       ? new RequestError(401, 'unauthenticated', 'the ID token is invalid, expired or revoked')

@@ -24,7 +24,7 @@ const pushSchema = object({
 const editSchema = object({ baseRevision: counterSchema.nullable(), editSequence: counterSchema });
 const pullSchema = object({ sinceRevision: counterSchema });
 
-function parseBody<Body>(schema: Schema<Body>, body: object): Body {
+export function parseBody<Body>(schema: Schema<Body>, body: object): Body {
   try {
     return schema.validateSync(body, { strict: true });
   } catch (error) {

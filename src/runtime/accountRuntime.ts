@@ -4,6 +4,7 @@ import { planUserUpdate } from '../features/sync/userUpdate';
 import { AccountError, getFailureCode, type AccountServices, type Credentials } from '../services/account';
 import type { TaskDependencies } from '../store/taskDependencies';
 import { createWriteQueue } from '../store/writeQueue';
+import { createFamilyRequests } from '../tasks/familyRequests';
 import { callAsUser } from '../tasks/syncEvents';
 import { createSyncScheduler } from '../tasks/syncScheduler';
 import type { Trigger } from '../tasks/trigger';
@@ -12,9 +13,12 @@ const SIGN_OUT_SYNC_TIMEOUT_MS = 5_000;
 
 /** The stored session, not Firebase, decides who is signed in, so launch never waits for Firebase. */
 export function createAccountRuntime(dependencies: TaskDependencies) {
-  const { services, eventStore, quarantineStore } = dependencies;
-  const { statusStore, runSync, runManualSync, startRetries, resetStatus } =
-    createSyncScheduler(dependencies);
+  const { services, eventStore, familyStore, quarantineStore } = dependencies;
+  const { pullShares, ...family } = createFamilyRequests(dependencies);
+  const { statusStore, runSync, runManualSync, startRetries, resetStatus } = createSyncScheduler(
+    dependencies,
+    pullShares,
+  );
   const enqueueOperation = createWriteQueue();
 
   function getAccountServices(): AccountServices {
@@ -67,8 +71,14 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
     void runSync();
   }
 
+  /** The session has already changed, so a failure is only logged. The next sync or launch reads again. */
+  function reloadFamily(): Promise<void> {
+    return familyStore.loadState().catch(error => console.error('Loading the followed lists failed', error));
+  }
+
   async function startSession(user: AccountUser): Promise<void> {
     await signOutOnFailure(() => eventStore.startSession(user));
+    await reloadFamily();
   }
 
   async function signIn(credentials: Credentials): Promise<void> {
@@ -125,7 +135,11 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
   /** The credentials go first: a crash in between then looks like a revoked sign-in, which loses nothing. */
   async function signOut(policy: PendingEditPolicy): Promise<void> {
     await getAccountServices().auth.signOut();
+    if (policy === 'erase') {
+      await familyStore.eraseChoices();
+    }
     await eventStore.endSession(policy);
+    await reloadFamily();
     resetStatus();
   }
 
@@ -137,8 +151,13 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
       await renewSignIn({ email: session.email, password });
       await callAsUser({ account, session }, 'deleteAccount', {});
     }
-    await Promise.all([quarantineStore.eraseRecords(), services.fileExchange.eraseCachedFiles()]);
+    await Promise.all([
+      quarantineStore.eraseRecords(),
+      services.fileExchange.eraseCachedFiles(),
+      familyStore.eraseChoices(),
+    ]);
     await eventStore.endSession('erase');
+    await reloadFamily();
     await account.auth.signOut();
     resetStatus();
   }
@@ -160,6 +179,7 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
 
   return {
     statusStore,
+    family,
     watchEdits,
     syncOnTrigger,
     startRetries,

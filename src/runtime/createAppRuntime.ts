@@ -41,6 +41,7 @@ export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader
     }
     const stores = [settingsStore, sunTimesStore, eventStore, reminders, ...Object.values(listStores)];
     await Promise.all(stores.map(store => store.loadState()));
+    await dependencies.familyStore.loadState();
     isLoaded = true;
     account.watchEdits();
     reminders.watchEdits();

@@ -1,4 +1,5 @@
-import type { FunctionName } from '../features/sync/protocol';
+import { findFamilyRefusal, type FamilyRefusal } from '../features/family/familyProtocol';
+import { ACCOUNT_DELETED_CODE, type FunctionName } from '../features/sync/protocol';
 import type { AccountUser } from '../features/sync/replica';
 
 export type Credentials = { email: string; password: string };
@@ -15,7 +16,8 @@ export type AccountErrorCode =
   | 'tooManyAttempts'
   | 'userDisabled'
   | 'userDeleted'
-  | 'userMismatch';
+  | 'userMismatch'
+  | FamilyRefusal;
 
 export class AccountError extends Error {
   readonly code: AccountErrorCode;
@@ -24,6 +26,14 @@ export class AccountError extends Error {
     super(message);
     this.code = code;
   }
+}
+
+/** Classifies an error response of a Cloud Function by its HTTP status and `error.code`. */
+export function classifyErrorResponse(status: number, errorCode: string | undefined): AccountErrorCode {
+  if (status === 401) {
+    return errorCode === ACCOUNT_DELETED_CODE ? 'deletionStarted' : 'unauthenticated';
+  }
+  return findFamilyRefusal(errorCode) ?? 'serverError';
 }
 
 /** `deviceError` is a failure on the phone itself, such as a failed write. */

@@ -1,16 +1,54 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import {
+  listFollowedEvents,
+  mergeCalendarEvents,
+  type FollowedEvent,
+  type FollowedEventSources,
+} from '../features/family/followedEvents';
 import type { CalendarEvent } from '../types/event';
+import type { Settings } from '../types/settings';
 import type { EventStore } from './eventStore';
+import type { FamilyStore } from './familyStore';
 import type { ReadonlyStore } from './persistedStore';
 
-type CalendarState = { events: CalendarEvent[] };
+type CalendarState = {
+  /** The user's own and followed events, with duplicates merged. */
+  events: CalendarEvent[];
+  /** Every followed event, also one that is hidden or merged. */
+  followedEvents: FollowedEvent[];
+};
 
-/** The one source of the events that screens, reminders and widgets show: the user's own and the followed ones. */
-export function createCalendarStore(eventStore: EventStore): ReadonlyStore<CalendarState> {
-  const { setState, ...store } = createStore<CalendarState>(() => ({ events: [] }));
+type Stores = { eventStore: EventStore; familyStore: FamilyStore; settingsStore: ReadonlyStore<Settings> };
+
+/** The one source of the events that screens, reminders and widgets show. It stores nothing itself. */
+export function createCalendarStore({
+  eventStore,
+  familyStore,
+  settingsStore,
+}: Stores): ReadonlyStore<CalendarState> {
+  const { setState, ...store } = createStore<CalendarState>(() => ({ events: [], followedEvents: [] }));
+  let previousSources: FollowedEventSources | undefined;
+
+  function publishEvents(followedEvents: FollowedEvent[]): void {
+    setState({ events: mergeCalendarEvents(eventStore.getState().events, followedEvents), followedEvents });
+  }
+
+  function refreshFollowedEvents(): void {
+    const { lists, choices } = familyStore.getState();
+    const { defaultReminderMinutes } = settingsStore.getState();
+    const sources = { lists, eventChoices: choices.eventChoices, defaultReminderMinutes };
+    if (!shallow(sources, previousSources)) {
+      previousSources = sources;
+      publishEvents(listFollowedEvents(sources));
+    }
+  }
+
+  familyStore.subscribe(refreshFollowedEvents);
+  settingsStore.subscribe(refreshFollowedEvents);
   eventStore.subscribe(({ events }, previousState) => {
     if (events !== previousState.events) {
-      setState({ events });
+      publishEvents(store.getState().followedEvents);
     }
   });
   return store;

@@ -2,6 +2,7 @@ import { boolean, number, object, string, type ObjectSchema } from 'yup';
 import { isIsoDate } from '../features/calendar/isoDate';
 import { MAH_COUNT, ROJ_COUNT } from '../features/calendar/parsiDate';
 import { EVENT_ID_PATTERN, EVENT_TIME_PATTERN } from '../features/events/eventPatterns';
+import type { SharedEvent } from '../features/family/sharedEvents';
 import { STORED_EVENT_MIGRATIONS } from '../features/formats/migrations';
 import { isPlainObject } from '../features/objects';
 import { getRecordKey, type PendingEdit, type Session, type StoredEvent } from '../features/sync/replica';
@@ -47,11 +48,10 @@ function hasValidSyncFields(event: StoredEvent): boolean {
  * Checks the fields that would hide an event, or make a screen or a task throw. The full schema ran before
  * the write, and is too slow to repeat for every event at launch.
  */
-export function hasValidContent(event: EventContent): boolean {
+export function hasValidSharedFields(event: SharedEvent): boolean {
   return (
     typeof event.id === 'string' &&
     typeof event.title === 'string' &&
-    typeof event.notes === 'string' &&
     typeof event.isBeforeSunrise === 'boolean' &&
     typeof event.isYearKnown === 'boolean' &&
     isMatchOrNull(event.time, EVENT_TIME_PATTERN) &&
@@ -64,9 +64,14 @@ export function hasValidContent(event: EventContent): boolean {
     isIndexOrNull(event.monthlyRojIndex, ROJ_COUNT) &&
     isIndexOrNull(event.mahIndex, MAH_COUNT) &&
     isIndexOrNull(event.gathaIndex, 6) &&
-    event.reminders.every(Number.isInteger) &&
     isPlainObject(event.observanceDateOverrides) &&
     isPlainObject(event.ceremonyDetails)
+  );
+}
+
+export function hasValidContent(event: EventContent): boolean {
+  return (
+    hasValidSharedFields(event) && typeof event.notes === 'string' && event.reminders.every(Number.isInteger)
   );
 }
 

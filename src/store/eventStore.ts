@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { planConflictResolution, planKeep, type ConflictChoice } from '../features/sync/conflictChanges';
-import { planDelete, planEdit, planSave } from '../features/sync/editChanges';
+import { planDelete, planEdit, planSave, planSharing } from '../features/sync/editChanges';
 import { applyReplicaChange, buildEventState, type EventState } from '../features/sync/eventState';
 import type { AccountUser, Replica, ReplicaChange, SignedInReplica } from '../features/sync/replica';
 import {
@@ -30,6 +30,7 @@ export type EventStore = ReadonlyStore<EventState> & {
   saveEvents(contents: EventContent[]): Promise<void>;
   /** Saves a form that was opened on `original`, without losing a version that sync has brought since. */
   saveEditedEvent(content: EventContent, original: EventContent): Promise<void>;
+  saveSharing(isSharedById: ReadonlyMap<string, boolean>): Promise<void>;
   /** Adds the events that the calendar lacks. */
   importEvents(contents: EventContent[]): Promise<void>;
   /** Adds the events and conflict copies that the phone lacks, and replaces the events in `replacedIds`. */
@@ -71,6 +72,7 @@ export function createEventStore(storage: RecordStorage, clock: Clock): EventSto
     saveEvents: contents => commitChange((replica, nowMs) => planSave(replica, contents, nowMs)),
     saveEditedEvent: (content, original) =>
       commitChange((replica, nowMs) => planEdit(replica, { content, original }, nowMs)),
+    saveSharing: isSharedById => commitChange((replica, nowMs) => planSharing(replica, isSharedById, nowMs)),
     importEvents: contents => commitChange(replica => planEventImport(replica, contents)),
     restoreBackup: (backup, replacedIds) =>
       commitChange((replica, nowMs) => planBackupRestore(replica, { backup, replacedIds }, nowMs)),

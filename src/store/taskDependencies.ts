@@ -5,6 +5,7 @@ import { createCalendarStore } from './calendarStore';
 import { createTranslatorGetter } from './currentTranslator';
 import { createDeviceStore } from './deviceStore';
 import { createEventStore } from './eventStore';
+import { createFamilyStore } from './familyStore';
 import { createListStores } from './listStores';
 import { createNoticeStore } from './noticeStore';
 import { createQuarantineStore } from './quarantineStore';
@@ -24,6 +25,7 @@ export function createTaskDependencies(services: Services, loadCatalog = loadBun
   const recordStorage = createRecordStorage(services.storage);
   const settingsStore = createSettingsStore(recordStorage);
   const eventStore = createEventStore(recordStorage, services.clock);
+  const familyStore = createFamilyStore(recordStorage, eventStore);
   return {
     services,
     recordStorage,
@@ -35,6 +37,7 @@ export function createTaskDependencies(services: Services, loadCatalog = loadBun
     listStores: createListStores(recordStorage),
     sunTimesStore: createSunTimesStore(recordStorage),
     eventStore,
-    calendarStore: createCalendarStore(eventStore),
+    familyStore,
+    calendarStore: createCalendarStore({ eventStore, familyStore, settingsStore }),
   };
 }

@@ -22,7 +22,10 @@ export function needsUserAction(failureCode: FailureCode | null): boolean {
 }
 
 /** Runs one sync at a time, publishes its status, and retries with exponential backoff in the foreground. */
-export function createSyncScheduler({ services, eventStore }: TaskDependencies) {
+export function createSyncScheduler(
+  { services, eventStore }: TaskDependencies,
+  pullShares: () => Promise<void>,
+) {
   const { clock } = services;
   const { setState: setStatus, ...statusStore } = createStore(() => IDLE_STATUS);
   let isForeground = false;
@@ -37,6 +40,7 @@ export function createSyncScheduler({ services, eventStore }: TaskDependencies) 
         await eventStore.commitInSession(session.id, planRetry);
       }
       await syncEvents({ account, session, eventStore, clock });
+      await pullShares();
       return null;
     } catch (error) {
       return getFailureCode(error);

@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import type { FollowedEvent } from '../features/family/followedEvents';
 import { updateExtraReminders } from '../features/reminders/extraReminders';
 import { listFestivalSubscriptions } from '../features/reminders/festivalSubscriptions';
 import type { ReminderSources } from '../features/reminders/occurrenceReminders';
@@ -20,12 +21,20 @@ function listSavedEvents(state: EventState, previousState: EventState): Personal
   });
 }
 
+function listChangedEvents(events: FollowedEvent[], previousEvents: FollowedEvent[]): FollowedEvent[] {
+  const previousEventsById = new Map(previousEvents.map(event => [event.id, event]));
+  return events.filter(event => {
+    const previousEvent = previousEventsById.get(event.id);
+    return !previousEvent || !hasSameContent(previousEvent, event);
+  });
+}
+
 /**
- * Updates the extra reminders whenever the user saves an event or turns a reminder on. The reminder task,
- * which runs after the same change, writes them. Call it after the stores have loaded.
+ * Updates the extra reminders whenever the user saves an event or turns a reminder on, or a followed event
+ * changes. The reminder task, which runs after the same change, writes them. Call it after the stores have loaded.
  */
 export function watchReminderEdits(dependencies: TaskDependencies, logStore: NotificationLogStore): void {
-  const { eventStore, settingsStore, services } = dependencies;
+  const { eventStore, calendarStore, settingsStore, services } = dependencies;
 
   function handleSave(savedSources: ReminderSources): void {
     logStore.setExtraReminders(
@@ -42,10 +51,15 @@ export function watchReminderEdits(dependencies: TaskDependencies, logStore: Not
       handleSave({ events: listSavedEvents(state, previousState), festivals: [] });
     }
   });
+  calendarStore.subscribe(({ followedEvents }, previousState) => {
+    if (followedEvents !== previousState.followedEvents) {
+      handleSave({ events: listChangedEvents(followedEvents, previousState.followedEvents), festivals: [] });
+    }
+  });
   settingsStore.subscribe((settings, previousSettings) => {
     const festivals = listFestivalSubscriptions(settings);
     if (settings.notificationsEnabled && !previousSettings.notificationsEnabled) {
-      handleSave({ events: eventStore.getState().events, festivals });
+      handleSave({ events: calendarStore.getState().events, festivals });
       return;
     }
     const previousFestivals = listFestivalSubscriptions(previousSettings);

@@ -60,6 +60,12 @@ function convertLeadTime(minutesBefore: number, timing: Timing): number {
   return timing === 'timed' ? minutesBefore : minutesBefore - (minutesBefore % DAY_MINUTES);
 }
 
+export function convertLeadTimes(leadTimes: number[], fromTiming: Timing, toTiming: Timing): number[] {
+  return fromTiming === toTiming
+    ? leadTimes
+    : [...new Set(leadTimes.map(minutes => convertLeadTime(minutes, toTiming)))];
+}
+
 /** Converts the lead times of an edited event to its timing, except those that `base` has with the same timing. */
 export function convertEditedReminders(event: EventContent, base: EventContent): number[] {
   const timing = getTiming(event);

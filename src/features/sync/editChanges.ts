@@ -58,6 +58,18 @@ export function planSave(replica: Replica, contents: EventContent[], nowMs: numb
   return planWrite(replica, edits);
 }
 
+export function planSharing(
+  replica: Replica,
+  isSharedById: ReadonlyMap<string, boolean>,
+  nowMs: number,
+): ReplicaChange {
+  const contents = [...isSharedById].flatMap(([id, isShared]) => {
+    const current = findCalendarEvent(replica, id);
+    return current ? { ...current, isShared } : [];
+  });
+  return planSave(replica, contents, nowMs);
+}
+
 /**
  * Plans the save of a form that was opened on `original`. When sync has replaced the event since, the
  * edit gets no base revision, so the server keeps the version that the user never saw as a conflict copy.

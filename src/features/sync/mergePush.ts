@@ -1,10 +1,13 @@
 // The server's merge rules. The Cloud Function runs them inside a Firestore transaction.
 import { MAX_EVENT_COUNT } from '../events/eventLimits';
 import { eventContentSchema } from '../events/eventSchema';
+import { MAX_SHARED_EVENT_COUNT } from '../family/familyLimits';
+import { isDeepEqual } from '../objects';
 import type { ValidationCode } from '../validation/validationCodes';
 import { deriveConflictCopyId, type EditId } from './derivedIds';
 import { isUntouchedImport } from './editTime';
 import { hasSameContent, hasSameField } from './eventContent';
+import { convertToSharedEvent, isSharedVersion, resolveSharingConflict, setSharing } from './mergeSharing';
 import type { EventVersion, PushedEvent, PushRequest, SyncRecord } from './protocol';
 
 export type ServerEvent = {
@@ -13,11 +16,24 @@ export type ServerEvent = {
   writer: EditId;
   /** The highest `editSequence` handled for each device. */
   handledEdits: EditId[];
+  /** Set when a conflict gave `record` another `isShared` than `writer` sent. */
+  isSharingOverridden?: true;
 };
 
-export type AccountCounters = { lastRevision: number; liveEventCount: number };
+export type AccountCounters = {
+  lastRevision: number;
+  liveEventCount: number;
+  sharedEventCount: number;
+  /** Counts the changes that followers can see, so it reveals no private edit. */
+  sharedRevision: number;
+};
 
-export const INITIAL_COUNTERS: AccountCounters = { lastRevision: 0, liveEventCount: 0 };
+export const INITIAL_COUNTERS: AccountCounters = {
+  lastRevision: 0,
+  liveEventCount: 0,
+  sharedEventCount: 0,
+  sharedRevision: 0,
+};
 
 type MergeInput = {
   ownerId: string;
@@ -45,7 +61,12 @@ function isLive(event: ServerEvent | undefined): boolean {
 
 function writeEvent(draft: Draft, event: ServerEvent): void {
   const { id } = event.record;
-  draft.counters.liveEventCount += Number(isLive(event)) - Number(isLive(findEvent(draft, id)));
+  const previous = findEvent(draft, id);
+  const sharedEvent = convertToSharedEvent(event.record);
+  const previousSharedEvent = convertToSharedEvent(previous?.record);
+  draft.counters.liveEventCount += Number(isLive(event)) - Number(isLive(previous));
+  draft.counters.sharedEventCount += Number(sharedEvent !== null) - Number(previousSharedEvent !== null);
+  draft.counters.sharedRevision += Number(!isDeepEqual(sharedEvent, previousSharedEvent));
   draft.changedEvents.set(id, event);
 }
 
@@ -59,7 +80,11 @@ function createRecord(draft: Draft, version: EventVersion, originalEventId: stri
 function writeConflictCopy(draft: Draft, supersededVersion: EventVersion, writer: EditId): void {
   if (!supersededVersion.deleted && !isUntouchedImport(supersededVersion)) {
     const copyId = deriveConflictCopyId(supersededVersion.id, writer);
-    const record = createRecord(draft, { ...supersededVersion, id: copyId }, supersededVersion.id);
+    const record = createRecord(
+      draft,
+      { ...supersededVersion, id: copyId, isShared: false },
+      supersededVersion.id,
+    );
     writeEvent(draft, { record, writer, handledEdits: [] });
     draft.conflictCopies.push(record);
   }
@@ -89,14 +114,36 @@ function fillAbsentFields(draft: Draft, { absentFields = [], ...pushed }: Pushed
   return keptFields.length > 0 && eventContentSchema.isValidSync(filled, { strict: true }) ? filled : pushed;
 }
 
-/** Returns the record that is stored afterwards, or null when the event would exceed MAX_EVENT_COUNT. */
-function mergeEvent(draft: Draft, pushed: PushedEvent, deviceId: string): SyncRecord | null {
+/** The pushed `isShared` applies only when its device knew the stored one. */
+function mergeSharing(stored: ServerEvent | undefined, pushed: PushedEvent, deviceId: string): boolean {
+  if (!stored || pushed.baseRevision === stored.record.revision) {
+    return isSharedVersion(pushed);
+  }
+  const isOwnValue = stored.writer.deviceId === deviceId && !stored.isSharingOverridden;
+  return isOwnValue ? isSharedVersion(pushed) : resolveSharingConflict(stored.record, pushed);
+}
+
+function stopSharing(draft: Draft, stored: ServerEvent): ServerEvent {
+  return {
+    ...stored,
+    record: createRecord(draft, setSharing(stored.record, false), null),
+    isSharingOverridden: true,
+  };
+}
+
+/** Returns the record that is stored afterwards, or the code of the limit that the event would exceed. */
+function mergeEvent(draft: Draft, pushed: PushedEvent, deviceId: string): SyncRecord | ValidationCode {
   const stored = findEvent(draft, pushed.id);
   if (stored && isHandled(stored, pushed, deviceId)) {
     return stored.record;
   }
   if (!pushed.deleted && !isLive(stored) && draft.counters.liveEventCount >= MAX_EVENT_COUNT) {
-    return null;
+    return 'accountFull';
+  }
+  const wasShared = isSharedVersion(stored?.record);
+  const isShared = mergeSharing(stored, pushed, deviceId);
+  if (isShared && !wasShared && draft.counters.sharedEventCount >= MAX_SHARED_EVENT_COUNT) {
+    return 'sharedListFull';
   }
 
   const { baseRevision, editSequence, ...pushedVersion } = pushed;
@@ -109,13 +156,15 @@ function mergeEvent(draft: Draft, pushed: PushedEvent, deviceId: string): SyncRe
   if (stored && isConflict(stored, pushed, deviceId)) {
     if (updatedAtMs <= Date.parse(stored.record.updatedAt)) {
       writeConflictCopy(draft, version, writer);
-      writeEvent(draft, { ...stored, handledEdits });
-      return stored.record;
+      const winner = wasShared && !isShared ? stopSharing(draft, stored) : stored;
+      writeEvent(draft, { ...winner, handledEdits });
+      return winner.record;
     }
     writeConflictCopy(draft, stored.record, stored.writer);
   }
-  const record = createRecord(draft, version, null);
-  writeEvent(draft, { record, writer, handledEdits });
+  const record = createRecord(draft, setSharing(version, isShared), null);
+  const isSharingOverridden = isSharedVersion(record) !== isSharedVersion(pushed);
+  writeEvent(draft, { record, writer, handledEdits, ...(isSharingOverridden && { isSharingOverridden }) });
   return record;
 }
 
@@ -125,11 +174,11 @@ export function mergePush({ deviceId, events }: PushRequest, input: MergeInput):
   const draft: Draft = { ...input, counters, changedEvents: new Map(), conflictCopies: [] };
   const response: MergeResponse = { events: [], rejectedEvents: [] };
   for (const event of events) {
-    const record = mergeEvent(draft, fillAbsentFields(draft, event), deviceId);
-    if (record) {
-      response.events.push(record);
+    const result = mergeEvent(draft, fillAbsentFields(draft, event), deviceId);
+    if (typeof result === 'string') {
+      response.rejectedEvents.push({ id: event.id, code: result });
     } else {
-      response.rejectedEvents.push({ id: event.id, code: 'accountFull' });
+      response.events.push(result);
     }
   }
   response.events.push(...draft.conflictCopies);

@@ -1,5 +1,6 @@
 // The wire format, shared by the app and the Cloud Functions.
 import type { EventContent } from '../../types/event';
+import type { FamilyFunctionName } from '../family/familyProtocol';
 
 export const FUNCTIONS_REGION = 'asia-south1';
 export const MAX_PUSH_EVENT_COUNT = 200;
@@ -8,7 +9,7 @@ export const MAX_PULL_EVENT_COUNT = 500;
 /** The `error.code` of the 401 response for an account whose deletion has started. */
 export const ACCOUNT_DELETED_CODE = 'account-deleted';
 
-export type FunctionName = 'pushEvents' | 'pullEvents' | 'deleteAccount';
+export type FunctionName = 'pushEvents' | 'pullEvents' | 'deleteAccount' | FamilyFunctionName;
 
 /** One version of an event. A tombstone has no content. */
 export type EventVersion = { updatedAt: string } & (

@@ -23,12 +23,16 @@ export const VALIDATION_CODES = [
   'tooManyReminders',
   'duplicateReminders',
   'accountFull',
+  'sharedListFull',
   'updateRequired',
   'emailRequired',
   'emailIncomplete',
   'passwordRequired',
   'newPasswordRequired',
   'passwordTooShort',
+  'displayNameRequired',
+  'displayNameTooLong',
+  'invitationCodeMalformed',
 ] as const;
 
 export type ValidationCode = (typeof VALIDATION_CODES)[number];

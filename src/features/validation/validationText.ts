@@ -6,6 +6,7 @@ import {
   MAX_REMINDER_COUNT,
   MAX_TITLE_LENGTH,
 } from '../events/eventLimits';
+import { MAX_DISPLAY_NAME_LENGTH, MAX_SHARED_EVENT_COUNT } from '../family/familyLimits';
 import { MAX_FIRST_NAME_LENGTH } from '../naamgrahan/naamgrahanLimits';
 import { MIN_PASSWORD_LENGTH } from '../sync/credentialSchemas';
 import { isValidationCode, type ValidationCode } from './validationCodes';
@@ -18,6 +19,8 @@ const MESSAGE_VALUES: Partial<Record<ValidationCode, { count: number }>> = {
   firstNameTooLong: { count: MAX_FIRST_NAME_LENGTH },
   tooManyReminders: { count: MAX_REMINDER_COUNT },
   accountFull: { count: MAX_EVENT_COUNT },
+  sharedListFull: { count: MAX_SHARED_EVENT_COUNT },
+  displayNameTooLong: { count: MAX_DISPLAY_NAME_LENGTH },
   passwordTooShort: { count: MIN_PASSWORD_LENGTH },
 };
 

@@ -1,23 +1,15 @@
 // Metro defers named imports, so axios is evaluated at the first request.
 import { create as createHttpClient, isAxiosError, type AxiosError } from 'axios';
 import { isPlainObject } from '../../features/objects';
-import { ACCOUNT_DELETED_CODE, type FunctionName } from '../../features/sync/protocol';
-import { AccountError, type AccountErrorCode, type SyncApi } from '../account';
+import type { FunctionName } from '../../features/sync/protocol';
+import { AccountError, classifyErrorResponse, type AccountErrorCode, type SyncApi } from '../account';
 
-const TIMEOUTS_MS: Record<FunctionName, number> = {
-  pushEvents: 30_000,
-  pullEvents: 30_000,
-  deleteAccount: 120_000,
-};
+function getTimeoutMs(name: FunctionName): number {
+  return name === 'deleteAccount' ? 120_000 : 30_000;
+}
 
 function classifyError({ response }: AxiosError<{ error?: { code?: string } } | null>): AccountErrorCode {
-  if (!response) {
-    return 'unreachable';
-  }
-  if (response.status !== 401) {
-    return 'serverError';
-  }
-  return response.data?.error?.code === ACCOUNT_DELETED_CODE ? 'deletionStarted' : 'unauthenticated';
+  return response ? classifyErrorResponse(response.status, response.data?.error?.code) : 'unreachable';
 }
 
 export function createFunctionsClient(functionsUrl: string): SyncApi {
@@ -26,7 +18,7 @@ export function createFunctionsClient(functionsUrl: string): SyncApi {
       try {
         const { data } = await createHttpClient({ baseURL: functionsUrl }).post(name, body, {
           headers: { Authorization: `Bearer ${idToken}` },
-          timeout: TIMEOUTS_MS[name],
+          timeout: getTimeoutMs(name),
         });
         if (!isPlainObject(data)) {
           throw new AccountError('serverError', `the response of ${name} must be a JSON object`);

@@ -1,0 +1,7 @@
+export const MAX_SHARED_EVENT_COUNT = 1_000;
+export const MAX_FOLLOWER_COUNT = 50;
+export const MAX_FOLLOWED_LIST_COUNT = 20;
+export const MAX_OPEN_INVITATION_COUNT = 20;
+export const MAX_DAILY_WRONG_CODE_COUNT = 10;
+export const MAX_DISPLAY_NAME_LENGTH = 80;
+export const INVITATION_LIFETIME_DAYS = 7;
