@@ -67,7 +67,7 @@ describe('a full account', () => {
   async function pushToFullAccount() {
     const backend = createBackend();
     const user = backend.usersByEmail.get(TEST_LOGIN.email);
-    user.counters = { lastRevision: 0, liveEventCount: 10_000 };
+    user.counters = { ...user.counters, liveEventCount: 10_000 };
     return { user, ...(await createPhonePair([EVENT], backend)) };
   }
 

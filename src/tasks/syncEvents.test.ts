@@ -108,14 +108,14 @@ describe('push and pull', () => {
     expect(phoneB.getState().events).toHaveLength(501);
   });
 
-  test('makes one request when nothing is new', async () => {
+  test('makes one request for events and one for shares when nothing is new', async () => {
     const { phoneA } = await createPhonePair([EVENT]);
     const { requestNames } = phoneA.services.account.state;
     requestNames.length = 0;
 
     await phoneA.runSync();
 
-    expect(requestNames).toEqual(['pullEvents']);
+    expect(requestNames).toEqual(['pullEvents', 'pullShares']);
   });
 
   test('keeps the identity of events when the server only confirms an edit', async () => {
@@ -165,7 +165,7 @@ describe('push and pull', () => {
 
     await phoneA.runSync();
 
-    expect(getIdToken.mock.calls.map(([, { forceRefresh }]) => forceRefresh)).toEqual([false, true]);
+    expect(getIdToken.mock.calls.map(([, { forceRefresh }]) => forceRefresh)).toEqual([false, true, false]);
     expect(phoneA.getFailureCode()).toBeNull();
   });
 

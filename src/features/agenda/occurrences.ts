@@ -117,9 +117,9 @@ export function listUpcomingEvents(
       return sortByDeviceStart(occurrences, day.timeZone).slice(0, maxCount);
     }
   }
-  const listedEvents = new Set(occurrences.map(({ event }) => event));
+  const listedIds = new Set(occurrences.map(({ event }) => event.id));
   const laterOccurrences = events
-    .filter(event => !listedEvents.has(event))
+    .filter(event => !listedIds.has(event.id))
     .flatMap(event => listUpcomingOccurrences(event, day, 1));
   return sortByDeviceStart([...occurrences, ...laterOccurrences], day.timeZone).slice(0, maxCount);
 }

@@ -1,7 +1,14 @@
 import type { DateRange, IsoDate } from '../../types/calendar';
-import type { EventContent, EventOccurrence, EventRepeat, OccurrenceBasis } from '../../types/event';
+import type {
+  CalendarEvent,
+  EventContent,
+  EventOccurrence,
+  EventRepeat,
+  OccurrenceBasis,
+} from '../../types/event';
 import { listMonthlyRojDates, listYearlyGregorianDates, listYearlyParsiDates } from '../calendar/dateSeries';
 import { buildDateRange, compareByDate, getDayOfMonth, getMonth, isInRange } from '../calendar/isoDate';
+import { getItemAt, groupItems } from '../collections';
 import { getEventParsiDay, getMonthlyRojIndex } from './eventDay';
 import { listObservances } from './remembrance';
 
@@ -41,8 +48,8 @@ function listGregorianRepeats(event: EventContent, range: DateRange): EventOccur
   );
 }
 
-/** Lists the occurrences of `event` in `range`, in date order. Repeats that coincide are one occurrence. */
-export function listEventOccurrences(event: EventContent, range: DateRange): EventOccurrence[] {
+/** Repeats that coincide are one occurrence. */
+function listOwnOccurrences(event: EventContent, range: DateRange): EventOccurrence[] {
   const occurrences = isParsiRepeat(event.repeat) ? listParsiRepeats(event, range) : [];
   if (isGregorianRepeat(event.repeat)) {
     for (const repeat of listGregorianRepeats(event, range)) {
@@ -58,6 +65,27 @@ export function listEventOccurrences(event: EventContent, range: DateRange): Eve
     occurrences.push({ kind: 'event', date: event.date, event, basis: 'first' });
   }
   return occurrences.sort(compareByDate);
+}
+
+function hasCeremonyDetails(occurrence: EventOccurrence): boolean {
+  return occurrence.basis === 'observance' && occurrence.observanceId in occurrence.event.ceremonyDetails;
+}
+
+/** Of equal occurrences, keeps the first that has a ceremony's time or place, or else the first. */
+function mergeOccurrences(occurrences: EventOccurrence[]): EventOccurrence[] {
+  const groups = groupItems(occurrences, occurrence =>
+    occurrence.basis === 'observance' ? `${occurrence.date}:${occurrence.observanceId}` : occurrence.date,
+  );
+  return [...groups.values()]
+    .map(group => group.find(hasCeremonyDetails) ?? getItemAt(group, 0))
+    .sort(compareByDate);
+}
+
+/** Lists the occurrences of `event` and its duplicates in `range`, in date order. */
+export function listEventOccurrences(event: CalendarEvent, range: DateRange): EventOccurrence[] {
+  return event.duplicates
+    ? mergeOccurrences([event, ...event.duplicates].flatMap(version => listOwnOccurrences(version, range)))
+    : listOwnOccurrences(event, range);
 }
 
 /** Lists the distinct dates of `event` in `range`, in order. */

@@ -2,7 +2,7 @@ import type { Translator } from '../../i18n/translator';
 import type { DateRange, IsoDate } from '../../types/calendar';
 import type { EventContent, EventOccurrence } from '../../types/event';
 import { listDeviceDayOccurrences, listUpcomingEvents } from '../agenda/occurrences';
-import { formatOccurrenceDetails } from '../agenda/occurrenceText';
+import { formatEventOwner, formatOccurrenceDetails } from '../agenda/occurrenceText';
 import { formatMinuteOfDay, type HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { addDays, countDaysBetween } from '../calendar/isoDate';
@@ -63,14 +63,23 @@ function listCandidateOccurrences(range: DateRange, options: EventsOptions): Eve
 }
 
 /** Returns what `listUpcomingEvents` would for all events, without expanding them for each date. */
-function selectOccurrences(candidates: EventOccurrence[], day: DeviceDay): EventOccurrence[] {
+function selectOccurrences(
+  candidates: EventOccurrence[],
+  day: DeviceDay,
+  { events }: EventsOptions,
+): EventOccurrence[] {
   const occurrences = candidates.filter(occurrence => isUpcoming(occurrence, day));
   const lastOccurrence = occurrences[ROW_COUNT - 1];
   if (lastOccurrence && countDaysBetween(day.today, lastOccurrence.date) <= MAX_DAYS_WITHOUT_YEAR) {
     return occurrences.slice(0, ROW_COUNT);
   }
   // Only a few events remain, and `listUpcomingEvents` decides which of their distant repeats to list.
-  return listUpcomingEvents([...new Set(occurrences.map(({ event }) => event))], day, ROW_COUNT);
+  const remainingIds = new Set(occurrences.map(({ event }) => event.id));
+  return listUpcomingEvents(
+    events.filter(({ id }) => remainingIds.has(id)),
+    day,
+    ROW_COUNT,
+  );
 }
 
 function formatRowDate(date: IsoDate, today: IsoDate, t: Translator): string {
@@ -94,11 +103,15 @@ function formatRowDetails(
     return formatOccurrenceDetails(occurrence, hourFormat, t);
   }
   const time = formatMinuteOfDay(start.minuteOfDay, hourFormat, t);
-  return joinDetails(formatOccurrenceLabel(occurrence, t), t('events.deviceTime', { time }));
+  return joinDetails(
+    formatOccurrenceLabel(occurrence, t),
+    t('events.deviceTime', { time }),
+    formatEventOwner(occurrence.event, t),
+  );
 }
 
 function buildRows(candidates: EventOccurrence[], day: DeviceDay, options: EventsOptions): EventRow[] {
-  return selectOccurrences(candidates, day).map(occurrence => ({
+  return selectOccurrences(candidates, day, options).map(occurrence => ({
     title: occurrence.event.title,
     dateText: formatRowDate(getDeviceDate(occurrence, day.timeZone), day.today, options.t),
     detailText: formatRowDetails(occurrence, options),
