@@ -26,8 +26,8 @@ export type RootStackParamList = {
   PrayNow: undefined;
   PrayerReader: { prayerId: string };
   EventDetail: { eventId: string };
-  /** Edits `eventId`, or creates an event that starts from `initialValues`. */
-  EventEditor: { eventId?: string; initialValues?: Partial<EventContent> } | undefined;
+  /** Edits `eventId`, or creates an event that starts from `initialValues`. `savedTitle` names the one just saved. */
+  EventEditor: { eventId?: string; initialValues?: Partial<EventContent>; savedTitle?: string } | undefined;
   Naamgrahan: { group: 'departed' | 'living' } | undefined;
   Converter: undefined;
   Notifications: undefined;

@@ -22,6 +22,20 @@ test.each(['storedEvent', 'initialValues'])('the date of a yearless %s is no dat
   expect(isDateMissing(EVENT, { parsiDay: null }, source)).toBe(true);
 });
 
+describe('an event with only a day and month', () => {
+  const yearlessEvent = { ...EVENT, repeat: 'yearlyGregorian', isYearKnown: false };
+
+  test('has no default day', () => {
+    expect(isDateMissing(yearlessEvent, { isYearKnown: false }, {})).toBe(true);
+  });
+
+  test.each(['birthday', 'anniversary'])('has no default year as a stored %s', type => {
+    const storedEvent = { ...yearlessEvent, type };
+
+    expect(isDateMissing({ ...EVENT, type }, { isYearKnown: true }, { storedEvent })).toBe(true);
+  });
+});
+
 test('a birthday that becomes a remembrance loses its answer about sunrise', () => {
   const base = buildStoredBase({ ...EVENT, isBeforeSunrise: true }, { type: 'remembrance' }, TODAY);
 

@@ -2,7 +2,7 @@
 import type { IsoDate } from '../../types/calendar';
 import type { EventContent, EventType } from '../../types/event';
 import { computeParsiIndexes, isBirthOrDeath } from './eventDay';
-import type { EventEdits } from './eventEdits';
+import { isEnteredByDayAndMonth, isEnteredByRoj, type EventEdits } from './eventEdits';
 
 /** What the editor was opened with. */
 export type EditorSource = { storedEvent?: EventContent; initialValues?: Partial<EventContent> };
@@ -17,7 +17,7 @@ function isDateReusable(fromType: EventType, toType: EventType): boolean {
 
 /** Returns `edits` with the type `toType`, and without a day that was entered for `fromType` and does not apply. */
 export function changeEventType(edits: EventEdits, fromType: EventType, toType: EventType): EventEdits {
-  const { date, parsiDay, isBeforeSunrise, ...otherEdits } = edits;
+  const { date, yearlessDate, isYearKnown, parsiDay, isBeforeSunrise, ...otherEdits } = edits;
   return { ...(isDateReusable(fromType, toType) ? edits : otherEdits), type: toType };
 }
 
@@ -38,16 +38,25 @@ export function buildStoredBase(storedEvent: EventContent, edits: EventEdits, to
   return { ...event, ...computeParsiIndexes(event) };
 }
 
-/** A date of birth or of passing has no default, so `event.date` is a placeholder until the user gives one. */
-export function isDateMissing(
-  event: EventContent,
-  edits: EventEdits,
-  { storedEvent, initialValues }: EditorSource,
-): boolean {
-  const hasSourceDate = storedEvent
-    ? storedEvent.isYearKnown && isDateReusable(storedEvent.type, event.type)
-    : initialValues?.date !== undefined && initialValues.isYearKnown !== false;
-  return isBirthOrDeath(event.type) && event.isYearKnown && edits.date === undefined && !hasSourceDate;
+/** Returns whether the editor was opened with as much of a Gregorian date as `event` needs. */
+function hasSourceDate(event: EventContent, { storedEvent, initialValues }: EditorSource): boolean {
+  if (!storedEvent) {
+    return initialValues?.date !== undefined && initialValues.isYearKnown !== false;
+  }
+  const isComplete = event.isYearKnown ? storedEvent.isYearKnown : !isEnteredByRoj(storedEvent);
+  return isComplete && isDateReusable(storedEvent.type, event.type);
+}
+
+/**
+ * Returns whether `event.date` is only a placeholder. There is no default for a date of birth or of passing, nor
+ * for the year of an event that was stored with only a day and month.
+ */
+export function isDateMissing(event: EventContent, edits: EventEdits, source: EditorSource): boolean {
+  const { storedEvent } = source;
+  const isRequired =
+    isBirthOrDeath(event.type) || (storedEvent !== undefined && isEnteredByDayAndMonth(storedEvent));
+  const isPicked = edits.date !== undefined || (!event.isYearKnown && edits.yearlessDate !== undefined);
+  return isRequired && !isEnteredByRoj(event) && !isPicked && !hasSourceDate(event, source);
 }
 
 function hasDateOfDeath({ type, isYearKnown }: EventContent): boolean {

@@ -1,7 +1,7 @@
 import type { IsoDate, ParsiDay, Reckoning } from '../../types/calendar';
 import type { EventContent, EventType } from '../../types/event';
 import { listYearlyParsiDates } from '../calendar/dateSeries';
-import { addDays, convertToEpochDay } from '../calendar/isoDate';
+import { addDays, convertToEpochDay, getYear, isIsoDate } from '../calendar/isoDate';
 import { convertToParsiDate, getEpochDayInYear, getParsiYear } from '../calendar/parsiDate';
 import { getItemAt } from '../collections';
 
@@ -43,6 +43,16 @@ export function buildYearlessStart(
     isBeforeSunrise: false,
     isYearKnown: false,
   };
+}
+
+/** Returns the latest date up to `today` that has the day and month of `date`. */
+export function findLatestAnniversary(date: IsoDate, today: IsoDate): IsoDate {
+  for (let year = getYear(today); ; year--) {
+    const anniversary = `${year}${date.slice(4)}`;
+    if (anniversary <= today && isIsoDate(anniversary)) {
+      return anniversary;
+    }
+  }
 }
 
 /** Only Fasli has a sixth Gatha day. */

@@ -99,6 +99,39 @@ test('drops the time when a stored event becomes a birthday', () => {
   expect(applyEdits(event, { type: 'birthday' }, TODAY)).toMatchObject({ time: null, timeZone: null });
 });
 
+describe('a birthday with no year', () => {
+  const yearlessEvent = buildEvent({ date: '2020-09-03', repeat: 'yearlyGregorian', isYearKnown: false });
+
+  test('has no Roj and repeats only by date', () => {
+    expect(applyEdits({ ...EVENT, isBeforeSunrise: true }, { isYearKnown: false }, TODAY)).toMatchObject({
+      date: '2024-07-16',
+      repeat: 'yearlyGregorian',
+      isBeforeSunrise: false,
+      rojIndex: null,
+    });
+  });
+
+  test('starts on the latest 29 February', () => {
+    expect(applyEdits(yearlessEvent, { yearlessDate: '2000-02-29' }, '2027-01-08').date).toBe('2024-02-29');
+  });
+
+  test('is unchanged when the same day and month are picked again', () => {
+    expect(applyEdits(yearlessEvent, { yearlessDate: '2000-09-03' }, TODAY)).toEqual(yearlessEvent);
+  });
+
+  test('gets no Roj repeat from a change of type', () => {
+    expect(applyEdits(yearlessEvent, { type: 'remembrance' }, TODAY).repeat).toBe('yearlyGregorian');
+  });
+
+  test('gets its Roj with its year', () => {
+    expect(applyEdits(yearlessEvent, { isYearKnown: true, date: EVENT.date }, TODAY)).toMatchObject({
+      isYearKnown: true,
+      rojIndex: 25,
+      mahIndex: 11,
+    });
+  });
+});
+
 describe('for any stored event', () => {
   const fields = {
     type: fc.constantFrom(...EVENT_TYPES),
@@ -126,7 +159,10 @@ describe('for any stored event', () => {
   test('any edits give a valid event', () => {
     const property = fc.property(
       storedEvent,
-      fc.record({ ...fields, parsiDay }, { requiredKeys: [] }),
+      fc.record(
+        { ...fields, parsiDay, isYearKnown: fc.boolean(), yearlessDate: fields.date },
+        { requiredKeys: [] },
+      ),
       (event, edits) => {
         const editedEvent = applyEdits(event, edits, TODAY);
 

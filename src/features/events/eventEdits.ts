@@ -7,6 +7,7 @@ import {
   buildYearlessStart,
   computeParsiIndexes,
   convertToParsiIndexes,
+  findLatestAnniversary,
   getEventParsiDay,
   isBirthOrDeath,
 } from './eventDay';
@@ -14,13 +15,7 @@ import { EVENT_DEFAULTS } from './eventSchema';
 import { isGregorianRepeat, isParsiRepeat } from './recurrence';
 
 type DerivedField =
-  | 'id'
-  | 'rojIndex'
-  | 'mahIndex'
-  | 'gathaIndex'
-  | 'isYearKnown'
-  | 'observanceDateOverrides'
-  | 'ceremonyDetails';
+  'id' | 'rojIndex' | 'mahIndex' | 'gathaIndex' | 'observanceDateOverrides' | 'ceremonyDetails';
 
 /**
  * Only the fields that the user has set in the editor. Every other field comes from the base event,
@@ -29,6 +24,8 @@ type DerivedField =
 export type EventEdits = Partial<Omit<EventContent, DerivedField>> & {
   /** The day when it is entered by Roj and Mah, or null when it is entered by Gregorian date. */
   parsiDay?: ParsiDay | null;
+  /** The day and month that were picked while `isYearKnown` was false. Its year has no meaning. */
+  yearlessDate?: IsoDate;
 };
 
 type NewEventOptions = Pick<Settings, 'reckoning' | 'defaultReminderMinutes'> & {
@@ -75,18 +72,54 @@ function isRojOnlyRepeat(repeat: EventRepeat): boolean {
   return isParsiRepeat(repeat) && !isGregorianRepeat(repeat);
 }
 
-/** An imported Gregorian birthday can also lack its year, but it has a day and month. */
 export function isEnteredByRoj(event: EventContent): boolean {
   return !event.isYearKnown && isRojOnlyRepeat(event.repeat);
 }
 
+/** Such an event has no Roj, which depends on the year. */
+export function isEnteredByDayAndMonth(event: EventContent): boolean {
+  return !event.isYearKnown && !isRojOnlyRepeat(event.repeat);
+}
+
+function isSuitableRepeat(repeat: EventRepeat, event: EventContent): boolean {
+  if (isEnteredByDayAndMonth(event)) {
+    return repeat === 'yearlyGregorian';
+  }
+  return (event.isYearKnown && event.type !== 'remembrance') || isRojOnlyRepeat(repeat);
+}
+
 /** Lists the repeats that suit `event`, and the one that `base` already has for the same kind of event. */
 export function listRepeatChoices(event: EventContent, base: EventContent): EventRepeat[] {
-  const followsRoj = event.type === 'remembrance' || !event.isYearKnown;
   const isSameKind = event.type === base.type && event.isYearKnown === base.isYearKnown;
   return EVENT_REPEATS.filter(
-    repeat => !followsRoj || isRojOnlyRepeat(repeat) || (isSameKind && repeat === base.repeat),
+    repeat => isSuitableRepeat(repeat, event) || (isSameKind && repeat === base.repeat),
   );
+}
+
+/** An unchanged day and month keep their stored fields, so that the edit changes nothing else. */
+function deriveDayAndMonthFields(
+  base: EventContent,
+  edits: EventEdits,
+  today: IsoDate,
+): Partial<EventContent> {
+  const { type = base.type, date = base.date, yearlessDate = date } = edits;
+  const latestDate = findLatestAnniversary(yearlessDate, today);
+  if (
+    isEnteredByDayAndMonth(base) &&
+    type === base.type &&
+    latestDate === findLatestAnniversary(base.date, today)
+  ) {
+    const { repeat, reckoning, isBeforeSunrise } = base;
+    return { date: base.date, repeat, reckoning, isBeforeSunrise };
+  }
+  return {
+    date: latestDate,
+    repeat: 'yearlyGregorian',
+    isBeforeSunrise: false,
+    rojIndex: null,
+    mahIndex: null,
+    gathaIndex: null,
+  };
 }
 
 /** Returns the date fields that follow from `edits`. A stored Roj is kept until one of its inputs changes. */
@@ -100,9 +133,13 @@ function deriveDateFields(base: EventContent, edits: EventEdits, today: IsoDate)
   if (parsiDay === undefined && isEnteredByRoj(base)) {
     return hasSameReckoning ? {} : buildYearlessStart(getEventParsiDay(base), event.reckoning, today);
   }
+  const { isYearKnown = !isEnteredByDayAndMonth(base) } = edits;
+  if (!isYearKnown) {
+    return deriveDayAndMonthFields(base, edits, today);
+  }
   const hasSameDay = event.date === base.date && event.isBeforeSunrise === base.isBeforeSunrise;
   return {
-    isYearKnown: base.isYearKnown || parsiDay === null || event.date !== base.date,
+    isYearKnown,
     ...(hasSameDay && hasSameReckoning ? {} : computeParsiIndexes(event)),
   };
 }
@@ -115,7 +152,7 @@ function deriveTimeFields(base: EventContent, { type = base.type }: EventEdits):
 
 /** Returns `base` with `edits` and the fields that depend on them. The result is not yet validated. */
 export function applyEdits(base: EventContent, edits: EventEdits, today: IsoDate): EventContent {
-  const { parsiDay, ...event } = {
+  const { parsiDay, yearlessDate, ...event } = {
     ...base,
     ...edits,
     ...deriveDateFields(base, edits, today),

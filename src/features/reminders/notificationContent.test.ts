@@ -95,3 +95,14 @@ test('does not attribute the Gah times of a position outside a city to that city
 
   expect(getFirstPayload({ settings: { city, gahAlertIds: ['havan'] } }).body).toContain('near Mumbai');
 });
+
+test('names no age and no Roj for a birthday with no year', () => {
+  const event = buildEvent({
+    date: '2023-08-20',
+    repeat: 'yearlyGregorian',
+    isYearKnown: false,
+    reminders: [0],
+  });
+
+  expect(getFirstPayload({ events: [event] }).body).toBe('Tuesday, 20 August · Birthday');
+});

@@ -12,6 +12,7 @@ import { formatGahTitle, formatParsiDay, formatWithReckoning } from '../calendar
 import { getLocalDate } from '../calendar/timeZone';
 import { getItemAt } from '../collections';
 import { getSunriseDate } from '../events/eventDay';
+import { isEnteredByDayAndMonth } from '../events/eventEdits';
 import { formatDeviceTime } from '../events/eventText';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import { isParsiRepeat } from '../events/recurrence';
@@ -54,15 +55,15 @@ function listEventLines(
 ): string[] {
   const { event, date, basis } = occurrence;
   const reckoning = isParsiRepeat(event.repeat) ? event.reckoning : settings.reckoning;
-  return [
-    joinDetails(
-      formatDay(date, t),
-      formatEventTime(event, hourFormat, t),
-      formatDeviceTime(occurrence, timeZone, hourFormat, t),
-      formatOccurrenceLabel(occurrence, t),
-    ),
-    formatRoj(basis === 'first' ? getSunriseDate(event) : date, reckoning, settings, t),
-  ];
+  const details = joinDetails(
+    formatDay(date, t),
+    formatEventTime(event, hourFormat, t),
+    formatDeviceTime(occurrence, timeZone, hourFormat, t),
+    formatOccurrenceLabel(occurrence, t),
+  );
+  return isEnteredByDayAndMonth(event)
+    ? [details]
+    : [details, formatRoj(basis === 'first' ? getSunriseDate(event) : date, reckoning, settings, t)];
 }
 
 function listFestivalLines({ date, rule }: FestivalOccurrence, { settings, t }: TextContext): string[] {

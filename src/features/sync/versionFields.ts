@@ -5,6 +5,7 @@ import type { HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { formatParsiDay, getDayName, getReckoningName } from '../calendar/parsiNames';
 import { getEventParsiDay } from '../events/eventDay';
+import { isEnteredByDayAndMonth, isEnteredByRoj } from '../events/eventEdits';
 import { formatFirstDate } from '../events/eventText';
 import { getObservanceName } from '../events/observanceNames';
 import { describeRepeat } from '../events/repeatLabel';
@@ -30,16 +31,20 @@ const FIELD_IDS = [
 type FieldId = (typeof FIELD_IDS)[number];
 type VersionField = { id: FieldId; text: string; isDifferent: boolean };
 
-/** These identify the event, so they are listed even when both versions agree. */
-const IDENTIFYING_FIELD_IDS: FieldId[] = ['title', 'date'];
+/** Such a field is listed even when both versions agree. */
+function isIdentifyingField(id: FieldId, event: EventContent): boolean {
+  return id === 'title' || id === (isEnteredByRoj(event) ? 'parsiDate' : 'date');
+}
 
 function formatFields(event: EventContent, { hourFormat, t }: TextOptions): Record<FieldId, string> {
   const { monthlyRojIndex: rojIndex } = event;
   return {
     title: event.title,
     type: t(`events.types.${event.type}`),
-    date: formatFirstDate(event, t),
-    parsiDate: joinDetails(formatParsiDay(getEventParsiDay(event), t), getReckoningName(event.reckoning, t)),
+    date: isEnteredByRoj(event) ? '' : formatFirstDate(event, t),
+    parsiDate: isEnteredByDayAndMonth(event)
+      ? ''
+      : joinDetails(formatParsiDay(getEventParsiDay(event), t), getReckoningName(event.reckoning, t)),
     time: formatEventTime(event, hourFormat, t) ?? '',
     repeat: describeRepeat(event.repeat, event.type, t).label,
     monthlyRoj: rojIndex === null ? '' : getDayName({ kind: 'roj', rojIndex }, t),
@@ -68,7 +73,7 @@ export function listVersionFields(
   return FIELD_IDS.flatMap(id => {
     const text = texts[id];
     const isDifferent = otherTexts !== undefined && otherTexts[id] !== text;
-    const isListed = otherTexts ? isDifferent || IDENTIFYING_FIELD_IDS.includes(id) : text !== '';
+    const isListed = otherTexts ? isDifferent || isIdentifyingField(id, event) : text !== '';
     return isListed ? { id, text: text || options.t('events.emptyField'), isDifferent } : [];
   });
 }

@@ -3,9 +3,11 @@ import { Button } from '../../components/atoms/Button';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Field } from '../../components/molecules/Field';
 import { Notice } from '../../components/molecules/Notice';
+import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { formatDate } from '../../features/calendar/dateFormat';
+import { getYear } from '../../features/calendar/isoDate';
 import { getEventParsiDay } from '../../features/events/eventDay';
-import { isEnteredByRoj } from '../../features/events/eventEdits';
+import { isEnteredByDayAndMonth, isEnteredByRoj } from '../../features/events/eventEdits';
 import { useSetting } from '../../hooks/useSettings';
 import type { MessageKey } from '../../i18n/messageKey';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -13,6 +15,7 @@ import type { EventType } from '../../types/event';
 import { DateField } from '../shared/DateField';
 import { ParsiDayFields, ReckoningField } from '../shared/ParsiDayFields';
 import { SunriseSwitch } from '../shared/SunriseSwitch';
+import { DayAndMonthField } from './DayAndMonthField';
 import { DayPreview } from './DayPreview';
 import type { EventForm } from './useEventForm';
 
@@ -60,10 +63,75 @@ function SunriseField({ form: { event, base, errors, sunriseAnswer, editFields }
   return isRelevant && <SunriseSwitch value={event.isBeforeSunrise} onChange={setBeforeSunrise} />;
 }
 
-/** The day of the event, entered by Gregorian date or by Roj and Mah. */
-export function DayFields({ form }: { form: EventForm }) {
+function UnknownYearSwitch({ form: { event, base, editFields } }: { form: EventForm }) {
   const t = useTranslator();
-  const { event, base, storedEvent, errors, enteredDate, sunriseAnswer, editFields } = form;
+  const isRelevant = event.type === 'birthday' || [event, base].some(isEnteredByDayAndMonth);
+  return (
+    isRelevant && (
+      <SwitchRow
+        title={t('editor.noYear.switch')}
+        subtitle={event.isYearKnown ? undefined : t('editor.noYear.hint')}
+        value={!event.isYearKnown}
+        onChange={isUnknown => editFields({ isYearKnown: !isUnknown })}
+      />
+    )
+  );
+}
+
+function RojEntryFields({ form }: { form: EventForm }) {
+  const t = useTranslator();
+  const { event, storedEvent, errors, editFields } = form;
+  return (
+    <>
+      {storedEvent && !isEnteredByRoj(storedEvent) && (
+        <Notice
+          message={t('editor.day.dateRemoval', {
+            date: formatDate(storedEvent.date, storedEvent.isYearKnown ? 'long' : 'dayAndMonth', t),
+          })}
+        />
+      )}
+      <ParsiDayFields
+        value={getEventParsiDay(event)}
+        reckoning={event.reckoning}
+        error={errors.rojIndex}
+        onChange={parsiDay => editFields({ parsiDay })}
+      />
+    </>
+  );
+}
+
+function DateEntryFields({ form }: { form: EventForm }) {
+  const t = useTranslator();
+  const { event, storedEvent, errors, enteredDate, editFields } = form;
+  return (
+    <>
+      {event.isYearKnown ? (
+        <DateField
+          label={t(DATE_LABEL_KEYS[event.type] ?? 'events.fields.date')}
+          hint={event.type === 'remembrance' ? t('editor.day.dateOfPassingHint') : undefined}
+          error={errors.date}
+          value={enteredDate}
+          onChange={date => editFields({ date, yearlessDate: undefined })}
+        />
+      ) : (
+        <DayAndMonthField
+          label={t('editor.noYear.dayAndMonth')}
+          error={errors.date}
+          value={enteredDate}
+          onChange={yearlessDate => editFields({ yearlessDate })}
+        />
+      )}
+      <UnknownYearSwitch form={form} />
+      {!event.isYearKnown && storedEvent?.isYearKnown && (
+        <Notice message={t('editor.noYear.yearRemoval', { year: getYear(storedEvent.date) })} />
+      )}
+    </>
+  );
+}
+
+/** The day of the event, entered by Gregorian date, by day and month, or by Roj and Mah. */
+export function DayFields({ form }: { form: EventForm }) {
+  const { event, base, errors, enteredDate, sunriseAnswer, editFields } = form;
   const appReckoning = useSetting('reckoning');
   const isByRoj = isEnteredByRoj(event);
   const isDayComplete = enteredDate !== null && errors.date === undefined && sunriseAnswer !== null;
@@ -72,28 +140,10 @@ export function DayFields({ form }: { form: EventForm }) {
   );
   return (
     <>
-      {isByRoj && storedEvent?.isYearKnown && (
-        <Notice message={t('editor.day.dateRemoval', { date: formatDate(storedEvent.date, 'long', t) })} />
-      )}
-      {isByRoj ? (
-        <ParsiDayFields
-          value={getEventParsiDay(event)}
-          reckoning={event.reckoning}
-          error={errors.rojIndex}
-          onChange={parsiDay => editFields({ parsiDay })}
-        />
-      ) : (
-        <DateField
-          label={t(DATE_LABEL_KEYS[event.type] ?? 'events.fields.date')}
-          hint={event.type === 'remembrance' ? t('editor.day.dateOfPassingHint') : undefined}
-          error={errors.date}
-          value={enteredDate}
-          onChange={date => editFields({ date })}
-        />
-      )}
-      <EntryModeButton form={form} />
-      {!isByRoj && <SunriseField form={form} />}
-      {(isByRoj || usesOtherReckoning) && (
+      {isByRoj ? <RojEntryFields form={form} /> : <DateEntryFields form={form} />}
+      {!isEnteredByDayAndMonth(event) && <EntryModeButton form={form} />}
+      {event.isYearKnown && <SunriseField form={form} />}
+      {(isByRoj || (event.isYearKnown && usesOtherReckoning)) && (
         <ReckoningField value={event.reckoning} onChange={reckoning => editFields({ reckoning })} />
       )}
       {isDayComplete && <DayPreview event={event} />}

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Notice } from '../../components/molecules/Notice';
 import { EventLimitError, MAX_EVENT_COUNT } from '../../features/events/eventLimits';
@@ -28,12 +28,13 @@ function describeSaveError(error: unknown): Message {
 
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>) {
   const t = useTranslator();
-  const { eventId, initialValues } = route.params ?? {};
+  const { eventId, initialValues, savedTitle } = route.params ?? {};
   const { eventStore, reminders, services } = useRuntime();
   const showToast = useToast();
   const reportRestore = useRestoreReporter();
   const [writeError, setWriteError] = useState<Message | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
+  const addsAnotherRef = useRef(false);
   const { storedEvent, isDeleted, writeEvent } = useStoredEvent(eventId);
   const { requestSave, changedDatesDialog } = useChangedDatesPrompt(storedEvent, saveEvent);
   const form = useEventForm({ storedEvent, initialValues, onSubmit: requestSave });
@@ -49,6 +50,11 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
     services.haptics.playSuccess();
     if (event.reminders.length > 0) {
       void reminders.requestPermission();
+    }
+    if (addsAnotherRef.current) {
+      const params = { initialValues: { type: event.type }, savedTitle: event.title };
+      leaveScreen(StackActions.replace('EventEditor', params));
+      return;
     }
     const buildAction = storedEvent ? StackActions.popTo : StackActions.replace;
     leaveScreen(buildAction('EventDetail', { eventId: event.id }));
@@ -69,7 +75,8 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
     leaveScreen(StackActions.pop(routes[index - 1]?.name === 'EventDetail' ? 2 : 1));
   }
 
-  function submitForm(): void {
+  function submitForm({ addsAnother }: { addsAnother: boolean }): void {
+    addsAnotherRef.current = addsAnother;
     Keyboard.dismiss();
     setWriteError(null);
     void form.submitForm();
@@ -78,18 +85,24 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   if (eventId !== undefined && !storedEvent) {
     return <MissingEventScreen />;
   }
+  const canAddAnother = !storedEvent && !form.event.isTempleSalgreh;
   const defaultTitle = storedEvent ? t('editor.editTitle') : t('editor.newTitle');
   return (
     <StackScreen
       title={form.event.isTempleSalgreh ? t('temples.editorTitle') : defaultTitle}
       footer={
-        <EditorFooter isSaving={form.isSubmitting} onSave={submitForm} onCancel={navigation.goBack}>
+        <EditorFooter
+          isSaving={form.isSubmitting}
+          onSave={() => submitForm({ addsAnother: false })}
+          onSaveAndAddAnother={canAddAnother ? () => submitForm({ addsAnother: true }) : undefined}
+          onCancel={navigation.goBack}
+        >
           {writeError !== null && <Notice isError message={t(writeError.key, writeError.values)} />}
           {isDeleted && !isDeleting && <Notice message={t('editor.deletedElsewhere')} />}
         </EditorFooter>
       }
     >
-      <EventFields form={form}>
+      <EventFields form={form} savedTitle={savedTitle}>
         {storedEvent && !isDeleted && (
           <DeleteEventButton title={storedEvent.title} onConfirm={() => void deleteEvent(storedEvent)} />
         )}

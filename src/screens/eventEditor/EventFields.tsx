@@ -1,9 +1,12 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ComponentType, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
+import { Notice } from '../../components/molecules/Notice';
 import { TextField } from '../../components/molecules/TextField';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { isBirthOrDeath } from '../../features/events/eventDay';
+import { isEnteredByDayAndMonth } from '../../features/events/eventEdits';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
@@ -15,7 +18,7 @@ import { TimeFields } from './TimeFields';
 import type { EventForm } from './useEventForm';
 import { useFormScroll } from './useFormScroll';
 
-type GroupProps = { form: EventForm; notesRef: Ref<TextInput> };
+type GroupProps = { form: EventForm; notesRef: Ref<TextInput>; focusesTitle: boolean };
 type FieldGroup = {
   fields: (keyof EventContent)[];
   Component: ComponentType<GroupProps>;
@@ -29,12 +32,13 @@ function listTypeOptions(t: Translator) {
   }));
 }
 
-function TitleField({ form: { event, errors, editFields } }: { form: EventForm }) {
+function TitleField({ form: { event, errors, editFields }, focusesTitle }: GroupProps) {
   const t = useTranslator();
   return (
     <TextField
       label={event.isTempleSalgreh ? t('temples.nameLabel') : t('events.fields.title')}
       placeholder={event.isTempleSalgreh ? undefined : t(`editor.titlePlaceholders.${event.type}`)}
+      autoFocus={focusesTitle}
       autoCapitalize="words"
       autoCorrect={false}
       returnKeyType="done"
@@ -69,14 +73,26 @@ function isTimeHidden({ type, isTempleSalgreh, time }: EventContent): boolean {
 const FIELD_GROUPS: FieldGroup[] = [
   { fields: ['title'], Component: TitleField },
   { fields: ['date', 'rojIndex', 'isBeforeSunrise'], Component: DayFields },
-  { fields: ['monthlyRojIndex'], Component: RepeatFields, isHidden: event => event.isTempleSalgreh },
+  {
+    fields: ['monthlyRojIndex'],
+    Component: RepeatFields,
+    isHidden: event => event.isTempleSalgreh || isEnteredByDayAndMonth(event),
+  },
   { fields: ['time', 'timeZone'], Component: TimeFields, isHidden: isTimeHidden },
   { fields: ['reminders'], Component: RemindersField },
   { fields: ['notes'], Component: NotesField },
 ];
 
-/** The scrolling body of the editor. `children` follow the last field. */
-export function EventFields({ form, children }: { form: EventForm; children: ReactNode }) {
+type Props = {
+  form: EventForm;
+  /** The title of the event that "Save and add another" has just saved. */
+  savedTitle?: string;
+  /** They follow the last field. */
+  children: ReactNode;
+};
+
+/** The scrolling body of the editor. */
+export function EventFields({ form, savedTitle, children }: Props) {
   const t = useTranslator();
   const { event, errors, changeType } = form;
   const { scrollRef, contentRef, errorRef, notesRef, revealFocusedNotes } = useFormScroll(form);
@@ -85,6 +101,9 @@ export function EventFields({ form, children }: { form: EventForm; children: Rea
   return (
     <ScrollContent ref={scrollRef} onLayout={revealFocusedNotes}>
       <View ref={contentRef} collapsable={false} style={styles.fields}>
+        {savedTitle !== undefined && (
+          <Notice icon={CircleCheck} message={t('editor.saved', { title: savedTitle })} />
+        )}
         {!event.isTempleSalgreh && (
           <ChipGroup
             label={t('events.fields.type')}
@@ -100,7 +119,7 @@ export function EventFields({ form, children }: { form: EventForm; children: Rea
             collapsable={false}
             style={styles.fields}
           >
-            <group.Component form={form} notesRef={notesRef} />
+            <group.Component form={form} notesRef={notesRef} focusesTitle={savedTitle !== undefined} />
           </View>
         ))}
       </View>

@@ -7,7 +7,6 @@ import { PickerField } from '../../components/molecules/PickerField';
 import { Sheet } from '../../components/organisms/Sheet';
 import { formatEventTime, formatTimeZone } from '../../features/agenda/occurrenceText';
 import { isBirthOrDeath } from '../../features/events/eventDay';
-import { isEnteredByRoj } from '../../features/events/eventEdits';
 import { useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import { CitySearch } from '../shared/CitySearch';
@@ -65,7 +64,7 @@ export function TimeFields({ form }: { form: EventForm }) {
     <>
       <PickerField
         label={t('events.fields.time')}
-        hint={isBirthOrDeath(event.type) && !isEnteredByRoj(event) ? t('editor.time.rojHint') : undefined}
+        hint={isBirthOrDeath(event.type) && event.isYearKnown ? t('editor.time.rojHint') : undefined}
         error={errors.time}
         icon={Clock}
         valueText={formatEventTime({ ...event, timeZone: null }, hourFormat, t) ?? t('editor.time.allDay')}

@@ -167,7 +167,7 @@ test('starts "Add my Agiary" on Roj and Mah', async () => {
   await pressButton(/^Fire temples/);
   await pressButton('Add my Agiary');
 
-  await enterText('Title', 'Our Agiary');
+  await enterText('Name of the Agiary', 'Our Agiary');
   await selectFieldOption('Roj', 'Adar');
   await pressControl('radio', 'Kadmi');
   await pressButton('Save');
