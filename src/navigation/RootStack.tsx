@@ -11,6 +11,7 @@ import { EventEditorScreen } from '../screens/eventEditor/EventEditorScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { FestivalDetailScreen } from '../screens/festivals/FestivalDetailScreen';
 import { FestivalsScreen } from '../screens/festivals/FestivalsScreen';
+import { MyEventsScreen } from '../screens/myEvents/MyEventsScreen';
 import { NaamgrahanScreen } from '../screens/naamgrahan/NaamgrahanScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -45,6 +46,7 @@ export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: 
           <Stack.Screen name="FireTemples" getComponent={() => FireTemplesScreen} />
           <Stack.Screen name="PrayNow" getComponent={() => PrayNowScreen} />
           <Stack.Screen name="PrayerReader" getComponent={() => PrayerReaderScreen} />
+          <Stack.Screen name="MyEvents" getComponent={() => MyEventsScreen} />
           <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
           <Stack.Screen name="EventEditor" getComponent={() => EventEditorScreen} />
           <Stack.Screen name="Naamgrahan" getComponent={() => NaamgrahanScreen} />

@@ -25,6 +25,7 @@ export type RootStackParamList = {
   /** The daily prayers of the current Gah. */
   PrayNow: undefined;
   PrayerReader: { prayerId: string };
+  MyEvents: undefined;
   EventDetail: { eventId: string };
   /** Edits `eventId`, or creates an event that starts from `initialValues`. `savedTitle` names the one just saved. */
   EventEditor: { eventId?: string; initialValues?: Partial<EventContent>; savedTitle?: string } | undefined;

@@ -9,6 +9,10 @@ export function canAddRojRepeat({ type, repeat, isYearKnown }: EventContent): bo
   return repeat === 'yearlyGregorian' && type !== 'remembrance' && isYearKnown;
 }
 
+export function canAddRojBirthday(event: EventContent): boolean {
+  return event.type === 'birthday' && canAddRojRepeat(event);
+}
+
 /** `event` must pass `canAddRojRepeat`. */
 export function addRojRepeat(event: EventContent): EventContent {
   return { ...event, ...convertToParsiIndexes(getEventParsiDay(event)), repeat: 'yearlyGregorianAndParsi' };

@@ -70,11 +70,18 @@ export function AgendaScreen() {
               <AppText role="heading" variant="title" color="brand">
                 {t('agenda.title')}
               </AppText>
-              <Button
-                variant="secondary"
-                label={t('agenda.allFestivals')}
-                onPress={() => navigate('Festivals')}
-              />
+              <Row canWrap>
+                <Button
+                  variant="secondary"
+                  label={t('agenda.allFestivals')}
+                  onPress={() => navigate('Festivals')}
+                />
+                <Button
+                  variant="secondary"
+                  label={t('myEvents.title')}
+                  onPress={() => navigate('MyEvents')}
+                />
+              </Row>
             </Row>
             <SyncNotices />
             <ChipGroup

@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { Tile, TileGrid, type TileTone } from '../../components/molecules/Tile';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { MessageKey } from '../../i18n/messageKey';
@@ -26,6 +27,7 @@ const TOOLS: Tool[] = [
     subtitleKey: 'more.subtitles.festivals',
     tone: 'gold',
   },
+  { route: 'MyEvents', icon: UsersRound, titleKey: 'myEvents.title', subtitleKey: 'myEvents.subtitle' },
   {
     route: 'Converter',
     icon: ArrowLeftRight,

@@ -1,11 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Cake from 'lucide-react-native/icons/cake';
-import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Flame from 'lucide-react-native/icons/flame';
-import Flower from 'lucide-react-native/icons/flower-2';
-import Heart from 'lucide-react-native/icons/heart';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Sun from 'lucide-react-native/icons/sun';
 import { memo } from 'react';
 import { DateBadge } from '../../components/atoms/Badge';
 import { ListRow } from '../../components/molecules/ListRow';
@@ -17,16 +12,8 @@ import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeviceTimeZone, useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
-import type { EventType } from '../../types/event';
 import type { FestivalRule } from '../../types/festival';
-
-const EVENT_ICONS: Record<EventType, LucideIcon> = {
-  birthday: Cake,
-  anniversary: Heart,
-  navjote: Sun,
-  remembrance: Flower,
-  custom: CalendarHeart,
-};
+import { EVENT_ICONS } from './eventIcons';
 
 const FESTIVAL_ICONS: Record<FestivalRule['category'], LucideIcon> = {
   festival: Sparkles,

@@ -13,6 +13,7 @@ import family from './family.json';
 import festivals from './festivals.json';
 import meanings from './meanings.json';
 import more from './more.json';
+import myEvents from './myEvents.json';
 import naamgrahan from './naamgrahan.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
@@ -46,6 +47,7 @@ export const ENGLISH_CATALOG = {
   festivals,
   meanings,
   more,
+  myEvents,
   naamgrahan,
   notifications,
   onboarding,

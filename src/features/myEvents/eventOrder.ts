@@ -1,0 +1,29 @@
+import type { EventContent } from '../../types/event';
+import { getDeviceDate, listUpcomingOccurrences, type DeviceDay } from '../events/deviceDay';
+import { foldText } from '../text';
+
+export const EVENT_ORDERS = ['name', 'nextDate'] as const;
+export type EventOrder = (typeof EVENT_ORDERS)[number];
+
+/** Sorts after every date. */
+const PAST_EVENT_KEY = 'past';
+
+/** Computes each key once and compares code units, because `localeCompare` is a slow native call on Hermes. */
+function sortByKey(events: readonly EventContent[], getKey: (event: EventContent) => string): EventContent[] {
+  return events
+    .map(event => ({ event, key: getKey(event) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ event }) => event);
+}
+
+export function sortByName(events: readonly EventContent[]): EventContent[] {
+  return sortByKey(events, ({ title }) => foldText(title));
+}
+
+/** Past events come last. Events with the same next date keep their order. */
+export function sortByNextDate(events: readonly EventContent[], day: DeviceDay): EventContent[] {
+  return sortByKey(events, event => {
+    const [occurrence] = listUpcomingOccurrences(event, day, 1);
+    return occurrence ? getDeviceDate(occurrence, day.timeZone) : PAST_EVENT_KEY;
+  });
+}

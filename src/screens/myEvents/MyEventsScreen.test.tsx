@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
+import { getStoredEvents, selectFieldOption } from '../../../tests/support/eventActions';
+import {
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '../../../tests/support/launchApp';
+
+const RUSTOM = buildEvent({ title: 'Rustom', date: '1964-08-20', repeat: 'yearlyGregorian' });
+const GOOL = buildEvent({
+  title: 'Gool',
+  date: '2024-03-02',
+  repeat: 'yearlyGregorian',
+  isYearKnown: false,
+  reminders: [0],
+});
+const HOMI = buildEvent({ title: 'Homi', type: 'remembrance', date: '2010-01-23' });
+const EVENTS = [RUSTOM, GOOL, HOMI];
+
+async function openMyEvents(events = EVENTS, tabName = 'More') {
+  const app = await launchApp({ events });
+  await openTab(tabName);
+  await pressButton(/^My events/);
+  return app;
+}
+
+async function pressButtons(...names) {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}
+
+function listShownTitles() {
+  return screen.queryAllByText(/^(Rustom|Gool|Homi)$/).map(({ props }) => props.children);
+}
+
+function getFieldByTitle(runtime, field) {
+  return Object.fromEntries(getStoredEvents(runtime).map(event => [event.title, event[field]]));
+}
+
+function listStoredTitles(runtime) {
+  return getStoredEvents(runtime)
+    .map(({ title }) => title)
+    .sort();
+}
+
+test.each(['More', 'Agenda'])('opens from %s with everyone by name', async tabName => {
+  await openMyEvents(EVENTS, tabName);
+
+  expect(listShownTitles()).toEqual(['Gool', 'Homi', 'Rustom']);
+});
+
+test('sorts by next date', async () => {
+  await openMyEvents();
+
+  await selectFieldOption('Sort by', 'Next date');
+
+  expect(listShownTitles()).toEqual(['Rustom', 'Homi', 'Gool']);
+});
+
+test('renders only the first rows of a long list', async () => {
+  await openMyEvents(buildSampleEvents(300));
+
+  await pressButton('Select');
+
+  expect(screen.getAllByRole('checkbox').length).toBeLessThan(30);
+});
+
+describe('a deletion', () => {
+  test('spares a selected event that the filter hides', async () => {
+    await openMyEvents();
+    await pressButtons('Select', 'Select all');
+    await selectFieldOption('Show', 'Birthdays');
+
+    await pressButtons('Delete', 'Delete 2 events');
+
+    expect(listShownTitles()).toEqual(['Homi']);
+  });
+
+  test('is undone at once', async () => {
+    const { runtime } = await openMyEvents();
+    await pressButtons('Select', 'Select all', 'Delete', 'Delete 3 events');
+
+    await pressButton('Undo');
+
+    expect(listStoredTitles(runtime)).toEqual(['Gool', 'Homi', 'Rustom']);
+  });
+
+  test('keeps the selection when it fails', async () => {
+    const { services } = await openMyEvents();
+    await pressButton('Select');
+    await pressControl('checkbox', /^Homi/);
+    services.storage.failures.write = true;
+
+    await pressButtons('Delete', 'Delete 1 event');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Nothing was changed/);
+    expect(screen.getByRole('checkbox', { name: /^Homi/ })).toBeChecked();
+  });
+
+  test('of the likely duplicates keeps the more complete event', async () => {
+    const copy = buildEvent({
+      title: 'Birthday of Rustom',
+      date: '2023-08-20',
+      repeat: 'yearlyGregorian',
+      isYearKnown: false,
+    });
+    const { runtime } = await openMyEvents([copy, ...EVENTS]);
+
+    await pressButtons('Compare them', 'Select', 'Select duplicates', 'Delete', 'Delete 1 event');
+
+    expect(listStoredTitles(runtime)).toEqual(['Gool', 'Homi', 'Rustom']);
+  });
+});
+
+describe('an addition', () => {
+  async function addToAll(additionName) {
+    const { runtime } = await openMyEvents();
+    await pressButtons('Select', 'Select all', 'Add…', additionName);
+    return runtime;
+  }
+
+  test('gives a Roj birthday only to a birthday with a year', async () => {
+    const runtime = await addToAll(/^Add Roj birthdays/);
+
+    expect(getFieldByTitle(runtime, 'repeat')).toEqual({
+      Rustom: 'yearlyGregorianAndParsi',
+      Gool: 'yearlyGregorian',
+      Homi: 'yearlyParsi',
+    });
+  });
+
+  test('gives the usual reminders only to events that have none', async () => {
+    const runtime = await addToAll(/^Add reminders/);
+
+    expect(getFieldByTitle(runtime, 'reminders')).toEqual({
+      Rustom: [780, 0],
+      Gool: [0],
+      Homi: [10_080, 780, 0],
+    });
+  });
+
+  test('is undone, except for an event that was edited since', async () => {
+    const runtime = await addToAll(/^Add reminders/);
+    await runAndSettle(() => runtime.eventStore.saveEvents([{ ...HOMI, reminders: [1440] }]));
+
+    await pressButton('Undo');
+
+    expect(getFieldByTitle(runtime, 'reminders')).toEqual({ Rustom: [], Gool: [0], Homi: [1440] });
+  });
+});
