@@ -5,9 +5,17 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { ColorSchemeContext } from '../theme/useTheme';
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const { display } = useRuntime().services;
+  const { appState, display } = useRuntime().services;
   const preference = useSetting('theme');
-  useEffect(() => display.setTheme(preference), [display, preference]);
+  useEffect(() => {
+    display.setTheme(preference);
+    // iOS applies the theme to existing windows only, and a launch for a background fetch has none.
+    return appState.subscribe(isForeground => {
+      if (isForeground) {
+        display.setTheme(preference);
+      }
+    });
+  }, [appState, display, preference]);
 
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preference === 'system' ? systemScheme : preference;

@@ -4,6 +4,7 @@ import { ANDROID_SOURCE_DIRECTORY, listCaptures, listFiles, readText } from './p
 
 const RESOURCE_DIRECTORY = `${ANDROID_SOURCE_DIRECTORY}/res`;
 const manifest = readText(`${ANDROID_SOURCE_DIRECTORY}/AndroidManifest.xml`);
+const mainActivity = readText(`${ANDROID_SOURCE_DIRECTORY}/java/com/divocalendar/MainActivity.kt`);
 
 /** Returns names such as "drawable/ic_notification" and "string/app_name". */
 function listDefinedResources(filePath) {
@@ -13,6 +14,8 @@ function listDefinedResources(filePath) {
     : [`${resourceType}/${path.parse(filePath).name}`];
 }
 
+const definedResources = listFiles([RESOURCE_DIRECTORY], /\.(xml|png)$/).flatMap(listDefinedResources);
+
 test.each(Object.values(WIDGET_NAMES))('%s is a provider class that the manifest declares', widgetName => {
   const source = readText(`${ANDROID_SOURCE_DIRECTORY}/java/com/divocalendar/widgets/${widgetName}.kt`);
 
@@ -21,17 +24,45 @@ test.each(Object.values(WIDGET_NAMES))('%s is a provider class that the manifest
 });
 
 test('background fetch is headless while the activity is paused, so that JavaScript timers run', () => {
-  const source = readText(`${ANDROID_SOURCE_DIRECTORY}/java/com/divocalendar/MainActivity.kt`);
-
-  const calls = Array.from(source.matchAll(/fun (\w+)\(\) {[^}]*setHeadless\((\w+)\)/g), match =>
+  const calls = Array.from(mainActivity.matchAll(/fun (\w+)\(\) {[^}]*setHeadless\((\w+)\)/g), match =>
     match.slice(1),
   );
 
   expect(Object.fromEntries(calls)).toEqual({ onPause: 'true', onResume: 'false' });
 });
 
+test('a change of configuration applies the theme to the navigation bar', () => {
+  expect(mainActivity).toMatch(/fun onConfigurationChanged\([^}]+applyNavigationBarTheme\(\)/);
+});
+
+test('the group app.notifee resolves only from the repository that Notifee ships', () => {
+  const [repositoryPath] = listCaptures(
+    readText('android/build.gradle'),
+    /exclusiveContent {[^}]+"\$rootDir\/\.\.\/(.+)"\)[\s}]+filter { includeGroup\("app\.notifee"\)/g,
+  );
+
+  expect(listFiles([`${repositoryPath}/app/notifee/core`], /\.aar$/)).toHaveLength(1);
+});
+
+test.each([
+  ['the battery settings', 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS'],
+  ["Oppo's power manager", 'com.coloros.safecenter'],
+  ["Samsung's power manager", 'com.samsung.android.lool'],
+  ["Vivo's power manager", 'com.vivo.permissionmanager'],
+  ["Xiaomi's power manager", 'com.miui.securitycenter'],
+])('the manifest declares a query for %s', (_description, name) => {
+  const [queries] = listCaptures(manifest, /<queries>(.+)<\/queries>/gs);
+
+  expect(queries).toContain(`android:name="${name}"`);
+});
+
+test('every resource that MainActivity references exists', () => {
+  const references = listCaptures(mainActivity, /\bR\.(\w+\.\w+)/g).map(name => name.replace('.', '/'));
+
+  expect(definedResources).toEqual(expect.arrayContaining(references));
+});
+
 test('every resource that the XML files reference exists', () => {
-  const definedResources = listFiles([RESOURCE_DIRECTORY], /\.(xml|png)$/).flatMap(listDefinedResources);
   // The prefix abc_ marks a resource of AppCompat.
   const references = listFiles([ANDROID_SOURCE_DIRECTORY], /\.xml$/).flatMap(filePath =>
     listCaptures(readText(filePath), /@(\w+\/(?!abc_)\w+)/g),

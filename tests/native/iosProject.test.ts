@@ -80,6 +80,17 @@ test('Info.plist names a scene delegate, without which iOS 27 ends the app at la
   );
 });
 
+test.each([
+  ['NSLocationAlwaysAndWhenInUseUsageDescription', 'the geolocation library'],
+  ['NSLocationWhenInUseUsageDescription', 'the location prompt'],
+  ['NSPhotoLibraryAddUsageDescription', 'Save Image in the share sheet'],
+  ['NSPhotoLibraryUsageDescription', 'react-native-share'],
+])('Info.plist has a text for %s, which %s requires', key => {
+  const keysWithText = listCaptures(readText('ios/Divo/Info.plist'), /<key>(\w+)<\/key>\s*<string>[^<]/g);
+
+  expect(keysWithText).toContain(key);
+});
+
 describe('the backup policy', () => {
   test.each([
     ['deviceStorage.ts', false],

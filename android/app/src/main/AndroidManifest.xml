@@ -23,6 +23,29 @@
     <!-- A location permission would otherwise hide Divo from devices that have no location hardware. -->
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
+    <!-- From Android 11, Notifee finds the battery settings and a manufacturer's power manager only if they are
+         listed here. The packages are those of its PowerManagerUtils.java. -->
+    <queries>
+        <intent>
+            <action android:name="android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS" />
+        </intent>
+        <package android:name="com.asus.mobilemanager" />
+        <package android:name="com.coloros.oppoguardelf" />
+        <package android:name="com.coloros.safecenter" />
+        <package android:name="com.evenwell.powersaving.g3" />
+        <package android:name="com.htc.pitroad" />
+        <package android:name="com.huawei.systemmanager" />
+        <package android:name="com.iqoo.secure" />
+        <package android:name="com.letv.android.letvsafe" />
+        <package android:name="com.meizu.safe" />
+        <package android:name="com.miui.securitycenter" />
+        <package android:name="com.oneplus.security" />
+        <package android:name="com.oppo.safe" />
+        <package android:name="com.samsung.android.lool" />
+        <package android:name="com.samsung.android.sm" />
+        <package android:name="com.vivo.permissionmanager" />
+    </queries>
+
     <!-- The React Native Gradle Plugin sets usesCleartextTraffic to true in debug builds only. -->
     <application
         android:name=".MainApplication"
