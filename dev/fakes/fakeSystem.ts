@@ -38,3 +38,18 @@ export function createFakeSharing() {
   const sharedTexts: string[] = [];
   return { sharedTexts, shareText: async (text: string) => void sharedTexts.push(text) };
 }
+
+export function createFakeUrlOpener() {
+  const openedUrls: string[] = [];
+  const state = { isFailing: false };
+  return {
+    openedUrls,
+    state,
+    async openUrl(url: string) {
+      if (state.isFailing) {
+        throw new Error(`no app handles url (${url})`);
+      }
+      openedUrls.push(url);
+    },
+  };
+}

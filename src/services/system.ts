@@ -26,6 +26,11 @@ export type LinkService = {
   subscribe(listener: (url: string) => void): Unsubscribe;
 };
 
+export type UrlOpener = {
+  /** Opens `url` in another app, such as the browser. Rejects when no app handles it. */
+  openUrl(url: string): Promise<void>;
+};
+
 export type Display = {
   /** Makes native controls, such as the date dialog and the navigation bar, follow the app's theme. */
   setTheme(theme: ThemePreference): void;

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { dependencies } from '../../package.json';
 
+const libraryNames = Object.keys(dependencies).filter(name => name !== 'react-native');
 const linkedLibraries = JSON.parse(
   execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'config'], { encoding: 'utf8' }),
 ).dependencies;
@@ -10,11 +11,11 @@ test.each([
   ['android', /^android$/],
   ['ios', /\.podspec$/],
 ])('autolinking finds every library that has native code for %s', (platform, entryPattern) => {
-  const expectedNames = Object.keys(dependencies).filter(name =>
+  const expectedNames = libraryNames.filter(name =>
     readdirSync(`node_modules/${name}`).some(entryName => entryPattern.test(entryName)),
   );
 
-  const linkedNames = Object.keys(dependencies).filter(name => linkedLibraries[name]?.platforms[platform]);
+  const linkedNames = libraryNames.filter(name => linkedLibraries[name]?.platforms[platform]);
 
   expect(linkedNames).toEqual(expectedNames);
 });

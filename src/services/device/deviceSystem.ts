@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Appearance, AppState, Share } from 'react-native';
+import { Appearance, AppState, Linking, Share } from 'react-native';
 import BackgroundTimer from 'react-native-background-timer';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
@@ -14,6 +14,7 @@ import type {
   NetworkStatus,
   Sharing,
   Splash,
+  UrlOpener,
 } from '../system';
 
 export const deviceClock: Clock = {
@@ -69,3 +70,5 @@ export const deviceSharing: Sharing = {
 };
 
 export const deviceSplash: Splash = { hide: () => void BootSplash.hide({ fade: true }) };
+
+export const deviceUrlOpener: UrlOpener = { openUrl: url => Linking.openURL(url) };
