@@ -6,9 +6,11 @@ import {
   doc,
   getDoc,
   getDocs,
+  query,
   setDoc,
   setLogLevel,
   updateDoc,
+  where,
 } from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 import { EMULATOR_PROJECT_ID } from '../dev/emulatorConfig';
@@ -23,7 +25,23 @@ const OWNER_READS = {
   'list the events': database => getDocs(collection(database, EVENTS_PATH)),
 };
 
+function buildGrantOperations(collectionPath, id) {
+  return {
+    [`get one of the ${collectionPath}`]: database => getDoc(doc(database, collectionPath, id)),
+    [`list the owner's ${collectionPath}`]: database =>
+      getDocs(query(collection(database, collectionPath), where('ownerId', '==', 'owner'))),
+    [`add to the ${collectionPath}`]: database =>
+      setDoc(doc(database, collectionPath, 'owner_other'), { ownerId: 'owner', followerId: 'other' }),
+    [`change one of the ${collectionPath}`]: database =>
+      updateDoc(doc(database, collectionPath, id), { followerId: 'other' }),
+    [`delete one of the ${collectionPath}`]: database => deleteDoc(doc(database, collectionPath, id)),
+  };
+}
+
 const FORBIDDEN_OPERATIONS = {
+  ...buildGrantOperations('shares', 'owner_follower'),
+  ...buildGrantOperations('invitations', 'codeHash'),
+  'reset the wrong codes': database => deleteDoc(doc(database, USER_PATH, 'limits/wrongCodes')),
   'create an event': database => setDoc(doc(database, EVENTS_PATH, 'new'), { ownerId: 'owner' }),
   'change the ownerId of an event': database => updateDoc(doc(database, EVENT_PATH), { ownerId: 'other' }),
   'delete an event': database => deleteDoc(doc(database, EVENT_PATH)),
@@ -49,6 +67,8 @@ beforeAll(async () => {
     const database = context.firestore();
     await setDoc(doc(database, USER_PATH), { liveEventCount: 1 });
     await setDoc(doc(database, EVENT_PATH), { ownerId: 'owner' });
+    await setDoc(doc(database, 'shares/owner_follower'), { ownerId: 'owner', followerId: 'follower' });
+    await setDoc(doc(database, 'invitations/codeHash'), { ownerId: 'owner' });
   });
 });
 
@@ -66,6 +86,7 @@ test.each(Object.entries(OWNER_READS))('the owner can %s', async (_, operation) 
 
 describe.each([
   ['the owner', 'owner', FORBIDDEN_OPERATIONS],
+  ['a follower', 'follower', { ...OWNER_READS, ...FORBIDDEN_OPERATIONS }],
   ['a second user', 'other', { ...OWNER_READS, ...FORBIDDEN_OPERATIONS }],
   ['a signed-out caller', null, { ...OWNER_READS, ...FORBIDDEN_OPERATIONS }],
 ])('%s', (_, userId, operations) => {
