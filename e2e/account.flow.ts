@@ -1,5 +1,5 @@
 // These flows need the emulators: `npm run test:emulated` starts them.
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import {
   buildUniqueLogin,
   connectAsAdmin,
@@ -11,16 +11,9 @@ import { buildEvent } from '../dev/sampleEvents';
 import { enterCredentials, enterPassword, expectUpToDate, openAccount, signIn } from './support/account';
 import { getButton, getVisibleText, openApp, openTab, pressButton, selectOption } from './support/app';
 import { pickFieldValue } from './support/events';
+import { test } from './support/twoPhones';
 
 const EVENT = buildEvent({ title: 'Jashan at home', type: 'custom', date: '2024-08-16', repeat: 'none' });
-
-const test = baseTest.extend<{ secondPage: Page }>({
-  async secondPage({ browser }, providePage) {
-    const context = await browser.newContext();
-    await providePage(await context.newPage());
-    await context.close();
-  },
-});
 
 test.slow();
 

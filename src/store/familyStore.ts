@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   EMPTY_FAMILY_STATE,
   type FamilyChoices,
+  type FamilyNotice,
   type FamilyState,
   type FollowedEventChoice,
 } from '../features/family/familyState';
@@ -63,6 +64,11 @@ export function createFamilyStore(storage: RecordStorage, eventStore: EventStore
     updateEventChoice: (eventId: string, change: FollowedEventChoice) =>
       commitChoices(({ eventChoices }) => ({
         eventChoices: { ...eventChoices, [eventId]: { ...eventChoices[eventId], ...change } },
+      })),
+    dismissNotices: (shownNotices: FamilyNotice[]) =>
+      commitForUser(getUserId(), state => ({
+        ...state,
+        notices: state.notices.filter(notice => !shownNotices.includes(notice)),
       })),
     eraseChoices: () =>
       enqueueWrite(async () => {

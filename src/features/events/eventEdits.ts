@@ -2,6 +2,7 @@ import type { IsoDate, ParsiDay } from '../../types/calendar';
 import { EVENT_REPEATS, type EventContent, type EventRepeat, type EventType } from '../../types/event';
 import type { Settings } from '../../types/settings';
 import { addDays } from '../calendar/isoDate';
+import { isFamilyEventType } from '../family/sharingDefaults';
 import { convertEditedReminders, getDefaultReminders } from '../reminders/leadTimes';
 import {
   buildYearlessStart,
@@ -32,6 +33,7 @@ type NewEventOptions = Pick<Settings, 'reckoning' | 'defaultReminderMinutes'> & 
   id: string;
   today: IsoDate;
   initialValues?: Partial<EventContent>;
+  sharesNewEvents?: boolean;
 };
 
 const DEFAULT_REPEATS: Record<EventType, EventRepeat> = {
@@ -42,9 +44,9 @@ const DEFAULT_REPEATS: Record<EventType, EventRepeat> = {
   custom: 'none',
 };
 
-/** Builds the base of a new event. Its repeat and reminders follow the type and time in `edits`. */
+/** Builds the base of a new event. Its repeat, sharing and reminders follow the type and time in `edits`. */
 export function buildNewEvent(options: NewEventOptions, edits: EventEdits): EventContent {
-  const { id, today, reckoning, defaultReminderMinutes, initialValues } = options;
+  const { id, today, reckoning, defaultReminderMinutes, initialValues, sharesNewEvents = false } = options;
   const { type = 'birthday', time = null } = { ...initialValues, ...edits };
   const event: EventContent = {
     ...EVENT_DEFAULTS,
@@ -54,6 +56,7 @@ export function buildNewEvent(options: NewEventOptions, edits: EventEdits): Even
     date: today,
     reckoning,
     repeat: DEFAULT_REPEATS[type],
+    isShared: sharesNewEvents && isFamilyEventType(type),
     reminders: getDefaultReminders(
       { type, time: isBirthOrDeath(type) ? null : time },
       defaultReminderMinutes,

@@ -8,7 +8,7 @@ import { useToast } from '../../hooks/useToast';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { EmailField, PasswordField } from './CredentialFields';
-import { useAccountForm } from './useAccountForm';
+import { useAccountForm } from '../shared/useAccountForm';
 
 export function CorrectEmailDialog({ session, onClose }: { session: Session; onClose(): void }) {
   const t = useTranslator();

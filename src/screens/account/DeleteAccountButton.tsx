@@ -9,7 +9,7 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { PasswordField } from './CredentialFields';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
-import { useAccountForm } from './useAccountForm';
+import { useAccountForm } from '../shared/useAccountForm';
 
 function DeleteAccountDialog({ email, onClose }: { email: string; onClose(): void }) {
   const t = useTranslator();

@@ -8,7 +8,7 @@ import { emailFormSchema } from '../../features/sync/credentialSchemas';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { EmailField } from './CredentialFields';
-import { useAccountForm } from './useAccountForm';
+import { useAccountForm } from '../shared/useAccountForm';
 
 function PasswordResetDialog({ initialEmail, onClose }: { initialEmail: string; onClose(): void }) {
   const t = useTranslator();

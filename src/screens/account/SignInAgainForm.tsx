@@ -5,7 +5,7 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { EmailField, PasswordField } from './CredentialFields';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
-import { useAccountForm } from './useAccountForm';
+import { useAccountForm } from '../shared/useAccountForm';
 
 /** Renews a revoked sign-in. The address is editable, because correcting it also revokes the sign-in. */
 export function SignInAgainForm({ email }: { email: string }) {

@@ -12,7 +12,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { EmailField, PasswordField } from './CredentialFields';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { MoveEventsDialog, type MoveEventsQuestion } from './MoveEventsDialog';
-import { useAccountForm } from './useAccountForm';
+import { useAccountForm } from '../shared/useAccountForm';
 
 function Introduction({ eventCount }: { eventCount: number }) {
   const t = useTranslator();

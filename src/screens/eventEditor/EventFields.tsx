@@ -14,6 +14,7 @@ import { EVENT_TYPES, type EventContent } from '../../types/event';
 import { DayFields } from './DayFields';
 import { RemindersField } from './RemindersField';
 import { RepeatFields } from './RepeatFields';
+import { SharingField } from './SharingField';
 import { TimeFields } from './TimeFields';
 import type { EventForm } from './useEventForm';
 import { useFormScroll } from './useFormScroll';
@@ -80,6 +81,7 @@ const FIELD_GROUPS: FieldGroup[] = [
   },
   { fields: ['time', 'timeZone'], Component: TimeFields, isHidden: isTimeHidden },
   { fields: ['reminders'], Component: RemindersField },
+  { fields: ['isShared'], Component: SharingField },
   { fields: ['notes'], Component: NotesField },
 ];
 

@@ -7,6 +7,7 @@ import { useEventState, useSyncStatus } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
 import { needsUserAction } from '../../tasks/syncScheduler';
+import { FamilyNotice } from './FamilyNotice';
 
 /** Reports the events that did not sync cleanly. */
 export function ReviewNotices() {
@@ -59,6 +60,7 @@ export function SyncNotices() {
         />
       )}
       <ReviewNotices />
+      <FamilyNotice />
     </>
   );
 }
