@@ -9,6 +9,14 @@ const SECTIONS: TextSection[] = [
     titleKey: 'about.privacy.withAccount.title',
     paragraphKeys: ['about.privacy.withAccount.uploaded', 'about.privacy.withAccount.notUploaded'],
   },
+  {
+    titleKey: 'about.privacy.family.title',
+    paragraphKeys: [
+      'about.privacy.family.followers',
+      'about.privacy.family.owner',
+      'about.privacy.family.removal',
+    ],
+  },
   { titleKey: 'about.privacy.location.title', paragraphKeys: ['about.privacy.location.use'] },
   { titleKey: 'about.privacy.visibility.title', paragraphKeys: ['about.privacy.visibility.titlesAndFiles'] },
   {
