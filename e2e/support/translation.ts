@@ -16,7 +16,14 @@ async function listUserTexts(page: Page): Promise<string[]> {
     const state = window.divo.runtime.eventStore.getState();
     const records = [...state.records.values(), ...state.trashEntries.map(({ content }) => content)];
     const inputs = [...document.querySelectorAll<HTMLInputElement>(':is(input, textarea):not(#panel *)')];
-    return [...records.flatMap(({ title, notes }) => [title, notes]), ...inputs.map(({ value }) => value)];
+    const ceremonies = records.flatMap(({ ceremonyDetails }) => Object.values(ceremonyDetails));
+    const people = window.divo.runtime.listStores.naamgrahan.getState().items;
+    return [
+      ...records.flatMap(({ title, notes }) => [title, notes]),
+      ...ceremonies.map(({ place }) => place ?? ''),
+      ...people.flatMap(({ name, relative }) => [name, relative?.name ?? '']),
+      ...inputs.map(({ value }) => value),
+    ];
   });
   return [...enteredTexts, pickedFileTexts.get(page) ?? ''];
 }

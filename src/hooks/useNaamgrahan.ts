@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { formatRecitedName } from '../features/naamgrahan/naamgrahanText';
+import { formatRecitedName, listGroupEntries } from '../features/naamgrahan/naamgrahanText';
 import { useTranslator } from '../i18n/useTranslator';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { NaamgrahanEntry } from '../types/naamgrahan';
@@ -13,5 +13,5 @@ export function useNaamgrahan(): NaamgrahanEntry[] {
 export function useLivingNames(): string[] {
   const t = useTranslator();
   const entries = useNaamgrahan();
-  return entries.filter(entry => entry.isLiving).map(entry => formatRecitedName(entry, t));
+  return listGroupEntries(entries, 'living').map(entry => formatRecitedName(entry, t));
 }

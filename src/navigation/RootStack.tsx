@@ -8,11 +8,15 @@ import { DayDetailScreen } from '../screens/calendar/DayDetailScreen';
 import { CityPickerScreen } from '../screens/city/CityPickerScreen';
 import { ConverterScreen } from '../screens/converter/ConverterScreen';
 import { EventEditorScreen } from '../screens/eventEditor/EventEditorScreen';
+import { RemembranceStartScreen } from '../screens/eventEditor/RemembranceStartScreen';
+import { CeremonyScreen } from '../screens/events/CeremonyScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import { FestivalDetailScreen } from '../screens/festivals/FestivalDetailScreen';
 import { FestivalsScreen } from '../screens/festivals/FestivalsScreen';
 import { MyEventsScreen } from '../screens/myEvents/MyEventsScreen';
+import { NaamgrahanEditorScreen } from '../screens/naamgrahan/NaamgrahanEditorScreen';
 import { NaamgrahanScreen } from '../screens/naamgrahan/NaamgrahanScreen';
+import { NaamgrahanShareScreen } from '../screens/naamgrahan/NaamgrahanShareScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PrayerReaderScreen } from '../screens/prayers/PrayerReaderScreen';
@@ -49,7 +53,11 @@ export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: 
           <Stack.Screen name="MyEvents" getComponent={() => MyEventsScreen} />
           <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
           <Stack.Screen name="EventEditor" getComponent={() => EventEditorScreen} />
+          <Stack.Screen name="Ceremony" getComponent={() => CeremonyScreen} />
+          <Stack.Screen name="RemembranceStart" getComponent={() => RemembranceStartScreen} />
           <Stack.Screen name="Naamgrahan" getComponent={() => NaamgrahanScreen} />
+          <Stack.Screen name="NaamgrahanEditor" getComponent={() => NaamgrahanEditorScreen} />
+          <Stack.Screen name="NaamgrahanShare" getComponent={() => NaamgrahanShareScreen} />
           <Stack.Screen name="Converter" getComponent={() => ConverterScreen} />
           <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
           <Stack.Screen name="Account" getComponent={() => AccountScreen} />

@@ -23,7 +23,7 @@ function openLink(url: string, navigation: Navigation): void {
     case 'notifications':
       return navigation.navigate('Notifications');
     case 'event':
-      return navigation.navigate('EventDetail', { eventId: target.id });
+      return navigation.navigate('EventDetail', { eventId: target.id, observanceId: target.observanceId });
     case 'festival':
       return navigation.navigate('FestivalDetail', { festivalId: target.id });
   }

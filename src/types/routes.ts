@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { IsoDate, NamedDay, Reckoning } from './calendar';
 import type { EventContent } from './event';
+import type { NameGroup } from './naamgrahan';
 
 export type TabParamList = {
   Today: undefined;
@@ -26,10 +27,17 @@ export type RootStackParamList = {
   PrayNow: undefined;
   PrayerReader: { prayerId: string };
   MyEvents: undefined;
-  EventDetail: { eventId: string };
+  /** `observanceId` is the row of a remembrance to open on. */
+  EventDetail: { eventId: string; observanceId?: string };
+  Ceremony: { eventId: string; observanceId: string };
+  RemembranceStart: undefined;
   /** Edits `eventId`, or creates an event that starts from `initialValues`. `savedTitle` names the one just saved. */
   EventEditor: { eventId?: string; initialValues?: Partial<EventContent>; savedTitle?: string } | undefined;
-  Naamgrahan: { group: 'departed' | 'living' } | undefined;
+  Naamgrahan: { group: NameGroup } | undefined;
+  /** Edits `entryId`, or adds the person of the remembrance `eventId`, or adds a name to `group`. */
+  NaamgrahanEditor: { entryId?: string; eventId?: string; group?: NameGroup };
+  /** With parameters, it starts as the request for that Baj. */
+  NaamgrahanShare: { eventId: string; observanceId: string } | undefined;
   Converter: undefined;
   Notifications: undefined;
   Account: undefined;

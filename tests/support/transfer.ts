@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { buildEvent } from '../../dev/sampleEvents';
 import { addDays, buildDateRange } from '../../src/features/calendar/isoDate';
 import { parseEventContent } from '../../src/features/events/eventSchema';
+import { isOverrideId } from '../../src/features/events/observanceNames';
 import { listObservances } from '../../src/features/events/remembrance';
 import { planImport } from '../../src/features/transfer/icsImport/planImport';
 import { RECKONINGS } from '../../src/types/calendar';
@@ -74,7 +75,7 @@ function buildOverrides(event, moves) {
     const { id, date } = observances[selector % observances.length];
     return [id, addDays(date, dayOffset)];
   });
-  return Object.fromEntries(entries.filter(([, date]) => date >= event.date));
+  return Object.fromEntries(entries.filter(([id, date]) => isOverrideId(id) && date >= event.date));
 }
 
 /** Generates valid events, with extra weight on leap days, the Fasli year end and the Shenshai Gatha days. */

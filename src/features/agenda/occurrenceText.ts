@@ -3,6 +3,7 @@ import type { CalendarEvent, EventContent } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import { formatMinuteOfDay, parseMinuteOfDay, type HourFormat } from '../calendar/clockTime';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
+import { getCeremonyDetails, getOccurrenceTime } from '../events/observanceTiming';
 import { describeFestival } from '../festivals/festivalText';
 import { joinDetails } from '../text';
 import type { Occurrence } from './occurrences';
@@ -39,7 +40,7 @@ export function formatTimeZone(timeZone: string, t: Translator): string {
 
 /** Returns "6:30 pm" or "6:30 pm India time", or null for an all-day event. */
 export function formatEventTime(
-  { time, timeZone }: EventContent,
+  { time, timeZone }: Pick<EventContent, 'time' | 'timeZone'>,
   hourFormat: HourFormat,
   t: Translator,
 ): string | null {
@@ -67,7 +68,8 @@ export function formatOccurrenceDetails(
     ? joinDetails(formatFestivalDay(occurrence, t), describeFestival(occurrence.rule, t).summary)
     : joinDetails(
         formatOccurrenceLabel(occurrence, t),
-        formatEventTime(occurrence.event, hourFormat, t),
+        formatEventTime(getOccurrenceTime(occurrence), hourFormat, t),
+        getCeremonyDetails(occurrence)?.place,
         formatEventOwner(occurrence.event, t),
       );
 }

@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import { addDays, compareByDate } from '../calendar/isoDate';
+import { listFamilyDates, updateArrangement } from './observanceEdits';
 import { getObservanceKind, parseCustomaryDate } from './observanceNames';
 import { listFirstYearCeremonies, listObservances } from './remembrance';
 
@@ -42,20 +43,38 @@ function findCorrectedId(id: string, event: EventContent): string | null {
   );
 }
 
-/** Lists the overrides of `event` when it corrects the day of `storedEvent`, and otherwise none. */
+/** Lists the family's dates of `event` when it corrects the day of `storedEvent`, and otherwise none. */
 export function listAffectedDates(storedEvent: EventContent, event: EventContent): ChangedDate[] {
   if (event.type !== 'remembrance' || !isDayCorrected(storedEvent, event)) {
     return [];
   }
-  return Object.entries(event.observanceDateOverrides)
+  return listFamilyDates(event)
     .map(([id, date]) => ({ id, date, correctedId: date < event.date ? null : findCorrectedId(id, event) }))
     .sort(compareByDate);
 }
 
-/** Returns `event` with only those of `changedDates` that can be kept as its overrides. */
+/** Returns `event` with only those of `changedDates` that can be kept as the family's dates. */
 export function keepChangedDates(event: EventContent, changedDates: ChangedDate[]): EventContent {
-  const entries = changedDates.flatMap(({ correctedId, date }) =>
-    correctedId === null ? [] : [[correctedId, date]],
-  );
-  return { ...event, observanceDateOverrides: Object.fromEntries(entries) };
+  let result = event;
+  for (const [id] of listFamilyDates(event)) {
+    result = updateArrangement(result, id, { date: undefined });
+  }
+  for (const { correctedId, date } of changedDates) {
+    if (correctedId !== null) {
+      result = updateArrangement(result, correctedId, { date });
+    }
+  }
+  return result;
+}
+
+/** When `event` corrects the day of `storedEvent`, moves the time and place of each Baj to its corrected id. */
+export function moveCeremonyDetails(storedEvent: EventContent, event: EventContent): EventContent {
+  if (event.type !== 'remembrance' || !isDayCorrected(storedEvent, event)) {
+    return event;
+  }
+  const entries = Object.entries(event.ceremonyDetails).map(([id, details]) => [
+    findCorrectedId(id, event) ?? id,
+    details,
+  ]);
+  return { ...event, ceremonyDetails: Object.fromEntries(entries) };
 }

@@ -10,6 +10,7 @@ import {
   getUtcOffsetMs,
   isTimeZone,
 } from '../calendar/timeZone';
+import { getOccurrenceTime, lastsForWholeRoj } from './observanceTiming';
 import { isParsiRepeat, listEventOccurrences, listNextOccurrences } from './recurrence';
 
 export type DeviceDay = {
@@ -35,15 +36,12 @@ export function buildDayBeforeSunrise(today: IsoDate, timeZone: string): DeviceD
 }
 
 /** Returns the start of an occurrence in `deviceTimeZone`, or null when it is all-day or its own time is the same. */
-export function findDeviceStart(
-  { event, date }: EventOccurrence,
-  deviceTimeZone: string,
-): WallClockTime | null {
-  const { time, timeZone } = event;
+export function findDeviceStart(occurrence: EventOccurrence, deviceTimeZone: string): WallClockTime | null {
+  const { time, timeZone } = getOccurrenceTime(occurrence);
   if (time === null || timeZone === null || timeZone === deviceTimeZone || !isTimeZone(timeZone)) {
     return null;
   }
-  const startMs = convertToInstantMs(date, parseMinuteOfDay(time), timeZone);
+  const startMs = convertToInstantMs(occurrence.date, parseMinuteOfDay(time), timeZone);
   return getUtcOffsetMs(startMs, timeZone) === getUtcOffsetMs(startMs, deviceTimeZone)
     ? null
     : { date: getLocalDate(startMs, deviceTimeZone), minuteOfDay: getMinuteOfDay(startMs, deviceTimeZone) };
@@ -56,6 +54,9 @@ export function getDeviceDate(occurrence: EventOccurrence, deviceTimeZone: strin
 /** An occurrence that is kept by Roj lasts as long as the Roj, unless it is a ceremony in another zone. */
 export function lastsUntilSunrise(occurrence: EventOccurrence, deviceTimeZone: string): boolean {
   const { basis, event } = occurrence;
+  if (basis === 'observance' && !lastsForWholeRoj(occurrence.observanceId)) {
+    return false;
+  }
   const isByRoj =
     basis === 'first' ? isParsiRepeat(event.repeat) && !event.isBeforeSunrise : basis !== 'gregorian';
   return isByRoj && findDeviceStart(occurrence, deviceTimeZone) === null;

@@ -1,8 +1,47 @@
-import type { EventOccurrence } from '../../types/event';
+// The time of day of each observance.
+import type { IsoDate } from '../../types/calendar';
+import type { CeremonyDetails, EventContent, EventOccurrence } from '../../types/event';
+import { addDays } from '../calendar/isoDate';
+import { isFirstDaysId, isOverrideId } from './observanceNames';
 
-const DAWN_OBSERVANCE_IDS = ['chaharum'];
+const DAWN_OBSERVANCE_IDS = ['dawnUthamna', 'chaharum'];
 
-/** Returns whether `occurrence` is a ceremony that begins at or before dawn on its date. */
+/** The time of the reminder on the morning itself, which is too late for a ceremony that has begun by then. */
+const MORNING_REMINDER_TIME = '08:00';
+
+export function getCeremonyDetails(occurrence: EventOccurrence): CeremonyDetails | undefined {
+  return occurrence.basis === 'observance'
+    ? occurrence.event.ceremonyDetails[occurrence.observanceId]
+    : undefined;
+}
+
+/** Returns a ceremony's own time, or else the event's. That never applies to the Paidust, Sarosh or dawn Uthamna. */
+export function getOccurrenceTime(occurrence: EventOccurrence): Pick<EventContent, 'time' | 'timeZone'> {
+  const time = getCeremonyDetails(occurrence)?.time ?? null;
+  const usesEventTime =
+    occurrence.basis !== 'observance' || (time === null && isOverrideId(occurrence.observanceId));
+  return usesEventTime ? occurrence.event : { time, timeZone: null };
+}
+
+/** Returns whether `occurrence` is a ceremony that begins by dawn, or by MORNING_REMINDER_TIME, on its date. */
 export function isDawnObservance(occurrence: EventOccurrence): boolean {
-  return occurrence.basis === 'observance' && DAWN_OBSERVANCE_IDS.includes(occurrence.observanceId);
+  const time = getCeremonyDetails(occurrence)?.time;
+  return (
+    (time !== undefined && time <= MORNING_REMINDER_TIME) ||
+    (occurrence.basis === 'observance' && DAWN_OBSERVANCE_IDS.includes(occurrence.observanceId))
+  );
+}
+
+export function endsBeforeSunrise(observanceId: string): boolean {
+  return observanceId === 'dawnUthamna';
+}
+
+/** The ceremonies before Chaharum belong to one part of the day. The others last as long as their Roj. */
+export function lastsForWholeRoj(observanceId: string): boolean {
+  return observanceId === 'chaharum' || !isFirstDaysId(observanceId);
+}
+
+/** Returns the date on whose sunrise the Roj of the observance on `date` began. */
+export function getObservanceRojDate(observanceId: string, date: IsoDate): IsoDate {
+  return endsBeforeSunrise(observanceId) ? addDays(date, -1) : date;
 }

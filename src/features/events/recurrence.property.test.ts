@@ -75,7 +75,12 @@ function moveObservances(calendar, customaryIndexes, moves, firstIndex) {
   const sirozaIndexes = [indexes.masiso, indexes.chhamsi, indexes.varsi]
     .filter(Boolean)
     .map(index => index - 1);
-  return { overrides, observanceIndexes: [...Object.values(indexes), ...sirozaIndexes] };
+  const saroshIndexes = [customaryIndexes.uthamna - 1, customaryIndexes.uthamna];
+  const dawnUthamnaIndex = indexes.uthamna + 1;
+  return {
+    overrides,
+    observanceIndexes: [...Object.values(indexes), ...sirozaIndexes, ...saroshIndexes, dawnUthamnaIndex],
+  };
 }
 
 function buildScenario(calendar, kind, { firstIndex, rangeOffset, rangeLength, moves, ...fields }) {

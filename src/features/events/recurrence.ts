@@ -40,6 +40,11 @@ function listParsiRepeats(event: EventContent, range: DateRange): EventOccurrenc
     : buildRepeats(event, 'parsi', listYearlyParsiDates(getEventParsiDay(event), event.reckoning, range));
 }
 
+/** The day of passing is still listed when its Paidust or Sarosh has the same date. */
+function replacesFirstOccurrence({ event, date, basis }: EventOccurrence): boolean {
+  return date === event.date && !(basis === 'observance' && event.isYearKnown);
+}
+
 function listGregorianRepeats(event: EventContent, range: DateRange): EventOccurrence[] {
   return buildRepeats(
     event,
@@ -61,8 +66,8 @@ function listOwnOccurrences(event: EventContent, range: DateRange): EventOccurre
       }
     }
   }
-  if (isInRange(event.date, range) && !occurrences.some(({ date }) => date === event.date)) {
-    occurrences.push({ kind: 'event', date: event.date, event, basis: 'first' });
+  if (isInRange(event.date, range) && !occurrences.some(replacesFirstOccurrence)) {
+    occurrences.unshift({ kind: 'event', date: event.date, event, basis: 'first' });
   }
   return occurrences.sort(compareByDate);
 }

@@ -22,7 +22,10 @@ test('matches the published example of a death on 8/6/1379', () => {
 
 test('lists the first month in order', () => {
   expect(Object.entries(getDatesById({}, { startDate: '2010-01-01', endDate: '2010-02-28' }))).toEqual([
+    ['sarosh2', '2010-01-24'],
     ['uthamna', '2010-01-25'],
+    ['sarosh3', '2010-01-25'],
+    ['dawnUthamna', '2010-01-26'],
     ['chaharum', '2010-01-26'],
     ['dasmu', '2010-02-01'],
     ['masisoSiroza', '2010-02-21'],
@@ -32,7 +35,7 @@ test('lists the first month in order', () => {
 
 test('counts from the previous date for a death before sunrise', () => {
   expect(getDatesById({ date: '2010-01-24', isBeforeSunrise: true })).toEqual(
-    getDatesById({ date: '2010-01-23' }),
+    getDatesById({ date: '2010-01-23', ceremonyDetails: { paidust: { date: '2010-01-24' } } }),
   );
 });
 
@@ -57,9 +60,7 @@ describe('a death on a Gatha day', () => {
   );
 
   test('has no monthly observance until the family chooses a Roj', () => {
-    expect(listIds({ date: '2024-08-12' }, { startDate: '2024-08-12', endDate: '2025-08-12' })).toEqual([
-      'uthamna',
-      'chaharum',
+    expect(listIds({ date: '2024-08-12' }, { startDate: '2024-08-16', endDate: '2025-08-12' })).toEqual([
       'dasmu',
       'varsiSiroza',
       'varsi',

@@ -4,10 +4,17 @@ import { listMonthlyRojDates, listYearlyParsiDates } from '../calendar/dateSerie
 import { addDays, compareByDate, countDaysBetween, isInRange } from '../calendar/isoDate';
 import { getItemAt } from '../collections';
 import { getEventParsiDay, getMonthlyRojIndex, getSunriseDate } from './eventDay';
-import { parseCustomaryDate } from './observanceNames';
+import { getArrangement, listFamilyDates } from './observanceEdits';
+import { parseCustomaryDate, SAROSH_IDS } from './observanceNames';
 
-/** `date` differs from `customaryDate` when the family has changed it. */
-export type Observance = { id: string; date: IsoDate; customaryDate: IsoDate };
+export type Observance = {
+  id: string;
+  /** Differs from `customaryDate` when the family has changed it. */
+  date: IsoDate;
+  customaryDate: IsoDate;
+  /** True for a Paidust that is on `date` or the day before, until the family gives its day. */
+  isUndecided?: boolean;
+};
 type DatesById = Record<string, IsoDate>;
 
 const MIN_DAYS_TO_MASISO = 15;
@@ -22,8 +29,6 @@ function computeFirstYearDates(event: EventContent): DatesById {
     endDate: addDays(deathDate, MAX_DAYS_TO_VARSI),
   };
   const dates: DatesById = {
-    uthamna: addDays(deathDate, 2),
-    chaharum: addDays(deathDate, 3),
     dasmu: addDays(deathDate, 9),
     varsi: getItemAt(listYearlyParsiDates(getEventParsiDay(event), event.reckoning, range), 0),
   };
@@ -36,11 +41,40 @@ function computeFirstYearDates(event: EventContent): DatesById {
   return dates;
 }
 
-/** An override before `event.date`, which an import or a merge can bring, is ignored. */
+/** A date before `event.date`, which an import or a merge can bring, is ignored. */
+export function findFamilyDate(event: EventContent, id: string): IsoDate | undefined {
+  const { date } = getArrangement(event, id);
+  return date !== undefined && date >= event.date ? date : undefined;
+}
+
 function buildObservance(event: EventContent, id: string, customaryDate: IsoDate): Observance {
-  const overrideDate = event.observanceDateOverrides[id];
-  const isOverridden = overrideDate !== undefined && overrideDate >= event.date;
-  return { id, customaryDate, date: isOverridden ? overrideDate : customaryDate };
+  return { id, customaryDate, date: findFamilyDate(event, id) ?? customaryDate };
+}
+
+/** The Paidust has no single customary day to differ from. */
+export function isDateChanged({ id, date, customaryDate }: Observance): boolean {
+  return id !== 'paidust' && date !== customaryDate;
+}
+
+/** Lists Paidust through Chaharum in the order of their times of day, which a sort by date keeps. */
+function listFirstDayCeremonies(event: EventContent): Observance[] {
+  const deathDate = getSunriseDate(event);
+  const paidust = {
+    ...buildObservance(event, 'paidust', addDays(deathDate, 1)),
+    // After a death before sunrise, `deathDate` has no daylight left.
+    isUndecided: !event.isBeforeSunrise && findFamilyDate(event, 'paidust') === undefined,
+  };
+  const saroshEvenings = SAROSH_IDS.map((id, index) =>
+    buildObservance(event, id, addDays(deathDate, index)),
+  ).filter(({ id, date }) => date >= paidust.date || findFamilyDate(event, id) !== undefined);
+  const uthamna = buildObservance(event, 'uthamna', addDays(deathDate, 2));
+  return [
+    buildObservance(event, 'dawnUthamna', addDays(uthamna.date, 1)),
+    buildObservance(event, 'chaharum', addDays(deathDate, 3)),
+    paidust,
+    uthamna,
+    ...saroshEvenings,
+  ];
 }
 
 /** A Siroza is the day before its ceremony, also when the family has moved that ceremony, but not before the death. */
@@ -51,7 +85,7 @@ function listCeremonies(event: EventContent, firstYearDates: DatesById): Observa
     .map(({ id, date }) =>
       buildObservance(event, `${id}Siroza`, date > event.date ? addDays(date, -1) : date),
     );
-  return [...ceremonies, ...sirozas];
+  return [...listFirstDayCeremonies(event), ...ceremonies, ...sirozas];
 }
 
 /** Lists each Baj and monthly Roj whose customary date is in `range` and is not in `firstYearDates`. */
@@ -75,16 +109,19 @@ function listRepeats(event: EventContent, firstYearDates: DatesById, range: Date
   return [...buildRepeats('baj', bajDates), ...buildRepeats('monthlyRoj', monthlyDates)];
 }
 
-/** Widens `range` to the customary date of each observance that was moved, or whose Siroza was moved, into it. */
+/**
+ * Widens `range` to the customary date of each observance that was moved to within a day of it, because a Siroza and
+ * the dawn Uthamna move with their ceremony.
+ */
 function widenToCustomaryDates(event: EventContent, range: DateRange): DateRange {
-  const customaryDates = Object.entries(event.observanceDateOverrides)
-    .filter(([, date]) => isInRange(date, range) || isInRange(addDays(date, -1), range))
+  const customaryDates = listFamilyDates(event)
+    .filter(([, date]) => addDays(date, 1) >= range.startDate && addDays(date, -1) <= range.endDate)
     .map(([id]) => parseCustomaryDate(id) ?? event.date);
   const dates = [range.startDate, range.endDate, ...customaryDates].sort();
   return { startDate: getItemAt(dates, 0), endDate: getItemAt(dates, dates.length - 1) };
 }
 
-/** Lists, in order, Uthamna through Varsi. There are none when the year of death is not known. */
+/** Lists, in order, Paidust through Varsi. There are none when the year of death is not known. */
 export function listFirstYearCeremonies(event: EventContent): Observance[] {
   return event.isYearKnown ? listCeremonies(event, computeFirstYearDates(event)).sort(compareByDate) : [];
 }
@@ -97,7 +134,7 @@ export function listCandidateObservances(event: EventContent, range: DateRange):
     event.isYearKnown && countDaysBetween(event.date, searchRange.startDate) <= MAX_DAYS_TO_VARSI;
   const firstYearDates = includesFirstYear ? computeFirstYearDates(event) : {};
   return [
-    ...listCeremonies(event, firstYearDates),
+    ...(includesFirstYear ? listCeremonies(event, firstYearDates) : []),
     ...listRepeats(event, firstYearDates, searchRange),
   ].filter(({ date, customaryDate }) => isInRange(date, range) || isInRange(customaryDate, range));
 }
@@ -105,6 +142,6 @@ export function listCandidateObservances(event: EventContent, range: DateRange):
 /** Lists, in order, the observances of a remembrance in `range`, with the family's own dates applied. */
 export function listObservances(event: EventContent, range: DateRange): Observance[] {
   return listCandidateObservances(event, range)
-    .filter(({ date }) => date >= event.date && isInRange(date, range))
+    .filter(({ date, isUndecided }) => !isUndecided && date >= event.date && isInRange(date, range))
     .sort(compareByDate);
 }

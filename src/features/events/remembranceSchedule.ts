@@ -1,91 +1,117 @@
 import type { MessageName } from '../../i18n/messageKey';
-import type { Translator } from '../../i18n/translator';
-import type { IsoDate, Reckoning } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
-import { formatDate } from '../calendar/dateFormat';
-import { buildDateRange, compareByDate } from '../calendar/isoDate';
-import { convertToParsiDate } from '../calendar/parsiDate';
-import { formatParsiDay, formatWithReckoning } from '../calendar/parsiNames';
-import { getEventParsiDay } from './eventDay';
-import { formatFirstDate } from './eventText';
-import { getObservanceName } from './observanceNames';
+import { addDays, buildDateRange, compareByDate } from '../calendar/isoDate';
+import type { DeviceDay } from './deviceDay';
+import { getObservanceType, isFirstDaysId, parseCustomaryDate } from './observanceNames';
+import { getObservanceRojDate, lastsForWholeRoj } from './observanceTiming';
 import { isParsiRepeat } from './recurrence';
 import { listCandidateObservances, listFirstYearCeremonies, type Observance } from './remembrance';
 
-type ScheduleSection = { id: MessageName<'remembrance.sections'>; observances: Observance[] };
+export type ScheduleSection = { id: MessageName<'remembrance.sections'>; observances: Observance[] };
+
+type Schedule = {
+  /** The first four days while they last, and then the next observance. */
+  topSection: ScheduleSection;
+  laterSections: ScheduleSection[];
+  pastSection: ScheduleSection;
+  /** The observances on the first date that is not past, in order. */
+  nextIds: string[];
+};
 
 const BAJ_COUNT = 5;
 /** One year's worth: the twelfth is the Baj. */
 const MONTHLY_ROJ_COUNT = 11;
-
-export function getTimeOfDayNote({ id }: Observance, t: Translator): string | undefined {
-  return id === 'uthamna' || id === 'chaharum' ? t(`remembrance.timeOfDayNotes.${id}`) : undefined;
-}
+const MAX_DAYS_PER_YEAR = 366;
 
 export function hasSchedule(event: EventContent): boolean {
   return event.type === 'remembrance' && isParsiRepeat(event.repeat);
 }
 
-/** Lists the first year's ceremonies and the coming monthly Roj and Baj. A finished first year goes last. */
-export function buildSchedule(event: EventContent, today: IsoDate): ScheduleSection[] {
-  const range = buildDateRange(today > event.date ? today : event.date, (BAJ_COUNT + 1) * 366);
+export function isPast({ id, date }: Observance, { today, rojDate }: DeviceDay): boolean {
+  return getObservanceRojDate(id, date) < rojDate || (date < today && !lastsForWholeRoj(id));
+}
+
+export function listFirstDays(event: EventContent): Observance[] {
+  return listFirstYearCeremonies(event).filter(({ id }) => isFirstDaysId(id));
+}
+
+export function isInFirstDays(event: EventContent, day: DeviceDay): boolean {
+  return listFirstDays(event).some(observance => !isPast(observance, day));
+}
+
+export function isInFirstYear(event: EventContent, day: DeviceDay): boolean {
+  return listFirstYearCeremonies(event).some(observance => !isPast(observance, day));
+}
+
+export function findObservance(event: EventContent, id: string): Observance | undefined {
+  const customaryDate = parseCustomaryDate(id);
+  const observances =
+    customaryDate === null
+      ? listFirstYearCeremonies(event)
+      : listCandidateObservances(event, buildDateRange(customaryDate, 1));
+  return observances.find(observance => observance.id === id);
+}
+
+/** Lists the repeats of `type` in the past year, and the next `comingCount`. */
+function listRepeats(
+  event: EventContent,
+  type: 'baj' | 'monthlyRoj',
+  comingCount: number,
+  day: DeviceDay,
+): Observance[] {
+  const startDate = day.rojDate > event.date ? day.rojDate : event.date;
+  const range = buildDateRange(addDays(startDate, -MAX_DAYS_PER_YEAR), (BAJ_COUNT + 2) * MAX_DAYS_PER_YEAR);
   // Selected by customary date, so that a date that was moved far away can still be restored.
-  const candidates = listCandidateObservances(event, range).sort((first, second) =>
-    compareByDate({ date: first.customaryDate }, { date: second.customaryDate }),
-  );
-  const selectNext = (idPrefix: string, maxCount: number) =>
-    candidates
-      .filter(({ id }) => id.startsWith(idPrefix))
-      .slice(0, maxCount)
-      .sort(compareByDate);
-
-  const firstYear: ScheduleSection = { id: 'firstYear', observances: listFirstYearCeremonies(event) };
-  const monthly: ScheduleSection = {
-    id: 'monthlyRoj',
-    observances: selectNext('monthlyRoj', MONTHLY_ROJ_COUNT),
-  };
-  const yearly: ScheduleSection = { id: 'yearlyBaj', observances: selectNext('baj', BAJ_COUNT) };
-  const isInFirstYear = firstYear.observances.some(({ date }) => date >= today);
-  const sections = isInFirstYear ? [firstYear, monthly, yearly] : [yearly, monthly, firstYear];
-  return sections.filter(({ observances }) => observances.length > 0);
+  const repeats = listCandidateObservances(event, range)
+    .filter(({ id }) => getObservanceType(id) === type)
+    .sort((first, second) => compareByDate({ date: first.customaryDate }, { date: second.customaryDate }));
+  return [
+    ...repeats.filter(observance => isPast(observance, day)),
+    ...repeats.filter(observance => !isPast(observance, day)).slice(0, comingCount),
+  ].sort(compareByDate);
 }
 
-/** Returns `event` with `observance` on `date`. The customary date removes the override. */
-export function setObservanceDate(event: EventContent, observance: Observance, date: IsoDate): EventContent {
-  const { [observance.id]: previousDate, ...otherOverrides } = event.observanceDateOverrides;
-  return {
-    ...event,
-    observanceDateOverrides:
-      date === observance.customaryDate ? otherOverrides : { ...otherOverrides, [observance.id]: date },
-  };
-}
-
-function formatObservanceLine(observance: Observance, reckoning: Reckoning, t: Translator): string {
-  const values = {
-    observance: getObservanceName(observance.id, t),
-    date: formatDate(observance.date, 'medium', t),
-    day: formatParsiDay(convertToParsiDate(observance.date, reckoning), t),
-  };
-  const note = getTimeOfDayNote(observance, t);
-  return note
-    ? t('remembrance.sharedText.observanceWithNote', { ...values, note })
-    : t('remembrance.sharedText.observance', values);
-}
-
-/** Returns the schedule as a plain-text message for the family or a priest. */
-export function formatScheduleText(event: EventContent, today: IsoDate, t: Translator): string {
-  const headingLines = [
-    t('remembrance.sharedText.title', { name: event.title }),
-    ...(event.isYearKnown
-      ? [t('remembrance.sharedText.dayOfPassing', { date: formatFirstDate(event, t) })]
-      : []),
-    formatWithReckoning(formatParsiDay(getEventParsiDay(event), t), event.reckoning, t),
+/** Lists the monthly Roj and the Baj, of the past year and to come. */
+export function listRepeatSections(event: EventContent, day: DeviceDay): ScheduleSection[] {
+  return [
+    { id: 'monthlyRoj', observances: listRepeats(event, 'monthlyRoj', MONTHLY_ROJ_COUNT, day) },
+    { id: 'yearlyBaj', observances: listRepeats(event, 'baj', BAJ_COUNT, day) },
   ];
-  const sectionLines = buildSchedule(event, today).map(({ id, observances }) => [
-    t(`remembrance.sections.${id}`),
-    ...observances.map(observance => formatObservanceLine(observance, event.reckoning, t)),
-  ]);
-  return [headingLines, ...sectionLines, [t('remembrance.priestAdvice')]]
-    .map(lines => lines.join('\n'))
-    .join('\n\n');
+}
+
+/** Returns the sections that have an observance for which `isListed` is true, with only those. */
+export function filterSections(
+  sections: ScheduleSection[],
+  isListed: (observance: Observance) => boolean,
+): ScheduleSection[] {
+  return sections
+    .map(({ id, observances }) => ({ id, observances: observances.filter(isListed) }))
+    .filter(({ observances }) => observances.length > 0);
+}
+
+/** Arranges the observances of a remembrance as of `day`. Each is listed once. */
+export function buildSchedule(event: EventContent, day: DeviceDay): Schedule {
+  const allSections: ScheduleSection[] = [
+    { id: 'firstYear', observances: listFirstYearCeremonies(event) },
+    ...listRepeatSections(event, day),
+  ];
+  const observances = allSections.flatMap(section => section.observances).sort(compareByDate);
+  const comingObservances = observances.filter(observance => !isPast(observance, day));
+  const nextObservances = comingObservances.filter(({ date }) => date === comingObservances[0]?.date);
+  const topSection: ScheduleSection = isInFirstDays(event, day)
+    ? { id: 'firstDays', observances: observances.filter(({ id }) => isFirstDaysId(id)) }
+    : { id: 'next', observances: nextObservances };
+  const isBelowTop = (observance: Observance) => !topSection.observances.includes(observance);
+  return {
+    topSection,
+    laterSections: filterSections(
+      allSections,
+      observance => isBelowTop(observance) && !isPast(observance, day),
+    ),
+    pastSection: {
+      id: 'past',
+      observances: observances.filter(observance => isBelowTop(observance) && isPast(observance, day)),
+    },
+    nextIds: nextObservances.map(({ id }) => id),
+  };
 }

@@ -1,5 +1,9 @@
 import type { Translator } from '../../i18n/translator';
-import type { NaamgrahanEntry, TitledName } from '../../types/naamgrahan';
+import type { NaamgrahanEntry, NameGroup, TitledName } from '../../types/naamgrahan';
+
+export function listGroupEntries(entries: NaamgrahanEntry[], group: NameGroup): NaamgrahanEntry[] {
+  return entries.filter(({ isLiving }) => isLiving === (group === 'living'));
+}
 
 function formatTitledName({ title, name }: TitledName, t: Translator): string {
   return t('naamgrahan.titledName', { title: t(`naamgrahan.titles.${title}`), name });

@@ -14,11 +14,13 @@ import { getItemAt } from '../collections';
 import { getSunriseDate } from '../events/eventDay';
 import { isEnteredByDayAndMonth } from '../events/eventEdits';
 import { formatDeviceTime } from '../events/eventText';
+import { getCeremonyDetails, getObservanceRojDate, getOccurrenceTime } from '../events/observanceTiming';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import { isParsiRepeat } from '../events/recurrence';
 import { buildLink } from '../links/appLinks';
 import { joinDetails } from '../text';
 import { getSourceId, type GahAlert, type OccurrenceReminder, type TextContext } from './reminder';
+import type { ReminderGroup } from './reminderGroups';
 
 const MAX_SUMMARY_LINE_COUNT = 5;
 
@@ -49,21 +51,30 @@ function formatRoj(date: IsoDate, reckoning: Reckoning, settings: Settings, t: T
   return reckoning === settings.reckoning ? text : formatWithReckoning(text, reckoning, t);
 }
 
+/** Returns the date on whose sunrise the Roj of `occurrence` began. */
+function getRojDate(occurrence: EventOccurrence): IsoDate {
+  if (occurrence.basis === 'observance') {
+    return getObservanceRojDate(occurrence.observanceId, occurrence.date);
+  }
+  return occurrence.basis === 'first' ? getSunriseDate(occurrence.event) : occurrence.date;
+}
+
 function listEventLines(
   occurrence: EventOccurrence,
   { settings, timeZone, hourFormat, t }: TextContext,
 ): string[] {
-  const { event, date, basis } = occurrence;
+  const { event, date } = occurrence;
   const reckoning = isParsiRepeat(event.repeat) ? event.reckoning : settings.reckoning;
   const details = joinDetails(
     formatDay(date, t),
-    formatEventTime(event, hourFormat, t),
+    formatEventTime(getOccurrenceTime(occurrence), hourFormat, t),
     formatDeviceTime(occurrence, timeZone, hourFormat, t),
     formatOccurrenceLabel(occurrence, t),
+    getCeremonyDetails(occurrence)?.place,
   );
   return isEnteredByDayAndMonth(event)
     ? [details]
-    : [details, formatRoj(basis === 'first' ? getSunriseDate(event) : date, reckoning, settings, t)];
+    : [details, formatRoj(getRojDate(occurrence), reckoning, settings, t)];
 }
 
 function listFestivalLines({ date, rule }: FestivalOccurrence, { settings, t }: TextContext): string[] {
@@ -80,14 +91,30 @@ export function buildOccurrenceNotification(
 ): ScheduledNotification {
   const isEvent = occurrence.kind === 'event';
   const sourceId = getSourceId(occurrence);
+  const observanceId = isEvent && occurrence.basis === 'observance' ? occurrence.observanceId : undefined;
   const lines = isEvent ? listEventLines(occurrence, context) : listFestivalLines(occurrence, context);
   const payload: NotificationPayload = {
     channel: 'reminders',
     title: getOccurrenceTitle(occurrence, context.t),
     body: lines.join('\n'),
-    url: buildLink({ screen: occurrence.kind, id: sourceId }),
+    url: buildLink({ screen: occurrence.kind, id: sourceId, observanceId }),
   };
   return { id, sourceId, reminderIds: [id], fireAtMs, payload };
+}
+
+/** Builds one notification with the lines of each reminder in `group`. A tap opens the first. */
+export function buildGroupNotification(group: ReminderGroup, context: TextContext): ScheduledNotification {
+  const notifications = group.map(reminder => buildOccurrenceNotification(reminder, context));
+  const firstNotification = getItemAt(notifications, 0);
+  // A Roj that several ceremonies share is named once, after the last of them.
+  const lines = notifications
+    .flatMap(({ payload }) => payload.body.split('\n'))
+    .filter((line, index, allLines) => index === allLines.lastIndexOf(line));
+  return {
+    ...firstNotification,
+    reminderIds: group.map(({ id }) => id),
+    payload: { ...firstNotification.payload, body: lines.join('\n') },
+  };
 }
 
 export function buildGahNotification(

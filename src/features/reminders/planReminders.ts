@@ -2,6 +2,7 @@ import type { ScheduledNotification } from '../../types/notification';
 import { DAY_MS, MINUTE_MS } from '../calendar/durations';
 import { addDays } from '../calendar/isoDate';
 import { convertToInstantMs, getLocalDate } from '../calendar/timeZone';
+import { getItemAt } from '../collections';
 import type { DeliveryState } from './deliveryState';
 import { listFestivalSubscriptions } from './festivalSubscriptions';
 import { listGahAlerts } from './gahAlerts';
@@ -15,6 +16,7 @@ import {
   type Reminder,
   type ReminderContext,
 } from './reminder';
+import { groupReminders } from './reminderGroups';
 import { allocateSlots, RESERVED_PERIOD_MS } from './slotAllocation';
 
 /** notifee's documented limit on Android. iOS keeps 64. */
@@ -53,7 +55,9 @@ function listSoonestReminders(
     };
     const reminders = listOccurrenceReminders(sources, interval, context);
     // The last instant is not counted: a summary could hold it, and the plan would then appear complete.
-    const fireTimesMs = reminders.filter(isUpcoming).map(({ fireAtMs }) => fireAtMs);
+    const fireTimesMs = groupReminders(reminders.filter(isUpcoming)).map(
+      group => getItemAt(group, 0).fireAtMs,
+    );
     const lastFireAtMs = fireTimesMs.reduce((first, second) => Math.max(first, second), 0);
     const earlierCount = fireTimesMs.filter(fireAtMs => fireAtMs < lastFireAtMs).length;
     const isFull = earlierCount >= MAX_PENDING_COUNT && lastFireAtMs >= context.nowMs + RESERVED_PERIOD_MS;

@@ -3,13 +3,14 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../calendar/durations';
 import { groupItems } from '../collections';
 import {
   buildGahNotification,
-  buildOccurrenceNotification,
+  buildGroupNotification,
   buildRenewalNotice,
   buildSummaryNotification,
   GAH_RENEWAL_NOTICE_ID,
   RENEWAL_NOTICE_ID,
 } from './notificationContent';
 import type { GahAlert, OccurrenceReminder, ReminderContext } from './reminder';
+import { groupReminders } from './reminderGroups';
 import { getNextMorningMs, moveToWakingHours } from './wakingHours';
 
 /** 20 alerts and their renewal notice. */
@@ -32,17 +33,16 @@ function getLastFireAtMs(notifications: ScheduledNotification[], { nowMs }: Remi
 }
 
 /** Fits the reminders of one instant into `slotCount` notifications, of which the last may be a summary. */
-function fitGroup(
-  group: OccurrenceReminder[],
+function fitInstant(
+  reminders: OccurrenceReminder[],
   slotCount: number,
   context: ReminderContext,
 ): ScheduledNotification[] {
-  const singleCount = group.length <= slotCount ? group.length : slotCount - 1;
-  const notifications = group
-    .slice(0, singleCount)
-    .map(reminder => buildOccurrenceNotification(reminder, context));
-  return singleCount < group.length
-    ? [...notifications, buildSummaryNotification(group.slice(singleCount), context.t)]
+  const groups = groupReminders(reminders);
+  const singleCount = groups.length <= slotCount ? groups.length : slotCount - 1;
+  const notifications = groups.slice(0, singleCount).map(group => buildGroupNotification(group, context));
+  return singleCount < groups.length
+    ? [...notifications, buildSummaryNotification(groups.slice(singleCount).flat(), context.t)]
     : notifications;
 }
 
@@ -52,18 +52,18 @@ function fitReminders(
   slotCount: number,
   context: ReminderContext,
 ): { notifications: ScheduledNotification[]; firstOmittedMs: number | null } {
-  const groups = groupItems(reminders, ({ fireAtMs }) => fireAtMs);
+  const remindersByInstant = groupItems(reminders, ({ fireAtMs }) => fireAtMs);
   const notifications: ScheduledNotification[] = [];
-  let reservedCount = [...groups.keys()].filter(
+  let reservedCount = [...remindersByInstant.keys()].filter(
     fireAtMs => fireAtMs < context.nowMs + RESERVED_PERIOD_MS,
   ).length;
-  for (const [fireAtMs, group] of groups) {
+  for (const [fireAtMs, instantReminders] of remindersByInstant) {
     const freeCount = slotCount - notifications.length;
     if (freeCount <= 0) {
       return { notifications, firstOmittedMs: fireAtMs };
     }
     reservedCount = Math.max(reservedCount - 1, 0);
-    notifications.push(...fitGroup(group, Math.max(freeCount - reservedCount, 1), context));
+    notifications.push(...fitInstant(instantReminders, Math.max(freeCount - reservedCount, 1), context));
   }
   return { notifications, firstOmittedMs: null };
 }

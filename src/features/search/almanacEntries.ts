@@ -2,6 +2,7 @@ import { FESTIVALS, MUKTAD_BY_DAY_COUNT } from '../../data/festivals';
 import { FIRE_TEMPLES, FORMER_CITY_NAMES, type FireTemple } from '../../data/fireTemples';
 import { GAH_NAMES, GATHA_NAMES, MAH_NAMES, ROJ_NAMES, type DayName } from '../../data/names';
 import { OMITTED_PRAYERS, type OmittedPrayer } from '../../data/omittedPrayers';
+import { NAAMGRAHAN_TERMS, REMEMBRANCE_START_TERMS } from '../../data/remembranceSearchTerms';
 import { ENGLISH_TRANSLATOR } from '../../i18n/englishTranslator';
 import type { Translator } from '../../i18n/translator';
 import type { NamedDay } from '../../types/calendar';
@@ -22,6 +23,7 @@ export type AlmanacResult =
   | { kind: 'mah'; mahIndex: number }
   | { kind: 'gah'; gahId: GahId }
   | { kind: 'choghadiya' }
+  | { kind: 'remembranceStart' | 'naamgrahan' }
   | { kind: 'moonDay'; moonDay: MoonDay }
   | { kind: 'prayer'; prayer: Prayer }
   | { kind: 'omittedPrayer'; prayerId: OmittedPrayer['id'] }
@@ -57,6 +59,17 @@ function buildChoghadiyaEntry(t: Translator): AlmanacEntry {
     aliases: ['Chogadia', 'ચોઘડિયા'],
     keywords: ['auspicious times', 'sunrise', 'sunset'],
   };
+}
+
+function listRemembranceEntries(t: Translator): AlmanacEntry[] {
+  return [
+    {
+      result: { kind: 'remembranceStart' },
+      names: [t('remembrance.start.title')],
+      ...REMEMBRANCE_START_TERMS,
+    },
+    { result: { kind: 'naamgrahan' }, names: [t('naamgrahan.title')], ...NAAMGRAHAN_TERMS },
+  ];
 }
 
 function buildMoonDayEntry(moonDay: MoonDay, t: Translator): AlmanacEntry {
@@ -160,6 +173,7 @@ function listEntriesInLanguage(t: Translator): AlmanacEntry[] {
     // Both forms of Muktad have the same id, name and aliases.
     ...[...FESTIVALS, MUKTAD_BY_DAY_COUNT[10]].map(rule => buildFestivalEntry(rule, t)),
     buildChoghadiyaEntry(t),
+    ...listRemembranceEntries(t),
     buildMoonDayEntry('amas', t),
     buildMoonDayEntry('poonam', t),
     ...listPrayers().map(prayer => buildPrayerEntry(prayer, t)),

@@ -17,6 +17,8 @@ const GROUP_IDS: Record<SearchResult['kind'], SearchGroupId> = {
   mah: 'days',
   gah: 'times',
   choghadiya: 'times',
+  remembranceStart: 'remembrance',
+  naamgrahan: 'remembrance',
   moonDay: 'moon',
   prayer: 'prayers',
   omittedPrayer: 'prayers',

@@ -7,7 +7,9 @@ import { formatParsiDay, getDayName, getReckoningName } from '../calendar/parsiN
 import { getEventParsiDay } from '../events/eventDay';
 import { isEnteredByDayAndMonth, isEnteredByRoj } from '../events/eventEdits';
 import { formatFirstDate } from '../events/eventText';
+import { listFamilyDates } from '../events/observanceEdits';
 import { getObservanceName } from '../events/observanceNames';
+import { formatTimeAndPlace } from '../events/observanceText';
 import { describeRepeat } from '../events/repeatLabel';
 import { formatLeadTime, getTiming } from '../reminders/leadTimes';
 import { joinDetails } from '../text';
@@ -24,6 +26,7 @@ const FIELD_IDS = [
   'repeat',
   'monthlyRoj',
   'changedDates',
+  'ceremonies',
   'reminders',
   'notes',
 ] as const;
@@ -48,11 +51,20 @@ function formatFields(event: EventContent, { hourFormat, t }: TextOptions): Reco
     time: formatEventTime(event, hourFormat, t) ?? '',
     repeat: describeRepeat(event.repeat, event.type, t).label,
     monthlyRoj: rojIndex === null ? '' : getDayName({ kind: 'roj', rojIndex }, t),
-    changedDates: Object.entries(event.observanceDateOverrides)
+    changedDates: listFamilyDates(event)
       .sort()
       .map(([id, date]) =>
         t('common.labelAndValue', { label: getObservanceName(id, t), value: formatDate(date, 'long', t) }),
       )
+      .join('\n'),
+    ceremonies: Object.entries(event.ceremonyDetails)
+      .map(([id, details]) => ({
+        label: getObservanceName(id, t),
+        value: formatTimeAndPlace(details, hourFormat, t),
+      }))
+      .filter(({ value }) => value !== '')
+      .map(values => t('common.labelAndValue', values))
+      .sort()
       .join('\n'),
     reminders: [...event.reminders]
       .sort((first, second) => second - first)

@@ -37,7 +37,11 @@ function EntryModeButton({ form: { event, editFields } }: { form: EventForm }) {
   );
 }
 
-function SunriseField({ form: { event, base, errors, sunriseAnswer, editFields } }: { form: EventForm }) {
+export function SunriseField({
+  form: { event, base, errors, sunriseAnswer, editFields },
+}: {
+  form: EventForm;
+}) {
   const t = useTranslator();
   const setBeforeSunrise = (isBeforeSunrise: boolean) => editFields({ isBeforeSunrise });
   if (event.type === 'remembrance') {

@@ -2,7 +2,6 @@ import { StackActions } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Notice } from '../../components/molecules/Notice';
-import { EventLimitError, MAX_EVENT_COUNT } from '../../features/events/eventLimits';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useRestoreReporter } from '../../hooks/useRestoreReporter';
 import { useToast } from '../../hooks/useToast';
@@ -12,19 +11,14 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventContent } from '../../types/event';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
 import { StackScreen } from '../shared/StackScreen';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { DeleteEventButton } from './DeleteEventButton';
 import { EditorFooter } from './EditorFooter';
 import { EventFields } from './EventFields';
+import { describeSaveError } from './saveErrorText';
 import { useChangedDatesPrompt } from './useChangedDatesPrompt';
 import { useEventForm } from './useEventForm';
-import { useLeaveGuard } from './useLeaveGuard';
 import { useStoredEvent } from './useStoredEvent';
-
-function describeSaveError(error: unknown): Message {
-  return error instanceof EventLimitError
-    ? { key: 'editor.eventLimit', values: { count: MAX_EVENT_COUNT } }
-    : { key: 'editor.saveFailed' };
-}
 
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>) {
   const t = useTranslator();

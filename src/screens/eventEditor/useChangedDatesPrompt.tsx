@@ -3,7 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Dialog } from '../../components/organisms/Dialog';
 import { formatDate } from '../../features/calendar/dateFormat';
-import { keepChangedDates, listAffectedDates, type ChangedDate } from '../../features/events/changedDates';
+import {
+  keepChangedDates,
+  listAffectedDates,
+  moveCeremonyDetails,
+  type ChangedDate,
+} from '../../features/events/changedDates';
 import { getObservanceName } from '../../features/events/observanceNames';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -30,7 +35,8 @@ export function useChangedDatesPrompt(
   const [correction, setCorrection] = useState<Correction | null>(null);
   const closeDialog = () => setCorrection(null);
 
-  async function requestSave(event: EventContent): Promise<void> {
+  async function requestSave(editedEvent: EventContent): Promise<void> {
+    const event = storedEvent ? moveCeremonyDetails(storedEvent, editedEvent) : editedEvent;
     const changedDates = storedEvent ? listAffectedDates(storedEvent, event) : [];
     if (changedDates.length > 0) {
       setCorrection({ event, changedDates });

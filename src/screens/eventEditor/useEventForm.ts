@@ -1,7 +1,6 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { ValidationError } from 'yup';
 import { getLatestLocalDate } from '../../features/calendar/timeZone';
 import {
   buildStoredBase,
@@ -14,6 +13,7 @@ import {
 import { applyEdits, buildNewEvent, type EventEdits } from '../../features/events/eventEdits';
 import { eventContentSchema, parseEventContent } from '../../features/events/eventSchema';
 import { hasSameContent } from '../../features/sync/eventContent';
+import { collectSchemaErrors } from '../../features/validation/schemaErrors';
 import type { ValidationCode } from '../../features/validation/validationCodes';
 import { formatValidationMessage } from '../../features/validation/validationText';
 import { useClockValue, useDeviceTimeZone, useDeviceToday } from '../../hooks/useClock';
@@ -27,19 +27,6 @@ type FieldErrors = Partial<Record<keyof EventContent, string>>;
 type Options = EditorSource & { onSubmit(event: EventContent): Promise<void> };
 
 export type EventForm = ReturnType<typeof useEventForm>;
-
-function collectSchemaErrors(event: EventContent): FieldErrors {
-  try {
-    eventContentSchema.validateSync(event, { abortEarly: false });
-    return {};
-  } catch (error) {
-    if (!ValidationError.isError(error)) {
-      throw error;
-    }
-    // The error of an item, such as `reminders[0]`, is shown on its field.
-    return Object.fromEntries(error.inner.map(({ path, message }) => [path?.split('[')[0], message]));
-  }
-}
 
 /** A date of passing is that of the place of death. That is often India, where it can already be tomorrow. */
 function useLatestDateOfDeath(): IsoDate {
@@ -80,7 +67,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
     initialValues: {},
     validate(edits) {
       const event = buildResult(edits);
-      return { ...collectSchemaErrors(event), ...collectDayErrors(event, edits) };
+      return { ...collectSchemaErrors(eventContentSchema, event), ...collectDayErrors(event, edits) };
     },
     onSubmit: edits => onSubmit(parseEventContent(buildResult(edits))),
   });

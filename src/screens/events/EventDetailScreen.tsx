@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
@@ -13,6 +14,7 @@ import { describeRepeat } from '../../features/events/repeatLabel';
 import { formatLeadTime, getTiming } from '../../features/reminders/leadTimes';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
+import { spacing } from '../../theme/metrics';
 import type { EventContent } from '../../types/event';
 import { NextEventReminder } from '../shared/NextReminder';
 import { PermissionNotice } from '../shared/PermissionNotice';
@@ -23,6 +25,7 @@ import { MissingEventScreen } from '../shared/MissingEventScreen';
 import { NextOccurrences } from './NextOccurrences';
 import { RemembranceSchedule } from './RemembranceSchedule';
 import { useEvent } from '../shared/useEvent';
+import { useInitialScroll } from '../shared/useInitialScroll';
 
 function DetailsSection({ event }: { event: EventContent }) {
   const t = useTranslator();
@@ -42,9 +45,44 @@ function DetailsSection({ event }: { event: EventContent }) {
   );
 }
 
+type BodyProps = { event: EventContent; observanceId?: string; onEdit(): void };
+
+function EventBody({ event, observanceId, onEdit }: BodyProps) {
+  const t = useTranslator();
+  const { scrollRef, contentRef, rowRef, revealRow } = useInitialScroll();
+  const notesSection = event.notes.trim() !== '' && (
+    <Section title={t('events.fields.notes')}>
+      <Card>
+        <AppText selectable>{event.notes}</AppText>
+      </Card>
+    </Section>
+  );
+  return (
+    <ScrollContent ref={scrollRef} onContentSizeChange={revealRow}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {event.reminders.length > 0 && <PermissionNotice />}
+        <EventSyncNotices eventId={event.id} />
+        <EventSummary event={event} />
+        {hasSchedule(event) ? (
+          <RemembranceSchedule event={event} linkedId={observanceId} linkedRowRef={rowRef} onEdit={onEdit}>
+            {notesSection}
+          </RemembranceSchedule>
+        ) : (
+          <>
+            {notesSection}
+            <NextOccurrences event={event} />
+          </>
+        )}
+        <DetailsSection event={event} />
+      </View>
+    </ScrollContent>
+  );
+}
+
 export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetail'>) {
   const t = useTranslator();
-  const event = useEvent(route.params.eventId);
+  const { eventId, observanceId } = route.params;
+  const event = useEvent(eventId);
   if (!event) {
     return <MissingEventScreen />;
   }
@@ -56,24 +94,14 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
         <Button label={t('events.detail.edit')} icon={Pencil} variant="secondary" onPress={openEditor} />
       }
     >
-      <ScrollContent key={event.id}>
-        {event.reminders.length > 0 && <PermissionNotice />}
-        <EventSyncNotices eventId={event.id} />
-        <EventSummary event={event} />
-        {event.notes.trim() !== '' && (
-          <Section title={t('events.fields.notes')}>
-            <Card>
-              <AppText selectable>{event.notes}</AppText>
-            </Card>
-          </Section>
-        )}
-        {hasSchedule(event) ? (
-          <RemembranceSchedule event={event} onEdit={openEditor} />
-        ) : (
-          <NextOccurrences event={event} />
-        )}
-        <DetailsSection event={event} />
-      </ScrollContent>
+      <EventBody
+        key={`${event.id}:${observanceId}`}
+        event={event}
+        observanceId={observanceId}
+        onEdit={openEditor}
+      />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -1,51 +1,76 @@
-import Share from 'lucide-react-native/icons/share-2';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { getMonthlyRojIndex } from '../../features/events/eventDay';
-import { buildSchedule, formatScheduleText } from '../../features/events/remembranceSchedule';
+import { buildSchedule, type ScheduleSection } from '../../features/events/remembranceSchedule';
 import { useDeviceDay } from '../../hooks/useDaySchedule';
-import { useShareText } from '../../hooks/useShareText';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { ObservanceRow } from './ObservanceRow';
+import { NaamgrahanRow, ShareCard } from './RemembranceActions';
 
-export function RemembranceSchedule({ event, onEdit }: { event: EventContent; onEdit(): void }) {
+type Props = {
+  event: EventContent;
+  /** The observance that a reminder opened. Its row is highlighted, and receives `linkedRowRef`. */
+  linkedId?: string;
+  linkedRowRef?: Ref<View>;
+  /** Absent for an event that the user cannot edit. */
+  onEdit?(): void;
+  /** Shown after the first section. */
+  children?: ReactNode;
+};
+
+export function RemembranceSchedule({ event, linkedId, linkedRowRef, onEdit, children }: Props) {
   const t = useTranslator();
-  const { rojDate } = useDeviceDay();
-  const shareText = useShareText();
-  const sections = buildSchedule(event, rojDate);
-  const nextDate = sections
-    .flatMap(({ observances }) => observances.map(({ date }) => date))
-    .sort()
-    .find(date => date >= rojDate);
+  const { topSection, laterSections, pastSection, nextIds } = buildSchedule(event, useDeviceDay());
+  const pastCount = pastSection.observances.length;
+  const [showsPast, setShowsPast] = useState(pastSection.observances.some(({ id }) => id === linkedId));
+
+  const renderSection = ({ id, observances }: ScheduleSection) => (
+    <Section key={id} title={t(`remembrance.sections.${id}`)}>
+      {observances.map(observance => (
+        <View
+          key={observance.id}
+          ref={observance.id === linkedId ? linkedRowRef : undefined}
+          collapsable={false}
+        >
+          <ObservanceRow
+            event={event}
+            observance={observance}
+            isNext={nextIds.includes(observance.id)}
+            isHighlighted={observance.id === (linkedId ?? nextIds[0])}
+          />
+        </View>
+      ))}
+    </Section>
+  );
+
   return (
     <>
-      {event.isYearKnown && getMonthlyRojIndex(event) === null && (
+      {renderSection(topSection)}
+      <ShareCard event={event} />
+      {onEdit && event.isYearKnown && getMonthlyRojIndex(event) === null && (
         <Notice
           message={t('remembrance.missingRoj.message')}
           action={{ label: t('remembrance.missingRoj.choose'), onPress: onEdit }}
         />
       )}
-      <Notice
-        message={t('remembrance.scheduleAdvice')}
-        action={{
-          label: t('remembrance.share'),
-          icon: Share,
-          onPress: () => shareText(formatScheduleText(event, rojDate, t)),
-        }}
-      />
-      {sections.map(({ id, observances }) => (
-        <Section key={id} title={t(`remembrance.sections.${id}`)}>
-          {observances.map(observance => (
-            <ObservanceRow
-              key={observance.id}
-              event={event}
-              observance={observance}
-              isNext={observance.date === nextDate}
-            />
-          ))}
-        </Section>
-      ))}
+      <NaamgrahanRow eventId={event.id} />
+      {children}
+      {laterSections.map(renderSection)}
+      {pastCount > 0 && (
+        <Button
+          label={showsPast ? t('remembrance.past.hide') : t('remembrance.past.show', { count: pastCount })}
+          icon={showsPast ? ChevronUp : ChevronDown}
+          variant="text"
+          onPress={() => setShowsPast(!showsPast)}
+        />
+      )}
+      {pastCount > 0 && showsPast && renderSection(pastSection)}
     </>
   );
 }

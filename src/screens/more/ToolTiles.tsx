@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Clock from 'lucide-react-native/icons/clock';
+import Flower from 'lucide-react-native/icons/flower-2';
 import Landmark from 'lucide-react-native/icons/landmark';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { Tile, TileGrid, type TileTone } from '../../components/molecules/Tile';
@@ -35,6 +37,13 @@ const TOOLS: Tool[] = [
     subtitleKey: 'more.subtitles.converter',
   },
   { route: 'FireTemples', icon: Landmark, titleKey: 'temples.title', subtitleKey: 'more.subtitles.temples' },
+  {
+    route: 'RemembranceStart',
+    icon: Flower,
+    titleKey: 'remembrance.start.title',
+    subtitleKey: 'remembrance.start.subtitle',
+  },
+  { route: 'Naamgrahan', icon: ScrollText, titleKey: 'naamgrahan.title', subtitleKey: 'naamgrahan.subtitle' },
 ];
 
 export function ToolTiles() {

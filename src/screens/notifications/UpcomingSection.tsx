@@ -28,7 +28,7 @@ function NotificationRow({ notification: { fireAtMs, payload } }: { notification
 
   function openSource(id: string): void {
     return target.screen === 'event'
-      ? navigate('EventDetail', { eventId: id })
+      ? navigate('EventDetail', { eventId: id, observanceId: target.observanceId })
       : navigate('FestivalDetail', { festivalId: id });
   }
 

@@ -21,6 +21,7 @@ import { PrayerRow } from '../shared/PrayerRow';
 import { NamedDayRow } from '../shared/NamedDayRow';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
 import { MoonDayRow } from './MoonDayRow';
+import { NaamgrahanRow, RemembranceStartRow } from './RemembranceRows';
 
 /** Shows the next occurrence, or the only one of an event that is over. */
 function EventResultRow({ event }: { event: EventContent }) {
@@ -91,6 +92,10 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
       return <TimesResultRow title={formatGahTitle(result.gahId, t)} />;
     case 'choghadiya':
       return <TimesResultRow title={t('times.choghadiya')} section={result.kind} />;
+    case 'remembranceStart':
+      return <RemembranceStartRow />;
+    case 'naamgrahan':
+      return <NaamgrahanRow />;
     case 'moonDay':
       return <MoonDayRow moonDay={result.moonDay} />;
     case 'prayer':

@@ -7,16 +7,16 @@ import { useTranslator } from '../../i18n/useTranslator';
 import type { IsoDate } from '../../types/calendar';
 import { useDateTimePicker } from './useDateTimePicker';
 
-type Props = FieldProps & { value: IsoDate | null; onChange(date: IsoDate): void };
+type Props = FieldProps & { value: IsoDate | null; startsOnYear?: boolean; onChange(date: IsoDate): void };
 
-export function DateField({ value, onChange, ...fieldProps }: Props) {
+export function DateField({ value, startsOnYear = true, onChange, ...fieldProps }: Props) {
   const t = useTranslator();
   const today = useDeviceToday();
   const { openPicker, pickerSheet } = useDateTimePicker({
     title: fieldProps.label,
     mode: 'date',
     value: value ?? today,
-    startsOnYear: true,
+    startsOnYear,
     onPick: onChange,
   });
   return (

@@ -16,6 +16,7 @@ import { spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 import { CityButton } from '../shared/CityButton';
 import { StackScreen } from '../shared/StackScreen';
+import { useInitialScroll } from '../shared/useInitialScroll';
 import { SunTimes } from '../shared/SunTimes';
 import { ApproximateLabel } from './ApproximateLabel';
 import { ChoghadiyaTables } from './ChoghadiyaTables';
@@ -23,7 +24,6 @@ import { DayStepper } from './DayStepper';
 import { GahList } from './GahList';
 import { MethodSheet } from './MethodSheet';
 import { TimesHero } from './TimesHero';
-import { useInitialScroll } from './useInitialScroll';
 
 type DayTimesProps = { date: IsoDate; startsOnChoghadiya: boolean; onChangeDate(date: IsoDate): void };
 

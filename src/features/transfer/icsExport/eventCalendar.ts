@@ -1,8 +1,10 @@
 import type { Translator } from '../../../i18n/translator';
 import type { EventContent } from '../../../types/event';
+import { parseMinuteOfDay } from '../../calendar/clockTime';
 import { DAY_MS } from '../../calendar/durations';
 import { getYear } from '../../calendar/isoDate';
 import { groupItems } from '../../collections';
+import { ALL_DAY_START_MINUTE } from '../../reminders/leadTimes';
 import { compactEvent } from '../compactEvent';
 import { buildUid } from '../icsIdentity';
 import { mapWithProgress, type Job } from '../job';
@@ -18,14 +20,22 @@ function hasEnded({ rule, date }: Series, nowMs: number): boolean {
   return rule === undefined && Date.parse(date) + 2 * DAY_MS < nowMs;
 }
 
+function getStartMinute(time: string | null): number {
+  return time === null ? ALL_DAY_START_MINUTE : parseMinuteOfDay(time);
+}
+
+/** Counts the reminders of `event` back from `startTime`, so that a ceremony's own time does not move them. */
+function listLeadTimes({ reminders, time }: EventContent, startTime: string | null): number[] {
+  const offsetMinutes = getStartMinute(startTime) - getStartMinute(time);
+  return reminders.map(minutes => minutes + offsetMinutes).filter(minutes => minutes >= 0);
+}
+
 function serializeEvent(event: EventContent, nowMs: number, t: Translator): string {
   const entries = listEventSeries(event, t).map((series, index) => ({
     ...series,
     uid: buildUid('event', event.id, series.key),
     description: event.notes,
-    time: event.time,
-    timeZone: event.timeZone,
-    reminders: hasEnded(series, nowMs) ? [] : event.reminders,
+    reminders: hasEnded(series, nowMs) ? [] : listLeadTimes(event, series.time),
     eventJson: index === 0 ? JSON.stringify(compactEvent(event)) : undefined,
   }));
   return entries.map(entry => serializeEntry(entry, nowMs, t)).join('');

@@ -1,7 +1,10 @@
 import type { Translator } from '../../../i18n/translator';
 import type { DateRange } from '../../../types/calendar';
-import type { EventContent, EventOccurrence } from '../../../types/event';
-import { getYear, isInRange, SUPPORTED_RANGE } from '../../calendar/isoDate';
+import type { CeremonyDetails, EventContent, EventOccurrence } from '../../../types/event';
+import { addDays, getYear } from '../../calendar/isoDate';
+import { listFamilyDates } from '../../events/observanceEdits';
+import { parseCustomaryDate } from '../../events/observanceNames';
+import { getCeremonyDetails, getOccurrenceTime } from '../../events/observanceTiming';
 import { formatOccurrenceLabel } from '../../events/occurrenceLabel';
 import { listEventOccurrences } from '../../events/recurrence';
 import { splitRepeat } from '../splitRepeat';
@@ -15,18 +18,21 @@ import {
   type Series,
 } from './series';
 
+type EventSeries = Series & Pick<EventContent, 'time' | 'timeZone'> & Pick<CeremonyDetails, 'place'>;
+
 /** A date and its Roj coincide until the next leap day, which is at most 8 years away. */
 const MAX_COINCIDING_YEARS = 8;
 
-/** Returns the last year that can hold a first-year ceremony, a changed date or coinciding repeats. */
-function getLastIrregularYear({ date, repeat, observanceDateOverrides }: EventContent): number {
-  const overrideYears = Object.entries(observanceDateOverrides)
-    // The id of a repeating observance ends with its customary date.
-    .flatMap(([id, overrideDate]) => [id.slice(-overrideDate.length), overrideDate])
-    .filter(text => isInRange(text, SUPPORTED_RANGE))
-    .map(getYear);
-  const yearCount = repeat === 'yearlyGregorianAndParsi' ? MAX_COINCIDING_YEARS : 1;
-  return Math.max(getYear(date) + yearCount, ...overrideYears);
+/** Returns the last year that can hold a first-year ceremony, an arranged one or coinciding repeats. */
+function getLastIrregularYear(event: EventContent): number {
+  const arrangedIds = Object.keys({ ...event.observanceDateOverrides, ...event.ceremonyDetails });
+  const arrangedDates = [
+    ...arrangedIds.flatMap(id => parseCustomaryDate(id) ?? []),
+    // The Uthamna before dawn is a day after a changed Uthamna.
+    ...listFamilyDates(event).map(([, date]) => addDays(date, 1)),
+  ];
+  const yearCount = event.repeat === 'yearlyGregorianAndParsi' ? MAX_COINCIDING_YEARS : 1;
+  return Math.max(getYear(event.date) + yearCount, ...arrangedDates.map(getYear));
 }
 
 /**
@@ -61,8 +67,15 @@ function getInstanceKey(occurrence: EventOccurrence): string {
   return occurrence.basis === 'first' ? 'first' : occurrence.date;
 }
 
+function hasOwnTimeOrPlace(occurrence: EventOccurrence): boolean {
+  return (
+    getCeremonyDetails(occurrence) !== undefined ||
+    getOccurrenceTime(occurrence).time !== occurrence.event.time
+  );
+}
+
 /** Lists the series that together give exactly the occurrences of `event`. */
-export function listEventSeries(event: EventContent, t: Translator): Series[] {
+export function listEventSeries(event: EventContent, t: Translator): EventSeries[] {
   const referenceYear = findReferenceYear(getLastIrregularYear(event) + 1, event.reckoning);
   const range = { startDate: event.date, endDate: referenceYear.endDate };
   const candidates = splitRepeat(event.repeat)
@@ -72,11 +85,25 @@ export function listEventSeries(event: EventContent, t: Translator): Series[] {
   // The first date starts a series where it can. A day of passing keeps its own name.
   const firstCandidate =
     event.type === 'remembrance' ? undefined : candidates.find(({ dates }) => dates[0] === event.date);
-  const instances = listEventOccurrences(event, range).map(occurrence => ({
+  const buildInstance = (occurrence: EventOccurrence) => ({
     key: getInstanceKey(occurrence),
     date: occurrence.date,
     summary:
       occurrence.basis === 'first' && firstCandidate ? firstCandidate.summary : formatSummary(occurrence, t),
-  }));
-  return groupIntoSeries(instances, candidates);
+  });
+  const occurrences = listEventOccurrences(event, range);
+  const regularInstances = occurrences
+    .filter(occurrence => !hasOwnTimeOrPlace(occurrence))
+    .map(buildInstance);
+  return [
+    ...groupIntoSeries(regularInstances, candidates).map(series => ({
+      ...series,
+      time: event.time,
+      timeZone: event.timeZone,
+    })),
+    ...occurrences.filter(hasOwnTimeOrPlace).map(occurrence => {
+      const { time, timeZone } = getOccurrenceTime(occurrence);
+      return { ...buildInstance(occurrence), time, timeZone, place: getCeremonyDetails(occurrence)?.place };
+    }),
+  ];
 }

@@ -16,6 +16,7 @@ type Entry = Omit<Series, 'key'> & {
   durationDays?: number;
   time?: string | null;
   timeZone?: string | null;
+  place?: string;
   reminders?: number[];
   eventJson?: string;
 };
@@ -90,6 +91,9 @@ export function serializeEntry(entry: Entry, nowMs: number, t: Translator): stri
   }
   if (!entry.time) {
     properties.push(buildTextProperty('transp', 'TRANSPARENT'));
+  }
+  if (entry.place) {
+    properties.push(buildTextProperty('location', entry.place));
   }
   if (entry.description) {
     properties.push(buildTextProperty('description', entry.description));

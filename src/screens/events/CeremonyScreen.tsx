@@ -1,0 +1,128 @@
+import { StackActions } from '@react-navigation/native';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { ListRow } from '../../components/molecules/ListRow';
+import { Notice } from '../../components/molecules/Notice';
+import { Section } from '../../components/molecules/Section';
+import { HeroCard } from '../../components/organisms/HeroCard';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { getObservanceName, getObservanceType, isYearlyId } from '../../features/events/observanceNames';
+import {
+  formatObservanceDate,
+  formatObservanceGah,
+  formatObservanceRoj,
+  formatTimeAndPlace,
+} from '../../features/events/observanceText';
+import type { Observance } from '../../features/events/remembrance';
+import { findObservance, hasSchedule } from '../../features/events/remembranceSchedule';
+import { useAppNavigation, type ScreenProps } from '../../hooks/useAppNavigation';
+import { useHourFormat } from '../../hooks/useClock';
+import { useEvents } from '../../hooks/useEvents';
+import { useTranslator } from '../../i18n/useTranslator';
+import { spacing } from '../../theme/metrics';
+import type { CalendarEvent } from '../../types/event';
+import { MissingEventScreen } from '../shared/MissingEventScreen';
+import { StackScreen } from '../shared/StackScreen';
+import { useEvent } from '../shared/useEvent';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { CeremonyFields } from './CeremonyFields';
+import { useCeremonyForm } from './useCeremonyForm';
+
+type Props = { event: CalendarEvent; observance: Observance };
+
+function CeremonyHero({ event, observance }: Props) {
+  const t = useTranslator();
+  const detailLines = [
+    formatTimeAndPlace(event.ceremonyDetails[observance.id], useHourFormat(), t),
+    formatObservanceGah(observance, t),
+    formatObservanceRoj(observance, event, t),
+  ];
+  return (
+    <HeroCard gahId="aiwisruthrem">
+      <View style={styles.lines}>
+        <AppText variant="secondaryStrong" color="accentFill">
+          {event.title}
+        </AppText>
+        <AppText variant="heading" color="onBrandFill">
+          {formatObservanceDate(observance, 'medium', t)}
+        </AppText>
+        <AppText variant="secondary" color="onBrandFill">
+          {detailLines.filter(Boolean).join('\n')}
+        </AppText>
+      </View>
+    </HeroCard>
+  );
+}
+
+function CeremonyPage({ event, observance }: Props) {
+  const t = useTranslator();
+  const { navigate } = useAppNavigation();
+  const { id } = observance;
+  const form = useCeremonyForm(event, id);
+  const { leaveScreen, discardDialog } = useLeaveGuard(form.hasChanges);
+
+  async function saveAndLeave(): Promise<void> {
+    if (await form.saveEdits()) {
+      leaveScreen(StackActions.pop());
+    }
+  }
+
+  const footer = form.hasChanges && (
+    <View style={styles.lines}>
+      {form.saveError && <Notice isError message={t(form.saveError.key, form.saveError.values)} />}
+      <Button label={t('editor.save')} isDisabled={!form.isValid} onPress={() => void saveAndLeave()} />
+    </View>
+  );
+  return (
+    <StackScreen title={getObservanceName(id, t)} footer={footer}>
+      <ScrollContent>
+        <CeremonyHero event={event} observance={observance} />
+        <Card fill="surfaceRaised">
+          <AppText>{t(`remembrance.descriptions.${getObservanceType(id)}`)}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {t('remembrance.ceremony.advice')}
+          </AppText>
+        </Card>
+        {isYearlyId(id) && (
+          <ListRow
+            icon={ScrollText}
+            title={t('remembrance.ceremony.requestBaj')}
+            onPress={() => navigate('NaamgrahanShare', { eventId: event.id, observanceId: id })}
+          />
+        )}
+        {!event.followedFrom && (
+          <Section title={t('remembrance.ceremony.arrangement')}>
+            <CeremonyFields event={event} observance={observance} form={form} />
+          </Section>
+        )}
+      </ScrollContent>
+      {discardDialog}
+    </StackScreen>
+  );
+}
+
+export function CeremonyScreen({ route }: ScreenProps<'Ceremony'>) {
+  const t = useTranslator();
+  const { eventId, observanceId } = route.params;
+  const calendarEvents = useEvents();
+  const event = useEvent(eventId) ?? calendarEvents.find(({ id }) => id === eventId);
+  if (!event) {
+    return <MissingEventScreen />;
+  }
+  // A sync can change the event while this screen is open.
+  const observance = hasSchedule(event) && findObservance(event, observanceId);
+  return observance ? (
+    <CeremonyPage event={event} observance={observance} />
+  ) : (
+    <StackScreen title={getObservanceName(observanceId, t)}>
+      <ScrollContent>
+        <Notice message={t('remembrance.ceremony.missing')} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: spacing.xxs } });

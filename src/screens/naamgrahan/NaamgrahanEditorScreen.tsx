@@ -1,0 +1,118 @@
+import { StackActions } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '../../components/atoms/Button';
+import { SwitchRow } from '../../components/molecules/SwitchRow';
+import { Dialog } from '../../components/organisms/Dialog';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { findLivingNamesake, removeEntry, saveEntry } from '../../features/naamgrahan/naamgrahanEdits';
+import { MAX_NAME_COUNT } from '../../features/naamgrahan/naamgrahanLimits';
+import { formatRecitedName } from '../../features/naamgrahan/naamgrahanText';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useEvents } from '../../hooks/useEvents';
+import { useNaamgrahan } from '../../hooks/useNaamgrahan';
+import { useToast } from '../../hooks/useToast';
+import { useTranslator } from '../../i18n/useTranslator';
+import type { NaamgrahanEntry } from '../../types/naamgrahan';
+import { StackScreen } from '../shared/StackScreen';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { NameFields } from './NameFields';
+import { useNameForm } from './useNameForm';
+import { useUpdateNaamgrahan, type ListChange } from './useUpdateNaamgrahan';
+
+function RemoveNameButton({ entry, onConfirm }: { entry: NaamgrahanEntry; onConfirm(): void }) {
+  const t = useTranslator();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = () => setIsConfirming(false);
+
+  function confirmRemoval(): void {
+    closeDialog();
+    onConfirm();
+  }
+
+  return (
+    <>
+      <Button
+        label={t('naamgrahan.removal.open')}
+        icon={Trash}
+        variant="destructive"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <Dialog
+          icon={Trash}
+          title={t('naamgrahan.removal.title')}
+          message={formatRecitedName(entry, t)}
+          onClose={closeDialog}
+        >
+          <Button label={t('naamgrahan.removal.confirm')} variant="destructive" onPress={confirmRemoval} />
+          <Button label={t('editor.deletion.cancel')} variant="text" onPress={closeDialog} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function NaamgrahanEditorScreen({ route }: ScreenProps<'NaamgrahanEditor'>) {
+  const t = useTranslator();
+  const showToast = useToast();
+  const { entryId, eventId, group } = route.params;
+  const entries = useNaamgrahan();
+  const updateNaamgrahan = useUpdateNaamgrahan();
+  const [storedEntry] = useState(entries.find(({ id }) => id === entryId));
+  const event = useEvents().find(({ id }) => id === eventId);
+  const [removesNamesake, setRemovesNamesake] = useState(false);
+  const form = useNameForm({ storedEntry, event, isLiving: group === 'living', onSubmit: saveName });
+  const { leaveScreen, discardDialog } = useLeaveGuard(form.hasChanges);
+  // The person of a remembrance may still be among the living names.
+  const findNamesake = (name: string) => event && findLivingNamesake(entries, name);
+  const namesake = findNamesake(form.values.name);
+
+  async function updateAndLeave(applyChange: ListChange): Promise<void> {
+    if (await updateNaamgrahan(applyChange)) {
+      leaveScreen(StackActions.pop());
+    }
+  }
+
+  async function saveName(entry: NaamgrahanEntry): Promise<void> {
+    if (!storedEntry && entries.length >= MAX_NAME_COUNT) {
+      return showToast('naamgrahan.limitReached', { count: MAX_NAME_COUNT });
+    }
+    const removedEntry = removesNamesake && findNamesake(entry.name);
+    await updateAndLeave(items =>
+      saveEntry(removedEntry ? removeEntry(items, removedEntry.id) : items, entry),
+    );
+  }
+
+  function submitForm(): void {
+    Keyboard.dismiss();
+    void form.submitForm();
+  }
+
+  return (
+    <StackScreen
+      title={t(storedEntry ? 'naamgrahan.editor.editTitle' : 'naamgrahan.editor.newTitle')}
+      footer={<Button label={t('editor.save')} isBusy={form.isSubmitting} onPress={submitForm} />}
+    >
+      <ScrollContent>
+        <NameFields form={form} />
+        {namesake && (
+          <SwitchRow
+            title={t('naamgrahan.editor.removeNamesake', { name: formatRecitedName(namesake, t) })}
+            subtitle={t('naamgrahan.editor.namesakeHint')}
+            value={removesNamesake}
+            onChange={setRemovesNamesake}
+          />
+        )}
+        {storedEntry && (
+          <RemoveNameButton
+            entry={storedEntry}
+            onConfirm={() => void updateAndLeave(items => removeEntry(items, storedEntry.id))}
+          />
+        )}
+      </ScrollContent>
+      {discardDialog}
+    </StackScreen>
+  );
+}
