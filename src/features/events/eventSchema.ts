@@ -47,7 +47,9 @@ function isOverrideMap(value: unknown): value is Record<string, IsoDate> {
   return (
     isPlainObject(value) &&
     Object.keys(value).length <= MAX_OVERRIDE_COUNT &&
-    Object.entries(value).every(([id, date]) => isOverrideId(id) && isSupportedDate(date))
+    Object.entries(value).every(
+      ([id, date]) => isObservanceId(id) && isOverrideId(id) && isSupportedDate(date),
+    )
   );
 }
 

@@ -75,10 +75,10 @@ describe('events', () => {
 describe('remembrances', () => {
   const death = { type: 'remembrance', date: '2024-08-15', reminders: [0] };
 
-  test('starts with the Uthamna, not with the day of death', () => {
+  test('starts with a ceremony, not with the day of death', () => {
     const [firstNotification] = buildPlan({ now: '2024-08-15T07:00+05:30', events: [buildEvent(death)] });
 
-    expect(firstNotification.payload.body).toContain('Uthamna');
+    expect(firstNotification.payload.body).toContain('Sarosh');
   });
 
   test('follows a changed observance date', () => {

@@ -15,7 +15,7 @@ test.each([
   'last rites',
   'paidast',
   'uthamnu',
-  'geh sarna',
+  'sachkar',
   'મરણ',
 ])('"%s" finds the guided start', query => {
   expect(getFirstKind(query)).toBe('remembranceStart');

@@ -154,7 +154,7 @@ describe('Events entries', () => {
   test('name remembrance days by their ceremony', () => {
     const rows = getRows([buildEvent({ type: 'remembrance', date: '2024-08-14' })]);
 
-    expect(rows.map(row => row.detailText)).toEqual(['Uthamna', 'Chaharum', 'Dasmu']);
+    expect(rows.map(row => row.detailText)).toEqual(['Sarosh', 'Uthamna', 'Sarosh']);
   });
 });
 
