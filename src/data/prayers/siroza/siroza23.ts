@@ -1,0 +1,5 @@
+import type { Passage } from '../../../types/prayer';
+
+export const SIROZA_23: Passage[] = [
+  { kind: 'verse', lines: ['Dathusho Ahurahe Mazdāo,', 'raevato khvarenanghato,', 'Ameshanãm Spentanãm.'] },
+];

@@ -1,0 +1,28 @@
+import type { Passage } from '../../../types/prayer';
+import { BA_NAME_YAZAD } from '../shared/baNameYazad';
+
+export const BAJ_MEALS: Passage[] = [
+  ...BA_NAME_YAZAD,
+  {
+    kind: 'verse',
+    lines: [
+      'Ahura Mazda Khodāe.',
+      'Ithā āt yazamaide Ahurem Mazdãm,',
+      'ye gãmchā ashemchā dāt,',
+      'apaschā dāt',
+      'urvarāoschā vanghuhish,',
+      'raochāoschā dāt',
+      'bumimchā vispāchā vohu.',
+    ],
+  },
+  { kind: 'reference', textId: 'ashem-vohu', count: 3 },
+  { kind: 'instruction', id: 'eatInSilence' },
+  { kind: 'reference', textId: 'ashem-vohu', count: 4 },
+  { kind: 'reference', textId: 'yatha-ahu-vairyo', count: 2 },
+  { kind: 'reference', textId: 'ashem-vohu', count: 1 },
+  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
+  { kind: 'reference', textId: 'hazangrem', count: 1 },
+  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
+  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  { kind: 'instruction', id: 'retieKusti' },
+];

@@ -1,0 +1,28 @@
+import type { Passage } from '../../../types/prayer';
+import { NEMASE_TE_ATARSH } from '../shared/nemaseTeAtarsh';
+import { PATET_FORMULA } from '../shared/patetFormula';
+
+const CHERAG_NO_NAMASKAR_REFRAIN: Passage[] = [
+  ...NEMASE_TE_ATARSH,
+  { kind: 'reference', textId: 'ashem-vohu', count: 1 },
+];
+
+export const CHERAG_NO_NAMASKAR: Passage[] = [
+  ...NEMASE_TE_ATARSH,
+  { kind: 'reference', textId: 'ashem-vohu', count: 1 },
+  {
+    kind: 'verse',
+    lines: [
+      'Pa nāme yazdān,',
+      'Ahura Mazda Khodāe awazuni,',
+      'gorje khoreh awazāyād.',
+      'Ātash Dādgāh ādar farā.',
+    ],
+  },
+  ...PATET_FORMULA,
+  { kind: 'repetition', count: 3, passages: CHERAG_NO_NAMASKAR_REFRAIN },
+  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
+  { kind: 'reference', textId: 'hazangrem', count: 1 },
+  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
+  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+];
