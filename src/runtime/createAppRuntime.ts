@@ -39,7 +39,14 @@ export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader
     if (isLoaded) {
       return;
     }
-    const stores = [settingsStore, sunTimesStore, eventStore, reminders, ...Object.values(listStores)];
+    const stores = [
+      settingsStore,
+      sunTimesStore,
+      eventStore,
+      reminders,
+      dependencies.bookmarkStore,
+      ...Object.values(listStores),
+    ];
     await Promise.all(stores.map(store => store.loadState()));
     await dependencies.familyStore.loadState();
     isLoaded = true;

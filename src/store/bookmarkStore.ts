@@ -6,8 +6,6 @@ import { GAH_IDS } from '../types/times';
 import { createPersistedStore } from './persistedStore';
 import type { RecordStorage } from './recordStorage';
 
-export const BOOKMARKS_KEY = 'bookmarks';
-
 const MAX_BOOKMARK_COUNT = 16;
 
 function parseBookmarks(data: unknown): { bookmarks: Bookmark[] } {
@@ -29,7 +27,7 @@ function parseBookmarks(data: unknown): { bookmarks: Bookmark[] } {
 /** Holds one bookmark for each recent reading, the latest first. */
 export function createBookmarkStore(storage: RecordStorage) {
   const { updateState, ...store } = createPersistedStore(storage, {
-    key: BOOKMARKS_KEY,
+    key: 'bookmarks',
     format: { migrations: [], parseData: parseBookmarks },
     initialState: { bookmarks: [] },
   });

@@ -2,6 +2,7 @@ import { selectKnownTimeZone } from '../features/calendar/timeZone';
 import { loadBundledCatalog } from '../i18n/catalogs';
 import type { Services } from '../services/services';
 import { createCalendarStore } from './calendarStore';
+import { createBookmarkStore } from './bookmarkStore';
 import { createTranslatorGetter } from './currentTranslator';
 import { createDeviceStore } from './deviceStore';
 import { createEventStore } from './eventStore';
@@ -35,6 +36,7 @@ export function createTaskDependencies(services: Services, loadCatalog = loadBun
     settingsStore,
     getTranslator: createTranslatorGetter(settingsStore, loadCatalog),
     listStores: createListStores(recordStorage),
+    bookmarkStore: createBookmarkStore(recordStorage),
     sunTimesStore: createSunTimesStore(recordStorage),
     eventStore,
     familyStore,

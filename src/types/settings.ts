@@ -1,6 +1,7 @@
 import type { NameScript, Reckoning } from './calendar';
 import type { City } from './city';
 import type { Language } from './language';
+import type { PrayerScript } from './prayer';
 import type { GahId, Timetable } from './times';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -23,6 +24,8 @@ export type Settings = {
   muktadDayCount: 10 | 18;
   language: Language;
   nameScript: NameScript;
+  /** The script of the recited words, which does not follow `language`. */
+  prayerScript: PrayerScript;
   readerTextScale: number;
   notificationsEnabled: boolean;
   defaultReminderMinutes: number;

@@ -12,6 +12,7 @@ const VERSION_2_FIELDS: AddedFields = {
   settings: {
     foldedNoticeCityId: null,
     language: 'en',
+    prayerScript: 'roman',
     timetable: { kind: 'sun', agiaryTimes: null },
   },
   event: {

@@ -1,6 +1,7 @@
 import { array, boolean, number, object, string, type ObjectSchema } from 'yup';
 import { NAME_SCRIPTS, RECKONINGS } from '../../types/calendar';
 import { LANGUAGES } from '../../types/language';
+import { PRAYER_SCRIPTS } from '../../types/prayer';
 import { THEME_PREFERENCES, type Settings } from '../../types/settings';
 import { GAH_IDS } from '../../types/times';
 import { isTimeZone } from '../calendar/timeZone';
@@ -29,6 +30,7 @@ export const DEFAULT_SETTINGS: Settings = {
   muktadDayCount: 10,
   language: 'en',
   nameScript: 'english',
+  prayerScript: 'roman',
   readerTextScale: 1,
   notificationsEnabled: true,
   // 19:00 on the previous day, counted back from 08:00.
@@ -60,6 +62,7 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   muktadDayCount: number<10 | 18>().oneOf([10, 18]).required(),
   language: string().oneOf(LANGUAGES).required(),
   nameScript: string().oneOf(NAME_SCRIPTS).required(),
+  prayerScript: string().oneOf(PRAYER_SCRIPTS).required(),
   readerTextScale: number().min(MIN_READER_TEXT_SCALE).max(MAX_READER_TEXT_SCALE).required(),
   notificationsEnabled: boolean().required(),
   defaultReminderMinutes: minutesBeforeSchema,

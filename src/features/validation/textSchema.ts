@@ -3,8 +3,8 @@ import { countCharacters } from '../text';
 import type { ValidationCode } from './validationCodes';
 
 export function isWithinLength(text: string, maxLength: number): boolean {
-  // A character is at most two UTF-16 code units, so longer text is refused without counting.
-  return text.length <= 2 * maxLength && countCharacters(text) <= maxLength;
+  // A character is one or two UTF-16 code units, so only text between those bounds is counted.
+  return text.length <= maxLength || (text.length <= 2 * maxLength && countCharacters(text) <= maxLength);
 }
 
 export function buildTextSchema(maxLength: number, tooLongCode: ValidationCode) {

@@ -25,6 +25,8 @@ export const VALIDATION_CODES = [
   'accountFull',
   'sharedListFull',
   'updateRequired',
+  'prayerTextRequired',
+  'prayerTextTooLong',
   'emailRequired',
   'emailIncomplete',
   'passwordRequired',

@@ -8,6 +8,7 @@ import {
 } from '../events/eventLimits';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_SHARED_EVENT_COUNT } from '../family/familyLimits';
 import { MAX_FIRST_NAME_LENGTH } from '../naamgrahan/naamgrahanLimits';
+import { MAX_PRAYER_TEXT_LENGTH } from '../prayers/ownPrayerLimits';
 import { MIN_PASSWORD_LENGTH } from '../sync/credentialSchemas';
 import { isValidationCode, type ValidationCode } from './validationCodes';
 
@@ -21,6 +22,7 @@ const MESSAGE_VALUES: Partial<Record<ValidationCode, { count: number }>> = {
   accountFull: { count: MAX_EVENT_COUNT },
   sharedListFull: { count: MAX_SHARED_EVENT_COUNT },
   displayNameTooLong: { count: MAX_DISPLAY_NAME_LENGTH },
+  prayerTextTooLong: { count: MAX_PRAYER_TEXT_LENGTH },
   passwordTooShort: { count: MIN_PASSWORD_LENGTH },
 };
 

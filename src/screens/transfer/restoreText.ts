@@ -20,6 +20,7 @@ export const PREFERENCE_FORMATTERS: Record<PreferenceKey, (settings: Settings, t
   muktadDayCount: ({ muktadDayCount }, t) => t('dates.duration.days', { count: muktadDayCount }),
   nameScript: ({ nameScript }, t) => t(`settings.nameScripts.${nameScript}`),
   theme: ({ theme }, t) => t(`settings.themes.${theme}`),
+  prayerScript: ({ prayerScript }, t) => t(`prayers.scripts.${prayerScript}`),
   readerTextScale: ({ readerTextScale }) => `${Math.round(readerTextScale * 100)}%`,
   notificationsEnabled: ({ notificationsEnabled }, t) =>
     t(notificationsEnabled ? 'settings.on' : 'settings.off'),

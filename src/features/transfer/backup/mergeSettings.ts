@@ -11,6 +11,7 @@ const PREFERENCE_KEYS = [
   'muktadDayCount',
   'nameScript',
   'theme',
+  'prayerScript',
   'readerTextScale',
   'notificationsEnabled',
   'defaultReminderMinutes',
