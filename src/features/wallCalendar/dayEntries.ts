@@ -2,7 +2,12 @@ import type { Translator } from '../../i18n/translator';
 import type { ParsiDay } from '../../types/calendar';
 import type { EventOccurrence } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
-import { formatEventTime, formatFestivalDay, getOccurrenceTitle } from '../agenda/occurrenceText';
+import {
+  formatEventOwner,
+  formatEventTime,
+  formatFestivalDay,
+  getOccurrenceTitle,
+} from '../agenda/occurrenceText';
 import type { HourFormat } from '../calendar/clockTime';
 import { formatMah } from '../calendar/parsiNames';
 import type { CalendarDay } from '../calendarPage/calendarDays';
@@ -29,7 +34,11 @@ function buildEventEntry(occurrence: EventOccurrence, hourFormat: HourFormat, t:
     { ...occurrence, event: { ...occurrence.event, isYearKnown: false } },
     t,
   );
-  const detail = joinDetails(label, formatEventTime(occurrence.event, hourFormat, t));
+  const detail = joinDetails(
+    label,
+    formatEventTime(occurrence.event, hourFormat, t),
+    formatEventOwner(occurrence.event, t),
+  );
   return { kind: 'event', title: occurrence.event.title, detail };
 }
 

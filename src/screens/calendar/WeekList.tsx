@@ -3,7 +3,11 @@ import { AppText } from '../../components/atoms/AppText';
 import { DateBadge } from '../../components/atoms/Badge';
 import { Row } from '../../components/atoms/Row';
 import { ListRow } from '../../components/molecules/ListRow';
-import { formatFestivalDay, getOccurrenceTitle } from '../../features/agenda/occurrenceText';
+import {
+  formatEventOwner,
+  formatFestivalDay,
+  getOccurrenceTitle,
+} from '../../features/agenda/occurrenceText';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { formatMah, formatNamedDay } from '../../features/calendar/parsiNames';
 import { isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
@@ -21,7 +25,13 @@ const MAX_EVENT_LINE_COUNT = 3;
 function listLines({ festivals, events }: CalendarDay, t: Translator): { kind: MarkerKind; text: string }[] {
   const eventTexts = events
     .slice(0, MAX_EVENT_LINE_COUNT)
-    .map(occurrence => joinDetails(occurrence.event.title, formatOccurrenceLabel(occurrence, t)));
+    .map(occurrence =>
+      joinDetails(
+        occurrence.event.title,
+        formatOccurrenceLabel(occurrence, t),
+        formatEventOwner(occurrence.event, t),
+      ),
+    );
   if (events.length > MAX_EVENT_LINE_COUNT) {
     eventTexts.push(t('calendar.moreEvents', { count: events.length - MAX_EVENT_LINE_COUNT }));
   }
