@@ -14,6 +14,7 @@ import {
   createFakeLocation,
   createFakeSharing,
 } from './fakeSystem';
+import { createFakeViewCapture } from './fakeViewCapture';
 import { createFakeWidgetBridge } from './fakeWidgetBridge';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -39,6 +40,7 @@ export function createFakeServices({ now = '2024-08-15T10:00:00+05:30', timeZone
     sharing: createFakeSharing(),
     splash: { hide() {} },
     storage: createFakeStorage(),
+    viewCapture: createFakeViewCapture(),
     widgetBridge: createFakeWidgetBridge(),
     account: null as AccountServices | null,
   } satisfies Services;

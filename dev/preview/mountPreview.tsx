@@ -12,6 +12,7 @@ import { applyFontScale } from './applyFontScale';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserFileExchange } from './browserFileExchange';
 import { browserPdfRenderer } from './browserPdfRenderer';
+import { browserViewCapture } from './browserViewCapture';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewAccountServices } from './previewAccount';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
@@ -56,6 +57,7 @@ export async function mountPreview(): Promise<void> {
     dateTimePicker: { kind: 'inline', Picker: BrowserDateTimePicker },
     fileExchange: createBrowserFileExchange(),
     pdfRenderer: browserPdfRenderer,
+    viewCapture: browserViewCapture,
     account: createPreviewAccountServices(fakes.network),
   };
   if (window.divoSeed && (await services.storage.getAllKeys()).length === 0) {

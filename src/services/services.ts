@@ -17,6 +17,7 @@ import type {
   Sharing,
   Splash,
 } from './system';
+import type { ViewCapture } from './viewCapture';
 import type { WidgetBridge } from './widgetBridge';
 
 /** Everything that Divo needs from outside JavaScript. An entry point passes it to `createAppRuntime`. */
@@ -38,6 +39,7 @@ export type Services = {
   sharing: Sharing;
   splash: Splash;
   storage: KeyValueStorage;
+  viewCapture: ViewCapture;
   widgetBridge: WidgetBridge;
   /** Null in a build with no Firebase configuration. */
   account: AccountServices | null;

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { MAX_FONT_SCALE } from '../../theme/metrics';
@@ -10,17 +10,21 @@ export type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorNam
 /** Text that is already large grows less with the system text size, so that a long word still fits a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1, title: 1.2, heading: 1.6 };
 
+function getOwnText(children: ReactNode): string {
+  if (Array.isArray(children)) {
+    return children.map(getOwnText).join('');
+  }
+  return typeof children === 'string' ? children : '';
+}
+
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }: AppTextProps) {
   const { colors } = useTheme();
-  const text = Children.toArray(textProps.children)
-    .filter(child => typeof child === 'string')
-    .join('');
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
-        getTextStyle(variant, text),
+        getTextStyle(variant, getOwnText(textProps.children)),
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type Variant = 'primary' | 'secondary' | 'text' | 'destructive';
+type Variant = 'primary' | 'secondary' | 'festive' | 'text' | 'destructive';
 
 export type ButtonProps = {
   label: string;
@@ -21,6 +21,7 @@ export type ButtonProps = {
 const VARIANT_COLORS: Record<Variant, { fill?: ColorName; content: ColorName }> = {
   primary: { fill: 'brandFill', content: 'onBrandFill' },
   secondary: { fill: 'surfacePressed', content: 'brand' },
+  festive: { fill: 'accentFill', content: 'onAccentFill' },
   text: { content: 'brand' },
   destructive: { fill: 'surfacePressed', content: 'negative' },
 };

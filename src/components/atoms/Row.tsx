@@ -10,5 +10,5 @@ export function Row({ canWrap, style, ...viewProps }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { maxWidth: '100%', flexWrap: 'wrap' },
 });

@@ -19,6 +19,8 @@ type Props = AccessibilityProps & {
   trailing?: ReactNode;
   /** Like `trailing`, for text. It moves under `subtitle` when there is no room for an icon. */
   status?: ReactNode;
+  /** A fill on which the usual text colours are legible. */
+  fill?: 'surface' | 'surfaceRaised' | 'accentSurface' | 'accentCard';
   /** Fills the row with the brand colour. */
   isHighlighted?: boolean;
   onPress?(): void;
@@ -38,6 +40,7 @@ export function ListRow({
   leading,
   trailing,
   status,
+  fill = 'surface',
   isHighlighted,
   onPress,
   children,
@@ -51,7 +54,7 @@ export function ListRow({
   return (
     <Card
       {...accessibilityProps}
-      fill={isHighlighted ? 'brandFill' : 'surface'}
+      fill={isHighlighted ? 'brandFill' : fill}
       onPress={onPress}
       style={styles.row}
     >

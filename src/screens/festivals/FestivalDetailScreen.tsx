@@ -4,7 +4,9 @@ import { Button } from '../../components/atoms/Button';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { FESTIVALS } from '../../data/festivals';
+import { isInRange } from '../../features/calendar/isoDate';
 import { getItemAt } from '../../features/collections';
+import { getFestivalMood } from '../../features/festivals/festivalMood';
 import { listNextFestivalRanges } from '../../features/festivals/festivalOccurrences';
 import {
   findCelebratedRojIndex,
@@ -12,6 +14,7 @@ import {
   isTempleSalgreh,
 } from '../../features/festivals/festivalRules';
 import { describeFestival, formatDateRule } from '../../features/festivals/festivalText';
+import { buildFestivalCard } from '../../features/wishes/greetingCards';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useFestivalSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -23,7 +26,9 @@ import { StackScreen } from '../shared/StackScreen';
 import { FollowTempleSwitch } from '../shared/FollowTempleSwitch';
 import { DetailHero } from '../shared/DetailHero';
 import { NEXT_DATE_COUNT, NextDatesSection } from '../shared/NextDatesSection';
+import { useDayFestivals } from '../shared/useDayFestivals';
 import { useUpcomingOptions } from '../shared/useUpcomingOptions';
+import { WishesButton } from '../shared/WishesButton';
 
 function ReminderControl({ rule }: { rule: FestivalRule }) {
   const t = useTranslator();
@@ -44,6 +49,11 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
   const upcomingOptions = useUpcomingOptions();
   const { name, summary, description } = describeFestival(rule, t);
   const nextRanges = listNextFestivalRanges(rule, NEXT_DATE_COUNT, upcomingOptions);
+  const nextRange = getItemAt(nextRanges, 0);
+  const nextDate = isInRange(upcomingOptions.startDate, nextRange)
+    ? upcomingOptions.startDate
+    : nextRange.startDate;
+  const mood = getFestivalMood(rule, useDayFestivals(nextDate).festivals);
   const rojIndex = findCelebratedRojIndex(rule);
   // An ordinary Roj celebration has no text of its own, and its reminder belongs beside that of the Salgreh.
   if (rojIndex !== undefined && !FESTIVALS.some(({ id }) => id === rule.id)) {
@@ -58,8 +68,12 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
           caption={formatDateRule(rule, upcomingOptions.reckoning, t)}
           name={name}
           summary={summary}
-          nextRange={getItemAt(nextRanges, 0)}
+          nextRange={nextRange}
+          mood={mood}
         />
+        {mood === 'joyful' && (
+          <WishesButton card={buildFestivalCard(rule, nextDate, upcomingOptions.reckoning, t)} />
+        )}
         <AppText>{description}</AppText>
         <ReminderControl rule={rule} />
         {rojIndex !== undefined && (

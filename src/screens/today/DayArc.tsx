@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { getSunsetMs, listOverlappingGahs, type DaySchedule } from '../../features/times/daySchedule';
 import { clipInterval } from '../../features/times/interval';
 import { useNowMs } from '../../hooks/useClock';
@@ -15,6 +15,7 @@ const NIGHT_AMPLITUDE = 20;
 const POINTS_PER_GAH = 16;
 /** The fraction of the day that is left undrawn at each end of a Gah. */
 const GAP_FRACTION = 0.011;
+const ARC_STYLE = { fill: 'none', strokeWidth: 4, strokeLinecap: 'round' } as const;
 
 /** Time runs from sunrise on the left to the next sunrise on the right; the night is below the horizon. */
 function computePoint(instantMs: number, schedule: DaySchedule): { x: number; y: number } {
@@ -28,14 +29,15 @@ function computePoint(instantMs: number, schedule: DaySchedule): { x: number; y:
   return { x: MARGIN + (WIDTH - 2 * MARGIN) * getProgress(startMs, endMs), y: HORIZON_Y - altitude };
 }
 
-function formatGahPoints(gah: Gah, schedule: DaySchedule): string {
-  const durationMs = gah.endMs - gah.startMs;
+function buildGahPath(gah: Gah, schedule: DaySchedule): string {
+  const { startMs, endMs } = clipInterval(gah, schedule);
+  const durationMs = endMs - startMs;
   const gapMs = Math.min(GAP_FRACTION * (schedule.endMs - schedule.startMs), durationMs / 2);
   const stepMs = (durationMs - 2 * gapMs) / (POINTS_PER_GAH - 1);
   return Array.from({ length: POINTS_PER_GAH }, (_, index) => {
-    const { x, y } = computePoint(gah.startMs + gapMs + index * stepMs, schedule);
-    return `${x.toFixed(1)},${y.toFixed(1)}`;
-  }).join(' ');
+    const { x, y } = computePoint(startMs + gapMs + index * stepMs, schedule);
+    return `${index === 0 ? 'M' : 'L'}${x.toFixed(1)},${y.toFixed(1)}`;
+  }).join('');
 }
 
 function Sun({ schedule }: { schedule: DaySchedule }) {
@@ -52,11 +54,7 @@ function Sun({ schedule }: { schedule: DaySchedule }) {
 /** The sun's path through the five Gahs. `schedule` must not be a polar day. */
 export function DayArc({ schedule, currentGah }: { schedule: DaySchedule; currentGah: Gah }) {
   const { colors } = useTheme();
-  const segments = listOverlappingGahs(schedule).map(gah => ({
-    startMs: gah.startMs,
-    isCurrent: gah.startMs === currentGah.startMs,
-    points: formatGahPoints(clipInterval(gah, schedule), schedule),
-  }));
+  const otherGahs = listOverlappingGahs(schedule).filter(gah => gah.startMs !== currentGah.startMs);
   return (
     <View aria-hidden style={styles.arc}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
@@ -69,21 +67,17 @@ export function DayArc({ schedule, currentGah }: { schedule: DaySchedule; curren
           strokeDasharray="2 5"
           opacity={0.35}
         />
-        {segments.map(({ startMs, isCurrent, points }) => (
-          <Polyline
-            key={startMs}
-            points={points}
-            fill="none"
-            stroke={isCurrent ? colors.accentFill : colors.onBrandFill}
-            strokeWidth={3.5}
-            strokeLinecap="round"
-            opacity={isCurrent ? 1 : 0.4}
-          />
-        ))}
+        <Path
+          {...ARC_STYLE}
+          d={otherGahs.map(gah => buildGahPath(gah, schedule)).join('')}
+          stroke={colors.onBrandFill}
+          opacity={0.4}
+        />
+        <Path {...ARC_STYLE} d={buildGahPath(currentGah, schedule)} stroke={colors.accentFill} />
         <Sun schedule={schedule} />
       </Svg>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ arc: { width: '100%', aspectRatio: WIDTH / HEIGHT } });
+const styles = StyleSheet.create({ arc: { flex: 1, aspectRatio: WIDTH / HEIGHT } });

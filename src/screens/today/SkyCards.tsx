@@ -3,51 +3,21 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { IconBadge } from '../../components/atoms/Badge';
 import { Card } from '../../components/atoms/Card';
-import { Moon } from '../../components/atoms/Moon';
 import { Row } from '../../components/atoms/Row';
 import { CHOGHADIYA_QUALITIES } from '../../features/times/choghadiya';
 import type { DaySchedule } from '../../features/times/daySchedule';
-import { computeMoonPhase, findMoonDay, getMoonPhaseName } from '../../features/times/moon';
+import { computeMoonPhase } from '../../features/times/moon';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCityTimeFormatter, useClockValue } from '../../hooks/useClock';
 import { useCurrentInterval } from '../../hooks/useDaySchedule';
-import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { LARGE_FONT_SCALE, spacing } from '../../theme/metrics';
-import type { IsoDate } from '../../types/calendar';
 import type { Choghadiya } from '../../types/times';
+import { MoonCard } from '../shared/MoonCard';
 import { QUALITY_COLORS, QualityLabel } from '../shared/QualityLabel';
 
 /** The moon is redrawn this many times in each cycle. */
 const MOON_FRAME_COUNT = 200;
-
-function MoonSummary({ date }: { date: IsoDate }) {
-  const t = useTranslator();
-  const city = useSetting('city');
-  const moonDay = findMoonDay(date, city);
-  const phase = useClockValue(
-    nowMs => Math.round(computeMoonPhase(nowMs) * MOON_FRAME_COUNT) / MOON_FRAME_COUNT,
-  );
-  const phaseName = useClockValue(nowMs => getMoonPhaseName(computeMoonPhase(nowMs), t));
-  return (
-    <>
-      <Moon phase={phase} isSouthernHemisphere={city.lat < 0} />
-      <View>
-        <AppText variant="secondary" color="textSecondary">
-          {t('today.moon')}
-        </AppText>
-        <Row canWrap style={styles.nameRow}>
-          <AppText variant="bodyStrong">{moonDay ? t(`times.moonDays.${moonDay}`) : phaseName}</AppText>
-          {moonDay && (
-            <AppText variant="secondary" color="textSecondary">
-              {phaseName}
-            </AppText>
-          )}
-        </Row>
-      </View>
-    </>
-  );
-}
 
 function ChoghadiyaSummary({ choghadiya }: { choghadiya: Choghadiya }) {
   const t = useTranslator();
@@ -78,14 +48,16 @@ function ChoghadiyaSummary({ choghadiya }: { choghadiya: Choghadiya }) {
 export function SkyCards({ schedule }: { schedule: DaySchedule }) {
   const navigation = useAppNavigation();
   const choghadiya = useCurrentInterval(schedule.choghadiyas);
+  const moonPhase = useClockValue(
+    nowMs => Math.round(computeMoonPhase(nowMs) * MOON_FRAME_COUNT) / MOON_FRAME_COUNT,
+  );
   const isSideBySide = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
   return (
     <View style={[styles.cards, isSideBySide && styles.row]}>
-      <Card accessible style={isSideBySide && styles.column}>
-        <MoonSummary date={schedule.date} />
-      </Card>
+      <MoonCard date={schedule.date} phase={moonPhase} style={isSideBySide && styles.column} />
       {choghadiya && (
         <Card
+          fill="surfaceRaised"
           onPress={() => navigation.navigate('Times', { section: 'choghadiya' })}
           style={isSideBySide && styles.column}
         >

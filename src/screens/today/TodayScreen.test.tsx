@@ -128,3 +128,43 @@ test('opens the invocation of the Roj', async () => {
 
   expect(screen.getByText(/Ahurahe Mazdao/i)).toBeOnTheScreen();
 });
+
+test('shows the invocation of the Roj', async () => {
+  await launchApp();
+
+  expect(screen.getByText(/^Ahurahe Mazdao/)).toBeOnTheScreen();
+});
+
+test('greets a joyful festival in the hero', async () => {
+  await launchApp({ now: '2024-08-20T10:00+05:30' });
+
+  expect(screen.getByRole('button', { name: /^Khordad Sal/ })).toHaveTextContent(/Mubarak!$/);
+});
+
+test.each([
+  ['2024-08-15T10:00+05:30', 'Tomorrow: no meat'],
+  ['2024-08-16T05:00+05:30', 'From sunrise: no meat'],
+  ['2024-08-22T10:00+05:30', 'Tomorrow: Agiary day'],
+])('at %s says "%s"', async (now, expectedText) => {
+  await launchApp({ now });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('counts the days to the next festival', async () => {
+  await launchApp({ now: '2024-08-27T10:00+05:30' });
+
+  expect(screen.getByRole('button', { name: /Farvardin Parab/ })).toHaveTextContent(/In 6 days$/);
+});
+
+test.each([
+  ['Times', 'Times'],
+  ['Add event', 'New event'],
+  ['Convert', 'Date converter'],
+])('the shortcut %s opens the screen headed %s', async (shortcutName, expectedHeading) => {
+  await launchApp();
+
+  await pressButton(shortcutName);
+
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});

@@ -1,25 +1,33 @@
 import { AppText } from '../../components/atoms/AppText';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { formatDate } from '../../features/calendar/dateFormat';
+import { addDays } from '../../features/calendar/isoDate';
 import { useToday } from '../../hooks/useClock';
 import { useCurrentSchedule } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
 import { SyncNotices } from '../shared/SyncNotices';
 import { TabScreen } from '../shared/TabScreen';
-import { RojMeaning } from './RojMeaning';
+import { useDayFestivals } from '../shared/useDayFestivals';
+import { ComingUp } from './ComingUp';
+import { NextRoj } from './NextRoj';
+import { ShareTodayButton } from './ShareTodayButton';
+import { Shortcuts } from './Shortcuts';
 import { SkyCards } from './SkyCards';
-import { NextRoj, TodayFestivals } from './TodayFestivals';
+import { TodayFestivals } from './TodayFestivals';
 import { TodayHero } from './TodayHero';
 import { CityNotice, QuarantineNotice } from './TodayNotices';
 import { UpcomingEvents } from './UpcomingEvents';
+import { VerseCard } from './VerseCard';
 
 export function TodayScreen() {
   const t = useTranslator();
   const today = useToday();
   const schedule = useCurrentSchedule();
+  const day = useDayFestivals(schedule.date);
   const isBeforeSunrise = schedule.date < today;
   return (
-    <TabScreen>
+    <TabScreen actions={<ShareTodayButton day={day} />}>
       <ScrollContent>
         <QuarantineNotice />
         <SyncNotices />
@@ -27,15 +35,16 @@ export function TodayScreen() {
         <AppText role="heading" variant="heading">
           {formatDate(today, 'full', t)}
         </AppText>
-        <TodayHero schedule={schedule} />
         {isBeforeSunrise && <NextRoj schedule={schedule} />}
-        <SkyCards schedule={schedule} />
-        <TodayFestivals
-          date={schedule.date}
-          title={isBeforeSunrise ? t('today.observedUntilSunrise') : t('today.observedToday')}
-        />
-        <UpcomingEvents />
-        <RojMeaning day={schedule.parsiDate} />
+        <TodayHero schedule={schedule} festivals={day.festivals} />
+        <TodayFestivals day={day} />
+        <Shortcuts />
+        <Deferred>
+          <SkyCards schedule={schedule} />
+          <UpcomingEvents />
+          <ComingUp nextDate={addDays(schedule.date, 1)} />
+          <VerseCard day={schedule.parsiDate} />
+        </Deferred>
       </ScrollContent>
     </TabScreen>
   );

@@ -18,6 +18,7 @@ import {
   deviceSharing,
   deviceSplash,
 } from './deviceSystem';
+import { deviceViewCapture } from './deviceViewCapture';
 import { createDeviceWidgetBridge } from './deviceWidgetBridge';
 import { createNotifeePushGateway } from './notifeePushGateway';
 
@@ -40,6 +41,7 @@ export function createDeviceServices(): Services {
     sharing: deviceSharing,
     splash: deviceSplash,
     storage: createDeviceStorage(),
+    viewCapture: deviceViewCapture,
     widgetBridge: createDeviceWidgetBridge(),
     account: createDeviceAccountServices(),
   };
