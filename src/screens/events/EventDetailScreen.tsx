@@ -22,6 +22,7 @@ import { StackScreen } from '../shared/StackScreen';
 import { EventSummary } from './EventSummary';
 import { EventSyncNotices } from './EventSyncNotices';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
+import { EventWishes } from './EventWishes';
 import { NextOccurrences } from './NextOccurrences';
 import { RemembranceSchedule } from './RemembranceSchedule';
 import { useEvent } from '../shared/useEvent';
@@ -63,6 +64,7 @@ function EventBody({ event, observanceId, onEdit }: BodyProps) {
         {event.reminders.length > 0 && <PermissionNotice />}
         <EventSyncNotices eventId={event.id} />
         <EventSummary event={event} />
+        <EventWishes event={event} />
         {hasSchedule(event) ? (
           <RemembranceSchedule event={event} linkedId={observanceId} linkedRowRef={rowRef} onEdit={onEdit}>
             {notesSection}
