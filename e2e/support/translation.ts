@@ -14,7 +14,12 @@ export function recordPickedFile(page: Page, text: string) {
 async function listUserTexts(page: Page): Promise<string[]> {
   const enteredTexts = await page.evaluate(() => {
     const state = window.divo.runtime.eventStore.getState();
-    const records = [...state.records.values(), ...state.trashEntries.map(({ content }) => content)];
+    const { lists, followers, notices } = window.divo.runtime.familyStore.getState();
+    const records = [
+      ...state.records.values(),
+      ...window.divo.runtime.calendarStore.getState().followedEvents,
+      ...state.trashEntries.map(({ content }) => content),
+    ];
     const inputs = [...document.querySelectorAll<HTMLInputElement>(':is(input, textarea):not(#panel *)')];
     const ceremonies = records.flatMap(({ ceremonyDetails }) => Object.values(ceremonyDetails));
     const people = window.divo.runtime.listStores.naamgrahan.getState().items;
@@ -22,6 +27,9 @@ async function listUserTexts(page: Page): Promise<string[]> {
       ...records.flatMap(({ title, notes }) => [title, notes]),
       ...ceremonies.map(({ place }) => place ?? ''),
       ...people.flatMap(({ name, relative }) => [name, relative?.name ?? '']),
+      ...lists.map(({ ownerName }) => ownerName),
+      ...followers.map(({ displayName }) => displayName),
+      ...notices.map(({ name }) => name),
       ...inputs.map(({ value }) => value),
     ];
   });

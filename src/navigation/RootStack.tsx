@@ -11,6 +11,11 @@ import { EventEditorScreen } from '../screens/eventEditor/EventEditorScreen';
 import { RemembranceStartScreen } from '../screens/eventEditor/RemembranceStartScreen';
 import { CeremonyScreen } from '../screens/events/CeremonyScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
+import { FamilyScreen } from '../screens/family/FamilyScreen';
+import { FollowedListScreen } from '../screens/family/FollowedListScreen';
+import { InvitationCodeScreen } from '../screens/family/InvitationCodeScreen';
+import { InvitationScreen } from '../screens/family/InvitationScreen';
+import { SharingChecklistScreen } from '../screens/family/SharingChecklistScreen';
 import { FestivalDetailScreen } from '../screens/festivals/FestivalDetailScreen';
 import { FestivalsScreen } from '../screens/festivals/FestivalsScreen';
 import { MyEventsScreen } from '../screens/myEvents/MyEventsScreen';
@@ -62,6 +67,11 @@ export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: 
           <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
           <Stack.Screen name="Account" getComponent={() => AccountScreen} />
           <Stack.Screen name="Conflicts" getComponent={() => ConflictsScreen} />
+          <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
+          <Stack.Screen name="FollowedList" getComponent={() => FollowedListScreen} />
+          <Stack.Screen name="InvitationCode" getComponent={() => InvitationCodeScreen} />
+          <Stack.Screen name="Invitation" getComponent={() => InvitationScreen} />
+          <Stack.Screen name="SharingChecklist" getComponent={() => SharingChecklistScreen} />
           <Stack.Screen name="Transfer" getComponent={() => TransferScreen} />
           <Stack.Screen name="Trash" getComponent={() => TrashScreen} />
           <Stack.Screen name="About" getComponent={() => AboutScreen} />

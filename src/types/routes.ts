@@ -42,6 +42,12 @@ export type RootStackParamList = {
   Notifications: undefined;
   Account: undefined;
   Conflicts: undefined;
+  Family: undefined;
+  /** With `isInviting`, it leads on to Invitation. */
+  SharingChecklist: { isInviting: boolean };
+  Invitation: undefined;
+  InvitationCode: undefined;
+  FollowedList: { ownerId: string };
   Transfer: undefined;
   Trash: undefined;
   About: undefined;

@@ -4,7 +4,7 @@ import type { EventOccurrence } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import type { NotificationPayload, PushPayload, ScheduledNotification } from '../../types/notification';
 import type { Settings } from '../../types/settings';
-import { formatEventTime, getOccurrenceTitle } from '../agenda/occurrenceText';
+import { formatEventOwner, formatEventTime, getOccurrenceTitle } from '../agenda/occurrenceText';
 import { formatClockTime } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { convertToParsiDate } from '../calendar/parsiDate';
@@ -71,6 +71,7 @@ function listEventLines(
     formatDeviceTime(occurrence, timeZone, hourFormat, t),
     formatOccurrenceLabel(occurrence, t),
     getCeremonyDetails(occurrence)?.place,
+    formatEventOwner(event, t),
   );
   return isEnteredByDayAndMonth(event)
     ? [details]

@@ -12,11 +12,12 @@ import {
 } from '../../features/events/dayEntry';
 import { applyEdits, buildNewEvent, type EventEdits } from '../../features/events/eventEdits';
 import { eventContentSchema, parseEventContent } from '../../features/events/eventSchema';
-import { hasSameContent } from '../../features/sync/eventContent';
+import { hasSameContentAndSharing } from '../../features/sync/eventContent';
 import { collectSchemaErrors } from '../../features/validation/schemaErrors';
 import type { ValidationCode } from '../../features/validation/validationCodes';
 import { formatValidationMessage } from '../../features/validation/validationText';
 import { useClockValue, useDeviceTimeZone, useDeviceToday } from '../../hooks/useClock';
+import { useSharesNewEvents } from '../../hooks/useFamily';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { IsoDate } from '../../types/calendar';
@@ -43,11 +44,15 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
   const latestDate = useLatestDateOfDeath();
   const reckoning = useSetting('reckoning');
   const defaultReminderMinutes = useSetting('defaultReminderMinutes');
+  const sharesNewEvents = useSharesNewEvents();
 
   const getBase = (edits: EventEdits) =>
     storedEvent
       ? buildStoredBase(storedEvent, edits, today)
-      : buildNewEvent({ id, today, reckoning, defaultReminderMinutes, initialValues }, edits);
+      : buildNewEvent(
+          { id, today, reckoning, defaultReminderMinutes, initialValues, sharesNewEvents },
+          edits,
+        );
   const buildResult = (edits: EventEdits) => applyEdits(getBase(edits), edits, today);
 
   function collectDayErrors(event: EventContent, edits: EventEdits): FieldErrors {
@@ -85,7 +90,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
     errors: visibleErrors,
     enteredDate: isDateMissing(event, values, { storedEvent, initialValues }) ? null : event.date,
     sunriseAnswer: isSunriseAnswerMissing(event, values, storedEvent) ? null : event.isBeforeSunrise,
-    hasChanges: !hasSameContent(event, buildResult({})),
+    hasChanges: !hasSameContentAndSharing(event, buildResult({})),
     isSubmitting,
     submitCount,
     editFields: (edits: EventEdits) => void setValues(previousEdits => ({ ...previousEdits, ...edits })),

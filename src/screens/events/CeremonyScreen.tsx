@@ -20,13 +20,12 @@ import type { Observance } from '../../features/events/remembrance';
 import { findObservance, hasSchedule } from '../../features/events/remembranceSchedule';
 import { useAppNavigation, type ScreenProps } from '../../hooks/useAppNavigation';
 import { useHourFormat } from '../../hooks/useClock';
-import { useEvents } from '../../hooks/useEvents';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { CalendarEvent } from '../../types/event';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
 import { StackScreen } from '../shared/StackScreen';
-import { useEvent } from '../shared/useEvent';
+import { useOwnOrFollowedEvent } from '../shared/useEvent';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { CeremonyFields } from './CeremonyFields';
 import { useCeremonyForm } from './useCeremonyForm';
@@ -107,8 +106,7 @@ function CeremonyPage({ event, observance }: Props) {
 export function CeremonyScreen({ route }: ScreenProps<'Ceremony'>) {
   const t = useTranslator();
   const { eventId, observanceId } = route.params;
-  const calendarEvents = useEvents();
-  const event = useEvent(eventId) ?? calendarEvents.find(({ id }) => id === eventId);
+  const event = useOwnOrFollowedEvent(eventId);
   if (!event) {
     return <MissingEventScreen />;
   }

@@ -6,6 +6,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import Users from 'lucide-react-native/icons/users';
 import { Tile, TileGrid, type TileTone } from '../../components/molecules/Tile';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { MessageKey } from '../../i18n/messageKey';
@@ -44,6 +45,7 @@ const TOOLS: Tool[] = [
     subtitleKey: 'remembrance.start.subtitle',
   },
   { route: 'Naamgrahan', icon: ScrollText, titleKey: 'naamgrahan.title', subtitleKey: 'naamgrahan.subtitle' },
+  { route: 'Family', icon: Users, titleKey: 'family.title', subtitleKey: 'family.subtitle' },
 ];
 
 export function ToolTiles() {

@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+import { buildEvent } from '../../../dev/sampleEvents';
+import { getStoredEvents } from '../../../tests/support/eventActions';
+import { createFamily } from '../../../tests/support/familyPhones';
+import {
+  enterText,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '../../../tests/support/launchApp';
+
+const EVENT = buildEvent({
+  title: 'Zarin',
+  type: 'navjote',
+  date: '2024-08-17',
+  repeat: 'none',
+  isShared: true,
+});
+
+async function launchAsFollower(event = EVENT) {
+  const { owner, follower } = await createFamily([event]);
+  return { owner, ...(await launchApp({ services: follower.services })) };
+}
+
+/** Opens the event through the link of its reminder. */
+async function launchOnFollowedEvent(event) {
+  const app = await launchAsFollower(event);
+  const { links, pushGateway } = app.services;
+  await runAndSettle(() => links.emit(pushGateway.listPending()[0].payload.url));
+  return app;
+}
+
+function listFireTimes({ pushGateway }) {
+  return pushGateway.listPending().map(({ fireAtMs }) => fireAtMs);
+}
+
+test.each(['Today', 'Agenda'])('%s marks a followed event', async tabName => {
+  await launchAsFollower();
+
+  await openTab(tabName);
+
+  expect(screen.getByRole('button', { name: /Zarin/ })).toHaveTextContent(/From Freny/);
+});
+
+test('Search finds a followed event', async () => {
+  await launchAsFollower();
+
+  await pressButton('Search');
+  await enterText('Search Divo', 'zarin');
+
+  expect(screen.getByRole('button', { name: /Zarin/ })).toHaveTextContent(/From Freny/);
+});
+
+test('a reminder names the owner', async () => {
+  const { services } = await launchAsFollower();
+
+  expect(services.pushGateway.listPending()[0].payload.body).toContain('From Freny');
+});
+
+test('the widget names the owner', async () => {
+  const { services } = await launchAsFollower();
+
+  expect(services.widgetBridge.state.snapshotText).toContain('From Freny');
+});
+
+test('a correction that arrives after every lead time still reminds', async () => {
+  const { owner, services } = await launchAsFollower();
+  await owner.saveEvent({ ...EVENT, date: '2024-08-15', time: '10:30' });
+  await owner.runSync();
+
+  await runAndSettle(() => services.appState.emit(true));
+
+  expect(listFireTimes(services)).toEqual([Date.parse('2024-08-15T10:30+05:30')]);
+});
+
+test('a followed event cannot be edited', async () => {
+  await launchOnFollowedEvent();
+
+  expect(screen.getByText(/^From Freny. Only they can change it/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+test('a followed remembrance shows the place of a ceremony', async () => {
+  const ceremonyDetails = { dasmu: { place: 'Wadiaji' } };
+
+  await launchOnFollowedEvent(
+    buildEvent({ type: 'remembrance', date: '2024-08-10', ceremonyDetails, isShared: true }),
+  );
+
+  expect(screen.getByText(/Wadiaji/)).toBeVisible();
+});
+
+test('the follower can remove a reminder', async () => {
+  const { services } = await launchOnFollowedEvent();
+
+  await pressButton(/^Remove.*The evening before/);
+
+  expect(listFireTimes(services)).toEqual([Date.parse('2024-08-17T08:00+05:30')]);
+});
+
+test('a hidden event does not remind', async () => {
+  const { services } = await launchOnFollowedEvent();
+
+  await pressControl('switch', 'Show in my calendar');
+
+  expect(listFireTimes(services)).toEqual([]);
+});
+
+test("the follower's own copy is private", async () => {
+  const { runtime } = await launchOnFollowedEvent();
+
+  await pressButton('Make my own copy');
+
+  expect(getStoredEvents(runtime)).toMatchObject([{ title: 'Zarin', isShared: false }]);
+});
