@@ -1,3 +1,4 @@
+import { buildPrivacyLinks } from '../../src/config/privacyLinks';
 import type { AccountServices } from '../../src/services/account';
 import type { Services } from '../../src/services/services';
 import { createEmitter } from './emitter';
@@ -13,6 +14,7 @@ import {
   createFakeDisplay,
   createFakeLocation,
   createFakeSharing,
+  createFakeUrlOpener,
 } from './fakeSystem';
 import { createFakeViewCapture } from './fakeViewCapture';
 import { createFakeWidgetBridge } from './fakeWidgetBridge';
@@ -36,10 +38,12 @@ export function createFakeServices({ now = '2024-08-15T10:00:00+05:30', timeZone
     location: createFakeLocation(),
     network: createEmitter<boolean>(),
     pdfRenderer: createFakePdfRenderer(),
+    privacyLinks: buildPrivacyLinks('https://example.org', 'privacy@example.org'),
     pushGateway: createFakePushGateway(clock),
     sharing: createFakeSharing(),
     splash: { hide() {} },
     storage: createFakeStorage(),
+    urlOpener: createFakeUrlOpener(),
     viewCapture: createFakeViewCapture(),
     widgetBridge: createFakeWidgetBridge(),
     account: null as AccountServices | null,

@@ -1,3 +1,4 @@
+import type { PrivacyLinks } from '../config/privacyLinks';
 import type { AccountServices } from './account';
 import type { BackgroundScheduler } from './backgroundScheduler';
 import type { DateTimePicker } from './dateTimePicker';
@@ -16,6 +17,7 @@ import type {
   NetworkStatus,
   Sharing,
   Splash,
+  UrlOpener,
 } from './system';
 import type { ViewCapture } from './viewCapture';
 import type { WidgetBridge } from './widgetBridge';
@@ -35,10 +37,12 @@ export type Services = {
   location: LocationService;
   network: NetworkStatus;
   pdfRenderer: PdfRenderer;
+  privacyLinks: PrivacyLinks;
   pushGateway: PushGateway;
   sharing: Sharing;
   splash: Splash;
   storage: KeyValueStorage;
+  urlOpener: UrlOpener;
   viewCapture: ViewCapture;
   widgetBridge: WidgetBridge;
   /** Null in a build with no Firebase configuration. */

@@ -1,6 +1,7 @@
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { useTranslator } from '../../i18n/useTranslator';
 import { StackScreen } from '../shared/StackScreen';
+import { PrivacyLinkSection } from './PrivacyLinkSection';
 import { TextSections, type TextSection } from './TextSections';
 
 const SECTIONS: TextSection[] = [
@@ -31,6 +32,7 @@ export function PrivacyScreen() {
     <StackScreen title={t('about.privacy.title')}>
       <ScrollContent>
         <TextSections sections={SECTIONS} />
+        <PrivacyLinkSection />
       </ScrollContent>
     </StackScreen>
   );

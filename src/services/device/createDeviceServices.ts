@@ -1,4 +1,5 @@
 import { getBuildNumber, getVersion } from 'react-native-device-info';
+import { readPrivacyLinks } from '../../config/privacyConfig';
 import type { Services } from '../services';
 import { createDeviceAccountServices } from './deviceAccount';
 import { createDeviceBackgroundScheduler } from './deviceBackgroundScheduler';
@@ -17,6 +18,7 @@ import {
   deviceSettings,
   deviceSharing,
   deviceSplash,
+  deviceUrlOpener,
 } from './deviceSystem';
 import { deviceViewCapture } from './deviceViewCapture';
 import { createDeviceWidgetBridge } from './deviceWidgetBridge';
@@ -37,10 +39,12 @@ export function createDeviceServices(): Services {
     location: deviceLocation,
     network: deviceNetwork,
     pdfRenderer: devicePdfRenderer,
+    privacyLinks: readPrivacyLinks(),
     pushGateway: createNotifeePushGateway(),
     sharing: deviceSharing,
     splash: deviceSplash,
     storage: createDeviceStorage(),
+    urlOpener: deviceUrlOpener,
     viewCapture: deviceViewCapture,
     widgetBridge: createDeviceWidgetBridge(),
     account: createDeviceAccountServices(),
