@@ -2,15 +2,18 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { ListRow } from '../../components/molecules/ListRow';
+import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { hasSchedule } from '../../features/events/remembranceSchedule';
 import { describeRepeat } from '../../features/events/repeatLabel';
+import type { FollowedEvent } from '../../features/family/followedEvents';
 import { formatLeadTime, getTiming } from '../../features/reminders/leadTimes';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -23,9 +26,11 @@ import { EventSummary } from './EventSummary';
 import { EventSyncNotices } from './EventSyncNotices';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
 import { EventWishes } from './EventWishes';
+import { FollowedEventControls } from './FollowedEventControls';
 import { NextOccurrences } from './NextOccurrences';
 import { RemembranceSchedule } from './RemembranceSchedule';
-import { useEvent } from '../shared/useEvent';
+import { SharingRows } from './SharingRows';
+import { useOwnOrFollowedEvent } from '../shared/useEvent';
 import { useInitialScroll } from '../shared/useInitialScroll';
 
 function DetailsSection({ event }: { event: EventContent }) {
@@ -42,15 +47,17 @@ function DetailsSection({ event }: { event: EventContent }) {
       ) : (
         <ListRow icon={BellOff} title={t('events.detail.noReminders')} />
       )}
+      <SharingRows event={event} />
     </Section>
   );
 }
 
-type BodyProps = { event: EventContent; observanceId?: string; onEdit(): void };
+type BodyProps = { event: EventContent | FollowedEvent; observanceId?: string; onEdit?(): void };
 
 function EventBody({ event, observanceId, onEdit }: BodyProps) {
   const t = useTranslator();
   const { scrollRef, contentRef, rowRef, revealRow } = useInitialScroll();
+  const isFollowed = 'followedFrom' in event;
   const notesSection = event.notes.trim() !== '' && (
     <Section title={t('events.fields.notes')}>
       <Card>
@@ -64,6 +71,9 @@ function EventBody({ event, observanceId, onEdit }: BodyProps) {
         {event.reminders.length > 0 && <PermissionNotice />}
         <EventSyncNotices eventId={event.id} />
         <EventSummary event={event} />
+        {isFollowed && (
+          <Notice icon={Users} message={t('family.event.readOnly', { name: event.followedFrom.ownerName })} />
+        )}
         <EventWishes event={event} />
         {hasSchedule(event) ? (
           <RemembranceSchedule event={event} linkedId={observanceId} linkedRowRef={rowRef} onEdit={onEdit}>
@@ -75,7 +85,7 @@ function EventBody({ event, observanceId, onEdit }: BodyProps) {
             <NextOccurrences event={event} />
           </>
         )}
-        <DetailsSection event={event} />
+        {isFollowed ? <FollowedEventControls event={event} /> : <DetailsSection event={event} />}
       </View>
     </ScrollContent>
   );
@@ -84,16 +94,19 @@ function EventBody({ event, observanceId, onEdit }: BodyProps) {
 export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetail'>) {
   const t = useTranslator();
   const { eventId, observanceId } = route.params;
-  const event = useEvent(eventId);
+  const event = useOwnOrFollowedEvent(eventId);
   if (!event) {
     return <MissingEventScreen />;
   }
-  const openEditor = () => navigation.navigate('EventEditor', { eventId: event.id });
+  const openEditor =
+    'followedFrom' in event ? undefined : () => navigation.navigate('EventEditor', { eventId: event.id });
   return (
     <StackScreen
       title={t(`events.types.${event.type}`)}
       footer={
-        <Button label={t('events.detail.edit')} icon={Pencil} variant="secondary" onPress={openEditor} />
+        openEditor && (
+          <Button label={t('events.detail.edit')} icon={Pencil} variant="secondary" onPress={openEditor} />
+        )
       }
     >
       <EventBody
