@@ -9,7 +9,6 @@ import { convertToInstantMs } from '../calendar/timeZone';
 import { DAYS_PER_WEEK } from '../calendarPage/pageRange';
 import { formatCityName } from '../cities/cityText';
 import { html, type Html } from '../print/html';
-import { joinDetails } from '../text';
 import { buildDaySchedule, type DaySchedule, type ScheduleOptions } from '../times/daySchedule';
 import { getTimetableKind } from '../times/timetable';
 
@@ -53,18 +52,16 @@ export function renderGahTable(dates: IsoDate[], options: GahTableOptions): Html
     .map(date => buildDaySchedule(date, options));
   const hasSunTimes = schedules.some(({ gahs }) => gahs.length > 0);
   const hasFallback = schedules.some(({ fallbackGahIds = [] }) => fallbackGahIds.length > 0);
-  const caption = joinDetails(
-    formatCityName(city, t),
-    t(hasSunTimes ? `settings.timetables.${getTimetableKind(options)}` : 'times.unavailable.title'),
-    hasFallback && t('print.page.fallbackNote'),
+  const caption = t(
+    hasSunTimes ? `print.page.timetables.${getTimetableKind(options)}` : 'times.unavailable.title',
   );
   return html`<table>
     <caption>
-      ${caption}
+      ${caption} ${hasFallback && t('print.page.fallbackNote')}
     </caption>
     <thead>
       <tr>
-        <th>${t('print.page.gahStarts')}</th>
+        <th>${t('print.page.gahStarts', { city: formatCityName(city, t) })}</th>
         ${schedules.map(({ date }) => html`<td>${formatDate(date, 'compactWithoutYear', t)}</td>`)}
       </tr>
     </thead>

@@ -1,4 +1,3 @@
-import type { Translator } from '../../i18n/translator';
 import { formatDate, WEEKDAY_IDS } from '../calendar/dateFormat';
 import { getDayOfMonth, getWeekdayIndex } from '../calendar/isoDate';
 import { getDayName, getReckoningName } from '../calendar/parsiNames';
@@ -9,8 +8,8 @@ import { html, type Html } from '../print/html';
 import type { Paper } from '../print/paper';
 import { listDayEntries, type DayEntry } from './dayEntries';
 import { renderGahTable, type GahTableOptions } from './gahTable';
-import { LAMP, renderSymbol, SYMBOL_IDS, TORAN } from './pageArtwork';
-import { fitMonthGrid, type PrintedDay } from './pageLayout';
+import { LAMP, renderSymbol, SYMBOL_IDS, TORAN_BORDER } from './pageArtwork';
+import { fitEntryFontSizePt, fitMonthGrid, type PrintedDay } from './pageLayout';
 
 export type PageOptions = GahTableOptions & { paper: Paper };
 
@@ -21,11 +20,11 @@ function getTintClass({ festivals }: CalendarDay): string {
   return festivals.some(({ rule }) => rule.category === 'solemn') ? 'solemn' : 'festive';
 }
 
-function renderEntry({ kind, title, detail }: DayEntry): Html {
-  return html`<p class="entry ${kind}"><b>${title}</b>${detail}</p>`;
+function renderEntry({ kind, title, detail }: DayEntry, fontSizePt: number): Html {
+  return html`<p class="entry ${kind}" style="font-size: ${fontSizePt}pt"><b>${title}</b>${detail}</p>`;
 }
 
-function renderDay(day: PrintedDay, t: Translator): Html {
+function renderDay(day: PrintedDay, fontSizePt: number, { paper, t }: PageOptions): Html {
   const symbols = [
     day.moonDay && renderSymbol(day.moonDay),
     isAgiaryDay(day) && renderSymbol('agiaryDay'),
@@ -34,27 +33,28 @@ function renderDay(day: PrintedDay, t: Translator): Html {
   return html`<div data-date="${day.date}" class="${getTintClass(day)}">
     <p class="date ${isAgiaryDay(day) && 'red'}"><b>${getDayOfMonth(day.date)}</b>${symbols}</p>
     <p class="roj">${getDayName(day.parsiDate, t)}</p>
-    ${day.entries.map(renderEntry)}
+    ${day.entries.map(entry => renderEntry(entry, fitEntryFontSizePt(entry, fontSizePt, paper)))}
   </div>`;
 }
 
-function renderWeek(days: PrintedDay[], fontSizePt: number, t: Translator): Html {
+function renderWeek(days: PrintedDay[], fontSizePt: number, options: PageOptions): Html {
   const firstWeekdayIndex = getWeekdayIndex(getItemAt(days, 0).date);
   const cells = WEEKDAY_IDS.map((_, weekdayIndex) => {
     const day = days[weekdayIndex - firstWeekdayIndex];
-    return day ? renderDay(day, t) : html`<div></div>`;
+    return day ? renderDay(day, fontSizePt, options) : html`<div></div>`;
   });
-  return html`<div class="week" style="font-size: ${fontSizePt}pt">${cells}</div>`;
+  return html`<div class="week">${cells}</div>`;
 }
 
 function renderHeader(days: CalendarDay[], { reckoning, t }: PageOptions): Html {
+  const daysByYear = groupItems(days, ({ parsiDate }) => parsiDate.year);
   return html`<header>
-    ${TORAN}
+    ${TORAN_BORDER}
     <div class="titles">
       ${LAMP}
       <h1>${formatDate(getItemAt(days, 0).date, 'monthAndYear', t)}</h1>
       <p class="mah-span">
-        <b>${formatMahSpan(days, t)}</b>
+        ${[...daysByYear.values()].map(yearDays => html`<b>${formatMahSpan(yearDays, t)}</b>`)}
         ${t('print.page.reckoning', { reckoning: getReckoningName(reckoning, t) })}
       </p>
     </div>
@@ -78,10 +78,14 @@ export function renderMonthPage(days: CalendarDay[], options: PageOptions): Html
   const { paper, hourFormat, t } = options;
   const printedDays = days.map(day => ({ ...day, entries: listDayEntries(day, hourFormat, t) }));
   const daysByWeek = groupItems(printedDays, ({ date }) => getPageRange(date, 'week').startDate);
-  const { weeks, fontSizePt } = fitMonthGrid([...daysByWeek.values()], paper, t);
+  const { weeks, footnotes, fontSizePt } = fitMonthGrid([...daysByWeek.values()], paper, t);
   return html`<section class="page">
     ${renderHeader(days, options)}
     <div class="weekdays">${WEEKDAY_IDS.map(id => html`<b>${t(`dates.weekdays.${id}`)}</b>`)}</div>
-    ${weeks.map(week => renderWeek(week, fontSizePt, t))} ${renderFooter(days, options)}
+    ${weeks.map(week => renderWeek(week, fontSizePt, options))}
+    <p class="footnotes" style="font-size: ${fontSizePt}pt">
+      ${footnotes.map(({ dateText, text }) => html`<b>${dateText}</b> ${text} `)}
+    </p>
+    ${renderFooter(days, options)}
   </section>`;
 }

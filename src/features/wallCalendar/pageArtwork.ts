@@ -1,37 +1,43 @@
+import { TORAN } from '../../assets/artwork/toran';
 import { LAMP_SVG } from '../../assets/lampArtwork';
+import { DRAWING_COLORS } from '../../theme/drawingColors';
 import { html, type Html } from '../print/html';
 
 export const SYMBOL_IDS = ['agiaryDay', 'anRoja', 'amas', 'poonam'] as const;
-export type SymbolId = (typeof SYMBOL_IDS)[number];
+type SymbolId = (typeof SYMBOL_IDS)[number];
 
-/** A flame, a leaf, a disc and a ring. They differ in shape, so they need no colour. */
+const MOON_PATH = 'M1.5 6a4.5 4.5 0 1 0 9 0 4.5 4.5 0 1 0-9 0z';
+
+/** A fire urn, a leaf, a disc and a ring. They differ in shape, so they need no colour. */
 const SYMBOL_PATHS: Record<SymbolId, string> = {
   agiaryDay:
-    'M6.4.8C6.2 3.4 9.5 5 9.5 7.8a3.5 3.5 0 0 1-7 0c0-1.2.5-2 1.2-2.8.3.8.6 1.1 1 1.3C4.4 4 4.8 2.2 6.4.8z',
+    'M4.2 5.2C3 4.2 3.4 3 4 2.2c.1.6.4.9.7 1C4.6 1.8 5.3.7 6.4 0c0 1.8 3.4 3 1.4 5.2z' +
+    'M1.2 5.8h9.6v1H9c0 1.7-.8 2.7-2.2 3v.9L9 11.2v.8H3v-.8l2.2-.5v-.9C3.8 9.5 3 8.5 3 6.8H1.2z',
   anRoja: 'M2.7 9.3C1 4.5 5 1.3 10.8 1.2 10.7 7 7.5 11 2.7 9.3zM1 11l6.5-6.5',
-  amas: 'M1.5 6a4.5 4.5 0 1 0 9 0 4.5 4.5 0 1 0-9 0z',
-  poonam: 'M1.5 6a4.5 4.5 0 1 0 9 0 4.5 4.5 0 1 0-9 0z',
+  amas: MOON_PATH,
+  poonam: MOON_PATH,
 };
 
-const TORAN_SWAG_COUNT = 14;
-const TORAN_SWAG_WIDTH = 40;
+/** Belongs once in a document, for every `TORAN_BORDER` to refer to. Its cream flowers get an outline on paper. */
+export const TORAN_DEFINITION = html`<svg class="definitions">
+  <defs>
+    <g id="toran">
+      ${TORAN.layers.map(
+        ({ path, fill, stroke = fill === 'cream' ? 'silverShade' : undefined, strokeWidth = 0.6 }) =>
+          html`<path
+            d="${path}"
+            fill="${fill ? DRAWING_COLORS[fill] : 'none'}"
+            stroke="${stroke ? DRAWING_COLORS[stroke] : 'none'}"
+            stroke-width="${strokeWidth}"
+          />`,
+      )}
+    </g>
+  </defs>
+</svg>`;
 
-/** One swag of marigolds, and the mango leaf that hangs from it. */
-const TORAN_SWAG = html`<path class="mango-leaf" d="M20 6c5 5 4 11 0 17-4-6-5-12 0-17z" />
-  <g class="marigold">
-    <circle cx="3.3" cy="3.5" r="3" /><circle cx="16.7" cy="7.5" r="3" /><circle
-      cx="23.3"
-      cy="7.5"
-      r="3"
-    /><circle cx="36.7" cy="3.5" r="3" />
-  </g>
-  <g class="rose"><circle cx="10" cy="6.2" r="2.8" /><circle cx="30" cy="6.2" r="2.8" /></g>`;
-
-export const TORAN = html`<svg class="toran" viewBox="0 0 ${TORAN_SWAG_COUNT * TORAN_SWAG_WIDTH} 24">
-  ${Array.from(
-    { length: TORAN_SWAG_COUNT },
-    (_, index) => html`<g transform="translate(${index * TORAN_SWAG_WIDTH})">${TORAN_SWAG}</g>`,
-  )}
+export const TORAN_BORDER = html`<svg class="toran" viewBox="0 -4 ${2 * TORAN.width} ${TORAN.height + 2}">
+  <use href="#toran" />
+  <use href="#toran" x="${TORAN.width}" />
 </svg>`;
 
 export const LAMP = html`<div class="lamp">${{ markup: LAMP_SVG }}</div>`;

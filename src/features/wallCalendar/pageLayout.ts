@@ -1,16 +1,25 @@
 // A page runs no script and so cannot measure itself. Its text is fitted here, from the sizes of its style sheet.
 import type { Translator } from '../../i18n/translator';
+import { formatDate } from '../calendar/dateFormat';
 import type { CalendarDay } from '../calendarPage/calendarDays';
 import { DAYS_PER_WEEK } from '../calendarPage/pageRange';
 import { getContentSize, type Paper } from '../print/paper';
+import { formatList } from '../text';
 import type { DayEntry } from './dayEntries';
-import { estimateLineCount } from './lineCount';
+import { estimateLineCount, estimateWidthEm } from './textMetrics';
 
 export type PrintedDay = CalendarDay & { entries: DayEntry[] };
-export type MonthGrid = { weeks: PrintedDay[][]; fontSizePt: number };
+
+/** The entries of one date that its cell has no room for. */
+type Footnote = { dateText: string; text: string };
+
+type MonthGrid = { weeks: PrintedDay[][]; footnotes: Footnote[]; fontSizePt: number };
+
+/** The entries that end below `cellHeightPt` move to a footnote, or are only counted. */
+type Density = { fontSizePt: number; cellHeightPt: number; hasFootnotes: boolean };
 
 export const LAYOUT = {
-  headerHeightPt: 84,
+  headerHeightPt: 98,
   weekdayHeightPt: 18,
   footerHeightPt: 104,
   ruleWidthPt: 0.75,
@@ -21,70 +30,120 @@ export const LAYOUT = {
   entryLineHeight: 1.25,
 };
 
+const EMPTY_CELL_HEIGHT_PT =
+  2 * LAYOUT.cellPaddingPt + LAYOUT.ruleWidthPt + LAYOUT.dateHeightPt + LAYOUT.rojHeightPt;
+
+/** At any density, a cell keeps this many of its Mah and festival entries. */
+const RESERVED_ENTRY_COUNT = 3;
+
 /** The smallest that a home printer keeps legible. */
 const MIN_FONT_SIZE_PT = 6;
-const FONT_SIZES_PT = [8, 7.5, 7, 6.5, MIN_FONT_SIZE_PT];
 
-/** More than any cell holds. It bounds the work for a day with hundreds of events. */
-const MAX_EVENTS_PER_DAY = 25;
+/** More than any page holds. It bounds the work for a month with thousands of events. */
+const MAX_PRINTED_EVENT_COUNT = 200;
+
+/** In order of preference: smaller text, then footnotes, and only then a count in place of events. */
+const DENSITIES: Density[] = [
+  { fontSizePt: 9, cellHeightsPt: [300], hasFootnotes: true },
+  { fontSizePt: 8, cellHeightsPt: [300], hasFootnotes: true },
+  { fontSizePt: 7, cellHeightsPt: [300, 200, 160, 120, 100], hasFootnotes: true },
+  { fontSizePt: MIN_FONT_SIZE_PT, cellHeightsPt: [120, 100, 85, 75, 65, 0], hasFootnotes: true },
+  { fontSizePt: MIN_FONT_SIZE_PT, cellHeightsPt: [100, 85, 75, 65], hasFootnotes: false },
+].flatMap(({ cellHeightsPt, ...density }) =>
+  cellHeightsPt.map(cellHeightPt => ({ ...density, cellHeightPt })),
+);
+const MAX_DENSITY: Density = { fontSizePt: MIN_FONT_SIZE_PT, cellHeightPt: 0, hasFootnotes: false };
 
 /** A page is a little shorter than the paper allows, so that a renderer's rounding cannot add a blank one. */
 export function getPageHeightPt(paper: Paper): number {
   return getContentSize({ paper, orientation: 'portrait' }).heightPt - 3;
 }
 
-function getGridHeightPt(paper: Paper): number {
-  return getPageHeightPt(paper) - LAYOUT.headerHeightPt - LAYOUT.weekdayHeightPt - LAYOUT.footerHeightPt;
+function getPageWidthPt(paper: Paper): number {
+  return getContentSize({ paper, orientation: 'portrait' }).widthPt;
 }
 
-function estimateCellHeightPt(entries: DayEntry[], fontSizePt: number, paper: Paper): number {
-  const insetPt = 2 * LAYOUT.cellPaddingPt + LAYOUT.ruleWidthPt;
-  const cellWidthPt = getContentSize({ paper, orientation: 'portrait' }).widthPt / DAYS_PER_WEEK;
-  const lineWidthEm = (cellWidthPt - insetPt) / fontSizePt;
-  let heightPt = insetPt + LAYOUT.dateHeightPt + LAYOUT.rojHeightPt;
-  for (const { title, detail } of entries) {
-    const lineCount = estimateLineCount(title, lineWidthEm) + estimateLineCount(detail ?? '', lineWidthEm);
-    heightPt += LAYOUT.entryGapPt + lineCount * fontSizePt * LAYOUT.entryLineHeight;
-  }
-  return heightPt;
+function getCellTextWidthPt(paper: Paper): number {
+  return getPageWidthPt(paper) / DAYS_PER_WEEK - 2 * LAYOUT.cellPaddingPt - LAYOUT.ruleWidthPt;
 }
 
-/** A week is as tall as its fullest day. */
-function fitsOnPage({ weeks, fontSizePt }: MonthGrid, paper: Paper): boolean {
-  let remainingPt = getGridHeightPt(paper);
-  return weeks.every(week => {
-    remainingPt -= Math.max(...week.map(({ entries }) => estimateCellHeightPt(entries, fontSizePt, paper)));
-    return remainingPt >= 0;
+/** Reduces `fontSizePt` for an entry with a word that would otherwise break, such as "Hamaspathmaidyem". */
+export function fitEntryFontSizePt({ title }: DayEntry, fontSizePt: number, paper: Paper): number {
+  const fittingSizePt = getCellTextWidthPt(paper) / Math.max(...title.split(' ').map(estimateWidthEm));
+  return Math.max(MIN_FONT_SIZE_PT, Math.min(fontSizePt, fittingSizePt));
+}
+
+function estimateTextHeightPt(text: string, fontSizePt: number, widthPt: number): number {
+  return estimateLineCount(text, widthPt / fontSizePt) * fontSizePt * LAYOUT.entryLineHeight;
+}
+
+function estimateEntryHeightPt(entry: DayEntry, fontSizePt: number, paper: Paper): number {
+  const widthPt = getCellTextWidthPt(paper);
+  const sizePt = fitEntryFontSizePt(entry, fontSizePt, paper);
+  return (
+    LAYOUT.entryGapPt +
+    estimateTextHeightPt(entry.title, sizePt, widthPt) +
+    estimateTextHeightPt(entry.detail ?? '', sizePt, widthPt)
+  );
+}
+
+function estimateCellHeightPt({ entries }: PrintedDay, fontSizePt: number, paper: Paper): number {
+  return entries.reduce(
+    (heightPt, entry) => heightPt + estimateEntryHeightPt(entry, fontSizePt, paper),
+    EMPTY_CELL_HEIGHT_PT,
+  );
+}
+
+function countKeptEntries({ entries, events }: PrintedDay, density: Density, paper: Paper): number {
+  let heightPt = EMPTY_CELL_HEIGHT_PT;
+  const overflowIndex = entries.findIndex(entry => {
+    heightPt += estimateEntryHeightPt(entry, density.fontSizePt, paper);
+    return heightPt > density.cellHeightPt;
   });
+  const minCount = Math.min(entries.length - events.length, RESERVED_ENTRY_COUNT);
+  return overflowIndex === -1 ? entries.length : Math.max(overflowIndex, minCount);
 }
 
-function limitEvents(day: PrintedDay, maxEventCount: number, t: Translator): PrintedDay {
-  const omittedCount = day.events.length - maxEventCount;
-  if (omittedCount <= 0) {
-    return day;
+function fitsOnPage({ weeks, footnotes, fontSizePt }: MonthGrid, paper: Paper): boolean {
+  const footnoteText = footnotes.map(({ dateText, text }) => `${dateText} ${text}`).join(' ');
+  let heightPt = LAYOUT.headerHeightPt + LAYOUT.weekdayHeightPt + LAYOUT.footerHeightPt;
+  heightPt += LAYOUT.entryGapPt + estimateTextHeightPt(footnoteText, fontSizePt, getPageWidthPt(paper));
+  for (const week of weeks) {
+    heightPt += Math.max(...week.map(day => estimateCellHeightPt(day, fontSizePt, paper)));
   }
-  const title = t(maxEventCount === 0 ? 'common.eventCount' : 'print.page.moreEvents', {
-    count: omittedCount,
-  });
-  return {
-    ...day,
-    entries: [...day.entries.slice(0, -omittedCount), { kind: 'event', title, detail: null }],
-  };
+  return heightPt <= getPageHeightPt(paper);
 }
 
-/** Selects the largest text that fits. If none does, the fullest days end with a count of their other events. */
+function buildFootnote({ date }: PrintedDay, entries: DayEntry[], t: Translator): Footnote {
+  const entryTexts = entries.map(({ title, detail }) => (detail ? `${title} (${detail})` : title));
+  return { dateText: formatDate(date, 'compactWithoutYear', t), text: formatList(entryTexts, t) };
+}
+
+function buildGrid(weeks: PrintedDay[][], density: Density, paper: Paper, t: Translator): MonthGrid {
+  const { fontSizePt, hasFootnotes } = density;
+  const footnotes: Footnote[] = [];
+
+  function limitEntries(day: PrintedDay): PrintedDay {
+    const keptCount = countKeptEntries(day, density, paper);
+    const count = day.entries.length - keptCount;
+    if (count === 0) {
+      return day;
+    }
+    if (hasFootnotes) {
+      footnotes.push(buildFootnote(day, day.entries.slice(keptCount), t));
+    }
+    const detail = t(hasFootnotes ? 'print.page.entriesBelow' : 'print.page.omittedEntries', { count });
+    return { ...day, entries: [...day.entries.slice(0, keptCount), { kind: 'event', title: '', detail }] };
+  }
+
+  return { weeks: weeks.map(week => week.map(limitEntries)), footnotes, fontSizePt };
+}
+
+/** Lays out `weeks` at the lowest density that fits on one page. */
 export function fitMonthGrid(weeks: PrintedDay[][], paper: Paper, t: Translator): MonthGrid {
-  const buildGrid = (fontSizePt: number, maxEventCount: number) => ({
-    fontSizePt,
-    weeks: weeks.map(week => week.map(day => limitEvents(day, maxEventCount, t))),
-  });
-  const fontSizePt = FONT_SIZES_PT.find(sizePt => fitsOnPage(buildGrid(sizePt, MAX_EVENTS_PER_DAY), paper));
-  if (fontSizePt !== undefined) {
-    return buildGrid(fontSizePt, MAX_EVENTS_PER_DAY);
-  }
-  let maxEventCount = 0;
-  while (fitsOnPage(buildGrid(MIN_FONT_SIZE_PT, maxEventCount + 1), paper)) {
-    maxEventCount++;
-  }
-  return buildGrid(MIN_FONT_SIZE_PT, maxEventCount);
+  const eventCount = weeks.flat().reduce((count, day) => count + day.events.length, 0);
+  const density = DENSITIES.filter(
+    ({ hasFootnotes }) => !hasFootnotes || eventCount <= MAX_PRINTED_EVENT_COUNT,
+  ).find(candidate => fitsOnPage(buildGrid(weeks, candidate, paper, t), paper));
+  return buildGrid(weeks, density ?? MAX_DENSITY, paper, t);
 }

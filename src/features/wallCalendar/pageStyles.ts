@@ -8,17 +8,15 @@ export function buildPageStyles(paper: Paper): string {
   return `
     .page {
       display: flex; flex-direction: column; height: ${getPageHeightPt(paper)}pt; overflow: hidden;
-      color: ${colors.text}; page-break-inside: avoid;
+      color: ${colors.text}; word-spacing: 0.08em; page-break-inside: avoid;
     }
     .page + .page { page-break-before: always; }
 
     header { flex: none; height: ${LAYOUT.headerHeightPt}pt; }
-    .toran { display: block; width: 100%; height: 24pt; }
-    .marigold { fill: ${colors.accentFill}; stroke: ${colors.accent}; stroke-width: 0.4; }
-    .rose { fill: ${colors.brandFill}; }
-    .mango-leaf { fill: ${colors.positive}; }
-    .titles { display: flex; align-items: center; gap: 10pt; height: 56pt; }
-    .lamp { flex: none; width: 42pt; height: 42pt; padding: 4pt; border-radius: 50%; background: ${colors.brandFill}; }
+    .definitions { display: block; height: 0; }
+    .toran { display: block; width: 100%; height: 46pt; }
+    .titles { display: flex; align-items: center; gap: 10pt; height: 48pt; }
+    .lamp { flex: none; width: 40pt; height: 40pt; padding: 4pt; border-radius: 50%; background: ${colors.brandFill}; }
     h1 { font: 700 32pt/1.4 var(--heading-font); color: ${colors.brand}; white-space: nowrap; }
     .mah-span { flex: 1; text-align: right; font-size: 9pt; line-height: 1.3; color: ${colors.textSecondary}; }
     .mah-span b { display: block; font-size: 13pt; color: ${colors.accent}; }
@@ -35,16 +33,20 @@ export function buildPageStyles(paper: Paper): string {
     .date { display: flex; align-items: center; gap: 2pt; height: ${LAYOUT.dateHeightPt}pt; }
     .date b { flex: 1; font: 700 27pt/1 var(--heading-font); }
     .date.red { color: ${colors.negative}; }
-    .roj { font-size: 9.5pt; height: ${LAYOUT.rojHeightPt}pt; line-height: ${LAYOUT.rojHeightPt}pt; white-space: nowrap; }
+    .roj {
+      height: ${LAYOUT.rojHeightPt}pt; font: 700 9.5pt/${LAYOUT.rojHeightPt}pt var(--heading-font);
+      white-space: nowrap;
+    }
 
-    .entry { margin-top: ${LAYOUT.entryGapPt}pt; line-height: ${LAYOUT.entryLineHeight}; }
+    .entry, .footnotes { margin-top: ${LAYOUT.entryGapPt}pt; line-height: ${LAYOUT.entryLineHeight}; }
     .entry b { display: block; }
     .entry.mah {
       margin-inline: -${LAYOUT.cellPaddingPt}pt; padding-left: ${LAYOUT.cellPaddingPt}pt;
       background: ${colors.brandFill}; color: ${colors.surfaceRaised};
     }
     .entry.festival { color: ${colors.brand}; }
-    .entry.event { color: ${colors.personalEvent}; }
+    .entry.event, .footnotes { color: ${colors.personalEvent}; }
+    .footnotes b { background: ${colors.surfacePressed}; color: ${colors.text}; }
 
     .symbol { flex: none; width: 11pt; height: 11pt; fill: currentColor; stroke: currentColor; stroke-linejoin: round; }
     .agiaryDay { color: ${colors.negative}; stroke: none; }

@@ -5,6 +5,7 @@ import type { FestivalSettings } from '../festivals/festivalRules';
 import { html } from '../print/html';
 import type { PrintDocument } from '../print/printDocument';
 import { renderMonthPage, type PageOptions } from './monthPage';
+import { TORAN_DEFINITION } from './pageArtwork';
 import { buildPageStyles } from './pageStyles';
 import { formatPeriod, getPrintedRange, serializePeriod, type PrintPeriod } from './printPeriod';
 
@@ -17,6 +18,7 @@ export function buildWallCalendar(options: WallCalendarOptions): PrintDocument {
   const { events, paper, t } = options;
   const days = listCalendarDays(getPrintedRange(options), events, options);
   const daysByMonth = groupItems(days, ({ date }) => date.slice(0, 7));
+  const pages = [...daysByMonth.values()].map(monthDays => renderMonthPage(monthDays, options));
   return {
     baseName: `divo-calendar-${serializePeriod(options)}`,
     title: t('print.page.documentTitle', { period: formatPeriod(options, t) }),
@@ -24,6 +26,6 @@ export function buildWallCalendar(options: WallCalendarOptions): PrintDocument {
     paper,
     orientation: 'portrait',
     css: buildPageStyles(paper),
-    body: html`${[...daysByMonth.values()].map(monthDays => renderMonthPage(monthDays, options))}`,
+    body: html`${TORAN_DEFINITION}${pages}`,
   };
 }

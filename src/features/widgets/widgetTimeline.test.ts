@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
 import { APIA, LONDON, MUMBAI, REYKJAVIK, TROMSO } from '../../../tests/support/cities';
+import { buildTimetableArbitrary } from '../../../tests/support/timetables';
 import { ENGLISH, ENGLISH_WITH_GUJARATI_NAMES } from '../../../tests/support/translators';
 import { RECKONINGS } from '../../types/calendar';
 import { listDayOccurrences, listUpcomingEvents } from '../agenda/occurrences';
@@ -183,14 +184,18 @@ describe('at any instant of the 60 days', () => {
   }
 
   test('the Today entry equals what Today shows', () => {
-    const settingsArbitrary = fc.record({
-      city: fc.constantFrom(MUMBAI, LONDON, HAVANA, APIA, REYKJAVIK, TROMSO),
-      today: dateArbitrary,
-      reckoning: fc.constantFrom(...RECKONINGS),
-      t: fc.constantFrom(ENGLISH, ENGLISH_WITH_GUJARATI_NAMES),
-      muktadDayCount: fc.constantFrom(10, 18),
-      hourFormat: fc.constantFrom('12h', '24h'),
-    });
+    const settingsArbitrary = fc
+      .record({
+        city: fc.constantFrom(MUMBAI, LONDON, HAVANA, APIA, REYKJAVIK, TROMSO),
+        today: dateArbitrary,
+        reckoning: fc.constantFrom(...RECKONINGS),
+        t: fc.constantFrom(ENGLISH, ENGLISH_WITH_GUJARATI_NAMES),
+        muktadDayCount: fc.constantFrom(10, 18),
+        hourFormat: fc.constantFrom('12h', '24h'),
+      })
+      .chain(settings =>
+        buildTimetableArbitrary(settings.city).map(timetable => ({ ...settings, timetable })),
+      );
     fc.assert(
       fc.property(settingsArbitrary, fc.array(offsetArbitrary, { minLength: 10 }), (settings, offsetsMs) => {
         const options = { ...OPTIONS, ...settings };

@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Share from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
+import { useOperationStatus } from '../../hooks/useOperationStatus';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { TextFile } from '../../services/fileExchange';
@@ -16,7 +16,7 @@ type Props = StepCallbacks & { kind: ExportKind; file: TextFile };
 export function FileReadyStep({ kind, file, onSaved, onClose }: Props) {
   const t = useTranslator();
   const { fileExchange } = useRuntime().services;
-  const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const { isBusy, hasFailed, trackOperation } = useOperationStatus();
   const fileType = kind === 'backup' ? 'backup' : 'calendar';
 
   async function saveFile(): Promise<void> {
@@ -25,33 +25,25 @@ export function FileReadyStep({ kind, file, onSaved, onClose }: Props) {
     }
   }
 
-  function trackStatus(operation: Promise<void>): void {
-    setStatus('busy');
-    operation.then(
-      () => setStatus('idle'),
-      () => setStatus('failed'),
-    );
-  }
-
   return (
     <PromptStep
       icon={FileCheck}
       title={t(`transfer.fileReady.${fileType}.title`)}
       message={t(`transfer.fileReady.${fileType}.message`)}
     >
-      {status === 'failed' && <Notice isError message={t('transfer.failure.write')} />}
+      {hasFailed && <Notice isError message={t('transfer.failure.write')} />}
       <Button
         icon={Download}
         label={t('transfer.fileReady.save')}
-        isDisabled={status === 'busy'}
-        onPress={() => trackStatus(saveFile())}
+        isDisabled={isBusy}
+        onPress={() => trackOperation(saveFile())}
       />
       <Button
         variant="secondary"
         icon={Share}
         label={t('transfer.fileReady.share')}
-        isDisabled={status === 'busy'}
-        onPress={() => trackStatus(fileExchange.shareFile(file))}
+        isDisabled={isBusy}
+        onPress={() => trackOperation(fileExchange.shareFile(file))}
       />
       <Button variant="text" label={t('common.close')} onPress={onClose} />
     </PromptStep>

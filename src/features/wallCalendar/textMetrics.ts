@@ -4,7 +4,8 @@ const CHARACTER_WIDTHS = [
   { pattern: /[\u0abe-\u0ac0\u0ac9-\u0acc]|[ ijlI'’]/, widthEm: 0.3 },
   { pattern: /[frt.,:()·]/, widthEm: 0.43 },
   { pattern: /[mwMW@%]/, widthEm: 1.05 },
-  { pattern: /[a-z]/, widthEm: 0.63 },
+  { pattern: /[bdgopq]/, widthEm: 0.68 },
+  { pattern: /[a-z]/, widthEm: 0.61 },
   { pattern: /[!-\u024f\u0a80-\u0aff]/, widthEm: 0.8 },
 ];
 
@@ -13,7 +14,7 @@ const MAX_CHARACTER_WIDTH_EM = 1.3;
 
 const cachedWidthsEm = new Map<string, number>();
 
-function estimateWidthEm(text: string): number {
+export function estimateWidthEm(text: string): number {
   let totalEm = 0;
   for (const character of text) {
     let widthEm = cachedWidthsEm.get(character);
@@ -35,7 +36,8 @@ export function estimateLineCount(text: string, lineWidthEm: number): number {
     const widthEm = estimateWidthEm(word);
     remainingEm -= estimateWidthEm(' ') + widthEm;
     if (remainingEm < 0) {
-      const wordLineCount = Math.ceil(widthEm / lineWidthEm);
+      // The tolerance keeps a word that was sized to fill the line on one line.
+      const wordLineCount = Math.ceil(widthEm / lineWidthEm - 0.001);
       lineCount += wordLineCount;
       remainingEm = wordLineCount * lineWidthEm - widthEm;
     }
