@@ -26,7 +26,7 @@ defineScene('my-events', { events: [...events, DUPLICATE] }, openMyEvents);
 
 defineScene('my-events-next-date', { events }, async page => {
   await openMyEvents(page);
-  await selectFieldOption(page, 'Show', 'Remembrances');
+  await selectFieldOption(page, 'Show', 'The departed');
   await selectFieldOption(page, 'Sort by', 'Next date');
 });
 

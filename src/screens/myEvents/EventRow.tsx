@@ -50,7 +50,7 @@ export const EventRow = memo(function EventRow(props: Props) {
   const { event, day, isDuplicate, isSelected, onToggle } = props;
   const t = useTranslator();
   const { navigate } = useAppNavigation();
-  const rowProps = { ...useSubtitleAndBadge(props), title: event.title, iconColor: 'personalEvent' as const };
+  const { subtitle, ...badgeProps } = useSubtitleAndBadge(props);
   const omissions = formatOmissions(event, day.today, t);
   const remarks = (
     <>
@@ -67,11 +67,22 @@ export const EventRow = memo(function EventRow(props: Props) {
     </>
   );
   return isSelected === undefined ? (
-    <ListRow {...rowProps} onPress={() => navigate('EventDetail', { eventId: event.id })}>
+    <ListRow
+      {...badgeProps}
+      iconColor="personalEvent"
+      title={event.title}
+      subtitle={subtitle}
+      onPress={() => navigate('EventDetail', { eventId: event.id })}
+    >
       {remarks}
     </ListRow>
   ) : (
-    <CheckboxRow {...rowProps} isChecked={isSelected} onChange={() => onToggle(event.id)}>
+    <CheckboxRow
+      title={event.title}
+      subtitle={subtitle}
+      isChecked={isSelected}
+      onChange={() => onToggle(event.id)}
+    >
       {remarks}
     </CheckboxRow>
   );

@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Chip } from '../../components/atoms/Chip';
 import { Row } from '../../components/atoms/Row';
@@ -13,8 +13,13 @@ import type { Selection } from './useSelection';
 
 type Props = { list: EventList; selection: Selection };
 
+/** A field is not sized by its text, so these decide whether the two fit side by side. */
+const MIN_FIELD_WIDTHS = { noFilter: 110, filter: 200, order: 160 };
+
 function ListOptions({ list }: { list: EventList }) {
   const t = useTranslator();
+  const { fontScale } = useWindowDimensions();
+  const filterWidth = list.filter === 'all' ? MIN_FIELD_WIDTHS.noFilter : MIN_FIELD_WIDTHS.filter;
   const filterOptions = list.filterCounts
     .filter(({ count }) => count > 0)
     .map(({ value, count }) => ({
@@ -24,7 +29,7 @@ function ListOptions({ list }: { list: EventList }) {
     }));
   return (
     <Row canWrap>
-      <View style={styles.option}>
+      <View style={[styles.option, { flexBasis: filterWidth * fontScale }]}>
         <SelectField
           label={t('myEvents.filterLabel')}
           options={filterOptions}
@@ -33,7 +38,7 @@ function ListOptions({ list }: { list: EventList }) {
         />
       </View>
       {list.filter !== 'duplicates' && (
-        <View style={styles.option}>
+        <View style={[styles.option, { flexBasis: MIN_FIELD_WIDTHS.order * fontScale }]}>
           <SelectField
             label={t('myEvents.orderLabel')}
             options={EVENT_ORDERS.map(value => ({ value, label: t(`myEvents.orders.${value}`) }))}
@@ -95,6 +100,6 @@ export function ListHeader({ list, selection }: Props) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
-  option: { flexGrow: 1 },
+  option: { flexGrow: 1, flexShrink: 1 },
   countRow: { justifyContent: 'space-between' },
 });
