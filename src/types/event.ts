@@ -42,7 +42,7 @@ export type EventContent = {
   gathaIndex: number | null;
   /** A birth or death before sunrise takes the Roj of the previous date. */
   isBeforeSunrise: boolean;
-  /** False when only Roj and Mah were entered; `date` is then the latest such day. */
+  /** False when only a Roj and Mah, or a day and month, are known; `date` is then the latest such day. */
   isYearKnown: boolean;
   /** The Roj that is kept each month when the event is on a Gatha day. */
   monthlyRojIndex: number | null;

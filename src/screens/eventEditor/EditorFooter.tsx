@@ -4,21 +4,18 @@ import { Button } from '../../components/atoms/Button';
 import { Row } from '../../components/atoms/Row';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 type Props = {
   isSaving: boolean;
   onSave(): void;
-  /** Its button is hidden while the keyboard is open, which leaves a small phone little room for the fields. */
-  onSaveAndAddAnother?(): void;
   onCancel(): void;
+  secondaryButton: ReactNode;
   /** Notices that must stay in view. */
   children: ReactNode;
 };
 
-export function EditorFooter({ isSaving, onSave, onSaveAndAddAnother, onCancel, children }: Props) {
+export function EditorFooter({ isSaving, onSave, onCancel, secondaryButton, children }: Props) {
   const t = useTranslator();
-  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={styles.footer}>
       {children}
@@ -28,14 +25,7 @@ export function EditorFooter({ isSaving, onSave, onSaveAndAddAnother, onCancel, 
           <Button label={t('editor.save')} isBusy={isSaving} onPress={onSave} />
         </View>
       </Row>
-      {onSaveAndAddAnother && !isKeyboardVisible && (
-        <Button
-          label={t('editor.saveAndAddAnother')}
-          variant="secondary"
-          isDisabled={isSaving}
-          onPress={onSaveAndAddAnother}
-        />
-      )}
+      {secondaryButton}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useRestoreReporter } from '../../hooks/useRestoreReporter';
@@ -11,6 +12,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import type { EventContent } from '../../types/event';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
 import { StackScreen } from '../shared/StackScreen';
+import { useIsFooterCompact } from './useIsFooterCompact';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { DeleteEventButton } from './DeleteEventButton';
 import { EditorFooter } from './EditorFooter';
@@ -28,6 +30,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   const reportRestore = useRestoreReporter();
   const [writeError, setWriteError] = useState<Message | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
+  const isFooterCompact = useIsFooterCompact();
   const addsAnotherRef = useRef(false);
   const { storedEvent, isDeleted, writeEvent } = useStoredEvent(eventId);
   const { requestSave, changedDatesDialog } = useChangedDatesPrompt(storedEvent, saveEvent);
@@ -79,7 +82,14 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   if (eventId !== undefined && !storedEvent) {
     return <MissingEventScreen />;
   }
-  const canAddAnother = !storedEvent && !form.event.isTempleSalgreh;
+  const addAnotherButton = !storedEvent && !form.event.isTempleSalgreh && (
+    <Button
+      label={t('editor.saveAndAddAnother')}
+      variant="secondary"
+      isDisabled={form.isSubmitting}
+      onPress={() => submitForm({ addsAnother: true })}
+    />
+  );
   const defaultTitle = storedEvent ? t('editor.editTitle') : t('editor.newTitle');
   return (
     <StackScreen
@@ -88,8 +98,8 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
         <EditorFooter
           isSaving={form.isSubmitting}
           onSave={() => submitForm({ addsAnother: false })}
-          onSaveAndAddAnother={canAddAnother ? () => submitForm({ addsAnother: true }) : undefined}
           onCancel={navigation.goBack}
+          secondaryButton={!isFooterCompact && addAnotherButton}
         >
           {writeError !== null && <Notice isError message={t(writeError.key, writeError.values)} />}
           {isDeleted && !isDeleting && <Notice message={t('editor.deletedElsewhere')} />}
@@ -97,6 +107,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
       }
     >
       <EventFields form={form} savedTitle={savedTitle}>
+        {isFooterCompact && addAnotherButton}
         {storedEvent && !isDeleted && (
           <DeleteEventButton title={storedEvent.title} onConfirm={() => void deleteEvent(storedEvent)} />
         )}

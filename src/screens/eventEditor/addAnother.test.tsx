@@ -40,10 +40,11 @@ test('keeps the form when the save fails', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Homi and Perin');
 });
 
-test('is not offered while the keyboard is open', async () => {
-  await startAnniversary();
-
+test('also saves while the keyboard is open', async () => {
+  const { runtime } = await startAnniversary();
   await runAndSettle(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
 
-  expect(screen.queryByRole('button', { name: 'Save and add another' })).toBeNull();
+  await pressButton('Save and add another');
+
+  expect(getStoredEvents(runtime)).toHaveLength(1);
 });
