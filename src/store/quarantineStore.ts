@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { JOURNAL_KEY_PREFIX, type KeyValueStorage } from '../services/keyValueStorage';
+import { LIST_NAMES } from '../types/localLists';
 import { EVENT_KEY_PREFIX, SESSION_KEY } from './eventRecords';
 import { QUARANTINE_KEY_PREFIX } from './recordStorage';
 import { SETTINGS_KEY } from './settingsStore';
@@ -17,6 +18,7 @@ export function createQuarantineStore(storage: KeyValueStorage) {
     includesJournal: false,
     includesSession: false,
     includesSettings: false,
+    includesList: false,
   }));
   let unreportedKeys: string[] = [];
 
@@ -32,6 +34,7 @@ export function createQuarantineStore(storage: KeyValueStorage) {
       includesJournal: countKeys(JOURNAL_KEY_PREFIX) > 0,
       includesSession: countKeys(SESSION_KEY) > 0,
       includesSettings: countKeys(SETTINGS_KEY) > 0,
+      includesList: LIST_NAMES.some(name => countKeys(name) > 0),
     });
   }
 

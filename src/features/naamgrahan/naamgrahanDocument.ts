@@ -1,6 +1,6 @@
 // The Naamgrahan for the Agiary, as a message and as a page to print.
 import type { Translator } from '../../i18n/translator';
-import { NAME_GROUPS, type NaamgrahanEntry } from '../../types/naamgrahan';
+import { NAME_GROUPS, type NaamgrahanEntry, type NameGroup } from '../../types/naamgrahan';
 import type { Settings } from '../../types/settings';
 import { html } from '../print/html';
 import { getDefaultPaper } from '../print/paper';
@@ -9,8 +9,8 @@ import { formatRecitedName, listGroupEntries } from './naamgrahanText';
 
 /** What precedes the names: a request for prayers, or only a title. */
 export type Preamble = { title: string; lines: string[] };
-type NameSection = { heading: string; names: string[] };
-type NaamgrahanDocument = Preamble & { sections: NameSection[] };
+type NameSection = { group: NameGroup; heading: string; names: string[] };
+export type NaamgrahanDocument = Preamble & { sections: NameSection[] };
 
 /** Large type, because a priest reads the names aloud from arm's length. */
 const PRINT_CSS = `
@@ -27,17 +27,19 @@ export function buildNaamgrahanDocument(
   t: Translator,
 ): NaamgrahanDocument {
   const sections = NAME_GROUPS.map(group => ({
+    group,
     heading: t(`naamgrahan.headings.${group}`),
     names: listGroupEntries(entries, group).map(entry => formatRecitedName(entry, t)),
   }));
   return { ...preamble, sections: sections.filter(({ names }) => names.length > 0) };
 }
 
+export function formatNumberedNames(names: string[], t: Translator): string {
+  return names.map((name, index) => t('naamgrahan.numberedName', { number: index + 1, name })).join('\n');
+}
+
 export function formatAsMessage({ title, lines, sections }: NaamgrahanDocument, t: Translator): string {
-  const sectionLines = sections.map(({ heading, names }) => [
-    heading,
-    ...names.map((name, index) => t('naamgrahan.numberedName', { number: index + 1, name })),
-  ]);
+  const sectionLines = sections.map(({ heading, names }) => [heading, formatNumberedNames(names, t)]);
   return [[title, ...lines], ...sectionLines].map(paragraph => paragraph.join('\n')).join('\n\n');
 }
 

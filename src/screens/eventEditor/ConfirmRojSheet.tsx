@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
@@ -11,6 +12,7 @@ import { useDeviceDay } from '../../hooks/useDaySchedule';
 import type { Message } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import { EventParsiDate } from '../shared/EventParsiDate';
@@ -40,21 +42,25 @@ export function ConfirmRojSheet({ event, onSaved, onClose }: Props) {
 
   return (
     <Sheet title={t('remembrance.start.confirmTitle')} onClose={onClose}>
-      <Card fill="surfaceRaised">
-        <EventParsiDate event={event} />
-        <AppText variant="secondaryStrong" color="personalEvent">
-          {formatFirstDate(event, t)}
-        </AppText>
-        {event.isBeforeSunrise && (
-          <AppText variant="secondary">{t('remembrance.start.beforeSunrise')}</AppText>
+      <View style={styles.answers}>
+        <Card fill="surfaceRaised">
+          <EventParsiDate event={event} />
+          <AppText variant="secondaryStrong" color="personalEvent">
+            {formatFirstDate(event, t)}
+          </AppText>
+          {event.isBeforeSunrise && (
+            <AppText variant="secondary">{t('remembrance.start.beforeSunrise')}</AppText>
+          )}
+        </Card>
+        {!event.isBeforeSunrise && isInFirstDays(event, day) && (
+          <PaidustDayField deathDate={event.date} value={paidustDate} onChange={setPaidustDate} />
         )}
-      </Card>
-      {!event.isBeforeSunrise && isInFirstDays(event, day) && (
-        <PaidustDayField deathDate={event.date} value={paidustDate} onChange={setPaidustDate} />
-      )}
+      </View>
       {saveError && <Notice isError message={t(saveError.key, saveError.values)} />}
       <Button label={t('remembrance.start.confirm')} onPress={() => void saveEvent()} />
       <Button label={t('remembrance.start.change')} variant="text" onPress={onClose} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ answers: { gap: spacing.md, marginBottom: spacing.xs } });

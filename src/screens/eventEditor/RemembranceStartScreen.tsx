@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { TextField } from '../../components/molecules/TextField';
@@ -8,6 +8,7 @@ import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { DateField } from '../shared/DateField';
+import { RemembranceHero } from '../shared/RemembranceHero';
 import { StackScreen } from '../shared/StackScreen';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { ConfirmRojSheet } from './ConfirmRojSheet';
@@ -25,9 +26,17 @@ export function RemembranceStartScreen() {
     onSubmit: async event => setUnconfirmedEvent(event),
   });
   const { leaveScreen, discardDialog } = useLeaveGuard(form.hasChanges);
+  const scrollRef = useRef<ScrollView>(null);
+  const hasName = form.event.title.trim() !== '';
 
   function submitForm(): void {
     Keyboard.dismiss();
+    // On a small screen, the field that is still unanswered can be out of view.
+    if (hasName) {
+      scrollRef.current?.scrollToEnd();
+    } else {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
     void form.submitForm();
   }
 
@@ -41,14 +50,17 @@ export function RemembranceStartScreen() {
       title={t('remembrance.start.title')}
       footer={<Button label={t('remembrance.start.continue')} onPress={submitForm} />}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
+        <RemembranceHero>
+          <AppText color="onBrandFill">{t('remembrance.start.introduction')}</AppText>
+        </RemembranceHero>
         <TextField
           label={t('remembrance.start.name')}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"
           value={form.event.title}
-          error={form.errors.title}
+          error={form.errors.title && !hasName ? t('validation.firstNameRequired') : form.errors.title}
           onChangeText={title => form.editFields({ title })}
         />
         <DateField
@@ -60,7 +72,6 @@ export function RemembranceStartScreen() {
           onChange={date => form.editFields({ date })}
         />
         <SunriseField form={form} />
-        <AppText color="textSecondary">{t('remembrance.start.introduction')}</AppText>
       </ScrollContent>
       {unconfirmedEvent && (
         <ConfirmRojSheet

@@ -7,7 +7,6 @@ import { Card } from '../../components/atoms/Card';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
-import { HeroCard } from '../../components/organisms/HeroCard';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { getObservanceName, getObservanceType, isYearlyId } from '../../features/events/observanceNames';
 import {
@@ -24,6 +23,7 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { CalendarEvent } from '../../types/event';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
+import { RemembranceHero } from '../shared/RemembranceHero';
 import { StackScreen } from '../shared/StackScreen';
 import { useOwnOrFollowedEvent } from '../shared/useEvent';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
@@ -40,19 +40,17 @@ function CeremonyHero({ event, observance }: Props) {
     formatObservanceRoj(observance, event, t),
   ];
   return (
-    <HeroCard gahId="aiwisruthrem">
-      <View style={styles.lines}>
-        <AppText variant="secondaryStrong" color="accentFill">
-          {event.title}
-        </AppText>
-        <AppText variant="heading" color="onBrandFill">
-          {formatObservanceDate(observance, 'medium', t)}
-        </AppText>
-        <AppText variant="secondary" color="onBrandFill">
-          {detailLines.filter(Boolean).join('\n')}
-        </AppText>
-      </View>
-    </HeroCard>
+    <RemembranceHero>
+      <AppText variant="secondaryStrong" color="accentFill">
+        {event.title}
+      </AppText>
+      <AppText variant="heading" color="onBrandFill">
+        {formatObservanceDate(observance, 'medium', t)}
+      </AppText>
+      <AppText variant="secondary" color="onBrandFill">
+        {detailLines.filter(Boolean).join('\n')}
+      </AppText>
+    </RemembranceHero>
   );
 }
 
@@ -70,7 +68,7 @@ function CeremonyPage({ event, observance }: Props) {
   }
 
   const footer = form.hasChanges && (
-    <View style={styles.lines}>
+    <View style={styles.footer}>
       {form.saveError && <Notice isError message={t(form.saveError.key, form.saveError.values)} />}
       <Button label={t('editor.save')} isDisabled={!form.isValid} onPress={() => void saveAndLeave()} />
     </View>
@@ -123,4 +121,4 @@ export function CeremonyScreen({ route }: ScreenProps<'Ceremony'>) {
   );
 }
 
-const styles = StyleSheet.create({ lines: { gap: spacing.xxs } });
+const styles = StyleSheet.create({ footer: { gap: spacing.xs } });

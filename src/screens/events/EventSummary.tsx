@@ -7,6 +7,7 @@ import { useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { EventParsiDate } from '../shared/EventParsiDate';
+import { RemembranceHero } from '../shared/RemembranceHero';
 
 /** At title size, a longer word would break in two on a narrow phone. */
 const MAX_LARGE_TITLE_LENGTH = 14;
@@ -21,17 +22,19 @@ export function EventSummary({ event }: { event: EventContent }) {
   ]
     .filter(Boolean)
     .join('\n');
+  const isRemembrance = event.type === 'remembrance';
+  const Hero = isRemembrance ? RemembranceHero : HeroCard;
   return (
-    <HeroCard gahId={event.type === 'remembrance' ? 'aiwisruthrem' : 'havan'}>
+    <Hero>
       <AppText
         role="heading"
-        variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isRemembrance || event.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
         color="onBrandFill"
       >
         {event.title}
       </AppText>
       {gregorianText !== '' && <AppText color="onBrandFill">{gregorianText}</AppText>}
       <EventParsiDate event={event} isOnHero />
-    </HeroCard>
+    </Hero>
   );
 }

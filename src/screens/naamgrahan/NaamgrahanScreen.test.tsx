@@ -50,6 +50,15 @@ function listNames() {
   return screen.queryAllByText(/^\d+\. /).map(({ props }) => props.children);
 }
 
+test('Today reports a stored list that cannot be read', async () => {
+  const { services } = await launchApp();
+  await services.storage.setMany({ naamgrahan: '{"version":1,' });
+
+  await restartApp(services);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be read/);
+});
+
 describe('editing', () => {
   test('keeps an ancestor with her husband’s name after a restart', async () => {
     const { services } = await launchOnNaamgrahan();
@@ -182,7 +191,7 @@ describe('sharing', () => {
     expect(await sendMessage(await launchOnSharing('Muktad request'))).toEqual([
       'Request for Muktad prayers',
       'Please perform the 10 days of Muktad prayers for our family.',
-      'The first day is Roj Ashtad, Mah Spendarmad (Shenshai), on Tuesday, 5 August 2025.',
+      'The first day is Roj Ashtad, Mah Aspandarmad (Shenshai), on Tuesday, 5 August 2025.',
       'The last day is Gatha Vahishtoisht (Shenshai), on Thursday, 14 August 2025.',
       ...NAME_LINES,
     ]);

@@ -16,6 +16,7 @@ import { useNaamgrahan } from '../../hooks/useNaamgrahan';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { NAME_GROUPS } from '../../types/naamgrahan';
+import { RemembranceHero } from '../shared/RemembranceHero';
 import { StackScreen } from '../shared/StackScreen';
 import { NameRow } from './NameRow';
 
@@ -25,6 +26,7 @@ export function NaamgrahanScreen({ navigation, route }: ScreenProps<'Naamgrahan'
   const entries = useNaamgrahan();
   const groupEntries = listGroupEntries(entries, group);
   const [isOrdering, setIsOrdering] = useState(false);
+  const Hero = group === 'living' ? HeroCard : RemembranceHero;
 
   const header = (
     <View style={styles.block}>
@@ -34,7 +36,7 @@ export function NaamgrahanScreen({ navigation, route }: ScreenProps<'Naamgrahan'
         value={group}
         onChange={value => navigation.setParams({ group: value })}
       />
-      <HeroCard gahId={group === 'living' ? 'havan' : 'aiwisruthrem'}>
+      <Hero>
         <View>
           <AppText role="heading" variant="heading" color="accentFill">
             {groupEntries.length > 0
@@ -45,10 +47,18 @@ export function NaamgrahanScreen({ navigation, route }: ScreenProps<'Naamgrahan'
             {t(`naamgrahan.introductions.${group}`)}
           </AppText>
         </View>
-      </HeroCard>
+      </Hero>
+      {entries.length > 0 && !isOrdering && (
+        <Button
+          label={t('naamgrahan.share.title')}
+          icon={Share}
+          variant="secondary"
+          onPress={() => navigation.navigate('NaamgrahanShare')}
+        />
+      )}
     </View>
   );
-  const actions = (
+  const listFooter = (
     <View style={styles.block}>
       {groupEntries.length > 1 && (
         <Button
@@ -56,14 +66,6 @@ export function NaamgrahanScreen({ navigation, route }: ScreenProps<'Naamgrahan'
           icon={ArrowUpDown}
           variant="text"
           onPress={() => setIsOrdering(true)}
-        />
-      )}
-      {entries.length > 0 && (
-        <Button
-          label={t('naamgrahan.share.title')}
-          icon={Share}
-          variant="secondary"
-          onPress={() => navigation.navigate('NaamgrahanShare')}
         />
       )}
       <Notice icon={Smartphone} message={t('naamgrahan.storageNote')} />
@@ -88,7 +90,7 @@ export function NaamgrahanScreen({ navigation, route }: ScreenProps<'Naamgrahan'
         data={groupEntries}
         keyExtractor={entry => entry.id}
         ListHeaderComponent={header}
-        ListFooterComponent={isOrdering ? null : actions}
+        ListFooterComponent={isOrdering ? null : listFooter}
         renderItem={({ item, index }) => (
           <NameRow
             entry={item}

@@ -1,8 +1,6 @@
 import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
-import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
-import { Card } from '../../components/atoms/Card';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Notice } from '../../components/molecules/Notice';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
@@ -24,6 +22,7 @@ import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { PdfButtons } from '../shared/PdfButtons';
 import { StackScreen } from '../shared/StackScreen';
+import { DocumentPreview } from './DocumentPreview';
 
 const DOCUMENT_KINDS = ['list', 'baj', 'muktad'] as const;
 const NEW_REMEMBRANCE = { type: 'remembrance' } as const;
@@ -119,9 +118,7 @@ export function NaamgrahanShareScreen({ navigation, route }: ScreenProps<'Naamgr
         )}
         {document && (
           <>
-            <Card fill="surfaceRaised">
-              <AppText selectable>{formatAsMessage(document, t)}</AppText>
-            </Card>
+            <DocumentPreview {...document} />
             <PdfButtons
               variant="secondary"
               buildDocument={() => convertToPrintDocument(document, printSettings)}

@@ -61,12 +61,14 @@ export function CityNotice() {
 export function QuarantineNotice() {
   const t = useTranslator();
   const { quarantineStore } = useRuntime();
-  const { eventCount, includesJournal, includesSession, includesSettings } = useStore(quarantineStore);
+  const { eventCount, includesJournal, includesSession, includesSettings, includesList } =
+    useStore(quarantineStore);
   const message = [
     eventCount > 0 && t('today.unreadableEvents', { count: eventCount }),
     includesJournal && t('today.unreadableJournal'),
     includesSession && t('today.unreadableSession'),
     includesSettings && t('today.unreadableSettings'),
+    includesList && t('today.unreadableList'),
   ]
     .filter(Boolean)
     .join(' ');

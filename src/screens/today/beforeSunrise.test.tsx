@@ -34,10 +34,10 @@ test('Search shows a running Roj birthday', async () => {
   expect(await screen.findByText('Roj birthday · turns 1')).toBeOnTheScreen();
 });
 
-test('a remembrance stays on the Uthamna', async () => {
+test('a remembrance is on the Uthamna before dawn', async () => {
   await launchOnEvent(REMEMBRANCE, { now });
 
-  expect(screen.getByText('Uthamna · until sunrise')).toBeOnTheScreen();
+  expect(screen.getByText('Uthamna before dawn · today')).toBeOnTheScreen();
 });
 
 test('the page of Muktad shows the day number that Today shows', async () => {
