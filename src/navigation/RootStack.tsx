@@ -26,10 +26,12 @@ import { NotificationsScreen } from '../screens/notifications/NotificationsScree
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PrayerReaderScreen } from '../screens/prayers/PrayerReaderScreen';
 import { PrayNowScreen } from '../screens/prayers/PrayNowScreen';
+import { PrintScreen } from '../screens/print/PrintScreen';
 import { RojDetailScreen } from '../screens/roj/RojDetailScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { FireTemplesScreen } from '../screens/temples/FireTemplesScreen';
 import { TimesScreen } from '../screens/times/TimesScreen';
+import { TimetableScreen } from '../screens/timetable/TimetableScreen';
 import { TransferScreen } from '../screens/transfer/TransferScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
 import type { RootStackParamList } from '../types/routes';
@@ -64,6 +66,8 @@ export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: 
           <Stack.Screen name="NaamgrahanEditor" getComponent={() => NaamgrahanEditorScreen} />
           <Stack.Screen name="NaamgrahanShare" getComponent={() => NaamgrahanShareScreen} />
           <Stack.Screen name="Converter" getComponent={() => ConverterScreen} />
+          <Stack.Screen name="Print" getComponent={() => PrintScreen} />
+          <Stack.Screen name="Timetable" getComponent={() => TimetableScreen} />
           <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
           <Stack.Screen name="Account" getComponent={() => AccountScreen} />
           <Stack.Screen name="Conflicts" getComponent={() => ConflictsScreen} />

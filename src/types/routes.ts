@@ -39,6 +39,8 @@ export type RootStackParamList = {
   /** With parameters, it starts as the request for that Baj. */
   NaamgrahanShare: { eventId: string; observanceId: string } | undefined;
   Converter: undefined;
+  Print: undefined;
+  Timetable: undefined;
   Notifications: undefined;
   Account: undefined;
   Conflicts: undefined;

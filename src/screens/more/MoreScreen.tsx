@@ -25,6 +25,7 @@ import {
   listThemeOptions,
 } from '../shared/settingOptions';
 import { SettingRow } from '../shared/SettingRow';
+import { TimetableRow } from '../shared/TimetableRow';
 import { ToolTiles } from './ToolTiles';
 
 export function MoreScreen() {
@@ -69,6 +70,7 @@ export function MoreScreen() {
             settingKey="reckoning"
             options={listReckoningOptions(t)}
           />
+          <TimetableRow />
           <SettingRow
             icon={Flower}
             title={t('settings.names.muktadDayCount')}

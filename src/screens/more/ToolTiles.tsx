@@ -1,9 +1,11 @@
+import { CommonActions } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Flower from 'lucide-react-native/icons/flower-2';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Printer from 'lucide-react-native/icons/printer';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Users from 'lucide-react-native/icons/users';
@@ -46,11 +48,12 @@ const TOOLS: Tool[] = [
   },
   { route: 'Naamgrahan', icon: ScrollText, titleKey: 'naamgrahan.title', subtitleKey: 'naamgrahan.subtitle' },
   { route: 'Family', icon: Users, titleKey: 'family.title', subtitleKey: 'family.subtitle' },
+  { route: 'Print', icon: Printer, titleKey: 'print.title', subtitleKey: 'print.subtitle' },
 ];
 
 export function ToolTiles() {
   const t = useTranslator();
-  const { navigate } = useAppNavigation();
+  const { dispatch } = useAppNavigation();
   return (
     <TileGrid>
       {TOOLS.map(({ route, icon, titleKey, subtitleKey, tone }) => (
@@ -60,7 +63,7 @@ export function ToolTiles() {
           title={t(titleKey)}
           subtitle={t(subtitleKey)}
           tone={tone}
-          onPress={() => navigate(route)}
+          onPress={() => dispatch(CommonActions.navigate(route))}
         />
       ))}
     </TileGrid>

@@ -13,13 +13,15 @@ import { Icon } from '../../components/atoms/Icon';
 import { Touchable } from '../../components/atoms/Touchable';
 import { Section } from '../../components/molecules/Section';
 import { getGahName } from '../../features/calendar/parsiNames';
-import { useCurrentInterval } from '../../hooks/useDaySchedule';
+import { listOverlappingGahs, type DaySchedule } from '../../features/times/daySchedule';
+import { useCurrentGah, useCurrentSchedule } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import type { Gah, GahId } from '../../types/times';
 import { BlockedGahAlertsNotice } from '../shared/BlockedGahAlertsNotice';
 import { PermissionNotice } from '../shared/PermissionNotice';
+import { TimetableNotice } from '../shared/TimetableNotice';
 import { useGahAlert } from '../shared/useGahAlert';
 import { PeriodSummary } from './PeriodSummary';
 
@@ -70,16 +72,22 @@ function GahRow({ gah, isCurrent }: RowProps) {
   );
 }
 
-/** The five Gahs, each with the switch of its alert. */
-export function GahList({ gahs }: { gahs: Gah[] }) {
+/** The five Gahs, each with the switch of its alert. Until sunrise, a running early Havan follows them. */
+export function GahList({ schedule }: { schedule: DaySchedule }) {
   const t = useTranslator();
-  const currentGah = useCurrentInterval(gahs);
+  const currentStartMs = useCurrentGah()?.startMs;
+  const isRunningDay = useCurrentSchedule().date === schedule.date;
+  const gahs =
+    isRunningDay && schedule.nextHavan?.startMs === currentStartMs
+      ? listOverlappingGahs(schedule)
+      : schedule.gahs;
   const hasAlerts = useSetting('gahAlertIds').length > 0;
   return (
     <Section title={t('times.sections.gahs')}>
       {gahs.map(gah => (
-        <GahRow key={gah.id} gah={gah} isCurrent={gah === currentGah} />
+        <GahRow key={gah.startMs} gah={gah} isCurrent={gah.startMs === currentStartMs} />
       ))}
+      <TimetableNotice schedule={schedule} />
       {hasAlerts && (
         <>
           <PermissionNotice />

@@ -18,6 +18,7 @@ import { CityButton } from '../shared/CityButton';
 import { StackScreen } from '../shared/StackScreen';
 import { useInitialScroll } from '../shared/useInitialScroll';
 import { SunTimes } from '../shared/SunTimes';
+import { TimetableRow } from '../shared/TimetableRow';
 import { ApproximateLabel } from './ApproximateLabel';
 import { ChoghadiyaTables } from './ChoghadiyaTables';
 import { DayStepper } from './DayStepper';
@@ -47,7 +48,8 @@ function DayTimes({ date, startsOnChoghadiya, onChangeDate }: DayTimesProps) {
         </Card>
         {hasSunTimes ? (
           <>
-            <GahList gahs={schedule.gahs} />
+            <GahList schedule={schedule} />
+            <TimetableRow />
             <ChoghadiyaTables choghadiyas={schedule.choghadiyas} currentSlotRef={rowRef} />
           </>
         ) : (
