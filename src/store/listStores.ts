@@ -1,4 +1,4 @@
-import { parseList } from '../features/localLists/localLists';
+import { validateList } from '../features/localLists/localLists';
 import { LIST_NAMES, type ListItems, type ListName, type LocalLists } from '../types/localLists';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
 import type { RecordStorage } from './recordStorage';
@@ -11,7 +11,7 @@ function createListStore<Name extends ListName>(storage: RecordStorage, name: Na
     key: name,
     format: {
       migrations: [],
-      parseData: data => ({ items: parseList(name, (data as { items: unknown }).items) }),
+      parseData: data => ({ items: validateList(name, (data as { items: unknown }).items) }),
     },
     initialState: { items: [] },
   });

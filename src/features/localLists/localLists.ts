@@ -8,12 +8,18 @@ const ITEM_SCHEMAS: { [Name in ListName]: ObjectSchema<ListItems[Name]> } = {
   naamgrahan: naamgrahanEntrySchema,
 };
 
-/** Drops unknown fields. Throws a yup ValidationError when `input` is not a valid list. */
+/** Throws a yup ValidationError when `input` is not a valid list. */
+export function validateList<Name extends ListName>(name: Name, input: unknown): LocalLists[Name] {
+  return array(ITEM_SCHEMAS[name].required())
+    .required()
+    .validateSync(input, { strict: true }) as LocalLists[Name];
+}
+
+/** Like `validateList`, but also drops unknown fields. That is slower, so it is only for a file. */
 export function parseList<Name extends ListName>(name: Name, input: unknown): LocalLists[Name] {
-  const schema = array(ITEM_SCHEMAS[name].required()).required();
-  return schema.cast(schema.validateSync(input, { strict: true }), {
-    stripUnknown: true,
-  }) as LocalLists[Name];
+  return validateList(name, input).map(item =>
+    ITEM_SCHEMAS[name].cast(item, { stripUnknown: true }),
+  ) as LocalLists[Name];
 }
 
 /** Lists the items of `backupItems` whose id and whose content are both absent from `items`. */
