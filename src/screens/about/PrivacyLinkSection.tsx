@@ -8,6 +8,8 @@ import { Section } from '../../components/molecules/Section';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 
+const EMAIL_URL_PREFIX = 'mailto:';
+
 /** Links the hosted pages and the contact address that this build configures. */
 export function PrivacyLinkSection() {
   const t = useTranslator();
@@ -25,6 +27,9 @@ export function PrivacyLinkSection() {
   }
   return (
     <Section title={t('about.privacy.links.title')}>
+      {failedAddress && (
+        <Notice isError message={t('about.privacy.links.failed', { address: failedAddress })} />
+      )}
       {policyUrl && (
         <ListRow
           icon={FileText}
@@ -46,11 +51,8 @@ export function PrivacyLinkSection() {
           icon={Mail}
           title={t('about.privacy.links.contact')}
           subtitle={contactEmail}
-          onPress={() => openAddress(contactEmail, 'mailto:')}
+          onPress={() => openAddress(contactEmail, EMAIL_URL_PREFIX)}
         />
-      )}
-      {failedAddress && (
-        <Notice isError message={t('about.privacy.links.failed', { address: failedAddress })} />
       )}
     </Section>
   );
