@@ -1,13 +1,30 @@
 import type { MessageValues } from '../../i18n/translator';
 import { EventLimitError, MAX_EVENT_COUNT } from '../events/eventLimits';
 
-export const MAX_IMPORT_MEGABYTES = 20;
+/** Hermes provides this class, but React Native does not declare its type. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
+export const MEGABYTE = 1024 * 1024;
 
 export type RefusalReason =
   | 'tooLarge'
   | 'zipArchive'
   | 'unreadable'
-  | 'notCalendar'
+  | 'tooManyRows'
+  | 'tooManyCells'
+  | 'tooManyLines'
+  | 'archiveTooLarge'
+  | 'exportTooLarge'
+  | 'emptyFile'
+  | 'unknownFormat'
+  | 'notUtf8'
+  | 'backupFile'
+  | 'unknownArchive'
+  | 'damagedArchive'
+  | 'unpairedQuote'
+  | 'noDateColumn'
+  | 'damagedContacts'
+  | 'noContactDates'
   | 'damagedCalendar'
   | 'emptyCalendar'
   | 'notBackup'
@@ -28,8 +45,12 @@ export class FileRefusalError extends Error {
   }
 }
 
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 export function assertFileSize(byteCount: number, maxMegabytes: number): void {
-  if (byteCount > maxMegabytes * 1024 * 1024) {
+  if (byteCount > maxMegabytes * MEGABYTE) {
     throw new FileRefusalError('tooLarge', { maxMegabytes });
   }
 }

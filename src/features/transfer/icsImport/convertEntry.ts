@@ -1,55 +1,22 @@
-import type { IsoDate } from '../../../types/calendar';
-import type { EventType } from '../../../types/event';
-import { DAY_MS } from '../../calendar/durations';
-import { getYear, isInRange, isIsoDate, SUPPORTED_RANGE } from '../../calendar/isoDate';
-import { computeParsiIndexes } from '../../events/eventDay';
-import { parseEventContent } from '../../events/eventSchema';
+import { DAY_MS, MINUTE_MS } from '../../calendar/durations';
+import { isInRange, SUPPORTED_RANGE } from '../../calendar/isoDate';
 import { getTiming } from '../../reminders/leadTimes';
-import { getText, type JcalComponent } from '../jcal';
+import type { Candidate, Converted, FileDate, ImportOptions, SkipReason } from '../import/importTypes';
+import { getText, listValues, type JcalComponent } from '../jcal';
+import { isGoogleContactDate } from './entryIndex';
+import { readNotes } from './entryNotes';
 import { convertReminders } from './entryReminders';
 import { convertRepeat } from './entryRepeat';
-import { convertText } from './entryText';
-import { parseDurationMs, readDateTime, type DateTime, type ZoneResolver } from './entryTimes';
-import type { Addition, ImportOptions, SkipReason } from './importTypes';
+import {
+  parseDurationMs,
+  readDateTime,
+  replaceWindowsZone,
+  type DateTime,
+  type ZoneResolver,
+} from './entryTimes';
+import { readYearlyDate } from './entryYear';
 
 export type EntryContext = Pick<ImportOptions, 'today' | 'reckoning' | 't'> & { zones: ZoneResolver };
-
-/** The first match wins, so a death anniversary is never counted like a wedding's. */
-const TYPE_PATTERNS: [EventType, RegExp][] = [
-  ['remembrance', /\b(death|remembrance|baj|varsi)\b/i],
-  ['navjote', /\bnavjote?\b/i],
-  ['birthday', /\b(birthday|b'?day)\b/i],
-  ['anniversary', /\banniversary\b/i],
-];
-
-function inferYearlyType(entry: JcalComponent): EventType {
-  const text = `${getText(entry, 'summary')} ${getText(entry, 'categories')}`;
-  const [type = 'custom'] = TYPE_PATTERNS.find(([, pattern]) => pattern.test(text)) ?? [];
-  return type;
-}
-
-/** Users often start a yearly series at its next occurrence, and not at the birth or the wedding. */
-function startsNearCreation(entry: JcalComponent, startDate: IsoDate): boolean {
-  const creation = readDateTime(entry, 'created');
-  return creation !== null && [0, 1].includes(getYear(startDate) - getYear(creation.date));
-}
-
-/** Returns the latest date up to `today` that has the month and day of `date`. */
-function findLatestAnniversary(date: IsoDate, today: IsoDate): IsoDate {
-  for (let year = getYear(today); ; year--) {
-    const anniversary = `${year}${date.slice(4)}`;
-    if (anniversary <= today && isIsoDate(anniversary)) {
-      return anniversary;
-    }
-  }
-}
-
-/** Outlook can write an all-day event as a local midnight with a flag. */
-function readStart(entry: JcalComponent): DateTime | null {
-  const start = readDateTime(entry, 'dtstart');
-  const isFlaggedAllDay = start?.time === '00:00' && getText(entry, 'x-microsoft-cdo-alldayevent') === 'TRUE';
-  return isFlaggedAllDay ? { ...start, time: null } : start;
-}
 
 function getWallClockMs({ date, time }: DateTime): number {
   return Date.parse(`${date}T${time ?? '00:00'}:00Z`);
@@ -59,16 +26,43 @@ function getWallClockMs({ date, time }: DateTime): number {
 function readDurationMs(entry: JcalComponent, start: DateTime, zones: ZoneResolver): number {
   const end = readDateTime(entry, 'dtend');
   if (end === null) {
-    return parseDurationMs(getText(entry, 'duration') || 'PT0S');
+    const duration = getText(entry, 'duration');
+    return duration ? parseDurationMs(duration) : 0;
   }
   const getMs = end.timeZone === start.timeZone ? getWallClockMs : zones.getInstantMs;
   return getMs(end) - getMs(start);
 }
 
-/** Converts a VEVENT of another calendar app to the event `id`, or returns why it cannot be. */
-export function convertEntry(entry: JcalComponent, id: string, context: EntryContext): Addition | SkipReason {
-  const { today, zones, t } = context;
-  const fileStart = readStart(entry);
+/** Some apps write an all-day event from midnight, in its own zone or the phone's, to 23:59 or a later midnight. */
+function convertStart(
+  entry: JcalComponent,
+  start: DateTime,
+  durationMs: number,
+  zones: ZoneResolver,
+): Converted<DateTime> {
+  const convertedStart = zones.convertStart(start);
+  const fillsDay =
+    durationMs >= DAY_MS - MINUTE_MS || getText(entry, 'x-microsoft-cdo-alldayevent') === 'TRUE';
+  const midnight = fillsDay ? [start, convertedStart].find(({ time }) => time === '00:00') : undefined;
+  return midnight ? { date: midnight.date, time: null, timeZone: null, adjustments: [] } : convertedStart;
+}
+
+function listTypeHints(entry: JcalComponent): string[] {
+  return [
+    getText(entry, 'x-nextcloud-bc-field-type'),
+    getText(entry, 'summary'),
+    listValues(entry, 'categories').join(),
+  ];
+}
+
+/** Converts a VEVENT of another calendar app to a candidate for the event `id`, or returns why it cannot be. */
+export function convertEntry(
+  entry: JcalComponent,
+  id: string,
+  context: EntryContext,
+): Candidate | SkipReason {
+  const { today, zones } = context;
+  const fileStart = readDateTime(entry, 'dtstart');
   if (fileStart === null) {
     return 'invalidDate';
   }
@@ -76,17 +70,22 @@ export function convertEntry(entry: JcalComponent, id: string, context: EntryCon
   if (typeof recurrence === 'string') {
     return recurrence;
   }
-  const { repeat } = recurrence;
-  // Apple writes the year 1604 for a birthday with no year.
-  const isYearKnown = repeat !== 'yearlyGregorian' || fileStart.date >= SUPPORTED_RANGE.startDate;
-  const date = isYearKnown ? fileStart.date : findLatestAnniversary(fileStart.date, today);
+  const isContactDate = isGoogleContactDate(entry);
+  const repeat = isContactDate ? 'yearlyGregorian' : recurrence.repeat;
+  const isYearly = repeat === 'yearlyGregorian';
+  const { date, yearStatus }: FileDate = isYearly
+    ? readYearlyDate(entry, fileStart.date)
+    : { date: fileStart.date, yearStatus: 'stated' };
   if (!isInRange(date, SUPPORTED_RANGE)) {
     return 'invalidDate';
   }
 
-  const start = zones.convertStart({ ...fileStart, date });
   const durationMs = readDurationMs(entry, fileStart, zones);
-  const text = convertText(entry, t);
+  const zonedStart = repeat === 'none' ? fileStart : replaceWindowsZone({ ...fileStart, date });
+  const start = convertStart(entry, zonedStart, durationMs, zones);
+  if (!isInRange(start.date, SUPPORTED_RANGE)) {
+    return 'invalidDate';
+  }
   const alarms = convertReminders(entry, {
     timing: getTiming(start),
     durationMs,
@@ -95,23 +94,25 @@ export function convertEntry(entry: JcalComponent, id: string, context: EntryCon
   // A Fasli year has a leap day, so a Fasli Roj does not recur every 365 days.
   const reckoning =
     repeat === 'yearlyParsi' && context.reckoning === 'fasli' ? 'shenshai' : context.reckoning;
-  const isYearUncertain = date > today || startsNearCreation(entry, fileStart.date);
-  const event = parseEventContent({
-    ...text,
-    ...start,
-    ...computeParsiIndexes({ date: start.date, reckoning, isBeforeSunrise: false }),
-    id,
-    // A custom event shows no age, which an uncertain year would make wrong.
-    type: repeat === 'yearlyGregorian' && !isYearUncertain ? inferYearlyType(entry) : 'custom',
-    repeat,
-    reckoning,
-    isYearKnown,
-    reminders: alarms.reminders,
-  });
 
-  const adjustments = [text, start, recurrence, alarms].flatMap(part => part.adjustments);
+  const adjustments = [...start.adjustments, ...recurrence.adjustments, ...alarms.adjustments];
   if (durationMs > DAY_MS) {
     adjustments.push('firstDayOnly');
   }
-  return { event, adjustments, isYearUncertain };
+  return {
+    id,
+    title: getText(entry, 'summary'),
+    notes: readNotes(entry),
+    typeHints: isYearly ? listTypeHints(entry) : [],
+    isBirthdayByDefault: isContactDate,
+    fileDate: { date: start.date, yearStatus },
+    statedFields: {
+      time: start.time,
+      timeZone: start.timeZone,
+      repeat,
+      reckoning,
+      reminders: alarms.reminders,
+    },
+    adjustments,
+  };
 }

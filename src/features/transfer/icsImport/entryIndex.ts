@@ -1,57 +1,58 @@
-import { v5 as createNameUuid } from 'uuid';
 import type { IsoDate } from '../../../types/calendar';
-import type { EventContent } from '../../../types/event';
-import { buildDateRange } from '../../calendar/isoDate';
-import { parseEventContent } from '../../events/eventSchema';
-import { listOccurrenceDates } from '../../events/recurrence';
-import { EVENT_PROPERTY_NAME } from '../icsIdentity';
-import { getText, removeControlCharacters, type JcalComponent } from '../jcal';
+import { deriveImportId } from '../import/importId';
+import { getText, type JcalComponent } from '../jcal';
 import { listPropertyDates } from './entryRepeat';
-import { readDateTime } from './entryTimes';
 
 /** The VEVENTs that share a UID. A master is one that has no RECURRENCE-ID. */
 type UidGroup = { master?: JcalComponent; hasDistinctMasters?: boolean; exceptionDates: IsoDate[] };
 
 export type EntryIndex = ReturnType<typeof createEntryIndex>;
 
-/** Changing this value would make each earlier import look new. */
-const EVENT_ID_NAMESPACE = '6f0c5b0e-3d4a-4c57-9a51-7be2f1d0c9a4';
+/** Google writes a contact's date as one single event for each year, whose UID begins with that year. */
+const GOOGLE_YEAR_PATTERN = /^\d{4}_(?=(BIRTHDAY|ANNIVERSARY)_)/;
 
-const UID_KEY_NAMES = ['uid', 'recurrence-id'];
-const CONTENT_KEY_NAMES = ['uid', 'dtstart', 'summary'];
-
-function buildKey(entry: JcalComponent, propertyNames: string[]): string {
-  return JSON.stringify(propertyNames.map(name => getText(entry, name)));
+export function isGoogleContactDate(entry: JcalComponent): boolean {
+  return GOOGLE_YEAR_PATTERN.test(getText(entry, 'uid'));
 }
 
-/** The summary of an exported entry is the title, with or without a label in parentheses. */
-function hasSameText(entry: JcalComponent, { title, notes }: EventContent): boolean {
-  const normalizeText = (text: string) => removeControlCharacters(text).trim();
-  const summary = getText(entry, 'summary');
-  const hasSameTitle = summary === normalizeText(title) || summary.startsWith(normalizeText(`${title} (`));
-  return hasSameTitle && getText(entry, 'description') === normalizeText(notes);
+/** Returns null for a missing UID or a serial number, which unrelated events can share. */
+function getUidKey(entry: JcalComponent): string[] | null {
+  const uid = getText(entry, 'uid');
+  return /\D/.test(uid) ? [uid.replace(GOOGLE_YEAR_PATTERN, ''), getText(entry, 'recurrence-id')] : null;
 }
 
-/** Returns the event that Divo embedded in `entry`, unless it is invalid or another app has edited the entry. */
-function readEmbeddedEvent(entry: JcalComponent): EventContent | null {
-  const json = getText(entry, EVENT_PROPERTY_NAME);
-  const start = json ? readDateTime(entry, 'dtstart') : null;
-  if (start === null) {
-    return null;
+function getContentKey(entry: JcalComponent): string[] {
+  return ['uid', 'dtstart', 'summary'].map(name => getText(entry, name));
+}
+
+function getVersion(entry: JcalComponent): number {
+  if (!isGoogleContactDate(entry)) {
+    return Number(getText(entry, 'sequence')) || 0;
   }
-  try {
-    const event = parseEventContent(JSON.parse(json));
-    const isOccurrence = listOccurrenceDates(event, buildDateRange(start.date, 1)).length > 0;
-    return isOccurrence && start.time === event.time && hasSameText(entry, event) ? event : null;
-  } catch {
-    return null;
+  // Only a leap year shows that a contact's date is 29 February.
+  const start = getText(entry, 'dtstart');
+  return start.includes('-02-29') ? Infinity : parseInt(getText(entry, 'uid'), 10);
+}
+
+/** Omits each entry of which the file has a later version. */
+export function selectLatestVersions(entries: JcalComponent[]): JcalComponent[] {
+  const versions = entries.map(entry => ({
+    entry,
+    key: getUidKey(entry)?.join(),
+    version: getVersion(entry),
+  }));
+  const latestVersionsByKey = new Map<string | undefined, number>();
+  for (const { key, version } of versions) {
+    latestVersionsByKey.set(key, Math.max(version, latestVersionsByKey.get(key) ?? version));
   }
+  return versions
+    .filter(({ key, version }) => key === undefined || version === latestVersionsByKey.get(key))
+    .map(({ entry }) => entry);
 }
 
 /** Collects what the conversion of one VEVENT needs to know about the others in its file. */
-export function createEntryIndex() {
+export function createEntryIndex(entries: JcalComponent[]) {
   const groupsByUid = new Map<string, UidGroup>();
-  const embeddedEventsById = new Map<string, { event: EventContent; entry: JcalComponent }>();
 
   function getGroup(entry: JcalComponent): UidGroup {
     const uid = getText(entry, 'uid');
@@ -62,28 +63,23 @@ export function createEntryIndex() {
     return group;
   }
 
-  function addEntry(entry: JcalComponent): void {
+  for (const entry of entries) {
     const group = getGroup(entry);
     const [replacedDate] = listPropertyDates(entry, 'recurrence-id');
-    if (replacedDate === undefined) {
-      group.master ??= entry;
-      group.hasDistinctMasters ||=
-        buildKey(entry, CONTENT_KEY_NAMES) !== buildKey(group.master, CONTENT_KEY_NAMES);
-    } else {
+    if (replacedDate !== undefined) {
       group.exceptionDates.push(replacedDate);
-    }
-    const event = readEmbeddedEvent(entry);
-    if (event) {
-      embeddedEventsById.set(event.id, { event, entry });
+    } else if (group.master) {
+      group.hasDistinctMasters ||= getContentKey(entry).join() !== getContentKey(group.master).join();
+    } else {
+      group.master = entry;
     }
   }
 
   /** Returns the same id on each import. A missing, shared or serial-number UID is extended with the content. */
   function createEventId(entry: JcalComponent): string {
-    const hasUniqueUid = /\D/.test(getText(entry, 'uid')) && !getGroup(entry).hasDistinctMasters;
-    const key = buildKey(entry, hasUniqueUid ? UID_KEY_NAMES : CONTENT_KEY_NAMES);
-    return createNameUuid(key, EVENT_ID_NAMESPACE);
+    const uidKey = getGroup(entry).hasDistinctMasters ? null : getUidKey(entry);
+    return deriveImportId(uidKey ?? getContentKey(entry));
   }
 
-  return { embeddedEventsById, addEntry, getGroup, createEventId };
+  return { getGroup, createEventId };
 }

@@ -3,7 +3,7 @@ import { MAX_REMINDER_COUNT, MAX_REMINDER_MINUTES } from '../../events/eventLimi
 import { ALL_DAY_START_MINUTE, type Timing } from '../../reminders/leadTimes';
 import { getParameter, getText, listSubcomponents, type JcalComponent } from '../jcal';
 import { parseDurationMs } from './entryTimes';
-import type { Adjustment, Converted } from './importTypes';
+import type { Adjustment, Converted } from '../import/importTypes';
 
 type EventTimes = { timing: Timing; durationMs: number; getStartMs(): number };
 

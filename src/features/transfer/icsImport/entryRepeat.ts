@@ -1,8 +1,15 @@
 import type { IsoDate } from '../../../types/calendar';
 import type { EventRepeat } from '../../../types/event';
-import { addDays, buildIsoDate, getDayOfMonth, getMonth, getYear } from '../../calendar/isoDate';
+import {
+  addDays,
+  buildIsoDate,
+  countDaysBetween,
+  getDayOfMonth,
+  getMonth,
+  getYear,
+} from '../../calendar/isoDate';
 import { listValues, type JcalComponent, type RecurrenceRule } from '../jcal';
-import type { Converted, SkipReason } from './importTypes';
+import type { Converted, SkipReason } from '../import/importTypes';
 
 const PARSI_YEAR_DAYS = 365;
 /** Keeps the last date of a rule with a very large COUNT within four-digit years. */
@@ -35,7 +42,10 @@ function matchRepeat(rule: RecurrenceRule, startDate: IsoDate): EventRepeat | nu
 /** Returns the date after which `rule` has no occurrence, or null when it never ends. */
 function getEndDate({ freq, count, until }: RecurrenceRule, startDate: IsoDate): IsoDate | null {
   if (!count) {
-    return until?.slice(0, 10) ?? null;
+    const untilDate = until?.slice(0, 10) ?? null;
+    // Exchange writes an endless yearly rule with its start, in UTC, as UNTIL.
+    const endsAtStart = untilDate !== null && Math.abs(countDaysBetween(startDate, untilDate)) <= 1;
+    return freq === 'YEARLY' && endsAtStart ? null : untilDate;
   }
   const yearCount = Math.min(count, MAX_REPEAT_COUNT) - 1;
   return freq === 'DAILY'

@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import { WINDOWS_TIME_ZONES } from '../../../data/windowsTimeZones';
 import type { EventContent } from '../../../types/event';
 import { parseMinuteOfDay, serializeMinuteOfDay } from '../../calendar/clockTime';
 import { roundToMinute } from '../../calendar/durations';
@@ -12,7 +13,7 @@ import {
   type JcalComponent,
   type RecurrenceRule,
 } from '../jcal';
-import type { Converted } from './importTypes';
+import type { Converted } from '../import/importTypes';
 
 /** A date or date-time as the file states it. `timeZone` is a TZID, which need not be an IANA name. */
 export type DateTime = Pick<EventContent, 'date' | 'time' | 'timeZone'>;
@@ -42,6 +43,12 @@ function isKnownZoneName(name: string): boolean {
 
 function isCityZoneName(name: string): boolean {
   return name.includes('/') && !name.startsWith('Etc/') && isTimeZone(name);
+}
+
+/** Replaces a Windows zone name with its IANA name, so that a repeat follows that zone's daylight saving. */
+export function replaceWindowsZone(start: DateTime): DateTime {
+  const timeZone = WINDOWS_TIME_ZONES.get(start.timeZone ?? '');
+  return timeZone !== undefined && isTimeZone(timeZone) ? { ...start, timeZone } : start;
 }
 
 /** ical.js expands a zone's rules from their start, often in 1601, so a more frequent rule would not finish. */

@@ -1,7 +1,10 @@
 import type { Translator } from '../../../i18n/translator';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../events/eventLimits';
-import { getText, removeControlCharacters, type JcalComponent } from '../jcal';
+import { removeControlCharacters } from '../jcal';
+import { inferEventType } from './eventType';
 import type { Adjustment, Converted } from './importTypes';
+
+type EventText = { title: string; notes: string };
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
@@ -17,14 +20,10 @@ export function formatTitle(summary: string): string {
   return truncateText(summary.replace(/\s/g, ' '), MAX_TITLE_LENGTH);
 }
 
-/** Divo has no location field, so the location becomes the first line of the notes. */
-export function convertText(
-  entry: JcalComponent,
-  t: Translator,
-): Converted<{ title: string; notes: string }> {
-  const readText = (name: string) => removeControlCharacters(getText(entry, name));
-  const summary = readText('summary');
-  const fullNotes = [readText('location'), readText('description')].filter(Boolean).join('\n');
+/** Fits the text of a file's entry to the limits of an event. */
+export function fitText(text: EventText, t: Translator): Converted<EventText> {
+  const summary = removeControlCharacters(text.title).trim();
+  const fullNotes = removeControlCharacters(text.notes);
   const title = formatTitle(summary) || t('transfer.untitledEvent');
   const notes = truncateText(fullNotes, MAX_NOTES_LENGTH);
 
@@ -42,4 +41,10 @@ export function convertText(
     adjustments.push('undecodedText');
   }
   return { title, notes, adjustments };
+}
+
+/** Returns "Rustom (Graduation)" when no type of event stands for `occasion`, and otherwise `name`. */
+export function appendOccasion(name: string, occasion: string): string {
+  const isImplied = /^(|event|other|custom)$/i.test(occasion) || inferEventType(occasion) !== undefined;
+  return isImplied ? name : `${name} (${occasion})`;
 }

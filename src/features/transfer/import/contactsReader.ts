@@ -1,0 +1,106 @@
+// Reads the dates in a vCard file from Android, iPhone or Google Contacts.
+import ICAL from 'ical.js';
+import { FileRefusalError } from '../fileRefusal';
+import { getText, type JcalComponent, type JcalProperty } from '../jcal';
+import type { Job } from '../job';
+import { createLineSelector, splitComponents } from './contentLines';
+import { isAmbiguous, parseDateText, selectReading } from './dateText';
+import { deriveImportId } from './importId';
+import { assertRowCount } from './importLimits';
+import { IMPORT_PHASES } from './importProgress';
+import { appendOccasion, formatTitle } from './importText';
+import type { FileEntry } from './importTypes';
+
+type ContactDate = { label: string; dateText: string };
+
+const DATE_PROPERTY_NAMES = ['bday', 'anniversary', 'x-anniversary', 'x-ms-anniversary', 'deathdate'];
+const ANDROID_EVENT_KIND = 'vnd.android.cursor.item/contact_event';
+/** The types of Android's ContactsContract.CommonDataKinds.Event that have no label of their own. */
+const ANDROID_LABELS: Record<string, string> = { 1: 'anniversary', 3: 'birthday' };
+
+const selectLines = createLineSelector([
+  ...DATE_PROPERTY_NAMES,
+  'fn',
+  'n',
+  'org',
+  'x-android-custom',
+  '(?:\\w+\\.)?x-ab(?:date|label)',
+]);
+
+/** ical.js's vCard design garbles dates of another version's form, so each value is parsed as raw text. */
+function parseCard(cardText: string): JcalComponent | null {
+  const lines = selectLines(cardText);
+  try {
+    return ['vcard', lines.map(line => ICAL.parse.property(line) as JcalProperty), []];
+  } catch {
+    return null;
+  }
+}
+
+function unescapeText(value: string): string {
+  return value.replace(/\\n/gi, ' ').replace(/\\(.)/g, '$1');
+}
+
+function readName(card: JcalComponent): string {
+  const [familyName, givenName, middleName] = getText(card, 'n').split(';');
+  const joinedName = [givenName, middleName, familyName].filter(Boolean).join(' ');
+  return unescapeText(getText(card, 'fn') || joinedName || getText(card, 'org').replace(/;$/, ''));
+}
+
+function readDate([name, parameters, , value]: JcalProperty, card: JcalComponent): ContactDate | null {
+  const text = String(value).trim();
+  const dateText = parameters['x-apple-omit-year'] ? text.replace(/^\d{4}-?/, '--') : text;
+  if (name.endsWith('x-abdate')) {
+    // Apple's own labels have the form _$!<Anniversary>!$_.
+    const label = getText(card, name.replace('x-abdate', 'x-ablabel')).replace(/^_\$!<|>!\$_$/g, '');
+    return { label: unescapeText(label), dateText };
+  }
+  if (text.startsWith(ANDROID_EVENT_KIND)) {
+    const [, androidDateText = '', type = '', label = ''] = text.split(';');
+    return { label: ANDROID_LABELS[type] ?? label, dateText: androidDateText };
+  }
+  return DATE_PROPERTY_NAMES.includes(name) && dateText !== '' ? { label: name, dateText } : null;
+}
+
+function buildEntry(name: string, { label, dateText }: ContactDate): FileEntry {
+  const readings = parseDateText(dateText);
+  const fileDate = selectReading(readings);
+  if (fileDate === null || isAmbiguous(readings)) {
+    return { title: formatTitle(name), date: null, reason: 'invalidDate', cellText: formatTitle(dateText) };
+  }
+  return {
+    id: deriveImportId(['contact', name, label, fileDate.date]),
+    title: appendOccasion(name, label),
+    notes: '',
+    typeHints: [label],
+    fileDate,
+    statedFields: {},
+    adjustments: [],
+  };
+}
+
+function readCard(cardText: string): FileEntry[] {
+  const card = parseCard(cardText);
+  if (card === null) {
+    return [
+      { title: formatTitle(/\nFN[^:]*:(.*)/i.exec(cardText)?.[1] ?? ''), date: null, reason: 'unreadable' },
+    ];
+  }
+  const [, properties] = card;
+  const name = readName(card);
+  return properties.flatMap(property => readDate(property, card) ?? []).map(date => buildEntry(name, date));
+}
+
+/** A contact with no date gives no entry. Throws FileRefusalError. */
+export function* readContacts(text: string): Job<FileEntry[]> {
+  const entries: FileEntry[] = [];
+  for (const { componentText, endIndex } of splitComponents(text, ['VCARD'], 'damagedContacts')) {
+    readCard(componentText).forEach(entry => entries.push(entry));
+    assertRowCount(entries.length);
+    yield (IMPORT_PHASES.read.endProgress * endIndex) / text.length;
+  }
+  if (entries.length === 0) {
+    throw new FileRefusalError('noContactDates');
+  }
+  return entries;
+}

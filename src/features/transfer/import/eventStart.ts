@@ -1,0 +1,46 @@
+// Each function moves a valid event to a day, and returns a valid event with a repeat that suits that day.
+import type { IsoDate, ParsiDay } from '../../../types/calendar';
+import type { EventContent } from '../../../types/event';
+import { getYear, isIsoDate } from '../../calendar/isoDate';
+import { buildYearlessStart, computeParsiIndexes } from '../../events/eventDay';
+
+/** A Gatha day has no monthly Roj until the family chooses one. */
+function fitMonthlyRepeat(event: EventContent): EventContent {
+  const lacksRoj = event.repeat === 'monthlyRoj' && event.rojIndex === null && event.monthlyRojIndex === null;
+  return lacksRoj ? { ...event, repeat: 'yearlyParsi' } : event;
+}
+
+/** Returns the latest date up to `today` that has the month and day of `date`. */
+function findLatestAnniversary(date: IsoDate, today: IsoDate): IsoDate {
+  for (let year = getYear(today); ; year--) {
+    const anniversary = `${year}${date.slice(4)}`;
+    if (anniversary <= today && isIsoDate(anniversary)) {
+      return anniversary;
+    }
+  }
+}
+
+export function moveToDate(event: EventContent, date: IsoDate): EventContent {
+  const { reckoning, isBeforeSunrise } = event;
+  const parsiIndexes = computeParsiIndexes({ date, reckoning, isBeforeSunrise });
+  return fitMonthlyRepeat({ ...event, ...parsiIndexes, date, isYearKnown: true });
+}
+
+/** Ignores the year of `date`, without which there is no age and no Roj. */
+export function moveToDayAndMonth(event: EventContent, date: IsoDate, today: IsoDate): EventContent {
+  return {
+    ...event,
+    date: findLatestAnniversary(date, today),
+    isYearKnown: false,
+    isBeforeSunrise: false,
+    rojIndex: null,
+    mahIndex: null,
+    gathaIndex: null,
+    repeat: 'yearlyGregorian',
+  };
+}
+
+export function moveToParsiDay(event: EventContent, parsiDay: ParsiDay, today: IsoDate): EventContent {
+  const repeat = event.repeat === 'monthlyRoj' ? event.repeat : 'yearlyParsi';
+  return fitMonthlyRepeat({ ...event, ...buildYearlessStart(parsiDay, event.reckoning, today), repeat });
+}

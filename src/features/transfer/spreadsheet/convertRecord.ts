@@ -1,0 +1,143 @@
+import type { ParsiDay, Reckoning } from '../../../types/calendar';
+import type { EventContent } from '../../../types/event';
+import { getYear } from '../../calendar/isoDate';
+import { convertToParsiIndexes, getEventParsiDay } from '../../events/eventDay';
+import { isEnteredByRoj } from '../../events/eventEdits';
+import { parseEventContent } from '../../events/eventSchema';
+import { isDeepEqual } from '../../objects';
+import { selectReading } from '../import/dateText';
+import { inferEventType } from '../import/eventType';
+import { deriveImportId } from '../import/importId';
+import { appendOccasion, formatTitle } from '../import/importText';
+import type { Candidate, CandidateDay, FileDate, FileEntry, SkipReason } from '../import/importTypes';
+import { cleanCell } from './cellText';
+import type { OccasionRecord } from './occasionRecords';
+import { parseParsiDay } from './parsiDayText';
+import type { DateOrder } from './spreadsheetTypes';
+
+const RECKONING_PATTERNS: [Reckoning, RegExp][] = [
+  ['shenshai', /^sh[ae]h?[ae]?n|^શ[હે]/i],
+  ['kadmi', /^[kq]ad[ie]*mi|^કદમ/i],
+  ['fasli', /^fasa?li|^ફસલ/i],
+];
+
+const SUNRISE_PATTERNS: [isBeforeSunrise: boolean, RegExp][] = [
+  [true, /^(y|yes|true|1|x|✓|હા)$/i],
+  [false, /^(n|no|false|0|ના)$/i],
+];
+
+function findValue<Value>(patterns: [Value, RegExp][], text: string): Value | undefined {
+  return patterns.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+function buildCandidate(record: OccasionRecord, day: CandidateDay): Candidate {
+  const { name, occasion, notes, location, group, sectionType } = record;
+  const title = (group.type ? name : appendOccasion(name, occasion)).replace(/\s+/g, ' ');
+  const typeHints = [occasion, group.type ?? '', ...(occasion ? [] : [name, sectionType ?? ''])];
+  const reckoning = findValue(RECKONING_PATTERNS, record.reckoning);
+  const isBeforeSunrise = findValue(SUNRISE_PATTERNS, record.sunrise);
+  return {
+    ...day,
+    id: deriveImportId([
+      'row',
+      title.toLowerCase(),
+      inferEventType(...typeHints),
+      day.fileDate?.date ?? day.parsiDay,
+    ]),
+    title,
+    notes,
+    typeHints,
+    isBirthdayByDefault: occasion === '',
+    statedFields: {
+      ...(reckoning && { reckoning }),
+      ...(isBeforeSunrise !== undefined && { isBeforeSunrise }),
+    },
+    adjustments: [],
+    location,
+  };
+}
+
+/** Returns null when the name differs, since a row that was copied for another person keeps the Divo data. */
+function readExportedEvent({ divoData, name, notes }: OccasionRecord): EventContent | null {
+  try {
+    const event = divoData ? parseEventContent({ ...JSON.parse(divoData), notes }) : null;
+    return event && cleanCell(event.title) === name ? event : null;
+  } catch {
+    return null;
+  }
+}
+
+function hasSameDate(event: EventContent, fileDate: FileDate | undefined): boolean {
+  if (!fileDate) {
+    return isEnteredByRoj(event);
+  }
+  // A spreadsheet app can shorten a year, or add one, when it saves the file.
+  if (!event.isYearKnown) {
+    return fileDate.yearStatus !== 'stated' && event.date.endsWith(fileDate.date.slice(4));
+  }
+  return event.date.endsWith(fileDate.yearStatus === 'twoDigit' ? fileDate.date.slice(2) : fileDate.date);
+}
+
+/** Returns `event` as Divo exported it, or a candidate for it when its row has been edited. */
+function mergeExportedEvent(candidate: Candidate, event: EventContent): FileEntry {
+  const { fileDate, parsiDay, location } = candidate;
+  const hasSameType = (inferEventType(...candidate.typeHints) ?? 'custom') === event.type;
+  const hasSameRoj =
+    !parsiDay || isDeepEqual(convertToParsiIndexes(parsiDay), convertToParsiIndexes(getEventParsiDay(event)));
+  if (hasSameType && hasSameRoj && hasSameDate(event, fileDate)) {
+    return { event, adjustments: [], location };
+  }
+  const { id, time, timeZone, repeat, reminders, reckoning, isBeforeSunrise } = event;
+  const statedFields = {
+    time,
+    timeZone,
+    reminders,
+    reckoning,
+    isBeforeSunrise,
+    ...(hasSameType && { repeat }),
+  };
+  // An unedited Roj is that of the previous date.
+  const day: CandidateDay = fileDate && hasSameRoj ? { fileDate, parsiDay: undefined } : candidate;
+  return { ...candidate, ...day, id, statedFields };
+}
+
+function readFileDate(
+  { readings, firstEntryYear = Infinity }: OccasionRecord,
+  order?: DateOrder,
+): FileDate | null {
+  const fileDate = selectReading(readings, order);
+  const isUncertain = fileDate?.yearStatus === 'stated' && getYear(fileDate.date) >= firstEntryYear;
+  return isUncertain ? { ...fileDate, yearStatus: 'uncertain' } : fileDate;
+}
+
+/** Without a year, a date and a Roj do not determine each other, so each is an event. */
+function listDays(fileDate: FileDate | null, parsiDay: ParsiDay | null): CandidateDay[] {
+  if (fileDate && parsiDay && fileDate.yearStatus !== 'missing') {
+    return [{ fileDate, parsiDay }];
+  }
+  return [...(fileDate ? [{ fileDate }] : []), ...(parsiDay ? [{ parsiDay }] : [])];
+}
+
+export function convertRecord(record: OccasionRecord, order: DateOrder | undefined): FileEntry[] {
+  const { name, dateText, roj, mah, location } = record;
+  const skipRecord = (reason: SkipReason, cellText: string) => [
+    { title: formatTitle(name), date: null, reason, location, cellText: formatTitle(cellText) },
+  ];
+  const rojText = `${roj} ${mah}`.trim();
+  const fileDate = readFileDate(record, order);
+  const parsiDay = rojText ? parseParsiDay(roj, mah) : null;
+  if (dateText && !fileDate) {
+    return skipRecord('invalidDate', dateText);
+  }
+  if (!fileDate && !parsiDay) {
+    return skipRecord('invalidRoj', rojText);
+  }
+  const exportedEvent = readExportedEvent(record);
+  return listDays(fileDate, parsiDay).map((day, index) => {
+    const candidate = buildCandidate(record, day);
+    if (rojText && !parsiDay) {
+      candidate.adjustments.push('ignoredRoj');
+    }
+    return exportedEvent && index === 0 ? mergeExportedEvent(candidate, exportedEvent) : candidate;
+  });
+}

@@ -1,0 +1,143 @@
+// Splits each row into one record for each occasion that it gives a day for.
+import { EVENT_TYPES, type EventType } from '../../../types/event';
+import { parseDateText, selectReading, spellMonth, type DateReadings } from '../import/dateText';
+import { inferEventType } from '../import/eventType';
+import { IMPORT_PHASES } from '../import/importProgress';
+import { formatTitle } from '../import/importText';
+import type { RowLocation, SkippedEntry, SkipReason } from '../import/importTypes';
+import { mapWithProgress, type Job } from '../job';
+import { isDateRole, normalizeHeader } from './columnRoles';
+import { DETAIL_ROLES, type ColumnRole, type Layout, type Row, type Table } from './spreadsheetTypes';
+
+type DayRole = 'date' | (typeof DETAIL_ROLES)[number];
+
+/** The columns that together give the day of one occasion. */
+type ColumnGroup = { type?: EventType; indexesByRole: Partial<Record<DayRole, number>> };
+
+type DayCells = {
+  group: ColumnGroup;
+  dateText: string;
+  readings: DateReadings;
+  roj: string;
+  mah: string;
+  sunrise: string;
+};
+
+export type OccasionRecord = DayCells &
+  Record<'name' | 'occasion' | 'reckoning' | 'notes' | 'divoData', string> & {
+    location: RowLocation;
+    /** The occasion that the sheet's name, its title or a heading above the row names. */
+    sectionType?: EventType;
+    firstEntryYear?: number;
+  };
+
+const BLANK_PATTERN = /^([-–—?.]+|#?n\.?\/?a\.?|nil|none|null|unknown|not known)$/i;
+
+/** A detail belongs to the occasion that its header names, or else to the nearest date on its left. */
+function groupColumns(roles: ColumnRole[], headers: string[]): ColumnGroup[] {
+  const groups = roles.flatMap<ColumnGroup>((role, index) =>
+    isDateRole(role) ? { type: EVENT_TYPES.find(type => type === role), indexesByRole: { date: index } } : [],
+  );
+  let currentGroup = groups[0];
+  roles.forEach((role, index) => {
+    currentGroup = groups.find(group => group.indexesByRole.date === index) ?? currentGroup;
+    const detailRole = DETAIL_ROLES.find(candidateRole => candidateRole === role);
+    if (detailRole) {
+      const type = inferEventType(normalizeHeader(headers[index] ?? ''));
+      currentGroup = type ? groups.find(group => (group.type ?? type) === type) : currentGroup;
+      if (!currentGroup) {
+        currentGroup = { indexesByRole: {} };
+        groups.push(currentGroup);
+      }
+      currentGroup.type ??= type;
+      currentGroup.indexesByRole[detailRole] ??= index;
+    }
+  });
+  return groups;
+}
+
+/** Completes a partial date from the Day, Month and Year columns. */
+function joinDateCells(getCell: (role: DayRole) => string): string {
+  const parseDate = (text: string) => selectReading(parseDateText(text));
+  const [date, month, year] = [getCell('date'), getCell('month'), getCell('year')];
+  const dateText = month && !parseDate(date) ? `${date || getCell('day')} ${spellMonth(month)}` : date;
+  return year && parseDate(dateText)?.yearStatus === 'missing' ? `${dateText} ${year}` : dateText;
+}
+
+function readDayCells(cells: string[], group: ColumnGroup): DayCells {
+  const getCell = (role: DayRole) =>
+    (cells[group.indexesByRole[role] ?? -1] ?? '').replace(BLANK_PATTERN, '');
+  const dateText = joinDateCells(getCell);
+  const readings = parseDateText(dateText);
+  return { group, dateText, readings, roj: getCell('roj'), mah: getCell('mah'), sunrise: getCell('sunrise') };
+}
+
+/** Under "Born, Died, Roj, Mah", the Roj of a living person is that of the birth, and is not a Baj. */
+function attachSharedRoj(days: DayCells[]): DayCells[] {
+  const rojOnlyDay = days.find(day => !day.dateText);
+  const [firstDatedDay, ...otherDays] = days.filter(day => day.dateText);
+  return rojOnlyDay && firstDatedDay
+    ? [{ ...firstDatedDay, roj: rojOnlyDay.roj, mah: rojOnlyDay.mah }, ...otherDays]
+    : days;
+}
+
+/** A heading such as "Birthdays and anniversaries" names no single occasion. */
+function inferSectionType(heading: string): EventType | undefined {
+  return /[&,/]|\band\b|અને/i.test(heading) ? undefined : inferEventType(heading);
+}
+
+export function* listOccasionRecords(
+  { name: tableName, rows, firstEntryYear }: Table,
+  { headerIndex, roles }: Layout,
+  sheetName: string | undefined,
+): Job<(OccasionRecord | SkippedEntry)[]> {
+  const headers = rows[headerIndex]?.cells ?? [];
+  const groups = groupColumns(roles, headers);
+  const [rojHeader = '', ...otherRojHeaders] = headers.filter((_, index) => roles[index] === 'roj');
+  const isRojShared = otherRojHeaders.length === 0 && !inferEventType(normalizeHeader(rojHeader));
+  let sectionType = inferSectionType(tableName);
+
+  function readRow({ rowNumber, cells }: Row): (OccasionRecord | SkippedEntry)[] {
+    const listCells = (role: ColumnRole) => cells.filter((cell, index) => cell && roles[index] === role);
+    const filledCells = cells.filter(Boolean);
+    const isTitle = rowNumber < (rows[headerIndex]?.rowNumber ?? 0);
+    if ((isTitle || filledCells.length === 1) && inferEventType(filledCells.join(' '))) {
+      sectionType = inferSectionType(filledCells.join(' '));
+      return [];
+    }
+    if (isTitle || cells.every((cell, index) => cell === headers[index])) {
+      return [];
+    }
+
+    const location = { rowNumber, sheetName };
+    const name = [...listCells('name'), ...listCells('surname')].join(' ');
+    const skipRow = (reason: SkipReason) => [{ title: formatTitle(name), date: null, reason, location }];
+    // A separator inside a cell that has no quotes moves the later cells to the wrong columns.
+    if (headers.length > 0 && cells.slice(headers.length).some(Boolean)) {
+      return skipRow('extraCells');
+    }
+    const days = groups
+      .map(group => readDayCells(cells, group))
+      .filter(day => day.dateText || day.roj || day.mah);
+    if (name === '') {
+      return days.length > 0 ? skipRow('missingName') : [];
+    }
+    if (days.length === 0) {
+      return skipRow('missingDate');
+    }
+    return (isRojShared ? attachSharedRoj(days) : days).map(day => ({
+      ...day,
+      name,
+      // Where each occasion has its own column, a Type column is about something else.
+      occasion: groups.length > 1 && day.group.type ? '' : listCells('occasion').join(' '),
+      reckoning: listCells('reckoning').join(' '),
+      notes: listCells('notes').join('\n'),
+      divoData: listCells('divoData').join(''),
+      location,
+      sectionType,
+      firstEntryYear,
+    }));
+  }
+
+  return (yield* mapWithProgress(rows, readRow, IMPORT_PHASES.parse)).flat();
+}

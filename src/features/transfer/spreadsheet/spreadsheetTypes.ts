@@ -1,0 +1,45 @@
+import type { IsoDate } from '../../../types/calendar';
+
+/** `rowNumber` starts at 1, as in a spreadsheet app. */
+export type Row = { rowNumber: number; cells: string[] };
+
+/** `rows` omits empty rows. From `firstEntryYear` on, a year may be one that the spreadsheet app filled in. */
+export type Table = { name: string; rows: Row[]; firstEntryYear?: number };
+
+/** A column of dates. Each role but `date` is also the type of its events. */
+export const DATE_ROLES = ['birthday', 'anniversary', 'navjote', 'remembrance', 'date'] as const;
+
+/** A column that says more about one of the row's dates. */
+export const DETAIL_ROLES = ['roj', 'mah', 'day', 'month', 'year', 'sunrise'] as const;
+
+export const COLUMN_ROLES = [
+  'ignored',
+  'name',
+  'surname',
+  ...DATE_ROLES,
+  'occasion',
+  ...DETAIL_ROLES,
+  'reckoning',
+  'notes',
+  'divoData',
+] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+/** `headerIndex` is the index of the header in the table's rows, or -1. `roles` has one item for each column. */
+export type Layout = { headerIndex: number; roles: ColumnRole[] };
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export type Column = { header: string; examples: string[]; role: ColumnRole };
+
+export type DateOrderQuestion = {
+  kind: 'dateOrder';
+  title: string;
+  cellText: string;
+  dates: Record<DateOrder, IsoDate>;
+};
+
+export type SpreadsheetSummary = { columns: Column[]; question?: { kind: 'columns' } | DateOrderQuestion };
+
+export type SpreadsheetAnswers = { roles?: ColumnRole[]; dateOrder?: DateOrder };
