@@ -1,11 +1,20 @@
 import type { FileExchange, GeneratedFile, PickedFile } from '../../src/services/fileExchange';
 
+function convertToPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readText: () => file.text(),
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}
+
 function pickFile(): Promise<PickedFile | null> {
   return new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), { type: 'file' });
     input.onchange = input.oncancel = () => {
       const file = input.files?.[0];
-      resolve(file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null);
+      resolve(file ? convertToPickedFile(file) : null);
     };
     input.click();
   });

@@ -10,6 +10,8 @@ export type PickedFile = {
   /** Null when the document provider does not report a size. */
   byteCount: number | null;
   readText(): Promise<string>;
+  /** Absent for pasted text. */
+  readBytes?(): Promise<Uint8Array>;
 };
 
 /** Moves files through the system's own dialogs. Cancelling a dialog never rejects. */

@@ -8,6 +8,7 @@ import {
   planBackupRestore,
   planDeletionUndo,
   planEventImport,
+  planImportUndo,
   planTrashRestore,
   type BackupRecords,
 } from '../features/sync/restoreChanges';
@@ -31,8 +32,9 @@ export type EventStore = ReadonlyStore<EventState> & {
   /** Saves a form that was opened on `original`, without losing a version that sync has brought since. */
   saveEditedEvent(content: EventContent, original: EventContent): Promise<void>;
   saveSharing(isSharedById: ReadonlyMap<string, boolean>): Promise<void>;
-  /** Adds the events that the calendar lacks. */
-  importEvents(contents: EventContent[]): Promise<void>;
+  /** Adds the `contents` that the calendar lacks, and saves `replacements` over their stored versions. */
+  importEvents(contents: EventContent[], replacements?: EventContent[]): Promise<void>;
+  undoImport(addedIds: string[], replacedVersions: EventContent[]): Promise<void>;
   /** Adds the events and conflict copies that the phone lacks, and replaces the events in `replacedIds`. */
   restoreBackup(backup: BackupRecords, replacedIds: ReadonlySet<string>): Promise<void>;
   restoreTrashEntries(entryIds: string[]): Promise<void>;
@@ -73,7 +75,10 @@ export function createEventStore(storage: RecordStorage, clock: Clock): EventSto
     saveEditedEvent: (content, original) =>
       commitChange((replica, nowMs) => planEdit(replica, { content, original }, nowMs)),
     saveSharing: isSharedById => commitChange((replica, nowMs) => planSharing(replica, isSharedById, nowMs)),
-    importEvents: contents => commitChange(replica => planEventImport(replica, contents)),
+    importEvents: (contents, replacements = []) =>
+      commitChange((replica, nowMs) => planEventImport(replica, { contents, replacements }, nowMs)),
+    undoImport: (addedIds, replacedVersions) =>
+      commitChange((replica, nowMs) => planImportUndo(replica, { addedIds, replacedVersions }, nowMs)),
     restoreBackup: (backup, replacedIds) =>
       commitChange((replica, nowMs) => planBackupRestore(replica, { backup, replacedIds }, nowMs)),
     restoreTrashEntries: entryIds =>

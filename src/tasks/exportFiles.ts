@@ -6,16 +6,23 @@ import {
 } from '../features/transfer/icsExport/almanacCalendars';
 import { buildEventCalendar } from '../features/transfer/icsExport/eventCalendar';
 import type { Job } from '../features/transfer/job';
+import { buildEventCsv } from '../features/transfer/spreadsheet/csvExport';
 import type { TextFile } from '../services/fileExchange';
 import { getLocalLists } from '../store/listStores';
 import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
 import { runJob, type JobControl } from './runJob';
 
 /** Each kind is also a part of the file's name. */
-export type ExportKind = 'backup' | 'events' | 'festivals' | 'roj';
+export type ExportKind = 'backup' | 'events' | 'spreadsheet' | 'festivals' | 'roj';
 
-const JSON_TYPE = { extension: 'json', mimeType: 'application/json' };
 const ICS_TYPE = { extension: 'ics', mimeType: 'text/calendar' };
+const FILE_TYPES: Record<ExportKind, typeof ICS_TYPE> = {
+  backup: { extension: 'json', mimeType: 'application/json' },
+  spreadsheet: { extension: 'csv', mimeType: 'text/csv' },
+  events: ICS_TYPE,
+  festivals: ICS_TYPE,
+  roj: ICS_TYPE,
+};
 
 function createExportJob(
   { eventStore, settingsStore, listStores, getTranslator }: TaskDependencies,
@@ -29,6 +36,8 @@ function createExportJob(
       return serializeBackup({ events, conflictCopies, settings, lists: getLocalLists(listStores) }, nowMs);
     case 'events':
       return buildEventCalendar(events, nowMs, getTranslator());
+    case 'spreadsheet':
+      return buildEventCsv(events);
     case 'festivals':
       return buildFestivalCalendar(settings, nowMs, getTranslator());
     case 'roj':
@@ -42,7 +51,7 @@ export async function buildExportFile(
   control: JobControl,
 ): Promise<TextFile> {
   const nowMs = dependencies.services.clock.getNowMs();
-  const { extension, mimeType } = kind === 'backup' ? JSON_TYPE : ICS_TYPE;
+  const { extension, mimeType } = FILE_TYPES[kind];
   return {
     name: `divo-${kind}-${getLocalDate(nowMs, readDeviceTimeZone(dependencies))}.${extension}`,
     mimeType,

@@ -1,14 +1,22 @@
 import { getLocalDate } from '../features/calendar/timeZone';
+import { parseEventContent } from '../features/events/eventSchema';
 import { listMissingItems } from '../features/localLists/localLists';
 import { assertWithinLimit } from '../features/sync/editChanges';
+import { getEventContent } from '../features/sync/eventContent';
+import { findCalendarEvent } from '../features/sync/replica';
 import { getRestoreEventLimit, listMissingEvents } from '../features/sync/restoreChanges';
 import { parseBackup, type Backup } from '../features/transfer/backup/backupFile';
 import { assertListLengths, MAX_BACKUP_MEGABYTES } from '../features/transfer/backup/backupLimits';
 import { mergeSettings, type PreferenceKey } from '../features/transfer/backup/mergeSettings';
-import { assertFileSize, FileRefusalError, MAX_IMPORT_MEGABYTES } from '../features/transfer/fileRefusal';
-import { applyImportChoices, type ImportChoices } from '../features/transfer/icsImport/importChoices';
-import type { ImportPlan } from '../features/transfer/icsImport/importTypes';
-import { planImport } from '../features/transfer/icsImport/planImport';
+import { assertFileSize, FileRefusalError } from '../features/transfer/fileRefusal';
+import { readArchive } from '../features/transfer/import/archiveReader';
+import { listChosenEvents, type ImportChoices } from '../features/transfer/import/importChoices';
+import { MAX_IMPORT_MEGABYTES } from '../features/transfer/import/importLimits';
+import type { ImportPlan } from '../features/transfer/import/importTypes';
+import { planImport } from '../features/transfer/import/planImport';
+import { readSource } from '../features/transfer/import/readSource';
+import { mapWithProgress } from '../features/transfer/job';
+import type { SpreadsheetAnswers, Table } from '../features/transfer/spreadsheet/spreadsheetTypes';
 import type { PickedFile } from '../services/fileExchange';
 import type { ListStores } from '../store/listStores';
 import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
@@ -19,26 +27,46 @@ import { runJob, type JobControl } from './runJob';
 /** The settings and the events for which the user chose the backup's value. */
 export type RestoreChoices = { preferenceKeys: PreferenceKey[]; replacedIds: string[] };
 
-async function readPickedFile(file: PickedFile, maxMegabytes: number): Promise<string> {
-  // Google Calendar exports its .ics files in a zip archive.
-  if (/\.zip$/i.test(file.name)) {
-    throw new FileRefusalError('zipArchive');
-  }
-  assertFileSize(file.byteCount ?? 0, maxMegabytes);
-  const text = await file.readText().catch(() => {
+/** What Undo needs to take an import back. */
+export type ImportResult = { addedEvents: EventContent[]; replacedVersions: EventContent[] };
+
+const ARCHIVE_NAME_PATTERN = /\.(zip|xls[xm]|ods|numbers|docx)$/i;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+async function readWithinLimit<Content extends { length: number }>(
+  { byteCount }: PickedFile,
+  maxMegabytes: number,
+  readContent: () => Promise<Content> | undefined,
+): Promise<Content> {
+  assertFileSize(byteCount ?? 0, maxMegabytes);
+  const content = await readContent()?.catch(() => undefined);
+  if (content === undefined) {
     throw new FileRefusalError('unreadable');
-  });
-  // Covers a file of unreported size: its length in code units is a lower bound of its size in bytes.
-  assertFileSize(text.length, maxMegabytes);
-  return text;
+  }
+  // Covers a file of unreported size: the length of a text is a lower bound of its size in bytes.
+  assertFileSize(content.length, maxMegabytes);
+  return content;
 }
 
+/** Returns the text of `file`, or the sheets of a workbook. */
+async function loadSource(file: PickedFile): Promise<string | Table[]> {
+  if (!ARCHIVE_NAME_PATTERN.test(file.name)) {
+    const text = await readWithinLimit(file, MAX_IMPORT_MEGABYTES, () => file.readText());
+    if (!text.startsWith(ZIP_SIGNATURE)) {
+      return text;
+    }
+  }
+  return readArchive(await readWithinLimit(file, MAX_IMPORT_MEGABYTES, () => file.readBytes?.()));
+}
+
+/** `answers` settles the question that an earlier plan of the same spreadsheet had. */
 export async function previewImport(
   dependencies: TaskDependencies,
   file: PickedFile,
   control: JobControl,
+  answers: SpreadsheetAnswers = {},
 ): Promise<ImportPlan> {
-  const text = await readPickedFile(file, MAX_IMPORT_MEGABYTES);
+  const source = await loadSource(file);
   const deviceTimeZone = readDeviceTimeZone(dependencies);
   const options = {
     existingEvents: dependencies.eventStore.getState().events,
@@ -47,23 +75,32 @@ export async function previewImport(
     reckoning: dependencies.settingsStore.getState().reckoning,
     t: dependencies.getTranslator(),
   };
-  return runJob(planImport(text, options), control);
+  const contents = await runJob(readSource(source, answers, options), control);
+  return runJob(planImport(contents, options), control);
 }
 
-/** Stores the additions of `plan` in one write, apart from any that sync has stored since, and returns them. */
+/** Stores the chosen events in one write, apart from an addition that sync has stored since the preview. */
 export async function applyImport(
   dependencies: TaskDependencies,
   plan: ImportPlan,
   choices: ImportChoices,
-): Promise<EventContent[]> {
-  const { eventStore, settingsStore } = dependencies;
-  const { defaultReminderMinutes } = settingsStore.getState();
-  const events = plan.additions.map(({ event }) =>
-    applyImportChoices(event, choices, defaultReminderMinutes),
-  );
-  const newEvents = listMissingEvents(eventStore.getState(), events);
-  await eventStore.importEvents(newEvents);
-  return newEvents;
+): Promise<ImportResult> {
+  const { eventStore, settingsStore, services } = dependencies;
+  const { newEvents, replacements } = listChosenEvents(plan, choices, {
+    today: getLocalDate(services.clock.getNowMs(), readDeviceTimeZone(dependencies)),
+    defaultReminderMinutes: settingsStore.getState().defaultReminderMinutes,
+  });
+  const control = { onProgress() {}, signal: new AbortController().signal };
+  const validEvents = await runJob(mapWithProgress(newEvents, parseEventContent), control);
+  const validReplacements = await runJob(mapWithProgress(replacements, parseEventContent), control);
+
+  const state = eventStore.getState();
+  const addedEvents = listMissingEvents(state, validEvents);
+  const replacedVersions = replacements
+    .flatMap(({ id }) => findCalendarEvent(state, id) ?? [])
+    .map(getEventContent);
+  await eventStore.importEvents(addedEvents, validReplacements);
+  return { addedEvents, replacedVersions };
 }
 
 /** Returns the phone's list `name`, followed by the items that only `backup` has. */
@@ -89,7 +126,11 @@ export async function previewRestore(
   file: PickedFile,
   control: JobControl,
 ): Promise<Backup> {
-  const backup = await runJob(parseBackup(await readPickedFile(file, MAX_BACKUP_MEGABYTES)), control);
+  if (/\.zip$/i.test(file.name)) {
+    throw new FileRefusalError('zipArchive');
+  }
+  const text = await readWithinLimit(file, MAX_BACKUP_MEGABYTES, () => file.readText());
+  const backup = await runJob(parseBackup(text), control);
   assertWithinLimit(eventStore.getState(), backup.events, getRestoreEventLimit(backup));
   assertListLengths(Object.fromEntries(LIST_NAMES.map(name => [name, mergeList(listStores, backup, name)])));
   return backup;

@@ -1,4 +1,5 @@
 import { listDifferingPreferences } from '../../src/features/transfer/backup/mergeSettings';
+import { buildDefaultChoices } from '../../src/features/transfer/import/importChoices';
 import { buildExportFile } from '../../src/tasks/exportFiles';
 import { applyImport, applyRestore, previewImport, previewRestore } from '../../src/tasks/importFiles';
 
@@ -22,5 +23,5 @@ export async function restoreBackup(phone, text, replacedIds = []) {
 
 export async function importCalendar(phone, text) {
   const plan = await previewImport(phone, buildPickedFile(text), JOB_CONTROL);
-  return applyImport(phone, plan, { rojRepeatIds: new Set(), defaultReminderIds: new Set() });
+  return (await applyImport(phone, plan, buildDefaultChoices(plan))).addedEvents;
 }

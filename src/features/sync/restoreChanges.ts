@@ -2,7 +2,7 @@
 import type { EventContent } from '../../types/event';
 import { MAX_EVENT_COUNT } from '../events/eventLimits';
 import { isCopyInCalendar, type ConflictCopyContent } from './conflictCopies';
-import { assertWithinLimit, planWrite, type Edit } from './editChanges';
+import { assertWithinLimit, planDelete, planWrite, type Edit } from './editChanges';
 import { UNKNOWN_EDIT_TIME_MS, UNTOUCHED_IMPORT_UPDATED_AT } from './editTime';
 import { hasSameContent } from './eventContent';
 import {
@@ -50,10 +50,29 @@ export function listMissingCopies(replica: Replica, copies: ConflictCopyContent[
   );
 }
 
-export function planEventImport(replica: Replica, contents: EventContent[]): ReplicaChange {
+/** Adds the `contents` that the calendar lacks. Each of `replacements` is an ordinary edit. */
+export function planEventImport(
+  replica: Replica,
+  { contents, replacements }: { contents: EventContent[]; replacements: EventContent[] },
+  nowMs: number,
+): ReplicaChange {
   const overrides = replica.session ? {} : { updatedAt: UNTOUCHED_IMPORT_UPDATED_AT };
   const edits = buildEdits(listMissingEvents(replica, contents), UNKNOWN_EDIT_TIME_MS, overrides);
-  return planVersionSave(replica, edits);
+  return planVersionSave(replica, [...edits, ...buildEdits(replacements, nowMs)]);
+}
+
+export function planImportUndo(
+  replica: Replica,
+  { addedIds, replacedVersions }: { addedIds: string[]; replacedVersions: EventContent[] },
+  nowMs: number,
+): ReplicaChange {
+  const deletion = planDelete(replica, addedIds, nowMs);
+  const changes = [deletion, planVersionSave(replica, buildEdits(replacedVersions, nowMs))];
+  return {
+    ...deletion,
+    savedRecords: changes.flatMap(({ savedRecords = [] }) => savedRecords),
+    discardedVersions: changes.flatMap(({ discardedVersions = [] }) => discardedVersions),
+  };
 }
 
 /** Sync can take a phone past MAX_EVENT_COUNT, and that phone's backup must still fit on an empty one. */

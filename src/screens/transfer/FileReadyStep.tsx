@@ -17,7 +17,7 @@ export function FileReadyStep({ kind, file, onSaved, onClose }: Props) {
   const t = useTranslator();
   const { fileExchange } = useRuntime().services;
   const { isBusy, hasFailed, trackOperation } = useOperationStatus();
-  const fileType = kind === 'backup' ? 'backup' : 'calendar';
+  const fileType = kind === 'backup' || kind === 'spreadsheet' ? kind : 'calendar';
 
   async function saveFile(): Promise<void> {
     if (await fileExchange.saveFile(file)) {

@@ -1,93 +1,120 @@
 import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
+import { Row } from '../../components/atoms/Row';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
-import { formatDate } from '../../features/calendar/dateFormat';
-import { formatParsiDay } from '../../features/calendar/parsiNames';
-import { getEventParsiDay } from '../../features/events/eventDay';
-import { canAddReminders, canAddRojRepeat } from '../../features/transfer/icsImport/importChoices';
-import type { Addition, ImportPlan, SkippedEntry } from '../../features/transfer/icsImport/importTypes';
+import { canAddReminders, canAddRojRepeat } from '../../features/events/eventAdditions';
+import { buildChosenEvent, canBeBirthday } from '../../features/transfer/import/importChoices';
+import type {
+  Addition,
+  DateDifference,
+  ImportPlan,
+  SkippedEntry,
+} from '../../features/transfer/import/importTypes';
 import { useDeviceToday } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { applyImport } from '../../tasks/importFiles';
-import type { IsoDate } from '../../types/calendar';
+import { applyImport, type ImportResult } from '../../tasks/importFiles';
 import { StackScreen } from '../shared/StackScreen';
+import { AdditionRow } from './AdditionRow';
 import { ConfirmFooter } from './ConfirmFooter';
-import { EventPreviewRow } from './EventPreviewRow';
-import { PreviewList, PreviewRow } from './PreviewList';
-import { formatAdjustment } from './transferText';
-import type { StepCallbacks } from './useTransferFlow';
+import { CorrectionSheet } from './CorrectionSheet';
+import { DateChoice } from './DateChoice';
+import { describeSkippedEntry, listAdditionMessages, summarizePlan } from './importText';
+import { PreviewList, PreviewRow, type PreviewGroup } from './PreviewList';
+import { useImportChoices } from './useImportChoices';
 
-function classifyAdditions({ additions }: ImportPlan, today: IsoDate) {
-  const getId = ({ event }: Addition) => event.id;
-  const rojCandidates = additions.filter(({ event }) => canAddRojRepeat(event));
-  return {
-    orderedAdditions: [...rojCandidates, ...additions.filter(({ event }) => !canAddRojRepeat(event))],
-    adjustedAdditions: additions.filter(addition => addition.adjustments.length > 0),
-    hasRojCandidates: rojCandidates.length > 0,
-    defaultRojRepeatIds: rojCandidates.filter(addition => !addition.isYearUncertain).map(getId),
-    reminderCandidateIds: additions.filter(({ event }) => canAddReminders(event, today)).map(getId),
-  };
+type Item = Addition | DateDifference | SkippedEntry;
+
+type Props = {
+  plan: ImportPlan;
+  onEdit(): void;
+  onChangeColumns(): void;
+  onSaved(result: ImportResult): void;
+  onClose(): void;
+};
+
+function listGroups({ additions, differences = [], skippedEntries }: ImportPlan): PreviewGroup<Item>[] {
+  const currentAdditions = additions.filter(({ isPast }) => !isPast);
+  const newAdditions = currentAdditions.filter(({ similarTitle }) => !similarTitle);
+  return [
+    { id: 'new', items: newAdditions },
+    {
+      id: 'toCheck',
+      items: newAdditions.filter(item => item.adjustments.length > 0 || item.unconfirmedYear),
+    },
+    { id: 'different', items: differences },
+    { id: 'likelyDuplicates', items: currentAdditions.filter(({ similarTitle }) => similarTitle) },
+    { id: 'past', items: additions.filter(({ isPast }) => isPast) },
+    { id: 'skipped', items: skippedEntries },
+  ];
 }
 
-export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan: ImportPlan }) {
+export function ImportPreview({ plan, onEdit, onChangeColumns, onSaved, onClose }: Props) {
   const t = useTranslator();
   const runtime = useRuntime();
   const today = useDeviceToday();
-  const { orderedAdditions, adjustedAdditions, hasRojCandidates, defaultRojRepeatIds, reminderCandidateIds } =
-    classifyAdditions(plan, today);
-  // Null while the Roj birthday is not offered event by event.
-  const [rojRepeatIds, setRojRepeatIds] = useState<string[] | null>(null);
-  const [addsReminders, setAddsReminders] = useState(false);
-  const hasAdditions = plan.additions.length > 0;
-  const skippedCount = plan.skippedEntries.length;
+  const { choices, updateChoices, selectAmong, correctEvent } = useImportChoices(plan, onEdit);
+  const [openAddition, setOpenAddition] = useState<Addition | null>(null);
+  const { additions, differences = [] } = plan;
+  const { selectedIds, correctionsById } = choices;
+  const replacedCount = differences.filter(({ fileVersion }) => selectedIds.has(fileVersion.id)).length;
+  const outcome = replacedCount > 0 ? 'save' : 'add';
+  const hasChoices = additions.length + differences.length > 0;
+  const canAddRojBirthdays = additions.some(
+    ({ event }) => correctionsById.has(event.id) || (canBeBirthday(event.type) && canAddRojRepeat(event)),
+  );
 
-  async function saveAdditions(): Promise<void> {
-    const choices = {
-      rojRepeatIds: new Set(rojRepeatIds),
-      defaultReminderIds: new Set(addsReminders ? reminderCandidateIds : []),
-    };
-    const events = await applyImport(runtime, plan, choices);
-    if (events.some(event => event.reminders.length > 0)) {
+  async function saveChoices(): Promise<void> {
+    const result = await applyImport(runtime, plan, choices);
+    if (result.addedEvents.some(event => event.reminders.length > 0)) {
       void runtime.reminders.requestPermission();
     }
-    onSaved(
-      { key: 'transfer.import.added', values: { count: events.length } },
-      { key: 'transfer.import.nextStep' },
-    );
+    onSaved(result);
   }
 
-  function renderItem(item: Addition | SkippedEntry) {
+  function renderItem(item: Item) {
     if ('reason' in item) {
+      const messages = [t(`transfer.skipReasons.${item.reason}`)];
       return (
         <PreviewRow
           title={item.title}
           date={item.date}
-          messages={[t(`transfer.skipReasons.${item.reason}`)]}
+          details={describeSkippedEntry(item, t)}
+          messages={messages}
         />
       );
     }
-    const { event } = item;
-    const messages = item.adjustments.map(adjustment => formatAdjustment(adjustment, t));
-    if (rojRepeatIds === null || !canAddRojRepeat(event)) {
-      return <EventPreviewRow event={event} messages={messages} />;
+    if ('fileVersion' in item) {
+      return <DateChoice {...item} selectedIds={selectedIds} onSelect={selectAmong} />;
     }
-    if (item.isYearUncertain) {
-      messages.unshift(t('transfer.import.uncertainYear'));
-    }
-    const rojText = t('transfer.import.rojOfDate', {
-      date: formatDate(event.date, 'long', t),
-      day: formatParsiDay(getEventParsiDay(event), t),
-    });
+    const { id } = item.event;
     return (
-      <SwitchRow
-        title={event.title}
-        subtitle={[rojText, ...messages].join(' ')}
-        value={rojRepeatIds.includes(event.id)}
-        onChange={isOn =>
-          setRojRepeatIds(isOn ? [...rojRepeatIds, event.id] : rojRepeatIds.filter(id => id !== event.id))
-        }
+      <AdditionRow
+        event={buildChosenEvent(item, choices, today)}
+        messages={listAdditionMessages(item, { isCorrected: correctionsById.has(id) }, t)}
+        isSelected={selectedIds.has(id)}
+        onSelect={isSelected => selectAmong([id], isSelected ? [id] : [])}
+        onCorrect={() => setOpenAddition(item)}
       />
+    );
+  }
+
+  function renderGroupActions(items: Item[]) {
+    const ids = items.flatMap(item => ('event' in item ? item.event.id : []));
+    const isAllSelected = ids.every(id => selectedIds.has(id));
+    return (
+      <Row canWrap>
+        {ids.length > 1 && (
+          <Button
+            variant="text"
+            label={t(isAllSelected ? 'transfer.import.untickAll' : 'transfer.import.tickAll')}
+            onPress={() => selectAmong(ids, isAllSelected ? [] : ids)}
+          />
+        )}
+        {plan.spreadsheet && (
+          <Button variant="text" label={t('transfer.columns.change')} onPress={onChangeColumns} />
+        )}
+      </Row>
     );
   }
 
@@ -95,53 +122,50 @@ export function ImportPreview({ plan, onSaved, onClose }: StepCallbacks & { plan
     <StackScreen
       title={t('transfer.import.title')}
       footer={
-        hasAdditions ? (
+        selectedIds.size > 0 ? (
           <ConfirmFooter
-            label={t('transfer.import.confirm', { count: plan.additions.length })}
-            onConfirm={saveAdditions}
+            label={t(`transfer.import.${outcome}.confirm`, { count: selectedIds.size })}
+            onConfirm={saveChoices}
           />
         ) : (
           <Button label={t('common.done')} onPress={onClose} />
         )
       }
     >
-      <PreviewList<Addition | SkippedEntry>
+      <PreviewList
         title={
-          hasAdditions
-            ? t('transfer.changes.eventsToAdd', { count: plan.additions.length })
+          hasChoices
+            ? t(`transfer.import.${outcome}.planned`, { count: selectedIds.size })
             : t('transfer.import.nothingNew')
         }
-        message={
-          skippedCount > 0
-            ? t(hasAdditions ? 'transfer.import.othersSkipped' : 'transfer.import.skipped', {
-                count: skippedCount,
-              })
-            : t('transfer.import.noneSkipped')
-        }
-        groups={[
-          { id: 'toAdd', items: orderedAdditions },
-          { id: 'adjusted', items: adjustedAdditions },
-          { id: 'skipped', items: plan.skippedEntries },
-        ]}
+        message={summarizePlan(plan, t)}
+        groups={listGroups(plan)}
         renderItem={renderItem}
+        renderGroupActions={renderGroupActions}
       >
-        {hasRojCandidates && (
+        {canAddRojBirthdays && (
           <SwitchRow
             title={t('transfer.import.addRoj')}
-            subtitle={rojRepeatIds === null ? t('transfer.import.addRojOff') : t('transfer.import.addRojOn')}
-            value={rojRepeatIds !== null}
-            onChange={isOn => setRojRepeatIds(isOn ? defaultRojRepeatIds : null)}
+            value={choices.addsRojBirthdays}
+            onChange={addsRojBirthdays => updateChoices({ addsRojBirthdays })}
           />
         )}
-        {reminderCandidateIds.length > 0 && (
+        {additions.some(({ event }) => canAddReminders(event, today)) && (
           <SwitchRow
             title={t('transfer.import.addReminders')}
-            subtitle={t('transfer.import.withoutReminders', { count: reminderCandidateIds.length })}
-            value={addsReminders}
-            onChange={setAddsReminders}
+            value={choices.addsReminders}
+            onChange={addsReminders => updateChoices({ addsReminders })}
           />
         )}
       </PreviewList>
+      {openAddition && (
+        <CorrectionSheet
+          addition={openAddition}
+          choices={choices}
+          onChange={correction => correctEvent(openAddition.event.id, correction)}
+          onClose={() => setOpenAddition(null)}
+        />
+      )}
     </StackScreen>
   );
 }

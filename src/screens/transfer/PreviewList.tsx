@@ -13,18 +13,29 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 
+export type PreviewGroup<Item> = { id: MessageName<'transfer.groups'>; items: Item[] };
+
 type Props<Item> = {
   title: string;
   message: string;
   /** The user sees one group at a time. Empty groups are hidden. */
-  groups: { id: MessageName<'transfer.groups'>; items: Item[] }[];
+  groups: PreviewGroup<Item>[];
   renderItem(item: Item): ReactElement;
+  /** Shown above the `items` of the visible group. */
+  renderGroupActions?(items: Item[]): ReactElement;
   /** The choices, between the summary and the list. */
   children: ReactNode;
 };
 
 /** Shows what an import or a restore will do, before anything is stored. */
-export function PreviewList<Item>({ title, message, groups, renderItem, children }: Props<Item>) {
+export function PreviewList<Item>({
+  title,
+  message,
+  groups,
+  renderItem,
+  renderGroupActions,
+  children,
+}: Props<Item>) {
   const t = useTranslator();
   const visibleGroups = groups.filter(group => group.items.length > 0);
   const [selectedId, setSelectedId] = useState<string>();
@@ -60,10 +71,19 @@ export function PreviewList<Item>({ title, message, groups, renderItem, children
               />
             </View>
           )}
+          {renderGroupActions?.(selectedGroup?.items ?? [])}
         </View>
       }
     />
   );
+}
+
+export function PreviewMessages({ messages }: { messages: string[] }) {
+  return messages.map((message, index) => (
+    <AppText key={index} variant="secondary" color="accent">
+      {message}
+    </AppText>
+  ));
 }
 
 type RowProps = { title: string; date: IsoDate | null; details?: string; messages?: string[] };
@@ -77,11 +97,7 @@ export function PreviewRow({ title, date, details, messages = [] }: RowProps) {
   );
   return (
     <ListRow accessible title={title || t('transfer.untitledEvent')} subtitle={details} leading={badge}>
-      {messages.map((message, index) => (
-        <AppText key={index} variant="secondary" color="accent">
-          {message}
-        </AppText>
-      ))}
+      <PreviewMessages messages={messages} />
     </ListRow>
   );
 }

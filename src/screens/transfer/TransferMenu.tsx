@@ -2,6 +2,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { AppText } from '../../components/atoms/AppText';
@@ -12,11 +14,10 @@ import { useOwnEvents } from '../../hooks/useEvents';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { ExportKind } from '../../tasks/exportFiles';
 import { StackScreen } from '../shared/StackScreen';
-import type { ImportKind } from './useTransferFlow';
 
-type Props = { onExport(kind: ExportKind): void; onImport(kind: ImportKind): void };
+type Props = { onExport(kind: ExportKind): void; onImport(): void; onPaste(): void; onRestore(): void };
 
-export function TransferMenu({ onExport, onImport }: Props) {
+export function TransferMenu({ onExport, onImport, onPaste, onRestore }: Props) {
   const t = useTranslator();
   const eventCount = useOwnEvents().length;
   const hasEvents = eventCount > 0;
@@ -39,7 +40,23 @@ export function TransferMenu({ onExport, onImport }: Props) {
             icon={ArchiveRestore}
             title={t('transfer.restore.title')}
             subtitle={t('transfer.menu.restoreSubtitle')}
-            onPress={() => onImport('backup')}
+            onPress={onRestore}
+          />
+        </Section>
+        <Section title={t('transfer.menu.importSection')}>
+          <ListRow
+            icon={CalendarPlus}
+            iconColor="personalEvent"
+            title={t('transfer.menu.importFile')}
+            subtitle={t('transfer.menu.importSubtitle')}
+            onPress={onImport}
+          />
+          <ListRow
+            icon={ClipboardPaste}
+            iconColor="personalEvent"
+            title={t('transfer.paste.title')}
+            subtitle={t('transfer.menu.pasteSubtitle')}
+            onPress={onPaste}
           />
         </Section>
         <Section title={t('transfer.menu.exportSection')}>
@@ -57,6 +74,15 @@ export function TransferMenu({ onExport, onImport }: Props) {
             }
             onPress={hasEvents ? () => onExport('events') : undefined}
           />
+          {hasEvents && (
+            <ListRow
+              icon={FileSpreadsheet}
+              iconColor="personalEvent"
+              title={t('transfer.menu.exportSpreadsheet')}
+              subtitle={t('transfer.menu.exportSpreadsheetSubtitle')}
+              onPress={() => onExport('spreadsheet')}
+            />
+          )}
           <ListRow
             icon={Sparkles}
             iconColor="accent"
@@ -70,15 +96,6 @@ export function TransferMenu({ onExport, onImport }: Props) {
             title={t('transfer.menu.exportRoj')}
             subtitle={t('transfer.menu.exportRojSubtitle')}
             onPress={() => onExport('roj')}
-          />
-        </Section>
-        <Section title={t('transfer.menu.importSection')}>
-          <ListRow
-            icon={CalendarPlus}
-            iconColor="personalEvent"
-            title={t('transfer.import.title')}
-            subtitle={t('transfer.menu.importSubtitle')}
-            onPress={() => onImport('calendar')}
           />
         </Section>
       </ScrollContent>

@@ -3,20 +3,32 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { Button } from '../../components/atoms/Button';
 import { useTranslator } from '../../i18n/useTranslator';
+import { DiscardDialog } from '../shared/DiscardDialog';
 import { FileReadyStep } from './FileReadyStep';
-import { ImportPreview } from './ImportPreview';
+import { ImportedStep } from './ImportedStep';
+import { ImportStep } from './ImportStep';
+import { PasteStep } from './PasteStep';
 import { ProgressBar } from './ProgressBar';
 import { PromptStep } from './PromptStep';
 import { RestorePreview } from './RestorePreview';
 import { TransferMenu } from './TransferMenu';
 import { useTransferFlow } from './useTransferFlow';
 
-export function TransferScreen() {
+function TransferStep({ flow }: { flow: ReturnType<typeof useTransferFlow> }) {
   const t = useTranslator();
-  const { step, percentStore, startExport, startImport, showResult, returnToMenu } = useTransferFlow();
+  const { step, percentStore, showResult, returnToMenu } = flow;
   switch (step.name) {
     case 'menu':
-      return <TransferMenu onExport={startExport} onImport={startImport} />;
+      return (
+        <TransferMenu
+          onExport={flow.startExport}
+          onImport={flow.startImport}
+          onPaste={() => flow.startPaste('')}
+          onRestore={flow.startRestore}
+        />
+      );
+    case 'paste':
+      return <PasteStep initialText={step.text} onEdit={flow.markEdited} onConfirm={flow.importPastedText} />;
     case 'working':
       return (
         <PromptStep icon={Hourglass} title={t(step.titleKey)} message={t('transfer.progress.message')}>
@@ -38,7 +50,17 @@ export function TransferScreen() {
     case 'fileReady':
       return <FileReadyStep kind={step.kind} file={step.file} onSaved={showResult} onClose={returnToMenu} />;
     case 'importPreview':
-      return <ImportPreview plan={step.plan} onSaved={showResult} onClose={returnToMenu} />;
+      return (
+        <ImportStep
+          plan={step.plan}
+          onAnswer={step.onAnswer}
+          onEdit={flow.markEdited}
+          onSaved={flow.showImportResult}
+          onClose={returnToMenu}
+        />
+      );
+    case 'imported':
+      return <ImportedStep result={step.result} onSaved={showResult} onClose={returnToMenu} />;
     case 'restorePreview':
       return <RestorePreview backup={step.backup} onSaved={showResult} onClose={returnToMenu} />;
     case 'finished':
@@ -52,4 +74,14 @@ export function TransferScreen() {
         </PromptStep>
       );
   }
+}
+
+export function TransferScreen() {
+  const flow = useTransferFlow();
+  return (
+    <>
+      <TransferStep flow={flow} />
+      {flow.isAskingToDiscard && <DiscardDialog onDiscard={flow.returnToMenu} onClose={flow.keepEditing} />}
+    </>
+  );
 }

@@ -6,7 +6,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '../../features/events/eventLimits';
 import { FileRefusalError } from '../../features/transfer/fileRefusal';
-import type { Adjustment } from '../../features/transfer/icsImport/importTypes';
+import type { Adjustment } from '../../features/transfer/import/importTypes';
 import type { MessageKey } from '../../i18n/messageKey';
 import type { Message, MessageValues, Translator } from '../../i18n/translator';
 

@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { Backup } from '../../features/transfer/backup/backupFile';
-import type { ImportPlan } from '../../features/transfer/icsImport/importTypes';
+import type { ImportPlan } from '../../features/transfer/import/importTypes';
+import type { SpreadsheetAnswers } from '../../features/transfer/spreadsheet/spreadsheetTypes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToast } from '../../hooks/useToast';
 import type { MessageKey } from '../../i18n/messageKey';
@@ -9,28 +10,28 @@ import type { Message } from '../../i18n/translator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { PickedFile, TextFile } from '../../services/fileExchange';
 import { buildExportFile, type ExportKind } from '../../tasks/exportFiles';
-import { previewImport, previewRestore } from '../../tasks/importFiles';
+import { previewImport, previewRestore, type ImportResult } from '../../tasks/importFiles';
 import type { JobControl } from '../../tasks/runJob';
 import { describeTransferError } from './transferText';
 import { useJobControl } from './useJobControl';
 
-export type ImportKind = 'calendar' | 'backup';
-
 export type StepCallbacks = { onSaved(title: Message, message: Message): void; onClose(): void };
+
+type Retry = { retryLabelKey: MessageKey; onRetry(): void };
 
 type Step =
   | { name: 'menu' }
   | { name: 'working'; titleKey: MessageKey }
-  | { name: 'failed'; message: Message; retryLabelKey: MessageKey; onRetry(): void }
+  | ({ name: 'failed'; message: Message } & Retry)
   | { name: 'fileReady'; kind: ExportKind; file: TextFile }
-  | { name: 'importPreview'; plan: ImportPlan }
+  | { name: 'paste'; text: string }
+  | { name: 'importPreview'; plan: ImportPlan; onAnswer(answers: SpreadsheetAnswers): void }
+  | { name: 'imported'; result: ImportResult }
   | { name: 'restorePreview'; backup: Backup }
   | { name: 'finished'; title: Message; message: Message };
 
-type Operation = {
+type Operation = Retry & {
   titleKey: MessageKey;
-  retryLabelKey: MessageKey;
-  onRetry(): void;
   computeNextStep(control: JobControl): Promise<Step>;
 };
 
@@ -41,22 +42,31 @@ export function useTransferFlow() {
   const showToast = useToast();
   const { percentStore, startJob, abortJob } = useJobControl();
   const [step, setStep] = useState<Step>({ name: 'menu' });
+  const [editStatus, setEditStatus] = useState<'none' | 'edited' | 'askingToDiscard'>('none');
   const isPickerOpenRef = useRef(false);
 
   function returnToMenu(): void {
     abortJob();
+    setEditStatus('none');
     setStep({ name: 'menu' });
   }
 
-  function showResult(title: Message, message: Message): void {
+  function finishFlow(lastStep: Step): void {
     runtime.services.haptics.playSuccess();
-    setStep({ name: 'finished', title, message });
+    setEditStatus('none');
+    setStep(lastStep);
   }
 
   // Back leaves the step. A widget link or a notification tap still leaves the screen.
-  usePreventRemove(step.name !== 'menu', ({ data: { action } }) =>
-    action.type === 'NAVIGATE' ? navigation.dispatch(action) : returnToMenu(),
-  );
+  usePreventRemove(step.name !== 'menu', ({ data: { action } }) => {
+    if (action.type === 'NAVIGATE') {
+      navigation.dispatch(action);
+    } else if (editStatus === 'none') {
+      returnToMenu();
+    } else {
+      setEditStatus('askingToDiscard');
+    }
+  });
 
   async function runOperation({ titleKey, computeNextStep, ...retry }: Operation): Promise<void> {
     const control = startJob();
@@ -97,21 +107,65 @@ export function useTransferFlow() {
     return file;
   }
 
-  const startImport = async (kind: ImportKind): Promise<void> => {
-    const file = await pickFile();
-    if (file === null) {
-      return;
-    }
-    await runOperation({
+  const readImport = (file: PickedFile, retry: Retry, answers: SpreadsheetAnswers): Promise<void> =>
+    runOperation({
+      ...retry,
       titleKey: 'transfer.progress.importing',
-      retryLabelKey: 'transfer.failure.chooseAnother',
-      onRetry: () => void startImport(kind),
-      computeNextStep: async control =>
-        kind === 'calendar'
-          ? { name: 'importPreview', plan: await previewImport(runtime, file, control) }
-          : { name: 'restorePreview', backup: await previewRestore(runtime, file, control) },
+      computeNextStep: async control => ({
+        name: 'importPreview',
+        plan: await previewImport(runtime, file, control, answers),
+        onAnswer: newAnswers => void readImport(file, retry, { ...answers, ...newAnswers }),
+      }),
     });
+
+  const startImport = async (): Promise<void> => {
+    const file = await pickFile();
+    if (file) {
+      await readImport(
+        file,
+        { retryLabelKey: 'transfer.failure.chooseAnother', onRetry: () => void startImport() },
+        {},
+      );
+    }
   };
 
-  return { step, percentStore, startExport, startImport, showResult, returnToMenu };
+  function startPaste(text: string): void {
+    setStep({ name: 'paste', text });
+  }
+
+  function importPastedText(text: string): Promise<void> {
+    const file = { name: '', byteCount: null, readText: async () => text };
+    return readImport(file, { retryLabelKey: 'transfer.paste.edit', onRetry: () => startPaste(text) }, {});
+  }
+
+  const startRestore = async (): Promise<void> => {
+    const file = await pickFile();
+    if (file) {
+      await runOperation({
+        titleKey: 'transfer.progress.importing',
+        retryLabelKey: 'transfer.failure.chooseAnother',
+        onRetry: () => void startRestore(),
+        computeNextStep: async control => ({
+          name: 'restorePreview',
+          backup: await previewRestore(runtime, file, control),
+        }),
+      });
+    }
+  };
+
+  return {
+    step,
+    percentStore,
+    isAskingToDiscard: editStatus === 'askingToDiscard',
+    markEdited: () => setEditStatus('edited'),
+    keepEditing: () => setEditStatus('edited'),
+    startExport,
+    startImport,
+    startPaste,
+    importPastedText,
+    startRestore,
+    showResult: (title: Message, message: Message) => finishFlow({ name: 'finished', title, message }),
+    showImportResult: (result: ImportResult) => finishFlow({ name: 'imported', result }),
+    returnToMenu,
+  };
 }

@@ -38,6 +38,17 @@ test('reads a picked file through its URI', async () => {
   expect(await file.readText()).toBe('text of content://documents/1');
 });
 
+test('reads the bytes of a picked file through Base64', async () => {
+  pick.mockResolvedValue([{ name: 'a.zip', size: 3, uri: 'content://documents/1' }]);
+  FileSystem.readFile.mockImplementation(async (_, encoding) =>
+    Buffer.from([80, 75, 255]).toString(encoding),
+  );
+
+  const file = await fileExchange.pickFile();
+
+  expect([...(await file.readBytes())]).toEqual([80, 75, 255]);
+});
+
 test('a cancelled picker gives null', async () => {
   pick.mockRejectedValue(CANCELLATION);
 

@@ -1,4 +1,5 @@
 import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
+import { toByteArray as decodeBase64 } from 'base64-js';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 import type { FileExchange, GeneratedFile } from '../fileExchange';
@@ -30,7 +31,12 @@ export function createDeviceFileExchange(): FileExchange {
         return null;
       }
       const [{ name, size, uri }] = documents;
-      return { name: name ?? '', byteCount: size, readText: () => FileSystem.readFile(uri) };
+      return {
+        name: name ?? '',
+        byteCount: size,
+        readText: () => FileSystem.readFile(uri),
+        readBytes: async () => decodeBase64(await FileSystem.readFile(uri, 'base64')),
+      };
     },
 
     async saveFile(file) {

@@ -10,8 +10,8 @@ import { settingsSchema } from '../../settings/settingsSchema';
 import type { ConflictCopyContent } from '../../sync/conflictCopies';
 import type { BackupRecords } from '../../sync/restoreChanges';
 import { compactEvent } from '../compactEvent';
-import { assertFileSize, FileRefusalError } from '../fileRefusal';
-import { formatTitle } from '../icsImport/entryText';
+import { assertFileSize, countUtf8Bytes, FileRefusalError } from '../fileRefusal';
+import { formatTitle } from '../import/importText';
 import { mapWithProgress, type Job } from '../job';
 import { assertJsonValueCount, assertListLengths, MAX_BACKUP_MEGABYTES } from './backupLimits';
 
@@ -22,9 +22,6 @@ export type Backup = BackupContents & {
   /** One title for each event or conflict copy of the file that is not valid. */
   unreadableTitles: string[];
 };
-
-/** Hermes provides this class, but React Native does not declare its type. */
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 const FORMAT_NAME = 'divo-backup';
 
@@ -67,7 +64,7 @@ export function* serializeBackup(
   assertListLengths(backup);
   const fileText = JSON.stringify(backup);
   assertJsonValueCount(fileText);
-  assertFileSize(new TextEncoder().encode(fileText).length, MAX_BACKUP_MEGABYTES);
+  assertFileSize(countUtf8Bytes(fileText), MAX_BACKUP_MEGABYTES);
   return fileText;
 }
 

@@ -1,23 +1,12 @@
 // Each function moves a valid event to a day, and returns a valid event with a repeat that suits that day.
 import type { IsoDate, ParsiDay } from '../../../types/calendar';
 import type { EventContent } from '../../../types/event';
-import { getYear, isIsoDate } from '../../calendar/isoDate';
-import { buildYearlessStart, computeParsiIndexes } from '../../events/eventDay';
+import { buildYearlessStart, computeParsiIndexes, findLatestAnniversary } from '../../events/eventDay';
 
 /** A Gatha day has no monthly Roj until the family chooses one. */
 function fitMonthlyRepeat(event: EventContent): EventContent {
   const lacksRoj = event.repeat === 'monthlyRoj' && event.rojIndex === null && event.monthlyRojIndex === null;
   return lacksRoj ? { ...event, repeat: 'yearlyParsi' } : event;
-}
-
-/** Returns the latest date up to `today` that has the month and day of `date`. */
-function findLatestAnniversary(date: IsoDate, today: IsoDate): IsoDate {
-  for (let year = getYear(today); ; year--) {
-    const anniversary = `${year}${date.slice(4)}`;
-    if (anniversary <= today && isIsoDate(anniversary)) {
-      return anniversary;
-    }
-  }
 }
 
 export function moveToDate(event: EventContent, date: IsoDate): EventContent {

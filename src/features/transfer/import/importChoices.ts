@@ -2,9 +2,14 @@
 import type { IsoDate } from '../../../types/calendar';
 import type { EventContent, EventRepeat, EventType } from '../../../types/event';
 import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../../calendar/isoDate';
+import {
+  addDefaultReminders,
+  addRojRepeat,
+  canAddReminders,
+  canAddRojRepeat,
+} from '../../events/eventAdditions';
 import { getEventParsiDay, isBirthOrDeath } from '../../events/eventDay';
 import { isEnteredByRoj } from '../../events/eventEdits';
-import { getDefaultReminders } from '../../reminders/leadTimes';
 import { moveToDate, moveToDayAndMonth, moveToParsiDay } from './eventStart';
 import type { Addition, ImportPlan } from './importTypes';
 
@@ -39,19 +44,9 @@ export function buildDefaultChoices({ additions, isPlainList = false }: ImportPl
   };
 }
 
-/** The Roj of a date depends on its year. */
-export function canAddRojRepeat({ repeat, isYearKnown, rojIndex, gathaIndex }: EventContent): boolean {
-  return repeat === 'yearlyGregorian' && isYearKnown && (rojIndex ?? gathaIndex) !== null;
-}
-
 /** A yearly event whose title is only a name has the type `custom`, and is usually a birthday. */
 export function canBeBirthday(type: EventType): boolean {
   return type === 'birthday' || type === 'custom';
-}
-
-/** Google Calendar exports no alarm for an event that uses the calendar's default notification. */
-export function canAddReminders({ reminders, repeat, date }: EventContent, today: IsoDate): boolean {
-  return reminders.length === 0 && (repeat !== 'none' || date >= today);
 }
 
 function getCorrectedRepeat({ type, repeat }: EventContent, newType: EventType): EventRepeat {
@@ -91,7 +86,7 @@ export function buildChosenEvent(addition: Addition, choices: ImportChoices, tod
   const isYearTrusted = correction !== undefined || addition.unconfirmedYear === undefined;
   const hasRojRepeat =
     correction?.hasRojRepeat ?? (choices.addsRojBirthdays && isYearTrusted && canBeBirthday(event.type));
-  return hasRojRepeat && canAddRojRepeat(event) ? { ...event, repeat: 'yearlyGregorianAndParsi' } : event;
+  return hasRojRepeat && canAddRojRepeat(event) ? addRojRepeat(event) : event;
 }
 
 /** Lists the events to add, and the versions that replace stored events. */
@@ -102,7 +97,7 @@ export function listChosenEvents(
 ): { newEvents: EventContent[]; replacements: EventContent[] } {
   const addReminders = (event: EventContent) =>
     choices.addsReminders && canAddReminders(event, today)
-      ? { ...event, reminders: getDefaultReminders(event, defaultReminderMinutes) }
+      ? addDefaultReminders(event, defaultReminderMinutes)
       : event;
   return {
     newEvents: [...additions, ...differences.flatMap(({ namesake }) => namesake ?? [])]

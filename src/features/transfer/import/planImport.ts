@@ -2,6 +2,7 @@
 import type { IsoDate } from '../../../types/calendar';
 import type { EventContent } from '../../../types/event';
 import { groupItems } from '../../collections';
+import { keepChangedDates, listAffectedDates } from '../../events/changedDates';
 import { convertToParsiIndexes, getEventParsiDay } from '../../events/eventDay';
 import { isEnteredByRoj } from '../../events/eventEdits';
 import { createDuplicateIndex, type DuplicateIndex } from '../../events/likelyDuplicates';
@@ -79,11 +80,12 @@ function buildFileVersion(
   today: IsoDate,
 ): EventContent {
   if ('event' in entry) {
-    return { ...entry.event, id: storedEvent.id };
+    return { ...entry.event, id: storedEvent.id, isShared: storedEvent.isShared };
   }
   const { repeat, reminders, reckoning, ...startFields } = entry.statedFields;
-  const event = { ...getEventContent(storedEvent), ...startFields, observanceDateOverrides: {} };
-  return applyCandidateDay(event, entry, today).event;
+  const { event } = applyCandidateDay({ ...getEventContent(storedEvent), ...startFields }, entry, today);
+  const changedDates = listAffectedDates(storedEvent, event);
+  return changedDates.length > 0 ? keepChangedDates(event, changedDates) : event;
 }
 
 function compareEvent(
