@@ -45,6 +45,6 @@ export function buildSampleWorkbook(
     xmlByPath[`xl/worksheets/sheet${id}.xml`] =
       `<worksheet><sheetData>${rows.map(serializeRow).join('')}</sheetData></worksheet>`;
   }
-  const parts = Object.entries({ ...xmlByPath, ...xmlOverrides });
+  const parts = Object.entries<string>({ ...xmlByPath, ...xmlOverrides });
   return zipSync(Object.fromEntries(parts.map(([path, xml]) => [path, strToU8(xml)])));
 }
