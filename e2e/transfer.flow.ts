@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { buildSampleCalendar } from '../dev/sampleCalendar';
 import { buildEvent, buildSampleEvents } from '../dev/sampleEvents';
+import { buildSampleWorkbook } from '../dev/sampleWorkbook';
 import { getButton, getVisibleText, openApp, openTab, pressButton } from './support/app';
 import { openTransfer, pickFile } from './transfer.support';
 
@@ -27,8 +28,8 @@ test('imports a calendar with the Roj birthday, and adds nothing the second time
   await openApp(page, { now: '2024-08-04T10:00:00+05:30' });
   await openTransfer(page);
 
-  await pickFile(page, /^Import a calendar/, GOOGLE_TEXT);
-  await page.getByRole('switch', { name: 'Add the Roj birthday' }).click();
+  await pickFile(page, /^Import from a file/, GOOGLE_TEXT);
+  await page.getByRole('switch', { name: 'Add Roj birthdays' }).click();
   await pressButton(page, 'Add 3 events');
   await expect(getVisibleText(page, '3 events added')).toBeVisible();
   await page.reload();
@@ -36,8 +37,23 @@ test('imports a calendar with the Roj birthday, and adds nothing the second time
   await expect(getButton(page, /Rustom's birthday.*Roj birthday.*turns 60/)).toBeVisible();
 
   await openTransfer(page);
-  await pickFile(page, /^Import a calendar/, GOOGLE_TEXT);
+  await pickFile(page, /^Import from a file/, GOOGLE_TEXT);
   await expect(getVisibleText(page, 'Nothing new to add')).toBeVisible();
+});
+
+test('takes 45 relatives from a workbook to Agenda in six taps', async ({ page }) => {
+  const rows = buildSampleEvents(44).map(({ title, date }) => [title, { date }]);
+  const workbook = buildSampleWorkbook({
+    Family: [['Name', 'Birthday'], ['Soli Kaka', { date: '1964-08-20' }], ...rows],
+  });
+  await openApp(page, { now: '2024-08-04T10:00:00+05:30' });
+
+  await openTransfer(page);
+  await pickFile(page, /^Import from a file/, workbook);
+  await pressButton(page, 'Add 45 events');
+  await pressButton(page, 'Open Agenda');
+
+  await expect(getButton(page, /Soli Kaka.*Roj birthday.*turns 60/)).toBeVisible();
 });
 
 test('shows progress while it imports 10,000 events', async ({ page }) => {
@@ -48,7 +64,7 @@ test('shows progress while it imports 10,000 events', async ({ page }) => {
     return percent > 0 && percent < 100;
   });
 
-  await pickFile(page, /^Import a calendar/, buildSampleCalendar(buildSampleEvents(10_000)));
+  await pickFile(page, /^Import from a file/, buildSampleCalendar(buildSampleEvents(10_000)));
   await partialProgress;
   await pressButton(page, 'Add 10,000 events');
 

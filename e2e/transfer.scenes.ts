@@ -12,11 +12,19 @@ const CALENDAR_TEXT = readFileSync('tests/fixtures/google-style.ics', 'utf8').re
   'Trip to Udvada',
   LONG_TITLE,
 );
+const FAMILY_TEXT = [
+  'Name,Occasion,Date,Roj,Mah',
+  'Soli Vakil,Birthday,23/07/1951',
+  'Banoo Fui,Birthday,9 Sep',
+  'Mamavaji,Baj,,Sarosh,Tir',
+  'Jal Masa,Death,17/01/2006',
+  'Soli and Mani,Wedding,31/11/1978',
+].join('\n');
 const BACKUP_TEXT = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
 
-async function importCalendar(page: Page, text = CALENDAR_TEXT) {
+async function importFile(page: Page, text = CALENDAR_TEXT) {
   await openTransfer(page);
-  await pickFile(page, /^Import a calendar/, text);
+  await pickFile(page, /^Import from a file/, text);
 }
 
 defineScene('transfer', { events: buildSampleEvents(24) }, openTransfer);
@@ -34,36 +42,55 @@ defineScene('transfer-progress', {}, async page => {
     window.divo.runtime.services.fileExchange.pickFile = async () => endlessFile;
   });
   await openTransfer(page);
-  await pressButton(page, /^Import a calendar/);
+  await pressButton(page, /^Import from a file/);
 });
 
-defineScene('transfer-refusal', {}, page => importCalendar(page, BACKUP_TEXT));
+defineScene('transfer-refusal', {}, page => importFile(page, BACKUP_TEXT));
 
-defineScene('transfer-import', {}, importCalendar);
-
-defineScene('transfer-import-roj', { settings: { nameScript: 'gujarati' } }, async page => {
-  await importCalendar(page);
-  await page.getByRole('switch', { name: 'Add the Roj birthday' }).click();
+defineScene('transfer-import', {}, async page => {
+  await importFile(page, FAMILY_TEXT);
+  await page.getByRole('checkbox', { name: /^Banoo Fui/ }).click();
 });
 
-defineScene('transfer-import-uncertain-year', {}, async page => {
-  await importCalendar(page, CALENDAR_TEXT.replaceAll('196408', '202408'));
-  await page.getByRole('switch', { name: 'Add the Roj birthday' }).click();
+defineScene('transfer-import-correction', {}, async page => {
+  await importFile(page, CALENDAR_TEXT.replaceAll('196408', '190408'));
+  await pressButton(page, "Correct Rustom's birthday");
+});
+
+defineScene(
+  'transfer-import-difference',
+  { events: [buildEvent({ title: 'Soli Vakil', date: '1951-07-25' })] },
+  async page => {
+    await importFile(page, FAMILY_TEXT);
+    await selectOption(page, /^Different/);
+    await selectOption(page, /^In the file/);
+  },
+);
+
+defineScene('transfer-import-columns', {}, page =>
+  importFile(page, 'Soli Vakil,23/07/1951,Pune\nBanoo Fui,9 Sep,Surat'),
+);
+
+defineScene('transfer-import-date-order', {}, page => importFile(page, 'Name,Born\nSoli Vakil,03/07/1951'));
+
+defineScene('transfer-paste', {}, async page => {
+  await openTransfer(page);
+  await pressButton(page, /^Paste a list/);
 });
 
 defineScene('transfer-import-changes', {}, async page => {
-  await importCalendar(page);
-  await selectOption(page, /^With changes/);
+  await importFile(page);
+  await selectOption(page, /^To check/);
   await getVisibleText(page, /^It lasts several days/).scrollIntoViewIfNeeded();
 });
 
 defineScene('transfer-import-skipped', {}, async page => {
-  await importCalendar(page);
+  await importFile(page, FAMILY_TEXT);
   await selectOption(page, /^Skipped/);
 });
 
 defineScene('transfer-import-finished', {}, async page => {
-  await importCalendar(page);
+  await importFile(page);
   await pressButton(page, 'Add 3 events');
 });
 

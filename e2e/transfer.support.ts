@@ -6,13 +6,14 @@ export function openTransfer(page: Page) {
   return openFromMore(page, /^Backup, export and import/);
 }
 
-/** Presses a button that opens the file picker, and picks a file that holds `text`. */
-export async function pickFile(page: Page, buttonName: RegExp, text: string) {
-  recordPickedFile(page, text);
+/** Presses a button that opens the file picker, and picks a file that holds `contents`. */
+export async function pickFile(page: Page, buttonName: RegExp, contents: string | Uint8Array) {
+  const buffer = Buffer.from(contents);
+  recordPickedFile(page, buffer.toString());
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
   await fileChooser.setFiles({
     name: 'file',
     mimeType: 'application/octet-stream',
-    buffer: Buffer.from(text),
+    buffer,
   });
 }

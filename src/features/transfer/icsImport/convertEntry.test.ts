@@ -60,6 +60,7 @@ test.each([
   ['FREQ=YEARLY;COUNT=10', 'yearlyGregorian', ['ignoredRepeatEnd']],
   ['FREQ=YEARLY;COUNT=99999999', 'yearlyGregorian', ['ignoredRepeatEnd']],
   ['FREQ=YEARLY;UNTIL=20300627T000000Z', 'yearlyGregorian', ['ignoredRepeatEnd']],
+  ['FREQ=YEARLY;UNTIL=20160626T183000Z;BYMONTHDAY=27;BYMONTH=6', 'yearlyGregorian', []],
   ['FREQ=YEARLY;UNTIL=20170626', 'none', []],
   ['FREQ=WEEKLY;COUNT=1', 'none', []],
 ])('reads the rule %s as %s', (rule, repeat, adjustments) => {
@@ -126,19 +127,74 @@ test('a dinner that ends after midnight is not reported as several days', () => 
   expect(importEntry('DTSTART:20160627T200000', 'DTEND:20160628T010000').adjustments).toEqual([]);
 });
 
-test('a death anniversary is a remembrance', () => {
-  expect(importEntry(ALL_DAY_START, 'RRULE:FREQ=YEARLY', 'SUMMARY:Papa death anniversary').event.type).toBe(
-    'remembrance',
-  );
+test.each([
+  ['Papa death anniversary', 'remembrance'],
+  ["Anniversary of Soli's passing", 'remembrance'],
+  ['Memorial anniversary for Soli', 'remembrance'],
+  ['Soli baaj anniversary', 'remembrance'],
+  ['સોલીની વરસી', 'remembrance'],
+  ["Meena Baj's birthday", 'birthday'],
+  ['Birth anniversary of Soli', 'birthday'],
+  ['🎂 Soli', 'birthday'],
+  ['Our anniversary', 'anniversary'],
+  ['Renew the licence', 'custom'],
+])('a yearly "%s" has the type %s', (summary, type) => {
+  expect(importEntry(ALL_DAY_START, 'RRULE:FREQ=YEARLY', `SUMMARY:${summary}`).event.type).toBe(type);
 });
 
-test('a birthday that starts in the year it was entered gets no age', () => {
-  const { event } = importEntry(
-    ALL_DAY_START,
-    'RRULE:FREQ=YEARLY',
-    'SUMMARY:Mum birthday',
-    'CREATED:20160101T000000Z',
-  );
+function importBirthday(date, lines) {
+  return importEntry(`DTSTART;VALUE=DATE:${date}`, 'RRULE:FREQ=YEARLY', 'SUMMARY:Mani birthday', ...lines);
+}
 
-  expect(event.type).toBe('custom');
+test.each([
+  ['16040627', [], undefined],
+  ['19700627', ['X-NEXTCLOUD-BC-UNKNOWN-YEAR:1'], undefined],
+  ['19000627', [], 1900],
+  ['19040627', [], 1904],
+  ['20160627', ['CREATED:20160101T000000Z'], 2016],
+  ['20030627', [], 2003],
+  ['20250627', ['CREATED:20200101T000000Z'], 2025],
+])('a birthday from %s with %j has no year and no Roj', (date, lines, unconfirmedYear) => {
+  const { event, ...addition } = importBirthday(date, lines);
+
+  expect([event, addition.unconfirmedYear]).toMatchObject([
+    { type: 'birthday', date: '2024-06-27', isYearKnown: false, rojIndex: null },
+    unconfirmedYear,
+  ]);
+});
+
+test.each([
+  ['19700627', [], '1970-06-27'],
+  ['20030627', ['CREATED:20160101T000000Z'], '2003-06-27'],
+  ['19700627', ['X-NEXTCLOUD-BC-UNKNOWN-YEAR:0', 'X-NEXTCLOUD-BC-YEAR:1939'], '1939-06-27'],
+])('a birthday from %s with %j is on %s', (date, lines, expectedDate) => {
+  expect(importBirthday(date, lines).event).toMatchObject({ date: expectedDate, isYearKnown: true });
+});
+
+test.each([
+  ['DTSTART;TZID=America/Chicago:20160627T000000', 'DTEND;TZID=America/Chicago:20160628T000000'],
+  ['DTSTART:20160627T000000', 'DTEND:20160627T235900'],
+  ['DTSTART:20160626T183000Z', 'DTEND:20160627T183000Z'],
+])('%s to %s is an all-day event', (...lines) => {
+  expect(importEntry(...lines).event).toMatchObject({ date: '2016-06-27', time: null, timeZone: null });
+});
+
+test('a yearly time in a Windows zone stays in that zone', () => {
+  const { event } = importEntry('DTSTART;TZID=Pacific Standard Time:20160627T090000', 'RRULE:FREQ=YEARLY');
+
+  expect(event).toMatchObject({ time: '09:00', timeZone: 'America/Los_Angeles' });
+});
+
+test.each([
+  ['<p>Sev &amp\\; dahi</p><i>at&nbsp\\;six</i>', 'Sev & dahi\nat six'],
+  ['<a href="https://example.com/map">Map</a>', 'Map (https://example.com/map)'],
+  ['Ask Mani <mani@example.com>', 'Ask Mani <mani@example.com>'],
+])('reads the description %s as plain text', (description, notes) => {
+  expect(importEntry(ALL_DAY_START, `DESCRIPTION:${description}`).event.notes).toBe(notes);
+});
+
+test('decodes a quoted-printable title', () => {
+  const line = 'SUMMARY;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=E0=AA=AA=E0=AA=\r\n=B0=E0=AA=AC';
+
+  expect(importEntry(ALL_DAY_START, line).event.title).toBe('પરબ');
 });

@@ -34,6 +34,9 @@ function joinCalendars(files: Unzipped): string {
 
 /** Returns the sheets of an .xlsx workbook, or the calendars of a zip archive as one text. Throws FileRefusalError. */
 export async function readArchive(bytes: Uint8Array): Promise<Table[] | string> {
+  if (bytes.length === 0) {
+    throw new FileRefusalError('emptyFile');
+  }
   try {
     const files = unpackArchive(bytes);
     return 'xl/workbook.xml' in files ? await parseWorkbook(files) : joinCalendars(files);

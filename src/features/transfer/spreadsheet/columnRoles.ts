@@ -73,7 +73,8 @@ function listHeaderRoles(headers: string[]): ColumnRole[] {
   const roles = headers.slice(0, MAX_COLUMN_COUNT).map(findHeaderRole);
   const hasUnknownColumn = roles.some((role, index) => role === 'ignored' && headers[index]);
   return roles.map((role, index) => {
-    if (role === 'occasion' && !roles.includes('name') && !hasUnknownColumn) {
+    // In a list such as "Event, Date", the event is the name.
+    if (/^events?$/i.test(headers[index] ?? '') && !roles.includes('name') && !hasUnknownColumn) {
       return 'name';
     }
     if (role === 'month' && roles[index - 1] === 'roj') {

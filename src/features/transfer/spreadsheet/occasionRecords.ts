@@ -31,6 +31,8 @@ export type OccasionRecord = DayCells &
     firstEntryYear?: number;
   };
 
+/** Chat apps put this line around a table. */
+const CODE_FENCE = '```';
 const BLANK_PATTERN = /^([-–—?.]+|#?n\.?\/?a\.?|nil|none|null|unknown|not known)$/i;
 
 /** A detail belongs to the occasion that its header names, or else to the nearest date on its left. */
@@ -119,17 +121,17 @@ export function* listOccasionRecords(
     const days = groups
       .map(group => readDayCells(cells, group))
       .filter(day => day.dateText || day.roj || day.mah);
-    if (name === '') {
-      return days.length > 0 ? skipRow('missingName') : [];
-    }
     if (days.length === 0) {
-      return skipRow('missingDate');
+      return name === '' || name === CODE_FENCE ? [] : skipRow('missingDate');
+    }
+    if (name === '') {
+      return skipRow('missingName');
     }
     return (isRojShared ? attachSharedRoj(days) : days).map(day => ({
       ...day,
       name,
       // Where each occasion has its own column, a Type column is about something else.
-      occasion: groups.length > 1 && day.group.type ? '' : listCells('occasion').join(' '),
+      occasion: groups.length > 1 && day.group.type ? '' : listCells('occasion').join(' ').normalize('NFKC'),
       reckoning: listCells('reckoning').join(' '),
       notes: listCells('notes').join('\n'),
       divoData: listCells('divoData').join(''),

@@ -1,0 +1,132 @@
+import { buildPlan, importEvents } from '../../../../tests/support/importPlan';
+
+const ROWS = [
+  ['Vakil family, Navsari'],
+  [],
+  ['NAME', 'occasion', 'Date', 'Roj', 'Mah', 'Remarks'],
+  ['Soli', 'BIRTHDAY', '23/07/1951'],
+  ['Banoo Fui', 'Bday', '9th Sept', '', '', 'ask her'],
+  ['Soli and Mani', 'Marriage', '04-11-78'],
+  ['Mamavaji', 'Baaj', '', 'Srosh', 'Teer'],
+  ['Jal', 'Passed away', '16.8.2023', 'Vahishtoisht', ''],
+  ['શિરીન', 'જન્મદિવસ', '૦૨/૦૩/૧૯૬૨'],
+  ['Pesi', 'Navjote', '31/04/2011'],
+];
+
+function joinRows(separator) {
+  return ROWS.map(cells => cells.join(separator)).join('\r\n');
+}
+
+function describeEvents(text, options) {
+  return importEvents(text, options).map(({ title, type, date }) => `${title} ${type} ${date}`);
+}
+
+test("reads a family's list", () => {
+  expect(importEvents(joinRows(','))).toMatchObject([
+    { title: 'Soli', type: 'birthday', date: '1951-07-23', repeat: 'yearlyGregorian' },
+    { type: 'birthday', date: '2023-09-09', isYearKnown: false, rojIndex: null, notes: 'ask her' },
+    { type: 'anniversary', date: '1978-11-04' },
+    { type: 'remembrance', repeat: 'yearlyParsi', isYearKnown: false, rojIndex: 17, mahIndex: 4 },
+    { type: 'remembrance', date: '2023-08-16', isBeforeSunrise: true, gathaIndex: 5 },
+    { title: 'શિરીન', type: 'birthday', date: '1962-03-02' },
+  ]);
+});
+
+test.each([';', '\t', '|', ', '])('reads the separator %j', separator => {
+  expect(importEvents(joinRows(separator))).toEqual(importEvents(joinRows(',')));
+});
+
+test('lists an unreadable row with its number in the spreadsheet', () => {
+  expect(buildPlan(joinRows(',')).skippedEntries).toMatchObject([
+    { title: 'Pesi', reason: 'invalidDate', cellText: '31/04/2011', location: { rowNumber: 10 } },
+  ]);
+});
+
+test.each([
+  ['Soli,,', 'missingDate'],
+  [',23/07/1951,', 'missingName'],
+  ['Soli,1951,', 'invalidDate'],
+  ['Soli,,Sarosh', 'invalidRoj'],
+  ['Soli,July 23, 1951,Sarosh Tir', 'extraCells'],
+])('skips the row %j as %s', (row, reason) => {
+  expect(buildPlan(`Name,Born,Roj\n${row}`).skippedEntries).toMatchObject([{ reason }]);
+});
+
+test.each([
+  ['Gujarati headers', 'ક્રમ,નામ,અટક,જન્મ તારીખ\n1,Soli,Vakil,૨૩ જુલાઈ ૧૯૫૧'],
+  ['an abbreviated header', 'Full name,D.O.B. (dd/mm/yyyy),Place of birth\nSoli Vakil,23/07/1951,Surat'],
+  [
+    'the columns of Google Contacts',
+    'First Name,Middle Name,Last Name,Organization Name,Birthday\nSoli,,Vakil,Bank,1951-07-23',
+  ],
+  ['a column for each part of the date', 'Name,Day,Month,Year\nSoli Vakil,23,7,1951'],
+  ['the year in its own column', 'Name,Birthday,Year of birth\nSoli Vakil,23 July,1951'],
+  ['a repeated header', 'Name,Born\nName,Born\nSoli Vakil,23/07/1951'],
+])('reads a table with %s', (_, text) => {
+  expect(describeEvents(text)).toEqual(['Soli Vakil birthday 1951-07-23']);
+});
+
+test('reads one column for each occasion', () => {
+  expect(describeEvents('Name,Born,Navjote,Married,Died\nJal,1930-02-01,-,1958-12-20,2006-01-17')).toEqual([
+    'Jal birthday 1930-02-01',
+    'Jal anniversary 1958-12-20',
+    'Jal remembrance 2006-01-17',
+  ]);
+});
+
+test('takes the occasion from the heading above a row', () => {
+  const text = 'Death anniversaries\nName,Date\nJal,2006-01-17\nWeddings\nSoli,1978-11-04';
+
+  expect(describeEvents(text)).toEqual(['Jal remembrance 2006-01-17', 'Soli anniversary 1978-11-04']);
+});
+
+test('says so when it assumes a birthday', () => {
+  expect(buildPlan('Name,Date\nJal,2006-01-17').additions[0].adjustments).toEqual(['assumedBirthday']);
+});
+
+test('keeps an occasion that has no type in the title', () => {
+  expect(describeEvents('Name,Occasion,Date\nPesi,Navar,2012-05-06')).toEqual([
+    'Pesi (Navar) custom 2012-05-06',
+  ]);
+});
+
+test('does not read the Roj of a living person as a Baj', () => {
+  expect(describeEvents('Name,Born,Died,Roj,Mah\nAva,2023-08-16,,Hormazd,Farvardin')).toEqual([
+    'Ava birthday 2023-08-16',
+  ]);
+});
+
+test('reads the Roj of each occasion from its own columns', () => {
+  expect(importEvents('Name,Born,Baj Roj,Baj Mah\nJal,1930-02-01,Adar,Dae')).toMatchObject([
+    { type: 'birthday' },
+    { type: 'remembrance', rojIndex: 9, mahIndex: 10 },
+  ]);
+});
+
+describe('the order of day and month', () => {
+  test.each([
+    ['25/12/1950', '1951-07-03'],
+    ['12/25/1950', '1951-03-07'],
+  ])('follows %s in the same column', (otherDate, expectedDate) => {
+    expect(importEvents(`Name,Born\nSoli,03/07/1951\nMani,${otherDate}`)[0].date).toBe(expectedDate);
+  });
+
+  test.each([
+    ['no date decides it', ''],
+    ['the dates disagree', '\nMani,25/12/1950\nJal,12/25/1950'],
+  ])('is asked for when %s', (_, otherRows) => {
+    expect(buildPlan(`Name,Born\nSoli,03/07/1951${otherRows}`)).toMatchObject({
+      additions: [],
+      spreadsheet: { question: { kind: 'dateOrder', cellText: '03/07/1951' } },
+    });
+  });
+});
+
+test('suggests roles for the columns of a table with no header', () => {
+  const { question, columns } = buildPlan('1,Behram,Baj,17/01/2006,Adar,Dae').spreadsheet;
+
+  expect([question.kind, columns.map(({ role }) => role)]).toEqual([
+    'columns',
+    ['ignored', 'name', 'occasion', 'date', 'roj', 'mah'],
+  ]);
+});
