@@ -8,7 +8,8 @@ import {
   listServerRecords,
   syncInOrder,
 } from '../../tests/support/syncPhone';
-import { expandIcs, finishJob, importIcs, readFixture } from '../../tests/support/transfer';
+import { buildPlan } from '../../tests/support/importPlan';
+import { expandIcs, finishJob, readFixture } from '../../tests/support/transfer';
 import { listOccurrenceDates } from '../features/events/recurrence';
 import { parseBackup } from '../features/transfer/backup/backupFile';
 import { buildExportFile } from './exportFiles';
@@ -92,7 +93,7 @@ describe('an exported calendar', () => {
   }
 
   test('imports with them', async () => {
-    const { additions } = importIcs(await exportEvent('events'));
+    const { additions } = buildPlan(await exportEvent('events'));
 
     expect(additions.map(({ event }) => event.ceremonyDetails)).toEqual([EVENT.ceremonyDetails]);
   });

@@ -6,10 +6,8 @@ import { addDays, buildDateRange } from '../../src/features/calendar/isoDate';
 import { parseEventContent } from '../../src/features/events/eventSchema';
 import { isOverrideId } from '../../src/features/events/observanceNames';
 import { listObservances } from '../../src/features/events/remembrance';
-import { planImport } from '../../src/features/transfer/icsImport/planImport';
 import { RECKONINGS } from '../../src/types/calendar';
 import { EVENT_REPEATS, EVENT_TYPES } from '../../src/types/event';
-import { ENGLISH } from './translators';
 
 export const NOW_MS = Date.parse('2024-08-15T10:00:00+05:30');
 
@@ -29,17 +27,6 @@ export function readFixture(name) {
 export function buildIcs(...entries) {
   const lines = entries.flatMap(entryLines => ['BEGIN:VEVENT', ...entryLines, 'END:VEVENT']);
   return ['BEGIN:VCALENDAR', 'VERSION:2.0', ...lines, 'END:VCALENDAR', ''].join('\r\n');
-}
-
-export function importIcs(text, options) {
-  const defaults = {
-    existingEvents: [],
-    today: '2024-08-15',
-    deviceTimeZone: 'Asia/Kolkata',
-    reckoning: 'shenshai',
-    t: ENGLISH,
-  };
-  return finishJob(planImport(text, { ...defaults, ...options }));
 }
 
 export function parseVevents(text) {

@@ -1,10 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Button } from '../../components/atoms/Button';
-import { Dialog } from '../../components/organisms/Dialog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useTranslator } from '../../i18n/useTranslator';
+import { DiscardDialog } from './DiscardDialog';
 
 /**
  * Asks before the screen closes while `hasChanges` is true. Returns the dialog, which the caller must
@@ -14,7 +11,6 @@ export function useLeaveGuard(hasChanges: boolean): {
   leaveScreen(action: NavigationAction): void;
   discardDialog: ReactNode;
 } {
-  const t = useTranslator();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [allowedAction, setAllowedAction] = useState<NavigationAction | null>(null);
@@ -34,19 +30,7 @@ export function useLeaveGuard(hasChanges: boolean): {
   }
 
   const discardDialog = blockedAction && (
-    <Dialog
-      icon={PencilOff}
-      title={t('editor.discard.title')}
-      message={t('editor.discard.message')}
-      onClose={closeDialog}
-    >
-      <Button label={t('editor.discard.cancel')} onPress={closeDialog} />
-      <Button
-        label={t('editor.discard.confirm')}
-        variant="destructive"
-        onPress={() => leaveScreen(blockedAction)}
-      />
-    </Dialog>
+    <DiscardDialog onDiscard={() => leaveScreen(blockedAction)} onClose={closeDialog} />
   );
   return { leaveScreen, discardDialog };
 }

@@ -1,4 +1,5 @@
-import { expandIcs, finishJob, importIcs, NOW_MS, parseVevents } from '../../../../tests/support/transfer';
+import { buildPlan } from '../../../../tests/support/importPlan';
+import { expandIcs, finishJob, NOW_MS, parseVevents } from '../../../../tests/support/transfer';
 import { ENGLISH, ENGLISH_WITH_GUJARATI_NAMES } from '../../../../tests/support/translators';
 import { RECKONINGS } from '../../../types/calendar';
 import { listDayOccurrences } from '../../agenda/occurrences';
@@ -62,6 +63,6 @@ test('the daily Roj follows the script setting', () => {
 test.each([buildFestivalCalendar, buildDailyRojCalendar])(
   'importing the result of %p adds nothing',
   buildCalendar => {
-    expect(importIcs(exportCalendar(buildCalendar)).additions).toEqual([]);
+    expect(buildPlan(exportCalendar(buildCalendar)).additions).toEqual([]);
   },
 );

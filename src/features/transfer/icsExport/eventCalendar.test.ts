@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { buildEvent } from '../../../../dev/sampleEvents';
+import { buildPlan } from '../../../../tests/support/importPlan';
 import {
   eventArbitrary,
   expandIcs,
   finishJob,
-  importIcs,
   NOW_MS,
   parseVevents,
 } from '../../../../tests/support/transfer';
@@ -72,7 +72,7 @@ test('UIDs are distinct, and the same in a later export', () => {
 test('another phone imports exactly the exported event', () => {
   fc.assert(
     fc.property(eventArbitrary, event => {
-      const { additions } = importIcs(exportEvent(event), { reckoning: 'kadmi' });
+      const { additions } = buildPlan(exportEvent(event), { reckoning: 'kadmi' });
 
       expect(additions.map(addition => addition.event)).toEqual([event]);
     }),
@@ -82,7 +82,7 @@ test('another phone imports exactly the exported event', () => {
 test('the same phone imports nothing from its own export', () => {
   fc.assert(
     fc.property(eventArbitrary, event => {
-      expect(importIcs(exportEvent(event), { existingEvents: [event] }).additions).toEqual([]);
+      expect(buildPlan(exportEvent(event), { existingEvents: [event] }).additions).toEqual([]);
     }),
   );
 });

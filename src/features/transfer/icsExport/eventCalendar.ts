@@ -7,6 +7,7 @@ import { groupItems } from '../../collections';
 import { ALL_DAY_START_MINUTE } from '../../reminders/leadTimes';
 import { compactEvent } from '../compactEvent';
 import { buildUid } from '../icsIdentity';
+import { createExportLimiter } from '../import/importLimits';
 import { mapWithProgress, type Job } from '../job';
 import { listEventSeries } from './eventSeries';
 import { serializeCalendar, serializeComponent, serializeEntry } from './icsWriter';
@@ -53,12 +54,14 @@ function* serializeTimeZones(events: readonly EventContent[], nowMs: number): Jo
   return texts;
 }
 
+/** Throws FileRefusalError when Divo could not import the result. */
 export function* buildEventCalendar(
   events: readonly EventContent[],
   nowMs: number,
   t: Translator,
 ): Job<string> {
   const timeZoneTexts = yield* serializeTimeZones(events, nowMs);
-  const eventTexts = yield* mapWithProgress(events, event => serializeEvent(event, nowMs, t));
+  const limitExport = createExportLimiter(events.length);
+  const eventTexts = yield* mapWithProgress(events, event => limitExport(serializeEvent(event, nowMs, t)));
   return serializeCalendar(t('transfer.ics.eventCalendar'), [...timeZoneTexts, ...eventTexts]);
 }

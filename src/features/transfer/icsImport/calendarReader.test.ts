@@ -1,5 +1,6 @@
 import { buildEvent, buildSampleEvents } from '../../../../dev/sampleEvents';
-import { buildIcs, finishJob, importIcs, NOW_MS, readFixture } from '../../../../tests/support/transfer';
+import { buildPlan, importEvents } from '../../../../tests/support/importPlan';
+import { buildIcs, finishJob, NOW_MS, readFixture } from '../../../../tests/support/transfer';
 import { ENGLISH } from '../../../../tests/support/translators';
 import { RECKONINGS } from '../../../types/calendar';
 import { EventLimitError } from '../../events/eventLimits';
@@ -8,12 +9,8 @@ import { buildEventCalendar } from '../icsExport/eventCalendar';
 
 const GOOGLE_TEXT = readFixture('google-style.ics');
 
-function importEvents(text, options) {
-  return importIcs(text, options).additions.map(addition => addition.event);
-}
-
 test('reads a file in the style of Google Calendar', () => {
-  expect(importIcs(GOOGLE_TEXT)).toMatchObject({
+  expect(buildPlan(GOOGLE_TEXT)).toMatchObject({
     additions: [
       {
         event: {
@@ -45,7 +42,7 @@ test('reads a file in the style of Google Calendar', () => {
 });
 
 test('reads a file in the style of Apple Calendar', () => {
-  expect(importIcs(readFixture('apple-style.ics')).additions).toMatchObject([
+  expect(buildPlan(readFixture('apple-style.ics')).additions).toMatchObject([
     {
       event: {
         type: 'birthday',
@@ -64,7 +61,7 @@ test('reads a file in the style of Apple Calendar', () => {
 });
 
 test('reads a file in the style of Outlook', () => {
-  expect(importIcs(readFixture('outlook-style.ics')).additions).toMatchObject([
+  expect(buildPlan(readFixture('outlook-style.ics')).additions).toMatchObject([
     {
       event: { date: '2024-09-15', time: '01:30', timeZone: 'Asia/Kolkata', reminders: [15], notes: '' },
       adjustments: [],
@@ -109,7 +106,7 @@ test.each(['google-style.ics', 'apple-style.ics', 'outlook-style.ics'])(
 test('skips an event that the user also entered in Divo', () => {
   const existingEvents = [buildEvent({ title: "Rustom's Birthday", repeat: 'yearlyGregorianAndParsi' })];
 
-  expect(importIcs(GOOGLE_TEXT, { existingEvents }).skippedEntries[0].reason).toBe('duplicate');
+  expect(buildPlan(GOOGLE_TEXT, { existingEvents }).skippedEntries[0].reason).toBe('duplicate');
 });
 
 test('adds a birthday when Divo has only its Roj birthday', () => {
@@ -128,7 +125,7 @@ test("skips an event of another phone's export that the user also entered on thi
 test('reports an imported event that has since moved in the other calendar', () => {
   const movedText = GOOGLE_TEXT.replace('19640820', '19640819');
 
-  const { differences } = importIcs(movedText, { existingEvents: importEvents(GOOGLE_TEXT) });
+  const { differences } = buildPlan(movedText, { existingEvents: importEvents(GOOGLE_TEXT) });
 
   expect(differences).toMatchObject([
     { phoneVersion: { date: '1964-08-20' }, fileVersion: { date: '1964-08-19' } },
@@ -156,7 +153,7 @@ describe.each([
 describe('an instance of a yearly event with a RECURRENCE-ID', () => {
   function importInstance(...lines) {
     const master = ['UID:a', 'SUMMARY:Picnic', 'DTSTART;VALUE=DATE:20200126', 'RRULE:FREQ=YEARLY'];
-    return importIcs(
+    return buildPlan(
       buildIcs(['UID:a', 'SUMMARY:Picnic', 'RECURRENCE-ID;VALUE=DATE:20250126', ...lines], master),
     );
   }
@@ -204,7 +201,7 @@ describe('an export of Divo that another app has written again', () => {
   test('offers a date that was changed there to the phone that has the event', () => {
     const movedText = exportedText.replace('DTSTART;VALUE=DATE:19800716', 'DTSTART;VALUE=DATE:19800717');
 
-    expect(importIcs(movedText, { existingEvents: [event] }).differences).toMatchObject([
+    expect(buildPlan(movedText, { existingEvents: [event] }).differences).toMatchObject([
       { fileVersion: { id: event.id, date: '1980-07-17', repeat: 'yearlyGregorianAndParsi' } },
     ]);
   });
@@ -235,7 +232,7 @@ test('offers the date of an event that another phone corrected and exported', ()
   const correctedEvent = buildEvent({ id: event.id, date: '1965-08-20' });
   const text = finishJob(buildEventCalendar([correctedEvent], NOW_MS, ENGLISH));
 
-  expect(importIcs(text, { existingEvents: [event] }).differences).toEqual([
+  expect(buildPlan(text, { existingEvents: [event] }).differences).toEqual([
     { phoneVersion: event, fileVersion: correctedEvent },
   ]);
 });
@@ -272,7 +269,7 @@ test.each([
 });
 
 test('skips one malformed event and reads the others', () => {
-  const plan = importIcs(GOOGLE_TEXT.replace('FREQ=YEARLY', 'FREQ=SOMETIMES'));
+  const plan = buildPlan(GOOGLE_TEXT.replace('FREQ=YEARLY', 'FREQ=SOMETIMES'));
 
   expect(plan.skippedEntries[0]).toEqual({ title: "Rustom's birthday", date: null, reason: 'unreadable' });
   expect(plan.additions).toHaveLength(2);
@@ -281,7 +278,7 @@ test('skips one malformed event and reads the others', () => {
 test('does not expand a time zone rule that repeats each second', () => {
   const text = readFixture('outlook-style.ics').replace('FREQ=YEARLY;BYDAY=1SU;BYMONTH=11', 'FREQ=SECONDLY');
 
-  expect(importIcs(text).additions[0].adjustments).toEqual(['unknownTimeZone']);
+  expect(buildPlan(text).additions[0].adjustments).toEqual(['unknownTimeZone']);
 });
 
 test.each([
@@ -291,9 +288,9 @@ test.each([
   ['an event with no begin line', GOOGLE_TEXT.replace('BEGIN:VEVENT', ''), 'damagedCalendar'],
   ['a calendar with no event', buildIcs(), 'emptyCalendar'],
 ])('refuses %s', (_, text, reason) => {
-  expect(() => importIcs(text)).toThrow(reason);
+  expect(() => buildPlan(text)).toThrow(reason);
 });
 
 test('refuses a file that would exceed the event limit', () => {
-  expect(() => importIcs(GOOGLE_TEXT, { existingEvents: buildSampleEvents(9_998) })).toThrow(EventLimitError);
+  expect(() => buildPlan(GOOGLE_TEXT, { existingEvents: buildSampleEvents(9_998) })).toThrow(EventLimitError);
 });

@@ -1,10 +1,11 @@
-import { buildIcs, importIcs } from '../../../../tests/support/transfer';
+import { buildPlan } from '../../../../tests/support/importPlan';
+import { buildIcs } from '../../../../tests/support/transfer';
 
 const ALL_DAY_START = 'DTSTART;VALUE=DATE:20160627';
 
 /** The first property of a name is the one that is read, so `lines` can replace the summary. */
 function importEntry(...lines) {
-  const { additions, skippedEntries } = importIcs(buildIcs([...lines, 'UID:a', 'SUMMARY:Jashan']));
+  const { additions, skippedEntries } = buildPlan(buildIcs([...lines, 'UID:a', 'SUMMARY:Jashan']));
   return additions[0] ?? skippedEntries[0];
 }
 
