@@ -14,7 +14,7 @@ test.each([
   ['a truncated contact', 'BEGIN:VCARD\nFN:Soli', 'damagedContacts'],
   ['contacts with no date', 'BEGIN:VCARD\nFN:Soli\nEND:VCARD', 'noContactDates'],
   ['30,001 rows', 'a,b\n'.repeat(30_001), 'tooManyRows'],
-  ['over 2,000,000 cells', ','.repeat(2_000_001), 'tooManyCells'],
+  ['over 2,000,000 cells', 'a,'.repeat(2_000_001), 'tooManyCells'],
   ['an event of over 400,000 lines', buildIcs(['UID:a\n'.repeat(400_000)]), 'tooManyLines'],
 ])('refuses %s', (_, text, reason) => {
   expect(() => buildPlan(text)).toThrow(reason);

@@ -9,11 +9,11 @@ import type { FileContents, ImportOptions } from './importTypes';
 
 const SIGNATURE_LENGTH = 1000;
 
-/** The first match wins. UTF-16 text, read as UTF-8, has a NUL beside each Latin letter, digit and separator. */
+/** The first match wins. A binary file has runs of NULs, and UTF-16 text has single ones. */
 const REFUSED_SIGNATURES: [RefusalReason, RegExp][] = [
   ['backupFile', /^\{\s*"format":\s*"divo-backup"/],
-  ['notUtf8', /^\uFFFD\uFFFD[^\uFFFD].*\0|^\0?([^\0]\0){4}/],
-  ['unknownFormat', /^(\{|<[!?a-z]|%PDF|\uFFFD\uFFFD)|\0\0/i],
+  ['unknownFormat', /^(\{|<[!?a-z]|%PDF)|\0\0/i],
+  ['notUtf8', /\0/],
 ];
 
 /** Chooses the reader by the content, since mail and chat apps rename files. Throws FileRefusalError. */

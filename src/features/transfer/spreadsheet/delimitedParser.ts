@@ -12,8 +12,9 @@ const SAMPLE_LENGTH = 20_000;
 
 /** Papa Parse's own guess needs the same number of cells in each row, so a title above the header defeats it. */
 function findDelimiter(text: string): string {
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   const scores = DELIMITERS.map(delimiter => {
-    const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
+    const { data } = Papa.parse<string[]>(sample, {
       delimiter,
       skipEmptyLines: 'greedy',
     });
