@@ -9,14 +9,14 @@ export type EventOrder = (typeof EVENT_ORDERS)[number];
 const PAST_EVENT_KEY = 'past';
 
 /** Computes each key once and compares code units, because `localeCompare` is a slow native call on Hermes. */
-function sortByKey(events: readonly EventContent[], getKey: (event: EventContent) => string): EventContent[] {
+function sortByKey<Event>(events: readonly Event[], getKey: (event: Event) => string): Event[] {
   return events
     .map(event => ({ event, key: getKey(event) }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ event }) => event);
 }
 
-export function sortByName(events: readonly EventContent[]): EventContent[] {
+export function sortByName<Event extends EventContent>(events: readonly Event[]): Event[] {
   return sortByKey(events, ({ title }) => foldText(title));
 }
 

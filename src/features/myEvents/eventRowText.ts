@@ -8,13 +8,13 @@ import { getEventParsiDay } from '../events/eventDay';
 import { isEnteredByRoj } from '../events/eventEdits';
 import { joinDetails } from '../text';
 
-/** Returns "Birthday · 20 Aug 1964", with the day in the form in which it was entered. */
+/** Returns "Birthday · 20 August 1964", with the day in the form in which it was entered. */
 export function formatTypeAndDay(event: EventContent, t: Translator): string {
   return joinDetails(
     t(event.isTempleSalgreh ? 'temples.salgreh' : `events.types.${event.type}`),
     isEnteredByRoj(event)
       ? formatParsiDay(getEventParsiDay(event), t)
-      : formatDate(event.date, event.isYearKnown ? 'compact' : 'dayAndMonth', t),
+      : formatDate(event.date, event.isYearKnown ? 'long' : 'dayAndMonth', t),
   );
 }
 

@@ -5,12 +5,13 @@ import { ListRow } from '../../components/molecules/ListRow';
 import { Notice } from '../../components/molecules/Notice';
 import { ListContent, ScrollContent } from '../../components/organisms/ScrollContent';
 import type { FollowedEvent } from '../../features/family/followedEvents';
+import { sortByName } from '../../features/myEvents/eventOrder';
+import { formatTypeAndDay } from '../../features/myEvents/eventRowText';
 import { useEventState } from '../../hooks/useAccount';
 import { useAppNavigation, type ScreenProps } from '../../hooks/useAppNavigation';
 import { useFamilyState, useFollowedEvents } from '../../hooks/useFamily';
 import { useTranslator } from '../../i18n/useTranslator';
 import { StackScreen } from '../shared/StackScreen';
-import { formatTypeAndDate, sortByTitle } from './eventListText';
 import { RemoveShareDialog } from './RemoveShareDialog';
 
 const FollowedEventRow = memo(function FollowedEventRow({ event }: { event: FollowedEvent }) {
@@ -19,7 +20,7 @@ const FollowedEventRow = memo(function FollowedEventRow({ event }: { event: Foll
   return (
     <ListRow
       title={event.title}
-      subtitle={formatTypeAndDate(event, t)}
+      subtitle={formatTypeAndDay(event, t)}
       status={
         event.isHidden && (
           <AppText variant="secondaryStrong" color="accent">
@@ -37,7 +38,7 @@ export function FollowedListScreen({ navigation, route }: ScreenProps<'FollowedL
   const { ownerId } = route.params;
   const followerId = useEventState(state => state.session?.userId);
   const list = useFamilyState(state => state.lists.find(candidate => candidate.ownerId === ownerId));
-  const events = sortByTitle(
+  const events = sortByName(
     useFollowedEvents().filter(({ followedFrom }) => followedFrom.ownerId === ownerId),
   );
   const [isLeaving, setIsLeaving] = useState(false);

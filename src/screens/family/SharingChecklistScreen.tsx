@@ -10,6 +10,8 @@ import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import { MAX_SHARED_EVENT_COUNT } from '../../features/family/familyLimits';
 import { hasStartedSharing, listSuggestedEvents } from '../../features/family/sharingDefaults';
+import { sortByName } from '../../features/myEvents/eventOrder';
+import { formatTypeAndDay } from '../../features/myEvents/eventRowText';
 import { formatValidationCode } from '../../features/validation/validationText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useOwnEvents } from '../../hooks/useEvents';
@@ -21,7 +23,6 @@ import { spacing } from '../../theme/metrics';
 import type { EventContent } from '../../types/event';
 import { StackScreen } from '../shared/StackScreen';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { formatTypeAndDate, sortByTitle } from './eventListText';
 
 type RowProps = {
   event: EventContent;
@@ -34,7 +35,7 @@ const ChecklistRow = memo(function ChecklistRow({ event, isChecked, onChange }: 
   return (
     <CheckboxRow
       title={event.title}
-      subtitle={formatTypeAndDate(event, t)}
+      subtitle={formatTypeAndDay(event, t)}
       isChecked={isChecked}
       onChange={isNowChecked => onChange([event], isNowChecked)}
     />
@@ -44,7 +45,7 @@ const ChecklistRow = memo(function ChecklistRow({ event, isChecked, onChange }: 
 /** Holds only the ticks that the checklist sets, so that the other events follow a sync in the meantime. */
 function useChecklist() {
   const { eventStore, familyStore } = useRuntime();
-  const events = sortByTitle(useOwnEvents());
+  const events = sortByName(useOwnEvents());
   const [isCheckedById, setIsCheckedById] = useState(() => {
     const suggestedEvents = hasStartedSharing(familyStore.getState(), events)
       ? []
