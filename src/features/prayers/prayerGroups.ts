@@ -1,51 +1,54 @@
-import { OMITTED_PRAYERS } from '../../data/omittedPrayers';
-import type { Translator } from '../../i18n/translator';
+import { PRAYER_IDS_BY_FESTIVAL, PRAYER_IDS_BY_GROUP } from '../../data/prayerGroups';
 import type { NamedDay } from '../../types/calendar';
-import { listLongPrayerTitles } from '../festivals/dayMeaning';
-import { findRojInvocation, getPrayer, listPrayers, type Occasion, type Prayer } from './prayerCatalog';
+import type { OwnPrayer, PrayerGroupId } from '../../types/prayer';
+import type { MoonDay } from '../times/moon';
+import { applyOwnText, convertOwnPrayer } from './ownPrayers';
+import { findRojInvocation, getPrayer, listPrayers, type Prayer } from './prayerCatalog';
 
-/** In display order. */
-const OCCASIONS: Occasion[] = [
-  'kusti',
-  'daily',
-  'workAndTravel',
-  'worship',
-  'blessings',
-  'remembrance',
-  'nature',
-  'closing',
-  'gahDedications',
-  'rojInvocations',
-];
+const PATETI_GATHA_INDEX = 5;
 
-/** The sixth Gatha day of a Fasli leap year is outside Muktad. */
-const LAST_MUKTAD_GATHA_INDEX = 5;
+type Suggestion = { prayer: Prayer; reason: MoonDay | 'pateti' };
 
-export type PrayerGroup = { occasion: Occasion; prayers: Prayer[] };
-
-export function listPrayerGroups(): PrayerGroup[] {
-  return OCCASIONS.map(occasion => ({
-    occasion,
-    prayers: listPrayers().filter(prayer => prayer.occasion === occasion),
-  }));
+/** Lists the texts of `groupId`, then the user's own prayers for it, and then its omitted prayers. */
+export function listGroupPrayers(groupId: PrayerGroupId, ownPrayers: OwnPrayer[]): Prayer[] {
+  if (groupId === 'own') {
+    return ownPrayers.map(convertOwnPrayer);
+  }
+  const prayers = PRAYER_IDS_BY_GROUP[groupId].map(id => applyOwnText(getPrayer(id), ownPrayers));
+  const addedPrayers = ownPrayers.filter(
+    ({ id, occasionId }) => occasionId === groupId && !prayers.some(prayer => prayer.id === id),
+  );
+  return [
+    ...prayers.filter(({ kind }) => kind !== 'omitted'),
+    ...addedPrayers.map(convertOwnPrayer),
+    ...prayers.filter(({ kind }) => kind === 'omitted'),
+  ];
 }
 
-/** Lists the invocation of a Roj and then its other prayers, or the Muktad homage for a Gatha day. */
+/** Lists the customary prayers of `day`. The invocation of a Roj is first, and the omitted prayers are last. */
 export function listDayPrayers(day: NamedDay): Prayer[] {
   if (day.kind === 'gatha') {
-    return day.gathaIndex <= LAST_MUKTAD_GATHA_INDEX ? [getPrayer('namaskar-muktad')] : [];
+    return listPrayers().filter(prayer => prayer.gathaIndexes?.includes(day.gathaIndex));
   }
   const invocation = findRojInvocation(day.rojIndex);
   const otherPrayers = listPrayers().filter(
-    prayer => prayer !== invocation && prayer.rojIndexes.includes(day.rojIndex),
+    prayer => prayer !== invocation && prayer.rojIndexes?.includes(day.rojIndex),
   );
   return invocation ? [invocation, ...otherPrayers] : otherPrayers;
 }
 
-/** Lists the prayers of `day` whose text the app lacks: its long prayers, and then its omitted short ones. */
-export function listKhordehAvestaTitles(day: NamedDay, t: Translator): string[] {
-  const omittedPrayers = OMITTED_PRAYERS.filter(
-    ({ rojIndexes }) => day.kind === 'roj' && rojIndexes.some(rojIndex => rojIndex === day.rojIndex),
-  );
-  return [...listLongPrayerTitles(day, t), ...omittedPrayers.map(({ id }) => t(`prayers.omitted.${id}`))];
+export function listFestivalPrayers(festivalId: string): Prayer[] {
+  return PRAYER_IDS_BY_FESTIVAL[festivalId]?.map(getPrayer) ?? [];
+}
+
+/** Lists the prayers that many people add on `day`. */
+export function listSuggestions(day: NamedDay, moonDay: MoonDay | null): Suggestion[] {
+  const suggestions: Suggestion[] = [];
+  if (moonDay) {
+    suggestions.push({ prayer: getPrayer('niyayesh-mah-bokhtar'), reason: moonDay });
+  }
+  if (day.kind === 'gatha' && day.gathaIndex === PATETI_GATHA_INDEX) {
+    suggestions.push({ prayer: getPrayer('patet-pashemani'), reason: 'pateti' });
+  }
+  return suggestions;
 }

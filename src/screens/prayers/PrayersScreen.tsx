@@ -1,47 +1,38 @@
-import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Compass from 'lucide-react-native/icons/compass';
-import Flame from 'lucide-react-native/icons/flame';
-import Flower from 'lucide-react-native/icons/flower-2';
-import Heart from 'lucide-react-native/icons/heart';
 import InfinityLoop from 'lucide-react-native/icons/infinity';
-import Leaf from 'lucide-react-native/icons/leaf';
-import Sparkle from 'lucide-react-native/icons/sparkle';
-import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { AppText } from '../../components/atoms/AppText';
+import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
-import { ListContent } from '../../components/organisms/ScrollContent';
-import { OMITTED_PRAYERS } from '../../data/omittedPrayers';
-import type { Occasion } from '../../features/prayers/prayerCatalog';
-import { listPrayerGroups, type PrayerGroup } from '../../features/prayers/prayerGroups';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { getPrayer } from '../../features/prayers/prayerCatalog';
+import { listDayPrayers } from '../../features/prayers/prayerGroups';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCurrentSchedule } from '../../hooks/useDaySchedule';
+import { useFavouritePrayerIds } from '../../hooks/usePrayerLists';
+import { useStoreWhileFocused } from '../../hooks/useStoreWhileFocused';
 import { useTranslator } from '../../i18n/useTranslator';
-import { TabScreen } from '../shared/TabScreen';
-import { CurrentPrayers } from './CurrentPrayers';
-import { KhordehAvestaCard } from '../shared/KhordehAvestaCard';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { SECTION_IDS } from '../../types/prayer';
 import { PrayerRow } from '../shared/PrayerRow';
+import { TabScreen } from '../shared/TabScreen';
+import { DailyPrayersHero } from './DailyPrayersHero';
+import { OccasionTiles } from './OccasionTiles';
+import { PrayerCards } from './PrayerCards';
+import { SuggestedPrayers } from './SuggestedPrayers';
 
-const OCCASION_ICONS: Record<Occasion, LucideIcon> = {
-  kusti: InfinityLoop,
-  daily: BookOpen,
-  workAndTravel: Compass,
-  worship: Flame,
-  blessings: Heart,
-  remembrance: Flower,
-  nature: Leaf,
-  closing: Sparkle,
-  gahDedications: SunMoon,
-  rojInvocations: CalendarDays,
-};
+const KUSTI = getPrayer('kusti');
 
-const GROUPS_PER_BATCH = 3;
-
-function OccasionSection({ occasion, prayers }: PrayerGroup) {
+/** The Kusti prayers, and the texts that belong to the running Roj or Gatha day. */
+function TodayPrayers() {
   const t = useTranslator();
+  const { parsiDate } = useCurrentSchedule();
+  const dayPrayers = listDayPrayers(parsiDate).filter(({ kind }) => kind !== 'omitted');
   return (
-    <Section title={t(`prayers.occasions.${occasion}`)}>
-      {prayers.map(prayer => (
-        <PrayerRow key={prayer.id} prayer={prayer} icon={OCCASION_ICONS[occasion]} />
+    <Section title={t('prayers.home.today')}>
+      <PrayerRow prayer={KUSTI} icon={InfinityLoop} />
+      <SuggestedPrayers />
+      {dayPrayers.map(prayer => (
+        <PrayerRow key={prayer.id} prayer={prayer} icon={BookOpen} />
       ))}
     </Section>
   );
@@ -49,29 +40,37 @@ function OccasionSection({ occasion, prayers }: PrayerGroup) {
 
 export function PrayersScreen() {
   const t = useTranslator();
+  const { navigate } = useAppNavigation();
+  const bookmarks = useStoreWhileFocused(useRuntime().bookmarkStore, state => state.bookmarks);
+  const favouriteIds = useFavouritePrayerIds();
   return (
     <TabScreen>
-      <ListContent
-        data={listPrayerGroups()}
-        keyExtractor={group => group.occasion}
-        renderItem={({ item }) => <OccasionSection {...item} />}
-        initialNumToRender={GROUPS_PER_BATCH}
-        maxToRenderPerBatch={GROUPS_PER_BATCH}
-        ListHeaderComponent={
-          <>
-            <AppText role="heading" variant="title" color="brand">
-              {t('prayers.title')}
-            </AppText>
-            <CurrentPrayers />
-          </>
-        }
-        ListFooterComponent={
-          <Section title={t('prayers.otherPrayers.title')}>
-            <AppText color="textSecondary">{t('prayers.otherPrayers.message')}</AppText>
-            <KhordehAvestaCard titles={OMITTED_PRAYERS.map(({ id }) => t(`prayers.omitted.${id}`))} />
-          </Section>
-        }
-      />
+      <ScrollContent>
+        <AppText role="heading" variant="title" color="brand">
+          {t('prayers.title')}
+        </AppText>
+        <DailyPrayersHero bookmarks={bookmarks} />
+        <PrayerCards title={t('prayers.home.favourites')} prayerIds={favouriteIds} fill="accentSurface" />
+        <PrayerCards
+          title={t('prayers.home.recent')}
+          prayerIds={bookmarks.map(({ readingId }) => readingId)}
+          bookmarks={bookmarks}
+          fill="surfaceRaised"
+        />
+        <Section title={t('prayers.home.occasions')}>
+          <OccasionTiles />
+        </Section>
+        <TodayPrayers />
+        <Section title={t('prayers.home.book')}>
+          {SECTION_IDS.map(groupId => (
+            <ListRow
+              key={groupId}
+              title={t(`prayers.groups.${groupId}`)}
+              onPress={() => navigate('PrayerGroup', { groupId })}
+            />
+          ))}
+        </Section>
+      </ScrollContent>
     </TabScreen>
   );
 }

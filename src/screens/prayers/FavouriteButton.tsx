@@ -1,0 +1,31 @@
+import Star from 'lucide-react-native/icons/star';
+import { IconButton } from '../../components/atoms/IconButton';
+import { useFavouritePrayerIds } from '../../hooks/usePrayerLists';
+import { useToast } from '../../hooks/useToast';
+import { useTranslator } from '../../i18n/useTranslator';
+import { useRuntime } from '../../runtime/RuntimeContext';
+
+export function FavouriteButton({ prayerId }: { prayerId: string }) {
+  const t = useTranslator();
+  const showToast = useToast();
+  const { listStores, services } = useRuntime();
+  const isFavourite = useFavouritePrayerIds().includes(prayerId);
+
+  function toggleFavourite(): void {
+    listStores.favouritePrayers
+      .updateState(({ items }) => {
+        const otherItems = items.filter(({ id }) => id !== prayerId);
+        return { items: isFavourite ? otherItems : [...otherItems, { id: prayerId }] };
+      })
+      .then(services.haptics.playSelection, () => showToast('prayers.saveFailed'));
+  }
+
+  return (
+    <IconButton
+      icon={Star}
+      label={isFavourite ? t('prayers.reader.removeFavourite') : t('prayers.reader.addFavourite')}
+      isPrimary={isFavourite}
+      onPress={toggleFavourite}
+    />
+  );
+}
