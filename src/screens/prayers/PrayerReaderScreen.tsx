@@ -82,3 +82,8 @@ export function PrayerReaderScreen({ route, navigation }: ScreenProps<'PrayerRea
     />
   );
 }
+
+const styles = StyleSheet.create({
+  meaning: { paddingVertical: spacing.lg },
+  omitted: { padding: spacing.xs },
+});
