@@ -1,6 +1,6 @@
 import { PRAYER_IDS_BY_FESTIVAL, PRAYER_IDS_BY_GROUP } from '../../data/prayerGroups';
 import type { NamedDay } from '../../types/calendar';
-import type { OwnPrayer, PrayerGroupId } from '../../types/prayer';
+import { OCCASION_IDS, type OccasionId, type OwnPrayer, type PrayerGroupId } from '../../types/prayer';
 import type { MoonDay } from '../times/moon';
 import { applyOwnText, convertOwnPrayer } from './ownPrayers';
 import { findRojInvocation, getPrayer, listPrayers, type Prayer } from './prayerCatalog';
@@ -23,6 +23,10 @@ export function listGroupPrayers(groupId: PrayerGroupId, ownPrayers: OwnPrayer[]
     ...addedPrayers.map(convertOwnPrayer),
     ...prayers.filter(({ kind }) => kind === 'omitted'),
   ];
+}
+
+export function listOccasionIds(prayer: Prayer): OccasionId[] {
+  return OCCASION_IDS.filter(occasionId => PRAYER_IDS_BY_GROUP[occasionId].includes(prayer.id));
 }
 
 /** Lists the customary prayers of `day`. The invocation of a Roj is first, and the omitted prayers are last. */

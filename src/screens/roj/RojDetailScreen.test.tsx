@@ -19,14 +19,15 @@ test('shows the Yazad, the meaning and the significance', async () => {
   expect(screen.getByText(/^Adar is the Yazad of fire/)).toBeVisible();
 });
 
-test('points to the Khordeh Avesta for the customary prayer', async () => {
+test('opens the Niyayesh of the Roj in the reader', async () => {
   await openDetailFromToday(ROJ_ADAR_DATE);
 
-  expect(screen.getByText('Atash Niyayesh')).toBeVisible();
-  expect(screen.getByText('In your Khordeh Avesta')).toBeVisible();
+  await pressButton('Atash Niyayesh');
+
+  expect(screen.getByText('mazishta yazata.')).toBeVisible();
 });
 
-test('points to the Khordeh Avesta for the omitted Nirang of the Roj', async () => {
+test('names the omitted Nirang of the Roj', async () => {
   await openDetailFromToday(ROJ_SAROSH_DATE);
 
   expect(screen.getByText('Nirang of the Sarosh Yasht Vadi')).toBeVisible();

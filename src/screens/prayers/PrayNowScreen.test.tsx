@@ -1,0 +1,168 @@
+import { screen } from '@testing-library/react-native';
+import { TROMSO } from '../../../tests/support/cities';
+import {
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  restartApp,
+  runAndSettle,
+} from '../../../tests/support/launchApp';
+import { HOUR_MS } from '../../features/calendar/durations';
+
+function openPrayLink(services) {
+  return runAndSettle(() => services.links.emit('divo://pray'));
+}
+
+async function openPrayNow(options) {
+  const app = await launchApp(options);
+  await openPrayLink(app.services);
+  return app;
+}
+
+async function jumpToPrayer(title) {
+  await pressButton(/^Contents/);
+  await pressControl('radio', title);
+}
+
+function getContentsButton() {
+  return screen.getByRole('button', { name: /^Contents/ });
+}
+
+describe('period', () => {
+  test.each([
+    ['the morning', '2024-08-15T10:00:00+05:30', 'Havan', 'Roj Hormazd, Mah Farvardin'],
+    ['Second Havan', '2025-04-01T14:00:00+05:30', 'Second Havan', 'Roj Behram, Mah Avan'],
+    ['the time before sunrise', '2024-08-16T05:00:00+05:30', 'Ushahin', 'Roj Hormazd, Mah Farvardin'],
+    ['a Gatha day', '2025-08-13T21:00:00+05:30', 'Aiwisruthrem', 'Gatha Vohukshathra'],
+  ])('uses the Gah and the day of %s', async (_, now, expectedGah, expectedDay) => {
+    await openPrayNow({ now });
+
+    expect(screen.getByRole('heading', { name: `Prayers for ${expectedGah} Geh` })).toBeOnTheScreen();
+    expect(screen.getByText(expectedDay)).toBeOnTheScreen();
+  });
+
+  test('names the Roj near the end of the Khorshed Niyayesh', async () => {
+    await openPrayNow();
+    await jumpToPrayer('Meher Niyayesh');
+
+    await pressButton('Show earlier lines');
+
+    expect(screen.getByText('roz Dādār Hormazd,')).toBeOnTheScreen();
+  });
+
+  test('asks for the Gah on a polar day', async () => {
+    await openPrayNow({ now: '2026-06-21T12:00:00+02:00', settings: { city: TROMSO } });
+
+    await pressButton('Uzirin Geh');
+
+    expect(screen.getByRole('heading', { name: 'Prayers for Uzirin Geh' })).toBeOnTheScreen();
+  });
+
+  test('keeps the Gah and the Roj with which the recitation began', async () => {
+    const { services } = await openPrayNow({ now: '2024-08-16T06:00:00+05:30' });
+
+    await runAndSettle(() => services.clock.advanceBy(HOUR_MS));
+
+    expect(screen.getByRole('heading', { name: 'Prayers for Ushahin Geh' })).toBeOnTheScreen();
+    expect(screen.getByText('Roj Hormazd, Mah Farvardin')).toBeOnTheScreen();
+  });
+
+  test('offers the current Gah an hour after the end of its own', async () => {
+    const { services } = await openPrayNow();
+    await runAndSettle(() => services.clock.advanceBy(4 * HOUR_MS));
+
+    await pressButton('Go to the present Geh');
+
+    expect(screen.getByRole('heading', { name: 'Prayers for Rapithwin Geh' })).toBeOnTheScreen();
+  });
+
+  test('opens the new Gah from its alert while the previous one is open', async () => {
+    const { services } = await openPrayNow();
+    await runAndSettle(() => services.clock.advanceBy(3 * HOUR_MS));
+
+    await openPrayLink(services);
+
+    expect(screen.getByRole('heading', { name: 'Prayers for Rapithwin Geh' })).toBeOnTheScreen();
+  });
+});
+
+describe('bookmark', () => {
+  test.each([
+    [0, 'Continue', 'Meher Niyayesh'],
+    [3, /^Finish the prayers for Havan Geh/, 'Meher Niyayesh'],
+    [24, 'Pray now', 'Kusti prayers'],
+  ])('after a restart %d hours later, "%s" opens at %s', async (hourCount, buttonName, expectedTitle) => {
+    const { services } = await openPrayNow();
+    await jumpToPrayer('Meher Niyayesh');
+    await runAndSettle(() => services.clock.advanceBy(hourCount * HOUR_MS));
+    await restartApp(services);
+    await openTab('Prayers');
+
+    await pressButton(buttonName);
+
+    expect(getContentsButton()).toHaveTextContent(expectedTitle, { exact: false });
+  });
+
+  test('offers to start a resumed reading again', async () => {
+    const { services } = await openPrayNow();
+    await jumpToPrayer('Meher Niyayesh');
+    await pressButton('Back');
+    await openPrayLink(services);
+
+    await pressButton('Start again');
+
+    expect(screen.getByText('Kem nā Mazdā')).toBeVisible();
+  });
+});
+
+describe('choices', () => {
+  test('starts with the Sarosh Baj when the Kusti prayers are left out', async () => {
+    await openPrayNow();
+    await pressButton('Choose prayers');
+
+    await pressControl('switch', 'Kusti prayers');
+    await pressButton('Back');
+
+    expect(getContentsButton()).toHaveTextContent(/Sarosh Baj/);
+  });
+
+  test('says that a daytime prayer is not said at night', async () => {
+    await openPrayNow({ now: '2024-08-15T21:00:00+05:30' });
+
+    await pressButton('Choose prayers');
+
+    expect(screen.queryByRole('switch', { name: 'Khorshed Niyayesh' })).toBeNull();
+    expect(screen.getByText('Not said in Aiwisruthrem Geh')).toBeOnTheScreen();
+  });
+});
+
+test('shows an omitted Nirang as a step from the user’s book', async () => {
+  await openPrayNow({ now: '2024-08-15T21:00:00+05:30' });
+
+  await jumpToPrayer('Nirang of the Sarosh Yasht Vadi');
+
+  expect(screen.getByRole('heading', { name: 'From your book' })).toBeOnTheScreen();
+});
+
+describe('Tandorosti', () => {
+  test('names only the living of the Naamgrahan', async () => {
+    const { runtime } = await openPrayNow();
+    const homi = { id: '1', title: 'ervad', name: 'Homi', isLiving: true, relative: null, eventId: null };
+    const items = [homi, { ...homi, id: '2', name: 'Dara', isLiving: false }];
+    await runAndSettle(() => runtime.listStores.naamgrahan.updateState({ items }));
+
+    await jumpToPrayer('Doa Tandorosti');
+
+    expect(screen.getByText(/^Ervad /)).toHaveTextContent('Ervad Homi,');
+  });
+
+  test('leads to the Naamgrahan when there are no names', async () => {
+    await openPrayNow();
+    await jumpToPrayer('Doa Tandorosti');
+
+    await pressButton('Add your family’s names');
+
+    expect(screen.getByRole('heading', { name: 'Naamgrahan' })).toBeOnTheScreen();
+  });
+});
