@@ -5,7 +5,7 @@ import { buildTempleSalgreh, findFestivalRule, ROJ_CELEBRATIONS } from '../featu
 import { describeFestival } from '../features/festivals/festivalText';
 import { buildLink, parseLink } from '../features/links/appLinks';
 import { DEFAULT_SETTINGS } from '../features/settings/settingsSchema';
-import { GATHA_CUSTOMS, ROJ_CUSTOMS } from './dayCustoms';
+import { GATHA_IDS, ROJ_IDS } from './dayIds';
 import { FESTIVALS, MUKTAD_BY_DAY_COUNT } from './festivals';
 import { FIRE_TEMPLES } from './fireTemples';
 import { GATHA_NAMES, MAH_NAMES, ROJ_NAMES } from './names';
@@ -41,7 +41,7 @@ test('has no empty field', () => {
 });
 
 test('has a meaning for every Roj and Gatha name', () => {
-  expect([ROJ_CUSTOMS.length, GATHA_CUSTOMS.length]).toEqual([ROJ_NAMES.length, GATHA_NAMES.length]);
+  expect([ROJ_IDS.length, GATHA_IDS.length]).toEqual([ROJ_NAMES.length, GATHA_NAMES.length]);
 });
 
 test('resolves the link of every rule to that rule', () => {

@@ -1,6 +1,5 @@
 import { FIRE_TEMPLES } from '../../src/data/fireTemples';
 import { listCities } from '../../src/features/cities/cityList';
-import { listPrayers } from '../../src/features/prayers/prayerCatalog';
 import type { Catalog } from '../../src/i18n/catalogs';
 import { ENGLISH_CATALOG } from '../../src/i18n/locales/en';
 
@@ -47,13 +46,12 @@ const DATA_PHRASES = new Set(
       timeZone.replaceAll('_', ' '),
     ]),
     ...FIRE_TEMPLES.flatMap(({ name, city }) => [name, city]),
-    ...listPrayers().flatMap(({ texts }) => texts.map(({ body }) => body)),
   ]),
 );
 
 /**
  * Lists the Latin-script phrases of `texts` that are not data. Data is `userTexts` (whole or truncated),
- * e-mail addresses, the names of cities, countries, zones and temples, and recited prayer words.
+ * e-mail addresses, and the names of cities, countries, zones and temples.
  */
 export function listUntranslatedPhrases(texts: string[], userTexts: string[]): string[] {
   const userPhrases = listLatinPhrases(userTexts);

@@ -1,4 +1,4 @@
-import { GATHA_CUSTOMS, ROJ_CUSTOMS } from '../../data/dayCustoms';
+import { GATHA_IDS, ROJ_IDS } from '../../data/dayIds';
 import type { Translator } from '../../i18n/translator';
 import type { NamedDay } from '../../types/calendar';
 import { getItemAt } from '../collections';
@@ -13,7 +13,7 @@ type DayMeaning = {
 };
 
 function getRojMeaning(rojIndex: number, t: Translator): DayMeaning {
-  const { id } = getItemAt(ROJ_CUSTOMS, rojIndex - 1);
+  const id = getItemAt(ROJ_IDS, rojIndex - 1);
   return {
     avestanName: t(`meanings.roj.${id}.avestanName`),
     yazad: t(`meanings.roj.${id}.yazad`),
@@ -23,7 +23,7 @@ function getRojMeaning(rojIndex: number, t: Translator): DayMeaning {
 }
 
 function getGathaMeaning(gathaIndex: number, t: Translator): DayMeaning {
-  const { id } = getItemAt(GATHA_CUSTOMS, gathaIndex - 1);
+  const id = getItemAt(GATHA_IDS, gathaIndex - 1);
   return {
     avestanName: id === 'avardadSalGah' ? null : t(`meanings.gatha.${id}.avestanName`),
     yazad: null,
@@ -34,13 +34,4 @@ function getGathaMeaning(gathaIndex: number, t: Translator): DayMeaning {
 
 export function getDayMeaning(day: NamedDay, t: Translator): DayMeaning {
   return day.kind === 'roj' ? getRojMeaning(day.rojIndex, t) : getGathaMeaning(day.gathaIndex, t);
-}
-
-/** Lists the Yashts, Niyayeshes or Gathas that are recited on `day`. */
-export function listLongPrayerTitles(day: NamedDay, t: Translator): string[] {
-  const { longPrayerIds } =
-    day.kind === 'roj'
-      ? getItemAt(ROJ_CUSTOMS, day.rojIndex - 1)
-      : getItemAt(GATHA_CUSTOMS, day.gathaIndex - 1);
-  return longPrayerIds.map(id => t(`prayers.longPrayers.${id}`));
 }

@@ -1,7 +1,6 @@
 import { FESTIVALS, MUKTAD_BY_DAY_COUNT } from '../../data/festivals';
 import { FIRE_TEMPLES, FORMER_CITY_NAMES, type FireTemple } from '../../data/fireTemples';
 import { GAH_NAMES, GATHA_NAMES, MAH_NAMES, ROJ_NAMES, type DayName } from '../../data/names';
-import { OMITTED_PRAYERS, type OmittedPrayer } from '../../data/omittedPrayers';
 import { NAAMGRAHAN_TERMS, REMEMBRANCE_START_TERMS } from '../../data/remembranceSearchTerms';
 import { ENGLISH_TRANSLATOR } from '../../i18n/englishTranslator';
 import type { Translator } from '../../i18n/translator';
@@ -10,10 +9,11 @@ import type { FestivalRule } from '../../types/festival';
 import { GAH_IDS, type GahId } from '../../types/times';
 import { getDayNameRecord } from '../calendar/parsiNames';
 import { getItemAt } from '../collections';
-import { getDayMeaning, listLongPrayerTitles } from '../festivals/dayMeaning';
+import { getDayMeaning } from '../festivals/dayMeaning';
 import { findCelebratedRojIndex } from '../festivals/festivalRules';
 import { describeFestival } from '../festivals/festivalText';
-import { describePrayer, listPrayers, type Prayer } from '../prayers/prayerCatalog';
+import { describePrayer, listPrayers, listSearchAliases, type Prayer } from '../prayers/prayerCatalog';
+import { listOccasionIds } from '../prayers/prayerGroups';
 import type { MoonDay } from '../times/moon';
 
 /** Something that ships with the app and that Search can open. */
@@ -26,7 +26,6 @@ export type AlmanacResult =
   | { kind: 'remembranceStart' | 'naamgrahan' }
   | { kind: 'moonDay'; moonDay: MoonDay }
   | { kind: 'prayer'; prayer: Prayer }
-  | { kind: 'omittedPrayer'; prayerId: OmittedPrayer['id'] }
   | { kind: 'temple'; temple: FireTemple };
 
 export type AlmanacEntry = {
@@ -102,13 +101,7 @@ function buildGahEntry(gahId: GahId, t: Translator): AlmanacEntry {
 
 function buildDayEntry(day: NamedDay, t: Translator): AlmanacEntry {
   const { avestanName, yazad, meaning } = getDayMeaning(day, t);
-  const keywords = [
-    ...KEYWORDS[day.kind],
-    avestanName ?? '',
-    yazad ?? '',
-    meaning,
-    ...listLongPrayerTitles(day, t),
-  ];
+  const keywords = [...KEYWORDS[day.kind], avestanName ?? '', yazad ?? '', meaning];
   return buildNameEntry({ kind: 'day', day }, getDayNameRecord(day), keywords, t);
 }
 
@@ -138,17 +131,8 @@ function buildPrayerEntry(prayer: Prayer, t: Translator): AlmanacEntry {
   return {
     result: { kind: 'prayer', prayer },
     names: [title],
-    aliases: prayer.searchAliases,
-    keywords: [...KEYWORDS.prayer, t(`prayers.occasions.${prayer.occasion}`), subtitle],
-  };
-}
-
-function buildOmittedPrayerEntry({ id, searchAliases }: OmittedPrayer, t: Translator): AlmanacEntry {
-  return {
-    result: { kind: 'omittedPrayer', prayerId: id },
-    names: [t(`prayers.omitted.${id}`)],
-    aliases: searchAliases,
-    keywords: KEYWORDS.prayer,
+    aliases: listSearchAliases(prayer),
+    keywords: [...KEYWORDS.prayer, ...listOccasionIds(prayer).map(id => t(`prayers.groups.${id}`)), subtitle],
   };
 }
 
@@ -177,7 +161,6 @@ function listEntriesInLanguage(t: Translator): AlmanacEntry[] {
     buildMoonDayEntry('amas', t),
     buildMoonDayEntry('poonam', t),
     ...listPrayers().map(prayer => buildPrayerEntry(prayer, t)),
-    ...OMITTED_PRAYERS.map(prayer => buildOmittedPrayerEntry(prayer, t)),
     ...FIRE_TEMPLES.map(buildTempleEntry),
   ];
 }

@@ -3,12 +3,14 @@ import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
 import type { FestivalRule } from '../../types/festival';
 import { findFestivalRule, getRojCelebration, type FestivalSettings } from '../festivals/festivalRules';
+import type { Prayer } from '../prayers/prayerCatalog';
 import type { AlmanacResult } from './almanacEntries';
 import { getAlmanacIndex } from './almanacIndex';
 import { createEventIndex, type EventIndexReader } from './eventIndex';
 import type { Tolerance } from './textIndex';
 
-export type SearchResult = AlmanacResult | { kind: 'event'; event: EventContent };
+export type SearchResult =
+  AlmanacResult | { kind: 'ownPrayer'; prayer: Prayer } | { kind: 'event'; event: EventContent };
 
 /**
  * Lists the matching personal events and then the matching bundled content, each best first. Events that

@@ -21,7 +21,7 @@ const GROUP_IDS: Record<SearchResult['kind'], SearchGroupId> = {
   naamgrahan: 'remembrance',
   moonDay: 'moon',
   prayer: 'prayers',
-  omittedPrayer: 'prayers',
+  ownPrayer: 'ownPrayers',
   temple: 'temples',
 };
 

@@ -15,6 +15,7 @@ import {
 } from '../../features/festivals/festivalRules';
 import { describeFestival, formatDateRule } from '../../features/festivals/festivalText';
 import { buildFestivalCard } from '../../features/wishes/greetingCards';
+import { listFestivalPrayers } from '../../features/prayers/prayerGroups';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useFestivalSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -22,6 +23,7 @@ import type { FestivalRule } from '../../types/festival';
 import { FestivalReminderToggle } from '../shared/FestivalReminderToggle';
 import { NamedDayDetail } from '../shared/NamedDayDetail';
 import { NamedDayRow } from '../shared/NamedDayRow';
+import { PrayersSection } from '../shared/PrayersSection';
 import { StackScreen } from '../shared/StackScreen';
 import { FollowTempleSwitch } from '../shared/FollowTempleSwitch';
 import { DetailHero } from '../shared/DetailHero';
@@ -79,6 +81,7 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
         {rojIndex !== undefined && (
           <NamedDayRow day={{ kind: 'roj', rojIndex }} subtitle={t('festivals.rojLink')} />
         )}
+        <PrayersSection prayers={listFestivalPrayers(rule.id)} />
         <NextDatesSection ranges={nextRanges} sourceReckoning={rule.reckoning} />
       </ScrollContent>
     </StackScreen>

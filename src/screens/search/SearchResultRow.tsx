@@ -99,13 +99,7 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
     case 'moonDay':
       return <MoonDayRow moonDay={result.moonDay} />;
     case 'prayer':
+    case 'ownPrayer':
       return <PrayerRow icon={BookOpen} prayer={result.prayer} />;
-    case 'omittedPrayer':
-      return (
-        <ListRow
-          title={t(`prayers.omitted.${result.prayerId}`)}
-          subtitle={t('search.results.omittedPrayer')}
-        />
-      );
   }
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
 import { enterText, launchApp, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+import { buildOwnPrayer } from '../../../tests/support/prayers';
 
 async function launchAndSearch(query, options) {
   const app = await launchApp(options);
@@ -42,11 +43,18 @@ test.each([
   expect(screen.getByRole('button', { name: /Rustom/ })).toHaveTextContent(expectedText);
 });
 
-test('points to the Khordeh Avesta for an omitted prayer', async () => {
-  await launchAndSearch('tandarosti');
+test('points to the user’s book for an omitted prayer', async () => {
+  await launchAndSearch('patet pashemani');
 
-  expect(screen.getByText('Doa Tandorosti')).toBeVisible();
-  expect(screen.getByText('Not in Divo. See your Khordeh Avesta.')).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Patet Pashemani/ })).toHaveTextContent(/From your book/);
+});
+
+test('finds an own prayer by a word of its text', async () => {
+  const { runtime } = await launchAndSearch('second line');
+
+  await runAndSettle(() => runtime.listStores.ownPrayers.updateState({ items: [buildOwnPrayer()] }));
+
+  expect(screen.getByRole('button', { name: /^Mamaiji’s prayer/ })).toBeVisible();
 });
 
 test('lists the next dates of Amas', async () => {

@@ -5,8 +5,10 @@ import { Spinner } from '../../components/atoms/Spinner';
 import { Prompt } from '../../components/molecules/Prompt';
 import { Section } from '../../components/molecules/Section';
 import { getAlmanacIndex } from '../../features/search/almanacIndex';
+import { addOwnPrayerResults } from '../../features/search/ownPrayerSearch';
 import { searchEverything } from '../../features/search/search';
 import { buildSearchRows, type SearchGroupId, type SearchRow } from '../../features/search/searchRows';
+import { useOwnPrayers } from '../../hooks/usePrayerLists';
 import { useTranslator } from '../../i18n/useTranslator';
 import { StackScreen } from '../shared/StackScreen';
 import { NoResults } from '../shared/NoResults';
@@ -29,9 +31,11 @@ function EmptyState({ query }: { query: string }) {
 export function SearchScreen() {
   const t = useTranslator();
   const eventIndex = useEventIndex();
+  const ownPrayers = useOwnPrayers();
   const [query, setQuery] = useState('');
   const [expandedGroupIds, setExpandedGroupIds] = useState<SearchGroupId[]>([]);
-  const results = query === '' ? [] : searchEverything(query, eventIndex, t);
+  const results =
+    query === '' ? [] : addOwnPrayerResults(searchEverything(query, eventIndex, t), query, ownPrayers);
   const isAwaitingEvents = query !== '' && eventIndex === null;
 
   useEffect(() => {

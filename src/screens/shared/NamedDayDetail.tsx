@@ -1,8 +1,6 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
-import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { buildDateRange } from '../../features/calendar/isoDate';
 import { ROJ_COUNT } from '../../features/calendar/parsiDate';
@@ -10,14 +8,13 @@ import { formatNamedDay } from '../../features/calendar/parsiNames';
 import { getItemAt } from '../../features/collections';
 import { getDayMeaning } from '../../features/festivals/dayMeaning';
 import { listNextNamedDayDates } from '../../features/festivals/festivalOccurrences';
-import { listDayPrayers, listKhordehAvestaTitles } from '../../features/prayers/prayerGroups';
+import { listDayPrayers } from '../../features/prayers/prayerGroups';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { NamedDay } from '../../types/calendar';
 import { DetailHero } from './DetailHero';
 import { NEXT_DATE_COUNT, NextDatesSection } from './NextDatesSection';
 import { useUpcomingOptions } from './useUpcomingOptions';
-import { KhordehAvestaCard } from './KhordehAvestaCard';
-import { PrayerRow } from './PrayerRow';
+import { PrayersSection } from './PrayersSection';
 import { StackScreen } from './StackScreen';
 import { SalgrehSection } from './SalgrehSection';
 
@@ -29,23 +26,6 @@ function LabelledValue({ label, value }: { label: string; value: string }) {
       </AppText>
       <AppText variant="bodyStrong">{value}</AppText>
     </View>
-  );
-}
-
-function PrayersSection({ day }: { day: NamedDay }) {
-  const t = useTranslator();
-  const prayers = listDayPrayers(day);
-  const khordehAvestaTitles = listKhordehAvestaTitles(day, t);
-  if (prayers.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={t('prayers.title')}>
-      {prayers.map(prayer => (
-        <PrayerRow key={prayer.id} prayer={prayer} icon={BookOpen} />
-      ))}
-      {khordehAvestaTitles.length > 0 && <KhordehAvestaCard titles={khordehAvestaTitles} />}
-    </Section>
   );
 }
 
@@ -73,7 +53,7 @@ export function NamedDayDetail({ day }: { day: NamedDay }) {
             <LabelledValue label={t('roj.avestanName')} value={avestanName} />
           </Card>
         )}
-        <PrayersSection day={day} />
+        <PrayersSection prayers={listDayPrayers(day)} />
         {day.kind === 'roj' && <SalgrehSection rojIndex={day.rojIndex} />}
         <NextDatesSection ranges={nextRanges} />
       </ScrollContent>

@@ -1,0 +1,43 @@
+// Each list is in calendar order. An id names the day's messages in meanings.json.
+
+export const ROJ_IDS = [
+  'hormazd',
+  'bahman',
+  'ardibehesht',
+  'shehrevar',
+  'aspandarmad',
+  'khordad',
+  'amardad',
+  'daePaAdar',
+  'adar',
+  'avan',
+  'khorshed',
+  'mohor',
+  'tir',
+  'gosh',
+  'daePaMeher',
+  'meher',
+  'sarosh',
+  'rashne',
+  'farvardin',
+  'behram',
+  'ram',
+  'govad',
+  'daePaDin',
+  'din',
+  'ashishvangh',
+  'ashtad',
+  'asman',
+  'zamyad',
+  'mareshpand',
+  'aneran',
+] as const;
+
+export const GATHA_IDS = [
+  'ahunavad',
+  'ushtavad',
+  'spentomad',
+  'vohukshathra',
+  'vahishtoisht',
+  'avardadSalGah',
+] as const;
