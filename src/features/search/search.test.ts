@@ -46,7 +46,7 @@ describe('bundled content', () => {
     ['zoroaster birthday', { festivalId: 'khordad-sal' }],
     ['behram yasht', { prayer: { id: 'yasht-behram' } }],
     ['atash niyaesh', { prayer: { id: 'niyayesh-atash' } }],
-    ['prayer for health', { prayer: { id: 'ahmai-raeshcha' } }],
+    ['prayer for health', { prayer: { id: 'doa-tandorosti' } }],
     ['wadiaji atashbehram', { temple: { name: 'Wadiaji Atash Behram' } }],
     ['nirang', { prayer: { id: 'nirang-kusti' } }],
     ['kalmo', { prayer: { id: 'din-no-kalmo' } }],
