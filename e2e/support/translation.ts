@@ -50,7 +50,7 @@ function listVisibleTexts(page: Page): Promise<string[]> {
   );
 }
 
-/** Switches the running app to the pseudo catalog, with the Roj, Mah and Gah names in Gujarati. */
+/** Switches the running app to the pseudo catalog, with the prayers and the Roj, Mah and Gah names in Gujarati. */
 export async function switchToPseudoLocale(page: Page) {
   await page.evaluate(async catalogJson => {
     window.divoCatalog = JSON.parse(catalogJson);
@@ -59,7 +59,7 @@ export async function switchToPseudoLocale(page: Page) {
     if (settingsStore.getState().nameScript === 'gujarati') {
       await settingsStore.updateState({ nameScript: 'english' });
     }
-    await settingsStore.updateState({ nameScript: 'gujarati' });
+    await settingsStore.updateState({ nameScript: 'gujarati', prayerScript: 'gujarati' });
   }, JSON.stringify(PSEUDO_CATALOG));
 }
 

@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { parseLink } from '../features/links/appLinks';
 import { useRuntime } from '../runtime/RuntimeContext';
@@ -19,7 +19,8 @@ function openLink(url: string, navigation: Navigation): void {
     case 'times':
       return navigation.navigate('Times');
     case 'pray':
-      return navigation.navigate('PrayNow');
+      // An open Pray now keeps the Gah with which it began, so the link needs a new screen.
+      return navigation.dispatch(StackActions.push('PrayNow'));
     case 'notifications':
       return navigation.navigate('Notifications');
     case 'event':

@@ -65,7 +65,7 @@ test('names the period, the city and the Roj of a Gah', () => {
     channel: 'gahAlerts',
     title: 'Rapithwin Geh',
     body: '12:43 pm to 3:43 pm in Mumbai\nThursday, 15 August · Roj Hormazd, Mah Farvardin',
-    url: 'divo://times',
+    url: 'divo://pray',
   });
 });
 

@@ -137,7 +137,7 @@ export function buildGahNotification(
     channel: 'gahAlerts',
     title: formatGahTitle(gah.id, t),
     body: `${periodText}\n${dayText}`,
-    url: buildLink({ screen: 'times' }),
+    url: buildLink({ screen: 'pray' }),
   };
   return { id, sourceId: gah.id, reminderIds: [id], fireAtMs, payload };
 }

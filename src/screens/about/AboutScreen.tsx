@@ -11,7 +11,10 @@ import { StackScreen } from '../shared/StackScreen';
 import { TextSections, type TextSection } from './TextSections';
 
 const SECTIONS: TextSection[] = [
-  { titleKey: 'about.prayers.title', paragraphKeys: ['about.prayers.verification'] },
+  {
+    titleKey: 'about.prayers.title',
+    paragraphKeys: ['about.prayers.verification', 'about.prayers.gujarati'],
+  },
   { titleKey: 'about.dates.title', paragraphKeys: ['about.dates.sources', 'about.dates.gujaratiNames'] },
   {
     titleKey: 'about.credits.title',
