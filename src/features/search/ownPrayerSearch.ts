@@ -2,44 +2,47 @@ import type { OwnPrayer } from '../../types/prayer';
 import { convertOwnPrayer } from '../prayers/ownPrayers';
 import { foldText } from '../text';
 import type { SearchResult } from './search';
+import { splitTerms } from './searchTerms';
 import { createTextIndex, searchTextIndex, searchWords, type TextIndex } from './textIndex';
 
-/** Every change to the own prayers creates a new list, and so a new index. */
-const indexesByList = new WeakMap<OwnPrayer[], TextIndex>();
+/** The texts are scanned, because indexing their words would delay the first keystroke. */
+type OwnPrayerIndex = { titleIndex: TextIndex; foldedTexts: string[] };
 
-function getIndex(ownPrayers: OwnPrayer[]): TextIndex {
-  let index = indexesByList.get(ownPrayers);
-  if (!index) {
-    index = createTextIndex();
-    index.addAll(ownPrayers.map(({ id, title, text }) => ({ id, name: title, keywords: text })));
-    indexesByList.set(ownPrayers, index);
-  }
-  return index;
+/** Every change to the own prayers creates a new list, and so a new index. */
+const indexesByList = new WeakMap<OwnPrayer[], OwnPrayerIndex>();
+
+function buildIndex(ownPrayers: OwnPrayer[]): OwnPrayerIndex {
+  const titleIndex = createTextIndex();
+  titleIndex.addAll(ownPrayers.map(({ id, title }) => ({ id, name: title })));
+  return { titleIndex, foldedTexts: ownPrayers.map(({ text }) => foldText(text)) };
 }
 
-/** Puts the own prayers whose title contains `query` before `results`, and the other matches after them. */
+function buildResult(ownPrayer: OwnPrayer): SearchResult {
+  return { kind: 'ownPrayer', prayer: convertOwnPrayer(ownPrayer) };
+}
+
+/** Puts the own prayers whose title matches `query` before `results`, and those whose text matches after them. */
 export function addOwnPrayerResults(
   results: SearchResult[],
   query: string,
   ownPrayers: OwnPrayer[],
 ): SearchResult[] {
-  if (ownPrayers.length === 0) {
+  const terms = splitTerms(query);
+  if (ownPrayers.length === 0 || terms.length === 0) {
     return results;
   }
-  const matchingIds = searchWords(query, 'low', termQuery =>
-    searchTextIndex(getIndex(ownPrayers), termQuery),
+  const index = indexesByList.get(ownPrayers) ?? buildIndex(ownPrayers);
+  indexesByList.set(ownPrayers, index);
+  const titleMatchIds = searchWords(query, 'low', termQuery => searchTextIndex(index.titleIndex, termQuery));
+  const titleMatches = ownPrayers.filter(({ id }) => titleMatchIds.includes(id));
+  const textMatches = ownPrayers.filter(
+    ({ id }, prayerIndex) =>
+      !titleMatchIds.includes(id) && terms.every(term => index.foldedTexts[prayerIndex]?.includes(term)),
   );
-  const matches = ownPrayers.filter(({ id }) => matchingIds.includes(id));
-  const titleMatches = matches.filter(({ title }) => foldText(title).includes(foldText(query)));
-  const buildResult = (ownPrayer: OwnPrayer): SearchResult => ({
-    kind: 'ownPrayer',
-    prayer: convertOwnPrayer(ownPrayer),
-  });
-  const isReplaced = (result: SearchResult) =>
-    result.kind === 'prayer' && matches.some(({ replacedPrayerId }) => replacedPrayerId === result.prayer.id);
+  const replacedIds = [...titleMatches, ...textMatches].map(({ replacedPrayerId }) => replacedPrayerId);
   return [
     ...titleMatches.map(buildResult),
-    ...results.filter(result => !isReplaced(result)),
-    ...matches.filter(match => !titleMatches.includes(match)).map(buildResult),
+    ...results.filter(result => result.kind !== 'prayer' || !replacedIds.includes(result.prayer.id)),
+    ...textMatches.map(buildResult),
   ];
 }
