@@ -8,7 +8,7 @@ export function useOwnPrayers(): OwnPrayer[] {
 
 export function useFavouritePrayerIds(): string[] {
   const favourites = useStore(useRuntime().listStores.favouritePrayers, state => state.items);
-  return favourites.map(({ id }) => id);
+  return favourites.map(({ prayerId }) => prayerId);
 }
 
 export function useDailyPrayerChoices(): DailyPrayerChoice[] {

@@ -24,6 +24,9 @@ import { NaamgrahanScreen } from '../screens/naamgrahan/NaamgrahanScreen';
 import { NaamgrahanShareScreen } from '../screens/naamgrahan/NaamgrahanShareScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { DailyPrayerChoicesScreen } from '../screens/prayers/DailyPrayerChoicesScreen';
+import { PrayerEditorScreen } from '../screens/prayers/PrayerEditorScreen';
+import { PrayerGroupScreen } from '../screens/prayers/PrayerGroupScreen';
 import { PrayerReaderScreen } from '../screens/prayers/PrayerReaderScreen';
 import { PrayNowScreen } from '../screens/prayers/PrayNowScreen';
 import { PrintScreen } from '../screens/print/PrintScreen';
@@ -56,6 +59,9 @@ export function RootStack({ hasCompletedOnboarding }: { hasCompletedOnboarding: 
           <Stack.Screen name="RojDetail" getComponent={() => RojDetailScreen} />
           <Stack.Screen name="FireTemples" getComponent={() => FireTemplesScreen} />
           <Stack.Screen name="PrayNow" getComponent={() => PrayNowScreen} />
+          <Stack.Screen name="DailyPrayerChoices" getComponent={() => DailyPrayerChoicesScreen} />
+          <Stack.Screen name="PrayerGroup" getComponent={() => PrayerGroupScreen} />
+          <Stack.Screen name="PrayerEditor" getComponent={() => PrayerEditorScreen} />
           <Stack.Screen name="PrayerReader" getComponent={() => PrayerReaderScreen} />
           <Stack.Screen name="MyEvents" getComponent={() => MyEventsScreen} />
           <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />

@@ -101,10 +101,13 @@ export type OwnPrayer = {
 
 /** The user's decision to add a prayer to the daily prayers of a Gah, or to leave it out. */
 export type DailyPrayerChoice = {
-  /** `<gahId>:<prayerId>` */
   id: string;
+  gahId: GahId;
+  prayerId: string;
   isIncluded: boolean;
 };
+
+export type FavouritePrayer = { id: string; prayerId: string };
 
 /** The day and the Gah in which a recitation began. */
 export type PrayerPeriod = {

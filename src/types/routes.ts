@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { IsoDate, NamedDay, Reckoning } from './calendar';
 import type { EventContent } from './event';
 import type { NameGroup } from './naamgrahan';
+import type { Bookmark, OccasionId, PrayerGroupId } from './prayer';
+import type { GahId } from './times';
 
 export type TabParamList = {
   Today: undefined;
@@ -23,9 +25,13 @@ export type RootStackParamList = {
   FestivalDetail: { festivalId: string };
   RojDetail: { day: NamedDay };
   FireTemples: undefined;
-  /** The daily prayers of the current Gah. */
-  PrayNow: undefined;
-  PrayerReader: { prayerId: string };
+  /** The daily prayers of the current Gah, or those that `bookmark` is in. */
+  PrayNow: { bookmark: Bookmark } | undefined;
+  DailyPrayerChoices: { gahId: GahId };
+  PrayerGroup: { groupId: PrayerGroupId };
+  PrayerReader: { prayerId: string; bookmark?: Bookmark };
+  /** Edits `ownPrayerId`, or creates a prayer for `occasionId` or in place of `replacedPrayerId`. */
+  PrayerEditor: { ownPrayerId?: string; occasionId?: OccasionId; replacedPrayerId?: string };
   MyEvents: undefined;
   /** `observanceId` is the row of a remembrance to open on. */
   EventDetail: { eventId: string; observanceId?: string };

@@ -1,12 +1,8 @@
 import { buildOwnPrayer } from '../../../tests/support/prayers';
-import { getChoiceId, listDailyPrayers } from './dailyPrayers';
+import { buildChoice, listDailyPrayers } from './dailyPrayers';
 
 const NIYAYESH_IDS = ['niyayesh-khorshed', 'niyayesh-meher'];
 const DAYTIME_CLOSING_IDS = ['nam-setayashne', 'namaskar-directions'];
-
-function buildChoice(gahId, prayerId, isIncluded = true) {
-  return { id: getChoiceId(gahId, prayerId), isIncluded };
-}
 
 function listIds(gahId, choices = [], ownPrayers = []) {
   return listDailyPrayers(gahId, choices, ownPrayers).map(({ id }) => id);

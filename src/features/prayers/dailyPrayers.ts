@@ -13,8 +13,9 @@ type DailyOptions = Record<'opening' | 'extras' | 'closing', DailyOption[]>;
 
 const NIYAYESH_AND_YASHT_IDS = [...PRAYER_IDS_BY_GROUP.niyayeshes, ...PRAYER_IDS_BY_GROUP.yashts];
 
-export function getChoiceId(gahId: GahId, prayerId: string): string {
-  return `${gahId}:${prayerId}`;
+/** The id is derived, so that a restore never adds a second choice for the same prayer and Gah. */
+export function buildChoice(gahId: GahId, prayerId: string, isIncluded = true): DailyPrayerChoice {
+  return { id: `${gahId}:${prayerId}`, gahId, prayerId, isIncluded };
 }
 
 /** Lists every prayer that the user can include in `gahId` or leave out, in the order of recitation. */
@@ -33,9 +34,8 @@ export function listDailyOptions(
   function listOptions(prayerIds: string[]): DailyOption[] {
     return prayerIds.flatMap(prayerId => {
       const prayer = resolvePrayerId(prayerId, ownPrayers);
-      const choiceId = getChoiceId(gahId, prayerId);
-      const isChosen =
-        choices.find(({ id }) => id === choiceId)?.isIncluded ?? !optionalIds.includes(prayerId);
+      const choice = choices.find(item => item.gahId === gahId && item.prayerId === prayerId);
+      const isChosen = choice?.isIncluded ?? !optionalIds.includes(prayerId);
       return prayer ? { prayerId, prayer, isIncluded: isChosen && isSaidInGah(prayer, gahId) } : [];
     });
   }

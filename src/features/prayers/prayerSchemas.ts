@@ -1,5 +1,11 @@
 import { boolean, object, string, type ObjectSchema } from 'yup';
-import { OCCASION_IDS, type DailyPrayerChoice, type OwnPrayer } from '../../types/prayer';
+import {
+  OCCASION_IDS,
+  type DailyPrayerChoice,
+  type FavouritePrayer,
+  type OwnPrayer,
+} from '../../types/prayer';
+import { GAH_IDS } from '../../types/times';
 import { MAX_TITLE_LENGTH } from '../events/eventLimits';
 import { buildTextSchema } from '../validation/textSchema';
 import type { ValidationCode } from '../validation/validationCodes';
@@ -17,9 +23,14 @@ export const ownPrayerSchema: ObjectSchema<OwnPrayer> = object({
   replacedPrayerId: string().nullable().defined(),
 });
 
-export const favouritePrayerSchema = object({ id: string().required() });
+export const favouritePrayerSchema: ObjectSchema<FavouritePrayer> = object({
+  id: string().required(),
+  prayerId: string().required(),
+});
 
 export const dailyPrayerChoiceSchema: ObjectSchema<DailyPrayerChoice> = object({
   id: string().required(),
+  gahId: string().oneOf(GAH_IDS).required(),
+  prayerId: string().required(),
   isIncluded: boolean().required(),
 });

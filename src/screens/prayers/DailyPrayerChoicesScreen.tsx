@@ -5,7 +5,7 @@ import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import { SelectField } from '../../components/organisms/SelectField';
 import { getGahName } from '../../features/calendar/parsiNames';
-import { getChoiceId, listDailyOptions, type DailyOption } from '../../features/prayers/dailyPrayers';
+import { buildChoice, listDailyOptions, type DailyOption } from '../../features/prayers/dailyPrayers';
 import { describePrayer, isSaidInGah } from '../../features/prayers/prayerCatalog';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useDailyPrayerChoices, useOwnPrayers } from '../../hooks/usePrayerLists';
@@ -25,7 +25,7 @@ function OptionRow({ gahId, option }: { gahId: GahId; option: DailyOption }) {
   const { title, subtitle } = describePrayer(option.prayer, t);
 
   function saveChoice(isIncluded: boolean): void {
-    const choice = { id: getChoiceId(gahId, option.prayerId), isIncluded };
+    const choice = buildChoice(gahId, option.prayerId, isIncluded);
     listStores.dailyPrayerChoices
       .updateState(({ items }) => ({ items: [...items.filter(({ id }) => id !== choice.id), choice] }))
       .then(services.haptics.playSelection, () => showToast('prayers.saveFailed'));

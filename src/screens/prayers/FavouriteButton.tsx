@@ -1,4 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
+import { v4 as createUuid } from 'uuid';
 import { IconButton } from '../../components/atoms/IconButton';
 import { useFavouritePrayerIds } from '../../hooks/usePrayerLists';
 import { useToast } from '../../hooks/useToast';
@@ -14,8 +15,8 @@ export function FavouriteButton({ prayerId }: { prayerId: string }) {
   function toggleFavourite(): void {
     listStores.favouritePrayers
       .updateState(({ items }) => {
-        const otherItems = items.filter(({ id }) => id !== prayerId);
-        return { items: isFavourite ? otherItems : [...otherItems, { id: prayerId }] };
+        const otherItems = items.filter(item => item.prayerId !== prayerId);
+        return { items: isFavourite ? otherItems : [...otherItems, { id: createUuid(), prayerId }] };
       })
       .then(services.haptics.playSelection, () => showToast('prayers.saveFailed'));
   }
