@@ -1,5 +1,5 @@
 // Writes every text as one page for a priest to read, and as JSON for comparison with an edition.
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { PRAYER_TEXTS } from '../src/data/prayers';
 import { RECITED_GAH_NAMES, RECITED_MAH_NAMES, RECITED_ROJ_NAMES } from '../src/data/prayers/slotNames';
 import { describePrayer, getPrayer } from '../src/features/prayers/prayerCatalog';
@@ -10,6 +10,9 @@ import type { PrayerScript, Verse } from '../src/types/prayer';
 import { listProofBlocks, type ProofBlock } from './prayers/proofBlocks';
 
 const OUTPUT_DIRECTORY = 'build/proof';
+
+/** Embedded, so that the page prints on a computer that has no Gujarati font. */
+const GUJARATI_FONT_URL = `data:font/ttf;base64,${readFileSync('src/assets/fonts/NotoSansGujarati-Medium.ttf', 'base64')}`;
 
 const texts = PRAYER_TEXTS.map(({ id, loadPassages }) => ({
   id,
@@ -61,6 +64,10 @@ const page = html`<!doctype html>
     <meta charset="utf-8" />
     <title>Divo prayer book: proof</title>
     <style>
+      @font-face {
+        font-family: 'Noto Sans Gujarati';
+        src: url('${GUJARATI_FONT_URL}');
+      }
       body {
         max-width: 52em;
         margin: 2em auto;
