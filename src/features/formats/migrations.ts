@@ -22,7 +22,10 @@ const VERSION_2_FIELDS: AddedFields = {
   },
   backup: {
     conflictCopies: [],
+    dailyPrayerChoices: [],
+    favouritePrayers: [],
     naamgrahan: [],
+    ownPrayers: [],
   },
 };
 

@@ -3,9 +3,13 @@ import { array, type ObjectSchema } from 'yup';
 import type { ListItems, ListName, LocalLists } from '../../types/localLists';
 import { naamgrahanEntrySchema } from '../naamgrahan/naamgrahanSchema';
 import { isDeepEqual } from '../objects';
+import { dailyPrayerChoiceSchema, favouritePrayerSchema, ownPrayerSchema } from '../prayers/prayerSchemas';
 
 const ITEM_SCHEMAS: { [Name in ListName]: ObjectSchema<ListItems[Name]> } = {
   naamgrahan: naamgrahanEntrySchema,
+  ownPrayers: ownPrayerSchema,
+  favouritePrayers: favouritePrayerSchema,
+  dailyPrayerChoices: dailyPrayerChoiceSchema,
 };
 
 /** Throws a yup ValidationError when `input` is not a valid list. */

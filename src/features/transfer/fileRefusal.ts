@@ -30,6 +30,7 @@ export type RefusalReason =
   | 'notBackup'
   | 'damagedBackup'
   | 'newerBackup'
+  | 'ownPrayersFull'
   | 'tooManyEntries';
 
 /** Thrown when a whole file is refused, before anything is stored. */

@@ -3,6 +3,7 @@ import { LIST_NAMES } from '../../../types/localLists';
 import { MAX_EVENT_COUNT } from '../../events/eventLimits';
 import type { Fields } from '../../formats/versioning';
 import { isPlainObject } from '../../objects';
+import { canStoreOwnPrayers } from '../../prayers/ownPrayerLimits';
 import { FileRefusalError } from '../fileRefusal';
 
 /** MAX_EVENT_COUNT events whose titles and notes are full of 4-byte characters take 25 MB. */
@@ -47,5 +48,8 @@ export function assertListLengths(backup: Fields): void {
     LIST_NAMES.some(name => countEntries(backup[name]) > MAX_LIST_LENGTH)
   ) {
     throw new FileRefusalError('tooManyEntries', LIST_LIMITS);
+  }
+  if (!canStoreOwnPrayers(backup.ownPrayers)) {
+    throw new FileRefusalError('ownPrayersFull');
   }
 }
