@@ -18,8 +18,15 @@ export type RecurrenceRule = {
   wkst?: number;
 };
 
+/** An import calls this dozens of times for each entry, and a loop is faster than `find` without a JIT. */
 function findProperty(component: JcalComponent, name: string): JcalProperty | undefined {
-  return component[1].find(property => property[0] === name);
+  const properties = component[1];
+  for (let index = 0; index < properties.length; index++) {
+    if (properties[index]?.[0] === name) {
+      return properties[index];
+    }
+  }
+  return undefined;
 }
 
 /** Lists the values of every property called `name`. */
@@ -29,7 +36,8 @@ export function listValues(component: JcalComponent, name: string): unknown[] {
 
 /** Returns the trimmed value of the first property called `name`, or an empty string. */
 export function getText(component: JcalComponent, name: string): string {
-  return String(findProperty(component, name)?.[3] ?? '').trim();
+  const property = findProperty(component, name);
+  return property ? String(property[3] ?? '').trim() : '';
 }
 
 export function getParameter(component: JcalComponent, name: string, parameter: string): string | undefined {

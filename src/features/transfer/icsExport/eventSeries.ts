@@ -10,6 +10,7 @@ import { listEventOccurrences } from '../../events/recurrence';
 import { splitRepeat } from '../splitRepeat';
 import {
   buildGregorianRecurrence,
+  buildGregorianRule,
   buildParsiRecurrence,
   findReferenceYear,
   getParsiDayKey,
@@ -76,6 +77,11 @@ function hasOwnTimeOrPlace(occurrence: EventOccurrence): boolean {
 
 /** Lists the series that together give exactly the occurrences of `event`. */
 export function listEventSeries(event: EventContent, t: Translator): EventSeries[] {
+  // A yearly date has no exceptions, so its occurrences need not be compared with its rule.
+  if (event.repeat === 'yearlyGregorian' && event.type !== 'remembrance') {
+    const { title, date, time, timeZone } = event;
+    return [{ key: 'gregorian', summary: title, date, rule: buildGregorianRule(date), time, timeZone }];
+  }
   const referenceYear = findReferenceYear(getLastIrregularYear(event) + 1, event.reckoning);
   const range = { startDate: event.date, endDate: referenceYear.endDate };
   const candidates = splitRepeat(event.repeat)

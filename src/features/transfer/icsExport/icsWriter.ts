@@ -8,6 +8,7 @@ import { addDays } from '../../calendar/isoDate';
 import { ALL_DAY_START_MINUTE } from '../../reminders/leadTimes';
 import { EVENT_PROPERTY_NAME } from '../icsIdentity';
 import { removeControlCharacters, type JcalComponent, type JcalProperty } from '../jcal';
+import { memoize } from '../memoize';
 import type { Series } from './series';
 
 type Entry = Omit<Series, 'key'> & {
@@ -55,10 +56,10 @@ export function serializeComponent(component: JcalComponent): string {
   return ICAL.stringify(component);
 }
 
-/** Folding visits each character, and only a text value can be too long for one line. */
+/** Folding visits each character, so it is skipped for a short ASCII line. */
 function serializeProperty(property: JcalProperty): string {
-  const skipsFolding = property[2] !== 'text';
-  return ICAL.stringify.property(property, ICAL.design.icalendar, skipsFolding);
+  const line = ICAL.stringify.property(property, ICAL.design.icalendar, true);
+  return line.length <= ICAL.foldLength && !/[^ -~]/.test(line) ? line : ICAL.helpers.foldline(line);
 }
 
 function joinLines(lines: string[]): string {
@@ -69,10 +70,13 @@ const getAlarmDescriptionLine = memoizeByTranslator(t =>
   serializeProperty(buildTextProperty('description', t('transfer.ics.alarmDescription'))),
 );
 
+const getTriggerLine = memoize((offsetMs: number) =>
+  serializeProperty(buildDurationProperty('trigger', offsetMs)),
+);
+
 /** An all-day trigger is relative to midnight, whereas `minutesBefore` is relative to 08:00. */
 function listAlarmLines(minutesBefore: number, { time }: Entry, t: Translator): string[] {
-  const offsetMinutes = (time ? 0 : ALL_DAY_START_MINUTE) - minutesBefore;
-  const trigger = serializeProperty(buildDurationProperty('trigger', offsetMinutes * MINUTE_MS));
+  const trigger = getTriggerLine(((time ? 0 : ALL_DAY_START_MINUTE) - minutesBefore) * MINUTE_MS);
   return ['BEGIN:VALARM', 'ACTION:DISPLAY', getAlarmDescriptionLine(t), trigger, 'END:VALARM'];
 }
 

@@ -25,9 +25,13 @@ export function findReferenceYear(minYear: number, reckoning: Reckoning): DateRa
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
+export function buildGregorianRule(date: IsoDate): RecurrenceRule {
+  return date.endsWith('-02-29') ? { freq: 'YEARLY', bymonth: 2, bymonthday: -1 } : { freq: 'YEARLY' };
+}
+
 export function buildGregorianRecurrence(date: IsoDate, range: DateRange): Recurrence {
   return {
-    rule: date.endsWith('-02-29') ? { freq: 'YEARLY', bymonth: 2, bymonthday: -1 } : { freq: 'YEARLY' },
+    rule: buildGregorianRule(date),
     dates: listYearlyGregorianDates(getMonth(date), getDayOfMonth(date), range),
   };
 }

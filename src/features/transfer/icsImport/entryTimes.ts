@@ -13,6 +13,7 @@ import {
   type JcalComponent,
   type RecurrenceRule,
 } from '../jcal';
+import { memoize } from '../memoize';
 import type { Converted } from '../import/importTypes';
 
 /** A date or date-time as the file states it. `timeZone` is a TZID, which need not be an IANA name. */
@@ -107,11 +108,13 @@ export function createZoneResolver(zoneComponents: JcalComponent[], deviceTimeZo
   return { getInstantMs, convertStart };
 }
 
-/** Returns NaN when `text` is not an RFC 5545 duration. */
-export function parseDurationMs(text: string): number {
+function computeDurationMs(text: string): number {
   try {
     return ICAL.Duration.fromString(text).toSeconds() * 1000;
   } catch {
     return NaN;
   }
 }
+
+/** Returns NaN when `text` is not an RFC 5545 duration. A file repeats a few durations many times. */
+export const parseDurationMs = memoize(computeDurationMs);

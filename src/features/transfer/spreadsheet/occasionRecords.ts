@@ -83,6 +83,14 @@ function attachSharedRoj(days: DayCells[]): DayCells[] {
     : days;
 }
 
+/** Tells "Family birthdays" or "Baj" from an entry with no date, such as "Papa's Baj". */
+function isHeading(text: string): boolean {
+  return (
+    /\b(\w*days|\w+ries|deaths|weddings|navjotes|dates|list)\b|યાદી/i.test(text) ||
+    text.split(' ').every(word => inferEventType(word))
+  );
+}
+
 /** A heading such as "Birthdays and anniversaries" names no single occasion. */
 function inferSectionType(heading: string): EventType | undefined {
   return /[&,/]|\band\b|અને/i.test(heading) ? undefined : inferEventType(heading);
@@ -103,8 +111,9 @@ export function* listOccasionRecords(
     const listCells = (role: ColumnRole) => cells.filter((cell, index) => cell && roles[index] === role);
     const filledCells = cells.filter(Boolean);
     const isTitle = rowNumber < (rows[headerIndex]?.rowNumber ?? 0);
-    if ((isTitle || filledCells.length === 1) && inferEventType(filledCells.join(' '))) {
-      sectionType = inferSectionType(filledCells.join(' '));
+    const rowText = isTitle || filledCells.length === 1 ? filledCells.join(' ') : '';
+    if (inferEventType(rowText) && (isTitle || isHeading(rowText))) {
+      sectionType = inferSectionType(rowText);
       return [];
     }
     if (isTitle || cells.every((cell, index) => cell === headers[index])) {

@@ -44,6 +44,7 @@ test('lists an unreadable row with its number in the spreadsheet', () => {
 
 test.each([
   ['Soli,,', 'missingDate'],
+  ["Papa's Baj,,", 'missingDate'],
   [',23/07/1951,', 'missingName'],
   ['Soli,1951,', 'invalidDate'],
   ['Soli,,Sarosh', 'invalidRoj'],
