@@ -16,6 +16,10 @@ import { encodeRecord, type RecordFormat, type RecordStorage } from './recordSto
 
 const SERVER_DATA_KEY_PREFIX = 'family:';
 
+/** Android cannot read a value over 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
+const MAX_RECORD_LENGTH = 650_000;
+const UNKNOWN_REVISION = -1;
+
 const getAccountKeyPrefix = (userId: string) => `${SERVER_DATA_KEY_PREFIX}${userId}:`;
 const getFollowersKey = (userId: string) => `${getAccountKeyPrefix(userId)}followers`;
 const getListKeyPrefix = (userId: string) => `${getAccountKeyPrefix(userId)}list:`;
@@ -43,6 +47,16 @@ function isChoiceMap(value: unknown): value is FamilyChoices['eventChoices'] {
 }
 
 const LIST_FORMAT: RecordFormat<FollowedList> = { migrations: [], parseData: parseList };
+
+/** Stores only part of an oversized list, which the first sync after each launch then pulls again. */
+function encodeList(list: FollowedList): string {
+  const text = encodeRecord(list, LIST_FORMAT);
+  if (text.length <= MAX_RECORD_LENGTH) {
+    return text;
+  }
+  const events = list.events.slice(0, Math.floor(list.events.length / 2));
+  return encodeList({ ...list, events, revision: UNKNOWN_REVISION });
+}
 
 // These schemas are built on use, because most launches have no such record.
 const FOLLOWERS_FORMAT: RecordFormat<Pick<FamilyState, 'followers' | 'notices'>> = {
@@ -101,7 +115,7 @@ export async function writeFamilyState(
   const { lists, followers, notices, choices } = state;
   const getListKey = ({ ownerId }: FollowedList) => getListKeyPrefix(userId) + ownerId;
   const changedLists = lists.filter(list => !previousState.lists.includes(list));
-  const entries = changedLists.map(list => [getListKey(list), encodeRecord(list, LIST_FORMAT)]);
+  const entries = changedLists.map(list => [getListKey(list), encodeList(list)]);
   if (followers !== previousState.followers || notices !== previousState.notices) {
     entries.push([getFollowersKey(userId), encodeRecord({ followers, notices }, FOLLOWERS_FORMAT)]);
   }

@@ -99,6 +99,31 @@ describe('a followed list', () => {
   });
 });
 
+describe('an oversized list', () => {
+  const ceremonies = Array.from({ length: 200 }, (_, index) => [
+    `baj-${1901 + index}-01-01`,
+    { place: 'ક'.repeat(80) },
+  ]);
+  const fields = { isShared: true, ceremonyDetails: Object.fromEntries(ceremonies) };
+  const events = Array.from({ length: 40 }, (_, index) => buildEvent({ ...fields, title: `Event ${index}` }));
+
+  test('is stored within the 2 MB that Android can read', async () => {
+    const { follower } = await createFamily(events);
+
+    const byteCounts = [...follower.services.storage.entries.values()].map(text => Buffer.byteLength(text));
+
+    expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
+  });
+
+  test('is whole after a restart and a sync', async () => {
+    const phone = await restartPhone((await createFamily(events)).follower);
+
+    await phone.runSync();
+
+    expect(listCalendarTitles(phone)).toHaveLength(40);
+  });
+});
+
 describe('sign-out', () => {
   test('removes the followed events from the calendar', async () => {
     const { follower } = await createFamily([EVENT]);

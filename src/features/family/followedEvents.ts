@@ -1,7 +1,7 @@
 // Turns the followed lists into calendar events, and merges them with the user's own.
 import type { CalendarEvent } from '../../types/event';
 import { getItemAt, groupItems } from '../collections';
-import { convertLeadTimes, getDefaultReminders, getTiming } from '../reminders/leadTimes';
+import { convertLeadTimes, getDefaultReminders, getTiming, type Timing } from '../reminders/leadTimes';
 import { foldText } from '../text';
 import type { FamilyChoices, FollowedEventChoice, FollowedList } from './familyState';
 import type { SharedEvent } from './sharedEvents';
@@ -70,16 +70,25 @@ export function listDuplicates<Event extends CalendarEvent>(
   );
 }
 
+function mergeReminders(versions: CalendarEvent[], timing: Timing): number[] {
+  return [
+    ...new Set(versions.flatMap(version => convertLeadTimes(version.reminders, getTiming(version), timing))),
+  ];
+}
+
 function mergeDuplicates(event: CalendarEvent, duplicates: CalendarEvent[]): CalendarEvent {
   if (duplicates.length === 0) {
     return event;
   }
-  function joinGroup(member: CalendarEvent): CalendarEvent {
-    const leadTimes = [event, ...duplicates].flatMap(other =>
-      convertLeadTimes(other.reminders, getTiming(other), getTiming(member)),
-    );
-    return { ...member, id: event.id, reminders: [...new Set(leadTimes)] };
+  const versions = [event, ...duplicates];
+  const remindersByTiming: Partial<Record<Timing, number[]>> = {};
+
+  function joinGroup(version: CalendarEvent): CalendarEvent {
+    const timing = getTiming(version);
+    remindersByTiming[timing] ??= mergeReminders(versions, timing);
+    return { ...version, id: event.id, reminders: remindersByTiming[timing] };
   }
+
   return { ...joinGroup(event), duplicates: duplicates.map(joinGroup) };
 }
 
