@@ -81,4 +81,5 @@ defineScene('family-followed-event', { events: SHARED_EVENTS }, async page => {
   await openFamilyAsFollower(page);
   await pressButton(page, /^From Freny/);
   await pressButton(page, /^Aban Mistry/);
+  await getButton(page, 'Make my own copy').scrollIntoViewIfNeeded();
 });

@@ -1,7 +1,7 @@
 import type { EventContent } from '../../types/event';
 
 /** The fields that followers receive. A new event field is private until it is listed here. */
-export const SHARED_FIELDS = [
+const SHARED_FIELDS = [
   'id',
   'title',
   'type',

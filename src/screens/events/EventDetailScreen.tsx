@@ -22,6 +22,7 @@ import type { EventContent } from '../../types/event';
 import { NextEventReminder } from '../shared/NextReminder';
 import { PermissionNotice } from '../shared/PermissionNotice';
 import { StackScreen } from '../shared/StackScreen';
+import { DuplicateRows } from './DuplicateRows';
 import { EventSummary } from './EventSummary';
 import { EventSyncNotices } from './EventSyncNotices';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
@@ -29,7 +30,6 @@ import { EventWishes } from './EventWishes';
 import { FollowedEventControls } from './FollowedEventControls';
 import { NextOccurrences } from './NextOccurrences';
 import { RemembranceSchedule } from './RemembranceSchedule';
-import { SharingRows } from './SharingRows';
 import { useOwnOrFollowedEvent } from '../shared/useEvent';
 import { useInitialScroll } from '../shared/useInitialScroll';
 
@@ -47,7 +47,9 @@ function DetailsSection({ event }: { event: EventContent }) {
       ) : (
         <ListRow icon={BellOff} title={t('events.detail.noReminders')} />
       )}
-      <SharingRows event={event} />
+      {event.isShared && (
+        <ListRow icon={Users} title={t('family.event.shared')} subtitle={t('family.event.sharedHint')} />
+      )}
     </Section>
   );
 }
@@ -75,6 +77,7 @@ function EventBody({ event, observanceId, onEdit }: BodyProps) {
           <Notice icon={Users} message={t('family.event.readOnly', { name: event.followedFrom.ownerName })} />
         )}
         <EventWishes event={event} />
+        {!(isFollowed && event.isHidden) && <DuplicateRows event={event} />}
         {hasSchedule(event) ? (
           <RemembranceSchedule event={event} linkedId={observanceId} linkedRowRef={rowRef} onEdit={onEdit}>
             {notesSection}

@@ -15,7 +15,6 @@ import { useToast } from '../../hooks/useToast';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { ReminderListField } from '../shared/ReminderListField';
-import { SharingRows } from './SharingRows';
 
 function CopyButton({ event }: { event: FollowedEvent }) {
   const t = useTranslator();
@@ -61,13 +60,10 @@ export function FollowedEventControls({ event }: { event: FollowedEvent }) {
         onChange={isShown => saveChoice({ isHidden: !isShown })}
       />
       {!event.isHidden && (
-        <>
-          <ReminderListField
-            event={event}
-            onChange={leadTimes => saveChoice({ reminders: { timing: getTiming(event), leadTimes } })}
-          />
-          <SharingRows event={event} />
-        </>
+        <ReminderListField
+          event={event}
+          onChange={leadTimes => saveChoice({ reminders: { timing: getTiming(event), leadTimes } })}
+        />
       )}
       {!hasOwnVersion && <CopyButton event={event} />}
     </Section>

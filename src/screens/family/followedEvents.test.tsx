@@ -115,3 +115,12 @@ test("the follower's own copy is private", async () => {
 
   expect(getStoredEvents(runtime)).toMatchObject([{ title: 'Zarin', isShared: false }]);
 });
+
+test("the follower's own copy leads to the owner's version", async () => {
+  await launchOnFollowedEvent();
+  await pressButton('Make my own copy');
+
+  await pressButton(/^Also from Freny/);
+
+  expect(screen.getByRole('switch', { name: 'Show in my calendar' })).toBeVisible();
+});
