@@ -46,3 +46,17 @@ test('moves the festivals and no personal event when the reckoning changes', asy
   await selectOption(page, 'Mine');
   await expect(getVisibleText(page, 'Tue, 20 Aug')).toBeVisible();
 });
+
+test('returns to today from far down the list', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Agenda');
+  await getButton(page, /^Navroze/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(getButton(page, 'Back to today')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+
+  await pressButton(page, 'Back to today');
+
+  await expect(getVisibleText(page, 'Thu, 15 Aug')).toBeInViewport();
+});

@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import sharp from 'sharp';
 import {
   getButton,
   getVisibleText,
@@ -42,4 +43,25 @@ test('shows the names in Gujarati after the setting changes', async ({ page }) =
   await openTab(page, 'Today');
 
   await expect(getVisibleText(page, 'હોરમઝદ')).toBeVisible();
+});
+
+test('names the festival in view on a small phone, under the city notice', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp(page, { settings: { hasChosenCity: false } });
+
+  await expect(getVisibleText(page, 'Navroze')).toBeInViewport({ ratio: 1 });
+});
+
+test('sends wishes as a square image', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Send wishes');
+
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Send this card')]);
+
+  expect(await sharp(await download.path()).metadata()).toMatchObject({
+    format: 'png',
+    width: 1074,
+    height: 1074,
+  });
 });

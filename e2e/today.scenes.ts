@@ -1,6 +1,6 @@
 import { buildEvent, buildSampleEvents } from '../dev/sampleEvents';
 import { TROMSO } from '../tests/support/cities';
-import { getButton } from './support/app';
+import { getButton, pressButton } from './support/app';
 import { defineScene } from './support/scenes';
 
 const LONGEST_TITLE = 'Ervad Jamshedji Kaikhushru Sorabji Dastur Meherjirana of Navsari and Udvada Gaam';
@@ -28,3 +28,10 @@ defineScene(
   { events: [buildEvent({ title: LONGEST_TITLE, date: '1964-09-03' }), ...buildSampleEvents(9)] },
   page => getButton(page, /Ervad/).scrollIntoViewIfNeeded(),
 );
+
+defineScene('today-share', { now: '2024-08-27T17:00+05:30' }, page => pressButton(page, 'Share today'));
+
+defineScene('wishes', { events: [buildEvent({ title: LONGEST_TITLE, date: '1964-09-03' })] }, async page => {
+  await pressButton(page, /Ervad/);
+  await pressButton(page, 'Send wishes');
+});

@@ -2,13 +2,13 @@ import type { GahId } from '../types/times';
 
 type Name = { english: string; gujarati: string; searchAliases: string[] };
 
-/** `hyphenated` is the English name on two lines, for a calendar cell that is too narrow for it. */
-export type DayName = Name & { hyphenated?: string };
+/** `hyphenated` is the name on two lines, for a calendar cell that is too narrow for it. */
+export type DayName = Name & { hyphenated?: { english?: string; gujarati?: string } };
 
 export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Hormazd',
-    hyphenated: 'Hor-\nmazd',
+    hyphenated: { english: 'Hor-\nmazd' },
     gujarati: 'હોરમઝદ',
     searchAliases: ['Hormuzd', 'Hormuz', 'Ohrmazd', 'Dadar Hormazd', 'Hormasd', 'Hormaz', 'Ahuramazda'],
   },
@@ -16,7 +16,7 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Ardibehesht',
     gujarati: 'અરદીબહેશ્ત',
-    hyphenated: 'Ardi-\nbehesht',
+    hyphenated: { english: 'Ardi-\nbehesht', gujarati: 'અરદી-\nબહેશ્ત' },
     searchAliases: [
       'Ardibehest',
       'Ardibahesht',
@@ -30,7 +30,7 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Shehrevar',
     gujarati: 'શહેરેવર',
-    hyphenated: 'Shehre-\nvar',
+    hyphenated: { english: 'Shehre-\nvar' },
     searchAliases: [
       'Shahrevar',
       'Sherevar',
@@ -44,7 +44,7 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Aspandarmad',
     gujarati: 'અસ્પંદાર્મદ',
-    hyphenated: 'Aspan-\ndarmad',
+    hyphenated: { english: 'Aspan-\ndarmad' },
     searchAliases: [
       'Spendarmad',
       'Asfandarmad',
@@ -60,12 +60,13 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Amardad',
     gujarati: 'અમરદાદ',
+    hyphenated: { english: 'Amar-\ndad' },
     searchAliases: ['Amerdad', 'Amurdad', 'Amordad', 'Amardaad', 'Mordad'],
   },
   {
     english: 'Dae-pa-Adar',
     gujarati: 'દેપઆદર',
-    hyphenated: 'Dae-pa-\nAdar',
+    hyphenated: { english: 'Dae-pa-\nAdar' },
     searchAliases: ['Daepadar', 'Dae Adar', 'Daepaadar', 'Depadar', 'Dep Adar'],
   },
   { english: 'Adar', gujarati: 'આદર', searchAliases: ['Aadar', 'Azar', 'Adur', 'Atash'] },
@@ -73,7 +74,7 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Khorshed',
     gujarati: 'ખોરશેદ',
-    hyphenated: 'Khor-\nshed',
+    hyphenated: { english: 'Khor-\nshed' },
     searchAliases: ['Khurshed', 'Khor', 'Khorshid', 'Khursheed'],
   },
   { english: 'Mohor', gujarati: 'મોહોર', searchAliases: ['Mohr', 'Mhor'] },
@@ -82,7 +83,7 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Dae-pa-Meher',
     gujarati: 'દએપમેહેર',
-    hyphenated: 'Dae-pa-\nMeher',
+    hyphenated: { english: 'Dae-pa-\nMeher' },
     searchAliases: ['Dae Meher', 'Dae-pa-Mehr', 'Daepmeher', 'Depmeher'],
   },
   { english: 'Meher', gujarati: 'મેહેર', searchAliases: ['Mehr', 'Mihr', 'Maher', 'Mehar'] },
@@ -91,7 +92,7 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Farvardin',
     gujarati: 'ફરવરદીન',
-    hyphenated: 'Farvar-\ndin',
+    hyphenated: { english: 'Farvar-\ndin' },
     searchAliases: ['Fravardin', 'Fravadin', 'Farvarden', 'Frawardin', 'Farvardeen', 'Farwardin'],
   },
   { english: 'Behram', gujarati: 'બેહેરાંમ', searchAliases: ['Bahram', 'Baheram', 'Beheram', 'Varahram'] },
@@ -100,14 +101,14 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Dae-pa-Din',
     gujarati: 'દએપદીન',
-    hyphenated: 'Dae-pa-\nDin',
+    hyphenated: { english: 'Dae-pa-\nDin' },
     searchAliases: ['Daepdin', 'Dae Deen', 'Dae-pa Deen', 'Depdin', 'Daepadin'],
   },
   { english: 'Din', gujarati: 'દીન', searchAliases: ['Deen', 'Den', 'Daen'] },
   {
     english: 'Ashishvangh',
     gujarati: 'અશીશવંઘ',
-    hyphenated: 'Ashish-\nvangh',
+    hyphenated: { english: 'Ashish-\nvangh' },
     searchAliases: ['Ashishwangh', 'Ashisvang', 'Ashishavang', 'Ard', 'Ashishvang', 'Ashishwang'],
   },
   { english: 'Ashtad', gujarati: 'આશતાદ', searchAliases: ['Astad', 'Aashtad'] },
@@ -116,7 +117,7 @@ export const ROJ_NAMES: readonly DayName[] = [
   {
     english: 'Mareshpand',
     gujarati: 'મારેસ્પંદ',
-    hyphenated: 'Maresh-\npand',
+    hyphenated: { english: 'Maresh-\npand' },
     searchAliases: ['Marespand', 'Mahrespand', 'Manrespand', 'Mahraspand'],
   },
   { english: 'Aneran', gujarati: 'અનેરાંન', searchAliases: ['Mino Aneran', 'Anaram', 'Aniran', 'Anagran'] },
@@ -151,37 +152,37 @@ export const GATHA_NAMES: readonly DayName[] = [
   {
     english: 'Ahunavad',
     gujarati: 'અહુનવદ',
-    hyphenated: 'Ahuna-\nvad',
+    hyphenated: { english: 'Ahuna-\nvad' },
     searchAliases: ['Ahunvad', 'Ahunavaiti', 'Ahunawad'],
   },
   {
     english: 'Ushtavad',
     gujarati: 'ઉસ્તવદ',
-    hyphenated: 'Ushta-\nvad',
+    hyphenated: { english: 'Ushta-\nvad' },
     searchAliases: ['Ushtavaiti', 'Ustavad', 'Ushtawad'],
   },
   {
     english: 'Spentomad',
     gujarati: 'સ્પેનતોમદ',
-    hyphenated: 'Spento-\nmad',
+    hyphenated: { english: 'Spento-\nmad' },
     searchAliases: ['Spentamad', 'Spentamainyu', 'Spentomard'],
   },
   {
     english: 'Vohukshathra',
     gujarati: 'વોહુક્ષથ્ર',
-    hyphenated: 'Vohu-\nkshathra',
+    hyphenated: { english: 'Vohu-\nkshathra' },
     searchAliases: ['Vohukhshathra', 'Vohuxshathra', 'Vohu Khshathra', 'Vohukhshatra'],
   },
   {
     english: 'Vahishtoisht',
     gujarati: 'વહીશ્તોઇસ્ત',
-    hyphenated: 'Vahish-\ntoisht',
+    hyphenated: { english: 'Vahish-\ntoisht', gujarati: 'વહીશ્તો-\nઇસ્ત' },
     searchAliases: ['Vahishtoishti', 'Vahishtoish', 'Vahistoist', 'Vahishtoist'],
   },
   {
     english: 'Avardad-sal-Gah',
     gujarati: 'અવરદાદ સાલ ગાહ',
-    hyphenated: 'Avardad\nsal-Gah',
+    hyphenated: { english: 'Avardad\nsal-Gah', gujarati: 'અવરદાદ\nસાલ ગાહ' },
     searchAliases: ['Avardad Sal'],
   },
 ];

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
 import { IconBadge } from '../atoms/Badge';
 import { Card } from '../atoms/Card';
@@ -21,6 +22,8 @@ type Props = AccessibilityProps & {
   status?: ReactNode;
   /** A fill on which the usual text colours are legible. */
   fill?: 'surface' | 'surfaceRaised' | 'accentSurface' | 'accentCard';
+  /** The colour of a crescent along the leading edge. */
+  edgeColor?: ColorName;
   /** Fills the row with the brand colour. */
   isHighlighted?: boolean;
   onPress?(): void;
@@ -41,11 +44,13 @@ export function ListRow({
   trailing,
   status,
   fill = 'surface',
+  edgeColor,
   isHighlighted,
   onPress,
   children,
   ...accessibilityProps
 }: Props) {
+  const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const hasChevron = onPress !== undefined && !status && width / fontScale >= MIN_WIDTH_FOR_CHEVRON;
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_ICON;
@@ -56,7 +61,7 @@ export function ListRow({
       {...accessibilityProps}
       fill={isHighlighted ? 'brandFill' : fill}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, edgeColor && { borderLeftWidth: spacing.xxs, borderColor: colors[edgeColor] }]}
     >
       {!isNarrow && badge}
       <View style={styles.text}>

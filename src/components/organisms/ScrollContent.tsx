@@ -28,7 +28,7 @@ function PaddedCell<Item>({ cellKey, index, item, style, ...viewProps }: CellRen
 }
 
 /** The virtualized body of a screen, for a list of unbounded length. */
-export function ListContent<Item>(props: FlatListProps<Item>) {
+export function ListContent<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"

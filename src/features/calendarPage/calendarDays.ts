@@ -6,7 +6,7 @@ import { listDayOccurrences, type DayOccurrences, type Occurrence } from '../age
 import { listOccurrenceTitles } from '../agenda/occurrenceText';
 import { formatDate } from '../calendar/dateFormat';
 import { convertToParsiDate } from '../calendar/parsiDate';
-import { formatParsiDay, getMahName } from '../calendar/parsiNames';
+import { formatParsiDay, getDayNameRecord, getMahName } from '../calendar/parsiNames';
 import { groupItems } from '../collections';
 import { isParsiRepeat } from '../events/recurrence';
 import type { FestivalSettings } from '../festivals/festivalRules';
@@ -40,13 +40,28 @@ export function isAgiaryDay({ observances }: CalendarDay): boolean {
   return observances.some(({ rule }) => rule.id === 'fire-temple-days');
 }
 
+export function isAnRoja({ observances }: CalendarDay): boolean {
+  return observances.some(({ rule }) => rule.id === 'an-roja');
+}
+
+/** Returns whether `parsiDate` is the first day of a Mah or of the Gathas. */
+export function isMahStart(parsiDate: ParsiDate): boolean {
+  return (parsiDate.kind === 'roj' ? parsiDate.rojIndex : parsiDate.gathaIndex) === 1;
+}
+
+/** Returns the name of the Roj or Gatha, broken between syllables if it is too long for a cell. */
+export function formatCellName(parsiDate: ParsiDate, t: Translator): string {
+  const name = getDayNameRecord(parsiDate);
+  return name.hyphenated?.[t.nameScript] ?? name[t.nameScript];
+}
+
 /** Lists the distinct reckonings by which `events` repeat. */
 export function listEventReckonings(events: readonly EventContent[]): Reckoning[] {
   return [...new Set(events.filter(({ repeat }) => isParsiRepeat(repeat)).map(({ reckoning }) => reckoning))];
 }
 
 /** Returns "Amardad – Shehrevar 1396", or "Aspandarmad – Gathas 1393 · Farvardin 1394" across a new year. */
-export function formatMahSpan(days: CalendarDay[], t: Translator): string {
+export function formatMahSpan(days: Pick<CalendarDay, 'parsiDate'>[], t: Translator): string {
   const daysByYear = groupItems(days, day => day.parsiDate.year);
   const yearTexts = [...daysByYear].map(([year, yearDays]) => {
     const names = yearDays.map(({ parsiDate }) =>
@@ -64,6 +79,7 @@ export function formatDaySummary(day: CalendarDay, t: Translator): string {
     formatParsiDay(day.parsiDate, t),
     ...listOccurrenceTitles(day.festivals, t),
     isAgiaryDay(day) && t('calendar.agiaryDay'),
+    isAnRoja(day) && t('festivals.byId.an-roja.name'),
     day.moonDay && t(`times.moonDays.${day.moonDay}`),
     day.events.length > 0 && t('common.eventCount', { count: day.events.length }),
   ];

@@ -39,6 +39,11 @@ export function addPages(date: IsoDate, pageCount: number, unit: PageUnit): IsoD
   return pageCount < 0 ? SELECTABLE_RANGE.startDate : SELECTABLE_RANGE.endDate;
 }
 
+/** Returns whether the page `offset` (-1, 0 or 1) from that of `date` is within `SELECTABLE_RANGE`. */
+export function hasPage(date: IsoDate, offset: number, unit: PageUnit): boolean {
+  return offset === 0 || !isInRange(addPages(date, offset, unit), getPageRange(date, unit));
+}
+
 /** Returns "August 1987" for a month, and "26 Jul to 1 Aug 1987" for a week. */
 export function formatPageTitle(date: IsoDate, unit: PageUnit, t: Translator): string {
   if (unit === 'month') {

@@ -1,12 +1,11 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { IconButton } from '../../components/atoms/IconButton';
-import { Row } from '../../components/atoms/Row';
-import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import type { AgendaFilter, AgendaRow } from '../../features/agenda/agendaRows';
@@ -16,13 +15,16 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
-import { SyncNotices } from '../shared/SyncNotices';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
 import { TabScreen } from '../shared/TabScreen';
 import { AgendaDateHeader } from './AgendaDateHeader';
+import { AgendaHeader } from './AgendaHeader';
 import { useAgenda } from './useAgenda';
 
-const FILTERS: AgendaFilter[] = ['all', 'festivals', 'mine'];
+/** The rows that fit under the header of a tall phone. */
+const INITIAL_ROW_COUNT = 7;
+/** The scroll offset past which the list offers a way back to today. */
+const FAR_SCROLL_OFFSET = 900;
 
 function getRowKey(row: AgendaRow): string {
   return row.kind === 'dateHeader' ? row.date : getOccurrenceKey(row);
@@ -43,6 +45,8 @@ export function AgendaScreen() {
   const { rows, endDate, filter, selectFilter, loadNextPage } = useAgenda();
   // A list shorter than the screen reports its end at once, and would fill up with later years unasked.
   const [hasScrolled, setHasScrolled] = useState(false);
+  const [isFarFromToday, setIsFarFromToday] = useState(false);
+  const listRef = useRef<FlatList<AgendaRow>>(null);
 
   function changeFilter(nextFilter: AgendaFilter): void {
     selectFilter(nextFilter);
@@ -57,61 +61,51 @@ export function AgendaScreen() {
     >
       <ListContent
         {...refreshProps}
+        ref={listRef}
         testID="agenda-list"
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        onScroll={() => setHasScrolled(true)}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        onScroll={({ nativeEvent }) => {
+          setHasScrolled(true);
+          setIsFarFromToday(nativeEvent.contentOffset.y > FAR_SCROLL_OFFSET);
+        }}
         onEndReached={hasScrolled ? loadNextPage : undefined}
         onEndReachedThreshold={1}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <Row canWrap style={styles.titleRow}>
-              <AppText role="heading" variant="title" color="brand">
-                {t('agenda.title')}
-              </AppText>
-              <Row canWrap>
-                <Button
-                  variant="secondary"
-                  label={t('agenda.allFestivals')}
-                  onPress={() => navigate('Festivals')}
-                />
-                <Button
-                  variant="secondary"
-                  label={t('myEvents.title')}
-                  onPress={() => navigate('MyEvents')}
-                />
-              </Row>
-            </Row>
-            <SyncNotices />
-            <ChipGroup
-              label={t('agenda.filterLabel')}
-              options={FILTERS.map(value => ({ value, label: t(`agenda.filters.${value}`) }))}
-              value={filter}
-              onChange={changeFilter}
-            />
-          </View>
-        }
+        ListHeaderComponent={<AgendaHeader filter={filter} onChangeFilter={changeFilter} />}
         ListEmptyComponent={
           <Prompt icon={CalendarHeart} title={t('agenda.emptyTitle')} message={t('agenda.emptyMessage')} />
         }
         ListFooterComponent={
-          loadNextPage && (
-            <View style={styles.footer}>
-              <AppText variant="secondary" color="textSecondary" isCentered>
-                {t('agenda.shownUntil', { date: formatDate(endDate, 'long', t) })}
-              </AppText>
-              <Button variant="secondary" label={t('agenda.showLater')} onPress={loadNextPage} />
-            </View>
-          )
+          <View style={styles.footer}>
+            {loadNextPage && (
+              <>
+                <AppText variant="secondary" color="textSecondary" isCentered>
+                  {t('agenda.shownUntil', { date: formatDate(endDate, 'long', t) })}
+                </AppText>
+                <Button variant="secondary" label={t('agenda.showLater')} onPress={loadNextPage} />
+              </>
+            )}
+          </View>
         }
       />
+      {isFarFromToday && (
+        <View style={styles.backToToday}>
+          <Button
+            variant="festive"
+            icon={ArrowUp}
+            label={t('agenda.backToToday')}
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+          />
+        </View>
+      )}
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm },
-  titleRow: { justifyContent: 'space-between' },
-  footer: { gap: spacing.xs, paddingTop: spacing.md },
+  backToToday: { position: 'absolute', bottom: spacing.lg, alignSelf: 'center', maxWidth: '90%' },
+  // The bottom padding keeps the end of the list clear of the floating button.
+  footer: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.xxl + spacing.xs },
 });

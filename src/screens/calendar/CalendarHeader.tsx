@@ -1,24 +1,25 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
-import { Icon } from '../../components/atoms/Icon';
-import { IconButton } from '../../components/atoms/IconButton';
+import { ArrowButton } from '../../components/atoms/ArrowButton';
+import { Chevron } from '../../components/atoms/Chevron';
 import { Row } from '../../components/atoms/Row';
 import { Touchable } from '../../components/atoms/Touchable';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
-import { SELECTABLE_RANGE } from '../../features/calendar/isoDate';
-import { formatPageTitle, getPageRange, type PageUnit } from '../../features/calendarPage/pageRange';
+import { listDates } from '../../features/calendar/isoDate';
+import { convertToParsiDate } from '../../features/calendar/parsiDate';
+import { formatWithReckoning } from '../../features/calendar/parsiNames';
+import { formatMahSpan, listEventReckonings } from '../../features/calendarPage/calendarDays';
+import { formatPageTitle, getPageRange, hasPage, type PageUnit } from '../../features/calendarPage/pageRange';
+import { useEvents } from '../../hooks/useEvents';
+import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
-import type { IsoDate } from '../../types/calendar';
+import type { DateRange, IsoDate } from '../../types/calendar';
 import { MonthSheet } from './MonthSheet';
 
 type Props = {
   date: IsoDate;
-  mahSpan: string;
   unit: PageUnit;
   onChangeUnit(unit: PageUnit): void;
   onChangeDate(date: IsoDate): void;
@@ -27,10 +28,21 @@ type Props = {
 
 const PAGE_UNITS: PageUnit[] = ['month', 'week'];
 
-export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate, onStep }: Props) {
+/** Names the reckoning of the page, unless the setting and all events are Shenshai. */
+function useMahSpan(range: DateRange): string {
+  const t = useTranslator();
+  const reckoning = useSetting('reckoning');
+  const events = useEvents();
+  const isAllShenshai = [reckoning, ...listEventReckonings(events)].every(value => value === 'shenshai');
+  const days = listDates(range).map(date => ({ parsiDate: convertToParsiDate(date, reckoning) }));
+  const mahSpan = formatMahSpan(days, t);
+  return isAllShenshai ? mahSpan : formatWithReckoning(mahSpan, reckoning, t);
+}
+
+export function CalendarHeader({ date, unit, onChangeUnit, onChangeDate, onStep }: Props) {
   const t = useTranslator();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { startDate, endDate } = getPageRange(date, unit);
+  const mahSpan = useMahSpan(getPageRange(date, unit));
   return (
     <View style={styles.header}>
       <Touchable
@@ -47,7 +59,7 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
           >
             {formatPageTitle(date, unit, t)}
           </AppText>
-          <Icon icon={ChevronDown} />
+          <Chevron color="brand" direction="down" />
         </Row>
         <AppText variant="secondaryStrong" color="accent">
           {mahSpan}
@@ -61,18 +73,16 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
           onChange={onChangeUnit}
         />
         <Row>
-          <IconButton
-            isRepeatable
-            icon={ChevronLeft}
+          <ArrowButton
+            direction="left"
             label={t(`calendar.units.${unit}.previous`)}
-            isDisabled={startDate <= SELECTABLE_RANGE.startDate}
+            isDisabled={!hasPage(date, -1, unit)}
             onPress={() => onStep(-1)}
           />
-          <IconButton
-            isRepeatable
-            icon={ChevronRight}
+          <ArrowButton
+            direction="right"
             label={t(`calendar.units.${unit}.next`)}
-            isDisabled={endDate >= SELECTABLE_RANGE.endDate}
+            isDisabled={!hasPage(date, 1, unit)}
             onPress={() => onStep(1)}
           />
         </Row>
@@ -85,7 +95,7 @@ export function CalendarHeader({ date, mahSpan, unit, onChangeUnit, onChangeDate
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, marginBottom: spacing.sm },
+  header: { gap: spacing.sm, marginBottom: -spacing.xxs },
   titleButton: { minHeight: TOUCH_TARGET_SIZE, borderRadius: radius.sm },
   title: { flexShrink: 1 },
   controls: { justifyContent: 'space-between' },

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildEvent } from '../../../dev/sampleEvents';
@@ -55,6 +55,35 @@ test('marks Amas and Poonam', async () => {
 
   expect(screen.getByLabelText(/^Sunday, 4 August.*Amas$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Monday, 19 August.*Poonam$/)).toBeOnTheScreen();
+});
+
+test('labels a day without meat', async () => {
+  await openCalendar();
+
+  expect(screen.getByLabelText(/^Friday, 16 August.*An-roja$/)).toBeOnTheScreen();
+});
+
+test.each(['Gathas', 'Mah Farvardin'])('marks the first day of the %s', async label => {
+  await openCalendar();
+
+  expect(screen.getByText(label, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('draws the next month ahead, hidden from screen readers', async () => {
+  await openCalendar();
+
+  const cell = screen.getByLabelText(/^Sunday, 1 September/, { includeHiddenElements: true });
+
+  expect(isHiddenFromAccessibility(cell)).toBe(true);
+});
+
+test('lists the rest of a busy month on request', async () => {
+  const events = Array.from({ length: 20 }, () => buildEvent({ title: 'Freny', date: '2024-08-31' }));
+  await openCalendar({ events });
+
+  await pressButton('Show more');
+
+  expect(screen.getAllByText('Freny')).toHaveLength(20);
 });
 
 test('lists a multi-day festival once under the grid', async () => {

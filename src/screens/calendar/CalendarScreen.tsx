@@ -1,67 +1,61 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/atoms/Chip';
-import { Section } from '../../components/molecules/Section';
-import { ListContent } from '../../components/organisms/ScrollContent';
+import { Deferred } from '../../components/atoms/Deferred';
+import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { SwipePager } from '../../components/organisms/SwipePager';
-import type { Occurrence } from '../../features/agenda/occurrences';
 import { isInRange } from '../../features/calendar/isoDate';
-import { formatWithReckoning } from '../../features/calendar/parsiNames';
-import {
-  formatMahSpan,
-  listEventReckonings,
-  listPageOccurrences,
-  type CalendarDay,
-} from '../../features/calendarPage/calendarDays';
-import { addPages, getPageRange, type PageUnit } from '../../features/calendarPage/pageRange';
+import { addPages, getPageRange, hasPage, type PageUnit } from '../../features/calendarPage/pageRange';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCalendarDays } from '../../hooks/useCalendarDays';
 import { useToday } from '../../hooks/useClock';
-import { useEvents } from '../../hooks/useEvents';
-import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { LARGE_FONT_SCALE } from '../../theme/metrics';
-import type { IsoDate } from '../../types/calendar';
-import { OccurrenceRow } from '../shared/OccurrenceRow';
+import type { DateRange, IsoDate } from '../../types/calendar';
 import { TabScreen } from '../shared/TabScreen';
 import { CalendarHeader } from './CalendarHeader';
 import { MonthGrid } from './MonthGrid';
+import { MonthSummary } from './MonthSummary';
 import { WeekList } from './WeekList';
 
-function renderOccurrence({ item }: { item: Occurrence }) {
-  return <OccurrenceRow occurrence={item} showsDate />;
-}
+const PAGE_OFFSETS = [-1, 0, 1];
 
-/** Names the reckoning of the page, unless the setting and all events are Shenshai. */
-function useMahSpan(days: CalendarDay[]): string {
-  const t = useTranslator();
-  const reckoning = useSetting('reckoning');
-  const events = useEvents();
-  const isAllShenshai = [reckoning, ...listEventReckonings(events)].every(value => value === 'shenshai');
-  const mahSpan = formatMahSpan(days, t);
-  return isAllShenshai ? mahSpan : formatWithReckoning(mahSpan, reckoning, t);
+function CalendarPage({ startDate, endDate, unit, today }: DateRange & { unit: PageUnit; today: IsoDate }) {
+  const navigation = useAppNavigation();
+  const days = useCalendarDays({ startDate, endDate });
+  const Page = unit === 'month' ? MonthGrid : WeekList;
+  return <Page days={days} today={today} onOpen={date => navigation.navigate('DayDetail', { date })} />;
 }
 
 export function CalendarScreen() {
   const t = useTranslator();
-  const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
   const today = useToday();
   const [unit, setUnit] = useState<PageUnit>(fontScale >= LARGE_FONT_SCALE ? 'week' : 'month');
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
+  // Only a step changes the index, so the pager slides for a step and stays still for a jump.
+  const [pageIndex, setPageIndex] = useState(0);
   const date = selectedDate ?? today;
   const range = getPageRange(date, unit);
-  const days = useCalendarDays(range);
-  const mahSpan = useMahSpan(days);
-  // The list is below the grid, so it renders after it.
-  const occurrences = useDeferredValue(unit === 'month' ? listPageOccurrences(days) : [], []);
-  const Page = unit === 'month' ? MonthGrid : WeekList;
+  const pages = PAGE_OFFSETS.filter(offset => hasPage(date, offset, unit)).map(offset => {
+    const pageRange = getPageRange(addPages(date, offset, unit), unit);
+    const index = pageIndex + offset;
+    return {
+      key: `${unit}:${pageRange.startDate}:${index}`,
+      index,
+      content: <CalendarPage {...pageRange} unit={unit} today={today} />,
+    };
+  });
 
   /** The page that contains today keeps following today, also after a change of `unit`. */
   function showPage(pageDate: IsoDate): void {
     setSelectedDate(isInRange(today, getPageRange(pageDate, unit)) ? null : pageDate);
   }
-  const stepPage = (pageCount: number) => showPage(addPages(date, pageCount, unit));
+
+  function stepPage(pageCount: number): void {
+    showPage(addPages(date, pageCount, unit));
+    setPageIndex(pageIndex + pageCount);
+  }
 
   return (
     <TabScreen
@@ -69,32 +63,21 @@ export function CalendarScreen() {
         !isInRange(today, range) && <Chip label={t('dates.today')} onPress={() => setSelectedDate(null)} />
       }
     >
-      <ListContent
-        data={occurrences}
-        renderItem={renderOccurrence}
-        initialNumToRender={3}
-        windowSize={3}
-        ListHeaderComponent={
-          <>
-            <CalendarHeader
-              date={date}
-              mahSpan={mahSpan}
-              unit={unit}
-              onChangeUnit={setUnit}
-              onChangeDate={showPage}
-              onStep={stepPage}
-            />
-            <SwipePager onSwipe={stepPage}>
-              <Page
-                days={days}
-                today={today}
-                onOpen={dayDate => navigation.navigate('DayDetail', { date: dayDate })}
-              />
-            </SwipePager>
-            {occurrences.length > 0 && <Section title={t('calendar.thisMonth')} />}
-          </>
-        }
-      />
+      <ScrollContent>
+        <CalendarHeader
+          date={date}
+          unit={unit}
+          onChangeUnit={setUnit}
+          onChangeDate={showPage}
+          onStep={stepPage}
+        />
+        <SwipePager pages={pages} currentIndex={pageIndex} onSwipe={stepPage} />
+        {unit === 'month' && (
+          <Deferred>
+            <MonthSummary date={range.startDate} />
+          </Deferred>
+        )}
+      </ScrollContent>
     </TabScreen>
   );
 }

@@ -1,14 +1,19 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/atoms/AppText';
+import { StyleSheet, Text, View } from 'react-native';
 import { Touchable } from '../../components/atoms/Touchable';
 import { getDayOfMonth } from '../../features/calendar/isoDate';
-import { getDayNameRecord } from '../../features/calendar/parsiNames';
-import { formatDaySummary, isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
+import {
+  formatCellName,
+  formatDaySummary,
+  isMahStart,
+  type CalendarDay,
+} from '../../features/calendarPage/calendarDays';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing } from '../../theme/metrics';
+import { getTextStyle, typography } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
 import type { IsoDate } from '../../types/calendar';
-import { DayMarker, listMarkerKinds } from './DayMarker';
+import { getMarkerStyle, listMarkerKinds } from './DayMarker';
 
 export type DayProps = {
   day: CalendarDay;
@@ -21,10 +26,13 @@ export function formatDayLabel(day: CalendarDay, isToday: boolean, t: Translator
   return isToday ? t('calendar.todaySummary', { summary }) : summary;
 }
 
+/** A month mounts 31 of these at once, so it uses `Text` and `View` without the app's wrappers. */
 export function DayCell({ day, isToday, onOpen, nameSize }: DayProps & { nameSize: number }) {
   const t = useTranslator();
-  const name = getDayNameRecord(day.parsiDate);
-  const tint = isAgiaryDay(day) ? 'surfacePressed' : undefined;
+  const { colors } = useTheme();
+  const name = formatCellName(day.parsiDate, t);
+  const markerKinds = listMarkerKinds(day);
+  const tint = isMahStart(day.parsiDate) ? 'accentSurface' : undefined;
   return (
     <Touchable
       aria-label={formatDayLabel(day, isToday, t)}
@@ -32,24 +40,30 @@ export function DayCell({ day, isToday, onOpen, nameSize }: DayProps & { nameSiz
       onPress={() => onOpen(day.date)}
       style={styles.cell}
     >
-      <AppText variant="bodyStrong" color={isToday ? 'onBrandFill' : 'text'} maxFontSizeMultiplier={1.5}>
-        {getDayOfMonth(day.date)}
-      </AppText>
-      {/* A seventh of the screen has no room for larger names; the week view scales fully. */}
-      <AppText
-        variant="cell"
-        color={isToday ? 'onBrandFill' : 'textSecondary'}
-        isCentered
-        maxFontSizeMultiplier={1}
-        style={[styles.name, { fontSize: nameSize }]}
+      <Text
+        maxFontSizeMultiplier={1.5}
+        style={[styles.number, { color: isToday ? colors.onBrandFill : colors.text }]}
       >
-        {t.nameScript === 'english' ? (name.hyphenated ?? name.english) : name[t.nameScript]}
-      </AppText>
-      <View style={styles.markers}>
-        {listMarkerKinds(day).map(kind => (
-          <DayMarker key={kind} kind={kind} isHighlighted={isToday} />
-        ))}
-      </View>
+        {getDayOfMonth(day.date)}
+      </Text>
+      {/* A seventh of the screen has no room for larger names; the week view scales fully. */}
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles.name,
+          getTextStyle('cell', name),
+          { fontSize: nameSize, color: isToday ? colors.onBrandFill : colors.textSecondary },
+        ]}
+      >
+        {name}
+      </Text>
+      {markerKinds.length > 0 && (
+        <View style={styles.markers}>
+          {markerKinds.map(kind => (
+            <View key={kind} style={getMarkerStyle(kind, colors, isToday)} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -62,6 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs,
     borderRadius: radius.sm,
   },
-  name: { flexGrow: 1, alignSelf: 'stretch', marginHorizontal: -1, letterSpacing: -0.2 },
-  markers: { height: 12, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  number: { ...typography.heading, fontSize: 19, lineHeight: 24 },
+  name: { alignSelf: 'stretch', textAlign: 'center', letterSpacing: -0.2 },
+  markers: { height: 13, flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

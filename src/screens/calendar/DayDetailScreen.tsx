@@ -1,13 +1,7 @@
-import Clock from 'lucide-react-native/icons/clock';
-import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
-import { Button } from '../../components/atoms/Button';
 import { IconButton } from '../../components/atoms/IconButton';
-import { Pill } from '../../components/atoms/Pill';
-import { Row } from '../../components/atoms/Row';
-import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { ListContent } from '../../components/organisms/ScrollContent';
@@ -17,6 +11,7 @@ import { convertToParsiDate } from '../../features/calendar/parsiDate';
 import { formatParsiDate, formatWithReckoning } from '../../features/calendar/parsiNames';
 import { listEventReckonings } from '../../features/calendarPage/calendarDays';
 import { getItemAt } from '../../features/collections';
+import { getDayMood } from '../../features/festivals/festivalMood';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useCalendarDays } from '../../hooks/useCalendarDays';
 import { useSetting } from '../../hooks/useSettings';
@@ -28,6 +23,8 @@ import { ObservanceTags } from '../shared/ObservanceTags';
 import { OccurrenceRow } from '../shared/OccurrenceRow';
 import { ParsiDateHeading } from '../shared/ParsiDateHeading';
 import { StackScreen } from '../shared/StackScreen';
+import { DayFooter } from './DayFooter';
+import { DayTimes } from './DayTimes';
 
 export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>) {
   const t = useTranslator();
@@ -35,6 +32,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
   const day = getItemAt(useCalendarDays({ startDate: date, endDate: date }), 0);
   const reckoning = useSetting('reckoning');
   const shareText = useShareText();
+  const mood = getDayMood(day.festivals);
   const usedReckonings = [
     route.params.reckoning,
     ...listEventReckonings(day.events.map(({ event }) => event)),
@@ -56,13 +54,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
     <StackScreen
       title={formatDate(date, 'medium', t)}
       actions={<IconButton icon={Share} label={t('calendar.day.share')} onPress={shareDate} />}
-      footer={
-        <Button
-          icon={Plus}
-          label={t('events.add')}
-          onPress={() => navigation.navigate('EventEditor', { initialValues: { date } })}
-        />
-      }
+      footer={<DayFooter date={date} onChangeDate={nextDate => navigation.setParams({ date: nextDate })} />}
     >
       <ListContent
         data={[...day.festivals, ...day.events]}
@@ -70,28 +62,22 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
         renderItem={({ item }) => <OccurrenceRow occurrence={item} />}
         ListHeaderComponent={
           <View style={styles.header}>
-            <HeroCard>
+            <HeroCard
+              gahId={mood === 'solemn' ? 'aiwisruthrem' : 'havan'}
+              mood={mood === 'joyful' ? mood : undefined}
+            >
               <ParsiDateHeading parsiDate={day.parsiDate} namesReckoning={otherReckonings.length > 0} />
               {otherReckonings.map(otherReckoning => (
                 <AppText key={otherReckoning} variant="secondaryStrong" color="accentFill">
                   {formatDateIn(otherReckoning)}
                 </AppText>
               ))}
-              {day.moonDay && (
-                <Row>
-                  <Pill label={t(`calendar.day.moonDays.${day.moonDay}`)} />
-                </Row>
-              )}
             </HeroCard>
             <ObservanceTags observances={day.observances} />
-            <ListRow
-              icon={Clock}
-              title={t('calendar.day.times')}
-              onPress={() => navigation.navigate('Times', { date })}
-            />
             <Section title={t('calendar.day.occurrences')} />
           </View>
         }
+        ListFooterComponent={<DayTimes date={date} />}
         ListEmptyComponent={<AppText color="textSecondary">{t('calendar.day.empty')}</AppText>}
       />
     </StackScreen>

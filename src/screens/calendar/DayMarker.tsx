@@ -1,15 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import type { CalendarDay } from '../../features/calendarPage/calendarDays';
-import type { ColorName } from '../../theme/colors';
-import { radius } from '../../theme/metrics';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { isAgiaryDay, isAnRoja, type CalendarDay } from '../../features/calendarPage/calendarDays';
+import { COLORS_BY_SCHEME, type ColorName, type Colors } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 
-export type MarkerKind = 'festival' | 'event' | 'amas' | 'poonam';
+export type MarkerKind = 'festival' | 'event' | 'agiaryDay' | 'anRoja' | 'amas' | 'poonam';
 
 export function listMarkerKinds(day: CalendarDay): MarkerKind[] {
   const kinds: (MarkerKind | null)[] = [
     day.festivals.length > 0 ? 'festival' : null,
     day.events.length > 0 ? 'event' : null,
+    isAgiaryDay(day) ? 'agiaryDay' : null,
+    isAnRoja(day) ? 'anRoja' : null,
     day.moonDay,
   ];
   return kinds.filter(kind => kind !== null);
@@ -18,35 +19,42 @@ export function listMarkerKinds(day: CalendarDay): MarkerKind[] {
 const FILLS: Record<MarkerKind, ColorName> = {
   festival: 'accent',
   event: 'personalEvent',
+  agiaryDay: 'flame',
+  anRoja: 'positive',
   amas: 'moonDark',
   poonam: 'moonLit',
 };
-const HIGHLIGHTED_FILLS: Record<MarkerKind, ColorName> = {
-  ...FILLS,
-  festival: 'accentFill',
-  event: 'onBrandFill',
-};
 
-/** A diamond for a festival, a dot for an event, and a larger outlined disc for the moon. */
-export function DayMarker({ kind, isHighlighted }: { kind: MarkerKind; isHighlighted?: boolean }) {
-  const { colors } = useTheme();
-  const shape = kind === 'festival' || kind === 'event' ? styles[kind] : styles.moon;
-  const fill = (isHighlighted ? HIGHLIGHTED_FILLS : FILLS)[kind];
-  return (
-    <View
-      style={[
-        shape,
-        {
-          backgroundColor: colors[fill],
-          borderColor: isHighlighted ? colors.onBrandFill : colors.textSecondary,
-        },
-      ]}
-    />
-  );
+/** On the brand fill of a highlighted day, a marker takes its colours from the dark scheme. */
+export function getMarkerStyle(
+  kind: MarkerKind,
+  themeColors: Colors,
+  isHighlighted = false,
+): StyleProp<ViewStyle> {
+  const colors = isHighlighted ? COLORS_BY_SCHEME.dark : themeColors;
+  return [shapes[kind], { backgroundColor: colors[FILLS[kind]], borderColor: colors.textSecondary }];
 }
 
-const styles = StyleSheet.create({
+export function DayMarker({ kind, isHighlighted }: { kind: MarkerKind; isHighlighted?: boolean }) {
+  const { colors } = useTheme();
+  return <View style={getMarkerStyle(kind, colors, isHighlighted)} />;
+}
+
+const MOON = { width: 11, height: 11, borderWidth: 1, borderRadius: 6 };
+
+/** A diamond, a dot, a flame, a leaf and two outlined discs. */
+const shapes = StyleSheet.create({
   festival: { width: 7, height: 7, transform: [{ rotate: '45deg' }] },
-  event: { width: 7, height: 7, borderRadius: radius.pill },
-  moon: { width: 12, height: 12, borderWidth: 1, borderRadius: radius.pill },
+  event: { width: 6, height: 6, borderRadius: 3 },
+  agiaryDay: {
+    width: 7,
+    height: 7,
+    marginTop: 2,
+    borderRadius: 4,
+    borderTopLeftRadius: 0,
+    transform: [{ scaleY: 1.35 }, { rotate: '45deg' }],
+  },
+  anRoja: { width: 9, height: 9, borderTopLeftRadius: 9, borderBottomRightRadius: 9 },
+  amas: MOON,
+  poonam: MOON,
 });

@@ -1,64 +1,69 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
-import { Row } from '../../components/atoms/Row';
 import { WEEKDAY_IDS } from '../../features/calendar/dateFormat';
 import { getWeekdayIndex } from '../../features/calendar/isoDate';
-import type { CalendarDay } from '../../features/calendarPage/calendarDays';
+import { formatMah } from '../../features/calendar/parsiNames';
+import { isMahStart, type CalendarDay } from '../../features/calendarPage/calendarDays';
 import { DAYS_PER_WEEK } from '../../features/calendarPage/pageRange';
 import { getItemAt } from '../../features/collections';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/metrics';
+import { radius, spacing } from '../../theme/metrics';
+import { typography } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import type { IsoDate } from '../../types/calendar';
 import { DayCell, type DayProps } from './DayCell';
-import { DayMarker, type MarkerKind } from './DayMarker';
 
 export type PageProps = Pick<DayProps, 'onOpen'> & { days: CalendarDay[]; today: IsoDate };
 
-function Legend() {
-  const t = useTranslator();
-  const { colors } = useTheme();
-  const entries: [MarkerKind, string][] = [
-    ['festival', t('calendar.legend.festival')],
-    ['event', t('calendar.legend.event')],
-    ['amas', t('times.moonDays.amas')],
-    ['poonam', t('times.moonDays.poonam')],
-  ];
-  return (
-    <Row canWrap aria-hidden style={styles.legend}>
-      {entries.map(([kind, label]) => (
-        <Row key={kind}>
-          <DayMarker kind={kind} />
-          <AppText variant="label" color="textSecondary">
-            {label}
-          </AppText>
-        </Row>
-      ))}
-      <Row>
-        <View style={[styles.tint, { backgroundColor: colors.surfacePressed }]} />
-        <AppText variant="label" color="textSecondary">
-          {t('calendar.agiaryDay')}
-        </AppText>
-      </Row>
-    </Row>
+/** At this ratio, the longest line of a Roj name leaves a gap to the next cell's. */
+const SCREEN_WIDTH_PER_FONT_SIZE = 34;
+const MAX_NAME_SIZE = 13;
+/** On a narrower screen the names cannot shrink further, so the cells take the room of the margin. */
+const MIN_WIDTH_FOR_MARGIN = SCREEN_WIDTH_PER_FONT_SIZE * typography.cell.fontSize;
+
+function computeNameSize(screenWidth: number): number {
+  return Math.min(
+    MAX_NAME_SIZE,
+    Math.max(typography.cell.fontSize, screenWidth / SCREEN_WIDTH_PER_FONT_SIZE),
   );
 }
 
-/** The longest line of a Roj name fits its cell at font size 10 on a screen that is 320 wide. */
-const SCREEN_WIDTH_PER_FONT_SIZE = 32;
-const MAX_NAME_SIZE = 12;
-
-export function MonthGrid({ days, today, ...dayProps }: PageProps) {
-  const t = useTranslator();
-  const nameSize = Math.min(
-    MAX_NAME_SIZE,
-    Math.floor(useWindowDimensions().width / SCREEN_WIDTH_PER_FONT_SIZE),
-  );
+/** Splits a month into rows of seven, with undefined before its first day and after its last. */
+function listWeeks(days: CalendarDay[]): (CalendarDay | undefined)[][] {
   const leadingCellCount = getWeekdayIndex(getItemAt(days, 0).date);
-  const weekCount = Math.ceil((leadingCellCount + days.length) / DAYS_PER_WEEK);
+  return Array.from({ length: Math.ceil((leadingCellCount + days.length) / DAYS_PER_WEEK) }, (_, weekIndex) =>
+    WEEKDAY_IDS.map((_id, weekdayIndex) => days[weekIndex * DAYS_PER_WEEK + weekdayIndex - leadingCellCount]),
+  );
+}
+
+/** Names the Mah above its first day. It is wider than a cell, so it extends towards the middle of the week. */
+function MahLabel({ day: { date, parsiDate } }: { day: CalendarDay }) {
+  const t = useTranslator();
+  const { colors } = useTheme();
+  const columnIndex = getWeekdayIndex(date);
+  const anchor =
+    columnIndex < DAYS_PER_WEEK / 2
+      ? ({ left: `${(100 * columnIndex) / DAYS_PER_WEEK}%`, borderBottomLeftRadius: 0 } as const)
+      : ({
+          right: `${100 - (100 * (columnIndex + 1)) / DAYS_PER_WEEK}%`,
+          borderBottomRightRadius: 0,
+        } as const);
   return (
-    <Card fill="surfaceRaised" style={styles.grid}>
+    <View aria-hidden style={[styles.mahLabel, anchor, { backgroundColor: colors.accentFill }]}>
+      <AppText variant="label" color="onAccentFill" allowFontScaling={false}>
+        {parsiDate.kind === 'roj' ? formatMah(parsiDate.mahIndex, t) : t('dates.parsi.gathas')}
+      </AppText>
+    </View>
+  );
+}
+
+export function MonthGrid({ days, today, onOpen }: PageProps) {
+  const t = useTranslator();
+  const { width } = useWindowDimensions();
+  const nameSize = computeNameSize(width);
+  return (
+    <Card fill="surfaceRaised" style={[styles.grid, width < MIN_WIDTH_FOR_MARGIN && styles.wideGrid]}>
       <View aria-hidden style={styles.week}>
         {WEEKDAY_IDS.map(weekdayId => (
           <AppText
@@ -73,40 +78,38 @@ export function MonthGrid({ days, today, ...dayProps }: PageProps) {
           </AppText>
         ))}
       </View>
-      {Array.from({ length: weekCount }, (_, weekIndex) => (
-        <View key={weekIndex} style={styles.week}>
-          {WEEKDAY_IDS.map((weekdayId, weekdayIndex) => {
-            const day = days[weekIndex * DAYS_PER_WEEK + weekdayIndex - leadingCellCount];
-            // Keyed by position, so that a change of month updates the cells and mounts few.
-            return day ? (
-              <DayCell
-                key={weekdayId}
-                day={day}
-                isToday={day.date === today}
-                nameSize={nameSize}
-                {...dayProps}
-              />
-            ) : (
-              <View key={weekdayId} style={styles.column} />
-            );
-          })}
-        </View>
-      ))}
-      <Legend />
+      {listWeeks(days).map((week, weekIndex) => {
+        const mahStarts = week.filter(day => day !== undefined).filter(day => isMahStart(day.parsiDate));
+        return (
+          <View key={weekIndex} style={[styles.week, mahStarts.length > 0 && styles.labelledWeek]}>
+            {week.map((day, weekdayIndex) =>
+              day ? (
+                <DayCell
+                  key={weekdayIndex}
+                  day={day}
+                  isToday={day.date === today}
+                  nameSize={nameSize}
+                  onOpen={onOpen}
+                />
+              ) : (
+                <View key={weekdayIndex} style={styles.column} />
+              ),
+            )}
+            {mahStarts.map(day => (
+              <MahLabel key={day.date} day={day} />
+            ))}
+          </View>
+        );
+      })}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { gap: spacing.xxs, marginHorizontal: -spacing.xs, paddingHorizontal: spacing.xxs },
+  wideGrid: { marginHorizontal: -spacing.sm, paddingHorizontal: 2 },
   week: { flexDirection: 'row' },
+  labelledWeek: { paddingTop: typography.label.lineHeight + 2 },
   column: { flex: 1 },
-  legend: {
-    justifyContent: 'center',
-    columnGap: spacing.md,
-    rowGap: spacing.xxs,
-    marginTop: spacing.xs,
-    paddingHorizontal: spacing.xs,
-  },
-  tint: { width: 14, height: 14, borderRadius: 4 },
+  mahLabel: { position: 'absolute', top: 0, paddingHorizontal: spacing.xs, borderRadius: radius.sm },
 });

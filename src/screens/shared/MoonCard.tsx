@@ -7,7 +7,7 @@ import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { IsoDate } from '../../types/calendar';
 
-type Props = { date: IsoDate; phase: number; style?: StyleProp<ViewStyle> };
+type Props = { date: IsoDate; phase: number; style: StyleProp<ViewStyle> };
 
 /** Draws and names `phase`, and says when `date` is Amas or Poonam. */
 export function MoonCard({ date, phase, style }: Props) {
@@ -28,4 +28,4 @@ export function MoonCard({ date, phase, style }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { maxWidth: '100%' } });

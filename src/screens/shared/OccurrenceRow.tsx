@@ -1,6 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Flame from 'lucide-react-native/icons/flame';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo } from 'react';
 import { DateBadge } from '../../components/atoms/Badge';
 import { ListRow } from '../../components/molecules/ListRow';
@@ -12,18 +9,19 @@ import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeviceTimeZone, useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
-import type { FestivalRule } from '../../types/festival';
-import { EVENT_ICONS } from './eventIcons';
 
-const FESTIVAL_ICONS: Record<FestivalRule['category'], LucideIcon> = {
-  festival: Sparkles,
-  solemn: Flame,
-  observance: Flame,
-};
+function selectColors(occurrence: Occurrence) {
+  if (occurrence.kind === 'event') {
+    return { fill: 'surfaceRaised', color: 'personalEvent' } as const;
+  }
+  return occurrence.rule.category === 'festival'
+    ? ({ fill: 'accentSurface', color: 'accent' } as const)
+    : ({ fill: 'surface', color: 'brand' } as const);
+}
 
 type Props = {
   occurrence: Occurrence;
-  /** Shows the date in place of the icon, for a list without date headers. */
+  /** Shows the date, for a list without date headers. */
   showsDate?: boolean;
   /** Adds the countdown of a personal event from this day, such as "in 4 days". */
   countdownDay?: DeviceDay;
@@ -43,8 +41,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const hourFormat = useHourFormat();
   const deviceTimeZone = useDeviceTimeZone();
   const isFestival = occurrence.kind === 'festival';
-  const color = isFestival ? 'accent' : 'personalEvent';
-  const icon = isFestival ? FESTIVAL_ICONS[occurrence.rule.category] : EVENT_ICONS[occurrence.event.type];
+  const { fill, color } = selectColors(occurrence);
   const timingText =
     !isFestival &&
     (countdownDay
@@ -54,8 +51,8 @@ export const OccurrenceRow = memo(function OccurrenceRow({
     <ListRow
       title={getOccurrenceTitle(occurrence, t)}
       subtitle={joinDetails(formatOccurrenceDetails(occurrence, hourFormat, t), timingText, note)}
-      icon={showsDate ? undefined : icon}
-      iconColor={color}
+      fill={fill}
+      edgeColor={color}
       leading={showsDate && <DateBadge date={occurrence.date} color={color} />}
       onPress={() =>
         isFestival
