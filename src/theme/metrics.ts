@@ -11,3 +11,10 @@ export const LARGE_FONT_SCALE = 1.3;
 
 /** iOS offers text sizes above 350%, at which a footer alone would fill the screen. */
 export const MAX_FONT_SCALE = 2;
+
+const LONG_WORD_PATTERN = /\S{13}/;
+
+/** Returns the font scale up to which each word of a row's `title`, such as "Hamaspathmaidyem", fits a line. */
+export function getMaxTitleScale(title: string): number {
+  return LONG_WORD_PATTERN.test(title) ? 1.4 : MAX_FONT_SCALE;
+}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { spacing } from '../../theme/metrics';
+import { getMaxTitleScale, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
 import { IconBadge } from '../atoms/Badge';
@@ -66,7 +66,11 @@ export function ListRow({
       {!isNarrow && badge}
       <View style={styles.text}>
         {isNarrow && <View style={styles.stacked}>{leading}</View>}
-        <AppText variant="bodyStrong" color={isHighlighted ? 'onBrandFill' : 'text'}>
+        <AppText
+          variant="bodyStrong"
+          color={isHighlighted ? 'onBrandFill' : 'text'}
+          maxFontSizeMultiplier={getMaxTitleScale(title)}
+        >
           {title}
         </AppText>
         {subtitle ? (

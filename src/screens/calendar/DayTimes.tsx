@@ -36,7 +36,7 @@ function PeriodLine({ name, interval }: { name: string; interval: Interval }) {
       style={styles.line}
     >
       <AppText variant="secondaryStrong">{name}</AppText>
-      <AppText variant="secondary">{`${startTime} – ${endTime}`}</AppText>
+      <AppText variant="secondary" maxFontSizeMultiplier={1.7}>{`${startTime} – ${endTime}`}</AppText>
     </Row>
   );
 }

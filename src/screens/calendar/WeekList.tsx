@@ -10,12 +10,12 @@ import {
 } from '../../features/agenda/occurrenceText';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { formatMah, formatNamedDay } from '../../features/calendar/parsiNames';
-import { isAgiaryDay, type CalendarDay } from '../../features/calendarPage/calendarDays';
+import { isAgiaryDay, isAnRoja, type CalendarDay } from '../../features/calendarPage/calendarDays';
 import { formatOccurrenceLabel } from '../../features/events/occurrenceLabel';
 import { joinDetails } from '../../features/text';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/metrics';
+import { getMaxTitleScale, spacing } from '../../theme/metrics';
 import { formatDayLabel, type DayProps } from './DayCell';
 import { DayMarker, type MarkerKind } from './DayMarker';
 import type { PageProps } from './MonthGrid';
@@ -56,15 +56,22 @@ function WeekRow({ day, isToday, onOpen }: DayProps) {
         formatDate(date, 'weekday', t),
         parsiDate.kind === 'roj' && formatMah(parsiDate.mahIndex, t),
         isAgiaryDay(day) && t('calendar.agiaryDay'),
+        isAnRoja(day) && t('festivals.byId.an-roja.name'),
         moonDay && t(`times.moonDays.${moonDay}`),
       )}
+      fill="surfaceRaised"
       isHighlighted={isToday}
       onPress={() => onOpen(date)}
     >
       {listLines(day, t).map(({ kind, text }, index) => (
         <Row key={index}>
           <DayMarker kind={kind} isHighlighted={isToday} />
-          <AppText variant="secondaryStrong" color={isToday ? 'onBrandFill' : 'text'} style={styles.line}>
+          <AppText
+            variant="secondaryStrong"
+            color={isToday ? 'onBrandFill' : 'text'}
+            maxFontSizeMultiplier={getMaxTitleScale(text)}
+            style={styles.line}
+          >
             {text}
           </AppText>
         </Row>

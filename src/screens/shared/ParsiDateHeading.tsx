@@ -44,7 +44,9 @@ export function ParsiDateHeading({ parsiDate, namesReckoning }: Props) {
         <Icon icon={ChevronRight} color="accentFill" />
       </Row>
       <DisplayName name={getDayName(parsiDate, t)} color="onBrandFill" />
-      <AppText color="onBrandFill">{formatMahAndYear(parsiDate, t)}</AppText>
+      <AppText color="onBrandFill" maxFontSizeMultiplier={1.5}>
+        {formatMahAndYear(parsiDate, t)}
+      </AppText>
     </Touchable>
   );
 }

@@ -1,9 +1,7 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
+import { ArrowButton } from '../../components/atoms/ArrowButton';
 import { Card } from '../../components/atoms/Card';
-import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { addDays, SELECTABLE_RANGE } from '../../features/calendar/isoDate';
@@ -27,9 +25,8 @@ export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
   return (
     <>
       <Row>
-        <IconButton
-          isRepeatable
-          icon={ChevronLeft}
+        <ArrowButton
+          direction="left"
           label={t('times.day.previous')}
           isDisabled={date <= SELECTABLE_RANGE.startDate}
           onPress={() => onChange(addDays(date, -1))}
@@ -42,9 +39,8 @@ export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
             {formatNamedDay(parsiDate, t)}
           </AppText>
         </Card>
-        <IconButton
-          isRepeatable
-          icon={ChevronRight}
+        <ArrowButton
+          direction="right"
           label={t('times.day.next')}
           isDisabled={date >= SELECTABLE_RANGE.endDate}
           onPress={() => onChange(addDays(date, 1))}
