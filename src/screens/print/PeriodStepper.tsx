@@ -7,7 +7,6 @@ import { Row } from '../../components/atoms/Row';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { isInRange, SELECTABLE_RANGE } from '../../features/calendar/isoDate';
-import { joinDetails } from '../../features/text';
 import {
   addPeriods,
   countPages,
@@ -53,11 +52,13 @@ export function PeriodStepper({ period, onChangeDate }: Props) {
         <AppText variant="heading" color="onBrandFill" isCentered>
           {formatPeriod(period, t)}
         </AppText>
+        {period.unit === 'parsiYear' && (
+          <AppText variant="secondary" color="onBrandFill" isCentered>
+            {rangeText}
+          </AppText>
+        )}
         <AppText variant="secondary" color="onBrandFill" isCentered>
-          {joinDetails(
-            period.unit === 'parsiYear' && rangeText,
-            t('print.pageCount', { count: countPages(period) }),
-          )}
+          {t('print.pageCount', { count: countPages(period) })}
         </AppText>
       </View>
     </HeroCard>

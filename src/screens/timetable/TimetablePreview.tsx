@@ -21,6 +21,7 @@ export function TimetablePreview({ timetable }: { timetable: Timetable }) {
   }
   return (
     <Section title={t('timetable.previewTitle')}>
+      <FallbackNotice schedule={schedule} />
       <Card fill="surfaceRaised">
         {schedule.gahs.map(({ id, startMs }) => (
           <Row key={id} accessible canWrap style={styles.row}>
@@ -29,7 +30,6 @@ export function TimetablePreview({ timetable }: { timetable: Timetable }) {
           </Row>
         ))}
       </Card>
-      <FallbackNotice schedule={schedule} />
     </Section>
   );
 }
