@@ -27,6 +27,14 @@ test('says what the ceremony is', async () => {
   expect(screen.getByText(/^The Paidust is the funeral/)).toBeOnTheScreen();
 });
 
+test('opens a prayer of the ceremony', async () => {
+  await launchOnCeremony('Paidust');
+
+  await pressButton('Dokhma no Namaskar');
+
+  expect(screen.getByText(/^Recite at some distance/)).toBeOnTheScreen();
+});
+
 test('shows a saved time and place on the row', async () => {
   const { services } = await launchOnCeremony('Uthamna');
   await pickValue(services, /^Time:/, '15:40');

@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
@@ -9,6 +10,7 @@ import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { getObservanceName, getObservanceType, isYearlyId } from '../../features/events/observanceNames';
+import { listObservancePrayers } from '../../features/events/observancePrayers';
 import {
   formatObservanceDate,
   formatObservanceGah,
@@ -23,6 +25,7 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { CalendarEvent } from '../../types/event';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
+import { PrayerRow } from '../shared/PrayerRow';
 import { RemembranceHero } from '../shared/RemembranceHero';
 import { StackScreen } from '../shared/StackScreen';
 import { useOwnOrFollowedEvent } from '../shared/useEvent';
@@ -95,6 +98,14 @@ function CeremonyPage({ event, observance }: Props) {
             <CeremonyFields event={event} observance={observance} form={form} />
           </Section>
         )}
+        <Section title={t('remembrance.ceremony.prayers')}>
+          <AppText variant="secondary" color="textSecondary">
+            {t('remembrance.ceremony.prayersNote')}
+          </AppText>
+          {listObservancePrayers(observance, event.reckoning).map(prayer => (
+            <PrayerRow key={prayer.id} icon={BookOpen} prayer={prayer} />
+          ))}
+        </Section>
       </ScrollContent>
       {discardDialog}
     </StackScreen>
