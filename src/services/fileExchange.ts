@@ -1,7 +1,7 @@
 export type TextFile = { name: string; mimeType: string; text: string };
 
 /** `eraseCachedFiles` recognizes the app's files by the prefix of `name`. */
-export type BinaryFile = { name: `divo-${string}`; mimeType: string; base64: string };
+type BinaryFile = { name: `divo-${string}`; mimeType: string; base64: string };
 
 export type GeneratedFile = TextFile | BinaryFile;
 

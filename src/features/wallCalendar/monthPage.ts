@@ -1,7 +1,7 @@
 import { formatDate, WEEKDAY_IDS } from '../calendar/dateFormat';
 import { getDayOfMonth, getWeekdayIndex } from '../calendar/isoDate';
 import { getDayName, getReckoningName } from '../calendar/parsiNames';
-import { formatMahSpan, isAgiaryDay, type CalendarDay } from '../calendarPage/calendarDays';
+import { formatMahSpan, isAgiaryDay, isAnRoja, type CalendarDay } from '../calendarPage/calendarDays';
 import { getPageRange } from '../calendarPage/pageRange';
 import { getItemAt, groupItems } from '../collections';
 import { html, type Html } from '../print/html';
@@ -28,7 +28,7 @@ function renderDay(day: PrintedDay, fontSizePt: number, { paper, t }: PageOption
   const symbols = [
     day.moonDay && renderSymbol(day.moonDay),
     isAgiaryDay(day) && renderSymbol('agiaryDay'),
-    day.observances.some(({ rule }) => rule.id === 'an-roja') && renderSymbol('anRoja'),
+    isAnRoja(day) && renderSymbol('anRoja'),
   ];
   return html`<div data-date="${day.date}" class="${getTintClass(day)}">
     <p class="date ${isAgiaryDay(day) && 'red'}"><b>${getDayOfMonth(day.date)}</b>${symbols}</p>
