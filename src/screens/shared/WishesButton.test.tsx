@@ -78,3 +78,12 @@ test('says so when the image cannot be made', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Sharing did not open. Please try again.');
 });
+
+test('shares the Roj that is about to begin before sunrise', async () => {
+  const { services } = await launchApp({ now: '2024-08-15T05:00+05:30' });
+  await pressButton('Share today');
+
+  await pressButton('Send this card');
+
+  expect(services.fileExchange.sharedFiles[0].message).toMatch(/^Thursday, 15 August 2024 · Roj Hormazd/);
+});

@@ -27,7 +27,7 @@ export function TodayScreen() {
   const day = useDayFestivals(schedule.date);
   const isBeforeSunrise = schedule.date < today;
   return (
-    <TabScreen actions={<ShareTodayButton day={day} />}>
+    <TabScreen actions={<ShareTodayButton />}>
       <ScrollContent>
         <QuarantineNotice />
         <SyncNotices />
