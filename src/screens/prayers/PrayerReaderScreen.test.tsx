@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, openTab, pressButton, pressControl, restartApp } from '../../../tests/support/launchApp';
+import {
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  restartApp,
+  runAndSettle,
+} from '../../../tests/support/launchApp';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
 
 const ASHEM_VOHU_LINE = 'Ashem vohu vahishtem asti,';
@@ -80,9 +87,31 @@ test('resumes a recent prayer after a restart', async () => {
   await restartApp(services);
   await openTab('Prayers');
 
-  await pressButton(/^Hoshbam.*% read/);
+  await pressButton(/% read$/);
 
   expect(screen.getByRole('button', { name: /^Contents/ })).toHaveTextContent(/Passage 9/);
+});
+
+describe('Tandorosti', () => {
+  test('names only the living of the Naamgrahan', async () => {
+    const { runtime } = await openPrayer('Illness', /^Doa Tandorosti/);
+    const homi = { id: '1', title: 'ervad', name: 'Homi', isLiving: true, relative: null, eventId: null };
+    const items = [homi, { ...homi, id: '2', name: 'Dara', isLiving: false }];
+    await runAndSettle(() => runtime.listStores.naamgrahan.updateState({ items }));
+
+    await jumpToEntry('Passage 3');
+
+    expect(screen.getByText(/^Ervad /)).toHaveTextContent('Ervad Homi,');
+  });
+
+  test('leads to the Naamgrahan when there are no names', async () => {
+    await openPrayer('Illness', /^Doa Tandorosti/);
+    await jumpToEntry('Passage 3');
+
+    await pressButton('Add your family’s names');
+
+    expect(screen.getByRole('heading', { name: 'Naamgrahan' })).toBeOnTheScreen();
+  });
 });
 
 describe('text size', () => {

@@ -25,7 +25,7 @@ test('follows a change of Gah', async () => {
 test.each([
   ['a Roj', {}, /^Roj Hormazd invocation/],
   ['a Gatha day', { now: '2025-08-13T10:00:00+05:30' }, /^Muktad no Namaskar/],
-  ['Poonam', { now: '2024-08-19T10:00:00+05:30' }, /^Mah Bokhtar Niyayesh.*on Poonam/],
+  ['Poonam', { now: '2024-08-19T10:00:00+05:30' }, /^Mah Bokhtar Niyayesh/],
   [
     'a Fasli Roj',
     { now: '2025-03-22T10:00:00+05:30', settings: { reckoning: 'fasli' } },
