@@ -61,5 +61,5 @@ test('states in About that no priest has proofread the prayers', async () => {
 
   await pressButton(/^About/);
 
-  expect(screen.getByText(/checked by program.*No priest has proofread them/)).toBeOnTheScreen();
+  expect(screen.getByText(/AI model wrote out.*No priest has proofread them/)).toBeOnTheScreen();
 });

@@ -126,13 +126,13 @@ test('opens the invocation of the Roj', async () => {
 
   await pressButton('Today’s prayer');
 
-  expect(screen.getByText(/Ahurahe Mazdao/i)).toBeOnTheScreen();
+  expect(screen.getByText(/Ahurahe Mazdāo/i)).toBeOnTheScreen();
 });
 
 test('shows the invocation of the Roj', async () => {
   await launchApp();
 
-  expect(screen.getByText(/^Ahurahe Mazdao/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Ahurahe Mazdāo/)).toBeOnTheScreen();
 });
 
 test('greets a joyful festival in the hero', async () => {
