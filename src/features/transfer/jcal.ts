@@ -31,6 +31,9 @@ function findProperty(component: JcalComponent, name: string): JcalProperty | un
 
 /** Lists the values of every property called `name`. */
 export function listValues(component: JcalComponent, name: string): unknown[] {
+  if (!findProperty(component, name)) {
+    return [];
+  }
   return component[1].filter(property => property[0] === name).flatMap(property => property.slice(3));
 }
 

@@ -36,6 +36,9 @@ function getVersion(entry: JcalComponent): number {
 
 /** Omits each entry of which the file has a later version. */
 export function selectLatestVersions(entries: JcalComponent[]): JcalComponent[] {
+  if (entries.every(entry => getVersion(entry) === 0)) {
+    return entries;
+  }
   const versions = entries.map(entry => ({
     entry,
     key: getUidKey(entry)?.join(),
