@@ -1,6 +1,6 @@
 // The line syntax that iCalendar and vCard share.
 import { FileRefusalError, type RefusalReason } from '../fileRefusal';
-import { assertLineCount } from './importLimits';
+import { assertLineCount, MAX_LINE_COUNT } from './importLimits';
 
 /** In vCard 2.1 and vCalendar 1.0, a quoted-printable value continues after each line that ends with "=". */
 const QUOTED_PRINTABLE_PATTERN = /^([\w.-]+);[^:\n]*QUOTED-PRINTABLE[^:\n]*:((?:.*=\n)*.*)/gim;
@@ -16,24 +16,28 @@ function decodeQuotedPrintable(value: string): string {
   });
 }
 
+/** Plain string operations are several times faster than regular expressions without a JIT. */
+function unfoldLines(componentText: string): string {
+  let text = componentText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  if (text.toUpperCase().includes('QUOTED-PRINTABLE')) {
+    text = text.replace(
+      QUOTED_PRINTABLE_PATTERN,
+      (_, name, value) => `${name}:${decodeQuotedPrintable(value)}`,
+    );
+  }
+  return text.replaceAll('\n ', '').replaceAll('\n\t', '');
+}
+
 /**
  * Returns a function that lists the unfolded, decoded lines of the properties whose names match `namePatterns`.
  * Others, such as photos and attendees, cost time and memory, and ical.js throws on some of them.
  */
 export function createLineSelector(namePatterns: string[]): (componentText: string) => string[] {
-  const linePattern = new RegExp(`(?:^|\\n)(?:${namePatterns.join('|')})[;:][^\\n]*`, 'gi');
+  const namePattern = new RegExp(`^(?:${namePatterns.join('|')})[;:]`, 'i');
   return componentText => {
-    const text = componentText
-      .replace(/\r+\n?/g, '\n')
-      .replace(QUOTED_PRINTABLE_PATTERN, (_, name, value) => `${name}:${decodeQuotedPrintable(value)}`)
-      .replace(/\n[ \t]/g, '');
-    const lines = [];
-    linePattern.lastIndex = 0;
-    for (let match = linePattern.exec(text); match; match = linePattern.exec(text)) {
-      lines.push(match[0].trim());
-      assertLineCount(lines.length);
-    }
-    return lines;
+    const lines = unfoldLines(componentText).split('\n', MAX_LINE_COUNT + 1);
+    assertLineCount(lines.length);
+    return lines.filter(line => namePattern.test(line)).map(line => line.trimEnd());
   };
 }
 

@@ -8,7 +8,7 @@ export const MAX_IMPORT_MEGABYTES = 40;
 const MAX_ROW_COUNT = 30_000;
 const MAX_CELL_COUNT = 2_000_000;
 /** The lines of a calendar or of one contact that are kept for parsing. */
-const MAX_LINE_COUNT = 400_000;
+export const MAX_LINE_COUNT = 400_000;
 
 export function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) {

@@ -16,7 +16,7 @@ import { parseParsiDay } from './parsiDayText';
 import type { DateOrder } from './spreadsheetTypes';
 
 const RECKONING_PATTERNS: [Reckoning, RegExp][] = [
-  ['shenshai', /^sh[ae]h?[ae]?n|^શ[હે]/i],
+  ['shenshai', /^sh[ae]h?[ae]?n|^શ(હ|ે)/i],
   ['kadmi', /^[kq]ad[ie]*mi|^કદમ/i],
   ['fasli', /^fasa?li|^ફસલ/i],
 ];
