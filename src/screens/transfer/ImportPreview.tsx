@@ -1,6 +1,7 @@
+import Columns from 'lucide-react-native/icons/columns-3';
 import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
-import { Row } from '../../components/atoms/Row';
+import { IconButton } from '../../components/atoms/IconButton';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { canAddReminders, canAddRojRepeat } from '../../features/events/eventAdditions';
 import { buildChosenEvent, canBeBirthday } from '../../features/transfer/import/importChoices';
@@ -19,8 +20,9 @@ import { AdditionRow } from './AdditionRow';
 import { ConfirmFooter } from './ConfirmFooter';
 import { CorrectionSheet } from './CorrectionSheet';
 import { DateChoice } from './DateChoice';
+import { listImportGroups } from './importGroups';
 import { describeSkippedEntry, listAdditionMessages, summarizePlan } from './importText';
-import { PreviewList, PreviewRow, type PreviewGroup } from './PreviewList';
+import { PreviewList, PreviewRow } from './PreviewList';
 import { useImportChoices } from './useImportChoices';
 
 type Item = Addition | DateDifference | SkippedEntry;
@@ -32,22 +34,6 @@ type Props = {
   onSaved(result: ImportResult): void;
   onClose(): void;
 };
-
-function listGroups({ additions, differences = [], skippedEntries }: ImportPlan): PreviewGroup<Item>[] {
-  const currentAdditions = additions.filter(({ isPast }) => !isPast);
-  const newAdditions = currentAdditions.filter(({ similarTitle }) => !similarTitle);
-  return [
-    { id: 'new', items: newAdditions },
-    {
-      id: 'toCheck',
-      items: newAdditions.filter(item => item.adjustments.length > 0 || item.unconfirmedYear),
-    },
-    { id: 'different', items: differences },
-    { id: 'likelyDuplicates', items: currentAdditions.filter(({ similarTitle }) => similarTitle) },
-    { id: 'past', items: additions.filter(({ isPast }) => isPast) },
-    { id: 'skipped', items: skippedEntries },
-  ];
-}
 
 export function ImportPreview({ plan, onEdit, onChangeColumns, onSaved, onClose }: Props) {
   const t = useTranslator();
@@ -103,24 +89,24 @@ export function ImportPreview({ plan, onEdit, onChangeColumns, onSaved, onClose 
     const ids = items.flatMap(item => ('event' in item ? item.event.id : []));
     const isAllSelected = ids.every(id => selectedIds.has(id));
     return (
-      <Row canWrap>
-        {ids.length > 1 && (
-          <Button
-            variant="text"
-            label={t(isAllSelected ? 'transfer.import.untickAll' : 'transfer.import.tickAll')}
-            onPress={() => selectAmong(ids, isAllSelected ? [] : ids)}
-          />
-        )}
-        {plan.spreadsheet && (
-          <Button variant="text" label={t('transfer.columns.change')} onPress={onChangeColumns} />
-        )}
-      </Row>
+      ids.length > 1 && (
+        <Button
+          variant="text"
+          label={t(isAllSelected ? 'transfer.import.untickAll' : 'transfer.import.tickAll')}
+          onPress={() => selectAmong(ids, isAllSelected ? [] : ids)}
+        />
+      )
     );
   }
 
   return (
     <StackScreen
       title={t('transfer.import.title')}
+      actions={
+        plan.spreadsheet && (
+          <IconButton icon={Columns} label={t('transfer.columns.change')} onPress={onChangeColumns} />
+        )
+      }
       footer={
         selectedIds.size > 0 ? (
           <ConfirmFooter
@@ -132,14 +118,14 @@ export function ImportPreview({ plan, onEdit, onChangeColumns, onSaved, onClose 
         )
       }
     >
-      <PreviewList
+      <PreviewList<Item>
         title={
           hasChoices
             ? t(`transfer.import.${outcome}.planned`, { count: selectedIds.size })
             : t('transfer.import.nothingNew')
         }
         message={summarizePlan(plan, t)}
-        groups={listGroups(plan)}
+        groups={listImportGroups(plan)}
         renderItem={renderItem}
         renderGroupActions={renderGroupActions}
       >

@@ -13,16 +13,16 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing } from '../../theme/metrics';
 import type { IsoDate } from '../../types/calendar';
 
-export type PreviewGroup<Item> = { id: MessageName<'transfer.groups'>; items: Item[] };
+type PreviewGroup<Item> = { id: MessageName<'transfer.groups'>; items: Item[] };
 
 type Props<Item> = {
   title: string;
   message: string;
   /** The user sees one group at a time. Empty groups are hidden. */
-  groups: PreviewGroup<Item>[];
+  groups: readonly PreviewGroup<Item>[];
   renderItem(item: Item): ReactElement;
   /** Shown above the `items` of the visible group. */
-  renderGroupActions?(items: Item[]): ReactElement;
+  renderGroupActions?(items: Item[]): ReactNode;
   /** The choices, between the summary and the list. */
   children: ReactNode;
 };

@@ -15,6 +15,7 @@ import type {
 } from '../../features/transfer/import/importTypes';
 import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
+import { listImportGroups } from './importGroups';
 import { formatAdjustment } from './transferText';
 
 /** A correction answers these. */
@@ -66,20 +67,11 @@ export function describeSkippedEntry({ location, cellText }: SkippedEntry, t: Tr
 }
 
 /** Returns one line for each thing that the list of new events does not show. */
-export function summarizePlan(
-  { additions, skippedEntries, differences = [], spreadsheet }: ImportPlan,
-  t: Translator,
-): string {
-  const counts = [
-    { name: 'differences', count: differences.length },
-    { name: 'likelyDuplicates', count: additions.filter(item => item.similarTitle && !item.isPast).length },
-    { name: 'past', count: additions.filter(item => item.isPast).length },
-    { name: 'skipped', count: skippedEntries.length },
-  ] as const;
-  const lines = counts
-    .filter(({ count }) => count > 0)
-    .map(({ name, count }) => t(`transfer.summary.${name}`, { count }));
-  const unusedColumns = spreadsheet?.columns.filter(
+export function summarizePlan(plan: ImportPlan, t: Translator): string {
+  const lines = listImportGroups(plan).flatMap(({ id, items }) =>
+    id === 'new' || items.length === 0 ? [] : t(`transfer.summary.${id}`, { count: items.length }),
+  );
+  const unusedColumns = plan.spreadsheet?.columns.filter(
     ({ role, examples }) => role === 'ignored' && examples.length > 0,
   );
   const headers = formatList(unusedColumns?.map(({ header }) => header) ?? [], t);
