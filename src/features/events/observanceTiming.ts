@@ -32,10 +32,6 @@ export function isDawnObservance(occurrence: EventOccurrence): boolean {
   );
 }
 
-export function endsBeforeSunrise(observanceId: string): boolean {
-  return observanceId === 'dawnUthamna';
-}
-
 /** The ceremonies before Chaharum belong to one part of the day. The others last as long as their Roj. */
 export function lastsForWholeRoj(observanceId: string): boolean {
   return observanceId === 'chaharum' || !isFirstDaysId(observanceId);
@@ -43,5 +39,5 @@ export function lastsForWholeRoj(observanceId: string): boolean {
 
 /** Returns the date on whose sunrise the Roj of the observance on `date` began. */
 export function getObservanceRojDate(observanceId: string, date: IsoDate): IsoDate {
-  return endsBeforeSunrise(observanceId) ? addDays(date, -1) : date;
+  return observanceId === 'dawnUthamna' ? addDays(date, -1) : date;
 }

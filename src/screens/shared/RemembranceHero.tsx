@@ -13,7 +13,7 @@ const MIN_WIDTH_FOR_ARTWORK = 350;
 export function RemembranceHero({ children }: { children: ReactNode }) {
   const { width, fontScale } = useWindowDimensions();
   return (
-    <HeroCard mood="solemn">
+    <HeroCard gahId="aiwisruthrem" mood="solemn">
       <Row>
         <View style={styles.text}>{children}</View>
         {width / fontScale >= MIN_WIDTH_FOR_ARTWORK && <Artwork drawing={VASE} style={styles.vase} />}
