@@ -56,7 +56,9 @@ test('keeps a change to the same field as a conflict copy', async () => {
 test('reminds of a changed observance date on the other phone', async () => {
   const { phone, otherPhone } = await launchTwoPhones();
 
-  await pickValue(phone.services, 'Dasmu', '2024-08-26');
+  await pressButton('Dasmu');
+  await pickValue(phone.services, /^Date:/, '2024-08-26');
+  await pressButton('Save');
   await otherPhone.runBackgroundFetch();
 
   const fireTimesMs = otherPhone.services.pushGateway.listPending().map(({ fireAtMs }) => fireAtMs);
