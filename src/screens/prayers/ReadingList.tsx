@@ -41,6 +41,9 @@ const STEP_BACK_ROW_COUNT = 3;
 /** A row is at least this many times as tall as the font size. */
 const MIN_ROW_HEIGHT_EM = 1.9;
 
+/** The rows for which the first screen has no room when it shows a `header`. */
+const HEADER_ROW_COUNT = 4;
+
 /** `minimumViewTime` skips the rows that are only visible before the first scroll to `initialIndex`. */
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 40, minimumViewTime: 150 };
 
@@ -67,6 +70,7 @@ export function ReadingList({ rows, initialIndex, header, footer, onPositionChan
   const [isPositioned, setIsPositioned] = useState(anchorIndex === 0);
   const leadingRowCount = Math.min(anchorIndex, LEADING_ROW_COUNT);
   const firstIndex = anchorIndex - leadingRowCount;
+  const headerRowCount = header && anchorIndex === 0 ? HEADER_ROW_COUNT : 0;
 
   function scrollToAnchor(index: number, { nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A covered screen may have no layout yet.
@@ -102,7 +106,7 @@ export function ReadingList({ rows, initialIndex, header, footer, onPositionChan
         data={rows.slice(firstIndex)}
         renderItem={({ item }) => <ReadingRowView row={item} />}
         CellRendererComponent={ReportingCell}
-        initialNumToRender={leadingRowCount + screenRowCount}
+        initialNumToRender={leadingRowCount + Math.max(1, screenRowCount - headerRowCount)}
         windowSize={5}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportPosition}
