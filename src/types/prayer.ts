@@ -37,7 +37,7 @@ export type SectionId = (typeof SECTION_IDS)[number];
 export type PrayerGroupId = OccasionId | SectionId | 'own';
 
 /** Names a message under `prayers.instructions`. */
-export type InstructionId =
+type InstructionId =
   | 'tieFrontKnots'
   | 'tieBackKnots'
   | 'retieKusti'
