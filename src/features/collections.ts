@@ -21,15 +21,3 @@ export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Ite
   }
   return groups;
 }
-
-function isKeyOf<Key extends string>(record: Record<Key, unknown>, key: string): key is Key {
-  return key in record;
-}
-
-/** Returns `key` with the type of the keys of `record`, or throws a RangeError when it is not one. */
-export function parseKey<Key extends string>(record: Record<Key, unknown>, key: string): Key {
-  if (!isKeyOf(record, key)) {
-    throw new RangeError(`key (${key}) must be one of ${Object.keys(record).join(', ')}`);
-  }
-  return key;
-}
