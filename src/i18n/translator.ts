@@ -35,6 +35,10 @@ export function createTranslator({ language, nameScript }: Locale, catalog: Cata
   }
 
   function formatNumber(value: number): string {
+    // Creating the format takes milliseconds, and a small count has no digit groups.
+    if (Number.isInteger(value) && Math.abs(value) < 1000) {
+      return String(value);
+    }
     numberFormat ??= new Intl.NumberFormat(language);
     return numberFormat.format(value);
   }
