@@ -4,7 +4,7 @@ import { RELATIVE_TEST_LOGIN, TEST_LOGIN } from '../dev/testLogin';
 import type { Credentials } from '../src/services/account';
 import { signIn } from './support/account';
 import { getButton, getVisibleText, openFromMore, pressButton } from './support/app';
-import { enterText } from './support/events';
+import { enterText, startEvent } from './support/events';
 import { defineScene } from './support/scenes';
 
 const EVENTS = [buildEvent({ title: 'Aban Mistry', date: '1951-09-02' }), ...buildSampleEvents(7)];
@@ -82,4 +82,9 @@ defineScene('family-followed-event', { events: SHARED_EVENTS }, async page => {
   await pressButton(page, /^From Freny/);
   await pressButton(page, /^Aban Mistry/);
   await getButton(page, 'Make my own copy').scrollIntoViewIfNeeded();
+});
+
+defineScene('family-editor-switch', { events: SHARED_EVENTS }, async page => {
+  await startEvent(page, 'Aban Mistry');
+  await page.getByRole('switch', { name: 'Share with family' }).scrollIntoViewIfNeeded();
 });
