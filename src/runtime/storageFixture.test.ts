@@ -24,7 +24,13 @@ async function openFixture(valuesByKey) {
 function buildExpectedRecord({ pendingEdit, ...event }) {
   const { rejectionReason: reason, ...editFields } = pendingEdit ?? {};
   const rejection = reason ? { reason } : null;
-  return { ...EVENT_DEFAULTS, ...event, pendingEdit: pendingEdit && { ...editFields, rejection } };
+  const absentFields = ['ceremonyDetails', 'isShared', 'isTempleSalgreh'];
+  return {
+    ...EVENT_DEFAULTS,
+    ...event,
+    absentFields,
+    pendingEdit: pendingEdit && { ...editFields, rejection },
+  };
 }
 
 describe.each([
@@ -78,10 +84,15 @@ test('loads an edited event beside the version 1 events', async () => {
 
 test.each([
   ['sunTimes', runtime => runtime.sunTimesStore.getState()],
-  ['session', runtime => runtime.eventStore.getState().session],
   ['notificationLog', runtime => runtime.reminders.logStore.getState()],
 ])('reads every field of %s', async (key, getValue) => {
   expect(getValue(await openFixture(signedIn))).toEqual(signedIn[key].data);
+});
+
+test('reads every field of the session, and resets its cursor', async () => {
+  const { eventStore } = await openFixture(signedIn);
+
+  expect(eventStore.getState().session).toEqual({ ...signedIn.session.data, cursor: 0 });
 });
 
 test('remembers that the notification prompt was shown', async () => {

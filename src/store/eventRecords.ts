@@ -3,7 +3,7 @@ import { isIsoDate } from '../features/calendar/isoDate';
 import { MAH_COUNT, ROJ_COUNT } from '../features/calendar/parsiDate';
 import { EVENT_ID_PATTERN, EVENT_TIME_PATTERN } from '../features/events/eventPatterns';
 import type { SharedEvent } from '../features/family/sharedEvents';
-import { STORED_EVENT_MIGRATIONS } from '../features/formats/migrations';
+import { SESSION_MIGRATIONS, STORED_EVENT_MIGRATIONS } from '../features/formats/migrations';
 import { isPlainObject } from '../features/objects';
 import { getRecordKey, type PendingEdit, type Session, type StoredEvent } from '../features/sync/replica';
 import { RECKONINGS } from '../types/calendar';
@@ -33,13 +33,14 @@ function isValidPendingEdit({ editSequence, rejection }: PendingEdit): boolean {
 }
 
 function hasValidSyncFields(event: StoredEvent): boolean {
-  const { deleted, updatedAt, ownerId, originalEventId, revision, pendingEdit } = event;
+  const { deleted, updatedAt, ownerId, originalEventId, revision, pendingEdit, absentFields } = event;
   return (
     typeof deleted === 'boolean' &&
     !Number.isNaN(Date.parse(updatedAt)) &&
     (ownerId === null || typeof ownerId === 'string') &&
     isMatchOrNull(originalEventId, EVENT_ID_PATTERN) &&
     (revision === null || Number.isInteger(revision)) &&
+    (absentFields === undefined || Array.isArray(absentFields)) &&
     (pendingEdit === null || isValidPendingEdit(pendingEdit))
   );
 }
@@ -108,7 +109,6 @@ const sessionSchema: ObjectSchema<Session> = object({
   isEmailConfirmed: boolean(),
   requestedEmail: string(),
   cursor: number().required(),
-  pulledEventVersion: number(),
   editSequence: number().required(),
   latestUpdatedAtMs: number().required(),
   lastSyncedAtMs: number().nullable().defined(),
@@ -117,6 +117,6 @@ const sessionSchema: ObjectSchema<Session> = object({
 
 /** The stored value is null after a sign-out. */
 export const SESSION_FORMAT: RecordFormat<Session | null> = {
-  migrations: [],
+  migrations: SESSION_MIGRATIONS,
   parseData: data => sessionSchema.nullable().defined().validateSync(data, { strict: true }),
 };

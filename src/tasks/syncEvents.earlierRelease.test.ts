@@ -1,5 +1,5 @@
 import { buildEvent } from '../../dev/sampleEvents';
-import { createPhonePair, openPhone } from '../../tests/support/syncPhone';
+import { createPhonePair, loseResponse, openPhone } from '../../tests/support/syncPhone';
 import { callAsUser } from './syncEvents';
 
 const EVENT = buildEvent({ title: 'Original', isTempleSalgreh: true });
@@ -15,11 +15,14 @@ async function pushEdit({ services, getState }, fields) {
   });
 }
 
-function rewriteAsVersion1({ entries }) {
+/** Rewrites the phone's records as version 1, and opens them again. */
+function upgradePhone({ services }) {
+  const { entries } = services.storage;
   for (const [key, text] of entries) {
-    const data = { ...JSON.parse(text).data, isTempleSalgreh: undefined, pulledEventVersion: undefined };
+    const data = { ...JSON.parse(text).data, isTempleSalgreh: undefined };
     entries.set(key, JSON.stringify({ version: 1, data }));
   }
+  return openPhone(services);
 }
 
 test('a field that a push omits keeps its stored value', async () => {
@@ -41,9 +44,7 @@ test('an omitted field takes its default when the stored value would make the ev
 });
 
 test('an upgraded phone receives the fields that the earlier release dropped', async () => {
-  const { services } = (await createPhonePair([EVENT])).phoneB;
-  rewriteAsVersion1(services.storage);
-  const phone = await openPhone(services);
+  const phone = await upgradePhone((await createPhonePair([EVENT])).phoneB);
 
   await phone.runSync();
 
@@ -53,10 +54,41 @@ test('an upgraded phone receives the fields that the earlier release dropped', a
 test('an edit that was pending at the upgrade keeps the fields that the earlier release dropped', async () => {
   const { phoneB } = await createPhonePair([EVENT]);
   await phoneB.saveEvent({ ...EVENT, title: 'Edited' });
-  rewriteAsVersion1(phoneB.services.storage);
-  const phone = await openPhone(phoneB.services);
+  const phone = await upgradePhone(phoneB);
 
   await phone.runSync();
 
   expect(phone.getState().events).toMatchObject([{ title: 'Edited', isTempleSalgreh: true }]);
+});
+
+test('an edit that was held over a sign-out and the upgrade keeps those fields', async () => {
+  const { phoneB } = await createPhonePair([EVENT]);
+  await phoneB.saveEvent({ ...EVENT, title: 'Edited' });
+  await phoneB.account.signOut('hold');
+  const phone = await upgradePhone(phoneB);
+
+  await phone.signIn();
+
+  expect(phone.getState().events).toMatchObject([{ title: 'Edited', isTempleSalgreh: true }]);
+});
+
+test('an edit between the upgrade and the first pull keeps the event shared', async () => {
+  const phone = await upgradePhone((await createPhonePair([{ ...EVENT, isShared: true }])).phoneB);
+
+  await phone.saveEvent({ ...phone.getState().events[0], title: 'Edited' });
+  await phone.runSync();
+
+  expect(phone.getState().events).toMatchObject([{ title: 'Edited', isShared: true }]);
+});
+
+test('an event that is shared and then unshared before the first pull is private', async () => {
+  const phone = await upgradePhone((await createPhonePair([EVENT])).phoneB);
+  await phone.eventStore.saveSharing(new Map([[EVENT.id, true]]));
+  phone.interceptRequests(loseResponse);
+  await phone.runSync();
+
+  await phone.eventStore.saveSharing(new Map([[EVENT.id, false]]));
+  await phone.runSync();
+
+  expect(phone.getState().events).toMatchObject([{ isShared: false, syncState: 'synced' }]);
 });

@@ -1,5 +1,4 @@
 import { deriveDeviceId } from '../features/sync/derivedIds';
-import { getSinceRevision, omitUnpulledFields } from '../features/sync/formatUpgrade';
 import { MAX_PUSH_EVENT_COUNT, type FunctionName, type PushRequest } from '../features/sync/protocol';
 import { isRejected, type Session } from '../features/sync/replica';
 import { buildPushedEvent, planPullResult, planPushResult } from '../features/sync/syncChanges';
@@ -40,7 +39,7 @@ async function pushNextBatch(context: SyncContext, installationId: string): Prom
     .slice(0, MAX_PUSH_EVENT_COUNT);
   const request: PushRequest = {
     deviceId: deriveDeviceId(installationId, editSessionId),
-    events: batch.map(record => omitUnpulledFields(buildPushedEvent(record), session)),
+    events: batch.map(buildPushedEvent),
   };
   const response = parsePushResponse(await callAsUser(context, 'pushEvents', request));
   await context.eventStore.commitInSession(session.id, replica => planPushResult(replica, batch, response));
@@ -54,8 +53,7 @@ async function pullNextPage(context: SyncContext): Promise<boolean> {
   if (session?.id !== context.session.id) {
     return false;
   }
-  const sinceRevision = getSinceRevision(session);
-  const page = parsePullResponse(await callAsUser(context, 'pullEvents', { sinceRevision }));
+  const page = parsePullResponse(await callAsUser(context, 'pullEvents', { sinceRevision: session.cursor }));
   await eventStore.commitInSession(session.id, replica => planPullResult(replica, page, clock.getNowMs()));
   return page.hasMore;
 }

@@ -42,13 +42,23 @@ function upgradeBackupToVersion2({ settings, ...backup }: Fields): Fields {
   };
 }
 
+const VERSION_2_STORED_EVENT_FIELDS = {
+  ...VERSION_2_FIELDS.event,
+  absentFields: Object.keys(VERSION_2_FIELDS.event),
+};
+
 /** Modifies `event`, because a copy of each one would slow every launch. */
 function upgradeStoredEventToVersion2(event: Fields): Fields {
   if (isPlainObject(event.pendingEdit)) {
     const { rejectionReason: reason, ...pendingEdit } = event.pendingEdit;
     event.pendingEdit = { ...pendingEdit, rejection: typeof reason === 'string' ? { reason } : null };
   }
-  return Object.assign(event, VERSION_2_FIELDS.event);
+  return Object.assign(event, VERSION_2_STORED_EVENT_FIELDS);
+}
+
+/** Version 1 dropped the event fields that it did not know, so every record is pulled again. */
+function upgradeSessionToVersion2(session: Fields): Fields {
+  return { ...session, cursor: 0 };
 }
 
 /** A tombstone on the server has no content. */
@@ -59,4 +69,5 @@ function upgradeEventDocumentToVersion2(document: Fields): Fields {
 export const SETTINGS_MIGRATIONS: Migrations = [upgradeSettingsToVersion2];
 export const BACKUP_MIGRATIONS: Migrations = [upgradeBackupToVersion2];
 export const STORED_EVENT_MIGRATIONS: Migrations = [upgradeStoredEventToVersion2];
+export const SESSION_MIGRATIONS: Migrations = [upgradeSessionToVersion2];
 export const EVENT_DOCUMENT_MIGRATIONS: Migrations = [upgradeEventDocumentToVersion2];

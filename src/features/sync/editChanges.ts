@@ -2,7 +2,7 @@
 import type { EventContent } from '../../types/event';
 import { EventLimitError, MAX_EVENT_COUNT } from '../events/eventLimits';
 import { computeUpdatedAt } from './editTime';
-import { hasSameContent, hasSameContentAndSharing } from './eventContent';
+import { hasSameContent, hasSameContentAndSharing, hasSameField } from './eventContent';
 import {
   buildPendingFields,
   findCalendarEvent,
@@ -20,14 +20,18 @@ const LOCAL_FIELDS = { ownerId: null, syncState: 'local', revision: null, pendin
 
 export function planWrite(replica: Replica, edits: Edit[]): ReplicaChange {
   const session = replica.session && { ...replica.session, editSequence: replica.session.editSequence + 1 };
-  const savedRecords = edits.map(({ content, editedAtMs, overrides }) => ({
-    ...content,
-    updatedAt: computeUpdatedAt(replica, editedAtMs),
-    deleted: false,
-    originalEventId: null,
-    ...(session ? buildPendingFields(session, findRecord(replica, content.id)) : LOCAL_FIELDS),
-    ...overrides,
-  }));
+  const savedRecords = edits.map(({ content, editedAtMs, overrides }) => {
+    const previous = findRecord(replica, content.id);
+    return {
+      ...content,
+      absentFields: previous?.absentFields?.filter(field => hasSameField(previous, content, field)),
+      updatedAt: computeUpdatedAt(replica, editedAtMs),
+      deleted: false,
+      originalEventId: null,
+      ...(session ? buildPendingFields(session, previous) : LOCAL_FIELDS),
+      ...overrides,
+    };
+  });
   return { session, savedRecords };
 }
 

@@ -17,6 +17,8 @@ export type StoredEvent = PersonalEvent & {
   /** The server's revision of a synced record, or the one that a pending edit started from. */
   revision: number | null;
   pendingEdit: PendingEdit | null;
+  /** The fields that hold a migration's default, not a stored or edited value. A push omits them. */
+  absentFields?: (keyof EventContent)[];
 };
 
 export type PendingEvent = StoredEvent & { pendingEdit: PendingEdit };
@@ -33,8 +35,6 @@ export type AccountUser = {
 export type Session = AccountUser & {
   id: string;
   cursor: number;
-  /** The version of the event format in which the records up to `cursor` were pulled. */
-  pulledEventVersion?: number;
   editSequence: number;
   /** The latest `updatedAt` received. New edits are stamped after it, even when the phone's clock is behind. */
   latestUpdatedAtMs: number;

@@ -3,7 +3,6 @@ import { isValidationCode } from '../validation/validationCodes';
 import { isConflictCopy, isCopyInCalendar } from './conflictCopies';
 import { hasKnownEditTime, isUntouchedImport } from './editTime';
 import { getEventContent, hasSameContent } from './eventContent';
-import { EVENT_VERSION } from './formatUpgrade';
 import type { PullResponse, PushedEvent, PushResponse, RejectedEvent, SyncRecord } from './protocol';
 import {
   findCalendarEvent,
@@ -28,11 +27,16 @@ type RecordChanges = { savedRecords: StoredEvent[]; removedRecords: StoredEvent[
 const UNREADABLE_RECORD_REJECTION: Rejection = { code: 'updateRequired' };
 
 export function buildPushedEvent(record: PendingEvent): PushedEvent {
-  const { id, updatedAt, revision, pendingEdit } = record;
+  const { id, updatedAt, revision, pendingEdit, absentFields = [] } = record;
   const editFields = { updatedAt, baseRevision: revision, editSequence: pendingEdit.editSequence };
-  return record.deleted
-    ? { id, deleted: true, ...editFields }
-    : { ...getEventContent(record), deleted: false, ...editFields };
+  if (record.deleted) {
+    return { id, deleted: true, ...editFields };
+  }
+  const content = getEventContent(record);
+  for (const field of absentFields) {
+    delete content[field];
+  }
+  return { ...content, deleted: false, ...editFields };
 }
 
 function buildRejection({ code, reason }: RejectedEvent): Rejection {
@@ -124,7 +128,6 @@ export function planPullResult(replica: SignedInReplica, page: PullPage, nowMs: 
     session: {
       ...session,
       cursor: page.cursor,
-      pulledEventVersion: EVENT_VERSION,
       lastSyncedAtMs: page.hasMore ? session.lastSyncedAtMs : nowMs,
       hasUnreadableEvents: session.hasUnreadableEvents || page.hasUnreadableEvents,
     },
