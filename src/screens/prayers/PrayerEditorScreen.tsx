@@ -1,11 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { AlertText } from '../../components/atoms/AlertText';
 import { Button } from '../../components/atoms/Button';
 import { TextField } from '../../components/molecules/TextField';
-import { Dialog } from '../../components/organisms/Dialog';
+import { DeleteButton } from '../../components/organisms/DeleteButton';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { SelectField } from '../../components/organisms/SelectField';
 import { MAX_PRAYER_TEXT_LENGTH } from '../../features/prayers/ownPrayerLimits';
@@ -21,40 +20,6 @@ import { useOwnPrayerForm } from './useOwnPrayerForm';
 
 /** A longer text scrolls inside its field. */
 const TEXT_LINE_COUNT = 8;
-
-function DeletePrayerButton({ title, onConfirm }: { title: string; onConfirm(): void }) {
-  const t = useTranslator();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = () => setIsConfirming(false);
-  return (
-    <>
-      <Button
-        label={t('prayers.editor.deletion.open')}
-        icon={Trash}
-        variant="destructive"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <Dialog
-          icon={Trash}
-          title={t('prayers.editor.deletion.title')}
-          message={t('prayers.editor.deletion.message', { title })}
-          onClose={closeDialog}
-        >
-          <Button
-            label={t('prayers.editor.deletion.confirm')}
-            variant="destructive"
-            onPress={() => {
-              closeDialog();
-              onConfirm();
-            }}
-          />
-          <Button label={t('common.cancel')} variant="text" onPress={closeDialog} />
-        </Dialog>
-      )}
-    </>
-  );
-}
 
 export function PrayerEditorScreen({ route }: ScreenProps<'PrayerEditor'>) {
   const t = useTranslator();
@@ -125,7 +90,14 @@ export function PrayerEditorScreen({ route }: ScreenProps<'PrayerEditor'>) {
           onChange={value => void formik.setValues({ ...values, occasionId: value })}
         />
         {ownPrayerId !== undefined && (
-          <DeletePrayerButton title={initialValues.title} onConfirm={() => void deletePrayer()} />
+          <DeleteButton
+            label={t('prayers.editor.deletion.open')}
+            title={t('prayers.editor.deletion.title')}
+            message={t('prayers.editor.deletion.message', { title: initialValues.title })}
+            confirmLabel={t('prayers.editor.deletion.confirm')}
+            cancelLabel={t('common.cancel')}
+            onConfirm={() => void deletePrayer()}
+          />
         )}
       </ScrollContent>
       {discardDialog}
