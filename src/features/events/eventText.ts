@@ -16,6 +16,10 @@ export function formatFirstDate({ date, isBeforeSunrise, isYearKnown }: EventCon
   return isBeforeSunrise ? t('events.dateBeforeSunrise', { date: dateText }) : dateText;
 }
 
+export function getEventTypeName({ type, isTempleSalgreh }: EventContent, t: Translator): string {
+  return t(isTempleSalgreh ? 'temples.salgreh' : `events.types.${type}`);
+}
+
 /** Returns "1338 YZ · Shenshai", or only the reckoning when the year is not known. */
 export function formatYearAndReckoning(event: EventContent, t: Translator): string {
   return joinDetails(

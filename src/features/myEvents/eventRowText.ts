@@ -6,12 +6,13 @@ import { formatParsiDay } from '../calendar/parsiNames';
 import { canAddReminders, canAddRojBirthday } from '../events/eventAdditions';
 import { getEventParsiDay } from '../events/eventDay';
 import { isEnteredByRoj } from '../events/eventEdits';
+import { getEventTypeName } from '../events/eventText';
 import { joinDetails } from '../text';
 
 /** Returns "Birthday · 20 August 1964", with the day in the form in which it was entered. */
 export function formatTypeAndDay(event: EventContent, t: Translator): string {
   return joinDetails(
-    t(event.isTempleSalgreh ? 'temples.salgreh' : `events.types.${event.type}`),
+    getEventTypeName(event, t),
     isEnteredByRoj(event)
       ? formatParsiDay(getEventParsiDay(event), t)
       : formatDate(event.date, event.isYearKnown ? 'long' : 'dayAndMonth', t),

@@ -6,10 +6,11 @@ import { formatDate } from '../calendar/dateFormat';
 import { formatParsiDay, getDayName, getReckoningName } from '../calendar/parsiNames';
 import { getEventParsiDay } from '../events/eventDay';
 import { isEnteredByDayAndMonth, isEnteredByRoj } from '../events/eventEdits';
-import { formatFirstDate } from '../events/eventText';
+import { formatFirstDate, getEventTypeName } from '../events/eventText';
 import { listFamilyDates } from '../events/observanceEdits';
-import { getObservanceName } from '../events/observanceNames';
+import { getObservanceName, getObservanceType } from '../events/observanceNames';
 import { formatTimeAndPlace } from '../events/observanceText';
+import { findObservance, hasSchedule } from '../events/remembranceSchedule';
 import { describeRepeat } from '../events/repeatLabel';
 import { formatLeadTime, getTiming } from '../reminders/leadTimes';
 import { joinDetails } from '../text';
@@ -39,11 +40,30 @@ function isIdentifyingField(id: FieldId, event: EventContent): boolean {
   return id === 'title' || id === (isEnteredByRoj(event) ? 'parsiDate' : 'date');
 }
 
+/** Adds the date to a name that several ceremonies have, such as Sarosh or Baj. */
+function formatCeremonyLabel(event: EventContent, id: string, t: Translator): string {
+  const observance = getObservanceType(id) !== id && hasSchedule(event) && findObservance(event, id);
+  return joinDetails(getObservanceName(id, t), observance && formatDate(observance.date, 'long', t));
+}
+
+function formatCeremonies(event: EventContent, { hourFormat, t }: TextOptions): string {
+  return Object.entries(event.ceremonyDetails)
+    .map(([id, details]) => ({
+      label: formatCeremonyLabel(event, id, t),
+      value: formatTimeAndPlace(details, hourFormat, t),
+    }))
+    .filter(({ value }) => value !== '')
+    .map(values => t('common.labelAndValue', values))
+    .sort()
+    .join('\n');
+}
+
+/** Each field that `hasSameContent` compares must affect one of these texts. A test checks all CONTENT_FIELDS. */
 function formatFields(event: EventContent, { hourFormat, t }: TextOptions): Record<FieldId, string> {
   const { monthlyRojIndex: rojIndex } = event;
   return {
     title: event.title,
-    type: t(`events.types.${event.type}`),
+    type: getEventTypeName(event, t),
     date: isEnteredByRoj(event) ? '' : formatFirstDate(event, t),
     parsiDate: isEnteredByDayAndMonth(event)
       ? ''
@@ -57,15 +77,7 @@ function formatFields(event: EventContent, { hourFormat, t }: TextOptions): Reco
         t('common.labelAndValue', { label: getObservanceName(id, t), value: formatDate(date, 'long', t) }),
       )
       .join('\n'),
-    ceremonies: Object.entries(event.ceremonyDetails)
-      .map(([id, details]) => ({
-        label: getObservanceName(id, t),
-        value: formatTimeAndPlace(details, hourFormat, t),
-      }))
-      .filter(({ value }) => value !== '')
-      .map(values => t('common.labelAndValue', values))
-      .sort()
-      .join('\n'),
+    ceremonies: formatCeremonies(event, { hourFormat, t }),
     reminders: [...event.reminders]
       .sort((first, second) => second - first)
       .map(minutesBefore => formatLeadTime(minutesBefore, getTiming(event), t))
