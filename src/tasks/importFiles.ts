@@ -1,6 +1,6 @@
 import { getLocalDate } from '../features/calendar/timeZone';
 import { parseEventContent } from '../features/events/eventSchema';
-import { listMissingItems } from '../features/localLists/localLists';
+import { mergeItems } from '../features/localLists/localLists';
 import { assertWithinLimit } from '../features/sync/editChanges';
 import { getEventContent } from '../features/sync/eventContent';
 import { findCalendarEvent } from '../features/sync/replica';
@@ -21,11 +21,15 @@ import type { PickedFile } from '../services/fileExchange';
 import type { ListStores } from '../store/listStores';
 import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
 import type { EventContent } from '../types/event';
-import { LIST_NAMES, type ListItems, type ListName } from '../types/localLists';
+import { LIST_NAMES, type ListName } from '../types/localLists';
 import { runJob, type JobControl } from './runJob';
 
-/** The settings and the events for which the user chose the backup's value. */
-export type RestoreChoices = { preferenceKeys: PreferenceKey[]; replacedIds: string[] };
+/** The settings, the events and the items of local lists for which the user chose the backup's value. */
+export type RestoreChoices = {
+  preferenceKeys: PreferenceKey[];
+  replacedIds: string[];
+  replacedItemIds?: string[];
+};
 
 /** What Undo needs to take an import back. */
 export type ImportResult = { addedEvents: EventContent[]; replacedVersions: EventContent[] };
@@ -103,22 +107,10 @@ export async function applyImport(
   return { addedEvents, replacedVersions };
 }
 
-/** Returns the phone's list `name`, followed by the items that only `backup` has. */
-function mergeList<Name extends ListName>(
-  listStores: ListStores,
-  backup: Backup,
-  name: Name,
-): ListItems[Name][] {
-  const { items } = listStores[name].getState();
-  return [...items, ...listMissingItems(items, backup.lists[name])];
-}
-
-function restoreList<Name extends ListName>(
-  listStores: ListStores,
-  backup: Backup,
-  name: Name,
-): Promise<void> {
-  return listStores[name].updateState(() => ({ items: mergeList(listStores, backup, name) }));
+function assertMergedListLengths(listStores: ListStores, backup: Backup, replacedItemIds: string[]): void {
+  const mergeList = <Name extends ListName>(name: Name) =>
+    mergeItems(listStores[name].getState().items, backup.lists[name], replacedItemIds);
+  assertListLengths(Object.fromEntries(LIST_NAMES.map(name => [name, mergeList(name)])));
 }
 
 export async function previewRestore(
@@ -132,7 +124,7 @@ export async function previewRestore(
   const text = await readWithinLimit(file, MAX_BACKUP_MEGABYTES, () => file.readText());
   const backup = await runJob(parseBackup(text), control);
   assertWithinLimit(eventStore.getState(), backup.events, getRestoreEventLimit(backup));
-  assertListLengths(Object.fromEntries(LIST_NAMES.map(name => [name, mergeList(listStores, backup, name)])));
+  assertMergedListLengths(listStores, backup, []);
   return backup;
 }
 
@@ -140,9 +132,15 @@ export async function previewRestore(
 export async function applyRestore(
   { eventStore, settingsStore, listStores }: TaskDependencies,
   backup: Backup,
-  { preferenceKeys, replacedIds }: RestoreChoices,
+  { preferenceKeys, replacedIds, replacedItemIds = [] }: RestoreChoices,
 ): Promise<void> {
+  const restoreList = <Name extends ListName>(name: Name) =>
+    listStores[name].updateState(({ items }) => ({
+      items: mergeItems(items, backup.lists[name], replacedItemIds),
+    }));
+
+  assertMergedListLengths(listStores, backup, replacedItemIds);
   await eventStore.restoreBackup(backup, new Set(replacedIds));
   await settingsStore.updateState(settings => mergeSettings(settings, backup.settings, preferenceKeys));
-  await Promise.all(LIST_NAMES.map(name => restoreList(listStores, backup, name)));
+  await Promise.all(LIST_NAMES.map(restoreList));
 }

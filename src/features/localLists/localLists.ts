@@ -1,9 +1,12 @@
 // The user's own lists that stay on the phone and are in the backup. See "Local lists" in docs/stored-formats.md.
 import { array, type ObjectSchema } from 'yup';
-import type { ListItems, ListName, LocalLists } from '../../types/localLists';
+import { LIST_NAMES, type ListItems, type ListName, type LocalLists } from '../../types/localLists';
 import { naamgrahanEntrySchema } from '../naamgrahan/naamgrahanSchema';
 import { isDeepEqual } from '../objects';
 import { dailyPrayerChoiceSchema, favouritePrayerSchema, ownPrayerSchema } from '../prayers/prayerSchemas';
+
+type ListItem = ListItems[ListName];
+export type ItemDifference = { listName: ListName; phoneItem: ListItem; backupItem: ListItem };
 
 const ITEM_SCHEMAS: { [Name in ListName]: ObjectSchema<ListItems[Name]> } = {
   naamgrahan: naamgrahanEntrySchema,
@@ -26,11 +29,49 @@ export function parseList<Name extends ListName>(name: Name, input: unknown): Lo
   ) as LocalLists[Name];
 }
 
-/** Lists the items of `backupItems` whose id and whose content are both absent from `items`. */
+function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}
+
+/**
+ * Lists the items of `backupItems` that `items` lacks. An item that was entered again has a new id, and stands for
+ * only one backup item with the same content, because two people can have the same name.
+ */
 export function listMissingItems<Item extends { id: string }>(items: Item[], backupItems: Item[]): Item[] {
-  const backupItemsById = new Map(backupItems.map(item => [item.id, item]));
-  return [...backupItemsById.values()].filter(
-    backupItem =>
-      !items.some(item => item.id === backupItem.id || isDeepEqual(item, { ...backupItem, id: item.id })),
-  );
+  const missingItemsById = indexById(backupItems);
+  const newItems = items.filter(({ id }) => !missingItemsById.has(id));
+  items.forEach(({ id }) => missingItemsById.delete(id));
+  for (const item of newItems) {
+    const match = [...missingItemsById.values()].find(backupItem =>
+      isDeepEqual(item, { ...backupItem, id: item.id }),
+    );
+    if (match) {
+      missingItemsById.delete(match.id);
+    }
+  }
+  return [...missingItemsById.values()];
+}
+
+/** Lists the items that both `lists` and `backupLists` have, with different content. */
+export function listItemDifferences(lists: LocalLists, backupLists: LocalLists): ItemDifference[] {
+  return LIST_NAMES.flatMap(listName => {
+    const backupItemsById = indexById<ListItem>(backupLists[listName]);
+    return lists[listName].flatMap(phoneItem => {
+      const backupItem = backupItemsById.get(phoneItem.id);
+      return backupItem && !isDeepEqual(phoneItem, backupItem) ? { listName, phoneItem, backupItem } : [];
+    });
+  });
+}
+
+/** Returns `items`, with the backup's version of those in `replacedIds`, followed by the missing items. */
+export function mergeItems<Item extends { id: string }>(
+  items: Item[],
+  backupItems: Item[],
+  replacedIds: string[],
+): Item[] {
+  const replacementsById = indexById(backupItems.filter(({ id }) => replacedIds.includes(id)));
+  return [
+    ...items.map(item => replacementsById.get(item.id) ?? item),
+    ...listMissingItems(items, backupItems),
+  ];
 }

@@ -5,6 +5,7 @@ import { Notice } from '../../components/molecules/Notice';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getLocalDate } from '../../features/calendar/timeZone';
+import { listItemDifferences, type ItemDifference } from '../../features/localLists/localLists';
 import type { Backup } from '../../features/transfer/backup/backupFile';
 import { compareBackup, type EventDifference } from '../../features/transfer/backup/compareBackup';
 import { isDefaultPreference, listDifferingPreferences } from '../../features/transfer/backup/mergeSettings';
@@ -17,14 +18,15 @@ import type { EventContent } from '../../types/event';
 import { StackScreen } from '../shared/StackScreen';
 import { ConfirmFooter } from './ConfirmFooter';
 import { EventPreviewRow } from './EventPreviewRow';
+import { ItemChoice } from './ItemChoice';
 import { PreferenceSwitches } from './PreferenceSwitches';
 import { PreviewList, PreviewRow } from './PreviewList';
-import { listRestoreChanges } from './restoreText';
+import { describeRestoreResult, listRestoreChanges } from './restoreText';
 import type { StepCallbacks } from './useTransferFlow';
 import { VersionChoice } from './VersionChoice';
 
 /** A string is the title of an unreadable event. */
-type Item = EventDifference | EventContent | string;
+type Item = EventDifference | ItemDifference | EventContent | string;
 
 /** Follows the store, because a sync can change an event while the preview is open. */
 function useBackupComparison(backup: Backup) {
@@ -44,16 +46,17 @@ export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { b
   const [isSelectedById, setIsSelectedById] = useState<Record<string, boolean>>({});
   const differingIds = comparison.differences.map(({ backupVersion }) => backupVersion.id);
   const replacedIds = differingIds.filter(id => isSelectedById[id]);
-  const choices = { preferenceKeys, replacedIds };
-  const changes = listRestoreChanges(
-    { backup, comparison, choices },
-    settings,
-    getLocalLists(runtime.listStores),
-    t,
-  );
+  const lists = getLocalLists(runtime.listStores);
+  const itemDifferences = listItemDifferences(lists, backup.lists);
+  const replacedItemIds = itemDifferences
+    .map(({ backupItem }) => backupItem.id)
+    .filter(id => isSelectedById[id]);
+  const choices = { preferenceKeys, replacedIds, replacedItemIds };
+  const changes = listRestoreChanges({ backup, comparison, choices }, settings, lists, t);
+  const differences = [...comparison.differences, ...itemDifferences];
   const hasChanges = changes.length > 0;
   const noChangeText = t(
-    differingIds.length > 0 ? 'transfer.restore.nothingChosen' : 'transfer.restore.nothingNew',
+    differences.length > 0 ? 'transfer.restore.nothingChosen' : 'transfer.restore.nothingNew',
   );
 
   async function saveBackupContents(): Promise<void> {
@@ -61,27 +64,23 @@ export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { b
     if (runtime.settingsStore.getState().notificationsEnabled) {
       void runtime.reminders.requestPermission();
     }
-    onSaved(
-      { key: 'transfer.restore.completed' },
-      replacedIds.length > 0
-        ? { key: 'transfer.restore.replacedVersions', values: { count: replacedIds.length } }
-        : { key: 'transfer.restore.nextStep' },
-    );
+    onSaved({ key: 'transfer.restore.completed' }, describeRestoreResult(choices));
   }
+
+  const getChoiceProps = (id: string) => ({
+    isBackupSelected: isSelectedById[id] ?? false,
+    onChange: (isSelected: boolean) => setIsSelectedById({ ...isSelectedById, [id]: isSelected }),
+  });
 
   function renderItem(item: Item) {
     if (typeof item === 'string') {
       return <PreviewRow title={item} date={null} messages={[t('transfer.skipReasons.unreadable')]} />;
     }
     if ('backupVersion' in item) {
-      const { id } = item.backupVersion;
-      return (
-        <VersionChoice
-          {...item}
-          isBackupSelected={isSelectedById[id] ?? false}
-          onChange={isSelected => setIsSelectedById({ ...isSelectedById, [id]: isSelected })}
-        />
-      );
+      return <VersionChoice {...item} {...getChoiceProps(item.backupVersion.id)} />;
+    }
+    if ('backupItem' in item) {
+      return <ItemChoice {...item} {...getChoiceProps(item.backupItem.id)} />;
     }
     return (
       <EventPreviewRow
@@ -106,7 +105,7 @@ export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { b
         title={t('transfer.restore.backupDate', { date: formatDate(backupDate, 'long', t) })}
         message={hasChanges ? changes.join('\n') : noChangeText}
         groups={[
-          { id: 'different', items: comparison.differences },
+          { id: 'different', items: differences },
           { id: 'toAdd', items: comparison.missingEvents },
           { id: 'setAside', items: comparison.missingCopies },
           { id: 'unchanged', items: comparison.identicalEvents },
@@ -127,8 +126,16 @@ export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { b
           <SwitchRow
             title={t('transfer.restore.selectAll')}
             value={replacedIds.length === differingIds.length}
-            onChange={isOn => setIsSelectedById(Object.fromEntries(differingIds.map(id => [id, isOn])))}
+            onChange={isOn =>
+              setIsSelectedById({
+                ...isSelectedById,
+                ...Object.fromEntries(differingIds.map(id => [id, isOn])),
+              })
+            }
           />
+        )}
+        {itemDifferences.length > 0 && (
+          <Notice message={t('transfer.restore.itemDifferences', { count: itemDifferences.length })} />
         )}
         <PreferenceSwitches
           currentSettings={settings}

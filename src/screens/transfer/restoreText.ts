@@ -6,12 +6,12 @@ import type { Backup } from '../../features/transfer/backup/backupFile';
 import type { BackupComparison } from '../../features/transfer/backup/compareBackup';
 import { findMissingChoices, type PreferenceKey } from '../../features/transfer/backup/mergeSettings';
 import type { MessageName } from '../../i18n/messageKey';
-import type { Translator } from '../../i18n/translator';
+import type { Message, Translator } from '../../i18n/translator';
 import type { RestoreChoices } from '../../tasks/importFiles';
 import { LIST_NAMES, type LocalLists } from '../../types/localLists';
 import type { Settings } from '../../types/settings';
 
-type Restore = { backup: Backup; comparison: BackupComparison; choices: RestoreChoices };
+type Restore = { backup: Backup; comparison: BackupComparison; choices: Required<RestoreChoices> };
 
 export const PREFERENCE_FORMATTERS: Record<PreferenceKey, (settings: Settings, t: Translator) => string> = {
   city: ({ city }, t) => formatCityName(city, t),
@@ -49,9 +49,17 @@ export function listRestoreChanges(
       count: listMissingItems<{ id: string }>(currentLists[name], backup.lists[name]).length,
       name,
     })),
+    { count: choices.replacedItemIds.length, name: 'itemsToUpdate' },
     { count: choices.preferenceKeys.length, name: 'settingsToChange' },
   ];
   return changes
     .filter(({ count }) => count > 0)
     .map(({ count, name }) => t(`transfer.changes.${name}`, { count }));
+}
+
+export function describeRestoreResult({ replacedIds, replacedItemIds }: Required<RestoreChoices>): Message {
+  if (replacedIds.length > 0) {
+    return { key: 'transfer.restore.replacedVersions', values: { count: replacedIds.length } };
+  }
+  return { key: replacedItemIds.length > 0 ? 'transfer.restore.replacedItems' : 'transfer.restore.nextStep' };
 }

@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+import { SAMPLE_NAAMGRAHAN } from '../../../dev/sampleNaamgrahan';
+import { exportBackup } from '../../../tests/support/fileActions';
+import { pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { openTransfer } from '../../../tests/support/transferApp';
+
+const [BACKUP_ENTRY] = SAMPLE_NAAMGRAHAN;
+
+/** Returns the Naamgrahan store, whose only name was edited after the backup. */
+async function openRestorePreview() {
+  const { runtime, files } = await openTransfer();
+  const store = runtime.listStores.naamgrahan;
+  await runAndSettle(async () => {
+    await store.updateState({ items: [BACKUP_ENTRY] });
+    files.queueFile(await exportBackup(runtime));
+    await store.updateState({ items: [{ ...BACKUP_ENTRY, name: 'Dinsha' }] });
+  });
+  await pressButton(/^Restore a backup/);
+  await screen.findByText(/^1 name or prayer is different/);
+  return store;
+}
+
+test('selects the phone’s version of a name that differs', async () => {
+  await openRestorePreview();
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Ervad Dinsha, Nar-asho/);
+});
+
+test('restores the backup’s version of a name when it is chosen', async () => {
+  const store = await openRestorePreview();
+
+  await pressControl('radio', /In the backup/);
+  await pressButton('Restore');
+
+  expect(store.getState().items).toEqual([BACKUP_ENTRY]);
+});
