@@ -5,7 +5,7 @@ import { useToast } from './useToast';
 
 /** Returns the pull-to-refresh props of a list. There are none while signed out. */
 export function useSyncRefresh(): { refreshing?: boolean; onRefresh?(): void } {
-  const { account } = useRuntime();
+  const { account, familyStore } = useRuntime();
   const showToast = useToast();
   const isSignedIn = useEventState(state => state.session !== null);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -14,8 +14,11 @@ export function useSyncRefresh(): { refreshing?: boolean; onRefresh?(): void } {
     setIsRefreshing(true);
     await account.syncNow();
     setIsRefreshing(false);
-    if (account.statusStore.getState().failureCode !== null) {
+    const { failureCode, sharesFailureCode } = account.statusStore.getState();
+    if (failureCode !== null) {
       showToast('account.refreshFailed');
+    } else if (sharesFailureCode !== null && familyStore.getState().lists.length > 0) {
+      showToast('family.refreshFailed');
     }
   }
 

@@ -1,6 +1,7 @@
 import { buildEvent } from '../../dev/sampleEvents';
 import { acceptCode, createCode, createFamily, createRelatives } from '../../tests/support/familyPhones';
 import {
+  createFailingInterceptor,
   listTitles,
   openPhone,
   OTHER_LOGIN,
@@ -11,7 +12,7 @@ import { getFollowedEventId } from '../features/family/followedEvents';
 import { compactEvent } from '../features/transfer/compactEvent';
 
 const EVENT = buildEvent({ isShared: true });
-const passThrough = sendRequest => sendRequest();
+const forwardRequest = sendRequest => sendRequest();
 
 function listCalendarTitles({ calendarStore }) {
   return listTitles(calendarStore.getState().events);
@@ -34,6 +35,16 @@ async function listFamilyKeys({ services }) {
 describe('a followed list', () => {
   test("receives the owner's correction", async () => {
     const { owner, follower } = await createFamily([EVENT]);
+
+    await owner.saveEvent({ ...EVENT, title: 'Rustomji' });
+    await syncInOrder(owner, follower);
+
+    expect(listCalendarTitles(follower)).toEqual(['Rustomji']);
+  });
+
+  test("receives the owner's correction while the follower's own sync fails", async () => {
+    const { owner, follower } = await createFamily([EVENT]);
+    follower.interceptRequests(createFailingInterceptor('serverError'));
 
     await owner.saveEvent({ ...EVENT, title: 'Rustomji' });
     await syncInOrder(owner, follower);
@@ -74,7 +85,7 @@ describe('a followed list', () => {
   test('keeps its other events when one is unreadable', async () => {
     const { owner, follower } = await createRelatives([EVENT]);
     await acceptCode(follower, await createCode(owner));
-    follower.interceptRequests(passThrough, async sendRequest => {
+    follower.interceptRequests(forwardRequest, async sendRequest => {
       const response = await sendRequest();
       response.calendars[0].events.push({ ...buildEvent(), type: 'unknown' });
       return response;
@@ -89,13 +100,25 @@ describe('a followed list', () => {
     const { owner, follower } = await createRelatives([EVENT]);
     await acceptCode(follower, await createCode(owner));
     follower.interceptRequests(
-      passThrough,
+      forwardRequest,
       runBeforeResponse(() => follower.account.signOut('erase')),
     );
 
     await follower.runSync();
 
     expect(await listFamilyKeys(follower)).toEqual([]);
+  });
+});
+
+test("a failure of pullShares is not a failure of the user's own sync", async () => {
+  const { follower } = await createFamily([EVENT]);
+  follower.interceptRequests(forwardRequest, createFailingInterceptor('serverError'));
+
+  await follower.runSync();
+
+  expect(follower.account.statusStore.getState()).toMatchObject({
+    failureCode: null,
+    sharesFailureCode: 'serverError',
   });
 });
 

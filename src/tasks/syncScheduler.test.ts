@@ -89,7 +89,7 @@ test('does not sync after a change of settings', async () => {
 
 test('doubles the delay between retries', async () => {
   const { runtime, services, interceptRequests, recordRequests } = await startSignedIn();
-  interceptRequests(...Array(3).fill(createFailingInterceptor('serverError')));
+  interceptRequests(...Array(3).fill(createFailingInterceptor('unreachable')));
   await runtime.account.syncNow();
 
   const retrySeconds = [];
@@ -99,6 +99,14 @@ test('doubles the delay between retries', async () => {
   }
 
   expect(retrySeconds).toEqual([5, 15, 35]);
+});
+
+test('retries when only pullShares has failed', async () => {
+  const { runtime, services, interceptRequests, recordRequests } = await startSignedIn();
+  interceptRequests(sendRequest => sendRequest(), createFailingInterceptor('serverError'));
+  await runtime.account.syncNow();
+
+  expect(await recordRequests(() => services.clock.advanceBy(5_000))).toContain('pullShares');
 });
 
 test('does not retry in the background', async () => {

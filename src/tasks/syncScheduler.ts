@@ -7,10 +7,17 @@ import type { TaskDependencies } from '../store/taskDependencies';
 import { createSerialTask } from './serialTask';
 import { syncEvents } from './syncEvents';
 
-/** `failureCode` describes the last sync that finished. */
-export type SyncStatus = { isSyncing: boolean; failureCode: FailureCode | null };
+type SyncResult = {
+  /** Why the user's own events did not sync. */
+  failureCode: FailureCode | null;
+  /** Why the followed lists and the followers were not refreshed. */
+  sharesFailureCode: FailureCode | null;
+};
 
-const IDLE_STATUS: SyncStatus = { isSyncing: false, failureCode: null };
+/** The failure codes describe the last sync that finished. */
+export type SyncStatus = SyncResult & { isSyncing: boolean };
+
+const IDLE_STATUS: SyncStatus = { isSyncing: false, failureCode: null, sharesFailureCode: null };
 const INITIAL_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
@@ -33,18 +40,26 @@ export function createSyncScheduler(
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let cancelRetry: (() => void) | undefined;
 
-  async function attemptSync(account: AccountServices, session: Session): Promise<FailureCode | null> {
+  async function attemptEventSync(account: AccountServices, session: Session): Promise<FailureCode | null> {
     try {
       if (isManualRunRequested) {
         isManualRunRequested = false;
         await eventStore.commitInSession(session.id, planRetry);
       }
       await syncEvents({ account, session, eventStore, clock });
-      await pullShares();
       return null;
     } catch (error) {
       return getFailureCode(error);
     }
+  }
+
+  async function attemptSync(account: AccountServices, session: Session): Promise<SyncResult> {
+    const failureCode = await attemptEventSync(account, session);
+    // A further request would fail for the same reason.
+    if (failureCode === 'unreachable' || needsUserAction(failureCode)) {
+      return { failureCode, sharesFailureCode: failureCode };
+    }
+    return { failureCode, sharesFailureCode: await pullShares().then(() => null, getFailureCode) };
   }
 
   function scheduleRetry(failureCode: FailureCode | null): void {
@@ -64,10 +79,10 @@ export function createSyncScheduler(
       return;
     }
     setStatus({ isSyncing: true });
-    const failureCode = await attemptSync(services.account, session);
+    const result = await attemptSync(services.account, session);
     if (eventStore.getState().session?.id === session.id) {
-      setStatus({ isSyncing: false, failureCode });
-      scheduleRetry(failureCode);
+      setStatus({ isSyncing: false, ...result });
+      scheduleRetry(result.failureCode ?? result.sharesFailureCode);
     }
   });
 

@@ -74,7 +74,7 @@ describe('the checklist', () => {
     expect(listSharedTitles(runtime)).toEqual([]);
   });
 
-  test("shares the family's dates that stay ticked", async () => {
+  test("shares the family's dates that stay checked", async () => {
     const { runtime } = await launchOnChecklist();
 
     await pressControl('checkbox', /^Homi/);
@@ -83,13 +83,13 @@ describe('the checklist', () => {
     expect(listSharedTitles(runtime)).toEqual(['Rustom']);
   });
 
-  test('does not tick a private birthday once something is shared', async () => {
+  test('does not check a private birthday once something is shared', async () => {
     await launchOnChecklist([BIRTHDAY, buildEvent({ title: 'Perin', isShared: true })]);
 
     expect(screen.getByRole('checkbox', { name: /^Rustom/ })).not.toBeChecked();
   });
 
-  test('names the limit at the 1,001st tick', async () => {
+  test('names the limit at the 1,001st checked event', async () => {
     const sharedEvents = buildSampleEvents(1_000).map(event => ({ ...event, isShared: true }));
     await launchOnChecklist([buildEvent({ title: 'Aban' }), ...sharedEvents]);
 

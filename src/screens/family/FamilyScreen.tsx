@@ -40,7 +40,7 @@ function SignedOutView() {
 function ConnectionNotice() {
   const t = useTranslator();
   const { account } = useRuntime();
-  const { failureCode, isSyncing } = useSyncStatus();
+  const { sharesFailureCode: failureCode, isSyncing } = useSyncStatus();
   if (failureCode === null || needsUserAction(failureCode)) {
     return null;
   }

@@ -42,7 +42,7 @@ const ChecklistRow = memo(function ChecklistRow({ event, isChecked, onChange }: 
   );
 });
 
-/** Holds only the ticks that the checklist sets, so that the other events follow a sync in the meantime. */
+/** Holds only the values that the checklist sets, so that the other events follow a sync in the meantime. */
 function useChecklist() {
   const { eventStore, familyStore } = useRuntime();
   const events = sortByName(useOwnEvents());
@@ -54,11 +54,11 @@ function useChecklist() {
   });
   const storedAnswer = useFamilyState(state => state.choices.sharesNewEvents) ?? true;
   const [sharesNewEvents, setSharesNewEvents] = useState(storedAnswer);
-  const [hasChangedTicks, setHasChangedTicks] = useState(false);
+  const [hasChangedSelection, setHasChangedSelection] = useState(false);
   const isChecked = ({ id, isShared }: EventContent) => isCheckedById.get(id) ?? isShared;
 
   function setChecked(changedEvents: EventContent[], isNowChecked: boolean): void {
-    setHasChangedTicks(true);
+    setHasChangedSelection(true);
     setIsCheckedById(
       previous => new Map([...previous, ...changedEvents.map(({ id }) => [id, isNowChecked] as const)]),
     );
@@ -69,7 +69,7 @@ function useChecklist() {
     await familyStore.updateChoices({ sharesNewEvents });
   }
 
-  const hasChanges = hasChangedTicks || sharesNewEvents !== storedAnswer;
+  const hasChanges = hasChangedSelection || sharesNewEvents !== storedAnswer;
   return { events, isChecked, setChecked, sharesNewEvents, setSharesNewEvents, hasChanges, saveChecklist };
 }
 
@@ -80,8 +80,8 @@ export function SharingChecklistScreen({ route }: ScreenProps<'SharingChecklist'
     useChecklist();
   const { leaveScreen, discardDialog } = useLeaveGuard(hasChanges);
   const { isBusy, hasFailed, trackOperation } = useOperationStatus();
-  const tickedCount = events.filter(isChecked).length;
-  const isOverLimit = tickedCount > MAX_SHARED_EVENT_COUNT;
+  const checkedCount = events.filter(isChecked).length;
+  const isOverLimit = checkedCount > MAX_SHARED_EVENT_COUNT;
 
   async function saveAndLeave(): Promise<void> {
     await saveChecklist();
@@ -104,9 +104,9 @@ export function SharingChecklistScreen({ route }: ScreenProps<'SharingChecklist'
       ) : (
         <Row canWrap style={styles.summary}>
           <AppText role="heading" variant="bodyStrong" color="brand">
-            {t('family.checklist.ticked', { tickedCount, eventCount: events.length })}
+            {t('family.checklist.checkedCount', { checkedCount, eventCount: events.length })}
           </AppText>
-          {tickedCount > 0 ? (
+          {checkedCount > 0 ? (
             <Button
               label={t('family.checklist.clear')}
               variant="text"
