@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import type { FollowedEvent } from '../features/family/followedEvents';
+import { isDeepEqual } from '../features/objects';
 import { updateExtraReminders } from '../features/reminders/extraReminders';
 import { listFestivalSubscriptions } from '../features/reminders/festivalSubscriptions';
 import type { ReminderSources } from '../features/reminders/occurrenceReminders';
@@ -8,7 +8,7 @@ import type { EventState } from '../features/sync/eventState';
 import { findCalendarEvent } from '../features/sync/replica';
 import type { NotificationLogStore } from '../store/notificationLogStore';
 import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
-import type { PersonalEvent } from '../types/event';
+import type { CalendarEvent, PersonalEvent } from '../types/event';
 
 /** Lists the events that were created or edited on this phone. One that arrives from the server is 'synced'. */
 function listSavedEvents(state: EventState, previousState: EventState): PersonalEvent[] {
@@ -21,12 +21,9 @@ function listSavedEvents(state: EventState, previousState: EventState): Personal
   });
 }
 
-function listChangedEvents(events: FollowedEvent[], previousEvents: FollowedEvent[]): FollowedEvent[] {
+function listChangedEvents(events: CalendarEvent[], previousEvents: CalendarEvent[]): CalendarEvent[] {
   const previousEventsById = new Map(previousEvents.map(event => [event.id, event]));
-  return events.filter(event => {
-    const previousEvent = previousEventsById.get(event.id);
-    return !previousEvent || !hasSameContent(previousEvent, event);
-  });
+  return events.filter(event => !isDeepEqual(event, previousEventsById.get(event.id)));
 }
 
 /**
@@ -51,9 +48,10 @@ export function watchReminderEdits(dependencies: TaskDependencies, logStore: Not
       handleSave({ events: listSavedEvents(state, previousState), festivals: [] });
     }
   });
-  calendarStore.subscribe(({ followedEvents }, previousState) => {
+  calendarStore.subscribe(({ events, followedEvents }, previousState) => {
     if (followedEvents !== previousState.followedEvents) {
-      handleSave({ events: listChangedEvents(followedEvents, previousState.followedEvents), festivals: [] });
+      // A merged event reminds under the id that it has in `events`.
+      handleSave({ events: listChangedEvents(events, previousState.events), festivals: [] });
     }
   });
   settingsStore.subscribe((settings, previousSettings) => {

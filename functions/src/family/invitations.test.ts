@@ -53,10 +53,16 @@ test.each([
   expect(await acceptCode(code)).toBe(result);
 });
 
-test("refuses the owner's own code, and keeps it usable", async () => {
+test("refuses the owner's own code", async () => {
+  expect(await acceptCode(await createCode(), owner)).toBe('own-code');
+});
+
+test('keeps a code usable after its owner has entered it', async () => {
   const code = await createCode();
 
-  expect([await acceptCode(code, owner), await acceptCode(code)]).toEqual(['own-code', 'accepted']);
+  await acceptCode(code, owner);
+
+  expect(await acceptCode(code)).toBe('accepted');
 });
 
 test('accepts a retry after the code has expired', async () => {

@@ -87,12 +87,12 @@ function updateList(
   return { ownerId, ownerName, revision, events, hasUnreadableEvents: events.length < inputs.length };
 }
 
-/** Adds a notice for each removed list and new follower, and drops those that are no longer true. */
+/** Adds a notice for each removed list and new follower, and drops those that are obsolete. */
 function updateNotices(
   state: FamilyState,
   { calendars, followers }: SharesResponse<unknown>,
 ): FamilyNotice[] {
-  const isTrue = ({ kind, userId }: FamilyNotice) =>
+  const isCurrent = ({ kind, userId }: FamilyNotice) =>
     kind === 'listRemoved'
       ? !calendars.some(({ ownerId }) => ownerId === userId)
       : followers.some(({ followerId }) => followerId === userId);
@@ -108,7 +108,7 @@ function updateNotices(
       userId: followerId,
       name: displayName,
     }));
-  return [...state.notices, ...listNotices, ...followerNotices].filter(isTrue);
+  return [...state.notices, ...listNotices, ...followerNotices].filter(isCurrent);
 }
 
 /** A list that comes with `events` is replaced, one without is kept, and an absent one is removed. */

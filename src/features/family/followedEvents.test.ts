@@ -57,6 +57,27 @@ test.each([
   expect(buildCalendar([EVENT], [{ ...EVENT, ...fields }])).toHaveLength(eventCount);
 });
 
+describe('a Navjote at 18:00', () => {
+  const navjote = { ...EVENT, type: 'navjote', time: '18:00' };
+
+  test.each([
+    [1, {}],
+    [1, { time: null }],
+    [2, { time: '10:30' }],
+    [2, { timeZone: 'Asia/Kolkata' }],
+  ])('shows as %i event(s) when the followed one has %j', (eventCount, fields) => {
+    expect(buildCalendar([navjote], [{ ...navjote, ...fields }])).toHaveLength(eventCount);
+  });
+
+  test('shows once for each time that relatives give it', () => {
+    const movedNavjote = { ...navjote, time: '10:30' };
+
+    const events = buildCalendar([], [navjote, movedNavjote, movedNavjote]);
+
+    expect(events.map(({ time }) => time)).toEqual(['18:00', '10:30']);
+  });
+});
+
 test('shows an event that two relatives share once', () => {
   expect(buildCalendar([], [EVENT, EVENT])).toHaveLength(1);
 });

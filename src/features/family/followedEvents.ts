@@ -1,6 +1,7 @@
 // Turns the followed lists into calendar events, and merges them with the user's own.
 import type { CalendarEvent } from '../../types/event';
-import { getItemAt, groupItems } from '../collections';
+import { groupItems } from '../collections';
+import { isBirthOrDeath } from '../events/eventDay';
 import { convertLeadTimes, getDefaultReminders, getTiming, type Timing } from '../reminders/leadTimes';
 import { foldText } from '../text';
 import type { FamilyChoices, FollowedEventChoice, FollowedList } from './familyState';
@@ -59,14 +60,24 @@ function getDuplicateKey({ type, date, title }: CalendarEvent): string {
   return `${type} ${date} ${foldText(title).replace(/[\s.,'‘’()-]/g, '')}`;
 }
 
-/** Lists the other events of `candidates` that have the type, date and title of `event`. */
+/** Two times of one ceremony are not merged, because the first would hide a correction in the second. */
+function hasConflictingTime(event: CalendarEvent, other: CalendarEvent): boolean {
+  const areCeremonyTimes = event.time !== null && other.time !== null && !isBirthOrDeath(event.type);
+  return areCeremonyTimes && (event.time !== other.time || event.timeZone !== other.timeZone);
+}
+
+/** Lists the other events of `candidates` that have the type, date and title of `event`, and no other time. */
 export function listDuplicates<Event extends CalendarEvent>(
   event: CalendarEvent,
   candidates: Event[],
 ): Event[] {
   const key = getDuplicateKey(event);
   return candidates.filter(
-    other => other.id !== event.id && other.date === event.date && getDuplicateKey(other) === key,
+    other =>
+      other.id !== event.id &&
+      other.date === event.date &&
+      getDuplicateKey(other) === key &&
+      !hasConflictingTime(event, other),
   );
 }
 
@@ -83,13 +94,29 @@ function mergeDuplicates(event: CalendarEvent, duplicates: CalendarEvent[]): Cal
   const versions = [event, ...duplicates];
   const remindersByTiming: Partial<Record<Timing, number[]>> = {};
 
-  function joinGroup(version: CalendarEvent): CalendarEvent {
+  function buildMergedVersion(version: CalendarEvent): CalendarEvent {
     const timing = getTiming(version);
     remindersByTiming[timing] ??= mergeReminders(versions, timing);
     return { ...version, id: event.id, reminders: remindersByTiming[timing] };
   }
 
-  return { ...joinGroup(event), duplicates: duplicates.map(joinGroup) };
+  return { ...buildMergedVersion(event), duplicates: duplicates.map(buildMergedVersion) };
+}
+
+/** Splits `group`, whose events all have the duplicate key of `event`. */
+function partitionByTime(event: CalendarEvent, group: CalendarEvent[]) {
+  return {
+    duplicates: group.filter(other => !hasConflictingTime(event, other)),
+    otherEvents: group.filter(other => hasConflictingTime(event, other)),
+  };
+}
+
+function mergeGroup([event, ...group]: CalendarEvent[]): CalendarEvent[] {
+  if (!event) {
+    return [];
+  }
+  const { duplicates, otherEvents } = partitionByTime(event, group);
+  return [mergeDuplicates(event, duplicates), ...mergeGroup(otherEvents)];
 }
 
 /** A followed event is shown as the first own or followed event that it duplicates. Own events are never merged. */
@@ -97,7 +124,7 @@ export function mergeCalendarEvents(
   ownEvents: CalendarEvent[],
   followedEvents: FollowedEvent[],
 ): CalendarEvent[] {
-  const visibleEvents = followedEvents.filter(({ isHidden }) => !isHidden);
+  const visibleEvents: CalendarEvent[] = followedEvents.filter(({ isHidden }) => !isHidden);
   if (visibleEvents.length === 0) {
     return ownEvents;
   }
@@ -106,17 +133,14 @@ export function mergeCalendarEvents(
 
   function takeDuplicates(event: CalendarEvent): CalendarEvent[] {
     const key = getDuplicateKey(event);
-    const group = groupsByKey.get(key) ?? [];
-    groupsByKey.delete(key);
-    return group;
+    const { duplicates, otherEvents } = partitionByTime(event, groupsByKey.get(key) ?? []);
+    groupsByKey.set(key, otherEvents);
+    return duplicates;
   }
 
   // The date is compared first, because folding every title would slow each save.
   const mergedOwnEvents = ownEvents.map(event =>
     followedDates.has(event.date) ? mergeDuplicates(event, takeDuplicates(event)) : event,
   );
-  const remainingEvents = [...groupsByKey.values()].map(group =>
-    mergeDuplicates(getItemAt(group, 0), group.slice(1)),
-  );
-  return [...mergedOwnEvents, ...remainingEvents];
+  return [...mergedOwnEvents, ...[...groupsByKey.values()].flatMap(mergeGroup)];
 }

@@ -17,7 +17,7 @@ export function hasStartedSharing({ choices, followers }: FamilyState, events: E
   return choices.sharesNewEvents !== null || followers.length > 0 || events.some(({ isShared }) => isShared);
 }
 
-/** Lists the events that the checklist ticks when it first opens. */
+/** Lists the events that the checklist selects when it first opens. */
 export function listSuggestedEvents(events: EventContent[]): EventContent[] {
   return events.filter(({ type }) => isFamilyEventType(type)).slice(0, MAX_SHARED_EVENT_COUNT);
 }

@@ -75,10 +75,30 @@ test('a correction that arrives after every lead time still reminds', async () =
   expect(listFireTimes(services)).toEqual([Date.parse('2024-08-15T10:30+05:30')]);
 });
 
-test('a followed event cannot be edited', async () => {
+test('a late correction also reminds when the event is merged with an own one', async () => {
+  const event = buildEvent({ type: 'remembrance', date: '2024-08-10', reminders: [], isShared: true });
+  const { owner, follower } = await createFamily([event]);
+  const [{ id }] = follower.calendarStore.getState().followedEvents;
+  await follower.familyStore.updateEventChoice(id, { reminders: { timing: 'allDay', leadTimes: [2880] } });
+  await follower.saveEvent(event);
+  const { services } = await launchApp({ services: follower.services });
+  await owner.saveEvent({ ...event, observanceDateOverrides: { dasmu: '2024-08-16' } });
+  await owner.runSync();
+
+  await runAndSettle(() => services.appState.emit(true));
+
+  expect(listFireTimes(services)).toContain(Date.parse('2024-08-16T08:00+05:30'));
+});
+
+test('a followed event says who can change it', async () => {
   await launchOnFollowedEvent();
 
   expect(screen.getByText(/^From Freny. Only they can change it/)).toBeVisible();
+});
+
+test('a followed event cannot be edited', async () => {
+  await launchOnFollowedEvent();
+
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
 
