@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import { SELECTABLE_RANGE } from '../calendar/isoDate';
-import { buildDayAfterSunrise, getDeviceDate } from '../events/deviceDay';
+import { buildDayAfterSunrise, getDeviceDate, isUpcoming, type DeviceDay } from '../events/deviceDay';
 import { listUpcomingEvents, type DayOccurrences, type Occurrence } from './occurrences';
 
 export type AgendaFilter = 'all' | 'festivals' | 'mine';
@@ -16,6 +16,15 @@ export function buildAgendaRows(days: DayOccurrences[], filter: AgendaFilter): A
     const occurrences = [...(filter === 'mine' ? [] : festivals), ...(filter === 'festivals' ? [] : events)];
     return occurrences.length > 0 ? [{ kind: 'dateHeader', date }, ...occurrences] : [];
   });
+}
+
+/** Removes from `days` the events that ended at midnight. Those of the running Roj last until sunrise. */
+export function removePastEvents(days: DayOccurrences[], deviceDay: DeviceDay): DayOccurrences[] {
+  return days.map(day =>
+    day.date < deviceDay.today
+      ? { ...day, events: day.events.filter(occurrence => isUpcoming(occurrence, deviceDay)) }
+      : day,
+  );
 }
 
 function findNextEventDate(

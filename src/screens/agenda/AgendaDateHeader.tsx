@@ -23,6 +23,7 @@ export const AgendaDateHeader = memo(function AgendaDateHeader({ date }: { date:
         <AppText role="heading" variant="heading" color="brand">
           {formatDate(date, getYear(date) === getYear(today) ? 'short' : 'medium', t)}
         </AppText>
+        {date < today && <Pill label={t('festivals.countdown.untilSunrise')} />}
         {date === today && <Pill label={t('dates.today')} />}
         {date === addDays(today, 1) && <Pill label={t('dates.tomorrow')} tone="neutral" />}
       </Row>

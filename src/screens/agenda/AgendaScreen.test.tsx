@@ -74,6 +74,13 @@ test('says how to add an event when there is none', async () => {
   await pressControl('radio', 'Mine');
 
   expect(screen.getByText(/^Tap \+ to add/)).toBeVisible();
+});
+
+test('offers no later dates when there is no event', async () => {
+  await openAgenda();
+
+  await pressControl('radio', 'Mine');
+
   expect(queryRow('Show later dates')).toBeNull();
 });
 
@@ -126,12 +133,33 @@ describe('paging', () => {
   });
 });
 
-test('drops yesterday at midnight', async () => {
-  const { services } = await openAgenda();
+describe('between midnight and sunrise', () => {
+  const now = '2024-08-16T03:00+05:30';
 
-  await runAndSettle(() => services.clock.setNowMs(Date.parse('2024-08-16T00:00:00+05:30')));
+  test('keeps the event of the running Roj, and not that of the past date', async () => {
+    const events = [
+      buildEvent({ title: 'Kept by Roj', date: '2023-08-16', repeat: 'yearlyParsi' }),
+      buildEvent({ title: 'Kept by date', date: '1964-08-15', repeat: 'yearlyGregorian' }),
+    ];
 
-  expect(listDateHeaders()[0]).toBe('Sat, 17 Aug');
+    await openAgenda({ now, events });
+
+    expect(queryRow(/^Kept by/)).toHaveTextContent(/^Kept by Roj/);
+  });
+
+  test('says when the festival of the running Roj ends', async () => {
+    await openAgenda({ now });
+
+    expect(screen.getByText('Until sunrise')).toBeVisible();
+  });
+
+  test('removes the previous date at sunrise', async () => {
+    const { services } = await openAgenda({ now });
+
+    await runAndSettle(() => services.clock.setNowMs(Date.parse('2024-08-16T06:21+05:30')));
+
+    expect(listDateHeaders()[0]).toBe('Sat, 17 Aug');
+  });
 });
 
 test('lists no Navroze on the Kadmi New Year for a Shenshai user', async () => {

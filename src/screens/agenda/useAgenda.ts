@@ -3,16 +3,17 @@ import {
   AGENDA_PAGE_DAYS,
   buildAgendaRows,
   findPageStart,
+  removePastEvents,
   type AgendaFilter,
 } from '../../features/agenda/agendaRows';
 import { addDays, buildDateRange, countDaysBetween } from '../../features/calendar/isoDate';
-import { useDeviceTimeZone, useDeviceToday } from '../../hooks/useClock';
+import { useDeviceDay } from '../../hooks/useDaySchedule';
 import { useDeviceDayOccurrences, useEvents } from '../../hooks/useEvents';
 
-/** Returns the rows from today to `endDate`. `loadNextPage` is undefined when no later page exists. */
+/** Returns the rows from the running Roj to `endDate`. `loadNextPage` is undefined when no later page exists. */
 export function useAgenda() {
-  const today = useDeviceToday();
-  const deviceTimeZone = useDeviceTimeZone();
+  const deviceDay = useDeviceDay();
+  const { today, rojDate, timeZone: deviceTimeZone } = deviceDay;
   const events = useEvents();
   const [filter, setFilter] = useState<AgendaFilter>('all');
   const [requestedDayCount, setRequestedDayCount] = useState(AGENDA_PAGE_DAYS);
@@ -22,13 +23,13 @@ export function useAgenda() {
     findPageStart(today, filter, events, deviceTimeZone) ?? today,
   );
   const dayCount = emptyDayCount < requestedDayCount ? requestedDayCount : emptyDayCount + AGENDA_PAGE_DAYS;
-  const range = buildDateRange(today, dayCount);
-  const days = useDeviceDayOccurrences(range);
-  const rows = buildAgendaRows(days, filter);
-  const nextPageStart = findPageStart(addDays(range.endDate, 1), filter, events, deviceTimeZone);
+  const { endDate } = buildDateRange(today, dayCount);
+  const days = useDeviceDayOccurrences({ startDate: rojDate, endDate });
+  const rows = buildAgendaRows(removePastEvents(days, deviceDay), filter);
+  const nextPageStart = findPageStart(addDays(endDate, 1), filter, events, deviceTimeZone);
   return {
     rows,
-    endDate: range.endDate,
+    endDate,
     filter,
     selectFilter(nextFilter: AgendaFilter) {
       setFilter(nextFilter);
