@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { TROMSO } from '../../../tests/support/cities';
+import { LONDON, MUMBAI, TROMSO } from '../../../tests/support/cities';
 import { launchApp, openTab, pressButton } from '../../../tests/support/launchApp';
+import { buildAgiaryTimetable } from '../../../tests/support/timetables';
 
 async function openDay(name, options) {
   await launchApp(options);
@@ -12,6 +13,20 @@ test('shows the Geh times of the day', async () => {
   await openDay(/^Thursday, 15 August/);
 
   expect(screen.getByLabelText('Uzirin, 3:43 pm to 7:06 pm')).toBeOnTheScreen();
+});
+
+test("shows the Geh times of the Agiary's timetable", async () => {
+  await openDay(/^Thursday, 15 August/, { settings: { timetable: buildAgiaryTimetable(MUMBAI) } });
+
+  expect(screen.getByLabelText('Uzirin, 3:40 pm to 8:18 pm')).toBeOnTheScreen();
+});
+
+test('names the Geh that falls back to the sun', async () => {
+  const timetable = buildAgiaryTimetable(LONDON, { uzirinMinuteOfDay: 18 * 60 });
+
+  await openDay(/^Monday, 21 December/, { now: '2026-12-12T10:00Z', settings: { city: LONDON, timetable } });
+
+  expect(screen.getByText(/^Uzirin follows the sun on this day/)).toBeOnTheScreen();
 });
 
 test('lists only the good Choghadiyas of a Wednesday', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { TROMSO } from '../../../tests/support/cities';
+import { MUMBAI, TROMSO } from '../../../tests/support/cities';
 import {
   launchApp,
   openTab,
@@ -8,6 +8,7 @@ import {
   restartApp,
   runAndSettle,
 } from '../../../tests/support/launchApp';
+import { buildAgiaryTimetable } from '../../../tests/support/timetables';
 import { HOUR_MS } from '../../features/calendar/durations';
 
 function openPrayLink(services) {
@@ -40,6 +41,15 @@ describe('period', () => {
 
     expect(screen.getByRole('heading', { name: `Prayers for ${expectedGah} Geh` })).toBeOnTheScreen();
     expect(screen.getByText(expectedDay)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['before sunrise', '2024-08-16T06:00+05:30', 'Havan'],
+    ['after sunset', '2024-08-15T20:00+05:30', 'Uzirin'],
+  ])("follows the Agiary's timetable %s", async (_, now, expectedGah) => {
+    await openPrayNow({ now, settings: { timetable: buildAgiaryTimetable(MUMBAI) } });
+
+    expect(screen.getByRole('heading', { name: `Prayers for ${expectedGah} Geh` })).toBeOnTheScreen();
   });
 
   test('names the Roj near the end of the Khorshed Niyayesh', async () => {
