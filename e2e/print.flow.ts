@@ -81,6 +81,8 @@ for (const language of LANGUAGES) {
   }) => {
     const settings = { city: LONDON, followedTempleIds: FIRE_TEMPLES.map(({ id }) => id) };
     await openPrintedYear(page, 'letter', language, { settings, events: buildSampleEvents(500) });
+    // Endnotes have their own sheets, after the months.
+    await page.addStyleTag({ content: '.endnotes { display: none; }' });
 
     await expectOneUnclippedSheetPerMonth(page, 'letter');
   });

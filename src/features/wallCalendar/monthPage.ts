@@ -1,3 +1,4 @@
+import type { Translator } from '../../i18n/translator';
 import { formatDate, WEEKDAY_IDS } from '../calendar/dateFormat';
 import { getDayOfMonth, getWeekdayIndex } from '../calendar/isoDate';
 import { getDayName, getReckoningName } from '../calendar/parsiNames';
@@ -9,7 +10,7 @@ import type { Paper } from '../print/paper';
 import { listDayEntries, type DayEntry } from './dayEntries';
 import { renderGahTable, type GahTableOptions } from './gahTable';
 import { LAMP, renderSymbol, SYMBOL_IDS, TORAN_BORDER } from './pageArtwork';
-import { fitEntryFontSizePt, fitMonthGrid, type PrintedDay } from './pageLayout';
+import { fitEntryFontSizePt, fitMonthGrid, type OverflowNote, type PrintedDay } from './pageLayout';
 
 export type PageOptions = GahTableOptions & { paper: Paper };
 
@@ -46,13 +47,17 @@ function renderWeek(days: PrintedDay[], fontSizePt: number, options: PageOptions
   return html`<div class="week">${cells}</div>`;
 }
 
+function formatMonthTitle(days: CalendarDay[], t: Translator): string {
+  return formatDate(getItemAt(days, 0).date, 'monthAndYear', t);
+}
+
 function renderHeader(days: CalendarDay[], { reckoning, t }: PageOptions): Html {
   const daysByYear = groupItems(days, ({ parsiDate }) => parsiDate.year);
   return html`<header>
     ${TORAN_BORDER}
     <div class="titles">
       ${LAMP}
-      <h1>${formatDate(getItemAt(days, 0).date, 'monthAndYear', t)}</h1>
+      <h1>${formatMonthTitle(days, t)}</h1>
       <p class="mah-span">
         ${[...daysByYear.values()].map(yearDays => html`<b>${formatMahSpan(yearDays, t)}</b>`)}
         ${t('print.page.reckoning', { reckoning: getReckoningName(reckoning, t) })}
@@ -73,19 +78,32 @@ function renderFooter(days: CalendarDay[], options: PageOptions): Html {
   </footer>`;
 }
 
-/** Renders `days`, which are one Gregorian month, as one page. */
-export function renderMonthPage(days: CalendarDay[], options: PageOptions): Html {
+function renderNote({ dateText, text }: OverflowNote): Html {
+  return html`<b>${dateText}</b> ${text} `;
+}
+
+function renderEndnotes(days: CalendarDay[], endnotes: OverflowNote[], t: Translator): Html {
+  return html`<section class="endnotes">
+    <h2>${t('print.page.endnotesTitle', { month: formatMonthTitle(days, t) })}</h2>
+    ${endnotes.map(note => html`<p>${renderNote(note)}</p>`)}
+  </section>`;
+}
+
+/** Renders `days`, which are one Gregorian month, as one `page`. `appendix` has the entries that do not fit it. */
+export function renderMonth(
+  days: CalendarDay[],
+  options: PageOptions,
+): { page: Html; appendix: Html | null } {
   const { paper, hourFormat, t } = options;
   const printedDays = days.map(day => ({ ...day, entries: listDayEntries(day, hourFormat, t) }));
   const daysByWeek = groupItems(printedDays, ({ date }) => getPageRange(date, 'week').startDate);
-  const { weeks, footnotes, fontSizePt } = fitMonthGrid([...daysByWeek.values()], paper, t);
-  return html`<section class="page">
+  const { weeks, footnotes, endnotes, fontSizePt } = fitMonthGrid([...daysByWeek.values()], paper, t);
+  const page = html`<section class="page">
     ${renderHeader(days, options)}
     <div class="weekdays">${WEEKDAY_IDS.map(id => html`<b>${t(`dates.weekdays.${id}`)}</b>`)}</div>
     ${weeks.map(week => renderWeek(week, fontSizePt, options))}
-    <p class="footnotes" style="font-size: ${fontSizePt}pt">
-      ${footnotes.map(({ dateText, text }) => html`<b>${dateText}</b> ${text} `)}
-    </p>
+    <p class="footnotes" style="font-size: ${fontSizePt}pt">${footnotes.map(renderNote)}</p>
     ${renderFooter(days, options)}
   </section>`;
+  return { page, appendix: endnotes.length > 0 ? renderEndnotes(days, endnotes, t) : null };
 }

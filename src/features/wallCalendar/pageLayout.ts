@@ -11,11 +11,16 @@ import { estimateLineCount, estimateWidthEm } from './textMetrics';
 export type PrintedDay = CalendarDay & { entries: DayEntry[] };
 
 /** The entries of one date that its cell has no room for. */
-type Footnote = { dateText: string; text: string };
+export type OverflowNote = { dateText: string; text: string };
 
-type MonthGrid = { weeks: PrintedDay[][]; footnotes: Footnote[]; fontSizePt: number };
+type MonthGrid = {
+  weeks: PrintedDay[][];
+  footnotes: OverflowNote[];
+  endnotes: OverflowNote[];
+  fontSizePt: number;
+};
 
-/** The entries that end below `cellHeightPt` move to a footnote, or are only counted. */
+/** The entries that end below `cellHeightPt` move to a footnote, or else to an endnote after the last month. */
 type Density = { fontSizePt: number; cellHeightPt: number; hasFootnotes: boolean };
 
 export const LAYOUT = {
@@ -42,7 +47,7 @@ const MIN_FONT_SIZE_PT = 6;
 /** More than any page holds. It bounds the work for a month with thousands of events. */
 const MAX_PRINTED_EVENT_COUNT = 200;
 
-/** In order of preference: smaller text, then footnotes, and only then a count in place of events. */
+/** In order of preference: smaller text, then footnotes, and only then endnotes. */
 const DENSITIES: Density[] = [
   { fontSizePt: 9, cellHeightsPt: [300], hasFootnotes: true },
   { fontSizePt: 8, cellHeightsPt: [300], hasFootnotes: true },
@@ -114,14 +119,14 @@ function fitsOnPage({ weeks, footnotes, fontSizePt }: MonthGrid, paper: Paper): 
   return heightPt <= getPageHeightPt(paper);
 }
 
-function buildFootnote({ date }: PrintedDay, entries: DayEntry[], t: Translator): Footnote {
+function buildOverflowNote({ date }: PrintedDay, entries: DayEntry[], t: Translator): OverflowNote {
   const entryTexts = entries.map(({ title, detail }) => (detail ? `${title} (${detail})` : title));
   return { dateText: formatDate(date, 'compactWithoutYear', t), text: formatList(entryTexts, t) };
 }
 
 function buildGrid(weeks: PrintedDay[][], density: Density, paper: Paper, t: Translator): MonthGrid {
   const { fontSizePt, hasFootnotes } = density;
-  const footnotes: Footnote[] = [];
+  const notes: OverflowNote[] = [];
 
   function limitEntries(day: PrintedDay): PrintedDay {
     const keptCount = countKeptEntries(day, density, paper);
@@ -129,14 +134,17 @@ function buildGrid(weeks: PrintedDay[][], density: Density, paper: Paper, t: Tra
     if (count === 0) {
       return day;
     }
-    if (hasFootnotes) {
-      footnotes.push(buildFootnote(day, day.entries.slice(keptCount), t));
-    }
-    const detail = t(hasFootnotes ? 'print.page.entriesBelow' : 'print.page.omittedEntries', { count });
+    notes.push(buildOverflowNote(day, day.entries.slice(keptCount), t));
+    const detail = t(hasFootnotes ? 'print.page.entriesBelow' : 'print.page.entriesAtEnd', { count });
     return { ...day, entries: [...day.entries.slice(0, keptCount), { kind: 'event', title: '', detail }] };
   }
 
-  return { weeks: weeks.map(week => week.map(limitEntries)), footnotes, fontSizePt };
+  return {
+    weeks: weeks.map(week => week.map(limitEntries)),
+    footnotes: hasFootnotes ? notes : [],
+    endnotes: hasFootnotes ? [] : notes,
+    fontSizePt,
+  };
 }
 
 /** Lays out `weeks` at the lowest density that fits on one page. */

@@ -10,7 +10,7 @@ export function buildPageStyles(paper: Paper): string {
       display: flex; flex-direction: column; height: ${getPageHeightPt(paper)}pt; overflow: hidden;
       color: ${colors.text}; word-spacing: 0.08em; page-break-inside: avoid;
     }
-    .page + .page { page-break-before: always; }
+    .page + section { page-break-before: always; }
 
     header { flex: none; height: ${LAYOUT.headerHeightPt}pt; }
     .definitions { display: block; height: 0; }
@@ -46,7 +46,10 @@ export function buildPageStyles(paper: Paper): string {
     }
     .entry.festival { color: ${colors.brand}; }
     .entry.event, .footnotes { color: ${colors.personalEvent}; }
-    .footnotes b { background: ${colors.surfacePressed}; color: ${colors.text}; }
+    .footnotes b, .endnotes b { background: ${colors.surfacePressed}; color: ${colors.text}; }
+    .endnotes { margin-bottom: 16pt; font-size: 10pt; line-height: 1.4; word-spacing: 0.08em; color: ${colors.text}; }
+    .endnotes h2 { font: 700 18pt/1.4 var(--heading-font); color: ${colors.brand}; page-break-after: avoid; }
+    .endnotes p { margin-top: 6pt; }
 
     .symbol { flex: none; width: 11pt; height: 11pt; fill: currentColor; stroke: currentColor; stroke-linejoin: round; }
     .agiaryDay { color: ${colors.negative}; stroke: none; }

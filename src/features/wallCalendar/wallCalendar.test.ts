@@ -90,7 +90,19 @@ test('moves the events that do not fit their cell to a footnote', () => {
 test('counts the events that do not fit the page', () => {
   const text = buildCellText('2024-08-16', { events: buildEventsOnOneDay(500) });
 
-  expect(text).toContain(`+${500 - text.match(/Cousin/g).length} not printed`);
+  expect(text).toContain(`+${500 - text.match(/Cousin/g).length} listed at the end`);
+});
+
+test('prints every event of a day that does not fit the page', () => {
+  const events = buildEventsOnOneDay(500);
+
+  expect(buildText({ events }).match(/Cousin \d+/g)).toEqual(events.map(({ title }) => title));
+});
+
+test('lists the events that do not fit their page after the last month', () => {
+  expect(buildText({ unit: 'year', events: buildEventsOnOneDay(500) })).toMatch(
+    /December 2024 .* More dates in August 2024 16 Aug Cousin/,
+  );
 });
 
 test('the Geh table follows the timetable', () => {

@@ -4,7 +4,7 @@ import { groupItems } from '../collections';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { html } from '../print/html';
 import type { PrintDocument } from '../print/printDocument';
-import { renderMonthPage, type PageOptions } from './monthPage';
+import { renderMonth, type PageOptions } from './monthPage';
 import { TORAN_DEFINITION } from './pageArtwork';
 import { buildPageStyles } from './pageStyles';
 import { formatPeriod, getPrintedRange, serializePeriod, type PrintPeriod } from './printPeriod';
@@ -13,12 +13,12 @@ export type WallCalendarOptions = PrintPeriod &
   PageOptions &
   FestivalSettings & { events: readonly EventContent[] };
 
-/** Builds a calendar with one page for each Gregorian month of the period. */
+/** Builds a calendar with one page for each Gregorian month of the period, and then any entries that did not fit. */
 export function buildWallCalendar(options: WallCalendarOptions): PrintDocument {
   const { events, paper, t } = options;
   const days = listCalendarDays(getPrintedRange(options), events, options);
   const daysByMonth = groupItems(days, ({ date }) => date.slice(0, 7));
-  const pages = [...daysByMonth.values()].map(monthDays => renderMonthPage(monthDays, options));
+  const months = [...daysByMonth.values()].map(monthDays => renderMonth(monthDays, options));
   return {
     baseName: `divo-calendar-${serializePeriod(options)}`,
     title: t('print.page.documentTitle', { period: formatPeriod(options, t) }),
@@ -26,6 +26,6 @@ export function buildWallCalendar(options: WallCalendarOptions): PrintDocument {
     paper,
     orientation: 'portrait',
     css: buildPageStyles(paper),
-    body: html`${TORAN_DEFINITION}${pages}`,
+    body: html`${TORAN_DEFINITION}${months.map(({ page }) => page)}${months.map(({ appendix }) => appendix)}`,
   };
 }
