@@ -67,6 +67,10 @@ const RULES: Rule[] = [
   [/[ક-હ](?=[ક-સ])/g, consonant => consonant + VIRAMA],
   // h joins only m, y and v (અહ્માઈ, but બેહરામ). d and z join only b, y, r and v (વઝ્રેમ, but મઝદા, પાદશાહ).
   [/હ\u0acd(?![મયવ])|[દઝ]\u0acd(?![બયરવ])/g, removeVirama],
+  // r stays a full letter before these consonants when a vowel follows (હોરમઝદ, ફરવરદીન, but કર્દ, વઈર્યો).
+  [/[aāeou]ર\u0acd(?=[જઝતથદફબમ][aāeiīou])|[ao]ર\u0acd(?=વ)/g, removeVirama],
+  // These pairs span two syllables, and their conjuncts are hard to read (યસ્નેમચ, હોશબામી, અફઝા).
+  [/મ\u0acd(?=ચ)|શ\u0acd(?=[ગબ])|ફ\u0acd(?=ઝ)|વ\u0acd(?=દ)/g, removeVirama],
   // The Persian endings -man, -mand and -rā stay apart (બહમન, અંજુમનરા).
   [/હ\u0acd(?=મa(?:ન|\u0a82))|[નમ]\u0acd(?=રā(?:$|[\s,.]))/g, removeVirama],
   [/[ક-હ]([aāãiīueo])/g, (syllable, vowel) => syllable.replace(vowel, VOWEL_SIGNS[vowel] ?? vowel)],

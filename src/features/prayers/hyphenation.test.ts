@@ -12,7 +12,7 @@ test.each([
   ['before a consonant with y', 'vārethraghnyotemem', 'vārethragh-\nnyotemem'],
   ['at the hyphen of a compound', 'vouru-gaoyaoitim', 'vouru-\ngaoyaoitim'],
   ['twice', 'hadha-aiwyāonghanem,', 'hadha-\naiwyāon-\nghanem,'],
-  ['between Gujarati syllables', 'વારેથ્રઘ્ન્યોતેમેમ્ચ', 'વારેથ્ર-\nઘ્ન્યોતેમેમ્ચ'],
+  ['between Gujarati syllables', 'વારેથ્રઘ્ન્યોતેમેમચ', 'વારેથ્ર-\nઘ્ન્યોતેમેમચ'],
 ])('breaks a word %s', (_, word, expectedText) => {
   expect(hyphenateText(word, NARROW_LINE_EM)).toBe(expectedText);
 });
