@@ -43,6 +43,12 @@ test('adds an own prayer without repeating Nam Setayashne', () => {
   expect(ids.slice(-3)).toEqual(['namaskar-directions', 'own-1', 'doa-tandorosti']);
 });
 
+test('adds a Nirang by itself without repeating Nam Setayashne', () => {
+  const ids = listIds('havan', [buildChoice('havan', 'nirang-ardibehesht-yasht')]);
+
+  expect(ids.slice(-3)).toEqual(['namaskar-directions', 'nirang-ardibehesht-yasht', 'doa-tandorosti']);
+});
+
 test('adds Vispa Humata after the Meher Niyayesh in Uzirin', () => {
   expect(listIds('uzirin', [buildChoice('uzirin', 'vispa-humata')]).slice(4, 6)).toEqual([
     'niyayesh-meher',
@@ -61,7 +67,11 @@ test('applies a choice only to its own Gah', () => {
 test.each([
   ['aiwisruthrem', 'niyayesh-khorshed'],
   ['ushahin', 'niyayesh-avan'],
+  ['aiwisruthrem', 'yasht-khorshed'],
+  ['ushahin', 'yasht-avan'],
   ['havan', 'yasht-sarosh-vadi'],
+  ['havan', 'nirang-sarosh-yasht-vadi'],
+  ['aiwisruthrem', 'nirang-sarosh-yasht-hadokht'],
   ['aiwisruthrem', 'yasht-sarosh-hadokht'],
 ])('never includes in %s the prayer %s', (gahId, prayerId) => {
   expect(listIds(gahId, [buildChoice(gahId, prayerId)])).toEqual(listIds(gahId));

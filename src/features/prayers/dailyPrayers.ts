@@ -11,6 +11,7 @@ export type DailyOption = { prayerId: string; prayer: Prayer; isIncluded: boolea
 /** The obligatory prayers are `opening` and `closing`. */
 type DailyOptions = Record<'opening' | 'extras' | 'closing', DailyOption[]>;
 
+/** Includes the Nirang after each Yasht. */
 const NIYAYESH_AND_YASHT_IDS = [...PRAYER_IDS_BY_GROUP.niyayeshes, ...PRAYER_IDS_BY_GROUP.yashts];
 
 /** The id is derived, so that a restore never adds a second choice for the same prayer and Gah. */
@@ -56,7 +57,10 @@ export function listDailyPrayers(
   const { opening, extras, closing } = listDailyOptions(gahId, choices, ownPrayers);
   const niyayeshesAndYashts = extras.filter(({ prayerId }) => NIYAYESH_AND_YASHT_IDS.includes(prayerId));
   const otherExtras = extras.filter(option => !niyayeshesAndYashts.includes(option));
-  const secondNamSetayashne = niyayeshesAndYashts.some(({ isIncluded }) => isIncluded)
+  const hasAddedNiyayeshOrYasht = niyayeshesAndYashts.some(
+    ({ prayerId, isIncluded }) => isIncluded && !PRAYER_IDS_BY_GROUP.nirangs.includes(prayerId),
+  );
+  const secondNamSetayashne = hasAddedNiyayeshOrYasht
     ? opening.filter(({ prayerId }) => prayerId === 'nam-setayashne')
     : [];
   return [...opening, ...niyayeshesAndYashts, ...secondNamSetayashne, ...otherExtras, ...closing]

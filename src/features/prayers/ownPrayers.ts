@@ -1,9 +1,11 @@
 import type { OwnPrayer } from '../../types/prayer';
 import { findPrayer, type Prayer } from './prayerCatalog';
 
+/** An own text keeps the Gahs and the instruction of the omitted prayer that it replaces. */
 export function convertOwnPrayer(ownPrayer: OwnPrayer): Prayer {
   const replacedPrayer = ownPrayer.replacedPrayerId ? findPrayer(ownPrayer.replacedPrayerId) : undefined;
-  return { kind: 'own', ...ownPrayer, gahIds: replacedPrayer?.gahIds };
+  const noteKey = replacedPrayer?.kind === 'omitted' ? replacedPrayer.noteKey : undefined;
+  return { kind: 'own', ...ownPrayer, gahIds: replacedPrayer?.gahIds, noteKey };
 }
 
 /** Returns the user's own text for an omitted `prayer` if there is one, and otherwise `prayer`. */

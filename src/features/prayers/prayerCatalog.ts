@@ -18,7 +18,7 @@ export type Prayer = PrayerFacts &
     | { kind: 'sequence'; id: 'kusti'; textIds: TextId[] }
     | ({ kind: 'repeated'; id: string; textId: TextId } & Repetition)
     | { kind: 'omitted'; id: (typeof OMITTED_PRAYERS)[number]['id']; noteKey?: MessageKey }
-    | ({ kind: 'own' } & OwnPrayer)
+    | ({ kind: 'own'; noteKey?: MessageKey } & OwnPrayer)
   );
 
 type PrayerDescription = { title: string; subtitle: string; recitationNote?: string; meaning?: string };
@@ -129,6 +129,10 @@ export function describePrayer(prayer: Prayer, t: Translator): PrayerDescription
         recitationNote: prayer.noteKey && t(prayer.noteKey),
       };
     case 'own':
-      return { title: prayer.title, subtitle: t('prayers.own.subtitle') };
+      return {
+        title: prayer.title,
+        subtitle: t('prayers.own.subtitle'),
+        recitationNote: prayer.noteKey && t(prayer.noteKey),
+      };
   }
 }

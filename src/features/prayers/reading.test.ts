@@ -159,6 +159,12 @@ describe('own text', () => {
     expect(rows.map(({ text }) => text)).toEqual(['one', 'three']);
   });
 
+  test('keeps the count of the omitted prayer that it replaces', () => {
+    const prayer = convertOwnPrayer(buildOwnPrayer({ replacedPrayerId: 'nirang-sarosh-yasht-vadi' }));
+
+    expect(listTexts('instruction', [prayer])).toEqual(['Recite three times, after the Sarosh Yasht Vadi.']);
+  });
+
   test('splits one long line into short rows', () => {
     expect(listLines(buildPrayers('word '.repeat(4000)))).toEqual(Array(125).fill('word '.repeat(32).trim()));
   });
