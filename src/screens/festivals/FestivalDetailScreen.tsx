@@ -4,7 +4,6 @@ import { Button } from '../../components/atoms/Button';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { FESTIVALS } from '../../data/festivals';
-import { isInRange } from '../../features/calendar/isoDate';
 import { getItemAt } from '../../features/collections';
 import { getFestivalMood } from '../../features/festivals/festivalMood';
 import { listNextFestivalRanges } from '../../features/festivals/festivalOccurrences';
@@ -14,6 +13,7 @@ import {
   isTempleSalgreh,
 } from '../../features/festivals/festivalRules';
 import { describeFestival, formatDateRule } from '../../features/festivals/festivalText';
+import { getFestivalCardOccurrence } from '../../features/wishes/cardOccurrence';
 import { buildFestivalCard } from '../../features/wishes/greetingCards';
 import { listFestivalPrayers } from '../../features/prayers/prayerGroups';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
@@ -52,10 +52,8 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
   const { name, summary, description } = describeFestival(rule, t);
   const nextRanges = listNextFestivalRanges(rule, NEXT_DATE_COUNT, upcomingOptions);
   const nextRange = getItemAt(nextRanges, 0);
-  const nextDate = isInRange(upcomingOptions.startDate, nextRange)
-    ? upcomingOptions.startDate
-    : nextRange.startDate;
-  const mood = getFestivalMood(rule, useDayFestivals(nextDate).festivals);
+  const cardDate = getFestivalCardOccurrence(rule, upcomingOptions).date;
+  const mood = getFestivalMood(rule, useDayFestivals(cardDate).festivals);
   const rojIndex = findCelebratedRojIndex(rule);
   // An ordinary Roj celebration has no text of its own, and its reminder belongs beside that of the Salgreh.
   if (rojIndex !== undefined && !FESTIVALS.some(({ id }) => id === rule.id)) {
@@ -74,7 +72,7 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
           mood={mood}
         />
         {mood === 'joyful' && (
-          <WishesButton card={buildFestivalCard(rule, nextDate, upcomingOptions.reckoning, t)} />
+          <WishesButton card={buildFestivalCard(rule, cardDate, upcomingOptions.reckoning, t)} />
         )}
         <AppText>{description}</AppText>
         <ReminderControl rule={rule} />
