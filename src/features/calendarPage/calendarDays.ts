@@ -67,7 +67,8 @@ export function formatMahSpan(days: Pick<CalendarDay, 'parsiDate'>[], t: Transla
     const names = yearDays.map(({ parsiDate }) =>
       parsiDate.kind === 'roj' ? getMahName(parsiDate.mahIndex, t) : t('dates.parsi.gathas'),
     );
-    return `${[...new Set(names)].join(' – ')} ${year}`;
+    // The no-break space keeps the year on the line of its Mah.
+    return `${[...new Set(names)].join(' – ')}\u00a0${year}`;
   });
   return yearTexts.join(' · ');
 }

@@ -76,5 +76,12 @@ export function MonthSummary({ date }: { date: IsoDate }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { justifyContent: 'center', columnGap: spacing.md, rowGap: spacing.xxs },
+  // On a wide phone, `maxWidth` prevents a second row with a single entry.
+  legend: {
+    maxWidth: 300,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xxs,
+  },
 });

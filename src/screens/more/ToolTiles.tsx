@@ -7,7 +7,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Printer from 'lucide-react-native/icons/printer';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import UsersRound from 'lucide-react-native/icons/users-round';
+import BookUser from 'lucide-react-native/icons/book-user';
 import Users from 'lucide-react-native/icons/users';
 import { Tile, TileGrid, type TileTone } from '../../components/molecules/Tile';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -32,7 +32,7 @@ const TOOLS: Tool[] = [
     subtitleKey: 'more.subtitles.festivals',
     tone: 'gold',
   },
-  { route: 'MyEvents', icon: UsersRound, titleKey: 'myEvents.title', subtitleKey: 'myEvents.subtitle' },
+  { route: 'MyEvents', icon: BookUser, titleKey: 'myEvents.title', subtitleKey: 'myEvents.subtitle' },
   {
     route: 'Converter',
     icon: ArrowLeftRight,

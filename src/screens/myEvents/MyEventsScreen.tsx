@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import UsersRound from 'lucide-react-native/icons/users-round';
+import BookUser from 'lucide-react-native/icons/book-user';
 import X from 'lucide-react-native/icons/x';
 import { Button } from '../../components/atoms/Button';
 import { IconButton } from '../../components/atoms/IconButton';
@@ -18,7 +18,7 @@ function EmptyPrompt() {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   return (
-    <Prompt icon={UsersRound} title={t('myEvents.empty.title')} message={t('myEvents.empty.message')}>
+    <Prompt icon={BookUser} title={t('myEvents.empty.title')} message={t('myEvents.empty.message')}>
       <Button label={t('myEvents.empty.import')} variant="secondary" onPress={() => navigate('Transfer')} />
     </Prompt>
   );

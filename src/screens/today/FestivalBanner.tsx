@@ -44,7 +44,7 @@ export function FestivalBanner({ festival, isJoyful }: { festival: FestivalOccur
 }
 
 const styles = StyleSheet.create({
-  chalk: { width: 180, alignSelf: 'center', marginTop: spacing.xs, marginBottom: -spacing.lg },
+  chalk: { width: 180, alignSelf: 'center', marginTop: spacing.xs, marginBottom: -spacing.md },
   panel: {
     flexDirection: 'row',
     alignItems: 'center',
