@@ -1,6 +1,11 @@
 import { NAME_TITLES, type NaamgrahanEntry, type NameTitle } from '../../types/naamgrahan';
 import { foldText } from '../text';
 
+export type DraftName = { title: NameTitle | null; name: string };
+
+/** The words before a name that are not recited, as in "Late Dr. Homi". */
+const HONORIFICS_PATTERN = /^(?:(?:the|late|mr|mrs|ms|miss|dr)[.\s]+)+/i;
+
 /** Replaces the entry with the same id. A new entry, or one that changes group, goes last. */
 export function saveEntry(entries: NaamgrahanEntry[], entry: NaamgrahanEntry): NaamgrahanEntry[] {
   const keepsPosition = entries.some(({ id, isLiving }) => id === entry.id && isLiving === entry.isLiving);
@@ -28,12 +33,17 @@ export function moveEntry(entries: NaamgrahanEntry[], entryId: string, offset: -
 }
 
 /** Returns the title, if any, and the first name in the title of a remembrance, such as "Ervad Homi Daruwalla". */
-export function suggestName(eventTitle: string): { title: NameTitle | null; name: string } {
-  const [firstWord = '', secondWord = ''] = eventTitle.split(/\s+/);
+export function suggestName(eventTitle: string): DraftName {
+  const [firstWord = '', secondWord = ''] = eventTitle.replace(HONORIFICS_PATTERN, '').split(/\s+/);
   const title = NAME_TITLES.find(candidate => candidate === foldText(firstWord));
   return title ? { title, name: secondWord } : { title: null, name: firstWord };
 }
 
-export function findLivingNamesake(entries: NaamgrahanEntry[], name: string): NaamgrahanEntry | undefined {
-  return entries.find(entry => entry.isLiving && foldText(entry.name) === foldText(name.trim()));
+/** Prefers the entry that also has `title`, because a grandchild often has the same first name. */
+export function findLivingNamesake(
+  entries: NaamgrahanEntry[],
+  { title, name }: DraftName,
+): NaamgrahanEntry | undefined {
+  const namesakes = entries.filter(entry => entry.isLiving && foldText(entry.name) === foldText(name.trim()));
+  return namesakes.find(entry => entry.title === title) ?? namesakes[0];
 }

@@ -28,10 +28,15 @@ test('requires an answer to "before sunrise?"', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Choose Yes or No/);
 });
 
-test('shows the Roj of the previous date for a death at 03:00, before anything is stored', async () => {
-  const { runtime } = await enterAnswers('2010-01-24', 'Yes');
+test('shows the Roj of the previous date for a death at 03:00', async () => {
+  await enterAnswers('2010-01-24', 'Yes');
 
   expect(screen.getByText('Roj Dae-pa-Adar, Mah Shehrevar')).toBeOnTheScreen();
+});
+
+test('stores nothing until the Roj is confirmed', async () => {
+  const { runtime } = await enterAnswers('2010-01-24', 'Yes');
+
   expect(getStoredEvents(runtime)).toEqual([]);
 });
 

@@ -120,13 +120,21 @@ describe('changing a date', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose 23 January 2010 or a later date.');
   });
 
-  test('reports a failed write and keeps the form', async () => {
+  async function saveWithWriteFailure() {
     const { services } = await pickDasmuDate('2010-02-02');
     services.storage.failures.write = true;
-
     await pressButton('Save');
+  }
+
+  test('reports a failed write', async () => {
+    await saveWithWriteFailure();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+  });
+
+  test('keeps the form after a failed write', async () => {
+    await saveWithWriteFailure();
+
     expect(getRow(/^Date:/)).toHaveTextContent(/2 Feb 2010/);
   });
 });

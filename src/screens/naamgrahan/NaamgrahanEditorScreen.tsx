@@ -6,7 +6,12 @@ import { Button } from '../../components/atoms/Button';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { Dialog } from '../../components/organisms/Dialog';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { findLivingNamesake, removeEntry, saveEntry } from '../../features/naamgrahan/naamgrahanEdits';
+import {
+  findLivingNamesake,
+  removeEntry,
+  saveEntry,
+  type DraftName,
+} from '../../features/naamgrahan/naamgrahanEdits';
 import { MAX_NAME_COUNT } from '../../features/naamgrahan/naamgrahanLimits';
 import { formatRecitedName } from '../../features/naamgrahan/naamgrahanText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
@@ -66,8 +71,8 @@ export function NaamgrahanEditorScreen({ route }: ScreenProps<'NaamgrahanEditor'
   const form = useNameForm({ storedEntry, event, isLiving: group === 'living', onSubmit: saveName });
   const { leaveScreen, discardDialog } = useLeaveGuard(form.hasChanges);
   // The person of a remembrance may still be among the living names.
-  const findNamesake = (name: string) => event && findLivingNamesake(entries, name);
-  const namesake = findNamesake(form.values.name);
+  const findNamesake = (person: DraftName) => event && findLivingNamesake(entries, person);
+  const namesake = findNamesake(form.values);
 
   async function updateAndLeave(applyChange: ListChange): Promise<void> {
     if (await updateNaamgrahan(applyChange)) {
@@ -79,10 +84,9 @@ export function NaamgrahanEditorScreen({ route }: ScreenProps<'NaamgrahanEditor'
     if (!storedEntry && entries.length >= MAX_NAME_COUNT) {
       return showToast('naamgrahan.limitReached', { count: MAX_NAME_COUNT });
     }
-    const removedEntry = removesNamesake && findNamesake(entry.name);
-    await updateAndLeave(items =>
-      saveEntry(removedEntry ? removeEntry(items, removedEntry.id) : items, entry),
-    );
+    // The person keeps the id of their living entry, so that an older backup does not add that entry again.
+    const { id } = (removesNamesake && findNamesake(entry)) || entry;
+    await updateAndLeave(items => saveEntry(items, { ...entry, id }));
   }
 
   function submitForm(): void {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { SAMPLE_NAAMGRAHAN } from '../../../dev/sampleNaamgrahan';
 import { launchOnEvent, selectFieldOption } from '../../../tests/support/eventActions';
+import { exportBackup, restoreBackup } from '../../../tests/support/fileActions';
 import {
   enterText,
   launchApp,
@@ -93,14 +94,22 @@ describe('editing', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a title.');
   });
 
-  test('keeps the form after a failed write', async () => {
+  async function saveWithWriteFailure() {
     const { services } = await launchOnNaamgrahan();
     await startName('Osti', 'Jerbai');
     services.storage.failures.write = true;
-
     await pressButton('Save');
+  }
+
+  test('reports a failed write', async () => {
+    await saveWithWriteFailure();
 
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  });
+
+  test('keeps the form after a failed write', async () => {
+    await saveWithWriteFailure();
+
     expect(screen.getByLabelText('First name')).toHaveDisplayValue('Jerbai');
   });
 
@@ -136,14 +145,35 @@ describe('a remembrance', () => {
     );
   });
 
-  test('can take its person off the living names', async () => {
-    await storeNames(await launchOnEvent(EVENT), SAMPLE_NAAMGRAHAN);
+  async function moveNamesakeToDeparted() {
     await pressButton('Add to the Naamgrahan');
-
     await pressControl('switch', 'Take Osti Freny off the living names');
     await pressButton('Save');
+  }
+
+  async function openLivingNames() {
     await pressButton('In the Naamgrahan');
     await pressControl('radio', 'Living');
+  }
+
+  test('can take its person off the living names', async () => {
+    await storeNames(await launchOnEvent(EVENT), SAMPLE_NAAMGRAHAN);
+
+    await moveNamesakeToDeparted();
+    await openLivingNames();
+
+    expect(listNames()).toEqual(['1. Khurd Zal']);
+  });
+
+  test('keeps its person off the living names when an older backup is restored', async () => {
+    const app = await launchOnEvent(EVENT);
+    await storeNames(app, SAMPLE_NAAMGRAHAN);
+    let backupText;
+    await runAndSettle(async () => (backupText = await exportBackup(app.runtime)));
+    await moveNamesakeToDeparted();
+
+    await runAndSettle(() => restoreBackup(app.runtime, backupText));
+    await openLivingNames();
 
     expect(listNames()).toEqual(['1. Khurd Zal']);
   });

@@ -1,15 +1,14 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { suggestName } from '../../features/naamgrahan/naamgrahanEdits';
+import { suggestName, type DraftName } from '../../features/naamgrahan/naamgrahanEdits';
 import { naamgrahanEntrySchema } from '../../features/naamgrahan/naamgrahanSchema';
 import { collectSchemaErrors } from '../../features/validation/schemaErrors';
 import { formatValidationMessage } from '../../features/validation/validationText';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
-import type { NaamgrahanEntry, NameTitle } from '../../types/naamgrahan';
+import type { NaamgrahanEntry } from '../../types/naamgrahan';
 
-type DraftName = { title: NameTitle | null; name: string };
 type Draft = Omit<NaamgrahanEntry, 'title' | 'relative'> & DraftName & { relative: DraftName };
 
 type Options = {
