@@ -53,3 +53,10 @@ test('lists a date whose day and month cannot be told apart', () => {
     { title: 'Soli', cellText: '03/07/1951' },
   ]);
 });
+
+test.each(['value=date:1955-12-14', 'VALUE=DATE:19551214', 'VALUE=date-time:1955-12-14T00:00:00Z'])(
+  'reads BDAY;%s',
+  value => {
+    expect(importEvents(buildCard('FN:Mani', `BDAY;${value}`))).toMatchObject([{ date: '1955-12-14' }]);
+  },
+);

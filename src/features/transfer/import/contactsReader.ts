@@ -27,9 +27,9 @@ const selectLines = createLineSelector([
   '(?:\\w+\\.)?x-ab(?:date|label)',
 ]);
 
-/** ical.js's vCard design garbles dates of another version's form, so each value is parsed as raw text. */
+/** ical.js reads a typed date by character position, which corrupts one with hyphens, so VALUE is removed. */
 function parseCard(cardText: string): JcalComponent | null {
-  const lines = selectLines(cardText);
+  const lines = selectLines(cardText).map(line => line.replace(/;value=[^;:]*/i, ''));
   try {
     return ['vcard', lines.map(line => ICAL.parse.property(line) as JcalProperty), []];
   } catch {

@@ -25,7 +25,7 @@ const MONTH_SPELLINGS = [
 
 /** An ordinal ending, "of" or a weekday, after `foldText`. */
 const FILLER_PATTERN = /^(st|nd|rd|th|of|the|(sun|mon|tue|wed|thu|fri|sat)[a-z]*|[મલજથઠ]િ|તા|.+વાર)$/;
-const TIME_PATTERN = /[t ]\d{1,2}:\d\d.*$/;
+const TIME_PATTERN = /([t ]\d{1,2}:\d\d|(?<=\d{8})t\d\d).*$/;
 const TOKEN_PATTERN = /\d+|[\p{L}\p{M}]+/gu;
 const MAX_TEXT_LENGTH = 60;
 
