@@ -1,8 +1,9 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { buildSampleWorkbook } from '../../../../dev/sampleWorkbook';
 import { buildPlan, importEvents } from '../../../../tests/support/importPlan';
 import { buildIcs } from '../../../../tests/support/transfer';
 import { readArchive } from './archiveReader';
+import { isSelectedByDefault } from './importChoices';
 
 const ROWS = [
   ['Name', 'Date'],
@@ -43,6 +44,42 @@ test('does not trust a recent year that the format of a workbook hides', async (
   expect(buildPlan(await readArchive(bytes)).additions).toMatchObject([
     { event: { isYearKnown: false }, unconfirmedYear: 2006 },
   ]);
+});
+
+test.each(['d&quot; &quot;mmmm', 'ddd\\,\\ d\\ mmm', '[$-409]d\\-mmm;@'])(
+  'does not trust a recent year under the custom format %s',
+  async formatCode => {
+    const stylesXml = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${formatCode}"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs></styleSheet>`;
+    const bytes = buildSampleWorkbook({ Birthdays: ROWS }, { xmlOverrides: { 'xl/styles.xml': stylesXml } });
+
+    expect(buildPlan(await readArchive(bytes)).additions).toMatchObject([{ unconfirmedYear: 2006 }]);
+  },
+);
+
+test('does not select the 1st of a month when a format of the workbook hides days', async () => {
+  const bytes = buildSampleWorkbook(
+    { Birthdays: [...ROWS, ['Soli', { date: '1951-07-01' }]] },
+    { dateFormatId: 17 },
+  );
+
+  expect(buildPlan(await readArchive(bytes)).additions.map(isSelectedByDefault)).toEqual([true, false]);
+});
+
+test('reads no date from serial day 0', async () => {
+  const bytes = buildSampleWorkbook({ Birthdays: [ROWS[0], ['Soli', { date: '1899-12-30' }]] });
+
+  expect(buildPlan(await readArchive(bytes)).skippedEntries).toMatchObject([{ reason: 'missingDate' }]);
+});
+
+test.each(['1', 'true'])('counts serial days from 1904 when date1904 is %j', async value => {
+  const files = unzipSync(buildSampleWorkbook({ Birthdays: ROWS }));
+  const workbookXml = strFromU8(files['xl/workbook.xml']).replace(
+    '<sheets>',
+    `<workbookPr date1904="${value}"/><sheets>`,
+  );
+  const bytes = zipSync({ ...files, 'xl/workbook.xml': strToU8(workbookXml) });
+
+  expect(importEvents(await readArchive(bytes))).toMatchObject([{ date: '2010-01-08' }]);
 });
 
 function buildSparseWorkbook() {

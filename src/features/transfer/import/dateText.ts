@@ -31,7 +31,7 @@ const MAX_TEXT_LENGTH = 60;
 
 /** Apple writes 1604 for a date with no year, and some address books write 0000 or 0001. */
 const NO_YEAR_VALUES = ['', '1604', '0000', '0001'];
-const SPREADSHEET_EPOCH_DATE = '1899-12-30';
+export const SPREADSHEET_EPOCH_DATE = '1899-12-30';
 
 /** Replaces Gujarati and Devanagari digits, whose code points end in 6 to F. */
 export function convertToAsciiDigits(text: string): string {

@@ -32,7 +32,8 @@ export type ImportChoices = {
 type ChoiceOptions = { today: IsoDate; defaultReminderMinutes: number };
 
 export function isSelectedByDefault({ isPast, similarTitle, adjustments }: Addition): boolean {
-  return !isPast && similarTitle === undefined && !adjustments.includes('rojMismatch');
+  const isDayDoubtful = adjustments.includes('rojMismatch') || adjustments.includes('uncertainDay');
+  return !isPast && similarTitle === undefined && !isDayDoubtful;
 }
 
 export function buildDefaultChoices({ additions, isPlainList = false }: ImportPlan): ImportChoices {

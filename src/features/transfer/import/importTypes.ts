@@ -34,6 +34,7 @@ export type Adjustment =
   | 'droppedReminder'
   | 'ignoredRoj'
   | 'rojMismatch'
+  | 'uncertainDay'
   | 'assumedBirthday'
   | 'assumedAfterSunrise';
 

@@ -9,7 +9,14 @@ import { selectReading } from '../import/dateText';
 import { inferEventType } from '../import/eventType';
 import { deriveImportId } from '../import/importId';
 import { appendOccasion, formatTitle } from '../import/importText';
-import type { Candidate, CandidateDay, FileDate, FileEntry, SkipReason } from '../import/importTypes';
+import type {
+  Adjustment,
+  Candidate,
+  CandidateDay,
+  FileDate,
+  FileEntry,
+  SkipReason,
+} from '../import/importTypes';
 import { cleanCell } from './cellText';
 import type { OccasionRecord } from './occasionRecords';
 import { parseParsiDay } from './parsiDayText';
@@ -28,6 +35,14 @@ const SUNRISE_PATTERNS: [isBeforeSunrise: boolean, RegExp][] = [
 
 function findValue<Value>(patterns: [Value, RegExp][], text: string): Value | undefined {
   return patterns.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+function listAdjustments(record: OccasionRecord, { fileDate }: CandidateDay): Adjustment[] {
+  const adjustments: Adjustment[] = [];
+  if (record.hiddenDateParts?.hasDaylessFormat && fileDate?.date.endsWith('-01')) {
+    adjustments.push('uncertainDay');
+  }
+  return adjustments;
 }
 
 function buildCandidate(record: OccasionRecord, day: CandidateDay): Candidate {
@@ -52,7 +67,7 @@ function buildCandidate(record: OccasionRecord, day: CandidateDay): Candidate {
       ...(reckoning && { reckoning }),
       ...(isBeforeSunrise !== undefined && { isBeforeSunrise }),
     },
-    adjustments: [],
+    adjustments: listAdjustments(record, day),
     location,
   };
 }
@@ -101,11 +116,9 @@ function mergeExportedEvent(candidate: Candidate, event: EventContent): FileEntr
   return { ...candidate, ...day, id, statedFields };
 }
 
-function readFileDate(
-  { readings, firstEntryYear = Infinity }: OccasionRecord,
-  order?: DateOrder,
-): FileDate | null {
+function readFileDate({ readings, hiddenDateParts }: OccasionRecord, order?: DateOrder): FileDate | null {
   const fileDate = selectReading(readings, order);
+  const firstEntryYear = hiddenDateParts?.firstEntryYear ?? Infinity;
   const isUncertain = fileDate?.yearStatus === 'stated' && getYear(fileDate.date) >= firstEntryYear;
   return isUncertain ? { ...fileDate, yearStatus: 'uncertain' } : fileDate;
 }

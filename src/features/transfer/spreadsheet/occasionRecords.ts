@@ -7,7 +7,14 @@ import { formatTitle } from '../import/importText';
 import type { RowLocation, SkippedEntry, SkipReason } from '../import/importTypes';
 import { mapWithProgress, type Job } from '../job';
 import { isDateRole, normalizeHeader } from './columnRoles';
-import { DETAIL_ROLES, type ColumnRole, type Layout, type Row, type Table } from './spreadsheetTypes';
+import {
+  DETAIL_ROLES,
+  type ColumnRole,
+  type HiddenDateParts,
+  type Layout,
+  type Row,
+  type Table,
+} from './spreadsheetTypes';
 
 type DayRole = 'date' | (typeof DETAIL_ROLES)[number];
 
@@ -28,7 +35,7 @@ export type OccasionRecord = DayCells &
     location: RowLocation;
     /** The occasion that the sheet's name, its title or a heading above the row names. */
     sectionType?: EventType;
-    firstEntryYear?: number;
+    hiddenDateParts?: HiddenDateParts;
   };
 
 /** Chat apps put this line around a table. */
@@ -97,7 +104,7 @@ function inferSectionType(heading: string): EventType | undefined {
 }
 
 export function* listOccasionRecords(
-  { name: tableName, rows, firstEntryYear }: Table,
+  { name: tableName, rows, hiddenDateParts }: Table,
   { headerIndex, roles }: Layout,
   sheetName: string | undefined,
 ): Job<(OccasionRecord | SkippedEntry)[]> {
@@ -146,7 +153,7 @@ export function* listOccasionRecords(
       divoData: listCells('divoData').join(''),
       location,
       sectionType,
-      firstEntryYear,
+      hiddenDateParts,
     }));
   }
 

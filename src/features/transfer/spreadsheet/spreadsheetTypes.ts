@@ -3,8 +3,11 @@ import type { IsoDate } from '../../../types/calendar';
 /** `rowNumber` starts at 1, as in a spreadsheet app. */
 export type Row = { rowNumber: number; cells: string[] };
 
-/** `rows` omits empty rows. From `firstEntryYear` on, a year may be one that the spreadsheet app filled in. */
-export type Table = { name: string; rows: Row[]; firstEntryYear?: number };
+/** The spreadsheet app may have filled in a year from `firstEntryYear` on, and day 1 if `hasDaylessFormat`. */
+export type HiddenDateParts = { firstEntryYear?: number; hasDaylessFormat: boolean };
+
+/** `rows` omits empty rows. */
+export type Table = { name: string; rows: Row[]; hiddenDateParts?: HiddenDateParts };
 
 /** A column of dates. Each role but `date` is also the type of its events. */
 export const DATE_ROLES = ['birthday', 'anniversary', 'navjote', 'remembrance', 'date'] as const;

@@ -1,14 +1,21 @@
-import { strFromU8, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, strToU8, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import { SPREADSHEET_EPOCH_DATE } from '../import/dateText';
 import { assertCellCount, assertRowCount } from '../import/importLimits';
 import { readCell } from './cellText';
-import type { Table } from './spreadsheetTypes';
+import type { HiddenDateParts, Table } from './spreadsheetTypes';
 
 /** The address of a row or a cell, and the slash that ends an empty one. */
 const ADDRESS_PATTERN = /\sr=["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
-/** Excel's built-in format "d-mmm", or a custom one with only a day and a month. */
-const YEARLESS_FORMAT_PATTERN = /numFmtId="16"|formatCode="(\[[^\]"]*\])?(d+[^\w"]+m+|m+[^\w"]+d+)(;@)?"/i;
+/** A locale, a color or literal text in a number format. */
+const FORMAT_LITERAL_PATTERN = /\[[^[\]]*\]|&quot;.*?&quot;|\\./g;
+/** The built-in number formats that hide a part of the date. A workbook has only their ids. */
+const PARTIAL_FORMATS_BY_ID: Record<string, string> = { 16: 'd-mmm', 17: 'mmm-yy' };
 const DEFAULT_CREATION_YEAR = 2000;
+
+function readXml(files: Unzipped, path: string): string {
+  return strFromU8(files[path] ?? new Uint8Array());
+}
 
 function getColumnNumber(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
@@ -36,29 +43,50 @@ function assertSheetSizes(files: Unzipped): void {
   }
 }
 
-/** A spreadsheet app stores "2 Nov" with the year in which it was typed, and hides that year with a format. */
-function findFirstEntryYear(files: Unzipped): number | undefined {
-  const readXml = (path: string) => strFromU8(files[path] ?? new Uint8Array());
-  if (!YEARLESS_FORMAT_PATTERN.test(readXml('xl/styles.xml'))) {
-    return undefined;
-  }
-  return Number(/:created[^<>]*>(\d{4})/.exec(readXml('docProps/core.xml'))?.[1] ?? DEFAULT_CREATION_YEAR);
+function listNumberFormats(files: Unzipped): string[] {
+  const matches = readXml(files, 'xl/styles.xml').matchAll(/formatCode="([^"]*)"|numFmtId="(\d+)"/g);
+  return Array.from(matches, ([, code, id = '']) =>
+    (code ?? PARTIAL_FORMATS_BY_ID[id] ?? '').replace(FORMAT_LITERAL_PATTERN, '').toLowerCase(),
+  );
 }
 
-/** read-excel-file returns a date as midnight in UTC. */
+/** A spreadsheet app adds the current year to "2 Nov" and day 1 to "Nov 1951", and hides them with a format. */
+function findHiddenDateParts(files: Unzipped): HiddenDateParts {
+  const formats = listNumberFormats(files);
+  const hasYearlessFormat = formats.some(
+    format => format.includes('d') && format.includes('m') && !format.includes('y'),
+  );
+  const creationYear = /:created[^<>]*>(\d{4})/.exec(readXml(files, 'docProps/core.xml'))?.[1];
+  return {
+    firstEntryYear: hasYearlessFormat ? Number(creationYear ?? DEFAULT_CREATION_YEAR) : undefined,
+    hasDaylessFormat: formats.some(format => format.includes('y') && !format.includes('d')),
+  };
+}
+
+/** read-excel-file returns a date in UTC. Serial day 0 is a time alone, or a formula that copies an empty cell. */
 function formatCell(value: unknown): string {
-  return value instanceof Date ? String(value.toJSON()).slice(0, 10) : readCell(String(value ?? ''));
+  return value instanceof Date
+    ? String(value.toJSON()).slice(0, 10).replace(SPREADSHEET_EPOCH_DATE, '')
+    : readCell(String(value ?? ''));
+}
+
+/**
+ * read-excel-file inflates a large entry in a Worker, so the result has no compression. It also ignores
+ * date1904="true", which would move each date by four years and a day.
+ */
+function repackWorkbook(files: Unzipped): ReturnType<typeof zipSync> {
+  const workbookXml = readXml(files, 'xl/workbook.xml').replace('date1904="true"', 'date1904="1"');
+  return zipSync({ ...files, 'xl/workbook.xml': strToU8(workbookXml) }, { level: 0 });
 }
 
 /** Parses the unpacked `files` of an .xlsx workbook. Throws FileRefusalError for one that is past a limit. */
 export async function parseWorkbook(files: Unzipped): Promise<Table[]> {
   assertSheetSizes(files);
-  // read-excel-file inflates a large entry in a Worker, so it gets an archive with no compression.
-  const sheets = await readXlsxFile(zipSync(files, { level: 0 }));
-  const firstEntryYear = findFirstEntryYear(files);
+  const sheets = await readXlsxFile(repackWorkbook(files));
+  const hiddenDateParts = findHiddenDateParts(files);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
-    firstEntryYear,
+    hiddenDateParts,
     rows: data.flatMap((values, index) => {
       const cells = values.map(formatCell);
       return cells.some(Boolean) ? { rowNumber: index + 1, cells } : [];
