@@ -19,7 +19,7 @@ import { listImportGroups } from './importGroups';
 import { formatAdjustment } from './transferText';
 
 /** A correction answers these. */
-const ASSUMPTIONS: Adjustment[] = ['assumedBirthday', 'assumedAfterSunrise'];
+const ASSUMPTIONS: Adjustment[] = ['conflictingOccasions', 'assumedBirthday', 'assumedAfterSunrise'];
 
 function formatStartDate({ date, isYearKnown, isBeforeSunrise }: EventContent, t: Translator): string {
   const dateText = formatDate(date, isYearKnown ? 'long' : 'dayAndMonth', t);

@@ -9,8 +9,8 @@ const TYPE_PATTERNS: [EventType, RegExp][] = [
   ['navjote', /\b(na[vo]|now)jote?s?\b|નવજોત/i],
   ['anniversary', /\b(weddings?|marriages?|married|lagan|lagna)\b|લગ્ન|લગન|💍/i],
   ['birthday', /\b(birth(day|date)?s?|born|b\W?days?|d\W?o\W?b)\b|જન્મ|જનમ|વર્ષગાંઠ|વરસગાંઠ|બર્થ|🎂/i],
-  ['remembrance', /\b(baa?j|[bv]arsi|rojgar|late\b.{1,80}\banniversary)\b|બાજ|વરસ[િી]/i],
-  ['anniversary', /\banniv(ersary|ersaries)?\b|એન[િી]વર્સર/i],
+  ['remembrance', /\b(baa?j|[bv]arsi|rojgar|deceased|departed|late\b.{1,80}\banniversary)\b|બાજ|વરસ[િી]/i],
+  ['anniversary', /\bann?iv(ersary|ersaries)?\b|એન[િી]વર્સર/i],
 ];
 
 /** Returns the type that the first of `texts` to name an occasion names, in English or Gujarati. */

@@ -12,11 +12,13 @@ type RolePatterns = [ColumnRole, RegExp][];
 /** These take precedence over the name of an occasion, as in "Birth Roj" or "Place of birth". */
 const SPECIFIC_PATTERNS: RolePatterns = [
   ['divoData', /^divo data$/],
+  // Google Contacts numbers its columns, as in "Event 1 - Value" and "Phone 1 - Type".
+  ['date', /^event 1 value$/],
+  ['occasion', /^event 1 (label|type)$/],
+  ['ignored', / \d+ (label|type|value|name|job description)$/],
   ['sunrise', /before sunrise|સુર્યોદય પહેલા/],
-  [
-    'ignored',
-    /\b(place|time|age|next|days|nick|phonetic|middle|prefix|suffix|father|mother|spouse)\b|સ્થળ|સમય|ઉંમર/,
-  ],
+  ['ignored', /\b(place|time|age|next|days|this year|added|created|updated|modified)\b|સ્થળ|સમય|ઉંમર/],
+  ['ignored', /\b(nick|phonetic|yomi|middle|prefix|suffix|father|mother|spouse)\b/],
   ['roj', /\bro[jz]\b.*\bmah|રોજ.*(માહ|મહિનો)/],
   ['mah', /\b(maa?h|mahin[ao]|parsi month)\b|માહ( |$)/],
   ['roj', /\bro[jz]\b|\bparsi (date|day|birthday)|રોજ/],
@@ -26,8 +28,11 @@ const SPECIFIC_PATTERNS: RolePatterns = [
 ];
 
 const GENERAL_PATTERNS: RolePatterns = [
-  ['surname', /^(surname|(last|family) ?name|અટક)$/],
-  ['name', /\b(full|first)?names?\b|^(person|who|relative|(family )?member|title|naam)$|નામ/],
+  ['surname', /^(sur|last|family) ?name\b|^અટક$/],
+  [
+    'name',
+    /\b(full|first|given|person)?names?\b|^(person|who|relative|(family )?member|title|subject|naam)$|નામ/,
+  ],
   ['date', /\b(dates?|when|tarikh)\b|તારિખ/],
   ['occasion', /\b(occ?ass?ions?|events?|type|category|kind|prasang)\b|પ્રસંગ|પ્રકાર/],
   ['reckoning', /^(reckoning|calendar)$/],
@@ -35,7 +40,9 @@ const GENERAL_PATTERNS: RolePatterns = [
 ];
 
 /** A header can describe the form of its dates, as in "Date (dd/mm/yyyy)". */
-const DATE_FORMAT_PATTERN = /\b(dd mm+|mm dd|yyyy mm dd)( yy(yy)?)?\b/;
+const DATE_FORMAT_PATTERN = /\b(dd mm+|mm dd|yyyy mm dd|day month|month day)( yy(yy)?| year)?\b/;
+/** Takes precedence over another column of names, such as "Title" or "Maiden name". */
+const PRIMARY_NAME_PATTERN = /^((full|first|given|person) ?)?names?$|^નામ$/;
 const SAMPLE_ROW_COUNT = 30;
 const MAX_HEADER_LENGTH = 60;
 /** Later columns are ignored. */
@@ -47,13 +54,30 @@ export function normalizeHeader(header: string): string {
   return splitTerms(spacedHeader).join(' ').replace(DATE_FORMAT_PATTERN, 'date');
 }
 
+/** A header such as "Birth / Death" names several occasions, so its dates are of no particular one. */
+function findOccasionRole(header: string): ColumnRole | undefined {
+  const words = normalizeHeader(header);
+  const types = new Set(words.split(' ').flatMap(word => inferEventType(word) ?? []));
+  return types.size > 1 && isEnumeration(header)
+    ? 'date'
+    : DATE_ROLES.find(role => role === inferEventType(words));
+}
+
+export function isEnumeration(text: string): boolean {
+  return /[&,/]|\b(and|or)\b|અને/i.test(text);
+}
+
 function findHeaderRole(header: string): ColumnRole {
   const words = normalizeHeader(header);
   const findRole = (patterns: RolePatterns) => patterns.find(([, pattern]) => pattern.test(words))?.[0];
   const generalRole = findRole(GENERAL_PATTERNS);
-  const occasionRole = DATE_ROLES.find(role => role === inferEventType(words));
   const canBeDate = generalRole === undefined || generalRole === 'date';
-  return findRole(SPECIFIC_PATTERNS) ?? (canBeDate ? occasionRole : undefined) ?? generalRole ?? 'ignored';
+  return (
+    findRole(SPECIFIC_PATTERNS) ??
+    (canBeDate ? findOccasionRole(header) : undefined) ??
+    generalRole ??
+    'ignored'
+  );
 }
 
 export function isDateRole(role: ColumnRole): boolean {
@@ -77,12 +101,27 @@ function listHeaderRoles(headers: string[]): ColumnRole[] {
     if (/^events?$/i.test(headers[index] ?? '') && !roles.includes('name') && !hasUnknownColumn) {
       return 'name';
     }
-    if (role === 'month' && roles[index - 1] === 'roj') {
-      return 'mah';
-    }
-    // A second column of names or of birthdays is usually about another person.
-    return (role === 'name' || isDateRole(role)) && roles.indexOf(role) < index ? 'ignored' : role;
+    return role === 'month' && roles[index - 1] === 'roj' ? 'mah' : role;
   });
+}
+
+/** Keeps one column of names and one of each kind of date, since another is usually about another person. */
+function resolveRepeatedRoles(roles: ColumnRole[], headers: string[]): Omit<Layout, 'headerIndex'> {
+  const primaryNameIndex = roles.findIndex((_, index) =>
+    PRIMARY_NAME_PATTERN.test(normalizeHeader(headers[index] ?? '')),
+  );
+  const rankedRoles = roles.map((role, index): ColumnRole => {
+    if (role !== 'name' || primaryNameIndex < 0 || index === primaryNameIndex) {
+      return role;
+    }
+    return /^(event|occasion)/i.test(headers[index] ?? '') ? 'occasion' : 'ignored';
+  });
+  const isRepeated = (role: ColumnRole, index: number) =>
+    (role === 'name' || isDateRole(role)) && rankedRoles.indexOf(role) < index;
+  return {
+    roles: rankedRoles.map((role, index) => (isRepeated(role, index) ? 'ignored' : role)),
+    needsConfirmation: rankedRoles.some(isRepeated),
+  };
 }
 
 /** Finds the first row that names a column of names and a column of days. */
@@ -90,7 +129,7 @@ export function findLayout(rows: string[][]): Layout | undefined {
   for (const [headerIndex, cells] of rows.slice(0, SAMPLE_ROW_COUNT).entries()) {
     const roles = listHeaderRoles(cells);
     if (hasRequiredColumns(roles)) {
-      return { headerIndex, roles };
+      return { headerIndex, ...resolveRepeatedRoles(roles, cells) };
     }
   }
   return undefined;
@@ -122,5 +161,5 @@ export function guessLayout(rows: string[][]): Layout {
   while (roles.length < columnCount) {
     roles.push(guessRole(roles.length) ?? 'ignored');
   }
-  return { headerIndex: -1, roles };
+  return { headerIndex: -1, roles, needsConfirmation: true };
 }

@@ -23,9 +23,9 @@ import { parseParsiDay } from './parsiDayText';
 import type { DateOrder } from './spreadsheetTypes';
 
 const RECKONING_PATTERNS: [Reckoning, RegExp][] = [
-  ['shenshai', /^sh[ae]h?[ae]?n|^શ(હ|ે)/i],
-  ['kadmi', /^[kq]ad[ie]*mi|^કદમ/i],
-  ['fasli', /^fasa?li|^ફસલ/i],
+  ['shenshai', /\bsh[ae]h?[ae]?n|^શ(હ|ે)/i],
+  ['kadmi', /\b[kq]ad[ie]*mi|કદમ/i],
+  ['fasli', /\bfasa?li|ફસલ/i],
 ];
 
 const SUNRISE_PATTERNS: [isBeforeSunrise: boolean, RegExp][] = [
@@ -41,6 +41,10 @@ function listAdjustments(record: OccasionRecord, { fileDate }: CandidateDay): Ad
   const adjustments: Adjustment[] = [];
   if (record.hiddenDateParts?.hasDaylessFormat && fileDate?.date.endsWith('-01')) {
     adjustments.push('uncertainDay');
+  }
+  const rowType = inferEventType(record.occasion) ?? record.sectionType;
+  if (rowType && record.group.type && rowType !== record.group.type) {
+    adjustments.push('conflictingOccasions');
   }
   return adjustments;
 }
@@ -138,8 +142,10 @@ export function convertRecord(record: OccasionRecord, order: DateOrder | undefin
   ];
   const rojText = `${roj} ${mah}`.trim();
   const fileDate = readFileDate(record, order);
-  const parsiDay = rojText ? parseParsiDay(roj, mah) : null;
-  if (dateText && !fileDate) {
+  // A cell for a date can have a Roj and Mah instead. With digits, it is more likely a mistyped date.
+  const dateCellDay = /\p{N}/u.test(dateText) ? null : parseParsiDay(dateText, '');
+  const parsiDay = rojText ? parseParsiDay(roj, mah) : dateCellDay;
+  if (dateText && !fileDate && !dateCellDay) {
     return skipRecord('invalidDate', dateText);
   }
   if (!fileDate && !parsiDay) {

@@ -6,7 +6,7 @@ import { IMPORT_PHASES } from '../import/importProgress';
 import { formatTitle } from '../import/importText';
 import type { RowLocation, SkippedEntry, SkipReason } from '../import/importTypes';
 import { mapWithProgress, type Job } from '../job';
-import { isDateRole, normalizeHeader } from './columnRoles';
+import { findLayout, isDateRole, isEnumeration, normalizeHeader } from './columnRoles';
 import {
   DETAIL_ROLES,
   type ColumnRole,
@@ -21,6 +21,8 @@ type DayRole = 'date' | (typeof DETAIL_ROLES)[number];
 /** The columns that together give the day of one occasion. */
 type ColumnGroup = { type?: EventType; indexesByRole: Partial<Record<DayRole, number>> };
 
+type Header = { headers: string[]; roles: ColumnRole[]; groups: ColumnGroup[]; isRojShared: boolean };
+
 type DayCells = {
   group: ColumnGroup;
   dateText: string;
@@ -33,14 +35,15 @@ type DayCells = {
 export type OccasionRecord = DayCells &
   Record<'name' | 'occasion' | 'reckoning' | 'notes' | 'divoData', string> & {
     location: RowLocation;
-    /** The occasion that the sheet's name, its title or a heading above the row names. */
+    /** The occasion that the sheet's name, the header of its names, its title or a heading above the row names. */
     sectionType?: EventType;
     hiddenDateParts?: HiddenDateParts;
   };
 
 /** Chat apps put this line around a table. */
 const CODE_FENCE = '```';
-const BLANK_PATTERN = /^([-–—?.]+|#?n\.?\/?a\.?|nil|none|null|unknown|not known)$/i;
+/** Outlook writes 0/0/00 for no date. */
+const BLANK_PATTERN = /^([-–—?.]+|0\/0\/00|#?n\.?\/?a\.?|nil|none|null|unknown|not known)$/i;
 
 /** A detail belongs to the occasion that its header names, or else to the nearest date on its left. */
 function groupColumns(roles: ColumnRole[], headers: string[]): ColumnGroup[] {
@@ -100,35 +103,61 @@ function isHeading(text: string): boolean {
 
 /** A heading such as "Birthdays and anniversaries" names no single occasion. */
 function inferSectionType(heading: string): EventType | undefined {
-  return /[&,/]|\band\b|અને/i.test(heading) ? undefined : inferEventType(heading);
+  return isEnumeration(heading) ? undefined : inferEventType(heading);
+}
+
+function buildHeader(headers: string[], roles: ColumnRole[]): Header {
+  const [rojHeader = '', ...otherRojHeaders] = headers.filter((_, index) => roles[index] === 'roj');
+  const isRojShared = otherRojHeaders.length === 0 && !inferEventType(normalizeHeader(rojHeader));
+  return { headers, roles, groups: groupColumns(roles, headers), isRojShared };
+}
+
+/** Returns the header that `cells` repeat, or with which they start another list in the same table. */
+function findLaterHeader(cells: string[], header: Header): Header | undefined {
+  const { headers, roles } = header;
+  if (cells.every((cell, index) => cell === headers[index])) {
+    return header;
+  }
+  const nameHeader = headers[roles.indexOf('name')];
+  const layout = nameHeader && cells.includes(nameHeader) ? findLayout([cells]) : undefined;
+  return layout && buildHeader(cells, layout.roles);
+}
+
+function appendSurname(name: string, surname: string): string {
+  return name.endsWith(` ${surname}`) ? name : `${name} ${surname}`.trim();
 }
 
 export function* listOccasionRecords(
   { name: tableName, rows, hiddenDateParts }: Table,
-  { headerIndex, roles }: Layout,
+  layout: Layout,
   sheetName: string | undefined,
 ): Job<(OccasionRecord | SkippedEntry)[]> {
-  const headers = rows[headerIndex]?.cells ?? [];
-  const groups = groupColumns(roles, headers);
-  const [rojHeader = '', ...otherRojHeaders] = headers.filter((_, index) => roles[index] === 'roj');
-  const isRojShared = otherRojHeaders.length === 0 && !inferEventType(normalizeHeader(rojHeader));
-  let sectionType = inferSectionType(tableName);
+  const headerRow = rows[layout.headerIndex];
+  let header = buildHeader(headerRow?.cells ?? [], layout.roles);
+  let sectionType =
+    inferSectionType(header.headers[layout.roles.indexOf('name')] ?? '') ?? inferSectionType(tableName);
 
   function readRow({ rowNumber, cells }: Row): (OccasionRecord | SkippedEntry)[] {
+    const { headers, roles, groups, isRojShared } = header;
     const listCells = (role: ColumnRole) => cells.filter((cell, index) => cell && roles[index] === role);
     const filledCells = cells.filter(Boolean);
-    const isTitle = rowNumber < (rows[headerIndex]?.rowNumber ?? 0);
+    const isTitle = rowNumber < (headerRow?.rowNumber ?? 0);
     const rowText = isTitle || filledCells.length === 1 ? filledCells.join(' ') : '';
     if (inferEventType(rowText) && (isTitle || isHeading(rowText))) {
       sectionType = inferSectionType(rowText);
       return [];
     }
-    if (isTitle || cells.every((cell, index) => cell === headers[index])) {
+    if (isTitle) {
+      return [];
+    }
+    const laterHeader = findLaterHeader(cells, header);
+    if (laterHeader) {
+      header = laterHeader;
       return [];
     }
 
     const location = { rowNumber, sheetName };
-    const name = [...listCells('name'), ...listCells('surname')].join(' ');
+    const name = appendSurname(listCells('name').join(' '), listCells('surname').join(' '));
     const skipRow = (reason: SkipReason) => [{ title: formatTitle(name), date: null, reason, location }];
     // A separator inside a cell that has no quotes moves the later cells to the wrong columns.
     if (headers.length > 0 && cells.slice(headers.length).some(Boolean)) {
@@ -146,13 +175,14 @@ export function* listOccasionRecords(
     return (isRojShared ? attachSharedRoj(days) : days).map(day => ({
       ...day,
       name,
-      // Where each occasion has its own column, a Type column is about something else.
-      occasion: groups.length > 1 && day.group.type ? '' : listCells('occasion').join(' ').normalize('NFKC'),
-      reckoning: listCells('reckoning').join(' '),
+      // Where each occasion has its own column, a Type column or a heading is about something else.
+      ...(groups.length > 1 && day.group.type
+        ? { occasion: '' }
+        : { occasion: listCells('occasion').join(' ').normalize('NFKC'), sectionType }),
+      reckoning: listCells('reckoning').join(' ') || (headers[day.group.indexesByRole.roj ?? -1] ?? ''),
       notes: listCells('notes').join('\n'),
       divoData: listCells('divoData').join(''),
       location,
-      sectionType,
       hiddenDateParts,
     }));
   }

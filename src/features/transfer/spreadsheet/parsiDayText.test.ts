@@ -23,6 +23,9 @@ test.each([
   ['Sarosh / Amardad', ''],
   ['Mah Amardad, Roj Sarosh', ''],
   ['', 'Amardad Sarosh'],
+  ['Mah Amardad, Sarosh', ''],
+  ['', 'Roj Sarosh, Amardad'],
+  ['Sarosh (17)', '5 Amardad'],
 ])('reads %j and %j as Roj Sarosh, Mah Amardad', (rojText, mahText) => {
   expect(parseParsiDay(rojText, mahText)).toEqual({ kind: 'roj', rojIndex: 17, mahIndex: 5 });
 });

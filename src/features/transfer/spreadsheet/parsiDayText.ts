@@ -38,7 +38,9 @@ function createNameFinder(names: readonly DayName[]): (terms: string[]) => numbe
   }
 
   return terms => {
-    const key = foldSpelling(terms.join('')).replace(/^0/, '');
+    // A name can have its number beside it, as in "Behram (20)".
+    const nameText = terms.filter(term => /\D/.test(term)).join('') || terms.join('');
+    const key = foldSpelling(nameText).replace(/^0/, '');
     return indexesByKey.get(key) ?? findByConsonants(getConsonants(key));
   };
 }
@@ -65,7 +67,9 @@ function parseCombinedCell(terms: string[], isMahFirstByDefault: boolean): Parsi
   const rojLabelIndex = terms.findIndex(term => ROJ_WORD_PATTERN.test(term));
   const mahLabelIndex = terms.findIndex(term => MAH_WORD_PATTERN.test(term));
   const isMahFirst =
-    rojLabelIndex >= 0 && mahLabelIndex >= 0 ? mahLabelIndex < rojLabelIndex : isMahFirstByDefault;
+    rojLabelIndex >= 0 && mahLabelIndex >= 0
+      ? mahLabelIndex < rojLabelIndex
+      : mahLabelIndex === 0 || (rojLabelIndex !== 0 && isMahFirstByDefault);
   const names = omitLabels(terms);
   for (let splitIndex = 1; splitIndex < names.length; splitIndex++) {
     const [first, second] = [names.slice(0, splitIndex), names.slice(splitIndex)];

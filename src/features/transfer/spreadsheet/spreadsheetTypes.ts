@@ -28,8 +28,14 @@ export const COLUMN_ROLES = [
 ] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
-/** `headerIndex` is the index of the header in the table's rows, or -1. `roles` has one item for each column. */
-export type Layout = { headerIndex: number; roles: ColumnRole[] };
+export type Layout = {
+  /** The index of the header in the table's rows, or -1. */
+  headerIndex: number;
+  /** One item for each column. */
+  roles: ColumnRole[];
+  /** True when the header does not determine `roles`. */
+  needsConfirmation: boolean;
+};
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];

@@ -46,7 +46,9 @@ test.each([
   ['Soli,,', 'missingDate'],
   ["Papa's Baj,,", 'missingDate'],
   [',23/07/1951,', 'missingName'],
+  ['Soli,0/0/00,', 'missingDate'],
   ['Soli,1951,', 'invalidDate'],
+  ['Soli,30/2,', 'invalidDate'],
   ['Soli,,Sarosh', 'invalidRoj'],
   ['Soli,July 23, 1951,Sarosh Tir', 'extraCells'],
 ])('skips the row %j as %s', (row, reason) => {
@@ -62,6 +64,16 @@ test.each([
   ],
   ['a column for each part of the date', 'Name,Day,Month,Year\nSoli Vakil,23,7,1951'],
   ['the year in its own column', 'Name,Birthday,Year of birth\nSoli Vakil,23 July,1951'],
+  [
+    'the columns of Outlook',
+    'Title,First Name,Last Name,Anniversary,Birthday\nMr,Soli,Vakil,0/0/00,7/23/1951',
+  ],
+  ['another name before the name', 'Pet name,Name,Born\nSolu,Soli Vakil,23/07/1951'],
+  ['the name of the event before the name', 'Event name,Person name,Date\nBirthday,Soli Vakil,23/07/1951'],
+  ['the surname first', 'Sur Name,Name,Born\nVakil,Soli,23/07/1951'],
+  ['a surname that the name includes', 'Full name,Surname,Born\nSoli Vakil,Vakil,23/07/1951'],
+  ['a date of entry', 'Name,Date added,Born\nSoli Vakil,15/03/2020,23/07/1951'],
+  ['a date format in words', 'Name,Born (day/month/year)\nSoli Vakil,23/07/1951'],
   ['a repeated header', 'Name,Born\nName,Born\nSoli Vakil,23/07/1951'],
 ])('reads a table with %s', (_, text) => {
   expect(describeEvents(text)).toEqual(['Soli Vakil birthday 1951-07-23']);
@@ -81,7 +93,57 @@ test('takes the occasion from the heading above a row', () => {
   expect(describeEvents(text)).toEqual(['Jal remembrance 2006-01-17', 'Soli anniversary 1978-11-04']);
 });
 
-test('says so when it assumes a birthday', () => {
+test.each(['Label', 'Type'])('reads the event of a Google contact, with its occasion under "%s"', word => {
+  const text = `Name,Birthday,Phone 1 - ${word},Event 1 - ${word},Event 1 - Value\nSoli,1951-07-23,Mobile,Anniversary,1978-11-04`;
+
+  expect(describeEvents(text)).toEqual(['Soli birthday 1951-07-23', 'Soli anniversary 1978-11-04']);
+});
+
+test('reads a second list by its own header', () => {
+  const text = 'Name,Born\nSoli,1951-07-23\n\nName,Died\nJal,2006-01-17';
+
+  expect(describeEvents(text)).toEqual(['Soli birthday 1951-07-23', 'Jal remembrance 2006-01-17']);
+});
+
+test('takes the occasion from the header of the names', () => {
+  expect(describeEvents('Name of the departed,Date\nJal,2006-01-17')).toEqual(['Jal remembrance 2006-01-17']);
+});
+
+test.each(["Name,Wife's birthday,Birthday", 'Name of Agiary,Name of relative,Date'])(
+  'asks about the columns %j',
+  header => {
+    expect(buildPlan(`${header}\nSoli,1955-02-14,1951-07-23`).spreadsheet.question).toEqual({
+      kind: 'columns',
+    });
+  },
+);
+
+test.each([
+  'Name,Type,Birthday\nJal,Expired,1930-02-13',
+  'Name,Birthday\nDeath anniversaries\nJal,2006-01-17',
+])('reports the conflicting occasions of %j', text => {
+  expect(buildPlan(text).additions[0].adjustments).toContain('conflictingOccasions');
+});
+
+test('takes no occasion from a header that names two', () => {
+  expect(buildPlan('Name,Birth/Death\nJal,1930-02-13').additions[0].adjustments).toEqual(['assumedBirthday']);
+});
+
+test('does not read an age as a year', () => {
+  expect(importEvents('Name,Birthday,Turning this year\nJal,1 Feb,76')).toMatchObject([
+    { isYearKnown: false },
+  ]);
+});
+
+test('takes the reckoning from the header of the Roj', () => {
+  expect(importEvents('Name,Roj (Kadmi),Mah\nJal,Adar,Dae')).toMatchObject([{ reckoning: 'kadmi' }]);
+});
+
+test('reads a Roj and Mah in a column of dates', () => {
+  expect(importEvents('Name,Baj\nJal,Roj Adar Mah Dae')).toMatchObject([{ rojIndex: 9, mahIndex: 10 }]);
+});
+
+test('reports an assumed birthday', () => {
   expect(buildPlan('Name,Date\nJal,2006-01-17').additions[0].adjustments).toEqual(['assumedBirthday']);
 });
 
@@ -124,10 +186,11 @@ describe('the order of day and month', () => {
 });
 
 test('suggests roles for the columns of a table with no header', () => {
-  const { question, columns } = buildPlan('1,Behram,Baj,17/01/2006,Adar,Dae').spreadsheet;
+  const { columns } = buildPlan('1,Behram,Baj,17/01/2006,Adar,Dae').spreadsheet;
 
-  expect([question.kind, columns.map(({ role }) => role)]).toEqual([
-    'columns',
-    ['ignored', 'name', 'occasion', 'date', 'roj', 'mah'],
-  ]);
+  expect(columns.map(({ role }) => role)).toEqual(['ignored', 'name', 'occasion', 'date', 'roj', 'mah']);
+});
+
+test('asks about the columns of a table with no header', () => {
+  expect(buildPlan('Jal,17/01/2006').spreadsheet.question).toEqual({ kind: 'columns' });
 });

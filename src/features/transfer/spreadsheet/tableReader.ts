@@ -84,16 +84,15 @@ export function* readTables(tables: Table[], { roles, dateOrder }: SpreadsheetAn
   if (!mainSheet) {
     throw new FileRefusalError('emptyFile');
   }
-  const needsRoles = !mainSheet.layout && !roles;
   mainSheet.layout = {
     ...(mainSheet.layout ?? guessLayout(listCells(mainSheet.table))),
-    ...(roles && { roles }),
+    ...(roles && { roles, needsConfirmation: false }),
   };
   if (!hasDayColumn(mainSheet.layout.roles)) {
     throw new FileRefusalError('noDateColumn');
   }
   const columns = describeColumns(mainSheet.table, mainSheet.layout);
-  if (needsRoles) {
+  if (mainSheet.layout.needsConfirmation) {
     return { entries: [], spreadsheet: { columns, question: { kind: 'columns' } } };
   }
 
