@@ -15,6 +15,7 @@ import { useDeviceToday } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { applyImport, type ImportResult } from '../../tasks/importFiles';
+import { DiscardDialog } from '../shared/DiscardDialog';
 import { StackScreen } from '../shared/StackScreen';
 import { AdditionRow } from './AdditionRow';
 import { ConfirmFooter } from './ConfirmFooter';
@@ -39,8 +40,9 @@ export function ImportPreview({ plan, onEdit, onChangeColumns, onSaved, onClose 
   const t = useTranslator();
   const runtime = useRuntime();
   const today = useDeviceToday();
-  const { choices, updateChoices, selectAmong, correctEvent } = useImportChoices(plan, onEdit);
+  const { choices, isEdited, updateChoices, selectAmong, correctEvent } = useImportChoices(plan, onEdit);
   const [openAddition, setOpenAddition] = useState<Addition | null>(null);
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   const { additions, differences = [] } = plan;
   const { selectedIds, correctionsById } = choices;
   const replacedCount = differences.filter(({ fileVersion }) => selectedIds.has(fileVersion.id)).length;
@@ -104,7 +106,11 @@ export function ImportPreview({ plan, onEdit, onChangeColumns, onSaved, onClose 
       title={t('transfer.import.title')}
       actions={
         plan.spreadsheet && (
-          <IconButton icon={Columns} label={t('transfer.columns.change')} onPress={onChangeColumns} />
+          <IconButton
+            icon={Columns}
+            label={t('transfer.columns.change')}
+            onPress={isEdited ? () => setIsAskingToDiscard(true) : onChangeColumns}
+          />
         )
       }
       footer={
@@ -151,6 +157,9 @@ export function ImportPreview({ plan, onEdit, onChangeColumns, onSaved, onClose 
           onChange={correction => correctEvent(openAddition.event.id, correction)}
           onClose={() => setOpenAddition(null)}
         />
+      )}
+      {isAskingToDiscard && (
+        <DiscardDialog onDiscard={onChangeColumns} onClose={() => setIsAskingToDiscard(false)} />
       )}
     </StackScreen>
   );

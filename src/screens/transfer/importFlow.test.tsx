@@ -74,6 +74,30 @@ test('Back asks before it discards the choices', async () => {
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
 
+describe('"Change columns" after a choice', () => {
+  async function pressChangeColumns() {
+    await importFile(FAMILY_TEXT);
+    await pressControl('checkbox', /^Soli/);
+    await pressButton('Change columns');
+  }
+
+  test('keeps the choice on "Keep editing"', async () => {
+    await pressChangeColumns();
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByText('1 event to add')).toBeVisible();
+  });
+
+  test('opens the columns on "Discard"', async () => {
+    await pressChangeColumns();
+
+    await pressButton('Discard');
+
+    expect(screen.getByText('What is in each column?')).toBeVisible();
+  });
+});
+
 describe('an event that Divo has with another date', () => {
   const listDates = events => events.map(({ date }) => date).sort();
 

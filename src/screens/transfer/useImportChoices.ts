@@ -8,10 +8,11 @@ import type { ImportPlan } from '../../features/transfer/import/importTypes';
 
 /** Holds the choices of a preview, and calls `onEdit` for each change. */
 export function useImportChoices(plan: ImportPlan, onEdit: () => void) {
-  const [choices, setChoices] = useState(() => buildDefaultChoices(plan));
+  const [editedChoices, setEditedChoices] = useState<ImportChoices>();
+  const choices = editedChoices ?? buildDefaultChoices(plan);
 
   function updateChoices(fields: Partial<ImportChoices>): void {
-    setChoices({ ...choices, ...fields });
+    setEditedChoices({ ...choices, ...fields });
     onEdit();
   }
 
@@ -27,5 +28,5 @@ export function useImportChoices(plan: ImportPlan, onEdit: () => void) {
     updateChoices({ correctionsById: new Map(choices.correctionsById).set(eventId, correction) });
   }
 
-  return { choices, updateChoices, selectAmong, correctEvent };
+  return { choices, isEdited: editedChoices !== undefined, updateChoices, selectAmong, correctEvent };
 }
