@@ -22,6 +22,7 @@ export function createFakePushGateway(clock: Clock) {
     /** The permission after the user answers the system prompt. */
     promptResult: 'granted' as SystemPermission,
     restrictions: [] as DeliveryRestriction[],
+    channelNames: {},
   };
   const pending = new Map<string, FakeNotification>();
   const delivered: FakeNotification[] = [];
@@ -65,6 +66,9 @@ export function createFakePushGateway(clock: Clock) {
     },
     display: async (payload, id = 'immediate') =>
       void delivered.push({ id, fireAtMs: clock.getNowMs(), payload }),
+    async setChannelNames(names) {
+      state.channelNames = names;
+    },
     listPendingIds: async () => [...pending.keys()],
     getPermission: async () => state.permission,
     listRestrictions: async () => state.restrictions,

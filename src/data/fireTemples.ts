@@ -4,6 +4,7 @@ import type { Reckoning } from '../types/calendar';
 export type FireTemple = {
   id: string;
   name: string;
+  gujaratiName: string;
   city: string;
   reckoning: Reckoning;
   rojIndex: number;
@@ -23,6 +24,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'iranshah-atash-behram-udvada',
     name: 'Iranshah Atash Behram',
+    gujaratiName: 'ઈરાનશાહ આતશ બહેરામ',
     city: 'Udvada',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -31,6 +33,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'bhagarsath-anjuman-atash-behram-navsari',
     name: 'Bhagarsath Anjuman Atash Behram',
+    gujaratiName: 'ભગરસાથ અંજુમન આતશ બહેરામ',
     city: 'Navsari',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -39,6 +42,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'dadyseth-atash-behram-mumbai',
     name: 'Dadyseth Atash Behram',
+    gujaratiName: 'દાદીશેઠ આતશ બહેરામ',
     city: 'Mumbai',
     reckoning: 'kadmi',
     rojIndex: 17,
@@ -47,6 +51,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'modi-atash-behram-surat',
     name: 'Modi Atash Behram',
+    gujaratiName: 'મોદી આતશ બહેરામ',
     city: 'Surat',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -55,6 +60,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'vakil-atash-behram-surat',
     name: 'Vakil Atash Behram',
+    gujaratiName: 'વકીલ આતશ બહેરામ',
     city: 'Surat',
     reckoning: 'kadmi',
     rojIndex: 3,
@@ -63,6 +69,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'wadiaji-atash-behram-mumbai',
     name: 'Wadiaji Atash Behram',
+    gujaratiName: 'વાડિયાજી આતશ બહેરામ',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -71,6 +78,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'banaji-atash-behram-mumbai',
     name: 'Banaji Atash Behram',
+    gujaratiName: 'બનાજી આતશ બહેરામ',
     city: 'Mumbai',
     reckoning: 'kadmi',
     rojIndex: 17,
@@ -79,6 +87,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'anjuman-atash-behram-mumbai',
     name: 'Anjuman Atash Behram',
+    gujaratiName: 'અંજુમન આતશ બહેરામ',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -87,6 +96,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'dadyseth-agiary-mumbai',
     name: 'Dadyseth Agiary (Fort)',
+    gujaratiName: 'દાદીશેઠ અગિયારી (ફોર્ટ)',
     city: 'Mumbai',
     reckoning: 'kadmi',
     rojIndex: 17,
@@ -95,6 +105,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'sodawaterwala-agiary-mumbai',
     name: 'Sodawaterwala Agiary (Marine Lines)',
+    gujaratiName: 'સોડાવોટરવાલા અગિયારી (મરીન લાઇન્સ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 19,
@@ -103,6 +114,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'kappawala-adarian-mumbai',
     name: 'Kappawala Adarian (Tardeo)',
+    gujaratiName: 'કપ્પાવાલા આદરિયાન (તારદેવ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -111,6 +123,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'mahuva-parsi-anjuman-dadgah-mahuva',
     name: 'Mahuva Parsi Anjuman Dadgah',
+    gujaratiName: 'મહુવા પારસી અંજુમન દાદગાહ',
     city: 'Mahuva',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -119,6 +132,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'wadia-adarian-mumbai',
     name: 'Wadia Adarian (in Wadiaji Atash Behram)',
+    gujaratiName: 'વાડિયા આદરિયાન (વાડિયાજી આતશ બહેરામમાં)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -127,6 +141,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'minocher-homji-agiary-navsari',
     name: 'Minocher Homji Agiary',
+    gujaratiName: 'મીનોચેર હોમજી અગિયારી',
     city: 'Navsari',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -135,6 +150,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'mullan-anjuman-daremeher-nagpur',
     name: 'Mullan Anjuman Daremeher',
+    gujaratiName: 'મુલ્લાં અંજુમન દરેમહેર',
     city: 'Nagpur',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -143,6 +159,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'behramji-cowasji-batliwalla-agiary-mumbai',
     name: 'Behramji Cowasji Batliwalla Agiary (Tardeo)',
+    gujaratiName: 'બહેરામજી કાવસજી બાટલીવાલા અગિયારી (તારદેવ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -151,6 +168,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'bodhan-anjuman-daremeher-bodhan',
     name: 'Bodhan Anjuman Daremeher',
+    gujaratiName: 'બોધાન અંજુમન દરેમહેર',
     city: 'Bodhan',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -159,6 +177,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'jokhi-daremeher-mumbai',
     name: 'Jokhi Daremeher (Godrej Baug)',
+    gujaratiName: 'જોખી દરેમહેર (ગોદરેજ બાગ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 2,
@@ -167,6 +186,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'avan-bag-dadgah-navsari',
     name: 'Avan Bag Dadgah',
+    gujaratiName: 'આવાં બાગ દાદગાહ',
     city: 'Navsari',
     reckoning: 'shenshai',
     rojIndex: 2,
@@ -175,6 +195,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'godavara-agiary-mumbai',
     name: 'Godavara Agiary (Fort)',
+    gujaratiName: 'ગોદાવરા અગિયારી (ફોર્ટ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -183,6 +204,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'hamawalla-daremeher-bharuch',
     name: 'Hamawalla Daremeher',
+    gujaratiName: 'હમાવાલા દરેમહેર',
     city: 'Bharuch',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -191,6 +213,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'katrak-dar-e-meher-new-delhi',
     name: 'Katrak Dar-e-Meher',
+    gujaratiName: 'કાત્રક દરેમહેર',
     city: 'New Delhi',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -199,6 +222,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'vadi-daremeher-navsari',
     name: 'Vadi Daremeher',
+    gujaratiName: 'વડી દરેમહેર',
     city: 'Navsari',
     reckoning: 'shenshai',
     rojIndex: 5,
@@ -207,6 +231,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'mewawalla-dadgah-neemuch',
     name: 'Mewawalla Dadgah',
+    gujaratiName: 'મેવાવાલા દાદગાહ',
     city: 'Neemuch',
     reckoning: 'shenshai',
     rojIndex: 5,
@@ -215,6 +240,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'umrigar-dadgah-vadodara',
     name: 'Umrigar Dadgah',
+    gujaratiName: 'ઉમરીગર દાદગાહ',
     city: 'Vadodara',
     reckoning: 'shenshai',
     rojIndex: 7,
@@ -223,6 +249,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'vicajee-meherjee-daremeher-solapur',
     name: 'Vicajee Meherjee Daremeher',
+    gujaratiName: 'વિકાજી મહેરજી દરેમહેર',
     city: 'Solapur',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -231,6 +258,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'khan-daremeher-surat',
     name: 'Khan Daremeher (Nanpura)',
+    gujaratiName: 'ખાન દરેમહેર (નાનપુરા)',
     city: 'Surat',
     reckoning: 'shenshai',
     rojIndex: 13,
@@ -239,6 +267,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'boyce-dhanapatel-agiary-mumbai',
     name: 'Boyce Dhanapatel Agiary (Tardeo)',
+    gujaratiName: 'બોયસ ધનાપટેલ અગિયારી (તારદેવ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -247,6 +276,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'vatcha-gandhi-agiary-mumbai',
     name: 'Vatcha Gandhi Agiary',
+    gujaratiName: 'વાચ્છા ગાંધી અગિયારી',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -255,6 +285,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'a-k-panthaky-agiary-mumbai',
     name: 'A K Panthaky Agiary (Bandra)',
+    gujaratiName: 'એ. કે. પંથકી અગિયારી (બાંદરા)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -263,6 +294,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'belgamwalla-daremeher-hubli',
     name: 'Belgamwalla Daremeher',
+    gujaratiName: 'બેલગામવાલા દરેમહેર',
     city: 'Hubli',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -271,6 +303,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'dasturji-kookadaroo-daremeher-sanjan',
     name: 'Dasturji Kookadaroo Daremeher',
+    gujaratiName: 'દસ્તૂરજી કુકાદારુ દરેમહેર',
     city: 'Sanjan',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -279,6 +312,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'cowasji-patell-agiary-thane',
     name: 'Cowasji Patell Agiary',
+    gujaratiName: 'કાવસજી પટેલ અગિયારી',
     city: 'Thane',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -287,6 +321,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'behramshah-shroff-daremeher-mumbai',
     name: 'Behramshah Shroff Daremeher (Jogeshwari)',
+    gujaratiName: 'બહેરામશાહ શ્રોફ દરેમહેર (જોગેશ્વરી)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 11,
@@ -295,6 +330,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'narielvala-adarian-mumbai',
     name: 'Narielvala Adarian (Dadar)',
+    gujaratiName: 'નારિયેલવાલા આદરિયાન (દાદર)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -303,6 +339,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'anjuman-daremeher-mandvi',
     name: 'Anjuman Daremeher',
+    gujaratiName: 'અંજુમન દરેમહેર',
     city: 'Mandvi (near Surat)',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -311,6 +348,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'bai-navazbai-agiary-davier',
     name: 'Bai Navazbai Agiary',
+    gujaratiName: 'બાઈ નવાજબાઈ અગિયારી',
     city: 'Davier',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -319,6 +357,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'banaji-limji-agiary-mumbai',
     name: 'Banaji Limji Agiary (Fort)',
+    gujaratiName: 'બનાજી લીમજી અગિયારી (ફોર્ટ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -327,6 +366,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'manekji-sett-agiary-mumbai',
     name: 'Manekji Sett Agiary (Fort)',
+    gujaratiName: 'માણેકજી શેઠ અગિયારી (ફોર્ટ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -335,6 +375,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'pirojsha-ardeshir-patel-agiary-mumbai',
     name: 'Pirojsha Ardeshir Patel Agiary (Andheri)',
+    gujaratiName: 'પીરોજશા અરદેશર પટેલ અગિયારી (અંધેરી)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -343,6 +384,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'mithaiwala-agiary-mumbai',
     name: 'Mithaiwala Agiary (Grant Road)',
+    gujaratiName: 'મીઠાઈવાલા અગિયારી (ગ્રાન્ટ રોડ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -351,6 +393,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'chokshi-dar-e-meher-panchgani',
     name: 'Chokshi Dar-e-Meher',
+    gujaratiName: 'ચોકસી દરેમહેર',
     city: 'Panchgani',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -359,6 +402,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'zai-bordi-parsee-anjuman-agiary-bordi',
     name: 'Zai-Bordi Parsee Anjuman Agiary',
+    gujaratiName: 'ઝાઈ-બોરડી પારસી અંજુમન અગિયારી',
     city: 'Bordi',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -367,6 +411,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'sorabji-ratanji-patel-dar-e-meher-pune',
     name: 'Sorabji Ratanji Patel Dar-e-Meher',
+    gujaratiName: 'સોરાબજી રતનજી પટેલ દરેમહેર',
     city: 'Pune',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -375,6 +420,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'sir-j-j-adarian-surat',
     name: 'Sir J J Adarian (Adajan)',
+    gujaratiName: 'સર જે. જે. આદરિયાન (અડાજણ)',
     city: 'Surat',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -383,6 +429,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'mazgaon-anjuman-batliwala-agiary-mumbai',
     name: 'Mazgaon Anjuman Batliwala Agiary',
+    gujaratiName: 'મઝગાંવ અંજુમન બાટલીવાલા અગિયારી',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 1,
@@ -391,6 +438,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'chenai-anjuman-dar-e-meher-secunderabad',
     name: 'Chenai Anjuman Dar-e-Meher',
+    gujaratiName: 'ચીનાઈ અંજુમન દરેમહેર',
     city: 'Secunderabad',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -399,6 +447,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'kadmi-and-shenshai-dar-e-meher-pune',
     name: 'Kadmi and Shenshai Dar-e-Meher (Komda ni Agiary)',
+    gujaratiName: 'કદમી અને શહેનશાહી દરેમહેર (કોમડાની અગિયારી)',
     city: 'Pune',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -407,6 +456,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'd-b-mehta-anjuman-atash-adaran-kolkata',
     name: 'D B Mehta Anjuman Atash Adaran',
+    gujaratiName: 'ડી. બી. મહેતા અંજુમન આતશ આદરાન',
     city: 'Kolkata',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -415,6 +465,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'umrigar-agiary-uran',
     name: 'Umrigar Agiary',
+    gujaratiName: 'ઉમરીગર અગિયારી',
     city: 'Uran',
     reckoning: 'shenshai',
     rojIndex: 23,
@@ -423,6 +474,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'kanjibhai-dorabji-mithaiwalla-agiary-surat',
     name: 'Kanjibhai Dorabji Mithaiwalla Agiary (Amroli)',
+    gujaratiName: 'કાનજીભાઈ દોરાબજી મીઠાઈવાલા અગિયારી (અમરોલી)',
     city: 'Surat',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -431,6 +483,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'tavdi-agiary-fire-mumbai',
     name: 'Tavdi Agiary fire (Godrej Baug)',
+    gujaratiName: 'તવડી અગિયારીના આતશ (ગોદરેજ બાગ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -439,6 +492,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'bardoli-agiary-bardoli',
     name: 'Bardoli Agiary',
+    gujaratiName: 'બારડોલી અગિયારી',
     city: 'Bardoli',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -447,6 +501,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'goti-adarian-surat',
     name: 'Goti Adarian (Sayedpura)',
+    gujaratiName: 'ગોટી આદરિયાન (સૈયદપુરા)',
     city: 'Surat',
     reckoning: 'shenshai',
     rojIndex: 17,
@@ -455,6 +510,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'bai-dhunmai-and-cawasji-dadabhai-dar-e-meher-bangalore',
     name: 'Bai Dhunmai and Cawasji Dadabhai Dar-e-Meher',
+    gujaratiName: 'બાઈ ધનમાય અને કાવસજી દાદાભાઈ દરેમહેર',
     city: 'Bengaluru',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -463,6 +519,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'mhow-anjuman-daremeher-mhow',
     name: 'Mhow Anjuman Daremeher',
+    gujaratiName: 'મહુ અંજુમન દરેમહેર',
     city: 'Mhow',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -471,6 +528,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'cawasshah-irani-daremeher-dahanu',
     name: 'Cawasshah Irani Daremeher',
+    gujaratiName: 'કાવસશાહ ઈરાની દરેમહેર',
     city: 'Dahanu',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -479,6 +537,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'karani-agiary-mumbai',
     name: 'Karani Agiary (Colaba)',
+    gujaratiName: 'કરાણી અગિયારી (કોલાબા)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -487,6 +546,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'bai-pirojbai-vatcha-agiary-mumbai',
     name: 'Bai Pirojbai Vatcha Agiary (Fort)',
+    gujaratiName: 'બાઈ પીરોજબાઈ વાચ્છા અગિયારી (ફોર્ટ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 3,
@@ -495,6 +555,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'zoroastrian-house-dadgah-singapore',
     name: 'Zoroastrian House Dadgah',
+    gujaratiName: 'ઝોરોસ્ટ્રિયન હાઉસ દાદગાહ',
     city: 'Singapore',
     reckoning: 'shenshai',
     rojIndex: 9,
@@ -503,6 +564,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'bai-motlibai-wadia-adaran-mumbai',
     name: 'Bai Motlibai Wadia Adaran (Jogeshwari)',
+    gujaratiName: 'બાઈ મોટલીબાઈ વાડિયા આદરાન (જોગેશ્વરી)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -511,6 +573,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'm-j-wadia-agiary-mumbai',
     name: 'M J Wadia Agiary (Lalbaug)',
+    gujaratiName: 'એમ. જે. વાડિયા અગિયારી (લાલબાગ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -519,6 +582,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'avabai-wadia-agiary-mumbai',
     name: 'Avabai Wadia (Idawala) Agiary',
+    gujaratiName: 'આવાબાઈ વાડિયા (ઈડાવાલા) અગિયારી',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -527,6 +591,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'aslaji-agiary-mumbai',
     name: 'Aslaji Agiary (Girgaon)',
+    gujaratiName: 'અસલાજી અગિયારી (ગિરગામ)',
     city: 'Mumbai',
     reckoning: 'shenshai',
     rojIndex: 20,
@@ -535,6 +600,7 @@ export const FIRE_TEMPLES: readonly FireTemple[] = [
   {
     id: 'viccaji-and-pestonji-meherji-dar-e-meher-secunderabad',
     name: 'Viccaji and Pestonji Meherji Dar-e-Meher',
+    gujaratiName: 'વિકાજી અને પેસ્તનજી મહેરજી દરેમહેર',
     city: 'Secunderabad',
     reckoning: 'shenshai',
     rojIndex: 20,

@@ -15,6 +15,11 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+/** Replaces Gujarati and Devanagari digits, whose code points end in 6 to F. */
+export function convertToAsciiDigits(text: string): string {
+  return text.replace(/[૦-૯०-९]/g, digit => String((digit.charCodeAt(0) % 16) - 6));
+}
+
 /** The short form of each long Gujarati i and u, as a letter and as a vowel sign. Writers use either. */
 const SHORT_GUJARATI_VOWELS: Record<string, string> = {
   ઈ: 'ઇ',

@@ -21,6 +21,8 @@ export type PushGateway = {
   cancel(id: string): Promise<void>;
   /** Displays a notification now. It silently replaces one in the tray that has the same `id`. */
   display(payload: PushPayload, id?: string): Promise<void>;
+  /** Sets the names of Android's notification channels. */
+  setChannelNames(names: Record<PushPayload['channel'], string>): Promise<void>;
   listPendingIds(): Promise<string[]>;
   getPermission(): Promise<SystemPermission>;
   listRestrictions(): Promise<DeliveryRestriction[]>;

@@ -7,6 +7,7 @@ import type { Services } from '../services/services';
 import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
 import type { NotificationLogStore } from '../store/notificationLogStore';
 import type { NotificationPermissionStore } from '../store/notificationPermissionStore';
+import type { Language } from '../types/language';
 import type { ScheduledNotification } from '../types/notification';
 import { applyTimeout } from './applyTimeout';
 import { createSerialTask } from './serialTask';
@@ -69,6 +70,7 @@ export function createReminderReconciler(
   // What this process has scheduled, as JSON by id. It starts empty, so a cold start reschedules everything.
   const confirmedJsonById = new Map<string, string>();
   let confirmedTimeZone: string | null = null;
+  let channelLanguage: Language | null = null;
 
   function pruneConfirmations(pendingIds: ReadonlySet<string>, timeZone: string): void {
     for (const id of [...confirmedJsonById.keys()]) {
@@ -90,6 +92,18 @@ export function createReminderReconciler(
     confirmedJsonById.set(notification.id, JSON.stringify(notification));
   }
 
+  /** Scheduling names a channel too, but a channel may have nothing to schedule. */
+  async function updateChannelNames(): Promise<void> {
+    const t = dependencies.getTranslator();
+    if (t.language !== channelLanguage) {
+      await pushGateway.setChannelNames({
+        reminders: t('notifications.channels.reminders'),
+        gahAlerts: t('notifications.channels.gahAlerts'),
+      });
+      channelLanguage = t.language;
+    }
+  }
+
   /** The log holds `notification`, so it counts as delivered once its trigger is cancelled. */
   async function displayLostNotification(notification: ScheduledNotification): Promise<void> {
     await pushGateway.cancel(notification.id);
@@ -99,6 +113,7 @@ export function createReminderReconciler(
   }
 
   async function reconcileReminders(): Promise<void> {
+    updateChannelNames().catch(console.error);
     const permission = await applyTimeout(permissionStore.refreshPermission());
     const pendingIds = new Set(await applyTimeout(pushGateway.listPendingIds()));
     const log = logStore.getState();

@@ -17,15 +17,31 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+export type TextSize = { fontSize: number; lineHeight: number };
+
 const GUJARATI_PATTERN = /[\u0A80-\u0AFF]/;
 
-/** Returns the style of `variant`, with the Gujarati font of the same weight when `text` contains that script. */
-export function getTextStyle(variant: TextVariant, text: string) {
-  const style = typography[variant];
-  if (!GUJARATI_PATTERN.test(text)) {
+/**
+ * Both platforms clip text to its lines. Noto Sans Gujarati is 1.3 em high, and its stacked vowel signs rise
+ * 0.05 em further, which takes that much leading on each side.
+ */
+const MIN_GUJARATI_LINE_HEIGHT_EM = 1.4;
+
+export function containsGujarati(text: string): boolean {
+  return GUJARATI_PATTERN.test(text);
+}
+
+/**
+ * Returns the style of `variant`, at `size` if it is given. A `text` that contains Gujarati gets that font in
+ * the same weight, and lines that are high enough for it.
+ */
+export function getTextStyle(variant: TextVariant, text: string, size?: TextSize) {
+  const style = size ? { ...typography[variant], ...size } : typography[variant];
+  if (!containsGujarati(text)) {
     return style;
   }
   const fontFamily =
     style.fontFamily === MEDIUM.fontFamily ? 'NotoSansGujarati-Medium' : 'NotoSansGujarati-Bold';
-  return { ...style, fontFamily, letterSpacing: 0 };
+  const lineHeight = Math.max(style.lineHeight, Math.ceil(style.fontSize * MIN_GUJARATI_LINE_HEIGHT_EM));
+  return { ...style, fontFamily, lineHeight, letterSpacing: 0 };
 }

@@ -1,19 +1,19 @@
 import { TextWidget } from 'react-native-android-widget';
 import type { ColorName } from '../theme/colors';
-import { typography } from '../theme/typography';
+import { containsGujarati, getTextStyle } from '../theme/typography';
 import type { WidgetLayout } from './widgetLayout';
 
-// `fontWeight` selects the weight of the system's fallback font, which draws Gujarati.
+// `fontWeight` selects the weight of the system's fallback font, which draws other scripts.
 const VARIANTS = {
-  display: { fontFamily: typography.display.fontFamily, fontWeight: '800', fontSize: 28 },
-  heading: { fontFamily: typography.display.fontFamily, fontWeight: '800', fontSize: 22 },
-  title: { fontFamily: typography.bodyStrong.fontFamily, fontWeight: '700', fontSize: 15 },
-  label: { fontFamily: typography.label.fontFamily, fontWeight: '700', fontSize: 13 },
-  detail: { fontFamily: typography.secondary.fontFamily, fontWeight: 'normal', fontSize: 13 },
+  display: { textVariant: 'display', fontWeight: '800', fontSize: 28 },
+  heading: { textVariant: 'display', fontWeight: '800', fontSize: 22 },
+  title: { textVariant: 'bodyStrong', fontWeight: '700', fontSize: 15 },
+  label: { textVariant: 'label', fontWeight: '700', fontSize: 13 },
+  detail: { textVariant: 'secondary', fontWeight: 'normal', fontSize: 13 },
 } as const;
 
-/** The blank space that Android's TextView adds above a line in these fonts. */
-const FONT_PADDING_EM = 0.22;
+/** The blank space that Android's TextView adds above the tallest glyph of a line. */
+const FONT_PADDING_EM = { latin: 0.22, gujarati: 0.09 };
 
 type Props = {
   layout: WidgetLayout;
@@ -27,6 +27,7 @@ type Props = {
 
 /** One line of text, as wide as its parent. */
 export function WidgetText({ layout, text, variant, color, isTruncated, isCentered }: Props) {
+  const { textVariant, fontWeight } = VARIANTS[variant];
   const fontSize = Math.round(VARIANTS[variant].fontSize * layout.scale);
   return (
     <TextWidget
@@ -35,10 +36,11 @@ export function WidgetText({ layout, text, variant, color, isTruncated, isCenter
       truncate={isTruncated ? 'END' : undefined}
       allowFontScaling={false}
       style={{
-        ...VARIANTS[variant],
         width: 'match_parent',
+        fontFamily: getTextStyle(textVariant, text).fontFamily,
+        fontWeight,
         fontSize,
-        marginTop: -FONT_PADDING_EM * fontSize,
+        marginTop: -FONT_PADDING_EM[containsGujarati(text) ? 'gujarati' : 'latin'] * fontSize,
         color: layout.colors[color],
         textAlign: isCentered ? 'center' : 'left',
         adjustsFontSizeToFit: !isTruncated,

@@ -20,9 +20,18 @@ function getBuildPhase(targetName, isa) {
   return getTarget(targetName).buildPhases.find(phase => phase.props.isa === isa).props;
 }
 
+/** A localized file is a variant group, with one child for each language. */
+function listReferencedPaths(reference) {
+  if (reference.props.isa !== 'PBXVariantGroup') {
+    return [path.relative('.', reference.getRealPath())];
+  }
+  const directory = reference.getParent().props.path ?? '';
+  return reference.props.children.map(child => path.join('ios', directory, child.props.path));
+}
+
 function listBuildPhaseFiles(targetName, isa) {
   const { files } = getBuildPhase(targetName, isa);
-  return files.map(file => path.relative('.', file.props.fileRef.getRealPath())).sort();
+  return files.flatMap(file => listReferencedPaths(file.props.fileRef)).sort();
 }
 
 test('the app builds and embeds the widget extension', () => {
@@ -39,6 +48,14 @@ describe.each(['Divo', 'DivoWidgets'])('the %s target', targetName => {
   test('compiles every source file of its directory and of Shared', () => {
     expect(listBuildPhaseFiles(targetName, 'PBXSourcesBuildPhase')).toEqual(
       listFiles([`ios/${targetName}`, 'ios/Shared'], /\.(swift|m)$/),
+    );
+  });
+
+  test('bundles every strings file of its directory', () => {
+    const resourcePaths = listBuildPhaseFiles(targetName, 'PBXResourcesBuildPhase');
+
+    expect(resourcePaths.filter(filePath => filePath.endsWith('.strings'))).toEqual(
+      listFiles([`ios/${targetName}`], /\.strings$/),
     );
   });
 

@@ -17,7 +17,7 @@ export function DisplayName({ name, color }: { name: string; color: ColorName })
   );
   return (
     <View onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
-      <AppText variant="display" color={color} style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}>
+      <AppText variant="display" color={color} size={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}>
         {name}
       </AppText>
     </View>

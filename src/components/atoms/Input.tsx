@@ -15,7 +15,7 @@ export type InputProps = Omit<TextInputProps, 'style' | 'onFocus'> & {
 export function Input({ leading, trailing, isInvalid, onBlur, ...inputProps }: InputProps) {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize } = getTextStyle('body', inputProps.value ?? '');
+  const { fontFamily, fontSize } = getTextStyle('body', inputProps.value || inputProps.placeholder || '');
   const validBorderColor = isFocused ? colors.brand : colors.surface;
   return (
     <Row

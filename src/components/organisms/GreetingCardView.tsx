@@ -36,7 +36,8 @@ function CardText({ fontSize, ...textProps }: AppTextProps & { fontSize: number 
       {...textProps}
       isCentered
       allowFontScaling={false}
-      style={[styles.text, { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
+      size={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+      style={styles.text}
     />
   );
 }

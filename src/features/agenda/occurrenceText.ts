@@ -2,6 +2,7 @@ import type { Translator } from '../../i18n/translator';
 import type { CalendarEvent, EventContent } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import { formatMinuteOfDay, parseMinuteOfDay, type HourFormat } from '../calendar/clockTime';
+import { formatPlaceName } from '../cities/cityText';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import { getCeremonyDetails, getOccurrenceTime } from '../events/observanceTiming';
 import { describeFestival } from '../festivals/festivalText';
@@ -35,7 +36,8 @@ export function formatTimeZone(timeZone: string, t: Translator): string {
   if (timeZone === 'Asia/Kolkata' || timeZone === 'Asia/Calcutta') {
     return t('dates.indiaTimeZone');
   }
-  return t('dates.timeZone', { city: timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ') });
+  const cityName = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return t('dates.timeZone', { city: formatPlaceName(cityName, t) });
 }
 
 /** Returns "6:30 pm" or "6:30 pm India time", or null for an all-day event. */

@@ -1,4 +1,5 @@
 import type { DateRange, IsoDate, ParsiDay, Reckoning } from '../../types/calendar';
+import { convertToAsciiDigits } from '../text';
 import { listYearlyParsiDates } from './dateSeries';
 import {
   addDays,
@@ -23,14 +24,12 @@ export const PARSI_YEARS = { min: 1070, max: 1568 };
 export const SELECTABLE_PARSI_YEARS = { min: 1270, max: 1468 };
 
 const YEAR_PATTERN = /^(?:yz|ay|ad)?(\d{4})(?:yz|ay|ad|ce)?$/;
-const GUJARATI_DIGITS = '૦૧૨૩૪૫૬૭૮૯';
 
 /** Reads "1964", "1334 Y.Z." or "૧૩૩૪". Returns NaN for other text. */
 function parseYear(yearText: string): number {
-  const normalizedText = yearText
+  const normalizedText = convertToAsciiDigits(yearText)
     .toLowerCase()
-    .replace(/[\s.,]/g, '')
-    .replace(/[૦-૯]/g, digit => String(GUJARATI_DIGITS.indexOf(digit)));
+    .replace(/[\s.,]/g, '');
   return Number(YEAR_PATTERN.exec(normalizedText)?.[1]);
 }
 

@@ -1,3 +1,5 @@
+import { convertToAsciiDigits } from '../text';
+
 /** 32 characters, so each holds 5 bits. It omits 0, O, 1 and I. */
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 const GROUP_LENGTH = 5;
@@ -17,7 +19,7 @@ export function generateInvitationCode(getRandomIndex: (length: number) => numbe
 }
 
 export function normalizeInvitationCode(code: string): string {
-  return code.replace(SEPARATOR_PATTERN, '').toUpperCase();
+  return convertToAsciiDigits(code).replace(SEPARATOR_PATTERN, '').toUpperCase();
 }
 
 /** Finds the code in a typed code or a pasted invitation, where it follows the sender's name. */

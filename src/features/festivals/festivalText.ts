@@ -1,11 +1,12 @@
 import { FESTIVALS } from '../../data/festivals';
-import { FIRE_TEMPLES } from '../../data/fireTemples';
+import { FIRE_TEMPLES, type FireTemple } from '../../data/fireTemples';
 import type { Translator } from '../../i18n/translator';
 import type { DateRange, IsoDate, NamedDay, Reckoning } from '../../types/calendar';
 import type { FestivalRule } from '../../types/festival';
 import { formatDate } from '../calendar/dateFormat';
 import { buildIsoDate, countDaysBetween, getYear } from '../calendar/isoDate';
 import { formatParsiDay, formatWithReckoning, getDayName } from '../calendar/parsiNames';
+import { formatPlaceName } from '../cities/cityText';
 import { formatList } from '../text';
 import { getDayMeaning } from './dayMeaning';
 import { findCelebratedRojIndex } from './festivalRules';
@@ -42,6 +43,10 @@ function buildFestivalText(translateField: (field: keyof FestivalText) => string
   };
 }
 
+export function getTempleName({ name, gujaratiName }: FireTemple, t: Translator): string {
+  return t.language === 'en' ? name : gujaratiName;
+}
+
 export function describeFestival(rule: FestivalRule, t: Translator): FestivalText {
   if (rule.id === 'muktad') {
     return describeMuktad(rule, t);
@@ -60,7 +65,7 @@ export function describeFestival(rule: FestivalRule, t: Translator): FestivalTex
   if (!temple) {
     throw new RangeError(`rule.id (${rule.id}) must name a festival, a Roj celebration or a fire temple`);
   }
-  const values = { temple: temple.name, city: temple.city };
+  const values = { temple: getTempleName(temple, t), city: formatPlaceName(temple.city, t) };
   return buildFestivalText(field => t(`festivals.templeSalgreh.${field}`, values));
 }
 

@@ -1,5 +1,7 @@
 import type { FireTemple } from '../../data/fireTemples';
+import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
+import { formatPlaceName } from '../cities/cityText';
 import { groupItems } from '../collections';
 
 export type TempleListRow = { key: string } & (
@@ -10,8 +12,11 @@ export type TempleListRow = { key: string } & (
 );
 
 /** Orders `temples` with those of `userCity` first, and the others alphabetically by city. */
-export function sortTemples(temples: readonly FireTemple[], userCity: string): FireTemple[] {
-  const cities = new Set([userCity, ...temples.map(({ city }) => city).sort()]);
+export function sortTemples(temples: readonly FireTemple[], userCity: string, t: Translator): FireTemple[] {
+  const compareCities = (first: string, second: string) =>
+    formatPlaceName(first, t) < formatPlaceName(second, t) ? -1 : 1;
+  const sortedCities = [...new Set(temples.map(({ city }) => city))].sort(compareCities);
+  const cities = new Set([userCity, ...sortedCities]);
   return [...cities].flatMap(city => temples.filter(temple => temple.city === city));
 }
 

@@ -1,6 +1,7 @@
 import type { IsoDate } from '../../types/calendar';
 import type { City } from '../../types/city';
 import type { Timetable, TimetableKind } from '../../types/times';
+import { convertToAsciiDigits } from '../text';
 import { getTimetableKind, suggestAgiaryTimes } from './timetable';
 
 type StoredSettings = { city: City; timetable: Timetable };
@@ -40,8 +41,8 @@ export function convertToTimetable(
       ...values,
       cityId: city.id,
       cityName: city.name,
-      havanMinutesBeforeSunrise: Number(values.havanMinutesBeforeSunrise),
-      aiwisruthremMinutesAfterSunset: Number(values.aiwisruthremMinutesAfterSunset),
+      havanMinutesBeforeSunrise: Number(convertToAsciiDigits(values.havanMinutesBeforeSunrise)),
+      aiwisruthremMinutesAfterSunset: Number(convertToAsciiDigits(values.aiwisruthremMinutesAfterSunset)),
     },
   };
 }

@@ -51,8 +51,8 @@ export function DayCell({ day, isToday, onOpen, nameSize }: DayProps & { nameSiz
         allowFontScaling={false}
         style={[
           styles.name,
-          getTextStyle('cell', name),
-          { fontSize: nameSize, color: isToday ? colors.onBrandFill : colors.textSecondary },
+          getTextStyle('cell', name, { fontSize: nameSize, lineHeight: typography.cell.lineHeight }),
+          { color: isToday ? colors.onBrandFill : colors.textSecondary },
         ]}
       >
         {name}

@@ -7,6 +7,7 @@ import { Row } from '../../components/atoms/Row';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { getGahName } from '../../features/calendar/parsiNames';
+import { formatPlaceName } from '../../features/cities/cityText';
 import { formatList } from '../../features/text';
 import { CHOGHADIYA_QUALITIES, SLOTS_PER_HALF_DAY } from '../../features/times/choghadiya';
 import { computeMoonPhase } from '../../features/times/moon';
@@ -69,7 +70,7 @@ export function DayTimes({ date }: { date: IsoDate }) {
     <View style={styles.times}>
       <Section
         title={t(city.isOutsideCity ? 'calendar.day.timesNearCity' : 'calendar.day.timesInCity', {
-          city: city.name,
+          city: formatPlaceName(city.name, t),
         })}
       >
         {hasSunTimes ? (

@@ -12,8 +12,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { formatCityName } from '../../features/cities/cityText';
-import { formatList } from '../../features/text';
+import { formatCityAndCountry } from '../../features/cities/cityText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -43,7 +42,7 @@ export function MoreScreen() {
           <ListRow
             icon={MapPin}
             title={t('city.title')}
-            subtitle={formatList([formatCityName(city, t), city.country], t)}
+            subtitle={formatCityAndCountry(city, t)}
             onPress={() => navigate('CityPicker')}
           />
           <ListRow

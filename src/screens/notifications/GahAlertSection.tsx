@@ -2,6 +2,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { getGahName } from '../../features/calendar/parsiNames';
+import { formatPlaceName } from '../../features/cities/cityText';
 import { useSetting } from '../../hooks/useSettings';
 import type { MessageKey } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
@@ -50,7 +51,7 @@ export function GahAlertSection() {
           city.isOutsideCity
             ? 'notifications.gahAlerts.introductionNearCity'
             : 'notifications.gahAlerts.introduction',
-          { city: city.name },
+          { city: formatPlaceName(city.name, t) },
         )}
       </AppText>
       <BlockedGahAlertsNotice />

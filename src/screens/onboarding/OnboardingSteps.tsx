@@ -9,8 +9,7 @@ import { Row } from '../../components/atoms/Row';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
-import { formatCityName } from '../../features/cities/cityText';
-import { formatList } from '../../features/text';
+import { formatCityAndCountry } from '../../features/cities/cityText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { City } from '../../types/city';
@@ -63,7 +62,7 @@ export function NotificationStep({ city, onChangeCity, onAllow, onDecline }: Not
       {city && (
         <ListRow
           icon={MapPin}
-          title={formatList([formatCityName(city, t), city.country], t)}
+          title={formatCityAndCountry(city, t)}
           subtitle={t('city.change')}
           onPress={onChangeCity}
         />

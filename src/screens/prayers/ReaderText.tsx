@@ -18,7 +18,7 @@ export function usePrayerFontSize(): number {
 }
 
 /** Text that follows the `readerTextScale` setting. */
-export function ReaderText({ variant = 'prayer', style, ...textProps }: AppTextProps) {
+export function ReaderText({ variant = 'prayer', ...textProps }: AppTextProps) {
   const textScale = useSetting('readerTextScale');
   const { fontSize, lineHeight } = typography[variant];
   return (
@@ -26,7 +26,7 @@ export function ReaderText({ variant = 'prayer', style, ...textProps }: AppTextP
       {...textProps}
       variant={variant}
       maxFontSizeMultiplier={getMaxFontScale(fontSize * textScale)}
-      style={[{ fontSize: fontSize * textScale, lineHeight: lineHeight * textScale }, style]}
+      size={{ fontSize: fontSize * textScale, lineHeight: lineHeight * textScale }}
     />
   );
 }

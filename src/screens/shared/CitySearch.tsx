@@ -6,7 +6,7 @@ import { Prompt } from '../../components/molecules/Prompt';
 import { SearchField } from '../../components/molecules/SearchField';
 import { isTimeZone } from '../../features/calendar/timeZone';
 import { searchCities } from '../../features/cities/citySearch';
-import { formatCityArea } from '../../features/cities/cityText';
+import { formatCityArea, formatPlaceName } from '../../features/cities/cityText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { City } from '../../types/city';
@@ -30,7 +30,7 @@ function CityResults({ query, onSelect }: { query: string; onSelect(city: City):
   return cities.map((city, index) => (
     <ListRow
       key={index}
-      title={city.name}
+      title={formatPlaceName(city.name, t)}
       subtitle={formatCityArea(city, t)}
       onPress={() => onSelect(city)}
     />

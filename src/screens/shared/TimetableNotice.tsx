@@ -1,5 +1,6 @@
 import { Notice } from '../../components/molecules/Notice';
 import { getGahName } from '../../features/calendar/parsiNames';
+import { formatPlaceName } from '../../features/cities/cityText';
 import { formatList } from '../../features/text';
 import type { DaySchedule } from '../../features/times/daySchedule';
 import { findOtherAgiaryCityName } from '../../features/times/timetable';
@@ -25,7 +26,12 @@ export function TimetableNotice({ schedule }: { schedule: DaySchedule }) {
   const timetable = useSetting('timetable');
   const agiaryCity = findOtherAgiaryCityName({ city, timetable });
   return timetable.kind === 'agiary' && agiaryCity ? (
-    <Notice message={t('timetable.notices.otherCity', { agiaryCity, city: city.name })} />
+    <Notice
+      message={t('timetable.notices.otherCity', {
+        agiaryCity: formatPlaceName(agiaryCity, t),
+        city: formatPlaceName(city.name, t),
+      })}
+    />
   ) : (
     <FallbackNotice schedule={schedule} />
   );

@@ -5,6 +5,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Section } from '../../components/molecules/Section';
 import { FIRE_TEMPLES } from '../../data/fireTemples';
+import { formatPlaceName } from '../../features/cities/cityText';
 import { buildTempleRows, sortTemples, type TempleListRow } from '../../features/festivals/templesByCity';
 import { searchEventList, searchTemples } from '../../features/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -36,7 +37,7 @@ export function FireTemplesScreen() {
   const [query, setQuery] = useState('');
   const rows =
     query === ''
-      ? buildTempleRows(ownTemples, sortTemples(FIRE_TEMPLES, city.name), initialFollowedIds)
+      ? buildTempleRows(ownTemples, sortTemples(FIRE_TEMPLES, city.name, t), initialFollowedIds)
       : buildTempleRows(searchEventList(query, ownTemples, t), searchTemples(query, t), initialFollowedIds);
 
   function renderRow({ item }: { item: TempleListRow }) {
@@ -44,7 +45,7 @@ export function FireTemplesScreen() {
       case 'myTemplesHeader':
         return <Section title={t('temples.mine')} />;
       case 'cityHeader':
-        return <Section title={item.city} />;
+        return <Section title={formatPlaceName(item.city, t)} />;
       case 'ownTemple':
         return <OwnTempleRow event={item.event} />;
       case 'temple':

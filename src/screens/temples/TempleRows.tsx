@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
 import type { FireTemple } from '../../data/fireTemples';
+import { formatPlaceName } from '../../features/cities/cityText';
 import { getEventParsiDay } from '../../features/events/eventDay';
 import { getNextFestivalRange } from '../../features/festivals/festivalOccurrences';
 import { buildTempleSalgreh } from '../../features/festivals/festivalRules';
-import { formatDateRule, formatFestivalDates } from '../../features/festivals/festivalText';
+import { formatDateRule, formatFestivalDates, getTempleName } from '../../features/festivals/festivalText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
@@ -23,13 +24,14 @@ function useSalgrehText(rule: FestivalRule): string {
 type TempleRowProps = { temple: FireTemple; showsCity: boolean };
 
 export const TempleRow = memo(function TempleRow({ temple, showsCity }: TempleRowProps) {
+  const t = useTranslator();
   const salgrehText = useSalgrehText(buildTempleSalgreh(temple));
   return (
     <FollowTempleSwitch
       isInList
       templeId={temple.id}
-      title={temple.name}
-      subtitle={showsCity ? `${temple.city}\n${salgrehText}` : salgrehText}
+      title={getTempleName(temple, t)}
+      subtitle={showsCity ? `${formatPlaceName(temple.city, t)}\n${salgrehText}` : salgrehText}
     />
   );
 });

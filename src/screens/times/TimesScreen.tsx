@@ -8,6 +8,7 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { formatPlaceName } from '../../features/cities/cityText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useCurrentSchedule, useDaySchedule } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
@@ -56,7 +57,7 @@ function DayTimes({ date, startsOnChoghadiya, onChangeDate }: DayTimesProps) {
           <Prompt
             icon={SunDim}
             title={t('times.unavailable.title')}
-            message={t('times.unavailable.message', { city: city.name })}
+            message={t('times.unavailable.message', { city: formatPlaceName(city.name, t) })}
           />
         )}
       </View>

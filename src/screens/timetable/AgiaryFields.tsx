@@ -6,6 +6,7 @@ import { Section } from '../../components/molecules/Section';
 import { TextField } from '../../components/molecules/TextField';
 import { formatMinuteOfDay, parseMinuteOfDay, serializeMinuteOfDay } from '../../features/calendar/clockTime';
 import { getGahName } from '../../features/calendar/parsiNames';
+import { formatPlaceName } from '../../features/cities/cityText';
 import { findOtherAgiaryCityName, hasDaylightSavingTime } from '../../features/times/timetable';
 import { FIXED_TIME_LIMITS, MAX_OFFSET_MINUTES } from '../../features/times/timetableSchema';
 import { useHourFormat, useToday } from '../../hooks/useClock';
@@ -72,7 +73,7 @@ export function AgiaryFields({ form }: { form: TimetableForm }) {
   const agiaryCity = findOtherAgiaryCityName({ city, timetable: useSetting('timetable') });
   return (
     <>
-      <Section title={t('timetable.agiaryTitle', { city: city.name })} />
+      <Section title={t('timetable.agiaryTitle', { city: formatPlaceName(city.name, t) })} />
       {agiaryCity && <Notice message={t('timetable.notices.replacesOtherCity', { agiaryCity })} />}
       <OffsetField gahId="havan" form={form} />
       <FixedTimeField gahId="rapithwin" form={form} />

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { getUtcOffsetMs } from '../../features/calendar/timeZone';
+import { formatPlaceName } from '../../features/cities/cityText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClockValue, useDeviceTimeZone } from '../../hooks/useClock';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
@@ -19,16 +20,16 @@ function TimeZoneNotice({ city, onChangeCity }: { city: City; onChangeCity(): vo
     <Button
       variant="text"
       icon={Globe}
-      label={t('today.keptTimeZone', { city: city.name })}
+      label={t('today.keptTimeZone', { city: formatPlaceName(city.name, t) })}
       onPress={() => void updateSettings({ foldedNoticeCityId: null })}
     />
   ) : (
     <Notice
       icon={Globe}
-      message={t('today.otherTimeZone', { city: city.name })}
+      message={t('today.otherTimeZone', { city: formatPlaceName(city.name, t) })}
       action={{ label: t('city.change'), onPress: onChangeCity }}
       dismissAction={{
-        label: t('today.keepTimeZone', { city: city.name }),
+        label: t('today.keepTimeZone', { city: formatPlaceName(city.name, t) }),
         onPress: () => void updateSettings({ foldedNoticeCityId: city.id }),
       }}
     />
@@ -50,7 +51,7 @@ export function CityNotice() {
     return (
       <Notice
         icon={MapPin}
-        message={t('today.defaultCity', { city: city.name })}
+        message={t('today.defaultCity', { city: formatPlaceName(city.name, t) })}
         action={{ label: t('city.choose'), onPress }}
       />
     );

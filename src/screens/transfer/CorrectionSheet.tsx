@@ -11,7 +11,7 @@ import { formatParsiDay } from '../../features/calendar/parsiNames';
 import { canAddRojRepeat } from '../../features/events/eventAdditions';
 import { getEventParsiDay, isBirthOrDeath } from '../../features/events/eventDay';
 import { isEnteredByRoj } from '../../features/events/eventEdits';
-import { convertToAsciiDigits } from '../../features/transfer/import/dateText';
+import { convertToAsciiDigits } from '../../features/text';
 import {
   applyCorrection,
   canBeBirthday,

@@ -16,6 +16,7 @@ const NATIVE_RESULTS = {
   removeListeners: null,
   cancelTriggerNotification: null,
   createChannel: null,
+  createChannels: null,
   createTriggerNotification: null,
   displayNotification: null,
   getInitialNotification: null,
@@ -53,6 +54,17 @@ async function subscribeToTaps(gateway) {
   await new Promise(resolve => setTimeout(resolve));
   return urls;
 }
+
+test('setChannelNames renames both channels', async () => {
+  const { gateway, native } = createGateway('android');
+
+  await gateway.setChannelNames({ reminders: 'પ્રસંગો', gahAlerts: 'ગેહ' });
+
+  expect(native.createChannels.mock.lastCall[0]).toMatchObject([
+    { id: 'reminders', name: 'પ્રસંગો' },
+    { id: 'gahAlerts', name: 'ગેહ' },
+  ]);
+});
 
 describe('schedule', () => {
   test.each([

@@ -20,8 +20,8 @@ const MIN_TRIGGER_DELAY_MS = 5000;
 const FIRST_API_LEVEL_WITH_HIBERNATION = 31;
 const FIRST_API_LEVEL_WITH_PROMPT = 33;
 
-function buildChannel({ channel, channelName }: PushPayload): AndroidChannel {
-  return { id: channel, name: channelName, importance: AndroidImportance.HIGH, sound: 'default' };
+function buildChannel(id: string, name: string): AndroidChannel {
+  return { id, name, importance: AndroidImportance.HIGH, sound: 'default' };
 }
 
 /** notifee parses titles and bodies as HTML on Android. */
@@ -60,7 +60,7 @@ async function canScheduleExactAlarms(): Promise<boolean> {
 }
 
 async function schedule(id: string, fireAtMs: number, payload: PushPayload): Promise<void> {
-  await notifee.createChannel(buildChannel(payload));
+  await notifee.createChannel(buildChannel(payload.channel, payload.channelName));
   // notifee drops an exact alarm without an error when the permission for it is missing.
   const alarmType = (await canScheduleExactAlarms())
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
@@ -133,9 +133,11 @@ export function createNotifeePushGateway(): PushGateway {
     schedule,
     cancel: id => notifee.cancelTriggerNotification(id),
     async display(payload, id) {
-      await notifee.createChannel(buildChannel(payload));
+      await notifee.createChannel(buildChannel(payload.channel, payload.channelName));
       await notifee.displayNotification({ ...buildNotification(payload), ...(id && { id }) });
     },
+    setChannelNames: names =>
+      notifee.createChannels(Object.entries(names).map(([id, name]) => buildChannel(id, name))),
     listPendingIds: () => notifee.getTriggerNotificationIds(),
     getPermission,
     listRestrictions,

@@ -1,6 +1,6 @@
 // Reads a date as people type it, in English or Gujarati.
 import { addDays, isInRange, isIsoDate, SUPPORTED_RANGE } from '../../calendar/isoDate';
-import { foldText } from '../../text';
+import { convertToAsciiDigits, foldText } from '../../text';
 import type { DateOrder } from '../spreadsheet/spreadsheetTypes';
 import type { FileDate } from './importTypes';
 
@@ -32,11 +32,6 @@ const MAX_TEXT_LENGTH = 60;
 /** Apple writes 1604 for a date with no year, and some address books write 0000 or 0001. */
 const NO_YEAR_VALUES = ['', '1604', '0000', '0001'];
 export const SPREADSHEET_EPOCH_DATE = '1899-12-30';
-
-/** Replaces Gujarati and Devanagari digits, whose code points end in 6 to F. */
-export function convertToAsciiDigits(text: string): string {
-  return text.replace(/[૦-૯०-९]/g, digit => String((digit.charCodeAt(0) % 16) - 6));
-}
 
 /** Returns 1 to 12, or 0 when `word` names no month. */
 function findMonth(word: string): number {

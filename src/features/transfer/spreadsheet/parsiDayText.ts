@@ -3,7 +3,7 @@ import { GATHA_NAMES, MAH_NAMES, ROJ_NAMES, type DayName } from '../../../data/n
 import type { ParsiDay } from '../../../types/calendar';
 import { splitTerms } from '../../search/searchTerms';
 import { foldSpelling } from '../../search/spelling';
-import { convertToAsciiDigits } from '../import/dateText';
+import { convertToAsciiDigits } from '../../text';
 
 const ROJ_WORD_PATTERN = /^(ro[jz]e?|રોજ)$/;
 const MAH_WORD_PATTERN = /^(maa?h|mahin[ao]|માહ|મહિનો)$/;
