@@ -2,6 +2,7 @@ import { buildEvent } from '../../dev/sampleEvents';
 import { acceptCode, createCode, createFamily, createRelatives } from '../../tests/support/familyPhones';
 import {
   createFailingInterceptor,
+  forwardRequest,
   listTitles,
   openPhone,
   OTHER_LOGIN,
@@ -12,7 +13,6 @@ import { getFollowedEventId } from '../features/family/followedEvents';
 import { compactEvent } from '../features/transfer/compactEvent';
 
 const EVENT = buildEvent({ isShared: true });
-const forwardRequest = sendRequest => sendRequest();
 
 function listCalendarTitles({ calendarStore }) {
   return listTitles(calendarStore.getState().events);

@@ -6,6 +6,7 @@ import {
   createPhonePair,
   createPhoneServices,
   createFailingInterceptor,
+  forwardRequest,
   summarizePhone,
 } from '../../tests/support/syncPhone';
 import { HOUR_MS } from '../features/calendar/durations';
@@ -103,7 +104,7 @@ test('doubles the delay between retries', async () => {
 
 test('retries when only pullShares has failed', async () => {
   const { runtime, services, interceptRequests, recordRequests } = await startSignedIn();
-  interceptRequests(sendRequest => sendRequest(), createFailingInterceptor('serverError'));
+  interceptRequests(forwardRequest, createFailingInterceptor('serverError'));
   await runtime.account.syncNow();
 
   expect(await recordRequests(() => services.clock.advanceBy(5_000))).toContain('pullShares');

@@ -99,6 +99,10 @@ export function listServerRecords(backend, { email } = TEST_LOGIN) {
     .filter(({ deleted }) => !deleted);
 }
 
+export function forwardRequest(sendRequest) {
+  return sendRequest();
+}
+
 export function createFailingInterceptor(code) {
   return () => Promise.reject(new AccountError(code));
 }

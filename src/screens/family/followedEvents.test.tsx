@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { getStoredEvents } from '../../../tests/support/eventActions';
 import { createFamily } from '../../../tests/support/familyPhones';
@@ -10,6 +10,7 @@ import {
   pressControl,
   runAndSettle,
 } from '../../../tests/support/launchApp';
+import { createFailingInterceptor, forwardRequest } from '../../../tests/support/syncPhone';
 
 const EVENT = buildEvent({
   title: 'Zarin',
@@ -42,6 +43,36 @@ test.each(['Today', 'Agenda'])('%s marks a followed event', async tabName => {
   await openTab(tabName);
 
   expect(screen.getByRole('button', { name: /Zarin/ })).toHaveTextContent(/From Freny/);
+});
+
+test('the week list names the owner', async () => {
+  await launchAsFollower();
+
+  await openTab('Calendar');
+  await pressControl('radio', 'Week');
+
+  expect(screen.getByLabelText(/^Saturday, 17 August/)).toHaveTextContent(/From Freny/);
+});
+
+test('the printed calendar names the owner', async () => {
+  const { services } = await launchAsFollower();
+  await openTab('More');
+  await pressButton(/^Print a calendar/);
+
+  await pressControl('switch', 'Add the family’s dates');
+  await pressButton('Print or share');
+
+  expect(services.pdfRenderer.documents[0].body.markup).toContain('From Freny');
+});
+
+test('pull to refresh reports that the followed lists were not updated', async () => {
+  const { services } = await launchAsFollower();
+  await openTab('Agenda');
+  services.account.state.interceptors.push(forwardRequest, createFailingInterceptor('serverError'));
+
+  await runAndSettle(() => fireEvent(screen.getByRole('radio', { name: 'Mine' }), 'refresh'));
+
+  expect(screen.getByText(/^Divo could not update the dates that you follow/)).toBeVisible();
 });
 
 test('Search finds a followed event', async () => {
