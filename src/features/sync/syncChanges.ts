@@ -32,11 +32,9 @@ export function buildPushedEvent(record: PendingEvent): PushedEvent {
   if (record.deleted) {
     return { id, deleted: true, ...editFields };
   }
-  const content = getEventContent(record);
-  for (const field of absentFields) {
-    delete content[field];
-  }
-  return { ...content, deleted: false, ...editFields };
+  // JSON omits an undefined value.
+  const omittedValues = Object.fromEntries(absentFields.map(field => [field, undefined]));
+  return { ...getEventContent(record), ...omittedValues, deleted: false, ...editFields };
 }
 
 function buildRejection({ code, reason }: RejectedEvent): Rejection {
