@@ -1,6 +1,6 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { exportBackup, restoreBackup } from '../../tests/support/fileActions';
-import { buildOwnPrayer } from '../../tests/support/prayers';
+import { buildLongestOwnPrayers, buildOwnPrayer } from '../../tests/support/prayers';
 import { buildChoice } from '../features/prayers/dailyPrayers';
 import { getLocalLists } from '../store/listStores';
 import { createTaskDependencies } from '../store/taskDependencies';
@@ -12,12 +12,6 @@ async function createPhone(lists = {}) {
     Object.entries(lists).map(([name, items]) => phone.listStores[name].updateState({ items })),
   );
   return phone;
-}
-
-function buildLongPrayers(letter) {
-  return Array.from({ length: 15 }, (_, index) =>
-    buildOwnPrayer({ id: letter + index, text: letter.repeat(20_000) }),
-  );
 }
 
 test('a backup carries the own prayers, the favourites and the daily choices to a new phone', async () => {
@@ -58,8 +52,8 @@ test.each([
 });
 
 test('refuses a backup whose own prayers would not fit beside those of the phone', async () => {
-  const backupText = await exportBackup(await createPhone({ ownPrayers: buildLongPrayers('a') }));
-  const phone = await createPhone({ ownPrayers: buildLongPrayers('b') });
+  const backupText = await exportBackup(await createPhone({ ownPrayers: buildLongestOwnPrayers(20, 'અ') }));
+  const phone = await createPhone({ ownPrayers: buildLongestOwnPrayers(20, 'બ') });
 
   await expect(restoreBackup(phone, backupText)).rejects.toThrow('ownPrayersFull');
 });

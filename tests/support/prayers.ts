@@ -1,3 +1,4 @@
+import { MAX_PRAYER_TEXT_LENGTH } from '../../src/features/prayers/ownPrayerLimits';
 import type { ReadingContext } from '../../src/features/prayers/passageRows';
 import { listPrayers, type Prayer } from '../../src/features/prayers/prayerCatalog';
 import { buildReading } from '../../src/features/prayers/reading';
@@ -40,4 +41,9 @@ export function buildOwnPrayer(fields: Partial<OwnPrayer> = {}): OwnPrayer {
     replacedPrayerId: null,
     ...fields,
   };
+}
+
+export function buildLongestOwnPrayers(prayerCount: number, letter: string): OwnPrayer[] {
+  const text = letter.repeat(MAX_PRAYER_TEXT_LENGTH);
+  return Array.from({ length: prayerCount }, (_, index) => buildOwnPrayer({ id: letter + index, text }));
 }

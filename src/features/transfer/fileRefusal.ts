@@ -1,9 +1,6 @@
 import type { MessageValues } from '../../i18n/translator';
 import { EventLimitError, MAX_EVENT_COUNT } from '../events/eventLimits';
 
-/** Hermes provides this class, but React Native does not declare its type. */
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
-
 export const MEGABYTE = 1024 * 1024;
 
 export type RefusalReason =
@@ -44,10 +41,6 @@ export class FileRefusalError extends Error {
     this.reason = reason;
     this.values = values;
   }
-}
-
-export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
 }
 
 export function assertFileSize(byteCount: number, maxMegabytes: number): void {

@@ -7,7 +7,7 @@ import {
   restartApp,
   runAndSettle,
 } from '../../../tests/support/launchApp';
-import { buildOwnPrayer } from '../../../tests/support/prayers';
+import { buildLongestOwnPrayers, buildOwnPrayer } from '../../../tests/support/prayers';
 
 const TEXT_LABEL = 'Words of the prayer';
 
@@ -49,13 +49,9 @@ test.each([
 });
 
 test('refuses a prayer for which the list has no room', async () => {
-  const text = 'a'.repeat(20_000);
-  await openGroup(
-    'My prayers',
-    Array.from({ length: 24 }, (_, index) => buildOwnPrayer({ id: `own-${index}`, text })),
-  );
+  await openGroup('My prayers', buildLongestOwnPrayers(32, 'અ'));
 
-  await addPrayer(text);
+  await addPrayer('અ'.repeat(20_000));
 
   expect(screen.getByText(/^My prayers is full/)).toBeOnTheScreen();
 });

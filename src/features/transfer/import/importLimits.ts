@@ -1,6 +1,7 @@
 // These limits keep an import within a 256 MB heap.
 import { MAX_EVENT_COUNT } from '../../events/eventLimits';
-import { countUtf8Bytes, FileRefusalError, MEGABYTE } from '../fileRefusal';
+import { countUtf8Bytes } from '../../utf8';
+import { FileRefusalError, MEGABYTE } from '../fileRefusal';
 
 /** Applies to a file, and to the unpacked contents of an archive or a workbook. */
 export const MAX_IMPORT_MEGABYTES = 40;
