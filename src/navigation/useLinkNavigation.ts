@@ -20,7 +20,11 @@ function openLink(url: string, navigation: Navigation): void {
       return navigation.navigate('Times');
     case 'pray':
       // An open Pray now keeps the Gah with which it began, so the link needs a new screen.
-      return navigation.dispatch(StackActions.push('PrayNow'));
+      return navigation.dispatch(
+        navigation.getCurrentRoute()?.name === 'PrayNow'
+          ? StackActions.replace('PrayNow')
+          : StackActions.push('PrayNow'),
+      );
     case 'notifications':
       return navigation.navigate('Notifications');
     case 'event':

@@ -1,20 +1,25 @@
 import { MAX_PRAYER_TEXT_LENGTH } from '../../src/features/prayers/ownPrayerLimits';
 import type { ReadingContext } from '../../src/features/prayers/passageRows';
 import { listPrayers, type Prayer } from '../../src/features/prayers/prayerCatalog';
+import type { Suggestion } from '../../src/features/prayers/prayerGroups';
 import { buildReading } from '../../src/features/prayers/reading';
 import { RECITED_GAH_NAMES, RECITED_MAH_NAMES, RECITED_ROJ_NAMES } from '../../src/data/prayers/slotNames';
 import type { OwnPrayer } from '../../src/types/prayer';
 import { ENGLISH } from './translators';
 
 /** Builds the reading of `prayers`, by default in Havan on Roj Hormazd of Mah Farvardin. */
-export function listRows(prayers: Prayer[], context: Partial<ReadingContext> = {}) {
-  return buildReading(prayers, {
+export function listRows(
+  prayers: Prayer[],
+  context: Partial<ReadingContext> = {},
+  suggestions?: Suggestion[],
+) {
+  const defaultContext: ReadingContext = {
     day: { kind: 'roj', rojIndex: 1, mahIndex: 1 },
     gahId: 'havan',
     livingNames: [],
     t: ENGLISH,
-    ...context,
-  });
+  };
+  return buildReading(prayers, { ...defaultContext, ...context }, suggestions);
 }
 
 export function listLines(prayers: Prayer[], context?: Partial<ReadingContext>): string[] {

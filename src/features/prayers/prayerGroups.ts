@@ -7,7 +7,7 @@ import { findRojInvocation, getPrayer, listPrayers, type Prayer } from './prayer
 
 const PATETI_GATHA_INDEX = 5;
 
-type Suggestion = { prayer: Prayer; reason: MoonDay | 'pateti' };
+export type Suggestion = { prayer: Prayer; reason: MoonDay | 'pateti' };
 
 /** Lists the texts of `groupId`, then the user's own prayers for it, and then its omitted prayers. */
 export function listGroupPrayers(groupId: PrayerGroupId, ownPrayers: OwnPrayer[]): Prayer[] {

@@ -144,6 +144,25 @@ describe('rows', () => {
   });
 });
 
+describe('suggestions', () => {
+  const patet = getPrayer('patet-pashemani');
+  const listKeys = prayers =>
+    listRows(prayers, {}, [{ prayer: patet, reason: 'pateti' }]).map(({ key }) => key);
+
+  test('offers a prayer directly before the Tandorosti', () => {
+    const keys = listKeys(listDailyPrayers('havan', [], []));
+
+    expect(keys[keys.indexOf('doa-tandorosti:0:0') - 1]).toBe('suggestion:patet-pashemani');
+  });
+
+  test.each([
+    ['the prayer', patet],
+    ['an own text for it', convertOwnPrayer(buildOwnPrayer({ replacedPrayerId: patet.id }))],
+  ])('offers nothing when the reading includes %s', (_, prayer) => {
+    expect(listKeys([prayer, ...TANDOROSTI])).not.toContain('suggestion:patet-pashemani');
+  });
+});
+
 describe('own text', () => {
   const buildPrayers = text => [convertOwnPrayer(buildOwnPrayer({ text }))];
 

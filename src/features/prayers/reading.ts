@@ -7,6 +7,7 @@ import {
   type ReadingContext,
 } from './passageRows';
 import { describePrayer, getPrayer, isSaidInGah, loadPassages, type Prayer } from './prayerCatalog';
+import type { Suggestion } from './prayerGroups';
 
 type RowContent =
   | PassageRow
@@ -16,6 +17,7 @@ type RowContent =
   | { kind: 'heading'; text: string }
   | { kind: 'notice'; text: string }
   | { kind: 'fromBook'; prayerId: string }
+  | { kind: 'suggestion'; suggestion: Suggestion }
   | { kind: 'end' };
 
 /** `key` stays the same when other prayers are added to the reading or left out. */
@@ -74,11 +76,26 @@ function numberVerses(rows: RowContent[]): void {
   }
 }
 
-/** Lists the rows that the reader shows for `prayers`, as one continuous reading. */
-export function buildReading(prayers: Prayer[], context: ReadingContext): ReadingRow[] {
+/** Lists a row for each of `suggestions` that is not among `prayers`. */
+function listSuggestionRows(suggestions: Suggestion[], prayers: Prayer[]): ReadingRow[] {
+  const includedIds = prayers.map(prayer => (prayer.kind === 'own' ? prayer.replacedPrayerId : prayer.id));
+  return suggestions
+    .filter(({ prayer }) => !includedIds.includes(prayer.id))
+    .map(suggestion => ({ kind: 'suggestion', suggestion, key: `suggestion:${suggestion.prayer.id}` }));
+}
+
+/**
+ * Lists the rows that the reader shows for `prayers`, as one continuous reading. `suggestions` are offered
+ * where added prayers are recited: before the Tandorosti.
+ */
+export function buildReading(
+  prayers: Prayer[],
+  context: ReadingContext,
+  suggestions: Suggestion[] = [],
+): ReadingRow[] {
   const { t } = context;
   const total = prayers.length;
-  const prayerRows = prayers.flatMap((prayer, prayerIndex) => {
+  const prayerRows = prayers.flatMap((prayer, prayerIndex): ReadingRow[] => {
     const title: RowContent = {
       kind: 'title',
       text: describePrayer(prayer, t).title,
@@ -90,9 +107,12 @@ export function buildReading(prayers: Prayer[], context: ReadingContext): Readin
     numberVerses(rows);
     const earlierCount = prayers.slice(0, prayerIndex).filter(({ id }) => id === prayer.id).length;
     // The rows are new objects, so they are modified instead of copied.
-    return rows.map((row, rowIndex) =>
+    const keyedRows = rows.map((row, rowIndex) =>
       Object.assign(row, { key: `${prayer.id}:${earlierCount}:${rowIndex}` }),
     );
+    return prayer.id === 'doa-tandorosti'
+      ? [...listSuggestionRows(suggestions, prayers), ...keyedRows]
+      : keyedRows;
   });
   return [...prayerRows, { kind: 'end', key: 'end' }];
 }

@@ -87,6 +87,24 @@ describe('period', () => {
     expect(screen.getByRole('heading', { name: 'Prayers for Rapithwin Geh' })).toBeOnTheScreen();
   });
 
+  test('says that the reading has expired in the same Gah of the next day', async () => {
+    const { services } = await openPrayNow();
+
+    await runAndSettle(() => services.clock.advanceBy(24 * HOUR_MS));
+
+    expect(screen.getByText('These prayers are for a Geh that has ended.')).toBeOnTheScreen();
+  });
+
+  test('does not return to the previous Gah after an alert opened the new one', async () => {
+    const { services } = await openPrayNow();
+    await runAndSettle(() => services.clock.advanceBy(3 * HOUR_MS));
+    await openPrayLink(services);
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('tab', { name: 'Prayers' })).toBeOnTheScreen();
+  });
+
   test('opens the new Gah from its alert while the previous one is open', async () => {
     const { services } = await openPrayNow();
     await runAndSettle(() => services.clock.advanceBy(3 * HOUR_MS));
@@ -144,6 +162,22 @@ describe('choices', () => {
 
     expect(screen.queryByRole('switch', { name: 'Khorshed Niyayesh' })).toBeNull();
     expect(screen.getByText('Not said in Aiwisruthrem Geh')).toBeOnTheScreen();
+  });
+});
+
+describe('on Poonam', () => {
+  const SUGGESTION = 'Suggested today, on Poonam';
+
+  beforeEach(() => openPrayNow({ now: '2024-08-19T21:00:00+05:30' }));
+
+  test('mounts no suggestion on the first screen', () => {
+    expect(screen.queryByText(SUGGESTION)).toBeNull();
+  });
+
+  test('suggests the Mah Bokhtar Niyayesh before the Tandorosti', async () => {
+    await jumpToPrayer('Doa Tandorosti');
+
+    expect(screen.getByText(SUGGESTION)).toBeOnTheScreen();
   });
 });
 

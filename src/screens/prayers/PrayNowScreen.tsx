@@ -10,10 +10,9 @@ import { Notice } from '../../components/molecules/Notice';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { formatGahTitle, formatParsiDay, getGahName } from '../../features/calendar/parsiNames';
-import { getDailyReadingId, hasPeriodExpired } from '../../features/prayers/bookmarks';
+import { getDailyReadingId } from '../../features/prayers/bookmarks';
 import { listDailyPrayers } from '../../features/prayers/dailyPrayers';
 import { useAppNavigation, type ScreenProps } from '../../hooks/useAppNavigation';
-import { useClockValue } from '../../hooks/useClock';
 import { useDailyPrayerChoices, useOwnPrayers } from '../../hooks/usePrayerLists';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
@@ -21,8 +20,8 @@ import type { Bookmark, PrayerPeriod } from '../../types/prayer';
 import { GAH_IDS, type GahId } from '../../types/times';
 import { StackScreen } from '../shared/StackScreen';
 import { Reader } from './Reader';
-import { SuggestedPrayers } from './SuggestedPrayers';
-import { useRecitationPeriod } from './usePrayerPeriod';
+import { useSuggestions } from './SuggestedPrayers';
+import { useHasExpired, useRecitationPeriod } from './usePrayerPeriod';
 
 type GahPeriod = PrayerPeriod & { gahId: GahId };
 
@@ -54,16 +53,30 @@ function GahChoice({ onSelect }: { onSelect(gahId: GahId): void }) {
 function PeriodHeader({ period }: { period: GahPeriod }) {
   const t = useTranslator();
   return (
-    <View style={styles.header}>
-      <Card fill="accentSurface" style={styles.periodCard}>
-        <AppText role="heading" variant="bodyStrong" color="brand" isCentered>
-          {t('prayers.daily.gahTitle', { gah: getGahName(period.gahId, t) })}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary" isCentered>
-          {formatParsiDay(period.parsiDate, t)}
-        </AppText>
-      </Card>
-      <SuggestedPrayers />
+    <Card fill="accentSurface" style={styles.periodCard}>
+      <AppText role="heading" variant="bodyStrong" color="brand" isCentered>
+        {t('prayers.daily.gahTitle', { gah: getGahName(period.gahId, t) })}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary" isCentered>
+        {formatParsiDay(period.parsiDate, t)}
+      </AppText>
+    </Card>
+  );
+}
+
+function ExpiredFooter() {
+  const t = useTranslator();
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.expiredFooter}>
+      <AppText variant="secondaryStrong" color="brand" isCentered>
+        {t('prayers.daily.expired')}
+      </AppText>
+      <Button
+        variant="secondary"
+        label={t('prayers.daily.startCurrent')}
+        onPress={() => navigation.replace('PrayNow')}
+      />
     </View>
   );
 }
@@ -73,8 +86,8 @@ function DailyReader({ period, bookmark }: { period: GahPeriod; bookmark: Bookma
   const navigation = useAppNavigation();
   const choices = useDailyPrayerChoices();
   const ownPrayers = useOwnPrayers();
-  // The app may stay open on this screen until the next day.
-  const hasExpired = useClockValue(nowMs => hasPeriodExpired(period, nowMs));
+  const suggestions = useSuggestions();
+  const hasExpired = useHasExpired(period);
   const prayers = listDailyPrayers(period.gahId, choices, ownPrayers);
   const chooseAction = {
     label: t('prayers.daily.choose'),
@@ -85,6 +98,7 @@ function DailyReader({ period, bookmark }: { period: GahPeriod; bookmark: Bookma
       title={t('prayers.daily.start')}
       readingId={getDailyReadingId(period)}
       prayers={prayers}
+      suggestions={suggestions}
       period={period}
       bookmark={bookmark}
       action={<IconButton icon={ListChecks} {...chooseAction} />}
@@ -96,15 +110,7 @@ function DailyReader({ period, bookmark }: { period: GahPeriod; bookmark: Bookma
           <Notice message={t('prayers.daily.empty')} action={chooseAction} />
         )
       }
-      footer={
-        hasExpired && (
-          <Button
-            variant="secondary"
-            label={t('prayers.daily.startCurrent')}
-            onPress={() => navigation.replace('PrayNow')}
-          />
-        )
-      }
+      footer={hasExpired && <ExpiredFooter />}
     />
   );
 }
@@ -121,6 +127,6 @@ export function PrayNowScreen({ route }: ScreenProps<'PrayNow'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingHorizontal: spacing.xs },
-  periodCard: { gap: 0, paddingVertical: spacing.sm },
+  expiredFooter: { gap: spacing.xs },
+  periodCard: { gap: 0, marginHorizontal: spacing.xs, paddingVertical: spacing.sm },
 });

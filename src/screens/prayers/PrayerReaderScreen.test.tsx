@@ -7,6 +7,7 @@ import {
   restartApp,
   runAndSettle,
 } from '../../../tests/support/launchApp';
+import { HOUR_MS } from '../../features/calendar/durations';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
 
 const ASHEM_VOHU_LINE = 'Ashem vohu vahishtem asti,';
@@ -90,6 +91,18 @@ test('resumes a recent prayer after a restart', async () => {
   await pressButton(/% read$/);
 
   expect(screen.getByRole('button', { name: /^Contents/ })).toHaveTextContent(/Passage 9/);
+});
+
+test.each([
+  [3, 'Roj Hormazd', 'roz Dādār Hormazd,'],
+  [24, 'Roj Bahman', 'roz Bahman Ameshāspand,'],
+])('a prayer that has been open for %d hours names %s', async (hourCount, _, expectedLine) => {
+  const { services } = await openPrayer('Niyayeshes', /^Meher Niyayesh/);
+  await jumpToEntry('Passage 45');
+
+  await runAndSettle(() => services.clock.advanceBy(hourCount * HOUR_MS));
+
+  expect(screen.getByText(expectedLine)).toBeOnTheScreen();
 });
 
 describe('Tandorosti', () => {

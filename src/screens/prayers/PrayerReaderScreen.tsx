@@ -17,7 +17,7 @@ import { Reader } from './Reader';
 import { ReaderText } from './ReaderText';
 import { ReadingRowView } from './ReadingRowView';
 import { TapCounter } from './TapCounter';
-import { useRecitationPeriod } from './usePrayerPeriod';
+import { useCurrentPeriod, useHasExpired, useRecitationPeriod } from './usePrayerPeriod';
 
 function MeaningCard({ meaning }: { meaning: string }) {
   const t = useTranslator();
@@ -49,7 +49,9 @@ function OmittedPrayer({ prayer, period }: { prayer: Prayer; period: PrayerPerio
 export function PrayerReaderScreen({ route, navigation }: ScreenProps<'PrayerReader'>) {
   const t = useTranslator();
   const { prayerId, bookmark } = route.params;
-  const period = useRecitationPeriod(bookmark);
+  const recitationPeriod = useRecitationPeriod(bookmark);
+  const currentPeriod = useCurrentPeriod();
+  const period = useHasExpired(recitationPeriod) ? currentPeriod : recitationPeriod;
   const prayer = resolvePrayerId(prayerId, useOwnPrayers());
   // The editor closes this screen after it deletes an own prayer.
   if (!prayer) {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode 
 import { findBookmark, isUnfinished } from '../../features/prayers/bookmarks';
 import { listContents } from '../../features/prayers/contents';
 import type { Prayer } from '../../features/prayers/prayerCatalog';
+import type { Suggestion } from '../../features/prayers/prayerGroups';
 import { buildReading } from '../../features/prayers/reading';
 import { useLivingNames } from '../../hooks/useNaamgrahan';
 import { useSetting } from '../../hooks/useSettings';
@@ -19,6 +20,7 @@ type Props = {
   title: string;
   readingId: string;
   prayers: Prayer[];
+  suggestions?: Suggestion[];
   period: PrayerPeriod;
   /** The bookmark that the user chose to resume. Without it, only a reading that began in `period` is resumed. */
   bookmark: Bookmark | undefined;
@@ -31,10 +33,10 @@ type Props = {
   footer?: ReactNode;
 };
 
-function useReading(prayers: Prayer[], { parsiDate, gahId }: PrayerPeriod) {
+function useReading(prayers: Prayer[], { parsiDate, gahId }: PrayerPeriod, suggestions?: Suggestion[]) {
   const t = useTranslator();
   const livingNames = useLivingNames();
-  const rows = buildReading(prayers, { day: parsiDate, gahId, livingNames, t });
+  const rows = buildReading(prayers, { day: parsiDate, gahId, livingNames, t }, suggestions);
   return { rows, contents: listContents(rows) };
 }
 
@@ -43,6 +45,7 @@ export function Reader({
   title,
   readingId,
   prayers,
+  suggestions,
   period,
   bookmark,
   action,
@@ -54,7 +57,7 @@ export function Reader({
   const showToast = useToast();
   const textScale = useSetting('readerTextScale');
   const script = useSetting('prayerScript');
-  const { rows, contents } = useReading(prayers, period);
+  const { rows, contents } = useReading(prayers, period, suggestions);
   const [jumpCount, setJumpCount] = useState(0);
   const [position, setPosition] = useState((): ReadingPosition => {
     const savedBookmark = bookmark ?? findBookmark(bookmarkStore.getState().bookmarks, readingId, period);

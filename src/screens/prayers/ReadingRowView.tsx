@@ -13,6 +13,7 @@ import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import { Ornament } from './Ornament';
 import { ReaderText } from './ReaderText';
+import { SuggestionRow } from './SuggestedPrayers';
 import { VerseLine } from './VerseLine';
 
 function PrayerTitle({ row }: { row: Extract<ReadingRow, { kind: 'title' }> }) {
@@ -101,6 +102,12 @@ export const ReadingRowView = memo(function ReadingRowView({ row }: { row: Readi
       return <FromBookCard prayerId={row.prayerId} />;
     case 'namesLink':
       return <NamesLink hasNames={row.hasNames} />;
+    case 'suggestion':
+      return (
+        <View style={styles.row}>
+          <SuggestionRow suggestion={row.suggestion} />
+        </View>
+      );
     case 'end':
       return (
         <View style={styles.end}>

@@ -22,3 +22,8 @@ export function useRecitationPeriod(bookmark: Bookmark | undefined): PrayerPerio
   const [period] = useState(bookmarkPeriod ?? currentPeriod);
   return period;
 }
+
+/** A period can expire on screen, because the app may stay on a reader until the next day. */
+export function useHasExpired(period: PrayerPeriod): boolean {
+  return useClockValue(nowMs => hasPeriodExpired(period, nowMs));
+}
