@@ -17,7 +17,7 @@ const SPECIFIC_PATTERNS: RolePatterns = [
   ['occasion', /^event 1 (label|type)$/],
   ['ignored', / \d+ (label|type|value|name|job description)$/],
   ['sunrise', /before sunrise|સુર્યોદય પહેલા/],
-  ['ignored', /\b(place|time|age|next|days|this year|added|created|updated|modified)\b|સ્થળ|સમય|ઉંમર/],
+  ['ignored', /\b(place|time|age|next|days|all day|this year|added|created|updated)\b|સ્થળ|સમય|ઉંમર/],
   ['ignored', /\b(nick|phonetic|yomi|middle|prefix|suffix|father|mother|spouse)\b/],
   ['roj', /\bro[jz]\b.*\bmah|રોજ.*(માહ|મહિનો)/],
   ['mah', /\b(maa?h|mahin[ao]|parsi month)\b|માહ( |$)/],

@@ -21,7 +21,14 @@ type DayRole = 'date' | (typeof DETAIL_ROLES)[number];
 /** The columns that together give the day of one occasion. */
 type ColumnGroup = { type?: EventType; indexesByRole: Partial<Record<DayRole, number>> };
 
-type Header = { headers: string[]; roles: ColumnRole[]; groups: ColumnGroup[]; isRojShared: boolean };
+type Header = {
+  headers: string[];
+  roles: ColumnRole[];
+  groups: ColumnGroup[];
+  isRojShared: boolean;
+  /** The occasion that the header of the names implies, as in "Name of the deceased". */
+  nameType?: EventType;
+};
 
 type DayCells = {
   group: ColumnGroup;
@@ -109,7 +116,8 @@ function inferSectionType(heading: string): EventType | undefined {
 function buildHeader(headers: string[], roles: ColumnRole[]): Header {
   const [rojHeader = '', ...otherRojHeaders] = headers.filter((_, index) => roles[index] === 'roj');
   const isRojShared = otherRojHeaders.length === 0 && !inferEventType(normalizeHeader(rojHeader));
-  return { headers, roles, groups: groupColumns(roles, headers), isRojShared };
+  const nameType = inferSectionType(headers[roles.indexOf('name')] ?? '');
+  return { headers, roles, groups: groupColumns(roles, headers), isRojShared, nameType };
 }
 
 /** Returns the header that `cells` repeat, or with which they start another list in the same table. */
@@ -118,8 +126,10 @@ function findLaterHeader(cells: string[], header: Header): Header | undefined {
   if (cells.every((cell, index) => cell === headers[index])) {
     return header;
   }
-  const nameHeader = headers[roles.indexOf('name')];
-  const layout = nameHeader && cells.includes(nameHeader) ? findLayout([cells]) : undefined;
+  const nameIndex = roles.indexOf('name');
+  const nameCell = cells[nameIndex] ?? '';
+  const isNameHeader = nameCell === headers[nameIndex] || /^names?( of .+)?$/i.test(nameCell);
+  const layout = isNameHeader ? findLayout([cells]) : undefined;
   return layout && buildHeader(cells, layout.roles);
 }
 
@@ -134,8 +144,7 @@ export function* listOccasionRecords(
 ): Job<(OccasionRecord | SkippedEntry)[]> {
   const headerRow = rows[layout.headerIndex];
   let header = buildHeader(headerRow?.cells ?? [], layout.roles);
-  let sectionType =
-    inferSectionType(header.headers[layout.roles.indexOf('name')] ?? '') ?? inferSectionType(tableName);
+  let sectionType = header.nameType ?? inferSectionType(tableName);
 
   function readRow({ rowNumber, cells }: Row): (OccasionRecord | SkippedEntry)[] {
     const { headers, roles, groups, isRojShared } = header;
@@ -153,6 +162,7 @@ export function* listOccasionRecords(
     const laterHeader = findLaterHeader(cells, header);
     if (laterHeader) {
       header = laterHeader;
+      sectionType = header.nameType ?? sectionType;
       return [];
     }
 

@@ -99,8 +99,14 @@ test.each(['Label', 'Type'])('reads the event of a Google contact, with its occa
   expect(describeEvents(text)).toEqual(['Soli birthday 1951-07-23', 'Soli anniversary 1978-11-04']);
 });
 
-test('reads a second list by its own header', () => {
-  const text = 'Name,Born\nSoli,1951-07-23\n\nName,Died\nJal,2006-01-17';
+test('does not read "All day event" as the occasion', () => {
+  expect(describeEvents('Subject,Start Date,All day event\nSoli,7/23/1951,True')).toEqual([
+    'Soli birthday 1951-07-23',
+  ]);
+});
+
+test.each(['Name,Died', 'NAME OF DECEASED,Date'])('reads a second list by its own header %j', header => {
+  const text = `Name,Born\nSoli,1951-07-23\n\n${header}\nJal,2006-01-17`;
 
   expect(describeEvents(text)).toEqual(['Soli birthday 1951-07-23', 'Jal remembrance 2006-01-17']);
 });
