@@ -65,6 +65,16 @@ test('does not select the 1st of a month when a format of the workbook hides day
   expect(buildPlan(await readArchive(bytes)).additions.map(isSelectedByDefault)).toEqual([true, false]);
 });
 
+test.each([
+  ['1951-03-07', ['uncertainOrder']],
+  ['1951-03-03', []],
+  ['1951-03-27', []],
+])('gives the stored date %s beside a text date the adjustments %j', async (date, expectedAdjustments) => {
+  const bytes = buildSampleWorkbook({ Birthdays: [ROWS[0], ['Soli', { date }], ['Mani', '23/07/1955']] });
+
+  expect(buildPlan(await readArchive(bytes)).additions[0].adjustments).toEqual(expectedAdjustments);
+});
+
 test('reads no date from serial day 0', async () => {
   const bytes = buildSampleWorkbook({ Birthdays: [ROWS[0], ['Soli', { date: '1899-12-30' }]] });
 

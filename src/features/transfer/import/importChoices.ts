@@ -11,7 +11,7 @@ import {
 import { getEventParsiDay, isBirthOrDeath } from '../../events/eventDay';
 import { isEnteredByRoj } from '../../events/eventEdits';
 import { moveToDate, moveToDayAndMonth, moveToParsiDay } from './eventStart';
-import type { Addition, ImportPlan } from './importTypes';
+import type { Addition, Adjustment, ImportPlan } from './importTypes';
 
 /** `year` is null when it is not known. Without `hasRojRepeat`, the event follows `addsRojBirthdays`. */
 export type Correction = {
@@ -31,8 +31,10 @@ export type ImportChoices = {
 
 type ChoiceOptions = { today: IsoDate; defaultReminderMinutes: number };
 
+const DATE_WARNINGS: Adjustment[] = ['rojMismatch', 'uncertainDay', 'uncertainOrder'];
+
 export function isSelectedByDefault({ isPast, similarTitle, adjustments }: Addition): boolean {
-  const isDayDoubtful = adjustments.includes('rojMismatch') || adjustments.includes('uncertainDay');
+  const isDayDoubtful = adjustments.some(adjustment => DATE_WARNINGS.includes(adjustment));
   return !isPast && similarTitle === undefined && !isDayDoubtful;
 }
 

@@ -35,6 +35,7 @@ export type Adjustment =
   | 'ignoredRoj'
   | 'rojMismatch'
   | 'uncertainDay'
+  | 'uncertainOrder'
   | 'conflictingOccasions'
   | 'assumedBirthday'
   | 'assumedAfterSunrise';

@@ -39,8 +39,13 @@ function findValue<Value>(patterns: [Value, RegExp][], text: string): Value | un
 
 function listAdjustments(record: OccasionRecord, { fileDate }: CandidateDay): Adjustment[] {
   const adjustments: Adjustment[] = [];
-  if (record.hiddenDateParts?.hasDaylessFormat && fileDate?.date.endsWith('-01')) {
+  const [, month, day] = fileDate?.date.split('-') ?? [];
+  if (record.dateHints?.hasDaylessFormat && day === '01') {
     adjustments.push('uncertainDay');
+  }
+  const isStoredDate = record.dateText === fileDate?.date;
+  if (record.dateHints?.mayHaveSwappedDates && isStoredDate && month !== day) {
+    adjustments.push('uncertainOrder');
   }
   const rowType = inferEventType(record.occasion) ?? record.sectionType;
   if (rowType && record.group.type && rowType !== record.group.type) {
@@ -120,9 +125,9 @@ function mergeExportedEvent(candidate: Candidate, event: EventContent): FileEntr
   return { ...candidate, ...day, id, statedFields };
 }
 
-function readFileDate({ readings, hiddenDateParts }: OccasionRecord, order?: DateOrder): FileDate | null {
+function readFileDate({ readings, dateHints }: OccasionRecord, order?: DateOrder): FileDate | null {
   const fileDate = selectReading(readings, order);
-  const firstEntryYear = hiddenDateParts?.firstEntryYear ?? Infinity;
+  const firstEntryYear = dateHints?.firstEntryYear ?? Infinity;
   const isUncertain = fileDate?.yearStatus === 'stated' && getYear(fileDate.date) >= firstEntryYear;
   return isUncertain ? { ...fileDate, yearStatus: 'uncertain' } : fileDate;
 }

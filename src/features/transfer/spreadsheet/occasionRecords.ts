@@ -10,7 +10,7 @@ import { findLayout, isDateRole, isEnumeration, normalizeHeader } from './column
 import {
   DETAIL_ROLES,
   type ColumnRole,
-  type HiddenDateParts,
+  type DateHints,
   type Layout,
   type Row,
   type Table,
@@ -44,7 +44,7 @@ export type OccasionRecord = DayCells &
     location: RowLocation;
     /** The occasion that the sheet's name, the header of its names, its title or a heading above the row names. */
     sectionType?: EventType;
-    hiddenDateParts?: HiddenDateParts;
+    dateHints?: DateHints;
   };
 
 /** Chat apps put this line around a table. */
@@ -138,7 +138,7 @@ function appendSurname(name: string, surname: string): string {
 }
 
 export function* listOccasionRecords(
-  { name: tableName, rows, hiddenDateParts }: Table,
+  { name: tableName, rows, dateHints }: Table,
   layout: Layout,
   sheetName: string | undefined,
 ): Job<(OccasionRecord | SkippedEntry)[]> {
@@ -193,7 +193,7 @@ export function* listOccasionRecords(
       notes: listCells('notes').join('\n'),
       divoData: listCells('divoData').join(''),
       location,
-      hiddenDateParts,
+      dateHints,
     }));
   }
 

@@ -3,11 +3,17 @@ import type { IsoDate } from '../../../types/calendar';
 /** `rowNumber` starts at 1, as in a spreadsheet app. */
 export type Row = { rowNumber: number; cells: string[] };
 
-/** The spreadsheet app may have filled in a year from `firstEntryYear` on, and day 1 if `hasDaylessFormat`. */
-export type HiddenDateParts = { firstEntryYear?: number; hasDaylessFormat: boolean };
+/** How the dates that a spreadsheet app stored may differ from what was typed. */
+export type DateHints = {
+  /** From this year on, the app may have filled in the year. */
+  firstEntryYear?: number;
+  /** If true, the app may have filled in day 1. */
+  hasDaylessFormat?: boolean;
+  mayHaveSwappedDates?: boolean;
+};
 
 /** `rows` omits empty rows. */
-export type Table = { name: string; rows: Row[]; hiddenDateParts?: HiddenDateParts };
+export type Table = { name: string; rows: Row[]; dateHints?: DateHints };
 
 /** A column of dates. Each role but `date` is also the type of its events. */
 export const DATE_ROLES = ['birthday', 'anniversary', 'navjote', 'remembrance', 'date'] as const;

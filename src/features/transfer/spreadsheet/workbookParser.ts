@@ -3,7 +3,7 @@ import readXlsxFile from 'read-excel-file/universal';
 import { SPREADSHEET_EPOCH_DATE } from '../import/dateText';
 import { assertCellCount, assertRowCount } from '../import/importLimits';
 import { readCell } from './cellText';
-import type { HiddenDateParts, Table } from './spreadsheetTypes';
+import type { DateHints, Table } from './spreadsheetTypes';
 
 /** The address of a row or a cell, and the slash that ends an empty one. */
 const ADDRESS_PATTERN = /\sr=["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
@@ -11,6 +11,7 @@ const ADDRESS_PATTERN = /\sr=["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
 const FORMAT_LITERAL_PATTERN = /\[[^[\]]*\]|&quot;.*?&quot;|\\./g;
 /** The built-in number formats that hide a part of the date. A workbook has only their ids. */
 const PARTIAL_FORMATS_BY_ID: Record<string, string> = { 16: 'd-mmm', 17: 'mmm-yy' };
+const NUMERIC_DATE_PATTERN = /^\d\d?[/-]\d\d?[/-](19|20)?\d\d$/;
 const DEFAULT_CREATION_YEAR = 2000;
 
 function readXml(files: Unzipped, path: string): string {
@@ -51,7 +52,7 @@ function listNumberFormats(files: Unzipped): string[] {
 }
 
 /** A spreadsheet app adds the current year to "2 Nov" and day 1 to "Nov 1951", and hides them with a format. */
-function findHiddenDateParts(files: Unzipped): HiddenDateParts {
+function findDateHints(files: Unzipped): DateHints {
   const formats = listNumberFormats(files);
   const hasYearlessFormat = formats.some(
     format => format.includes('d') && format.includes('m') && !format.includes('y'),
@@ -61,6 +62,15 @@ function findHiddenDateParts(files: Unzipped): HiddenDateParts {
     firstEntryYear: hasYearlessFormat ? Number(creationYear ?? DEFAULT_CREATION_YEAR) : undefined,
     hasDaylessFormat: formats.some(format => format.includes('y') && !format.includes('d')),
   };
+}
+
+/** An app that expects the month first stores 03/07/1951 as 7 March, and leaves 23/07/1951 as text. */
+function mayHaveSwappedDates(rows: unknown[][]): boolean {
+  const hasValue = (isMatch: (value: unknown) => boolean) => rows.some(values => values.some(isMatch));
+  return (
+    hasValue(value => typeof value === 'string' && NUMERIC_DATE_PATTERN.test(value)) &&
+    !hasValue(value => value instanceof Date && value.getUTCDate() > 12)
+  );
 }
 
 /** read-excel-file returns a date in UTC. Serial day 0 is a time alone, or a formula that copies an empty cell. */
@@ -83,10 +93,10 @@ function repackWorkbook(files: Unzipped): ReturnType<typeof zipSync> {
 export async function parseWorkbook(files: Unzipped): Promise<Table[]> {
   assertSheetSizes(files);
   const sheets = await readXlsxFile(repackWorkbook(files));
-  const hiddenDateParts = findHiddenDateParts(files);
+  const dateHints = findDateHints(files);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
-    hiddenDateParts,
+    dateHints: { ...dateHints, mayHaveSwappedDates: mayHaveSwappedDates(data) },
     rows: data.flatMap((values, index) => {
       const cells = values.map(formatCell);
       return cells.some(Boolean) ? { rowNumber: index + 1, cells } : [];
