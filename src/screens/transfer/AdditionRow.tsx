@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
 import { CheckboxRow } from '../../components/molecules/CheckboxRow';
@@ -17,12 +17,16 @@ type Props = {
   onCorrect(): void;
 };
 
+/** At font scale 1. With less room, the button wraps below the checkbox. */
+const MIN_CHECKBOX_WIDTH = 160;
+
 export function AdditionRow({ event, messages, isSelected, onSelect, onCorrect }: Props) {
   const t = useTranslator();
+  const { fontScale } = useWindowDimensions();
   const details = describeImportedEvent(event, useHourFormat(), t);
   return (
-    <Row>
-      <View style={styles.checkbox}>
+    <Row canWrap style={styles.row}>
+      <View style={[styles.checkbox, { flexBasis: MIN_CHECKBOX_WIDTH * fontScale }]}>
         <CheckboxRow title={event.title} subtitle={details} isChecked={isSelected} onChange={onSelect}>
           <PreviewMessages messages={messages} />
         </CheckboxRow>
@@ -36,4 +40,7 @@ export function AdditionRow({ event, messages, isSelected, onSelect, onCorrect }
   );
 }
 
-const styles = StyleSheet.create({ checkbox: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  checkbox: { flexGrow: 1, flexShrink: 1 },
+});
