@@ -268,11 +268,20 @@ test.each([
   ]);
 });
 
-test('skips one malformed event and reads the others', () => {
-  const plan = buildPlan(GOOGLE_TEXT.replace('FREQ=YEARLY', 'FREQ=SOMETIMES'));
+describe('a malformed event', () => {
+  const text = GOOGLE_TEXT.replace('FREQ=YEARLY', 'FREQ=SOMETIMES');
 
-  expect(plan.skippedEntries[0]).toEqual({ title: "Rustom's birthday", date: null, reason: 'unreadable' });
-  expect(plan.additions).toHaveLength(2);
+  test('is listed as unreadable', () => {
+    expect(buildPlan(text).skippedEntries[0]).toEqual({
+      title: "Rustom's birthday",
+      date: null,
+      reason: 'unreadable',
+    });
+  });
+
+  test('does not affect the other events', () => {
+    expect(buildPlan(text).additions).toHaveLength(2);
+  });
 });
 
 test('does not expand a time zone rule that repeats each second', () => {
