@@ -2,7 +2,7 @@
 import type { IsoDate } from '../../types/calendar';
 import type { CeremonyDetails, EventContent, EventOccurrence } from '../../types/event';
 import { addDays } from '../calendar/isoDate';
-import { isFirstDaysId, isOverrideId } from './observanceNames';
+import { isFirstDaysId } from './observanceNames';
 
 const DAWN_OBSERVANCE_IDS = ['dawnUthamna', 'chaharum'];
 
@@ -15,11 +15,11 @@ export function getCeremonyDetails(occurrence: EventOccurrence): CeremonyDetails
     : undefined;
 }
 
-/** Returns a ceremony's own time, or else the event's. That never applies to the Paidust, Sarosh or dawn Uthamna. */
+/** Returns a ceremony's own time, or else the event's. That never applies in the first four days, which go by Gah. */
 export function getOccurrenceTime(occurrence: EventOccurrence): Pick<EventContent, 'time' | 'timeZone'> {
   const time = getCeremonyDetails(occurrence)?.time ?? null;
   const usesEventTime =
-    occurrence.basis !== 'observance' || (time === null && isOverrideId(occurrence.observanceId));
+    occurrence.basis !== 'observance' || (time === null && !isFirstDaysId(occurrence.observanceId));
   return usesEventTime ? occurrence.event : { time, timeZone: null };
 }
 

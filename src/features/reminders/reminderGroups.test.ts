@@ -38,6 +38,16 @@ test('the Uthamna before dawn precedes Chaharum, and has the Roj of the night', 
   ]);
 });
 
+test('a time of death is not given as the time of the Uthamna or Chaharum', () => {
+  const lines = buildPlan({ events: [buildEvent({ ...DEATH, time: '23:00' })] }).flatMap(({ payload }) =>
+    payload.body.split('\n'),
+  );
+
+  expect(lines).toEqual(
+    expect.arrayContaining(['Saturday, 17 August · Uthamna', 'Sunday, 18 August · Chaharum']),
+  );
+});
+
 test('two remembrances remind separately', () => {
   expect(listPayloadsAt('2024-08-16T19:00+05:30', ...buildDeaths(2))).toHaveLength(2);
 });
