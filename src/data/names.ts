@@ -10,9 +10,22 @@ export const ROJ_NAMES: readonly DayName[] = [
     english: 'Hormazd',
     hyphenated: { english: 'Hor-\nmazd' },
     gujarati: 'હોરમઝદ',
-    searchAliases: ['Hormuzd', 'Hormuz', 'Ohrmazd', 'Dadar Hormazd', 'Hormasd', 'Hormaz', 'Ahuramazda'],
+    searchAliases: [
+      'Hormuzd',
+      'Hormuz',
+      'Ohrmazd',
+      'Dadar Hormazd',
+      'Hormasd',
+      'Hormaz',
+      'Ahuramazda',
+      'હોરમજદ',
+    ],
   },
-  { english: 'Bahman', gujarati: 'બહમન', searchAliases: ['Behman', 'Boman', 'Vohuman', 'Bamman', 'Bahaman'] },
+  {
+    english: 'Bahman',
+    gujarati: 'બહમન',
+    searchAliases: ['Behman', 'Boman', 'Vohuman', 'Bamman', 'Bahaman', 'બેહમન'],
+  },
   {
     english: 'Ardibehesht',
     gujarati: 'અરદીબહેશ્ત',
@@ -25,6 +38,8 @@ export const ROJ_NAMES: readonly DayName[] = [
       'Ardwahisht',
       'Ardibahest',
       'Ordibehesht',
+      'અર્દીબહેશ્ત',
+      'અરદીબહેસ્ત',
     ],
   },
   {
@@ -54,6 +69,8 @@ export const ROJ_NAMES: readonly DayName[] = [
       'Aspandad',
       'Asfandad',
       'Esfand',
+      'સ્પેન્દાર્મદ',
+      'અસ્ફંદાર્મદ',
     ],
   },
   { english: 'Khordad', gujarati: 'ખોરદાદ', searchAliases: ['Hordad', 'Khurdad', 'Khordaad'] },
@@ -65,9 +82,9 @@ export const ROJ_NAMES: readonly DayName[] = [
   },
   {
     english: 'Dae-pa-Adar',
-    gujarati: 'દેપઆદર',
+    gujarati: 'દએપઆદર',
     hyphenated: { english: 'Dae-pa-\nAdar' },
-    searchAliases: ['Daepadar', 'Dae Adar', 'Daepaadar', 'Depadar', 'Dep Adar'],
+    searchAliases: ['Daepadar', 'Dae Adar', 'Daepaadar', 'Depadar', 'Dep Adar', 'દેપઆદર'],
   },
   { english: 'Adar', gujarati: 'આદર', searchAliases: ['Aadar', 'Azar', 'Adur', 'Atash'] },
   { english: 'Avan', gujarati: 'આવાં', searchAliases: ['Ava', 'Aban', 'Aavaan', 'Awan', 'Avaan'] },
@@ -82,21 +99,29 @@ export const ROJ_NAMES: readonly DayName[] = [
   { english: 'Gosh', gujarati: 'ગોશ', searchAliases: ['Goash', 'Geush', 'Drvasp'] },
   {
     english: 'Dae-pa-Meher',
-    gujarati: 'દએપમેહેર',
+    gujarati: 'દએપમહેર',
     hyphenated: { english: 'Dae-pa-\nMeher' },
-    searchAliases: ['Dae Meher', 'Dae-pa-Mehr', 'Daepmeher', 'Depmeher'],
+    searchAliases: ['Dae Meher', 'Dae-pa-Mehr', 'Daepmeher', 'Depmeher', 'દએપમેહેર'],
   },
-  { english: 'Meher', gujarati: 'મેહેર', searchAliases: ['Mehr', 'Mihr', 'Maher', 'Mehar'] },
+  { english: 'Meher', gujarati: 'મેહેર', searchAliases: ['Mehr', 'Mihr', 'Maher', 'Mehar', 'મહેર'] },
   { english: 'Sarosh', gujarati: 'સરોશ', searchAliases: ['Srosh', 'Saroash', 'Sorush'] },
-  { english: 'Rashne', gujarati: 'રશને', searchAliases: ['Rashna', 'Rashn', 'Rashnu', 'Rasne', 'Rashni'] },
+  {
+    english: 'Rashne',
+    gujarati: 'રશ્ને',
+    searchAliases: ['Rashna', 'Rashn', 'Rashnu', 'Rasne', 'Rashni', 'રશને'],
+  },
   {
     english: 'Farvardin',
     gujarati: 'ફરવરદીન',
     hyphenated: { english: 'Farvar-\ndin' },
     searchAliases: ['Fravardin', 'Fravadin', 'Farvarden', 'Frawardin', 'Farvardeen', 'Farwardin'],
   },
-  { english: 'Behram', gujarati: 'બેહેરાંમ', searchAliases: ['Bahram', 'Baheram', 'Beheram', 'Varahram'] },
-  { english: 'Ram', gujarati: 'રાંમ', searchAliases: ['Raam', 'Mino Ram'] },
+  {
+    english: 'Behram',
+    gujarati: 'બહેરામ',
+    searchAliases: ['Bahram', 'Baheram', 'Beheram', 'Varahram', 'બેહેરાંમ'],
+  },
+  { english: 'Ram', gujarati: 'રામ', searchAliases: ['Raam', 'Mino Ram', 'રાંમ'] },
   { english: 'Govad', gujarati: 'ગોવાદ', searchAliases: ['Guvad', 'Gowad'] },
   {
     english: 'Dae-pa-Din',
@@ -111,7 +136,7 @@ export const ROJ_NAMES: readonly DayName[] = [
     hyphenated: { english: 'Ashish-\nvangh' },
     searchAliases: ['Ashishwangh', 'Ashisvang', 'Ashishavang', 'Ard', 'Ashishvang', 'Ashishwang'],
   },
-  { english: 'Ashtad', gujarati: 'આશતાદ', searchAliases: ['Astad', 'Aashtad'] },
+  { english: 'Ashtad', gujarati: 'આશ્તાદ', searchAliases: ['Astad', 'Aashtad', 'આશતાદ', 'આસતાદ'] },
   { english: 'Asman', gujarati: 'આસમાન', searchAliases: ['Aasemaan', 'Mino Asman', 'Aasman'] },
   { english: 'Zamyad', gujarati: 'જમીઆદ', searchAliases: ['Jamyad', 'Zamyat', 'Zamiad'] },
   {
@@ -120,7 +145,11 @@ export const ROJ_NAMES: readonly DayName[] = [
     hyphenated: { english: 'Maresh-\npand' },
     searchAliases: ['Marespand', 'Mahrespand', 'Manrespand', 'Mahraspand'],
   },
-  { english: 'Aneran', gujarati: 'અનેરાંન', searchAliases: ['Mino Aneran', 'Anaram', 'Aniran', 'Anagran'] },
+  {
+    english: 'Aneran',
+    gujarati: 'અનેરાન',
+    searchAliases: ['Mino Aneran', 'Anaram', 'Aniran', 'Anagran', 'અનેરાંન'],
+  },
 ];
 
 function getRojName(english: string): Name {
@@ -197,11 +226,11 @@ export const GAH_NAMES: Record<GahId, Name> = {
   uzirin: {
     english: 'Uzirin',
     gujarati: 'ઉજીરન',
-    searchAliases: ['Uziran', 'Uzerin', 'Uziren', 'Ujiran', 'Ujirin', 'Uzeerin'],
+    searchAliases: ['Uziran', 'Uzerin', 'Uziren', 'Ujiran', 'Ujirin', 'Uzeerin', 'ઉઝિરન'],
   },
   aiwisruthrem: {
     english: 'Aiwisruthrem',
-    gujarati: 'અઈવિસ્ત્રુથ્રેમ',
+    gujarati: 'અઈવીસ્ત્રુથ્રેમ',
     searchAliases: [
       'Aivisruthrem',
       'Aiwisruthrim',
@@ -210,6 +239,7 @@ export const GAH_NAMES: Record<GahId, Name> = {
       'Avishtrum',
       'Aivisuthrem',
       'Aiwisuthrem',
+      'અઈવિસ્ત્રુથ્રેમ',
     ],
   },
   ushahin: { english: 'Ushahin', gujarati: 'ઉશહિન', searchAliases: ['Ushahen', 'Ushen', 'Ushain'] },

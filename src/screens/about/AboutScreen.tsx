@@ -15,7 +15,8 @@ const SECTIONS: TextSection[] = [
     titleKey: 'about.prayers.title',
     paragraphKeys: ['about.prayers.verification', 'about.prayers.gujarati'],
   },
-  { titleKey: 'about.dates.title', paragraphKeys: ['about.dates.sources', 'about.dates.gujaratiNames'] },
+  { titleKey: 'about.dates.title', paragraphKeys: ['about.dates.sources'] },
+  { titleKey: 'about.gujarati.title', paragraphKeys: ['about.gujarati.authorship'] },
   {
     titleKey: 'about.credits.title',
     paragraphKeys: ['about.credits.cities', 'about.credits.libraries', 'about.credits.fonts'],

@@ -10,11 +10,14 @@ import dates from './dates.json';
 import editor from './editor.json';
 import events from './events.json';
 import family from './family.json';
+import festivals from './festivals.json';
+import meanings from './meanings.json';
 import more from './more.json';
 import myEvents from './myEvents.json';
 import naamgrahan from './naamgrahan.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
+import prayers from './prayers.json';
 import print from './print.json';
 import remembrance from './remembrance.json';
 import roj from './roj.json';
@@ -41,11 +44,14 @@ export const GUJARATI_CATALOG = {
   editor,
   events,
   family,
+  festivals,
+  meanings,
   more,
   myEvents,
   naamgrahan,
   notifications,
   onboarding,
+  prayers,
   print,
   remembrance,
   roj,
