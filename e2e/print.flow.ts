@@ -28,8 +28,7 @@ async function openPrintedYear(page: Page, paper: Paper, language: Language, opt
   await page.getByRole('switch', { name: 'Add the family’s dates' }).click();
   // The handle outlives the English label.
   const printButton = await getButton(page, 'Print or share').elementHandle();
-  const locale = { language, nameScript: language === 'en' ? 'english' : 'gujarati' } as const;
-  await page.evaluate(change => window.divo.runtime.settingsStore.updateState(change), locale);
+  await page.evaluate(change => window.divo.runtime.settingsStore.updateState(change), { language });
   const [download] = await Promise.all([page.waitForEvent('download'), printButton?.click()]);
   const html = await readFile(await download.path(), 'utf8');
   await page.goto('about:blank');

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
-import { loadBundledCatalog } from '../../src/i18n/catalogs';
 import { createAppRuntime } from '../../src/runtime/createAppRuntime';
 import { createDeviceStorage } from '../../src/services/device/deviceStorage';
 import type { Services } from '../../src/services/services';
@@ -70,7 +69,7 @@ export async function mountPreview(): Promise<void> {
     applyFontScale(fontScale);
   }
 
-  const runtime = createAppRuntime(services, language => window.divoCatalog ?? loadBundledCatalog(language));
+  const runtime = createAppRuntime(services);
   window.divo = { runtime, fakes };
   renderInto('phone', <App runtime={runtime} />);
   renderInto('panel', <ControlPanel runtime={runtime} fakes={fakes} />);

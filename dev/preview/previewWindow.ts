@@ -1,4 +1,3 @@
-import type { Catalog } from '../../src/i18n/catalogs';
 import type { AppRuntime } from '../../src/runtime/createAppRuntime';
 import type { EventContent } from '../../src/types/event';
 import type { Settings } from '../../src/types/settings';
@@ -10,8 +9,6 @@ declare global {
   interface Window {
     /** Set by a browser test before the page loads. It is stored only when the storage is empty. */
     divoSeed?: Seed;
-    /** Set by a browser test. It replaces the bundled catalog at the next change of locale. */
-    divoCatalog?: Catalog;
     /** Lets a browser test or the console control the fakes. */
     divo: { runtime: AppRuntime; fakes: FakeServices };
   }

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { listUntranslatedPhrases, PSEUDO_CATALOG } from '../../tests/support/pseudoLocale';
+import { listUntranslatedPhrases } from '../../tests/support/untranslatedText';
 
 /** Long enough for the reminder task to reword the notifications that a screen lists. */
 const TRANSLATION_TIMEOUT_MS = 10_000;
@@ -50,17 +50,11 @@ function listVisibleTexts(page: Page): Promise<string[]> {
   );
 }
 
-/** Switches the running app to the pseudo catalog, with the prayers and the Roj, Mah and Gah names in Gujarati. */
-export async function switchToPseudoLocale(page: Page) {
-  await page.evaluate(async catalogJson => {
-    window.divoCatalog = JSON.parse(catalogJson);
-    // Only a change of locale loads a catalog, and the scene may have Gujarati names already.
-    const { settingsStore } = window.divo.runtime;
-    if (settingsStore.getState().nameScript === 'gujarati') {
-      await settingsStore.updateState({ nameScript: 'english' });
-    }
-    await settingsStore.updateState({ nameScript: 'gujarati', prayerScript: 'gujarati' });
-  }, JSON.stringify(PSEUDO_CATALOG));
+/** Switches the text and the prayers of the running app. */
+export async function switchToGujarati(page: Page) {
+  await page.evaluate(() =>
+    window.divo.runtime.settingsStore.updateState({ language: 'gu', prayerScript: 'gujarati' }),
+  );
 }
 
 export async function expectNoEnglish(page: Page) {

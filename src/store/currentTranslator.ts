@@ -7,7 +7,9 @@ import type { ReadonlyStore } from './persistedStore';
 export function createTranslatorGetter(settingsStore: ReadonlyStore<Settings>, loadCatalog: CatalogLoader) {
   let translator: Translator | undefined;
   return function getTranslator(): Translator {
-    const { language, nameScript } = settingsStore.getState();
+    const { language, nameScript: storedNameScript } = settingsStore.getState();
+    // The setting is left unchanged, so that it applies again after a return to English.
+    const nameScript = language === 'gu' ? 'gujarati' : storedNameScript;
     if (translator?.language !== language || translator.nameScript !== nameScript) {
       translator = createTranslator({ language, nameScript }, loadCatalog(language));
     }

@@ -3,15 +3,17 @@ import { FIRE_TEMPLES, FORMER_CITY_NAMES, type FireTemple } from '../../data/fir
 import { GAH_NAMES, GATHA_NAMES, MAH_NAMES, ROJ_NAMES, type DayName } from '../../data/names';
 import { NAAMGRAHAN_TERMS, REMEMBRANCE_START_TERMS } from '../../data/remembranceSearchTerms';
 import { ENGLISH_TRANSLATOR } from '../../i18n/englishTranslator';
+import { GUJARATI_TRANSLATOR } from '../../i18n/gujaratiTranslator';
 import type { Translator } from '../../i18n/translator';
 import type { NamedDay } from '../../types/calendar';
 import type { FestivalRule } from '../../types/festival';
 import { GAH_IDS, type GahId } from '../../types/times';
 import { getDayNameRecord } from '../calendar/parsiNames';
+import { formatPlaceName } from '../cities/cityText';
 import { getItemAt } from '../collections';
 import { getDayMeaning } from '../festivals/dayMeaning';
 import { findCelebratedRojIndex } from '../festivals/festivalRules';
-import { describeFestival } from '../festivals/festivalText';
+import { describeFestival, getTempleName } from '../festivals/festivalText';
 import { describePrayer, listPrayers, listSearchAliases, type Prayer } from '../prayers/prayerCatalog';
 import { listOccasionIds } from '../prayers/prayerGroups';
 import type { MoonDay } from '../times/moon';
@@ -41,14 +43,14 @@ const KEYWORDS = {
   gatha: ['Gatha', 'day', 'ગાથા'],
   mah: ['Mah', 'Mahino', 'month', 'માહ', 'મહિનો'],
   gah: ['times', 'timings'],
-  parab: ['Parab', 'Parabh', 'nu', 'Jashan', 'Salgreh', 'પરબ'],
-  temple: ['fire temple', 'Agiary', 'Agiyari', 'Salgreh', 'અગિયારી'],
+  parab: ['Parab', 'Parabh', 'nu', 'Jashan', 'Salgreh', 'પરબ', 'જશન'],
+  temple: ['fire temple', 'Agiary', 'Agiyari', 'Salgreh', 'અગિયારી', 'સાલગ્રેહ'],
   prayer: ['prayers'],
 };
 
 const MOON_DAY_ALIASES: Record<MoonDay, string[]> = {
-  amas: ['Amavas', 'Amavasya', 'No moon', 'અમાસ'],
-  poonam: ['Purnima', 'Full moon', 'પૂનમ'],
+  amas: ['Amavas', 'Amavasya', 'No moon'],
+  poonam: ['Purnima', 'Full moon'],
 };
 
 function buildChoghadiyaEntry(t: Translator): AlmanacEntry {
@@ -90,7 +92,7 @@ function buildNameEntry(
   keywords: string[],
   t: Translator,
 ): AlmanacEntry {
-  return { result, names: [name[t.nameScript]], aliases: listOtherSpellings(name), keywords };
+  return { result, names: [name[t.nameScript]], aliases: name.searchAliases, keywords };
 }
 
 /** "Geh" is an alias, so that the times rank above the prayers that have the same alias. */
@@ -136,12 +138,17 @@ function buildPrayerEntry(prayer: Prayer, t: Translator): AlmanacEntry {
   };
 }
 
-function buildTempleEntry(temple: FireTemple): AlmanacEntry {
+function buildTempleEntry(temple: FireTemple, t: Translator): AlmanacEntry {
   return {
     result: { kind: 'temple', temple },
-    names: [temple.name],
+    names: [getTempleName(temple, t)],
     aliases: temple.name.includes('Atash Behram') ? ['Atashbehram'] : [],
-    keywords: [...KEYWORDS.temple, temple.city, FORMER_CITY_NAMES[temple.city] ?? ''],
+    keywords: [
+      ...KEYWORDS.temple,
+      temple.city,
+      formatPlaceName(temple.city, GUJARATI_TRANSLATOR),
+      FORMER_CITY_NAMES[temple.city] ?? '',
+    ],
   };
 }
 
@@ -161,19 +168,19 @@ function listEntriesInLanguage(t: Translator): AlmanacEntry[] {
     buildMoonDayEntry('amas', t),
     buildMoonDayEntry('poonam', t),
     ...listPrayers().map(prayer => buildPrayerEntry(prayer, t)),
-    ...FIRE_TEMPLES.map(buildTempleEntry),
+    ...FIRE_TEMPLES.map(temple => buildTempleEntry(temple, t)),
   ];
 }
 
-/** Each entry has its English names and keywords too, because many people type in English in any language. */
+/** Each entry has its names in both scripts. Its keywords are in English, and in the language of `t`. */
 export function listAlmanacEntries(t: Translator): AlmanacEntry[] {
-  const englishEntries = listEntriesInLanguage(ENGLISH_TRANSLATOR);
-  return listEntriesInLanguage(t).map((entry, index) => {
-    const { names, keywords } = getItemAt(englishEntries, index);
+  const gujaratiEntries = listEntriesInLanguage(GUJARATI_TRANSLATOR);
+  return listEntriesInLanguage(ENGLISH_TRANSLATOR).map((entry, index) => {
+    const { names, keywords } = getItemAt(gujaratiEntries, index);
     return {
       ...entry,
-      names: [...new Set([...entry.names, ...names])],
-      keywords: [...new Set([...entry.keywords, ...keywords])],
+      names: [...entry.names, ...names],
+      keywords: t.language === 'gu' ? [...new Set([...entry.keywords, ...keywords])] : entry.keywords,
     };
   });
 }

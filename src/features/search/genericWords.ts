@@ -8,7 +8,7 @@ const GENERIC_WORDS = new Set(
     'happy mubarak',
     'uncle aunt aunty auntie kaka kaki mama mami masa masi fua fui bhai ben bai mr mrs dr ervad late',
     'birthday anniversary death baj roj salgreh jashan festival prayer prayers nirang agiary',
-    'તારીખ મુબારક કાકા કાકી મામા મામી માસા માસી રોજ બાજ',
+    'તારીખ મુબારક કાકા કાકી મામા મામી માસા માસી રોજ બાજ સાલગ્રેહ જન્મદિવસ જશન તહેવાર ભણતર અગિયારી ક્યારે છે',
   ].flatMap(splitTerms),
 );
 

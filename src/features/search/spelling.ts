@@ -1,4 +1,4 @@
-/** Applied in order. Each rule makes two usual ways to write a Parsi name in Latin letters equal. */
+/** Applied in order. Each rule makes two usual ways to write a Parsi name equal. */
 const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/ph/g, 'f'], // Pheroze, Feroze
   [/c(?=[eiy])/g, 's'], // Cyrus, Syrus
@@ -14,6 +14,9 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/[ey]/g, 'i'], // Khorshed, Khorshid
   [/[ou]/g, 'a'], // Rustom, Rustam; Dhun, Dhan
   [/([a-z])\1+/g, '$1'], // Gool, Gul; Frenny, Freny
+  [/ઝ/g, 'જ'], // નવરોઝ, નવરોજ
+  [/[શષ]/g, 'સ'], // કુશ્તી, કુસ્તી
+  [/\u0a82|\u0acd/g, ''], // આવાં, આવા; મુક્તાદ, મુકતાદ
 ];
 
 /** Returns the same key for the usual spellings of the lowercase `term`. Other scripts and digits are unchanged. */

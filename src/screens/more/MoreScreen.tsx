@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Flower from 'lucide-react-native/icons/flower-2';
 import FolderSync from 'lucide-react-native/icons/folder-sync';
 import Info from 'lucide-react-native/icons/info';
@@ -18,6 +19,7 @@ import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { TabScreen } from '../shared/TabScreen';
 import {
+  LANGUAGE_OPTIONS,
   listMuktadOptions,
   listNameScriptOptions,
   listReckoningOptions,
@@ -39,6 +41,12 @@ export function MoreScreen() {
         </AppText>
         <ToolTiles />
         <Section title={t('more.sections.settings')}>
+          <SettingRow
+            icon={Languages}
+            title={t('settings.names.language')}
+            settingKey="language"
+            options={LANGUAGE_OPTIONS}
+          />
           <ListRow
             icon={MapPin}
             title={t('city.title')}
@@ -57,12 +65,14 @@ export function MoreScreen() {
             settingKey="theme"
             options={listThemeOptions(t)}
           />
-          <SettingRow
-            icon={Languages}
-            title={t('settings.names.nameScript')}
-            settingKey="nameScript"
-            options={listNameScriptOptions(t)}
-          />
+          {t.language === 'en' && (
+            <SettingRow
+              icon={CaseSensitive}
+              title={t('settings.names.nameScript')}
+              settingKey="nameScript"
+              options={listNameScriptOptions(t)}
+            />
+          )}
           <SettingRow
             icon={CalendarCog}
             title={t('settings.names.reckoning')}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ScreenFrame } from '../../components/organisms/ScreenFrame';
 import { findDefaultCity } from '../../features/cities/cityList';
 import { useStackScreenOptions } from '../../hooks/useAppNavigation';
-import { useUpdateSettings } from '../../hooks/useSettings';
+import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { City } from '../../types/city';
 import { CityListStep, NotificationStep, WelcomeStep } from './OnboardingSteps';
@@ -15,6 +15,7 @@ const Steps = createNativeStackNavigator<StepParamList>();
 
 export function OnboardingScreen() {
   const { reminders, refreshSunTimes, deviceStore } = useRuntime();
+  const language = useSetting('language');
   const updateSettings = useUpdateSettings();
   const screenOptions = useStackScreenOptions();
   const [city, setCity] = useState<City | null>(null);
@@ -29,6 +30,7 @@ export function OnboardingScreen() {
       hasCompletedOnboarding: true,
       city: city ?? findDefaultCity(deviceStore.getState().timeZone),
       hasChosenCity: city !== null,
+      prayerScript: language === 'gu' ? 'gujarati' : 'roman',
     });
     if (isSaved) {
       refreshSunTimes().catch(console.error);

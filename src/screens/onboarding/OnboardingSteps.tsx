@@ -6,20 +6,32 @@ import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Chip } from '../../components/atoms/Chip';
 import { Row } from '../../components/atoms/Row';
+import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { formatCityAndCountry } from '../../features/cities/cityText';
+import { useUpdateSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { City } from '../../types/city';
 import { CitySearch } from '../shared/CitySearch';
 import { LocateButton } from '../shared/LocateButton';
+import { LANGUAGE_OPTIONS } from '../shared/settingOptions';
 
 export function WelcomeStep({ onChooseCity, onSkip }: { onChooseCity(): void; onSkip(): void }) {
   const t = useTranslator();
+  const updateSettings = useUpdateSettings();
   return (
     <ScrollContent contentContainerStyle={styles.page}>
+      <View style={styles.languages}>
+        <ChipGroup
+          label={t('settings.names.language')}
+          options={LANGUAGE_OPTIONS}
+          value={t.language}
+          onChange={language => void updateSettings({ language })}
+        />
+      </View>
       <View style={styles.center}>
         <AppLogo />
         <AppText role="heading" variant="title" color="brand" isCentered>
@@ -82,6 +94,7 @@ export function NotificationStep({ city, onChangeCity, onAllow, onDecline }: Not
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
+  languages: { alignItems: 'center' },
   center: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.md },
   header: { justifyContent: 'space-between', marginTop: spacing.xs },
 });

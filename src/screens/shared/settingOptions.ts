@@ -2,7 +2,10 @@ import type { Option } from '../../components/molecules/ChipGroup';
 import { getReckoningName } from '../../features/calendar/parsiNames';
 import type { Translator } from '../../i18n/translator';
 import { NAME_SCRIPTS, RECKONINGS, type Reckoning } from '../../types/calendar';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../types/language';
 import type { Settings } from '../../types/settings';
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function listThemeOptions(t: Translator): Option<Settings['theme']>[] {
   return [

@@ -8,6 +8,7 @@ import { findMissingChoices, type PreferenceKey } from '../../features/transfer/
 import type { MessageName } from '../../i18n/messageKey';
 import type { Message, Translator } from '../../i18n/translator';
 import type { RestoreChoices } from '../../tasks/importFiles';
+import { LANGUAGE_NAMES } from '../../types/language';
 import { LIST_NAMES, type LocalLists } from '../../types/localLists';
 import type { Settings } from '../../types/settings';
 
@@ -18,6 +19,7 @@ export const PREFERENCE_FORMATTERS: Record<PreferenceKey, (settings: Settings, t
   reckoning: ({ reckoning }, t) => getReckoningName(reckoning, t),
   timetable: ({ timetable }, t) => t(`settings.timetables.${timetable.kind}`),
   muktadDayCount: ({ muktadDayCount }, t) => t('dates.duration.days', { count: muktadDayCount }),
+  language: ({ language }) => LANGUAGE_NAMES[language],
   nameScript: ({ nameScript }, t) => t(`settings.nameScripts.${nameScript}`),
   theme: ({ theme }, t) => t(`settings.themes.${theme}`),
   prayerScript: ({ prayerScript }, t) => t(`prayers.scripts.${prayerScript}`),

@@ -2,6 +2,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { Platform } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 import { SELECTABLE_RANGE } from '../../features/calendar/isoDate';
+import { useTranslator } from '../../i18n/useTranslator';
 import { useTheme } from '../../theme/useTheme';
 import type { DateTimePicker, InlinePickerProps, PickerRequest } from '../dateTimePicker';
 
@@ -40,10 +41,14 @@ function openAndroidDialog(request: PickerRequest): Promise<string | null> {
 
 function IosPicker({ onChange, ...request }: InlinePickerProps) {
   const { colorScheme } = useTheme();
+  const { language } = useTranslator();
+  // A time keeps the phone's locale, which has the user's choice of 12 or 24 hours.
+  const locale = language === 'gu' && request.mode === 'date' ? 'gu-IN' : undefined;
   return (
     <NativePicker
       {...buildNativeProps(request)}
       display="spinner"
+      locale={locale}
       themeVariant={colorScheme}
       onValueChange={(_, date) => onChange(convertFromNativeDate(date, request.mode))}
     />

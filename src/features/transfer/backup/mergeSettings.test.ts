@@ -44,6 +44,10 @@ test('drops unknown and repeated temple ids', () => {
   expect(mergeSettings(DEFAULT_SETTINGS, backup, []).followedTempleIds).toEqual([templeId]);
 });
 
+test("offers the backup's language", () => {
+  expect(listDifferingPreferences(DEFAULT_SETTINGS, buildSettings({ language: 'gu' }))).toEqual(['language']);
+});
+
 test('takes only the selected preferences', () => {
   const backup = buildSettings({ theme: 'dark', reckoning: 'kadmi' });
 

@@ -9,6 +9,7 @@ const PREFERENCE_KEYS = [
   'reckoning',
   'timetable',
   'muktadDayCount',
+  'language',
   'nameScript',
   'theme',
   'prayerScript',

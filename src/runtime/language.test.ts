@@ -2,7 +2,8 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { buildEvent, buildSampleEvents } from '../../dev/sampleEvents';
 import { seedStorage } from '../../dev/seedStorage';
 import { TROMSO } from '../../tests/support/cities';
-import { listUntranslatedPhrases, PSEUDO_CATALOG } from '../../tests/support/pseudoLocale';
+import { listUntranslatedPhrases } from '../../tests/support/untranslatedText';
+import { GUJARATI_CATALOG } from '../i18n/locales/gu';
 import { GAH_IDS } from '../types/times';
 import { createAppRuntime } from './createAppRuntime';
 
@@ -28,10 +29,13 @@ const SCENARIOS = [
   },
 ];
 
-async function runTasksInPseudoLocale({ now = '2024-07-01T10:00:00+05:30', settings, events = [] }) {
+async function runTasksAndSwitchToGujarati({ now = '2024-07-01T10:00:00+05:30', settings, events = [] }) {
   const services = createFakeServices({ now });
-  await seedStorage(services, { settings: { ...settings, nameScript: 'gujarati' }, events });
-  await createAppRuntime(services, () => PSEUDO_CATALOG).runBackgroundFetch();
+  await seedStorage(services, { settings, events });
+  const runtime = createAppRuntime(services);
+  await runtime.runBackgroundFetch();
+  await runtime.settingsStore.updateState({ language: 'gu' });
+  await runtime.runTasks('dataChange');
   return { ...services, userTexts: events.map(({ title }) => title) };
 }
 
@@ -43,9 +47,9 @@ function listTexts(value) {
   return Object.values(value ?? {}).flatMap(listTexts);
 }
 
-describe.each(SCENARIOS)('in the pseudo-locale, with $name', scenario => {
+describe.each(SCENARIOS)('after a change to Gujarati, with $name', scenario => {
   test('no notification has English text', async () => {
-    const { pushGateway, userTexts } = await runTasksInPseudoLocale(scenario);
+    const { pushGateway, userTexts } = await runTasksAndSwitchToGujarati(scenario);
 
     const texts = pushGateway
       .listPending()
@@ -56,7 +60,7 @@ describe.each(SCENARIOS)('in the pseudo-locale, with $name', scenario => {
   });
 
   test('the widget snapshot has no English text', async () => {
-    const { widgetBridge, userTexts } = await runTasksInPseudoLocale(scenario);
+    const { widgetBridge, userTexts } = await runTasksAndSwitchToGujarati(scenario);
 
     const texts = listTexts(JSON.parse(widgetBridge.state.snapshotText));
 
@@ -65,8 +69,14 @@ describe.each(SCENARIOS)('in the pseudo-locale, with $name', scenario => {
   });
 });
 
+test('a change of language renames the notification channels, also when no reminder is pending', async () => {
+  const { pushGateway } = await runTasksAndSwitchToGujarati({});
+
+  expect(pushGateway.state.channelNames).toEqual(GUJARATI_CATALOG.notifications.channels);
+});
+
 test('the check reports English, also beside data', () => {
-  const texts = ['Rustom · 6:30 pm', 'Sunrise in Mumbai', 'ⓒⓘⓣⓨ: Mumbai, India', 'freny@example.com'];
+  const texts = ['Rustom · 6:30 pm', 'Sunrise in Mumbai', 'શહેર: Oslo, Norway', 'freny@example.com'];
 
   expect(listUntranslatedPhrases(texts, ['Rustom'])).toEqual(['pm', 'Sunrise in Mumbai']);
 });
