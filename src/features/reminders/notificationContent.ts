@@ -10,6 +10,7 @@ import { formatDate } from '../calendar/dateFormat';
 import { convertToParsiDate } from '../calendar/parsiDate';
 import { formatGahTitle, formatParsiDay, formatWithReckoning } from '../calendar/parsiNames';
 import { getLocalDate } from '../calendar/timeZone';
+import { formatPlaceName } from '../cities/cityText';
 import { getItemAt } from '../collections';
 import { getSunriseDate } from '../events/eventDay';
 import { isEnteredByDayAndMonth } from '../events/eventEdits';
@@ -127,7 +128,7 @@ export function buildGahNotification(
   const periodText = t(isOutsideCity ? 'notifications.gahPeriodNearCity' : 'notifications.gahPeriod', {
     startTime: formatTime(gah.startMs),
     endTime: formatTime(gah.endMs),
-    city: name,
+    city: formatPlaceName(name, t),
   });
   const dayText = joinDetails(
     formatDay(getLocalDate(gah.startMs, timeZone), t),
