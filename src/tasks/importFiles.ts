@@ -12,11 +12,11 @@ import { assertFileSize, FileRefusalError } from '../features/transfer/fileRefus
 import { readArchive } from '../features/transfer/import/archiveReader';
 import { listChosenEvents, type ImportChoices } from '../features/transfer/import/importChoices';
 import { MAX_IMPORT_MEGABYTES } from '../features/transfer/import/importLimits';
-import type { ImportPlan } from '../features/transfer/import/importTypes';
+import type { ImportPlan, ImportSource } from '../features/transfer/import/importTypes';
 import { planImport } from '../features/transfer/import/planImport';
 import { readSource } from '../features/transfer/import/readSource';
 import { mapWithProgress } from '../features/transfer/job';
-import type { SpreadsheetAnswers, Table } from '../features/transfer/spreadsheet/spreadsheetTypes';
+import type { SpreadsheetAnswers } from '../features/transfer/spreadsheet/spreadsheetTypes';
 import type { PickedFile } from '../services/fileExchange';
 import type { ListStores } from '../store/listStores';
 import { readDeviceTimeZone, type TaskDependencies } from '../store/taskDependencies';
@@ -52,8 +52,7 @@ async function readWithinLimit<Content extends { length: number }>(
   return content;
 }
 
-/** Returns the text of `file`, or the sheets of a workbook. */
-async function loadSource(file: PickedFile): Promise<string | Table[]> {
+async function loadSource(file: PickedFile): Promise<ImportSource> {
   if (!ARCHIVE_NAME_PATTERN.test(file.name)) {
     const text = await readWithinLimit(file, MAX_IMPORT_MEGABYTES, () => file.readText());
     if (!text.startsWith(ZIP_SIGNATURE)) {

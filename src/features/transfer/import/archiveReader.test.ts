@@ -22,6 +22,23 @@ test('reads every calendar of a zip archive', async () => {
   expect(importEvents(await readArchive(bytes))).toMatchObject([{ title: 'પરબ' }, { title: 'Picnic' }]);
 });
 
+test('lists each unread file of a zip archive that may hold dates', async () => {
+  const bytes = zipSync({
+    'a.ics': strToU8(buildIcs(['SUMMARY:Picnic', 'DTSTART:20250101'])),
+    'Takeout/contacts.vcf': strToU8('BEGIN:VCARD'),
+    'family.CSV': strToU8('Name,Born'),
+    'truncated.ics': strToU8('BEGIN:VCALENDAR'),
+    'index.html': strToU8('<p>'),
+    '__MACOSX/._family.CSV': new Uint8Array([0, 255]),
+  });
+
+  expect(buildPlan(await readArchive(bytes)).skippedEntries).toMatchObject([
+    { title: 'contacts.vcf', reason: 'unreadFile' },
+    { title: 'family.CSV', reason: 'unreadFile' },
+    { title: 'truncated.ics', reason: 'unreadFile' },
+  ]);
+});
+
 test('reads every sheet of a workbook that has a header, with its name as the occasion', async () => {
   const bytes = buildSampleWorkbook({
     About: [['Kept by Mani']],
@@ -81,8 +98,12 @@ test('reads no date from serial day 0', async () => {
   expect(buildPlan(await readArchive(bytes)).skippedEntries).toMatchObject([{ reason: 'missingDate' }]);
 });
 
-test.each(['1', 'true'])('counts serial days from 1904 when date1904 is %j', async value => {
-  const files = unzipSync(buildSampleWorkbook({ Birthdays: ROWS }));
+test.each([
+  ['1', { date: '2006-01-07' }],
+  ['true', { date: '2006-01-07' }],
+  ['1', '38724'],
+])('counts serial days from 1904 when date1904 is %j and the cell is %j', async (value, cell) => {
+  const files = unzipSync(buildSampleWorkbook({ Birthdays: [ROWS[0], ['Jal', cell]] }));
   const workbookXml = strFromU8(files['xl/workbook.xml']).replace(
     '<sheets>',
     `<workbookPr date1904="${value}"/><sheets>`,
@@ -100,6 +121,11 @@ function buildSparseWorkbook() {
 
 test.each([
   ['a truncated workbook', () => buildSampleWorkbook({ Dates: ROWS }).slice(0, 300), 'damagedArchive'],
+  [
+    'an archive of a truncated calendar',
+    () => zipSync({ 'a.ics': strToU8('BEGIN:VCALENDAR') }),
+    'damagedCalendar',
+  ],
   ['an archive of other files', () => zipSync({ 'content.xml': strToU8('<a/>') }), 'unknownArchive'],
   [
     'over 40 MB of contents',

@@ -60,3 +60,20 @@ test.each(['value=date:1955-12-14', 'VALUE=DATE:19551214', 'VALUE=date-time:1955
     expect(importEvents(buildCard('FN:Mani', `BDAY;${value}`))).toMatchObject([{ date: '1955-12-14' }]);
   },
 );
+
+test('reads properties that are in a group', () => {
+  expect(importEvents(buildCard('item1.FN:Mani', 'item-2.BDAY:1955-12-14'))).toMatchObject([
+    { title: 'Mani', type: 'birthday', date: '1955-12-14' },
+  ]);
+});
+
+test.each([
+  ['X-EVOLUTION-ANNIVERSARY', 'anniversary'],
+  ['X-KADDRESSBOOK-X-Anniversary', 'anniversary'],
+  ['X-WAB-WEDDING_ANNIVERSARY', 'anniversary'],
+  ['X-DEATHDATE', 'remembrance'],
+])('reads %s as an event of type %s', (propertyName, type) => {
+  expect(importEvents(buildCard('FN:Mani', `${propertyName}:1978-11-04`))).toMatchObject([
+    { title: 'Mani', type, date: '1978-11-04' },
+  ]);
+});

@@ -13,23 +13,26 @@ import type { FileEntry } from './importTypes';
 
 type ContactDate = { label: string; dateText: string };
 
-const DATE_PROPERTY_NAMES = ['bday', 'anniversary', 'x-anniversary', 'x-ms-anniversary', 'deathdate'];
+/** Address books put their own prefix before the name, as in X-EVOLUTION-ANNIVERSARY. */
+const DATE_NAME_SOURCE = '(?:x-[\\w-]*)?(?:bday|anniversary|deathdate)';
+const DATE_NAME_PATTERN = new RegExp(`^${DATE_NAME_SOURCE}$`);
+/** Any property can be in a group, as in item1.BDAY. Only an X-ABDATE and its label need theirs. */
+const UNUSED_GROUP_PATTERN = /^[\w-]+\.(?!x-ab)/i;
 const ANDROID_EVENT_KIND = 'vnd.android.cursor.item/contact_event';
 /** The types of Android's ContactsContract.CommonDataKinds.Event that have no label of their own. */
 const ANDROID_LABELS: Record<string, string> = { 1: 'anniversary', 3: 'birthday' };
 
-const selectLines = createLineSelector([
-  ...DATE_PROPERTY_NAMES,
-  'fn',
-  'n',
-  'org',
-  'x-android-custom',
-  '(?:\\w+\\.)?x-ab(?:date|label)',
-]);
+const selectLines = createLineSelector(
+  [DATE_NAME_SOURCE, 'fn', 'n', 'org', 'x-android-custom', 'x-abdate', 'x-ablabel'].map(
+    name => `(?:[\\w-]+\\.)?${name}`,
+  ),
+);
 
 /** ical.js reads a typed date by character position, which corrupts one with hyphens, so VALUE is removed. */
 function parseCard(cardText: string): JcalComponent | null {
-  const lines = selectLines(cardText).map(line => line.replace(/;value=[^;:]*/i, ''));
+  const lines = selectLines(cardText).map(line =>
+    line.replace(UNUSED_GROUP_PATTERN, '').replace(/;value=[^;:]*/i, ''),
+  );
   try {
     return ['vcard', lines.map(line => ICAL.parse.property(line) as JcalProperty), []];
   } catch {
@@ -59,7 +62,9 @@ function readDate([name, parameters, , value]: JcalProperty, card: JcalComponent
     const [, androidDateText = '', type = '', label = ''] = text.split(';');
     return { label: ANDROID_LABELS[type] ?? label, dateText: androidDateText };
   }
-  return DATE_PROPERTY_NAMES.includes(name) && dateText !== '' ? { label: name, dateText } : null;
+  return DATE_NAME_PATTERN.test(name) && dateText !== ''
+    ? { label: name.replaceAll('_', '-'), dateText }
+    : null;
 }
 
 function buildEntry(name: string, { label, dateText }: ContactDate): FileEntry {

@@ -1,4 +1,5 @@
 // Reads a date as people type it, in English or Gujarati.
+import type { IsoDate } from '../../../types/calendar';
 import { addDays, isInRange, isIsoDate, SUPPORTED_RANGE } from '../../calendar/isoDate';
 import { convertToAsciiDigits, foldText } from '../../text';
 import type { DateOrder } from '../spreadsheet/spreadsheetTypes';
@@ -60,10 +61,10 @@ function buildSingleReading(fileDate: FileDate | null): DateReadings {
 }
 
 /** Reads a spreadsheet's serial day number, or eight digits with the year first or last. */
-function parseDigits(digits: string): DateReadings {
+function parseDigits(digits: string, epochDate: IsoDate): DateReadings {
   if (digits.length === 5) {
     return buildSingleReading({
-      date: addDays(SPREADSHEET_EPOCH_DATE, Number(digits)),
+      date: addDays(epochDate, Number(digits)),
       yearStatus: 'stated',
     });
   }
@@ -77,15 +78,13 @@ function parseDigits(digits: string): DateReadings {
 }
 
 function parseNumbers([first = '', second, third]: string[]): DateReadings {
-  if (second === undefined) {
-    return parseDigits(first);
-  }
   return first.length === 4
     ? buildSingleReading(buildFileDate(first, second, third))
     : { dayFirst: buildFileDate(third, second, first), monthFirst: buildFileDate(third, first, second) };
 }
 
-export function parseDateText(text: string): DateReadings {
+/** `epochDate` is the date of serial day 0. */
+export function parseDateText(text: string, epochDate: IsoDate = SPREADSHEET_EPOCH_DATE): DateReadings {
   if (text.length > MAX_TEXT_LENGTH) {
     return buildSingleReading(null);
   }
@@ -97,6 +96,9 @@ export function parseDateText(text: string): DateReadings {
   const tokens = convertToAsciiDigits(foldText(text)).replace(TIME_PATTERN, '').match(TOKEN_PATTERN) ?? [];
   const numbers = tokens.filter(token => /\d/.test(token));
   const [word, ...otherWords] = tokens.filter(token => !/\d/.test(token) && !FILLER_PATTERN.test(token));
+  if (word === undefined && numbers.length <= 1) {
+    return parseDigits(numbers.join(''), epochDate);
+  }
   if (word === undefined) {
     return numbers.length <= 3 ? parseNumbers(numbers) : buildSingleReading(null);
   }

@@ -1,7 +1,13 @@
 import type { Translator } from '../../../i18n/translator';
 import type { IsoDate, ParsiDay, Reckoning } from '../../../types/calendar';
 import type { EventContent } from '../../../types/event';
-import type { SpreadsheetSummary } from '../spreadsheet/spreadsheetTypes';
+import type { SpreadsheetSummary, Table } from '../spreadsheet/spreadsheetTypes';
+
+/** The joined calendars of a zip archive, and the names of its other files that may hold dates. */
+export type CalendarArchive = { calendarText: string; unreadFileNames: string[] };
+
+/** The text of a file, the sheets of a workbook, or the contents of a zip archive. */
+export type ImportSource = string | Table[] | CalendarArchive;
 
 export type SkipReason =
   | 'duplicate'
@@ -18,6 +24,7 @@ export type SkipReason =
   | 'missingName'
   | 'extraCells'
   | 'unknownColumns'
+  | 'unreadFile'
   | 'unreadable';
 
 /** A way in which the event that Divo stores differs from the one in the file, or goes beyond it. */

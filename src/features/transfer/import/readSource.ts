@@ -2,10 +2,11 @@ import { FileRefusalError, type RefusalReason } from '../fileRefusal';
 import { readCalendar } from '../icsImport/calendarReader';
 import type { Job } from '../job';
 import { parseDelimitedText } from '../spreadsheet/delimitedParser';
-import type { SpreadsheetAnswers, Table } from '../spreadsheet/spreadsheetTypes';
+import type { SpreadsheetAnswers } from '../spreadsheet/spreadsheetTypes';
 import { readTables } from '../spreadsheet/tableReader';
 import { readContacts } from './contactsReader';
-import type { FileContents, ImportOptions } from './importTypes';
+import { formatTitle } from './importText';
+import type { FileContents, ImportOptions, ImportSource, SkippedEntry } from './importTypes';
 
 const SIGNATURE_LENGTH = 1000;
 
@@ -16,14 +17,22 @@ const REFUSED_SIGNATURES: [RefusalReason, RegExp][] = [
   ['notUtf8', /\0/],
 ];
 
+function buildUnreadFileEntry(fileName: string): SkippedEntry {
+  return { title: formatTitle(fileName), date: null, reason: 'unreadFile' };
+}
+
 /** Chooses the reader by the content, since mail and chat apps rename files. Throws FileRefusalError. */
 export function* readSource(
-  source: string | Table[],
+  source: ImportSource,
   answers: SpreadsheetAnswers,
   options: ImportOptions,
 ): Job<FileContents> {
-  if (typeof source !== 'string') {
+  if (Array.isArray(source)) {
     return yield* readTables(source, answers);
+  }
+  if (typeof source !== 'string') {
+    const entries = yield* readCalendar(source.calendarText, options);
+    return { entries: [...source.unreadFileNames.map(buildUnreadFileEntry), ...entries] };
   }
   // `trimStart` also removes a byte order mark.
   const text = source.trimStart();

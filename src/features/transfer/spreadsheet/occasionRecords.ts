@@ -83,11 +83,11 @@ function joinDateCells(getCell: (role: DayRole) => string): string {
   return year && parseDate(dateText)?.yearStatus === 'missing' ? `${dateText} ${year}` : dateText;
 }
 
-function readDayCells(cells: string[], group: ColumnGroup): DayCells {
+function readDayCells(cells: string[], group: ColumnGroup, dateHints?: DateHints): DayCells {
   const getCell = (role: DayRole) =>
     (cells[group.indexesByRole[role] ?? -1] ?? '').replace(BLANK_PATTERN, '');
   const dateText = joinDateCells(getCell);
-  const readings = parseDateText(dateText);
+  const readings = parseDateText(dateText, dateHints?.epochDate);
   return { group, dateText, readings, roj: getCell('roj'), mah: getCell('mah'), sunrise: getCell('sunrise') };
 }
 
@@ -174,7 +174,7 @@ export function* listOccasionRecords(
       return skipRow('extraCells');
     }
     const days = groups
-      .map(group => readDayCells(cells, group))
+      .map(group => readDayCells(cells, group, dateHints))
       .filter(day => day.dateText || day.roj || day.mah);
     if (days.length === 0) {
       return name === '' || name === CODE_FENCE ? [] : skipRow('missingDate');

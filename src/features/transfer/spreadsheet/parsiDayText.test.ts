@@ -45,3 +45,17 @@ test.each([
 ])('reads no day from %j and %j', (rojText, mahText) => {
   expect(parseParsiDay(rojText, mahText)).toBeNull();
 });
+
+test.each([
+  ['Adar mahino Bahman', ''],
+  ['આદર મહિનો બહમન', ''],
+  ['Adar Mah, Bahman', ''],
+  ['Bahman, mahino Adar', ''],
+  ['Bahman Mah Adar', ''],
+  ['Adar, Roj Bahman', ''],
+  ['Adar, Bahman roj', ''],
+  ['', 'Bahman roj, Adar'],
+  ['', 'Bahman Adar mahino'],
+])('reads %j and %j, with one label, as Roj Bahman, Mah Adar', (rojText, mahText) => {
+  expect(parseParsiDay(rojText, mahText)).toEqual({ kind: 'roj', rojIndex: 2, mahIndex: 9 });
+});

@@ -8,6 +8,9 @@ import { convertToAsciiDigits } from '../../text';
 const ROJ_WORD_PATTERN = /^(ro[jz]e?|રોજ)$/;
 const MAH_WORD_PATTERN = /^(maa?h|mahin[ao]|માહ|મહિનો)$/;
 const GATHA_WORD_PATTERN = /^(gathas?|ગાથા)$/;
+/** Without punctuation, this label follows its name, as in "Adar mahino". */
+const TRAILING_LABEL_PATTERN = /^(mahin[ao]|મહિનો)$/;
+const NAME_SEPARATOR_PATTERN = /[,;/\n]| [-–] /;
 const MOHOR_INDEX = 12;
 const MAX_TEXT_LENGTH = 80;
 
@@ -62,14 +65,33 @@ function buildRojDay(rojIndex: number | undefined, mahIndex: number | undefined)
   return rojIndex && mahIndex ? { kind: 'roj', rojIndex, mahIndex } : null;
 }
 
-/** Reads "Behram, Adar", or "Mah Adar, Roj Behram", from one cell. */
-function parseCombinedCell(terms: string[], isMahFirstByDefault: boolean): ParsiDay | null {
+/** Returns whether the label at `labelIndex` belongs to the first name, or undefined when `text` does not show it. */
+function isLabelOfFirstName(text: string, labelIndex: number): boolean | undefined {
+  const terms = listTerms(text);
+  if (labelIndex === 0 || labelIndex === terms.length - 1) {
+    return labelIndex === 0;
+  }
+  const separatorIndex = text.search(NAME_SEPARATOR_PATTERN);
+  if (separatorIndex >= 0) {
+    return labelIndex < listTerms(text.slice(0, separatorIndex)).length;
+  }
+  return TRAILING_LABEL_PATTERN.test(terms[labelIndex] ?? '') ? true : undefined;
+}
+
+/** Returns undefined when the labels in `text` do not show the order of its names. */
+function startsWithMah(text: string): boolean | undefined {
+  const terms = listTerms(text);
   const rojLabelIndex = terms.findIndex(term => ROJ_WORD_PATTERN.test(term));
   const mahLabelIndex = terms.findIndex(term => MAH_WORD_PATTERN.test(term));
-  const isMahFirst =
-    rojLabelIndex >= 0 && mahLabelIndex >= 0
-      ? mahLabelIndex < rojLabelIndex
-      : mahLabelIndex === 0 || (rojLabelIndex !== 0 && isMahFirstByDefault);
+  if (mahLabelIndex >= 0) {
+    return rojLabelIndex >= 0 ? mahLabelIndex < rojLabelIndex : isLabelOfFirstName(text, mahLabelIndex);
+  }
+  const isRojFirst = rojLabelIndex >= 0 ? isLabelOfFirstName(text, rojLabelIndex) : undefined;
+  return isRojFirst === undefined ? undefined : !isRojFirst;
+}
+
+/** Reads "Behram, Adar", or "Mah Adar, Roj Behram", from one cell. */
+function parseCombinedCell(terms: string[], isMahFirst: boolean): ParsiDay | null {
   const names = omitLabels(terms);
   for (let splitIndex = 1; splitIndex < names.length; splitIndex++) {
     const [first, second] = [names.slice(0, splitIndex), names.slice(splitIndex)];
@@ -97,7 +119,8 @@ export function parseParsiDay(rojText: string, mahText: string): ParsiDay | null
     return { kind: 'gatha', gathaIndex };
   }
   if (rojTerms.length === 0 || mahTerms.length === 0) {
-    return parseCombinedCell(allTerms, rojTerms.length === 0);
+    const isInMahCell = rojTerms.length === 0;
+    return parseCombinedCell(allTerms, startsWithMah(isInMahCell ? mahText : rojText) ?? isInMahCell);
   }
   // "Mah" is also the older name of Roj Mohor.
   const isMohor = rojName.length === 0 && rojTerms.includes('mah');

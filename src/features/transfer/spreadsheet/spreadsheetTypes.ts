@@ -10,6 +10,8 @@ export type DateHints = {
   /** If true, the app may have filled in day 1. */
   hasDaylessFormat?: boolean;
   mayHaveSwappedDates?: boolean;
+  /** The date of serial day 0, for a date that has lost its format. */
+  epochDate?: IsoDate;
 };
 
 /** `rows` omits empty rows. */

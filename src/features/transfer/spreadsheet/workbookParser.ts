@@ -58,7 +58,9 @@ function findDateHints(files: Unzipped): DateHints {
     format => format.includes('d') && format.includes('m') && !format.includes('y'),
   );
   const creationYear = /:created[^<>]*>(\d{4})/.exec(readXml(files, 'docProps/core.xml'))?.[1];
+  const is1904System = /date1904="(1|true)"/.test(readXml(files, 'xl/workbook.xml'));
   return {
+    epochDate: is1904System ? '1904-01-01' : SPREADSHEET_EPOCH_DATE,
     firstEntryYear: hasYearlessFormat ? Number(creationYear ?? DEFAULT_CREATION_YEAR) : undefined,
     hasDaylessFormat: formats.some(format => format.includes('y') && !format.includes('d')),
   };
