@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { HOUR_MS } from '../src/features/calendar/durations';
 import { TROMSO } from '../tests/support/cities';
 import { getVisibleText, openTab, pressButton, selectOption } from './support/app';
 import { defineScene } from './support/scenes';
@@ -54,6 +55,13 @@ defineScene('pray-now-contents', { now: EVENING }, page => openFromPrayers(page,
 defineScene('pray-now-from-book', { now: EVENING }, async page => {
   await openFromPrayers(page, 'Pray now');
   await jumpToEntry(page, 'Nirang of the Sarosh Yasht Vadi');
+});
+
+defineScene('pray-now-expired', { now: EVENING }, async page => {
+  await openFromPrayers(page, 'Pray now');
+  await jumpToEntry(page, 'Doa Tandorosti');
+  await page.evaluate(durationMs => window.divo.fakes.clock.advanceBy(durationMs), 5 * HOUR_MS);
+  await scrollToText(page, 'Mah Bokhtar Niyayesh');
 });
 
 defineScene('pray-now-polar-day', { now: '2026-06-21T12:00:00+02:00', settings: { city: TROMSO } }, page =>
