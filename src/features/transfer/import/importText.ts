@@ -45,6 +45,7 @@ export function fitText(text: EventText, t: Translator): Converted<EventText> {
 
 /** Returns "Rustom (Graduation)" when no type of event stands for `occasion`, and otherwise `name`. */
 export function appendOccasion(name: string, occasion: string): string {
-  const isImplied = /^(|event|other|custom)$/i.test(occasion) || inferEventType(occasion) !== undefined;
+  const isImplied =
+    /^(|event|other|custom|(બીજો )?પ્રસંગ)$/i.test(occasion) || inferEventType(occasion) !== undefined;
   return isImplied ? name : `${name} (${occasion})`;
 }

@@ -17,14 +17,14 @@ const SPECIFIC_PATTERNS: RolePatterns = [
   ['occasion', /^event 1 (label|type)$/],
   ['ignored', / \d+ (label|type|value|name|job description)$/],
   ['sunrise', /before sunrise|સુર્યોદય પહેલા/],
-  ['ignored', /\b(place|time|age|next|days|all day|this year|added|created|updated)\b|સ્થળ|સમય|ઉંમર/],
+  ['ignored', /\b(place|time|age|next|days|all day|this year|added|created|updated)\b|સ્થળ|જગ્યા|સમય|ઉંમર/],
   ['ignored', /\b(nick|phonetic|yomi|middle|prefix|suffix|father|mother|spouse)\b/],
   ['roj', /\bro[jz]\b.*\bmah|રોજ.*(માહ|મહિનો)/],
-  ['mah', /\b(maa?h|mahin[ao]|parsi month)\b|માહ( |$)/],
-  ['roj', /\bro[jz]\b|\bparsi (date|day|birthday)|રોજ/],
-  ['year', /\b(year|yr|yyyy)\b|(^| )(વર્ષ|સાલ)$/],
+  ['mah', /\b(maa?h|mahin[ao]|parsi month)\b|માહ( |$)|પારસિ મહિનો/],
+  ['roj', /\bro[jz]\b|\bparsi (date|day|birthday)|રોજ|પારસિ તારિખ/],
+  ['year', /\b(year|yr|yyyy)\b|(^| )(વરસ|વર્ષ|સાલ)$/],
   ['month', /\b(month|mm)$|મહિનો/],
-  ['day', /^(day|dd|દિવસ)$/],
+  ['day', /^(day|dd|(મહિનાનો )?દિવસ)$/],
 ];
 
 const GENERAL_PATTERNS: RolePatterns = [
@@ -35,14 +35,14 @@ const GENERAL_PATTERNS: RolePatterns = [
   ],
   ['date', /\b(dates?|when|tarikh)\b|તારિખ/],
   ['occasion', /\b(occ?ass?ions?|events?|type|category|kind|prasang)\b|પ્રસંગ|પ્રકાર/],
-  ['reckoning', /^(reckoning|calendar)$/],
+  ['reckoning', /^(reckoning|calendar|કેલેન્ડર|(કેલેન્ડરનિ )?ગણતરિ|શહેનશાહિ કદમિ કે ફસલિ)$/],
   ['notes', /\b(notes?|remarks?|comments?|description|details)\b|નોંધ|વિગત/],
 ];
 
 /** A header can describe the form of its dates, as in "Date (dd/mm/yyyy)". */
 const DATE_FORMAT_PATTERN = /\b(dd mm+|mm dd|yyyy mm dd|day month|month day)( yy(yy)?| year)?\b/;
 /** Takes precedence over another column of names, such as "Title" or "Maiden name". */
-const PRIMARY_NAME_PATTERN = /^((full|first|given|person) ?)?names?$|^નામ$/;
+const PRIMARY_NAME_PATTERN = /^((full|first|given|person) ?)?names?$|^(પહેલું )?નામ$/;
 const SAMPLE_ROW_COUNT = 30;
 const MAX_HEADER_LENGTH = 60;
 /** Later columns are ignored. */
@@ -64,7 +64,7 @@ function findOccasionRole(header: string): ColumnRole | undefined {
 }
 
 export function isEnumeration(text: string): boolean {
-  return /[&,/]|\b(and|or)\b|અને/i.test(text);
+  return /[&,/]|\b(and|or)\b|અને| કે /i.test(text);
 }
 
 function findHeaderRole(header: string): ColumnRole {

@@ -51,6 +51,8 @@ export type OccasionRecord = DayCells &
 const CODE_FENCE = '```';
 /** Outlook writes 0/0/00 for no date. */
 const BLANK_PATTERN = /^([-–—?.]+|0\/0\/00|#?n\.?\/?a\.?|nil|none|null|unknown|not known)$/i;
+/** The occasions that the Gujarati screens name with two words, only one of which implies the type. */
+const GUJARATI_HEADING_PATTERN = /^(લગ્નની સાલગ્રેહ|મરહુમની યાદ)$/;
 
 /** A detail belongs to the occasion that its header names, or else to the nearest date on its left. */
 function groupColumns(roles: ColumnRole[], headers: string[]): ColumnGroup[] {
@@ -104,6 +106,7 @@ function attachSharedRoj(days: DayCells[]): DayCells[] {
 function isHeading(text: string): boolean {
   return (
     /\b(\w*days|\w+ries|deaths|weddings|navjotes|dates|list)\b|યાદી/i.test(text) ||
+    GUJARATI_HEADING_PATTERN.test(text) ||
     text.split(' ').every(word => inferEventType(word))
   );
 }
@@ -128,7 +131,7 @@ function findLaterHeader(cells: string[], header: Header): Header | undefined {
   }
   const nameIndex = roles.indexOf('name');
   const nameCell = cells[nameIndex] ?? '';
-  const isNameHeader = nameCell === headers[nameIndex] || /^names?( of .+)?$/i.test(nameCell);
+  const isNameHeader = nameCell === headers[nameIndex] || /^names?( of .+)?$|(^| )નામ$/i.test(nameCell);
   const layout = isNameHeader ? findLayout([cells]) : undefined;
   return layout && buildHeader(cells, layout.roles);
 }

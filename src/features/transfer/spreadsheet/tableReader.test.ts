@@ -1,4 +1,7 @@
 import { buildPlan, importEvents } from '../../../../tests/support/importPlan';
+import { GUJARATI_CATALOG } from '../../../i18n/locales/gu';
+import { EVENT_TYPES } from '../../../types/event';
+import { findLayout } from './columnRoles';
 
 const ROWS = [
   ['Vakil family, Navsari'],
@@ -57,6 +60,8 @@ test.each([
 
 test.each([
   ['Gujarati headers', 'ક્રમ,નામ,અટક,જન્મ તારીખ\n1,Soli,Vakil,૨૩ જુલાઈ ૧૯૫૧'],
+  ['a Gujarati year column', 'નામ,જન્મદિવસ,જન્મનું વરસ\nSoli Vakil,23 જુલાઈ,1951'],
+  ['a Gujarati place column', 'નામ,જન્મની જગ્યા,જન્મતારીખ\nSoli Vakil,સુરત,23/07/1951'],
   ['an abbreviated header', 'Full name,D.O.B. (dd/mm/yyyy),Place of birth\nSoli Vakil,23/07/1951,Surat'],
   [
     'the columns of Google Contacts',
@@ -199,4 +204,40 @@ test('suggests roles for the columns of a table with no header', () => {
 
 test('asks about the columns of a table with no header', () => {
   expect(buildPlan('Jal,17/01/2006').spreadsheet.question).toEqual({ kind: 'columns' });
+});
+
+describe('the words of the Gujarati screens', () => {
+  const { editor, events, transfer } = GUJARATI_CATALOG;
+  // Only the export writes a Divo data column, and its headers are in English.
+  const columnLabels = Object.entries(transfer.columns.roles).filter(([role]) => role !== 'divoData');
+
+  test.each(columnLabels)('reads the label of the role %s as a header', (role, label) => {
+    expect(findLayout([[label, 'Name', 'Date']]).roles[0]).toBe(role);
+  });
+
+  test.each(EVENT_TYPES)('reads the label of the type %s as an occasion', type => {
+    const text = `નામ,પ્રસંગ,તારીખ\nસોલી,${events.types[type]},23/07/2024`;
+
+    expect(describeEvents(text, { today: '2024-07-23' })).toEqual([`સોલી ${type} 2024-07-23`]);
+  });
+
+  test.each(['anniversary', 'remembrance'])('reads the label of the type %s as a heading', type => {
+    const text = `નામ,તારીખ\n${events.types[type]},\nસોલી,23/07/1991`;
+
+    expect(describeEvents(text)).toEqual([`સોલી ${type} 1991-07-23`]);
+  });
+
+  test('reads the names of the departed as remembrances', () => {
+    const text = `${editor.titlePlaceholders.remembrance},તારીખ\nસોલી,23/07/1991`;
+
+    expect(describeEvents(text)).toEqual(['સોલી remembrance 1991-07-23']);
+  });
+
+  test('infers no occasion from મરહુમ before a name', () => {
+    expect(describeEvents('નામ,તારીખ\nમરહુમ સોલી,23/07/1931')).toEqual(['મરહુમ સોલી birthday 1931-07-23']);
+  });
+
+  test('reads the example of a pasted list', () => {
+    expect(describeEvents(transfer.paste.example)).toEqual(['રુસ્તમ birthday 1956-03-14']);
+  });
 });
