@@ -1,7 +1,7 @@
 import { buildDayAfterSunrise, buildDayBeforeSunrise, type DeviceDay } from '../features/events/deviceDay';
 import {
   buildDaySchedule,
-  findDaySchedule,
+  findRojDate,
   listOverlappingGahs,
   type DaySchedule,
   type ScheduleOptions,
@@ -26,17 +26,22 @@ export function useDaySchedule(date: IsoDate): DaySchedule {
   return buildDaySchedule(date, options);
 }
 
-/** Returns the running Parsi day, which before sunrise began on the previous date. */
+/** Returns the date on which the running Parsi day began, which before sunrise is the previous date. */
+export function useRojDate(): IsoDate {
+  const { getSunTimes } = useRuntime().sunTimesStore;
+  const city = useSetting('city');
+  return useClockValue(nowMs => findRojDate(nowMs, { city, getSunTimes }));
+}
+
 export function useCurrentSchedule(): DaySchedule {
-  const options = useScheduleOptions();
-  return useDaySchedule(useClockValue(nowMs => findDaySchedule(nowMs, options).date));
+  return useDaySchedule(useRojDate());
 }
 
 /** Returns the day against which personal events are today, ahead or past. */
 export function useDeviceDay(): DeviceDay {
   const today = useDeviceToday();
   const timeZone = useDeviceTimeZone();
-  const isBeforeSunrise = useCurrentSchedule().date < today;
+  const isBeforeSunrise = useRojDate() < today;
   return isBeforeSunrise ? buildDayBeforeSunrise(today, timeZone) : buildDayAfterSunrise(today, timeZone);
 }
 

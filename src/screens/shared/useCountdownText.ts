@@ -1,6 +1,6 @@
 import { formatCountdown } from '../../features/festivals/festivalText';
 import { useToday } from '../../hooks/useClock';
-import { useCurrentSchedule } from '../../hooks/useDaySchedule';
+import { useRojDate } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { DateRange } from '../../types/calendar';
 
@@ -8,6 +8,6 @@ import type { DateRange } from '../../types/calendar';
 export function useCountdownText(range: DateRange): string {
   const t = useTranslator();
   const today = useToday();
-  const rojDate = useCurrentSchedule().date;
+  const rojDate = useRojDate();
   return formatCountdown(range, { today, rojDate }, t);
 }
