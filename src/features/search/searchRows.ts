@@ -27,6 +27,19 @@ const GROUP_IDS: Record<SearchResult['kind'], SearchGroupId> = {
 
 const COLLAPSED_RESULT_COUNT = 6;
 
+/** A result that the next keystroke also finds keeps its row, which then need not render again. */
+function getResultKey(result: SearchResult): string {
+  switch (result.kind) {
+    case 'event':
+      return result.event.id;
+    case 'prayer':
+    case 'ownPrayer':
+      return result.prayer.id;
+    default:
+      return JSON.stringify(result);
+  }
+}
+
 /** Groups `results` for a virtualized list, in the order of each group's first result. */
 export function buildSearchRows(results: SearchResult[], expandedGroupIds: SearchGroupId[]): SearchRow[] {
   const groups = groupItems(results, ({ kind }) => GROUP_IDS[kind]);
@@ -37,7 +50,7 @@ export function buildSearchRows(results: SearchResult[], expandedGroupIds: Searc
       { key: groupId, kind: 'groupHeader', groupId },
       ...groupResults
         .slice(0, visibleCount)
-        .map((result, index): SearchRow => ({ key: `${groupId}:${index}`, kind: 'result', result })),
+        .map((result): SearchRow => ({ key: `${groupId}:${getResultKey(result)}`, kind: 'result', result })),
     ];
     if (visibleCount < resultCount) {
       rows.push({ key: `${groupId}:expand`, kind: 'expandButton', groupId, resultCount });
