@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
@@ -88,7 +89,9 @@ function EventBody({ event, observanceId, onEdit }: BodyProps) {
             <NextOccurrences event={event} />
           </>
         )}
-        {isFollowed ? <FollowedEventControls event={event} /> : <DetailsSection event={event} />}
+        <Deferred>
+          {isFollowed ? <FollowedEventControls event={event} /> : <DetailsSection event={event} />}
+        </Deferred>
       </View>
     </ScrollContent>
   );
