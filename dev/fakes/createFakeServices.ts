@@ -34,6 +34,8 @@ export function createFakeServices({ now = '2024-08-15T10:00:00+05:30', timeZone
     display: createFakeDisplay(),
     fileExchange: createFakeFileExchange(),
     haptics: { playSelection() {}, playSuccess() {} },
+    // Never idle, so that a test mounts only the tabs that it opens.
+    idleScheduler: { scheduleTask() {} },
     links: createEmitter<string>(),
     location: createFakeLocation(),
     network: createEmitter<boolean>(),

@@ -9,6 +9,7 @@ import type { AppRuntime } from '../runtime/createAppRuntime';
 import { RuntimeContext } from '../runtime/RuntimeContext';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LoadGate } from './LoadGate';
+import { ReducedMotionProvider } from './ReducedMotionProvider';
 import { ThemeProvider } from './ThemeProvider';
 import { Toast } from './Toast';
 
@@ -21,14 +22,16 @@ export function App({ runtime }: { runtime: AppRuntime }) {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
-              <TapFilterContext value={tapFilter}>
-                <LoadGate>
-                  <ErrorBoundary>
-                    <AppNavigation />
-                    <Toast />
-                  </ErrorBoundary>
-                </LoadGate>
-              </TapFilterContext>
+              <ReducedMotionProvider>
+                <TapFilterContext value={tapFilter}>
+                  <LoadGate>
+                    <ErrorBoundary>
+                      <AppNavigation />
+                      <Toast />
+                    </ErrorBoundary>
+                  </LoadGate>
+                </TapFilterContext>
+              </ReducedMotionProvider>
             </ThemeProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useIsMotionReduced } from '../theme/useIsMotionReduced';
 import type { RootStackParamList } from '../types/routes';
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
@@ -13,6 +13,6 @@ export function useAppNavigation() {
 }
 
 export function useStackScreenOptions() {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return { headerShown: false, animation: isMotionReduced ? 'none' : 'default' } as const;
 }

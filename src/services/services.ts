@@ -13,6 +13,7 @@ import type {
   DeviceSettings,
   Display,
   Haptics,
+  IdleScheduler,
   LinkService,
   NetworkStatus,
   Sharing,
@@ -33,6 +34,7 @@ export type Services = {
   display: Display;
   fileExchange: FileExchange;
   haptics: Haptics;
+  idleScheduler: IdleScheduler;
   links: LinkService;
   location: LocationService;
   network: NetworkStatus;

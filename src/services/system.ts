@@ -9,6 +9,11 @@ export type Clock = {
   startTimer(callback: () => void, delayMs: number): () => void;
 };
 
+export type IdleScheduler = {
+  /** Runs `task` once no input or render is waiting. No result may depend on it, because it can wait forever. */
+  scheduleTask(task: () => void): void;
+};
+
 export type AppStateService = {
   /** Reports each move between foreground and background. */
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;

@@ -1,7 +1,7 @@
 import { use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsMotionReduced } from '../../theme/useIsMotionReduced';
 import { useTheme } from '../../theme/useTheme';
 import { Touchable } from '../atoms/Touchable';
 import { OpenOverlaysContext } from './OpenOverlaysContext';
@@ -12,7 +12,7 @@ type Props = { label: string; alignment: 'center' | 'flex-end'; onClose(): void;
 export function Overlay({ label, alignment, onClose, children }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const openOverlays = use(OpenOverlaysContext);
 
   useEffect(() => {

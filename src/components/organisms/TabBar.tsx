@@ -1,24 +1,35 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslator } from '../../i18n/useTranslator';
 import { MOTION_DURATION_MS, radius, spacing } from '../../theme/metrics';
+import { useIsMotionReduced } from '../../theme/useIsMotionReduced';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
 import { Touchable } from '../atoms/Touchable';
 
-type TabProps = { label: string; icon: LucideIcon; isActive: boolean; onPress(): void };
+type TabItem = { id: string; label: string; icon: LucideIcon };
+type TabProps = TabItem & { isActive: boolean; onSelect(id: string): void };
 
 const ACTIVE_OFFSET = -10;
 
-function Tab({ label, icon, isActive, onPress }: TabProps) {
+/** Uses `Animated`, which the navigators load anyway. Reanimated would delay Today's first frame. */
+function useAnimatedOffset(toValue: number): Animated.Value {
+  const duration = useIsMotionReduced() ? 0 : MOTION_DURATION_MS;
+  const [offset] = useState(() => new Animated.Value(toValue));
+  useEffect(() => {
+    Animated.timing(offset, { toValue, duration, useNativeDriver: true }).start();
+  }, [offset, toValue, duration]);
+  return offset;
+}
+
+function Tab({ id, label, icon, isActive, onSelect }: TabProps) {
   const t = useTranslator();
   const { colors } = useTheme();
-  const raisedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(isActive ? ACTIVE_OFFSET : 0, { duration: MOTION_DURATION_MS }) }],
-  }));
+  const translateY = useAnimatedOffset(isActive ? ACTIVE_OFFSET : 0);
+  const backgroundColor = isActive ? colors.brandFill : 'transparent';
   return (
     <Touchable
       role="tab"
@@ -26,13 +37,11 @@ function Tab({ label, icon, isActive, onPress }: TabProps) {
       // iOS has no trait for the tab role.
       accessibilityHint={t('app.tabHint')}
       aria-selected={isActive}
-      onPress={onPress}
+      onPress={() => onSelect(id)}
       style={styles.tab}
       pressedStyle={styles.pressed}
     >
-      <Animated.View
-        style={[styles.circle, raisedStyle, { backgroundColor: isActive ? colors.brandFill : 'transparent' }]}
-      >
+      <Animated.View style={[styles.circle, { backgroundColor, transform: [{ translateY }] }]}>
         <Icon icon={icon} color={isActive ? 'onBrandFill' : 'textSecondary'} size={24} />
       </Animated.View>
       <AppText variant="label" color={isActive ? 'brand' : 'textSecondary'} maxFontSizeMultiplier={1.15}>
@@ -42,7 +51,9 @@ function Tab({ label, icon, isActive, onPress }: TabProps) {
   );
 }
 
-export function TabBar({ tabs }: { tabs: (TabProps & { id: string })[] }) {
+type Props = { tabs: TabItem[]; activeIndex: number; onSelect(id: string): void };
+
+export function TabBar({ tabs, activeIndex, onSelect }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -57,8 +68,8 @@ export function TabBar({ tabs }: { tabs: (TabProps & { id: string })[] }) {
         },
       ]}
     >
-      {tabs.map(({ id, ...tabProps }) => (
-        <Tab key={id} {...tabProps} />
+      {tabs.map((tab, index) => (
+        <Tab key={tab.id} {...tab} isActive={index === activeIndex} onSelect={onSelect} />
       ))}
     </View>
   );

@@ -11,6 +11,7 @@ import type {
   DeviceSettings,
   Display,
   Haptics,
+  IdleScheduler,
   NetworkStatus,
   Sharing,
   Splash,
@@ -24,6 +25,11 @@ export const deviceClock: Clock = {
     return () => BackgroundTimer.clearTimeout(timerId);
   },
 };
+
+/** React Native provides this function, but does not declare its type. */
+declare function requestIdleCallback(callback: () => void): unknown;
+
+export const deviceIdleScheduler: IdleScheduler = { scheduleTask: task => requestIdleCallback(task) };
 
 export const deviceAppState: AppStateService = {
   subscribe(listener) {
