@@ -35,6 +35,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   const { storedEvent, isDeleted, writeEvent } = useStoredEvent(eventId);
   const { requestSave, changedDatesDialog } = useChangedDatesPrompt(storedEvent, saveEvent);
   const form = useEventForm({ storedEvent, initialValues, onSubmit: requestSave });
+  const { isSubmitting, submitForm } = form;
   const { leaveScreen, discardDialog } = useLeaveGuard(form.hasChanges);
 
   async function saveEvent(event: EventContent): Promise<void> {
@@ -72,11 +73,11 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
     leaveScreen(StackActions.pop(routes[index - 1]?.name === 'EventDetail' ? 2 : 1));
   }
 
-  function submitForm({ addsAnother }: { addsAnother: boolean }): void {
+  function startSave({ addsAnother }: { addsAnother: boolean }): void {
     addsAnotherRef.current = addsAnother;
     Keyboard.dismiss();
     setWriteError(null);
-    void form.submitForm();
+    void submitForm();
   }
 
   if (eventId !== undefined && !storedEvent) {
@@ -86,8 +87,8 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
     <Button
       label={t('editor.saveAndAddAnother')}
       variant="secondary"
-      isDisabled={form.isSubmitting}
-      onPress={() => submitForm({ addsAnother: true })}
+      isDisabled={isSubmitting}
+      onPress={() => startSave({ addsAnother: true })}
     />
   );
   const defaultTitle = storedEvent ? t('editor.editTitle') : t('editor.newTitle');
@@ -96,8 +97,8 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
       title={form.event.isTempleSalgreh ? t('temples.editorTitle') : defaultTitle}
       footer={
         <EditorFooter
-          isSaving={form.isSubmitting}
-          onSave={() => submitForm({ addsAnother: false })}
+          isSaving={isSubmitting}
+          onSave={() => startSave({ addsAnother: false })}
           onCancel={navigation.goBack}
           secondaryButton={!isFooterCompact && addAnotherButton}
         >

@@ -16,13 +16,14 @@ import { RemindersField } from './RemindersField';
 import { RepeatFields } from './RepeatFields';
 import { SharingField } from './SharingField';
 import { TimeFields } from './TimeFields';
-import type { EventForm } from './useEventForm';
+import type { EventForm, SubmittableEventForm } from './useEventForm';
 import { useFormScroll } from './useFormScroll';
 
 type GroupProps = { form: EventForm; notesRef: Ref<TextInput>; focusesTitle: boolean };
 type FieldGroup = {
   fields: (keyof EventContent)[];
   Component: ComponentType<GroupProps>;
+  isText?: boolean;
   isHidden?(event: EventContent): boolean;
 };
 
@@ -72,7 +73,7 @@ function isTimeHidden({ type, isTempleSalgreh, time }: EventContent): boolean {
 
 /** In screen order. `fields` are those whose errors the group shows. */
 const FIELD_GROUPS: FieldGroup[] = [
-  { fields: ['title'], Component: TitleField },
+  { fields: ['title'], Component: TitleField, isText: true },
   { fields: ['date', 'rojIndex', 'isBeforeSunrise'], Component: DayFields },
   {
     fields: ['monthlyRojIndex'],
@@ -82,11 +83,11 @@ const FIELD_GROUPS: FieldGroup[] = [
   { fields: ['time', 'timeZone'], Component: TimeFields, isHidden: isTimeHidden },
   { fields: ['reminders'], Component: RemindersField },
   { fields: ['isShared'], Component: SharingField },
-  { fields: ['notes'], Component: NotesField },
+  { fields: ['notes'], Component: NotesField, isText: true },
 ];
 
 type Props = {
-  form: EventForm;
+  form: SubmittableEventForm;
   /** The title of the event that "Save and add another" has just saved. */
   savedTitle?: string;
   /** They follow the last field. */
@@ -96,7 +97,8 @@ type Props = {
 /** The scrolling body of the editor. */
 export function EventFields({ form, savedTitle, children }: Props) {
   const t = useTranslator();
-  const { event, errors, changeType } = form;
+  const { errors, formWithoutText } = form;
+  const { event, changeType } = formWithoutText;
   const { scrollRef, contentRef, errorRef, notesRef, revealFocusedNotes } = useFormScroll(form);
   const groups = FIELD_GROUPS.filter(({ isHidden }) => !isHidden?.(event));
   const firstInvalidGroup = groups.find(({ fields }) => fields.some(field => errors[field]));
@@ -121,7 +123,11 @@ export function EventFields({ form, savedTitle, children }: Props) {
             collapsable={false}
             style={styles.fields}
           >
-            <group.Component form={form} notesRef={notesRef} focusesTitle={savedTitle !== undefined} />
+            <group.Component
+              form={group.isText ? form : formWithoutText}
+              notesRef={notesRef}
+              focusesTitle={savedTitle !== undefined}
+            />
           </View>
         ))}
       </View>

@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { useShallow } from 'zustand/react/shallow';
 import { getLatestLocalDate } from '../../features/calendar/timeZone';
 import {
   buildStoredBase,
@@ -27,7 +28,16 @@ type FieldErrors = Partial<Record<keyof EventContent, string>>;
 
 type Options = EditorSource & { onSubmit(event: EventContent): Promise<void> };
 
-export type EventForm = ReturnType<typeof useEventForm>;
+export type SubmittableEventForm = ReturnType<typeof useEventForm>;
+
+/** What a field reads and calls. */
+export type EventForm = SubmittableEventForm['formWithoutText'];
+
+/** Returns the previous `value` while it is shallowly equal to the new one. */
+function useStableValue<Value>(value: Value): Value {
+  const selectStableValue = useShallow((nextValue: Value) => nextValue);
+  return selectStableValue(value);
+}
 
 /** A date of passing is that of the place of death. That is often India, where it can already be tomorrow. */
 function useLatestDateOfDeath(): IsoDate {
@@ -77,24 +87,40 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
     onSubmit: edits => onSubmit(parseEventContent(buildResult(edits))),
   });
 
-  const event = buildResult(values);
-  const visibleErrors: FieldErrors = Object.fromEntries(
-    Object.entries(errors)
-      .filter(([field]) => submitCount > 0 || field in values)
-      .map(([field, message]) => [field, formatValidationMessage(message, t)]),
+  const { title, notes, ...otherEdits } = values;
+  const editsWithoutText = useStableValue(otherEdits);
+  const visibleErrors = useStableValue<FieldErrors>(
+    Object.fromEntries(
+      Object.entries(errors)
+        .filter(([field]) => submitCount > 0 || field in values)
+        .map(([field, message]) => [field, formatValidationMessage(message, t)]),
+    ),
   );
+  const hasChanges = !hasSameContentAndSharing(buildResult(values), buildResult({}));
+
+  function buildForm(edits: EventEdits) {
+    const event = buildResult(edits);
+    return {
+      event,
+      base: getBase(edits),
+      storedEvent,
+      errors: visibleErrors,
+      enteredDate: isDateMissing(event, edits, { storedEvent, initialValues }) ? null : event.date,
+      sunriseAnswer: isSunriseAnswerMissing(event, edits, storedEvent) ? null : event.isBeforeSunrise,
+      hasChanges,
+      editFields: (newEdits: EventEdits) =>
+        void setValues(previousEdits => ({ ...previousEdits, ...newEdits })),
+      changeType: (type: EventType) =>
+        void setValues(previousEdits => changeEventType(previousEdits, event.type, type)),
+    };
+  }
+
   return {
-    event,
-    base: getBase(values),
-    storedEvent,
-    errors: visibleErrors,
-    enteredDate: isDateMissing(event, values, { storedEvent, initialValues }) ? null : event.date,
-    sunriseAnswer: isSunriseAnswerMissing(event, values, storedEvent) ? null : event.isBeforeSunrise,
-    hasChanges: !hasSameContentAndSharing(event, buildResult({})),
+    ...buildForm(values),
+    /** For the fields that show neither the title nor the notes, so that a keystroke does not render them. */
+    formWithoutText: buildForm(editsWithoutText),
     isSubmitting,
     submitCount,
-    editFields: (edits: EventEdits) => void setValues(previousEdits => ({ ...previousEdits, ...edits })),
-    changeType: (type: EventType) => void setValues(edits => changeEventType(edits, event.type, type)),
     submitForm,
   };
 }

@@ -1,15 +1,15 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { ScrollView, TextInput, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import type { EventForm } from './useEventForm';
+import { useIsMotionReduced } from '../../theme/useIsMotionReduced';
+import type { SubmittableEventForm } from './useEventForm';
 
 /** After each Save, scrolls to the view that holds `errorRef`. It and `notesRef` must be inside `contentRef`. */
-export function useFormScroll({ submitCount, isSubmitting }: EventForm) {
+export function useFormScroll({ submitCount, isSubmitting }: SubmittableEventForm) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const errorRef = useRef<View>(null);
   const notesRef = useRef<TextInput>(null);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   const scrollToView = useCallback(
     (view: View | TextInput | null) => {
