@@ -26,10 +26,17 @@ export function createTranslator({ language, nameScript }: Locale, catalog: Cata
   const cachedTemplates = new Map<string, string>();
   let numberFormat: Intl.NumberFormat | undefined;
 
-  /** `i18next.t` is slow without a JIT compiler, so it runs once for each `key` and `count`. */
+  /** Only a plural or a missing message needs the key resolution of `i18next.t`. */
+  function readTemplate(key: MessageKey, values?: MessageValues): string {
+    const message =
+      values?.count === undefined ? i18next.getResource(language, 'translation', key) : undefined;
+    return message ?? i18next.t(key, { ...values, skipInterpolation: true });
+  }
+
+  /** i18next is slow without a JIT compiler, so it runs once for each `key` and `count`. */
   function getTemplate(key: MessageKey, values?: MessageValues): string {
     const cacheKey = values?.count === undefined ? key : `${key}:${values.count}:${values.ordinal}`;
-    const template = cachedTemplates.get(cacheKey) ?? i18next.t(key, { ...values, skipInterpolation: true });
+    const template = cachedTemplates.get(cacheKey) ?? readTemplate(key, values);
     cachedTemplates.set(cacheKey, template);
     return template;
   }
