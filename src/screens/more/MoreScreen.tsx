@@ -10,6 +10,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { AppText } from '../../components/atoms/AppText';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
@@ -40,79 +41,81 @@ export function MoreScreen() {
           {t('more.title')}
         </AppText>
         <ToolTiles />
-        <Section title={t('more.sections.settings')}>
-          <SettingRow
-            icon={Languages}
-            title={t('settings.names.language')}
-            settingKey="language"
-            options={LANGUAGE_OPTIONS}
-          />
-          <ListRow
-            icon={MapPin}
-            title={t('city.title')}
-            subtitle={formatCityAndCountry(city, t)}
-            onPress={() => navigate('CityPicker')}
-          />
-          <ListRow
-            icon={Bell}
-            title={t('notifications.title')}
-            subtitle={t('more.subtitles.notifications')}
-            onPress={() => navigate('Notifications')}
-          />
-          <SettingRow
-            icon={SunMoon}
-            title={t('settings.names.theme')}
-            settingKey="theme"
-            options={listThemeOptions(t)}
-          />
-          {t.language === 'en' && (
+        <Deferred>
+          <Section title={t('more.sections.settings')}>
             <SettingRow
-              icon={CaseSensitive}
-              title={t('settings.names.nameScript')}
-              settingKey="nameScript"
-              options={listNameScriptOptions(t)}
+              icon={Languages}
+              title={t('settings.names.language')}
+              settingKey="language"
+              options={LANGUAGE_OPTIONS}
             />
-          )}
-          <SettingRow
-            icon={CalendarCog}
-            title={t('settings.names.reckoning')}
-            settingKey="reckoning"
-            options={listReckoningOptions(t)}
-          />
-          <TimetableRow />
-          <SettingRow
-            icon={Flower}
-            title={t('settings.names.muktadDayCount')}
-            settingKey="muktadDayCount"
-            options={listMuktadOptions(t)}
-          />
-        </Section>
-        <Section title={t('more.sections.data')}>
-          <ListRow
-            icon={UserRound}
-            title={t('account.title')}
-            subtitle={t('more.subtitles.account')}
-            onPress={() => navigate('Account')}
-          />
-          <ListRow
-            icon={FolderSync}
-            title={t('more.transferTitle')}
-            subtitle={t('more.subtitles.transfer')}
-            onPress={() => navigate('Transfer')}
-          />
-          <ListRow
-            icon={Trash}
-            title={t('transfer.trash.title')}
-            subtitle={t('transfer.trash.subtitle')}
-            onPress={() => navigate('Trash')}
-          />
-          <ListRow
-            icon={Info}
-            title={t('about.title')}
-            subtitle={t('more.subtitles.about')}
-            onPress={() => navigate('About')}
-          />
-        </Section>
+            <ListRow
+              icon={MapPin}
+              title={t('city.title')}
+              subtitle={formatCityAndCountry(city, t)}
+              onPress={() => navigate('CityPicker')}
+            />
+            <ListRow
+              icon={Bell}
+              title={t('notifications.title')}
+              subtitle={t('more.subtitles.notifications')}
+              onPress={() => navigate('Notifications')}
+            />
+            <SettingRow
+              icon={SunMoon}
+              title={t('settings.names.theme')}
+              settingKey="theme"
+              options={listThemeOptions(t)}
+            />
+            {t.language === 'en' && (
+              <SettingRow
+                icon={CaseSensitive}
+                title={t('settings.names.nameScript')}
+                settingKey="nameScript"
+                options={listNameScriptOptions(t)}
+              />
+            )}
+            <SettingRow
+              icon={CalendarCog}
+              title={t('settings.names.reckoning')}
+              settingKey="reckoning"
+              options={listReckoningOptions(t)}
+            />
+            <TimetableRow />
+            <SettingRow
+              icon={Flower}
+              title={t('settings.names.muktadDayCount')}
+              settingKey="muktadDayCount"
+              options={listMuktadOptions(t)}
+            />
+          </Section>
+          <Section title={t('more.sections.data')}>
+            <ListRow
+              icon={UserRound}
+              title={t('account.title')}
+              subtitle={t('more.subtitles.account')}
+              onPress={() => navigate('Account')}
+            />
+            <ListRow
+              icon={FolderSync}
+              title={t('more.transferTitle')}
+              subtitle={t('more.subtitles.transfer')}
+              onPress={() => navigate('Transfer')}
+            />
+            <ListRow
+              icon={Trash}
+              title={t('transfer.trash.title')}
+              subtitle={t('transfer.trash.subtitle')}
+              onPress={() => navigate('Trash')}
+            />
+            <ListRow
+              icon={Info}
+              title={t('about.title')}
+              subtitle={t('more.subtitles.about')}
+              onPress={() => navigate('About')}
+            />
+          </Section>
+        </Deferred>
       </ScrollContent>
     </TabScreen>
   );

@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import InfinityLoop from 'lucide-react-native/icons/infinity';
 import { AppText } from '../../components/atoms/AppText';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
@@ -61,15 +62,17 @@ export function PrayersScreen() {
           <OccasionTiles />
         </Section>
         <TodayPrayers />
-        <Section title={t('prayers.home.book')}>
-          {SECTION_IDS.map(groupId => (
-            <ListRow
-              key={groupId}
-              title={t(`prayers.groups.${groupId}`)}
-              onPress={() => navigate('PrayerGroup', { groupId })}
-            />
-          ))}
-        </Section>
+        <Deferred>
+          <Section title={t('prayers.home.book')}>
+            {SECTION_IDS.map(groupId => (
+              <ListRow
+                key={groupId}
+                title={t(`prayers.groups.${groupId}`)}
+                onPress={() => navigate('PrayerGroup', { groupId })}
+              />
+            ))}
+          </Section>
+        </Deferred>
       </ScrollContent>
     </TabScreen>
   );
