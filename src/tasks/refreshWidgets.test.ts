@@ -147,3 +147,40 @@ describe('with an account', () => {
     expect(listDrawnTitles(widgetBridge)).toEqual([]);
   });
 });
+
+describe('a change while the app is in view', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
+  afterEach(() => jest.useRealTimers());
+
+  async function renameEventInForeground() {
+    const phone = await startRuntime();
+    phone.runtime.startForegroundTasks();
+    await jest.advanceTimersByTimeAsync(0);
+    await phone.runtime.eventStore.saveEvents([{ ...EVENT, title: 'Meher' }]);
+    await waitForTasks();
+    return phone;
+  }
+
+  test('is not drawn before the screen can render it', async () => {
+    const { widgetBridge } = await renameEventInForeground();
+
+    expect(listDrawnTitles(widgetBridge)).not.toContain('Meher');
+  });
+
+  test('is drawn after a short delay', async () => {
+    const { widgetBridge } = await renameEventInForeground();
+
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(listDrawnTitles(widgetBridge)).toContain('Meher');
+  });
+
+  test('is drawn at once when the app moves to the background', async () => {
+    const { appState, widgetBridge } = await renameEventInForeground();
+
+    appState.emit(false);
+    await waitForTasks();
+
+    expect(listDrawnTitles(widgetBridge)).toContain('Meher');
+  });
+});
