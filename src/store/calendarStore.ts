@@ -19,19 +19,29 @@ type CalendarState = {
   followedEvents: FollowedEvent[];
 };
 
-type Stores = { eventStore: EventStore; familyStore: FamilyStore; settingsStore: ReadonlyStore<Settings> };
+type Stores = {
+  eventStore: EventStore;
+  familyStore: FamilyStore;
+  settingsStore: ReadonlyStore<Settings>;
+  deviceStore: ReadonlyStore<{ timeZone: string }>;
+};
 
 /** The one source of the events that screens, reminders and widgets show. It stores nothing itself. */
 export function createCalendarStore({
   eventStore,
   familyStore,
   settingsStore,
+  deviceStore,
 }: Stores): ReadonlyStore<CalendarState> {
   const { setState, ...store } = createStore<CalendarState>(() => ({ events: [], followedEvents: [] }));
   let previousSources: FollowedEventSources | undefined;
 
   function publishEvents(followedEvents: FollowedEvent[]): void {
-    setState({ events: mergeCalendarEvents(eventStore.getState().events, followedEvents), followedEvents });
+    const { timeZone } = deviceStore.getState();
+    setState({
+      events: mergeCalendarEvents(eventStore.getState().events, followedEvents, timeZone),
+      followedEvents,
+    });
   }
 
   function refreshFollowedEvents(): void {
@@ -48,6 +58,11 @@ export function createCalendarStore({
   settingsStore.subscribe(refreshFollowedEvents);
   eventStore.subscribe(({ events }, previousState) => {
     if (events !== previousState.events) {
+      publishEvents(store.getState().followedEvents);
+    }
+  });
+  deviceStore.subscribe(({ timeZone }, previousState) => {
+    if (timeZone !== previousState.timeZone) {
       publishEvents(store.getState().followedEvents);
     }
   });

@@ -1,7 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
+import { addOwnerTimeZone } from '../features/family/sharedTimeZone';
 import { planConflictResolution, planKeep, type ConflictChoice } from '../features/sync/conflictChanges';
-import { planDelete, planEdit, planSave, planSharing } from '../features/sync/editChanges';
+import { listEventsWithSharing, planDelete, planEdit, planSave } from '../features/sync/editChanges';
 import { applyReplicaChange, buildEventState, type EventState } from '../features/sync/eventState';
 import type { AccountUser, Replica, ReplicaChange, SignedInReplica } from '../features/sync/replica';
 import {
@@ -49,7 +50,11 @@ export type EventStore = ReadonlyStore<EventState> & {
   commitInSession(sessionId: string, planChange: (replica: SignedInReplica) => ReplicaChange): Promise<void>;
 };
 
-export function createEventStore(storage: RecordStorage, clock: Clock): EventStore {
+export function createEventStore(
+  storage: RecordStorage,
+  clock: Clock,
+  getTimeZone: () => string,
+): EventStore {
   const { setState, ...store } = createStore(() =>
     buildEventState({ session: null, records: new Map(), trash: new Map() }),
   );
@@ -67,14 +72,23 @@ export function createEventStore(storage: RecordStorage, clock: Clock): EventSto
     });
   }
 
+  const addTimeZone = (content: EventContent) =>
+    content.isShared
+      ? addOwnerTimeZone(content, { nowMs: clock.getNowMs(), timeZone: getTimeZone() })
+      : content;
+
   return {
     ...store,
     loadState: () =>
       enqueueWrite(async () => setState(buildEventState(await readReplica(storage, clock.getNowMs())))),
-    saveEvents: contents => commitChange((replica, nowMs) => planSave(replica, contents, nowMs)),
+    saveEvents: contents =>
+      commitChange((replica, nowMs) => planSave(replica, contents.map(addTimeZone), nowMs)),
     saveEditedEvent: (content, original) =>
-      commitChange((replica, nowMs) => planEdit(replica, { content, original }, nowMs)),
-    saveSharing: isSharedById => commitChange((replica, nowMs) => planSharing(replica, isSharedById, nowMs)),
+      commitChange((replica, nowMs) => planEdit(replica, { content: addTimeZone(content), original }, nowMs)),
+    saveSharing: isSharedById =>
+      commitChange((replica, nowMs) =>
+        planSave(replica, listEventsWithSharing(replica, isSharedById).map(addTimeZone), nowMs),
+      ),
     importEvents: (contents, replacements = []) =>
       commitChange((replica, nowMs) => planEventImport(replica, { contents, replacements }, nowMs)),
     undoImport: (addedIds, replacedVersions) =>

@@ -17,22 +17,27 @@ import { createSunTimesStore } from './sunTimesStore';
 /** The services and stores that every task and screen can use. */
 export type TaskDependencies = ReturnType<typeof createTaskDependencies>;
 
+type TimeZoneSources = { services: Services; settingsStore: ReturnType<typeof createSettingsStore> };
+
 /** Reads the phone's zone now, since `deviceStore` is not refreshed in the background. */
-export function readDeviceTimeZone({ services, settingsStore }: TaskDependencies): string {
+export function readDeviceTimeZone({ services, settingsStore }: TimeZoneSources): string {
   return selectKnownTimeZone(services.deviceSettings.getTimeZone(), settingsStore.getState().city.timeZone);
 }
 
 export function createTaskDependencies(services: Services, loadCatalog = loadBundledCatalog) {
   const recordStorage = createRecordStorage(services.storage);
   const settingsStore = createSettingsStore(recordStorage);
-  const eventStore = createEventStore(recordStorage, services.clock);
+  const eventStore = createEventStore(recordStorage, services.clock, () =>
+    readDeviceTimeZone({ services, settingsStore }),
+  );
+  const deviceStore = createDeviceStore(services);
   const familyStore = createFamilyStore(recordStorage, eventStore);
   return {
     services,
     recordStorage,
     noticeStore: createNoticeStore(),
     quarantineStore: createQuarantineStore(recordStorage),
-    deviceStore: createDeviceStore(services),
+    deviceStore,
     settingsStore,
     getTranslator: createTranslatorGetter(settingsStore, loadCatalog),
     listStores: createListStores(recordStorage),
@@ -40,6 +45,6 @@ export function createTaskDependencies(services: Services, loadCatalog = loadBun
     sunTimesStore: createSunTimesStore(recordStorage),
     eventStore,
     familyStore,
-    calendarStore: createCalendarStore({ eventStore, familyStore, settingsStore }),
+    calendarStore: createCalendarStore({ eventStore, familyStore, settingsStore, deviceStore }),
   };
 }

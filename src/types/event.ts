@@ -32,7 +32,7 @@ export type EventContent = {
   date: IsoDate;
   /** `HH:mm`, or null for an all-day event. */
   time: string | null;
-  /** The zone of `time`. Null means the phone's zone. */
+  /** The zone of `time`, and of a remembrance's ceremonies. Null means the phone's zone. */
   timeZone: string | null;
   repeat: EventRepeat;
   /** The reckoning of `rojIndex`, `mahIndex` and `gathaIndex`, independent of the app's setting. */

@@ -173,3 +173,9 @@ describe('for any stored event', () => {
     fc.assert(property, parameters);
   });
 });
+
+test('an edited remembrance keeps the zone of its ceremonies', () => {
+  const remembrance = buildEvent({ type: 'remembrance', timeZone: 'Asia/Kolkata' });
+
+  expect(applyEdits(remembrance, { title: 'Homi' }, TODAY).timeZone).toBe('Asia/Kolkata');
+});

@@ -147,10 +147,11 @@ function deriveDateFields(base: EventContent, edits: EventEdits, today: IsoDate)
   };
 }
 
-/** A birth or death has no ceremony time, unless it was already stored with one. */
+/** A birth or death has no ceremony time, unless it was already stored with one. It keeps the zone of its ceremonies. */
 function deriveTimeFields(base: EventContent, { type = base.type }: EventEdits): Partial<EventContent> {
   const hasStoredTime = type === base.type && base.time !== null;
-  return isBirthOrDeath(type) && !hasStoredTime ? { time: null, timeZone: null } : {};
+  const timeZone = type === base.type ? base.timeZone : null;
+  return isBirthOrDeath(type) && !hasStoredTime ? { time: null, timeZone } : {};
 }
 
 /** Returns `base` with `edits` and the fields that depend on them. The result is not yet validated. */

@@ -19,6 +19,7 @@ function buildCalendar(ownEvents, sharedEvents, choice = {}) {
   return mergeCalendarEvents(
     ownEvents,
     listFollowedEvents({ lists, eventChoices, defaultReminderMinutes: 780 }),
+    'Asia/Kolkata',
   );
 }
 
@@ -64,7 +65,8 @@ describe('a Navjote at 18:00', () => {
     [1, {}],
     [1, { time: null }],
     [2, { time: '10:30' }],
-    [2, { timeZone: 'Asia/Kolkata' }],
+    [1, { timeZone: 'Asia/Calcutta' }],
+    [2, { timeZone: 'America/Toronto' }],
   ])('shows as %i event(s) when the followed one has %j', (eventCount, fields) => {
     expect(buildCalendar([navjote], [{ ...navjote, ...fields }])).toHaveLength(eventCount);
   });
@@ -112,6 +114,20 @@ test("takes a ceremony from the version that has the family's arrangements", () 
   );
 
   expect(occurrences).toMatchObject([{ event: { ceremonyDetails } }]);
+});
+
+test('does not merge remembrances that give one ceremony two times', () => {
+  const buildRemembrance = time => buildEvent({ type: 'remembrance', ceremonyDetails: { dasmu: { time } } });
+
+  expect(buildCalendar([buildRemembrance('10:00')], [buildRemembrance('09:00')])).toHaveLength(2);
+});
+
+test('gives a merged remembrance the zone of the followed version', () => {
+  const remembrance = buildEvent({ type: 'remembrance' });
+
+  const [event] = buildCalendar([remembrance], [{ ...remembrance, timeZone: 'Australia/Sydney' }]);
+
+  expect(event.timeZone).toBe('Australia/Sydney');
 });
 
 test.each(['America/Toronto', 'Pacific/Auckland'])('keeps the date of a followed Roj in %s', timeZone => {

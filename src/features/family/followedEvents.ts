@@ -1,5 +1,7 @@
 // Turns the followed lists into calendar events, and merges them with the user's own.
 import type { CalendarEvent } from '../../types/event';
+import { parseMinuteOfDay } from '../calendar/clockTime';
+import { convertToInstantMs, selectKnownTimeZone } from '../calendar/timeZone';
 import { groupItems } from '../collections';
 import { isBirthOrDeath } from '../events/eventDay';
 import { convertLeadTimes, getDefaultReminders, getTiming, type Timing } from '../reminders/leadTimes';
@@ -60,16 +62,35 @@ function getDuplicateKey({ type, date, title }: CalendarEvent): string {
   return `${type} ${date} ${foldText(title).replace(/[\s.,'‘’()-]/g, '')}`;
 }
 
+/** Returns null for an all-day event, and for a time of birth or death, at which no ceremony begins. */
+function findStartMs({ type, date, time, timeZone }: CalendarEvent, deviceTimeZone: string): number | null {
+  return time === null || isBirthOrDeath(type)
+    ? null
+    : convertToInstantMs(date, parseMinuteOfDay(time), selectKnownTimeZone(timeZone, deviceTimeZone));
+}
+
+function hasConflictingObservanceTime(event: CalendarEvent, other: CalendarEvent): boolean {
+  return Object.entries(event.ceremonyDetails).some(([id, { time }]) => {
+    const otherTime = other.ceremonyDetails[id]?.time;
+    return time !== undefined && otherTime !== undefined && time !== otherTime;
+  });
+}
+
 /** Two times of one ceremony are not merged, because the first would hide a correction in the second. */
-function hasConflictingTime(event: CalendarEvent, other: CalendarEvent): boolean {
-  const areCeremonyTimes = event.time !== null && other.time !== null && !isBirthOrDeath(event.type);
-  return areCeremonyTimes && (event.time !== other.time || event.timeZone !== other.timeZone);
+function hasConflictingTime(event: CalendarEvent, other: CalendarEvent, deviceTimeZone: string): boolean {
+  const startMs = findStartMs(event, deviceTimeZone);
+  const otherStartMs = findStartMs(other, deviceTimeZone);
+  return (
+    (startMs !== null && otherStartMs !== null && startMs !== otherStartMs) ||
+    hasConflictingObservanceTime(event, other)
+  );
 }
 
 /** Lists the other events of `candidates` that have the type, date and title of `event`, and no other time. */
 export function listDuplicates<Event extends CalendarEvent>(
   event: CalendarEvent,
   candidates: Event[],
+  deviceTimeZone: string,
 ): Event[] {
   const key = getDuplicateKey(event);
   return candidates.filter(
@@ -77,7 +98,7 @@ export function listDuplicates<Event extends CalendarEvent>(
       other.id !== event.id &&
       other.date === event.date &&
       getDuplicateKey(other) === key &&
-      !hasConflictingTime(event, other),
+      !hasConflictingTime(event, other, deviceTimeZone),
   );
 }
 
@@ -93,36 +114,40 @@ function mergeDuplicates(event: CalendarEvent, duplicates: CalendarEvent[]): Cal
   }
   const versions = [event, ...duplicates];
   const remindersByTiming: Partial<Record<Timing, number[]>> = {};
+  const knownTimeZone = versions.find(({ timeZone }) => timeZone !== null)?.timeZone ?? null;
 
   function buildMergedVersion(version: CalendarEvent): CalendarEvent {
     const timing = getTiming(version);
     remindersByTiming[timing] ??= mergeReminders(versions, timing);
-    return { ...version, id: event.id, reminders: remindersByTiming[timing] };
+    // An all-day remembrance needs the zone of its ceremonies, whichever version has it.
+    const timeZone = timing === 'allDay' ? knownTimeZone : version.timeZone;
+    return { ...version, id: event.id, timeZone, reminders: remindersByTiming[timing] };
   }
 
   return { ...buildMergedVersion(event), duplicates: duplicates.map(buildMergedVersion) };
 }
 
 /** Splits `group`, whose events all have the duplicate key of `event`. */
-function partitionByTime(event: CalendarEvent, group: CalendarEvent[]) {
+function partitionByTime(event: CalendarEvent, group: CalendarEvent[], deviceTimeZone: string) {
   return {
-    duplicates: group.filter(other => !hasConflictingTime(event, other)),
-    otherEvents: group.filter(other => hasConflictingTime(event, other)),
+    duplicates: group.filter(other => !hasConflictingTime(event, other, deviceTimeZone)),
+    otherEvents: group.filter(other => hasConflictingTime(event, other, deviceTimeZone)),
   };
 }
 
-function mergeGroup([event, ...group]: CalendarEvent[]): CalendarEvent[] {
+function mergeGroup([event, ...group]: CalendarEvent[], deviceTimeZone: string): CalendarEvent[] {
   if (!event) {
     return [];
   }
-  const { duplicates, otherEvents } = partitionByTime(event, group);
-  return [mergeDuplicates(event, duplicates), ...mergeGroup(otherEvents)];
+  const { duplicates, otherEvents } = partitionByTime(event, group, deviceTimeZone);
+  return [mergeDuplicates(event, duplicates), ...mergeGroup(otherEvents, deviceTimeZone)];
 }
 
 /** A followed event is shown as the first own or followed event that it duplicates. Own events are never merged. */
 export function mergeCalendarEvents(
   ownEvents: CalendarEvent[],
   followedEvents: FollowedEvent[],
+  deviceTimeZone: string,
 ): CalendarEvent[] {
   const visibleEvents: CalendarEvent[] = followedEvents.filter(({ isHidden }) => !isHidden);
   if (visibleEvents.length === 0) {
@@ -133,7 +158,7 @@ export function mergeCalendarEvents(
 
   function takeDuplicates(event: CalendarEvent): CalendarEvent[] {
     const key = getDuplicateKey(event);
-    const { duplicates, otherEvents } = partitionByTime(event, groupsByKey.get(key) ?? []);
+    const { duplicates, otherEvents } = partitionByTime(event, groupsByKey.get(key) ?? [], deviceTimeZone);
     groupsByKey.set(key, otherEvents);
     return duplicates;
   }
@@ -142,5 +167,8 @@ export function mergeCalendarEvents(
   const mergedOwnEvents = ownEvents.map(event =>
     followedDates.has(event.date) ? mergeDuplicates(event, takeDuplicates(event)) : event,
   );
-  return [...mergedOwnEvents, ...[...groupsByKey.values()].flatMap(mergeGroup)];
+  return [
+    ...mergedOwnEvents,
+    ...[...groupsByKey.values()].flatMap(group => mergeGroup(group, deviceTimeZone)),
+  ];
 }

@@ -62,16 +62,14 @@ export function planSave(replica: Replica, contents: EventContent[], nowMs: numb
   return planWrite(replica, edits);
 }
 
-export function planSharing(
+export function listEventsWithSharing(
   replica: Replica,
   isSharedById: ReadonlyMap<string, boolean>,
-  nowMs: number,
-): ReplicaChange {
-  const contents = [...isSharedById].flatMap(([id, isShared]) => {
+): EventContent[] {
+  return [...isSharedById].flatMap(([id, isShared]) => {
     const current = findCalendarEvent(replica, id);
     return current ? { ...current, isShared } : [];
   });
-  return planSave(replica, contents, nowMs);
 }
 
 /**

@@ -18,6 +18,13 @@ import { listTrashEntries } from './trash';
 
 export type BackupRecords = { events: EventContent[]; conflictCopies: ConflictCopyContent[] };
 
+/** A shared event also keeps its zone if `content` has none, since followers would read the time in theirs. */
+function keepSharing(content: EventContent, current: EventContent | undefined): EventContent {
+  return current?.isShared
+    ? { ...content, isShared: true, timeZone: content.timeZone ?? current.timeZone }
+    : { ...content, isShared: false };
+}
+
 /**
  * Every import, restore, Undo and conflict choice saves through this function. A version that it replaces
  * goes to the trash, and `isShared` keeps its current value. Throws EventLimitError.
@@ -31,7 +38,7 @@ export function planVersionSave(replica: Replica, edits: Edit[], maxEventCount?:
   });
   const editsWithSharing = edits.map(({ content, ...edit }) => ({
     ...edit,
-    content: { ...content, isShared: findCalendarEvent(replica, content.id)?.isShared ?? false },
+    content: keepSharing(content, findCalendarEvent(replica, content.id)),
   }));
   return { ...planWrite(replica, editsWithSharing), discardedVersions };
 }

@@ -1,6 +1,6 @@
 import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
-import { formatEventTime } from '../agenda/occurrenceText';
+import { formatEventTime, formatTimeZone } from '../agenda/occurrenceText';
 import type { HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { formatParsiDay, getDayName, getReckoningName } from '../calendar/parsiNames';
@@ -60,7 +60,7 @@ function formatCeremonies(event: EventContent, { hourFormat, t }: TextOptions): 
 
 /** Each field that `hasSameContent` compares must affect one of these texts. A test checks all CONTENT_FIELDS. */
 function formatFields(event: EventContent, { hourFormat, t }: TextOptions): Record<FieldId, string> {
-  const { monthlyRojIndex: rojIndex } = event;
+  const { monthlyRojIndex: rojIndex, timeZone } = event;
   return {
     title: event.title,
     type: getEventTypeName(event, t),
@@ -68,7 +68,7 @@ function formatFields(event: EventContent, { hourFormat, t }: TextOptions): Reco
     parsiDate: isEnteredByDayAndMonth(event)
       ? ''
       : joinDetails(formatParsiDay(getEventParsiDay(event), t), getReckoningName(event.reckoning, t)),
-    time: formatEventTime(event, hourFormat, t) ?? '',
+    time: formatEventTime(event, hourFormat, t) ?? (timeZone === null ? '' : formatTimeZone(timeZone, t)),
     repeat: describeRepeat(event.repeat, event.type, t).label,
     monthlyRoj: rojIndex === null ? '' : getDayName({ kind: 'roj', rojIndex }, t),
     changedDates: listFamilyDates(event)

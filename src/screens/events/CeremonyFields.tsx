@@ -6,13 +6,14 @@ import { Button } from '../../components/atoms/Button';
 import { PickerField } from '../../components/molecules/PickerField';
 import { TextField } from '../../components/molecules/TextField';
 import { formatDate } from '../../features/calendar/dateFormat';
-import { getObservanceType, type ObservanceType } from '../../features/events/observanceNames';
+import { getObservanceType, isFirstDaysId, type ObservanceType } from '../../features/events/observanceNames';
 import { formatTimeAndPlace } from '../../features/events/observanceText';
 import type { Observance } from '../../features/events/remembrance';
 import { useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 import { PaidustDayField } from '../shared/PaidustDayField';
+import { TimeZoneField } from '../shared/TimeZoneField';
 import { useDateTimePicker } from '../shared/useDateTimePicker';
 import type { CeremonyForm } from './useCeremonyForm';
 
@@ -127,6 +128,9 @@ export function CeremonyFields(props: Props) {
         error={errors.place}
         onChangeText={place => editFields({ place })}
       />
+      {(values.time !== undefined || isFirstDaysId(props.observance.id)) && (
+        <TimeZoneField value={values.timeZone} onChange={timeZone => editFields({ timeZone })} />
+      )}
     </>
   );
 }

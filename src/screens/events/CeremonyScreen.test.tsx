@@ -45,6 +45,16 @@ test('shows a saved time and place on the row', async () => {
   expect(getRow('Uthamna')).toHaveTextContent(/3:40 pm · Doongerwadi/);
 });
 
+test('saves a change of the time zone', async () => {
+  const { runtime } = await launchOnCeremony('Uthamna', { ...EVENT, timeZone: 'Europe/London' });
+  await pressButton(/^Time zone:/);
+  await pressButton('Use my phone’s time');
+
+  await pressButton('Save');
+
+  expect(getStoredEvents(runtime)).toMatchObject([{ timeZone: null }]);
+});
+
 test('a Paidust on the day of passing adds that evening’s Sarosh', async () => {
   await launchOnCeremony('Paidust');
   await pressControl('radio', 'Sat, 23 Jan');

@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { ListRow } from '../../components/molecules/ListRow';
 import { listDuplicates } from '../../features/family/followedEvents';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDeviceTimeZone } from '../../hooks/useClock';
 import { useOwnEvents } from '../../hooks/useEvents';
 import { useFollowedEvents } from '../../hooks/useFamily';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -11,10 +12,11 @@ import type { CalendarEvent } from '../../types/event';
 export function DuplicateRows({ event }: { event: CalendarEvent }) {
   const t = useTranslator();
   const { push } = useAppNavigation();
+  const timeZone = useDeviceTimeZone();
   const ownEvents = useOwnEvents();
   const followedEvents = useFollowedEvents().filter(({ isHidden }) => !isHidden);
   const candidates: CalendarEvent[] = event.followedFrom ? [...ownEvents, ...followedEvents] : followedEvents;
-  return listDuplicates(event, candidates).map(({ id, followedFrom }) => (
+  return listDuplicates(event, candidates, timeZone).map(({ id, followedFrom }) => (
     <ListRow
       key={id}
       icon={Copy}

@@ -10,6 +10,7 @@ import type { FollowedEventChoice } from '../../features/family/familyState';
 import { listDuplicates, type FollowedEvent } from '../../features/family/followedEvents';
 import { getTiming } from '../../features/reminders/leadTimes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDeviceTimeZone } from '../../hooks/useClock';
 import { useOwnEvents } from '../../hooks/useEvents';
 import { useToast } from '../../hooks/useToast';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -45,7 +46,7 @@ export function FollowedEventControls({ event }: { event: FollowedEvent }) {
   const t = useTranslator();
   const { familyStore } = useRuntime();
   const showToast = useToast();
-  const hasOwnVersion = listDuplicates(event, useOwnEvents()).length > 0;
+  const hasOwnVersion = listDuplicates(event, useOwnEvents(), useDeviceTimeZone()).length > 0;
 
   function saveChoice(choice: FollowedEventChoice): void {
     familyStore.updateEventChoice(event.id, choice).catch(() => showToast('account.failures.deviceError'));

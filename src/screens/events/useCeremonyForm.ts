@@ -15,6 +15,9 @@ import type { CeremonyDetails, EventContent } from '../../types/event';
 
 export type CeremonyForm = ReturnType<typeof useCeremonyForm>;
 
+/** `timeZone` belongs to the event, so it applies to all its ceremonies. */
+type CeremonyEdits = CeremonyDetails & Partial<Pick<EventContent, 'timeZone'>>;
+
 function trimPlace(edits: CeremonyDetails): CeremonyDetails {
   return edits.place === undefined ? edits : { ...edits, place: edits.place.trim() || undefined };
 }
@@ -29,9 +32,11 @@ function exceedsLimit({ observanceDateOverrides, ceremonyDetails }: EventContent
 export function useCeremonyForm(event: EventContent, observanceId: string) {
   const t = useTranslator();
   const { eventStore, services } = useRuntime();
-  const [edits, setEdits] = useState<CeremonyDetails>({});
+  const [edits, setEdits] = useState<CeremonyEdits>({});
   const [saveError, setSaveError] = useState<Message | null>(null);
-  const applyEdits = (base: EventContent) => updateArrangement(base, observanceId, trimPlace(edits));
+  const { timeZone } = { ...event, ...edits };
+  const applyEdits = (base: EventContent) =>
+    updateArrangement({ ...base, timeZone }, observanceId, trimPlace(edits));
   const isTooEarly = edits.date !== undefined && edits.date < event.date;
   const isPlaceTooLong = !isWithinLength(trimPlace(edits).place ?? '', MAX_PLACE_LENGTH);
 
@@ -53,7 +58,12 @@ export function useCeremonyForm(event: EventContent, observanceId: string) {
   }
 
   return {
-    values: { ...getArrangement(event, observanceId), date: findFamilyDate(event, observanceId), ...edits },
+    values: {
+      ...getArrangement(event, observanceId),
+      date: findFamilyDate(event, observanceId),
+      ...edits,
+      timeZone,
+    },
     errors: {
       date: isTooEarly
         ? t('remembrance.ceremony.tooEarly', { date: formatDate(event.date, 'long', t) })
@@ -63,7 +73,7 @@ export function useCeremonyForm(event: EventContent, observanceId: string) {
     isValid: !isTooEarly && !isPlaceTooLong,
     hasChanges: !hasSameContent(event, applyEdits(event)),
     saveError,
-    editFields: (change: CeremonyDetails) => setEdits(previousEdits => ({ ...previousEdits, ...change })),
+    editFields: (change: CeremonyEdits) => setEdits(previousEdits => ({ ...previousEdits, ...change })),
     saveEdits,
   };
 }
