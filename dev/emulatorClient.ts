@@ -1,8 +1,10 @@
 // Gives the backend tests, the browser tests and the benchmark direct access to the running emulators.
+import axios from 'axios';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import type { AccountUser } from '../src/features/sync/replica';
 import type { Credentials } from '../src/services/account';
 import { buildEmulatorConfig } from './emulatorConfig';
@@ -27,16 +29,13 @@ export function buildUniqueLogin(): Credentials {
 
 export async function createEmulatorUser(): Promise<EmulatorUser> {
   const login = buildUniqueLogin();
-  const response = await fetch(
+  const { data } = await axios.post<{ localId: string; idToken: string }>(
     `${authEmulatorUrl}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=${apiKey}`,
-    {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ ...login, returnSecureToken: true }),
-    },
+    { ...login, returnSecureToken: true },
+    // Loading a test file blocks the event loop, so a pooled socket may have been closed unnoticed.
+    { httpAgent: new Agent({ keepAlive: false }), proxy: false },
   );
-  const { localId, idToken } = await response.json();
-  return { ...login, userId: localId, idToken };
+  return { ...login, userId: data.localId, idToken: data.idToken };
 }
 
 /** Returns the data of `users/{userId}`, if it exists, and of every event under it. */
