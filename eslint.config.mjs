@@ -88,6 +88,18 @@ export default defineConfig(
     },
   },
   {
+    // `npm run test:zones` covers only the ignored directories, so no other feature may depend on the system's zone.
+    files: ['src/features/**/*.ts'],
+    ignores: [...TEST_FILES, 'src/features/{calendar,sync,times,transfer}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...RESTRICTED_SYNTAX,
+        { selector: 'Identifier[name=/^(Date|DateTimeFormat|dayjs)$/]', message: 'Use features/calendar.' },
+      ],
+    },
+  },
+  {
     files: ['src/{app,components,hooks,navigation,screens,widgets}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     plugins: { i18next },

@@ -1,5 +1,9 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import which from 'which';
+
+/** All workers share one set of Firebase emulators. */
+const MAX_WORKER_COUNT = 4;
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 const baseURL = `http://127.0.0.1:${port}`;
@@ -9,7 +13,7 @@ export default defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

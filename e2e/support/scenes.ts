@@ -26,6 +26,7 @@ async function checkAccessibility(page: Page, colorScheme: (typeof COLOR_SCHEMES
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   // The off-screen pages of the calendar are hidden from screen readers, but a browser can still focus them.
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .exclude('[data-testid="adjacent-page"]')
     .setLegacyMode()
     .analyze();
