@@ -43,21 +43,29 @@ async function createPhone({ settings, events = [], now } = {}) {
   return dependencies;
 }
 
-test('a backup restored on a new phone loses no event, reminder choice or setting', async () => {
+test('a backup restored on a new phone loses no event', async () => {
   await fc.assert(
-    fc.asyncProperty(
-      fc.uniqueArray(eventArbitrary, { selector: event => event.id }),
-      settingsArbitrary,
-      async (events, settings) => {
-        const oldPhone = await createPhone({ settings, events });
-        const newPhone = await createPhone();
+    fc.asyncProperty(fc.uniqueArray(eventArbitrary, { selector: event => event.id }), async events => {
+      const oldPhone = await createPhone({ events });
+      const newPhone = await createPhone();
 
-        await restoreBackup(newPhone, await exportBackup(oldPhone));
+      await restoreBackup(newPhone, await exportBackup(oldPhone));
 
-        expect(newPhone.eventStore.getState().events.map(parseEventContent)).toEqual(events);
-        expect(newPhone.settingsStore.getState()).toEqual(oldPhone.settingsStore.getState());
-      },
-    ),
+      expect(newPhone.eventStore.getState().events.map(parseEventContent)).toEqual(events);
+    }),
+  );
+});
+
+test('a backup restored on a new phone loses no setting', async () => {
+  await fc.assert(
+    fc.asyncProperty(settingsArbitrary, async settings => {
+      const oldPhone = await createPhone({ settings });
+      const newPhone = await createPhone();
+
+      await restoreBackup(newPhone, await exportBackup(oldPhone));
+
+      expect(newPhone.settingsStore.getState()).toEqual(oldPhone.settingsStore.getState());
+    }),
   );
 });
 

@@ -89,7 +89,7 @@ describe('a deletion', () => {
     expect(listStoredTitles(runtime)).toEqual(['Gool', 'Homi', 'Rustom']);
   });
 
-  test('keeps the selection when it fails', async () => {
+  test('is reported when it fails', async () => {
     const { services } = await openMyEvents();
     await pressButton('Select');
     await pressControl('checkbox', /^Homi/);
@@ -98,6 +98,16 @@ describe('a deletion', () => {
     await pressButtons('Delete', 'Delete 1 event');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Nothing was changed/);
+  });
+
+  test('keeps the selection when it fails', async () => {
+    const { services } = await openMyEvents();
+    await pressButton('Select');
+    await pressControl('checkbox', /^Homi/);
+    services.storage.failures.write = true;
+
+    await pressButtons('Delete', 'Delete 1 event');
+
     expect(screen.getByRole('checkbox', { name: /^Homi/ })).toBeChecked();
   });
 

@@ -39,16 +39,31 @@ test('saves a backup under a dated name', async () => {
       text: expect.stringContaining('Rustom'),
     },
   ]);
+});
+
+test('confirms a saved file', async () => {
+  const { files } = await prepareBackup();
+
+  await pressButton('Save to files');
+
   expect(screen.getByText('File saved')).toBeVisible();
 });
 
-test('a cancelled save is neither a success nor an error', async () => {
+test('a cancelled save can be repeated', async () => {
   const { files } = await prepareBackup();
   files.state.saveOutcome = 'cancelled';
 
   await pressButton('Save to files');
 
   expect(screen.getByRole('button', { name: 'Save to files' })).toBeEnabled();
+});
+
+test('a cancelled save shows no error', async () => {
+  const { files } = await prepareBackup();
+  files.state.saveOutcome = 'cancelled';
+
+  await pressButton('Save to files');
+
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
@@ -67,6 +82,13 @@ test('a cancelled picker leaves the menu open', async () => {
   await pressButton(/^Import from a file/);
 
   expect(screen.getByRole('button', { name: /^Make a backup/ })).toBeVisible();
+});
+
+test('a cancelled picker shows no error', async () => {
+  await openTransfer();
+
+  await pressButton(/^Import from a file/);
+
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
@@ -99,12 +121,19 @@ test('the import preview says why an event is skipped', async () => {
   expect(screen.getByText('This event was cancelled.')).toBeVisible();
 });
 
-test('Back from a preview returns to the menu and stores nothing', async () => {
+test('Back from a preview returns to the menu', async () => {
   const { getEvents } = await openImportPreview();
 
   await pressButton('Back');
 
   expect(screen.getByRole('button', { name: /^Make a backup/ })).toBeVisible();
+});
+
+test('Back from a preview stores nothing', async () => {
+  const { getEvents } = await openImportPreview();
+
+  await pressButton('Back');
+
   expect(getEvents()).toEqual([]);
 });
 
@@ -150,13 +179,22 @@ test('adds the usual reminders only to events that have none', async () => {
   expect(getEvents().map(event => event.reminders)).toEqual([[900], [60], [780, 0]]);
 });
 
-test('a failed write keeps the preview open for another try', async () => {
+test('reports a failed write', async () => {
   const { services } = await openImportPreview();
   services.storage.failures.write = true;
 
   await pressButton('Add 3 events');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Saving did not finish/);
+});
+
+test('a failed write keeps the preview open for another try', async () => {
+  const { services } = await openImportPreview();
+  services.storage.failures.write = true;
+
+  await pressButton('Add 3 events');
+  await screen.findByRole('alert');
+
   expect(screen.getByRole('button', { name: 'Add 3 events' })).toBeEnabled();
 });
 

@@ -46,11 +46,21 @@ test('the Salgreh of a followed temple has an alarm at the default time', () => 
   expect(text.match(/TRIGGER:.*/g)).toEqual(['TRIGGER:-PT5H']);
 });
 
-test('the daily Roj runs from today to the same date next year', () => {
+test('the daily Roj covers 366 days', () => {
   const instances = expandIcs(exportCalendar(buildDailyRojCalendar), '2030-01-01');
 
   expect(instances).toHaveLength(366);
+});
+
+test('the daily Roj starts with that of today', () => {
+  const instances = expandIcs(exportCalendar(buildDailyRojCalendar), '2030-01-01');
+
   expect(instances[0]).toMatchObject({ date: '2024-08-15', summary: 'Roj Hormazd, Mah Farvardin' });
+});
+
+test('the daily Roj names a Gatha day', () => {
+  const instances = expandIcs(exportCalendar(buildDailyRojCalendar), '2030-01-01');
+
   expect(instances[364]).toMatchObject({ date: '2025-08-14', summary: 'Gatha Vahishtoisht' });
 });
 
