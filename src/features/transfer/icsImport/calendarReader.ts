@@ -16,7 +16,6 @@ import { createZoneResolver, readDateTime } from './entryTimes';
 
 type Context = EntryContext & {
   index: EntryIndex;
-  storedEventsById: Map<string, EventContent>;
   embeddedEventsById: Map<string, EventContent>;
 };
 

@@ -1,3 +1,4 @@
+import type { EventContent } from '../../../types/event';
 import { DAY_MS, MINUTE_MS } from '../../calendar/durations';
 import { isInRange, SUPPORTED_RANGE } from '../../calendar/isoDate';
 import { getTiming } from '../../reminders/leadTimes';
@@ -16,7 +17,10 @@ import {
 } from './entryTimes';
 import { readYearlyDate } from './entryYear';
 
-export type EntryContext = Pick<ImportOptions, 'today' | 'reckoning' | 't'> & { zones: ZoneResolver };
+export type EntryContext = Pick<ImportOptions, 'today' | 'reckoning' | 't'> & {
+  zones: ZoneResolver;
+  storedEventsById: Map<string, EventContent>;
+};
 
 function getWallClockMs({ date, time }: DateTime): number {
   return Date.parse(`${date}T${time ?? '00:00'}:00Z`);
@@ -74,7 +78,7 @@ export function convertEntry(
   const repeat = isContactDate ? 'yearlyGregorian' : recurrence.repeat;
   const isYearly = repeat === 'yearlyGregorian';
   const { date, yearStatus }: FileDate = isYearly
-    ? readYearlyDate(entry, fileStart.date)
+    ? readYearlyDate(entry, fileStart.date, context.storedEventsById)
     : { date: fileStart.date, yearStatus: 'stated' };
   if (!isInRange(date, SUPPORTED_RANGE)) {
     return 'invalidDate';
