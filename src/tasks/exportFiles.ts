@@ -28,6 +28,7 @@ function createExportJob(
   { eventStore, settingsStore, listStores, getTranslator }: TaskDependencies,
   kind: ExportKind,
   nowMs: number,
+  deviceTimeZone: string,
 ): Job<string> {
   const { events, conflictCopies } = eventStore.getState();
   const settings = settingsStore.getState();
@@ -35,7 +36,7 @@ function createExportJob(
     case 'backup':
       return serializeBackup({ events, conflictCopies, settings, lists: getLocalLists(listStores) }, nowMs);
     case 'events':
-      return buildEventCalendar(events, nowMs, getTranslator());
+      return buildEventCalendar(events, nowMs, getTranslator(), deviceTimeZone);
     case 'spreadsheet':
       return buildEventCsv(events);
     case 'festivals':
@@ -51,10 +52,11 @@ export async function buildExportFile(
   control: JobControl,
 ): Promise<TextFile> {
   const nowMs = dependencies.services.clock.getNowMs();
+  const deviceTimeZone = readDeviceTimeZone(dependencies);
   const { extension, mimeType } = FILE_TYPES[kind];
   return {
-    name: `divo-${kind}-${getLocalDate(nowMs, readDeviceTimeZone(dependencies))}.${extension}`,
+    name: `divo-${kind}-${getLocalDate(nowMs, deviceTimeZone)}.${extension}`,
     mimeType,
-    text: await runJob(createExportJob(dependencies, kind, nowMs), control),
+    text: await runJob(createExportJob(dependencies, kind, nowMs, deviceTimeZone), control),
   };
 }

@@ -1,4 +1,5 @@
 // Decides when the reminders of one occurrence fire.
+import type { EventContent } from '../../types/event';
 import type { Occurrence } from '../agenda/occurrences';
 import { getOccurrenceKey } from '../agenda/occurrenceText';
 import { parseMinuteOfDay } from '../calendar/clockTime';
@@ -11,12 +12,13 @@ import type { OccurrenceReminder } from './reminder';
 import { moveToWakingHours } from './wakingHours';
 
 /** Such a time can be any hour of the night, and no ceremony begins at it. */
-function hasTimeOfBirthOrDeath(occurrence: Occurrence): boolean {
-  if (occurrence.kind === 'festival') {
-    return false;
-  }
-  const { time, repeat, type } = occurrence.event;
+export function hasTimeOfBirthOrDeath({ time, repeat, type }: EventContent): boolean {
   return time !== null && repeat !== 'none' && isBirthOrDeath(type);
+}
+
+/** Returns the all-day lead times of a ceremony at dawn, whose last reminder is on the evening before. */
+export function listDawnLeadTimes(leadTimes: number[]): number[] {
+  return [...leadTimes.filter(minutes => minutes > EVENING_BEFORE_MINUTES), EVENING_BEFORE_MINUTES];
 }
 
 /** The lead time is wall-clock time, so "the evening before" is 19:00 across DST. */
@@ -60,12 +62,12 @@ export function buildReminders(
   deviceTimeZone: string,
 ): OccurrenceReminder[] {
   if (occurrence.kind === 'event' && isDawnObservance(occurrence)) {
-    return [...leadTimes.filter(minutes => minutes > EVENING_BEFORE_MINUTES), EVENING_BEFORE_MINUTES].map(
-      minutes => buildAllDayReminder(occurrence, minutes, deviceTimeZone),
+    return listDawnLeadTimes(leadTimes).map(minutes =>
+      buildAllDayReminder(occurrence, minutes, deviceTimeZone),
     );
   }
   const reminders = leadTimes.map(minutes => buildReminder(occurrence, minutes, deviceTimeZone));
-  if (!hasTimeOfBirthOrDeath(occurrence)) {
+  if (occurrence.kind === 'festival' || !hasTimeOfBirthOrDeath(occurrence.event)) {
     return reminders;
   }
   const reminderByFireTime = new Map(
@@ -76,7 +78,7 @@ export function buildReminders(
 
 /** Builds the reminder at the start of a timed occurrence, or else at 08:00 on its date. */
 export function buildExtraReminder(occurrence: Occurrence, deviceTimeZone: string): OccurrenceReminder {
-  return hasTimeOfBirthOrDeath(occurrence)
+  return occurrence.kind === 'event' && hasTimeOfBirthOrDeath(occurrence.event)
     ? buildAllDayReminder(occurrence, 0, deviceTimeZone)
     : buildReminder(occurrence, 0, deviceTimeZone);
 }

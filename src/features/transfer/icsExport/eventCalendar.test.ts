@@ -16,9 +16,10 @@ import { listEventOccurrences, listOccurrenceDates } from '../../events/recurren
 import { buildEventCalendar } from './eventCalendar';
 
 const TWENTY_YEAR_DAY_COUNT = 7305;
+const LARGE_FILE_TIMEOUT_MS = 60_000;
 
 function exportEvent(event, nowMs = NOW_MS) {
-  return finishJob(buildEventCalendar([event], nowMs, ENGLISH));
+  return finishJob(buildEventCalendar([event], nowMs, ENGLISH, 'Asia/Kolkata'));
 }
 
 function exportLines(overrides) {
@@ -130,7 +131,7 @@ test.each([
   const catalog = { transfer: { ics: { [messageName]: 'a, b' } } };
   const t = createTranslator({ language: 'en', nameScript: 'english' }, catalog);
 
-  const text = finishJob(buildEventCalendar([buildEvent({ reminders: [0] })], NOW_MS, t));
+  const text = finishJob(buildEventCalendar([buildEvent({ reminders: [0] })], NOW_MS, t, 'Asia/Kolkata'));
 
   expect(text.split('\r\n')).toContain(expectedLine);
 });
@@ -191,3 +192,22 @@ test.each([
 ])('with time %s, a reminder %i minutes before is %s', (time, minutesBefore, expectedLine) => {
   expect(exportLines({ time, reminders: [minutesBefore] })).toContain(expectedLine);
 });
+
+test(
+  'remembrances whose past ceremonies exceed the size limit are exported, and import again',
+  () => {
+    const events = Array.from({ length: 900 }, (_, index) =>
+      buildEvent({
+        title: `Homi ${index}`,
+        type: 'remembrance',
+        date: '2010-01-23',
+        notes: '🪔'.repeat(500),
+      }),
+    );
+
+    const text = finishJob(buildEventCalendar(events, NOW_MS, ENGLISH, 'Asia/Kolkata'));
+
+    expect(buildPlan(text).additions.map(({ event }) => event)).toEqual(events);
+  },
+  LARGE_FILE_TIMEOUT_MS,
+);

@@ -1,18 +1,20 @@
 import type { Translator } from '../../../i18n/translator';
 import type { EventContent } from '../../../types/event';
-import { parseMinuteOfDay } from '../../calendar/clockTime';
 import { DAY_MS } from '../../calendar/durations';
 import { getYear } from '../../calendar/isoDate';
 import { groupItems } from '../../collections';
-import { ALL_DAY_START_MINUTE } from '../../reminders/leadTimes';
 import { compactEvent } from '../compactEvent';
+import { FileRefusalError } from '../fileRefusal';
 import { buildUid } from '../icsIdentity';
 import { createExportLimiter } from '../import/importLimits';
 import { mapWithProgress, type Job } from '../job';
+import { listAlarmLeadTimes, type DeviceClock } from './alarmLeadTimes';
 import { listEventSeries } from './eventSeries';
 import { serializeCalendar, serializeComponent, serializeEntry } from './icsWriter';
 import type { Series } from './series';
 import { buildTimeZoneComponent } from './timeZoneComponent';
+
+type Context = DeviceClock & { t: Translator; includesEndedEntries: boolean };
 
 const TIME_ZONE_YEARS_AHEAD = 30;
 
@@ -21,25 +23,39 @@ function hasEnded({ rule, date }: Series, nowMs: number): boolean {
   return rule === undefined && Date.parse(date) + 2 * DAY_MS < nowMs;
 }
 
-function getStartMinute(time: string | null): number {
-  return time === null ? ALL_DAY_START_MINUTE : parseMinuteOfDay(time);
-}
-
-/** Counts the reminders of `event` back from `startTime`, so that a ceremony's own time does not move them. */
-function listLeadTimes({ reminders, time }: EventContent, startTime: string | null): number[] {
-  const offsetMinutes = getStartMinute(startTime) - getStartMinute(time);
-  return reminders.map(minutes => minutes + offsetMinutes).filter(minutes => minutes >= 0);
-}
-
-function serializeEvent(event: EventContent, nowMs: number, t: Translator): string {
-  const entries = listEventSeries(event, t).map((series, index) => ({
-    ...series,
-    uid: buildUid('event', event.id, series.key),
-    description: event.notes,
-    reminders: hasEnded(series, nowMs) ? [] : listLeadTimes(event, series.time),
-    eventJson: index === 0 ? JSON.stringify(compactEvent(event)) : undefined,
-  }));
+function serializeEvent(event: EventContent, context: Context): string {
+  const { nowMs, t, includesEndedEntries } = context;
+  const entries = listEventSeries(event, t)
+    .filter((series, index) => includesEndedEntries || index === 0 || !hasEnded(series, nowMs))
+    .map((series, index) => ({
+      ...series,
+      uid: buildUid('event', event.id, series.key),
+      description: event.notes,
+      reminders: hasEnded(series, nowMs) ? [] : listAlarmLeadTimes(event, series, context),
+      eventJson: index === 0 ? JSON.stringify(compactEvent(event)) : undefined,
+    }));
   return entries.map(entry => serializeEntry(entry, nowMs, t)).join('');
+}
+
+function serializeEvents(events: readonly EventContent[], context: Context): Job<string[]> {
+  const limitExport = createExportLimiter(events.length);
+  return mapWithProgress(events, event => limitExport(serializeEvent(event, context)));
+}
+
+/** Past first-year ceremonies are most of a remembrance's entries, so an export that is too large omits them. */
+function* serializeWithinLimit(
+  events: readonly EventContent[],
+  clock: DeviceClock,
+  t: Translator,
+): Job<string[]> {
+  try {
+    return yield* serializeEvents(events, { ...clock, t, includesEndedEntries: true });
+  } catch (error) {
+    if (!(error instanceof FileRefusalError)) {
+      throw error;
+    }
+    return yield* serializeEvents(events, { ...clock, t, includesEndedEntries: false });
+  }
 }
 
 function* serializeTimeZones(events: readonly EventContent[], nowMs: number): Job<string[]> {
@@ -59,9 +75,9 @@ export function* buildEventCalendar(
   events: readonly EventContent[],
   nowMs: number,
   t: Translator,
+  deviceTimeZone: string,
 ): Job<string> {
   const timeZoneTexts = yield* serializeTimeZones(events, nowMs);
-  const limitExport = createExportLimiter(events.length);
-  const eventTexts = yield* mapWithProgress(events, event => limitExport(serializeEvent(event, nowMs, t)));
+  const eventTexts = yield* serializeWithinLimit(events, { nowMs, deviceTimeZone }, t);
   return serializeCalendar(t('transfer.ics.eventCalendar'), [...timeZoneTexts, ...eventTexts]);
 }

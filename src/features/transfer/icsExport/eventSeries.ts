@@ -4,7 +4,7 @@ import type { CeremonyDetails, EventContent, EventOccurrence } from '../../../ty
 import { addDays, getYear } from '../../calendar/isoDate';
 import { listFamilyDates } from '../../events/observanceEdits';
 import { parseCustomaryDate } from '../../events/observanceNames';
-import { getCeremonyDetails, getOccurrenceTime } from '../../events/observanceTiming';
+import { getCeremonyDetails, getOccurrenceTime, isDawnObservance } from '../../events/observanceTiming';
 import { formatOccurrenceLabel } from '../../events/occurrenceLabel';
 import { listEventOccurrences } from '../../events/recurrence';
 import { splitRepeat } from '../splitRepeat';
@@ -19,7 +19,9 @@ import {
   type Series,
 } from './series';
 
-type EventSeries = Series & Pick<EventContent, 'time' | 'timeZone'> & Pick<CeremonyDetails, 'place'>;
+export type EventSeries = Series &
+  Pick<EventContent, 'time' | 'timeZone'> &
+  Pick<CeremonyDetails, 'place'> & { isAtDawn?: boolean };
 
 /** A date and its Roj coincide until the next leap day, which is at most 8 years away. */
 const MAX_COINCIDING_YEARS = 8;
@@ -68,9 +70,11 @@ function getInstanceKey(occurrence: EventOccurrence): string {
   return occurrence.basis === 'first' ? 'first' : occurrence.date;
 }
 
-function hasOwnTimeOrPlace(occurrence: EventOccurrence): boolean {
+/** A ceremony with its own time, place or alarms cannot be a part of a series. */
+function needsOwnEntry(occurrence: EventOccurrence): boolean {
   return (
     getCeremonyDetails(occurrence) !== undefined ||
+    isDawnObservance(occurrence) ||
     getOccurrenceTime(occurrence).time !== occurrence.event.time
   );
 }
@@ -98,18 +102,22 @@ export function listEventSeries(event: EventContent, t: Translator): EventSeries
       occurrence.basis === 'first' && firstCandidate ? firstCandidate.summary : formatSummary(occurrence, t),
   });
   const occurrences = listEventOccurrences(event, range);
-  const regularInstances = occurrences
-    .filter(occurrence => !hasOwnTimeOrPlace(occurrence))
-    .map(buildInstance);
+  const regularInstances = occurrences.filter(occurrence => !needsOwnEntry(occurrence)).map(buildInstance);
   return [
     ...groupIntoSeries(regularInstances, candidates).map(series => ({
       ...series,
       time: event.time,
       timeZone: event.timeZone,
     })),
-    ...occurrences.filter(hasOwnTimeOrPlace).map(occurrence => {
+    ...occurrences.filter(needsOwnEntry).map(occurrence => {
       const { time, timeZone } = getOccurrenceTime(occurrence);
-      return { ...buildInstance(occurrence), time, timeZone, place: getCeremonyDetails(occurrence)?.place };
+      return {
+        ...buildInstance(occurrence),
+        time,
+        timeZone,
+        place: getCeremonyDetails(occurrence)?.place,
+        isAtDawn: isDawnObservance(occurrence),
+      };
     }),
   ];
 }

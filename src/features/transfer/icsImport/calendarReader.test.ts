@@ -117,7 +117,7 @@ test('adds a birthday when Divo has only its Roj birthday', () => {
 
 test("skips an event of another phone's export that the user also entered on this phone", () => {
   const overrides = { repeat: 'yearlyGregorianAndParsi' };
-  const text = finishJob(buildEventCalendar([buildEvent(overrides)], NOW_MS, ENGLISH));
+  const text = finishJob(buildEventCalendar([buildEvent(overrides)], NOW_MS, ENGLISH, 'Asia/Kolkata'));
 
   expect(importEvents(text, { existingEvents: [buildEvent(overrides)] })).toEqual([]);
 });
@@ -174,7 +174,7 @@ describe('an instance of a yearly event with a RECURRENCE-ID', () => {
 
 describe('an export of Divo that another app has written again', () => {
   const event = buildEvent({ date: '1980-07-16', isBeforeSunrise: true, repeat: 'yearlyGregorianAndParsi' });
-  const exportedText = finishJob(buildEventCalendar([event], NOW_MS, ENGLISH));
+  const exportedText = finishJob(buildEventCalendar([event], NOW_MS, ENGLISH, 'Asia/Kolkata'));
   const strippedText = exportedText.replaceAll('\r\n ', '').replace(/X-DIVO.*\r\n/g, '');
 
   test('adds nothing on the same phone', () => {
@@ -230,7 +230,7 @@ describe('an export of Divo that another app has written again', () => {
 test('offers the date of an event that another phone corrected and exported', () => {
   const event = buildEvent();
   const correctedEvent = buildEvent({ id: event.id, date: '1965-08-20' });
-  const text = finishJob(buildEventCalendar([correctedEvent], NOW_MS, ENGLISH));
+  const text = finishJob(buildEventCalendar([correctedEvent], NOW_MS, ENGLISH, 'Asia/Kolkata'));
 
   expect(buildPlan(text, { existingEvents: [event] }).differences).toEqual([
     { phoneVersion: event, fileVersion: correctedEvent },
