@@ -1,9 +1,15 @@
 import type { HourFormat } from '../../src/features/calendar/clockTime';
 import type { LocationResult } from '../../src/services/location';
+import type { Language } from '../../src/types/language';
 
 export function createFakeDeviceSettings(timeZone: string) {
-  const state = { timeZone, hourFormat: '12h' as HourFormat };
-  return { state, getTimeZone: () => state.timeZone, getHourFormat: () => state.hourFormat };
+  const state = { timeZone, hourFormat: '12h' as HourFormat, language: 'en' as Language };
+  return {
+    state,
+    getTimeZone: () => state.timeZone,
+    getHourFormat: () => state.hourFormat,
+    getLanguage: () => state.language,
+  };
 }
 
 /** Reports a position in Navsari until `state.result` is replaced. */

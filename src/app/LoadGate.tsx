@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { NewerSchemaError } from '../features/formats/versioning';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { FailureScreen } from './FailureScreen';
+import { TranslatorProvider } from './TranslatorProvider';
 
 type LoadStatus = 'loading' | 'loaded' | 'readFailed' | 'newerSchema';
 
@@ -25,9 +26,13 @@ export function LoadGate({ children }: { children: ReactNode }) {
   if (status === 'loading') {
     return null;
   }
-  return status === 'loaded' ? (
-    children
-  ) : (
-    <FailureScreen reason={status} onRetry={() => setStatus('loading')} />
+  return (
+    <TranslatorProvider>
+      {status === 'loaded' ? (
+        children
+      ) : (
+        <FailureScreen reason={status} onRetry={() => setStatus('loading')} />
+      )}
+    </TranslatorProvider>
   );
 }

@@ -3,7 +3,6 @@ import { ENGLISH_CATALOG } from './locales/en';
 import { GUJARATI_CATALOG } from './locales/gu';
 
 export type Catalog = { [key: string]: string | Catalog };
-export type CatalogLoader = (language: Language) => Catalog;
 
 /** With inline requires, a catalog is evaluated only when its function is called. */
 const LOADERS: Record<Language, () => typeof ENGLISH_CATALOG> = {

@@ -1,4 +1,3 @@
-import type { CatalogLoader } from '../i18n/catalogs';
 import type { Services } from '../services/services';
 import { createTaskDependencies } from '../store/taskDependencies';
 import { refreshSunTimesCache } from '../tasks/refreshSunTimesCache';
@@ -15,8 +14,8 @@ export type AppRuntime = ReturnType<typeof createAppRuntime>;
 const FOREGROUND_WIDGET_DELAY_MS = 50;
 
 /** Creates the stores and tasks of one phone. Nothing is read or scheduled until `loadState`. */
-export function createAppRuntime(services: Services, loadCatalog?: CatalogLoader) {
-  const dependencies = createTaskDependencies(services, loadCatalog);
+export function createAppRuntime(services: Services) {
+  const dependencies = createTaskDependencies(services);
   const { deviceStore, settingsStore, sunTimesStore, eventStore, listStores } = dependencies;
   const account = createAccountRuntime(dependencies);
   const reminders = createReminderRuntime(dependencies);

@@ -1,4 +1,5 @@
 import type { HourFormat } from '../features/calendar/clockTime';
+import type { Language } from '../types/language';
 import type { ThemePreference } from '../types/settings';
 
 export type Unsubscribe = () => void;
@@ -19,7 +20,12 @@ export type AppStateService = {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 };
 
-export type DeviceSettings = { getTimeZone(): string; getHourFormat(): HourFormat };
+export type DeviceSettings = {
+  getTimeZone(): string;
+  getHourFormat(): HourFormat;
+  /** Returns the first of the phone's languages that Divo has, or English. */
+  getLanguage(): Language;
+};
 
 export type NetworkStatus = {
   /** Reports each change of connectivity, and may report the current state first. */

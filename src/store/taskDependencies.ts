@@ -1,5 +1,4 @@
 import { selectKnownTimeZone } from '../features/calendar/timeZone';
-import { loadBundledCatalog } from '../i18n/catalogs';
 import type { Services } from '../services/services';
 import { createCalendarStore } from './calendarStore';
 import { createBookmarkStore } from './bookmarkStore';
@@ -24,9 +23,9 @@ export function readDeviceTimeZone({ services, settingsStore }: TimeZoneSources)
   return selectKnownTimeZone(services.deviceSettings.getTimeZone(), settingsStore.getState().city.timeZone);
 }
 
-export function createTaskDependencies(services: Services, loadCatalog = loadBundledCatalog) {
+export function createTaskDependencies(services: Services) {
   const recordStorage = createRecordStorage(services.storage);
-  const settingsStore = createSettingsStore(recordStorage);
+  const settingsStore = createSettingsStore(recordStorage, services.deviceSettings.getLanguage());
   const eventStore = createEventStore(recordStorage, services.clock, () =>
     readDeviceTimeZone({ services, settingsStore }),
   );
@@ -39,7 +38,7 @@ export function createTaskDependencies(services: Services, loadCatalog = loadBun
     quarantineStore: createQuarantineStore(recordStorage),
     deviceStore,
     settingsStore,
-    getTranslator: createTranslatorGetter(settingsStore, loadCatalog),
+    getTranslator: createTranslatorGetter(settingsStore),
     listStores: createListStores(recordStorage),
     bookmarkStore: createBookmarkStore(recordStorage),
     sunTimesStore: createSunTimesStore(recordStorage),

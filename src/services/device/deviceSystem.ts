@@ -4,7 +4,8 @@ import { Appearance, AppState, Linking, Share } from 'react-native';
 import BackgroundTimer from 'react-native-background-timer';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
-import { getTimeZone, uses24HourClock } from 'react-native-localize';
+import { findBestLanguageTag, getTimeZone, uses24HourClock } from 'react-native-localize';
+import { LANGUAGES } from '../../types/language';
 import type {
   AppStateService,
   Clock,
@@ -46,6 +47,7 @@ export const deviceAppState: AppStateService = {
 export const deviceSettings: DeviceSettings = {
   getTimeZone,
   getHourFormat: () => (uses24HourClock() ? '24h' : '12h'),
+  getLanguage: () => findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
 };
 
 export const deviceNetwork: NetworkStatus = {
