@@ -42,7 +42,7 @@ test('saves a backup under a dated name', async () => {
 });
 
 test('confirms a saved file', async () => {
-  const { files } = await prepareBackup();
+  await prepareBackup();
 
   await pressButton('Save to files');
 
@@ -122,7 +122,7 @@ test('the import preview says why an event is skipped', async () => {
 });
 
 test('Back from a preview returns to the menu', async () => {
-  const { getEvents } = await openImportPreview();
+  await openImportPreview();
 
   await pressButton('Back');
 
