@@ -7,6 +7,8 @@ const events = buildSampleEvents(60);
 
 async function pressInCalendar(page: Page, name: RegExp) {
   await openTab(page, 'Calendar');
+  // Large text opens the week view.
+  await selectOption(page, 'Month');
   await pressButton(page, name);
 }
 

@@ -5,14 +5,14 @@ import { getTextStyle } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import { Row } from './Row';
 
-export type InputProps = Omit<TextInputProps, 'style' | 'onFocus'> & {
+export type InputProps = Omit<TextInputProps, 'style'> & {
   ref?: Ref<TextInput>;
   leading?: ReactNode;
   trailing?: ReactNode;
   isInvalid?: boolean;
 };
 
-export function Input({ leading, trailing, isInvalid, onBlur, ...inputProps }: InputProps) {
+export function Input({ leading, trailing, isInvalid, onFocus, onBlur, ...inputProps }: InputProps) {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = getTextStyle('body', inputProps.value || inputProps.placeholder || '');
@@ -31,7 +31,10 @@ export function Input({ leading, trailing, isInvalid, onBlur, ...inputProps }: I
         cursorColor={colors.brand}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={event => {
           setIsFocused(false);
           onBlur?.(event);

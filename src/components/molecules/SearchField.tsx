@@ -5,11 +5,17 @@ import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
 import { Input } from '../atoms/Input';
 
-type Props = { label: string; query: string; onChange(query: string): void; autoFocus?: boolean };
+type Props = {
+  label: string;
+  query: string;
+  onChange(query: string): void;
+  onFocus?(): void;
+  autoFocus?: boolean;
+};
 
 const MAX_QUERY_LENGTH = 100;
 
-export function SearchField({ label, query, onChange, autoFocus }: Props) {
+export function SearchField({ label, query, onChange, onFocus, autoFocus }: Props) {
   const t = useTranslator();
   return (
     <Input
@@ -18,6 +24,7 @@ export function SearchField({ label, query, onChange, autoFocus }: Props) {
       placeholder={label}
       value={query}
       onChangeText={onChange}
+      onFocus={onFocus}
       maxLength={MAX_QUERY_LENGTH}
       autoFocus={autoFocus}
       autoCapitalize="none"

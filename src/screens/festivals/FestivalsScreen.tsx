@@ -4,6 +4,7 @@ import { Section } from '../../components/molecules/Section';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { listCalendarRules, ROJ_CELEBRATIONS } from '../../features/festivals/festivalRules';
 import { listFestivalsByMonth, type FestivalListRow } from '../../features/festivals/festivalsByMonth';
+import { getAlmanacIndex } from '../../features/search/almanacIndex';
 import { searchFestivals } from '../../features/search/search';
 import { useFestivalSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -51,6 +52,7 @@ export function FestivalsScreen() {
     <StackScreen title={t('festivals.title')}>
       <SearchableList
         label={t('festivals.searchLabel')}
+        buildIndex={() => getAlmanacIndex(t)}
         onQueryChange={setQuery}
         data={listRows()}
         keyExtractor={getRowKey}

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Spinner } from '../../components/atoms/Spinner';
 import { Prompt } from '../../components/molecules/Prompt';
@@ -15,9 +15,6 @@ import { NoResults } from '../shared/NoResults';
 import { SearchableList } from '../shared/SearchableList';
 import { SearchResultRow } from './SearchResultRow';
 import { useEventIndex } from './useEventIndex';
-
-/** The index is built after the screen's first frames, while the keyboard opens. */
-const INDEX_BUILD_DELAY_MS = 150;
 
 function EmptyState({ query }: { query: string }) {
   const t = useTranslator();
@@ -37,11 +34,6 @@ export function SearchScreen() {
   const results =
     query === '' ? [] : addOwnPrayerResults(searchEverything(query, eventIndex, t), query, ownPrayers);
   const isAwaitingEvents = query !== '' && eventIndex === null;
-
-  useEffect(() => {
-    const timerId = setTimeout(() => getAlmanacIndex(t), INDEX_BUILD_DELAY_MS);
-    return () => clearTimeout(timerId);
-  }, [t]);
 
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
@@ -70,6 +62,7 @@ export function SearchScreen() {
       <SearchableList
         autoFocus
         label={t('search.fieldLabel')}
+        buildIndex={() => getAlmanacIndex(t)}
         onQueryChange={changeQuery}
         data={buildSearchRows(results, expandedGroupIds)}
         renderItem={renderRow}

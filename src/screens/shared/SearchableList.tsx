@@ -1,21 +1,41 @@
-import { startTransition, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type FlatListProps } from 'react-native';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import { spacing } from '../../theme/metrics';
 
+/** The index is built after the first frames of a focused field, while the keyboard opens. */
+const INDEX_BUILD_DELAY_MS = 150;
+
 type Props<Item> = FlatListProps<Item> & {
   label: string;
   autoFocus?: boolean;
+  /** Builds what the first keystroke would otherwise have to wait for. */
+  buildIndex?(): void;
   /** Receives the trimmed text in a transition, so that rendering the results never delays typing. */
   onQueryChange(query: string): void;
 };
 
 /** A search field that stays above a virtualized list. */
-export function SearchableList<Item>({ label, autoFocus, onQueryChange, ...listProps }: Props<Item>) {
+export function SearchableList<Item>({
+  label,
+  autoFocus,
+  buildIndex,
+  onQueryChange,
+  ...listProps
+}: Props<Item>) {
   const [text, setText] = useState('');
   const [listKey, setListKey] = useState(0);
+  const [wasFocused, setWasFocused] = useState(autoFocus);
   const hasScrolledRef = useRef(false);
+
+  useEffect(() => {
+    if (!wasFocused || !buildIndex) {
+      return undefined;
+    }
+    const timerId = setTimeout(buildIndex, INDEX_BUILD_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [wasFocused, buildIndex]);
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -32,7 +52,13 @@ export function SearchableList<Item>({ label, autoFocus, onQueryChange, ...listP
   return (
     <>
       <View style={styles.field}>
-        <SearchField label={label} query={text} onChange={changeText} autoFocus={autoFocus} />
+        <SearchField
+          label={label}
+          query={text}
+          onChange={changeText}
+          onFocus={() => setWasFocused(true)}
+          autoFocus={autoFocus}
+        />
       </View>
       {/* A list that mounts empty adds its first rows in slow batches, so it is mounted again with them. */}
       <ListContent

@@ -7,6 +7,7 @@ import { Section } from '../../components/molecules/Section';
 import { FIRE_TEMPLES } from '../../data/fireTemples';
 import { formatPlaceName } from '../../features/cities/cityText';
 import { buildTempleRows, sortTemples, type TempleListRow } from '../../features/festivals/templesByCity';
+import { getAlmanacIndex } from '../../features/search/almanacIndex';
 import { searchEventList, searchTemples } from '../../features/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOwnEvents } from '../../hooks/useEvents';
@@ -68,6 +69,7 @@ export function FireTemplesScreen() {
     >
       <SearchableList
         label={t('temples.searchLabel')}
+        buildIndex={() => getAlmanacIndex(t)}
         onQueryChange={setQuery}
         data={rows}
         renderItem={renderRow}
