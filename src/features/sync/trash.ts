@@ -46,6 +46,14 @@ export function listResurrectedEvents(replica: Replica): StoredEvent[] {
     .filter(({ syncState }) => syncState === 'synced');
 }
 
+/** Lists the ids of the shared events in the trash of `previous` that have returned to `current` as private ones. */
+export function listUnsharedIds(previous: Replica, current: Replica): string[] {
+  const removedIds = listTrashEntries(previous)
+    .filter(({ content }) => content.isShared && !findCalendarEvent(previous, content.id))
+    .map(({ content }) => content.id);
+  return [...new Set(removedIds)].filter(id => findCalendarEvent(current, id)?.isShared === false);
+}
+
 function buildEntry({ record, cause }: DiscardedVersion, id: string, removedAtMs: number): TrashEntry {
   const content = { ...getEventContent(record), id: record.originalEventId ?? record.id };
   return { id, ownerId: record.ownerId, removedAtMs, cause, content };

@@ -5,8 +5,8 @@ import { openTab, pressButton, runAndSettle } from '../../../tests/support/launc
 
 const EVENT = buildEvent({ title: 'Dinner', date: '2024-08-20', repeat: 'none', reminders: [0] });
 
-async function deleteInEditor() {
-  const app = await launchOnEvent(EVENT);
+async function deleteInEditor(event = EVENT) {
+  const app = await launchOnEvent(event);
   await pressButton('Edit');
   await pressButton('Delete event');
   await pressButton('Delete');
@@ -25,6 +25,23 @@ test('Undo on the toast brings back a deleted event with its reminder', async ()
 
   expect(screen.getByText('Dinner')).toBeVisible();
   expect(services.pushGateway.pending.size).toBe(1);
+});
+
+test('Undo says that a shared event has returned as a private one', async () => {
+  await deleteInEditor({ ...EVENT, isShared: true });
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/your family no longer sees it/);
+});
+
+test('"Share again" shares the event that Undo brought back', async () => {
+  const { runtime } = await deleteInEditor({ ...EVENT, isShared: true });
+  await pressButton('Undo');
+
+  await pressButton('Share again');
+
+  expect(getStoredEvents(runtime)).toMatchObject([{ isShared: true }]);
 });
 
 test('a failed Undo points to Recently removed', async () => {
