@@ -55,6 +55,12 @@ test('saves a change of the time zone', async () => {
   expect(getStoredEvents(runtime)).toMatchObject([{ timeZone: null }]);
 });
 
+test('a Paidust with no day says that it has no reminder', async () => {
+  await launchOnEvent(EVENT, { now: '2010-01-23T14:00:00+05:30' });
+
+  expect(getRow('Paidust')).toHaveTextContent(/No reminder until its day is fixed/);
+});
+
 test('a Paidust on the day of passing adds that evening’s Sarosh', async () => {
   await launchOnCeremony('Paidust');
   await pressControl('radio', 'Sat, 23 Jan');
