@@ -40,6 +40,14 @@ defineScene('naamgrahan-request', { events: [EVENT] }, async page => {
   await selectFieldOption(page, 'Whose Baj\\?', EVENT.title);
 });
 
+defineScene('naamgrahan-restore-missing', {}, async page => {
+  const backup = JSON.parse(readFileSync('tests/fixtures/backup-v1.json', 'utf8'));
+  await openTransfer(page);
+  await pickFile(page, /^Restore a backup/, JSON.stringify({ ...backup, naamgrahan: SAMPLE_NAAMGRAHAN }));
+  await page.getByRole('radio', { name: /^Names and prayers/ }).click();
+  await page.getByRole('checkbox', { name: /^Osti Freny/ }).click();
+});
+
 defineScene('naamgrahan-restore', {}, async page => {
   const backup = JSON.parse(readFileSync('tests/fixtures/backup-v1.json', 'utf8'));
   await storeNames(

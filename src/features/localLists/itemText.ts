@@ -35,7 +35,7 @@ const ITEM_FORMATTERS: { [Name in ListName]: (item: ListItems[Name], context: Te
   }),
 };
 
-function describeItem<Name extends ListName>(
+export function describeItem<Name extends ListName>(
   listName: Name,
   item: ListItems[Name],
   context: TextContext,

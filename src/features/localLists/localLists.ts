@@ -5,8 +5,9 @@ import { naamgrahanEntrySchema } from '../naamgrahan/naamgrahanSchema';
 import { isDeepEqual } from '../objects';
 import { dailyPrayerChoiceSchema, favouritePrayerSchema, ownPrayerSchema } from '../prayers/prayerSchemas';
 
-type ListItem = ListItems[ListName];
+export type ListItem = ListItems[ListName];
 export type ItemDifference = { listName: ListName; phoneItem: ListItem; backupItem: ListItem };
+export type MissingItem = { listName: ListName; missingItem: ListItem };
 
 const ITEM_SCHEMAS: { [Name in ListName]: ObjectSchema<ListItems[Name]> } = {
   naamgrahan: naamgrahanEntrySchema,
@@ -50,6 +51,22 @@ export function listMissingItems<Item extends { id: string }>(items: Item[], bac
     }
   }
   return [...missingItemsById.values()];
+}
+
+export function listAllMissingItems(lists: LocalLists, backupLists: LocalLists): MissingItem[] {
+  return LIST_NAMES.flatMap(listName =>
+    listMissingItems<ListItem>(lists[listName], backupLists[listName]).map(missingItem => ({
+      listName,
+      missingItem,
+    })),
+  );
+}
+
+/** Compares by identity, because two lists can hold one id. */
+export function omitItems(lists: LocalLists, omittedItems: ListItem[]): LocalLists {
+  return Object.fromEntries(
+    LIST_NAMES.map(name => [name, lists[name].filter(item => !omittedItems.includes(item))]),
+  ) as LocalLists;
 }
 
 /** Lists the items that both `lists` and `backupLists` have, with different content. */

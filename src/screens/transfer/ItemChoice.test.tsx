@@ -34,3 +34,20 @@ test('restores the backup’s version of a name when it is chosen', async () => 
 
   expect(store.getState().items).toEqual([BACKUP_ENTRY]);
 });
+
+test('does not bring back a deleted name that the user unticks', async () => {
+  const { runtime, files } = await openTransfer();
+  const store = runtime.listStores.naamgrahan;
+  await runAndSettle(async () => {
+    await store.updateState({ items: SAMPLE_NAAMGRAHAN });
+    files.queueFile(await exportBackup(runtime));
+    await store.updateState({ items: [] });
+  });
+  await pressButton(/^Restore a backup/);
+  await screen.findByText('Names and prayers (4)');
+
+  await pressControl('checkbox', /^Ervad Dinshaw, Nar-asho/);
+  await pressButton('Restore');
+
+  expect(store.getState().items).toEqual(SAMPLE_NAAMGRAHAN.slice(1));
+});

@@ -5,7 +5,14 @@ import { Notice } from '../../components/molecules/Notice';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getLocalDate } from '../../features/calendar/timeZone';
-import { listItemDifferences, type ItemDifference } from '../../features/localLists/localLists';
+import {
+  listAllMissingItems,
+  listItemDifferences,
+  omitItems,
+  type ItemDifference,
+  type ListItem,
+  type MissingItem,
+} from '../../features/localLists/localLists';
 import type { Backup } from '../../features/transfer/backup/backupFile';
 import { compareBackup, type EventDifference } from '../../features/transfer/backup/compareBackup';
 import { isDefaultPreference, listDifferingPreferences } from '../../features/transfer/backup/mergeSettings';
@@ -19,6 +26,7 @@ import { StackScreen } from '../shared/StackScreen';
 import { ConfirmFooter } from './ConfirmFooter';
 import { EventPreviewRow } from './EventPreviewRow';
 import { ItemChoice } from './ItemChoice';
+import { MissingItemRow } from './MissingItemRow';
 import { PreferenceSwitches } from './PreferenceSwitches';
 import { PreviewList, PreviewRow } from './PreviewList';
 import { describeRestoreResult, listRestoreChanges } from './restoreText';
@@ -26,7 +34,7 @@ import type { StepCallbacks } from './useTransferFlow';
 import { VersionChoice } from './VersionChoice';
 
 /** A string is the title of an unreadable event. */
-type Item = EventDifference | ItemDifference | EventContent | string;
+type Item = EventDifference | ItemDifference | MissingItem | EventContent | string;
 
 /** Follows the store, because a sync can change an event while the preview is open. */
 function useBackupComparison(backup: Backup) {
@@ -44,6 +52,8 @@ export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { b
     listDifferingPreferences(settings, backup.settings).filter(key => isDefaultPreference(settings, key)),
   );
   const [isSelectedById, setIsSelectedById] = useState<Record<string, boolean>>({});
+  const [omittedItems, setOmittedItems] = useState<ListItem[]>([]);
+  const selectedBackup = { ...backup, lists: omitItems(backup.lists, omittedItems) };
   const differingIds = comparison.differences.map(({ backupVersion }) => backupVersion.id);
   const replacedIds = differingIds.filter(id => isSelectedById[id]);
   const lists = getLocalLists(runtime.listStores);
@@ -52,15 +62,17 @@ export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { b
     .map(({ backupItem }) => backupItem.id)
     .filter(id => isSelectedById[id]);
   const choices = { preferenceKeys, replacedIds, replacedItemIds };
-  const changes = listRestoreChanges({ backup, comparison, choices }, settings, lists, t);
+  const changes = listRestoreChanges({ backup: selectedBackup, comparison, choices }, settings, lists, t);
   const differences = [...comparison.differences, ...itemDifferences];
   const hasChanges = changes.length > 0;
   const noChangeText = t(
-    differences.length > 0 ? 'transfer.restore.nothingChosen' : 'transfer.restore.nothingNew',
+    differences.length + omittedItems.length > 0
+      ? 'transfer.restore.nothingChosen'
+      : 'transfer.restore.nothingNew',
   );
 
   async function saveBackupContents(): Promise<void> {
-    await applyRestore(runtime, backup, choices);
+    await applyRestore(runtime, selectedBackup, choices);
     if (runtime.settingsStore.getState().notificationsEnabled) {
       void runtime.reminders.requestPermission();
     }
@@ -81,6 +93,17 @@ export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { b
     }
     if ('backupItem' in item) {
       return <ItemChoice {...item} {...getChoiceProps(item.backupItem.id)} />;
+    }
+    if ('missingItem' in item) {
+      const otherItems = omittedItems.filter(omittedItem => omittedItem !== item.missingItem);
+      return (
+        <MissingItemRow
+          {...item}
+          ownPrayers={backup.lists.ownPrayers}
+          isChecked={!omittedItems.includes(item.missingItem)}
+          onChange={isChecked => setOmittedItems(isChecked ? otherItems : [...otherItems, item.missingItem])}
+        />
+      );
     }
     return (
       <EventPreviewRow
@@ -107,6 +130,7 @@ export function RestorePreview({ backup, onSaved, onClose }: StepCallbacks & { b
         groups={[
           { id: 'different', items: differences },
           { id: 'toAdd', items: comparison.missingEvents },
+          { id: 'itemsToAdd', items: listAllMissingItems(lists, backup.lists) },
           { id: 'setAside', items: comparison.missingCopies },
           { id: 'unchanged', items: comparison.identicalEvents },
           { id: 'damaged', items: backup.unreadableTitles },
