@@ -117,13 +117,13 @@ describe('Tandorosti', () => {
     expect(screen.getByText(/^Ervad /)).toHaveTextContent('Ervad Homi,');
   });
 
-  test('leads to the Naamgrahan when there are no names', async () => {
+  test('leads to the living names of the Naamgrahan when there are none', async () => {
     await openPrayer('Illness', /^Doa Tandorosti/);
     await jumpToEntry('Passage 3');
 
     await pressButton('Add your family’s names');
 
-    expect(screen.getByRole('heading', { name: 'Naamgrahan' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /living/i })).toBeChecked();
   });
 });
 

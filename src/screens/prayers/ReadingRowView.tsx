@@ -56,7 +56,7 @@ function NamesLink({ hasNames }: { hasNames: boolean }) {
       <Button
         variant="secondary"
         label={hasNames ? t('prayers.names.change') : t('prayers.names.add')}
-        onPress={() => navigate('Naamgrahan')}
+        onPress={() => navigate('Naamgrahan', { group: 'living' })}
       />
     </View>
   );
