@@ -8,10 +8,9 @@ import { useToast } from '../../hooks/useToast';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { PasswordField } from './CredentialFields';
-import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { useAccountForm } from '../shared/useAccountForm';
 
-function DeleteAccountDialog({ email, onClose }: { email: string; onClose(): void }) {
+function DeleteAccountDialog({ onClose }: { onClose(): void }) {
   const t = useTranslator();
   const { account } = useRuntime();
   const showToast = useToast();
@@ -47,12 +46,11 @@ function DeleteAccountDialog({ email, onClose }: { email: string; onClose(): voi
         onPress={form.submitForm}
       />
       <Button label={t('common.cancel')} variant="text" isDisabled={form.isSubmitting} onPress={onClose} />
-      <ForgotPasswordButton email={email} />
     </Dialog>
   );
 }
 
-export function DeleteAccountButton({ email }: { email: string }) {
+export function DeleteAccountButton() {
   const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -63,7 +61,7 @@ export function DeleteAccountButton({ email }: { email: string }) {
         variant="destructive"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <DeleteAccountDialog email={email} onClose={() => setIsOpen(false)} />}
+      {isOpen && <DeleteAccountDialog onClose={() => setIsOpen(false)} />}
     </>
   );
 }

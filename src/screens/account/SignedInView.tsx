@@ -46,7 +46,7 @@ export function SignedInView({ session }: { session: Session }) {
       <ReviewNotices />
       <Section title={t('account.signedIn.manage')}>
         <SignOutButton />
-        <DeleteAccountButton email={session.email} />
+        <DeleteAccountButton />
         {!isRevoked && <ForgotPasswordButton email={session.email} />}
       </Section>
     </>
