@@ -8,6 +8,9 @@ import { StackScreen } from '../shared/StackScreen';
 
 type Props = { initialText: string; onEdit(): void; onConfirm(text: string): void };
 
+/** A longer list scrolls inside its field. */
+const TEXT_LINE_COUNT = 6;
+
 export function PasteStep({ initialText, onEdit, onConfirm }: Props) {
   const t = useTranslator();
   const [text, setText] = useState(initialText);
@@ -32,6 +35,7 @@ export function PasteStep({ initialText, onEdit, onConfirm }: Props) {
         <AppText color="textSecondary">{t('transfer.paste.instructions')}</AppText>
         <TextField
           multiline
+          numberOfLines={TEXT_LINE_COUNT}
           autoCorrect={false}
           label={t('transfer.paste.label')}
           placeholder={t('transfer.paste.example')}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
-import { enterText, pressButton, pressControl } from '../../../tests/support/launchApp';
+import { enterText, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
 import { buildIcs } from '../../../tests/support/transfer';
 import { openTransfer } from '../../../tests/support/transferApp';
 
@@ -70,6 +70,15 @@ test('Back asks before it discards the choices', async () => {
   await pressButton('Untick all');
 
   await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeVisible();
+});
+
+test('a widget link asks before it discards the choices', async () => {
+  const { services } = await importFile(FAMILY_TEXT);
+  await pressButton('Untick all');
+
+  await runAndSettle(() => services.links.emit('divo://today'));
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });

@@ -57,14 +57,14 @@ export function useTransferFlow() {
     setStep(lastStep);
   }
 
-  // Back leaves the step. A widget link or a notification tap still leaves the screen.
+  // Without edits, Back leaves the step, and a widget link or a notification tap leaves the screen.
   usePreventRemove(step.name !== 'menu', ({ data: { action } }) => {
-    if (action.type === 'NAVIGATE') {
-      navigation.dispatch(action);
-    } else if (editStatus === 'none') {
-      returnToMenu();
-    } else {
+    if (editStatus !== 'none') {
       setEditStatus('askingToDiscard');
+    } else if (action.type === 'NAVIGATE') {
+      navigation.dispatch(action);
+    } else {
+      returnToMenu();
     }
   });
 
