@@ -74,7 +74,11 @@ export function AgiaryFields({ form }: { form: TimetableForm }) {
   return (
     <>
       <Section title={t('timetable.agiaryTitle', { city: formatPlaceName(city.name, t) })} />
-      {agiaryCity && <Notice message={t('timetable.notices.replacesOtherCity', { agiaryCity })} />}
+      {agiaryCity && (
+        <Notice
+          message={t('timetable.notices.replacesOtherCity', { agiaryCity: formatPlaceName(agiaryCity, t) })}
+        />
+      )}
       <OffsetField gahId="havan" form={form} />
       <FixedTimeField gahId="rapithwin" form={form} />
       <FixedTimeField gahId="uzirin" form={form} />
