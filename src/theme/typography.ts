@@ -31,6 +31,11 @@ export function containsGujarati(text: string): boolean {
   return GUJARATI_PATTERN.test(text);
 }
 
+/** Removes the Gujarati signs that sit above or below a letter, so that length is a measure of width. */
+export function omitNonspacingMarks(text: string): string {
+  return text.replace(/[\u0ac1-\u0ac8]|\u0a82|\u0acd/g, '');
+}
+
 /**
  * Returns the style of `variant`, at `size` if it is given. A `text` that contains Gujarati gets that font in
  * the same weight, and lines that are high enough for it.

@@ -6,7 +6,6 @@ import { LANGUAGE_NAMES } from '../../src/types/language';
 
 const LATIN_PHRASE = /\p{Script=Latin}+( \p{Script=Latin}+)*/gu;
 const EMAIL_ADDRESS = /\S+@\S+/g;
-const INVITATION_CODE = /\b[A-Z\d]{5}-[A-Z\d]{5}\b/g;
 
 function listCatalogTexts(node: Catalog | string): string[] {
   return typeof node === 'string'
@@ -16,9 +15,7 @@ function listCatalogTexts(node: Catalog | string): string[] {
 
 /** Splits `texts` into runs of Latin words. Any character but a single space ends a run. */
 function listLatinPhrases(texts: string[]): string[] {
-  const phrases = texts.flatMap(
-    text => text.replace(EMAIL_ADDRESS, '').replace(INVITATION_CODE, '').match(LATIN_PHRASE) ?? [],
-  );
+  const phrases = texts.flatMap(text => text.replace(EMAIL_ADDRESS, '').match(LATIN_PHRASE) ?? []);
   return [...new Set(phrases)];
 }
 
@@ -39,7 +36,7 @@ const ALLOWED_PHRASES = new Set(
 
 /**
  * Lists the Latin-script phrases of `texts`, apart from `userTexts` (whole or truncated), e-mail addresses,
- * invitation codes, places that have no Gujarati name, and the Gujarati catalog's own, such as "xlsx".
+ * places that have no Gujarati name, and the Gujarati catalog's own, such as "xlsx".
  */
 export function listUntranslatedPhrases(texts: string[], userTexts: string[]): string[] {
   const userPhrases = listLatinPhrases(userTexts);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { typography } from '../../theme/typography';
+import { omitNonspacingMarks, typography } from '../../theme/typography';
 import { AppText } from './AppText';
 
 /** The mean glyph width of the widest Roj name in the display font, as a fraction of the font size. */
@@ -13,7 +13,7 @@ export function DisplayName({ name, color }: { name: string; color: ColorName })
   const [width, setWidth] = useState(Infinity);
   const fontSize = Math.min(
     typography.display.fontSize,
-    Math.floor(width / (name.length * GLYPH_WIDTH_RATIO)),
+    Math.floor(width / (omitNonspacingMarks(name).length * GLYPH_WIDTH_RATIO)),
   );
   return (
     <View onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
