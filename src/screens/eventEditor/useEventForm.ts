@@ -98,6 +98,8 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
   );
   const hasChanges = !hasSameContentAndSharing(buildResult(values), buildResult({}));
 
+  const editFields = (edits: EventEdits) => void setValues(previousEdits => ({ ...previousEdits, ...edits }));
+
   function buildForm(edits: EventEdits) {
     const event = buildResult(edits);
     return {
@@ -108,8 +110,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
       enteredDate: isDateMissing(event, edits, { storedEvent, initialValues }) ? null : event.date,
       sunriseAnswer: isSunriseAnswerMissing(event, edits, storedEvent) ? null : event.isBeforeSunrise,
       hasChanges,
-      editFields: (newEdits: EventEdits) =>
-        void setValues(previousEdits => ({ ...previousEdits, ...newEdits })),
+      editFields,
       changeType: (type: EventType) =>
         void setValues(previousEdits => changeEventType(previousEdits, event.type, type)),
     };
