@@ -40,5 +40,6 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 8000,
   },
   server: { host: '127.0.0.1' },
-  preview: { host: '127.0.0.1' },
+  // Without the header, Vite compresses the bundle and CanvasKit again for every browser test.
+  preview: { host: '127.0.0.1', headers: { 'Content-Encoding': 'identity' } },
 }));
