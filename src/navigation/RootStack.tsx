@@ -30,7 +30,7 @@ import { PrayerGroupScreen } from '../screens/prayers/PrayerGroupScreen';
 import { PrayerReaderScreen } from '../screens/prayers/PrayerReaderScreen';
 import { PrayNowScreen } from '../screens/prayers/PrayNowScreen';
 import { PrintScreen } from '../screens/print/PrintScreen';
-import { RojDetailScreen } from '../screens/roj/RojDetailScreen';
+import { RojDetailScreen } from '../screens/festivals/RojDetailScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { FireTemplesScreen } from '../screens/temples/FireTemplesScreen';
 import { TimesScreen } from '../screens/times/TimesScreen';

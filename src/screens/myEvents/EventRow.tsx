@@ -15,7 +15,7 @@ import { useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { EventContent } from '../../types/event';
-import { EVENT_ICONS } from '../shared/eventIcons';
+import { EVENT_ICONS } from './eventIcons';
 
 type Props = {
   event: EventContent;

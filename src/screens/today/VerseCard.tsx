@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing } from '../../theme/metrics';
 import type { NamedDay } from '../../types/calendar';
-import { useInvocationLines } from '../shared/useInvocationLines';
+import { useInvocationLines } from './useInvocationLines';
 
 /** At a larger size, the longest word of an invocation would be cut on a narrow phone. */
 const MAX_VERSE_FONT_SCALE = 1.25;

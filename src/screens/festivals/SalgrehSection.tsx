@@ -2,7 +2,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Section } from '../../components/molecules/Section';
 import { getRojCelebration, getSalgrehRule } from '../../features/festivals/festivalRules';
 import { useTranslator } from '../../i18n/useTranslator';
-import { FestivalRow } from './FestivalRow';
+import { FestivalRow } from '../shared/FestivalRow';
 import { FestivalReminderToggle } from './FestivalReminderToggle';
 
 export function SalgrehSection({ rojIndex }: { rojIndex: number }) {

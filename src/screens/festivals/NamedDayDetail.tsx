@@ -13,9 +13,9 @@ import { useTranslator } from '../../i18n/useTranslator';
 import type { NamedDay } from '../../types/calendar';
 import { DetailHero } from './DetailHero';
 import { NEXT_DATE_COUNT, NextDatesSection } from './NextDatesSection';
-import { useUpcomingOptions } from './useUpcomingOptions';
+import { useUpcomingOptions } from '../shared/useUpcomingOptions';
 import { PrayersSection } from './PrayersSection';
-import { StackScreen } from './StackScreen';
+import { StackScreen } from '../shared/StackScreen';
 import { SalgrehSection } from './SalgrehSection';
 
 function LabelledValue({ label, value }: { label: string; value: string }) {

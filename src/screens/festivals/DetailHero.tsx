@@ -11,8 +11,8 @@ import { formatFestivalDates } from '../../features/festivals/festivalText';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { DateRange } from '../../types/calendar';
-import { HeroTitle } from './HeroTitle';
-import { useCountdownText } from './useCountdownText';
+import { HeroTitle } from '../shared/HeroTitle';
+import { useCountdownText } from '../shared/useCountdownText';
 
 type Props = { caption?: string; name: string; summary: string; nextRange: DateRange; mood?: Mood };
 

@@ -7,9 +7,9 @@ import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
 import type { FestivalReminder } from '../../types/settings';
-import { listLeadTimeOptions } from './leadTimeOptions';
-import { NextFestivalReminder } from './NextReminder';
-import { PermissionNotice } from './PermissionNotice';
+import { listLeadTimeOptions } from '../shared/leadTimeOptions';
+import { NextFestivalReminder } from '../shared/NextReminder';
+import { PermissionNotice } from '../shared/PermissionNotice';
 
 /** `title` is the label of the switch. */
 export function FestivalReminderToggle({ festivalId, title }: { festivalId: string; title: string }) {

@@ -2,7 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { Section } from '../../components/molecules/Section';
 import type { Prayer } from '../../features/prayers/prayerCatalog';
 import { useTranslator } from '../../i18n/useTranslator';
-import { PrayerRow } from './PrayerRow';
+import { PrayerRow } from '../shared/PrayerRow';
 
 /** The prayers of a day or a festival. Renders nothing when there are none. */
 export function PrayersSection({ prayers }: { prayers: Prayer[] }) {

@@ -1,5 +1,5 @@
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { NamedDayDetail } from '../shared/NamedDayDetail';
+import { NamedDayDetail } from './NamedDayDetail';
 
 export function RojDetailScreen({ route }: ScreenProps<'RojDetail'>) {
   return <NamedDayDetail day={route.params.day} />;
