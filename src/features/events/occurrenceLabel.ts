@@ -39,3 +39,8 @@ export function formatOccurrenceLabel(occurrence: EventOccurrence, t: Translator
       return formatYearlyLabel(occurrence, occurrence.basis, t);
   }
 }
+
+/** Returns "Roj birthday" where `formatOccurrenceLabel` returns "Roj birthday · turns 60". */
+export function formatLabelWithoutAge(occurrence: EventOccurrence, t: Translator): string {
+  return formatOccurrenceLabel({ ...occurrence, event: { ...occurrence.event, isYearKnown: false } }, t);
+}

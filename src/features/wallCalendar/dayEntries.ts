@@ -10,18 +10,17 @@ import {
 } from '../agenda/occurrenceText';
 import type { HourFormat } from '../calendar/clockTime';
 import { formatMah } from '../calendar/parsiNames';
-import type { CalendarDay } from '../calendarPage/calendarDays';
-import { formatOccurrenceLabel } from '../events/occurrenceLabel';
+import { isMahStart, type CalendarDay } from '../calendarPage/calendarDays';
+import { getOccurrenceTime } from '../events/observanceTiming';
+import { formatLabelWithoutAge } from '../events/occurrenceLabel';
 import { joinDetails } from '../text';
 
 /** A block of text under the date and the Roj of a printed day. */
 export type DayEntry = { kind: 'mah' | 'festival' | 'event'; title: string; detail: string | null };
 
-function listMahEntries(day: ParsiDay, t: Translator): DayEntry[] {
-  if (day.kind === 'roj') {
-    return day.rojIndex === 1 ? [{ kind: 'mah', title: formatMah(day.mahIndex, t), detail: null }] : [];
-  }
-  return day.gathaIndex === 1 ? [{ kind: 'mah', title: t('dates.parsi.gathas'), detail: null }] : [];
+function buildMahEntry(day: ParsiDay, t: Translator): DayEntry {
+  const title = day.kind === 'roj' ? formatMah(day.mahIndex, t) : t('dates.parsi.gathas');
+  return { kind: 'mah', title, detail: null };
 }
 
 function buildFestivalEntry(festival: FestivalOccurrence, t: Translator): DayEntry {
@@ -30,13 +29,10 @@ function buildFestivalEntry(festival: FestivalOccurrence, t: Translator): DayEnt
 
 function buildEventEntry(occurrence: EventOccurrence, hourFormat: HourFormat, t: Translator): DayEntry {
   // Visitors read a wall calendar too, so the label gives no age.
-  const label = formatOccurrenceLabel(
-    { ...occurrence, event: { ...occurrence.event, isYearKnown: false } },
-    t,
-  );
+  const label = formatLabelWithoutAge(occurrence, t);
   const detail = joinDetails(
     label,
-    formatEventTime(occurrence.event, hourFormat, t),
+    formatEventTime(getOccurrenceTime(occurrence), hourFormat, t),
     formatEventOwner(occurrence.event, t),
   );
   return { kind: 'event', title: occurrence.event.title, detail };
@@ -49,7 +45,7 @@ export function listDayEntries(day: CalendarDay, hourFormat: HourFormat, t: Tran
     ({ rule }) => rule.kind !== 'everyMonthRoj' && rule.durationDays === 1,
   );
   return [
-    ...listMahEntries(day.parsiDate, t),
+    ...(isMahStart(day.parsiDate) ? [buildMahEntry(day.parsiDate, t)] : []),
     ...[...day.festivals, ...namedObservances].map(festival => buildFestivalEntry(festival, t)),
     ...day.events.map(occurrence => buildEventEntry(occurrence, hourFormat, t)),
   ];

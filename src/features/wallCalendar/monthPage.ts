@@ -5,6 +5,7 @@ import { getDayName, getReckoningName } from '../calendar/parsiNames';
 import { formatMahSpan, isAgiaryDay, isAnRoja, type CalendarDay } from '../calendarPage/calendarDays';
 import { getPageRange } from '../calendarPage/pageRange';
 import { getItemAt, groupItems } from '../collections';
+import { getDayMood } from '../festivals/festivalMood';
 import { html, type Html } from '../print/html';
 import type { Paper } from '../print/paper';
 import { listDayEntries, type DayEntry } from './dayEntries';
@@ -13,13 +14,6 @@ import { LAMP, renderSymbol, SYMBOL_IDS, TORAN_BORDER } from './pageArtwork';
 import { fitEntryFontSizePt, fitMonthGrid, type OverflowNote, type PrintedDay } from './pageLayout';
 
 export type PageOptions = GahTableOptions & { paper: Paper };
-
-function getTintClass({ festivals }: CalendarDay): string {
-  if (festivals.length === 0) {
-    return '';
-  }
-  return festivals.some(({ rule }) => rule.category === 'solemn') ? 'solemn' : 'festive';
-}
 
 function renderEntry({ kind, title, detail }: DayEntry, fontSizePt: number): Html {
   return html`<p class="entry ${kind}" style="font-size: ${fontSizePt}pt"><b>${title}</b>${detail}</p>`;
@@ -31,7 +25,7 @@ function renderDay(day: PrintedDay, fontSizePt: number, { paper, t }: PageOption
     isAgiaryDay(day) && renderSymbol('agiaryDay'),
     isAnRoja(day) && renderSymbol('anRoja'),
   ];
-  return html`<div data-date="${day.date}" class="${getTintClass(day)}">
+  return html`<div data-date="${day.date}" class="${getDayMood(day.festivals)}">
     <p class="date ${isAgiaryDay(day) && 'red'}"><b>${getDayOfMonth(day.date)}</b>${symbols}</p>
     <p class="roj">${getDayName(day.parsiDate, t)}</p>
     ${day.entries.map(entry => renderEntry(entry, fitEntryFontSizePt(entry, fontSizePt, paper)))}

@@ -28,7 +28,7 @@ export function buildPageStyles(paper: Paper): string {
     }
     .week { flex: 1 1 0; border-left: ${rule}; border-bottom: ${rule}; }
     .week > div { padding: ${LAYOUT.cellPaddingPt}pt; border-right: ${rule}; }
-    .festive { background: ${colors.accentSurface}; }
+    .joyful { background: ${colors.accentSurface}; }
     .solemn { background: ${colors.surface}; }
     .date { display: flex; align-items: center; gap: 2pt; height: ${LAYOUT.dateHeightPt}pt; }
     .date b { flex: 1; font: 700 27pt/1 var(--heading-font); }

@@ -67,6 +67,29 @@ test.each([
   expect(buildCellMarkup(date).match(/(?<=class="symbol )\w+/g)).toEqual([symbolId]);
 });
 
+test.each([
+  ['2024-08-14', 'solemn'],
+  ['2024-08-15', 'joyful'],
+  ['2024-08-25', 'ordinary'],
+])('with the 18-day Muktad, the cell of %s is %s', (date, expectedMood) => {
+  expect(buildCellMarkup(date, { muktadDayCount: 18 })).toContain(`class="${expectedMood}"`);
+});
+
+test("prints a ceremony's own time", () => {
+  const ceremonyDetails = { dasmu: { time: '10:30' } };
+  const events = [
+    buildEvent({
+      title: 'Homi',
+      type: 'remembrance',
+      date: '2024-08-09',
+      repeat: 'yearlyParsi',
+      ceremonyDetails,
+    }),
+  ];
+
+  expect(buildCellText('2024-08-18', { events })).toBe('18 Shehrevar Homi Dasmu · 10:30');
+});
+
 test('names a followed Salgreh', () => {
   const followedTempleIds = ['iranshah-atash-behram-udvada'];
 

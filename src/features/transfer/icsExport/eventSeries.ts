@@ -5,7 +5,7 @@ import { addDays, getYear } from '../../calendar/isoDate';
 import { listFamilyDates } from '../../events/observanceEdits';
 import { parseCustomaryDate } from '../../events/observanceNames';
 import { getCeremonyDetails, getOccurrenceTime, isDawnObservance } from '../../events/observanceTiming';
-import { formatOccurrenceLabel } from '../../events/occurrenceLabel';
+import { formatLabelWithoutAge, formatOccurrenceLabel } from '../../events/occurrenceLabel';
 import { listEventOccurrences } from '../../events/recurrence';
 import { splitRepeat } from '../splitRepeat';
 import {
@@ -48,7 +48,7 @@ function formatSummary(occurrence: EventOccurrence, t: Translator): string {
     return `${event.title} (${formatOccurrenceLabel(occurrence, t)})`;
   }
   if (basis === 'parsi' || basis === 'monthlyRoj') {
-    return `${event.title} (${formatOccurrenceLabel({ ...occurrence, event: { ...event, isYearKnown: false } }, t)})`;
+    return `${event.title} (${formatLabelWithoutAge(occurrence, t)})`;
   }
   return event.title;
 }
