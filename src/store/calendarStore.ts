@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { selectKnownTimeZone } from '../features/calendar/timeZone';
 import {
   listFollowedEvents,
   mergeCalendarEvents,
@@ -37,7 +38,8 @@ export function createCalendarStore({
   let previousSources: FollowedEventSources | undefined;
 
   function publishEvents(followedEvents: FollowedEvent[]): void {
-    const { timeZone } = deviceStore.getState();
+    const { city } = settingsStore.getState();
+    const timeZone = selectKnownTimeZone(deviceStore.getState().timeZone, city.timeZone);
     setState({
       events: mergeCalendarEvents(eventStore.getState().events, followedEvents, timeZone),
       followedEvents,

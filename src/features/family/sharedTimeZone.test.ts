@@ -25,6 +25,16 @@ test.each([
   expect(owner.getState().events).toMatchObject([{ timeZone: 'Asia/Kolkata' }]);
 });
 
+test("an own event is merged in the city's zone when Intl does not know the phone's", async () => {
+  const { follower } = await createFamily([SHARED_DINNER]);
+  follower.services.deviceSettings.state.timeZone = 'Mars/Olympus';
+  follower.deviceStore.refreshState();
+
+  await follower.eventStore.saveEvents([DINNER]);
+
+  expect(follower.calendarStore.getState().events).toMatchObject([{ id: DINNER.id }]);
+});
+
 test('a private event gets no zone', async () => {
   const { owner } = await createRelatives([DINNER]);
 
