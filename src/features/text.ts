@@ -15,6 +15,21 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+/** Hermes provides this class, but React Native does not declare its type. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Orders strings by code unit, because `localeCompare` is a slow native call on Hermes. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
 /** Replaces Gujarati and Devanagari digits, whose code points end in 6 to F. */
 export function convertToAsciiDigits(text: string): string {
   return text.replace(/[૦-૯०-९]/g, digit => String((digit.charCodeAt(0) % 16) - 6));

@@ -72,6 +72,10 @@ export function isInRange(date: IsoDate, { startDate, endDate }: DateRange): boo
   return date >= startDate && date <= endDate;
 }
 
+export function isSupportedDate(value: unknown): value is IsoDate {
+  return isIsoDate(value) && isInRange(value, SUPPORTED_RANGE);
+}
+
 export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
   return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) =>
     addDays(startDate, index),

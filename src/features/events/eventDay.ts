@@ -4,6 +4,7 @@ import { listYearlyParsiDates } from '../calendar/dateSeries';
 import { addDays, convertToEpochDay, getYear, isIsoDate } from '../calendar/isoDate';
 import { convertToParsiDate, getEpochDayInYear, getParsiYear } from '../calendar/parsiDate';
 import { getItemAt } from '../collections';
+import { isDeepEqual } from '../objects';
 
 type EventStart = Pick<EventContent, 'date' | 'isBeforeSunrise' | 'reckoning'>;
 type ParsiIndexes = Pick<EventContent, 'rojIndex' | 'mahIndex' | 'gathaIndex'>;
@@ -22,6 +23,11 @@ export function convertToParsiIndexes(day: ParsiDay): ParsiIndexes {
   return day.kind === 'roj'
     ? { rojIndex: day.rojIndex, mahIndex: day.mahIndex, gathaIndex: null }
     : { rojIndex: null, mahIndex: null, gathaIndex: day.gathaIndex };
+}
+
+/** Ignores the year of a ParsiDate. */
+export function isSameParsiDay(first: ParsiDay, second: ParsiDay): boolean {
+  return isDeepEqual(convertToParsiIndexes(first), convertToParsiIndexes(second));
 }
 
 /** Computes the Roj and Mah, or the Gatha, to store for an event. */
@@ -53,6 +59,19 @@ export function findLatestAnniversary(date: IsoDate, today: IsoDate): IsoDate {
       return anniversary;
     }
   }
+}
+
+/** Returns the fields of an event of which only the day and month of `date` are known. It has no Roj. */
+export function buildDayAndMonthFields(date: IsoDate, today: IsoDate) {
+  return {
+    date: findLatestAnniversary(date, today),
+    isYearKnown: false,
+    isBeforeSunrise: false,
+    rojIndex: null,
+    mahIndex: null,
+    gathaIndex: null,
+    repeat: 'yearlyGregorian',
+  } satisfies Partial<EventContent>;
 }
 
 /** Only Fasli has a sixth Gatha day. */

@@ -5,6 +5,7 @@ import { addDays } from '../calendar/isoDate';
 import { isFamilyEventType } from '../family/sharingDefaults';
 import { convertEditedReminders, getDefaultReminders } from '../reminders/leadTimes';
 import {
+  buildDayAndMonthFields,
   buildYearlessStart,
   computeParsiIndexes,
   convertToParsiIndexes,
@@ -115,14 +116,7 @@ function deriveDayAndMonthFields(
     const { repeat, reckoning, isBeforeSunrise } = base;
     return { date: base.date, repeat, reckoning, isBeforeSunrise };
   }
-  return {
-    date: latestDate,
-    repeat: 'yearlyGregorian',
-    isBeforeSunrise: false,
-    rojIndex: null,
-    mahIndex: null,
-    gathaIndex: null,
-  };
+  return buildDayAndMonthFields(latestDate, today);
 }
 
 /** Returns the date fields that follow from `edits`. A stored Roj is kept until one of its inputs changes. */

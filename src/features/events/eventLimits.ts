@@ -11,3 +11,9 @@ export class EventLimitError extends Error {
     super(`eventCount (${eventCount}) must not exceed ${MAX_EVENT_COUNT}`);
   }
 }
+
+export function assertEventCount(eventCount: number, maxEventCount = MAX_EVENT_COUNT): void {
+  if (eventCount > maxEventCount) {
+    throw new EventLimitError(eventCount);
+  }
+}

@@ -1,7 +1,7 @@
 import { array, boolean, mixed, number, object, string, ValidationError, type ObjectSchema } from 'yup';
 import { RECKONINGS, type IsoDate } from '../../types/calendar';
 import { EVENT_REPEATS, EVENT_TYPES, type CeremonyDetails, type EventContent } from '../../types/event';
-import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../calendar/isoDate';
+import { isSupportedDate } from '../calendar/isoDate';
 import { MAH_COUNT, ROJ_COUNT } from '../calendar/parsiDate';
 import { isTimeZone } from '../calendar/timeZone';
 import { isPlainObject } from '../objects';
@@ -38,10 +38,6 @@ export const EVENT_DEFAULTS = {
   notes: '',
   isShared: false,
 } satisfies Partial<EventContent>;
-
-function isSupportedDate(value: unknown): boolean {
-  return isIsoDate(value) && isInRange(value, SUPPORTED_RANGE);
-}
 
 function isOverrideMap(value: unknown): value is Record<string, IsoDate> {
   return (

@@ -1,5 +1,6 @@
 // Two events are likely duplicates when they have the same date and much the same name.
 import type { EventContent } from '../../types/event';
+import { memoize } from '../memoize';
 import { omitGenericWords } from '../search/genericWords';
 import { splitTerms } from '../search/searchTerms';
 import { foldSpelling } from '../search/spelling';
@@ -46,13 +47,7 @@ function buildNameKeys(words: string[]): MatchKeys {
 /** The time of `addEvent` does not depend on the number of events in the index. */
 export function createDuplicateIndex(): DuplicateIndex {
   const eventsByNameAndDate = new Map<string, Map<string, EventContent>>();
-  const spellingsByWord = new Map<string, string>();
-
-  function getSpelling(word: string): string {
-    const spelling = spellingsByWord.get(word) ?? foldSpelling(word);
-    spellingsByWord.set(word, spelling);
-    return spelling;
-  }
+  const getSpelling = memoize(foldSpelling);
 
   function findEvent(nameKeys: string[], dateKeys: string[]): EventContent | undefined {
     for (const nameKey of nameKeys) {

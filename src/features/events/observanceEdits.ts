@@ -42,3 +42,8 @@ export function listFamilyDates(event: EventContent): [string, IsoDate][] {
   }
   return entries;
 }
+
+/** Lists the id of each observance whose date, time or place the family has set. */
+export function listArrangedIds(event: EventContent): string[] {
+  return Object.keys({ ...event.observanceDateOverrides, ...event.ceremonyDetails });
+}

@@ -1,7 +1,7 @@
 import type { MessageName } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
 import type { IsoDate } from '../../types/calendar';
-import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../calendar/isoDate';
+import { isSupportedDate } from '../calendar/isoDate';
 
 /** Observances of one type have the same name. */
 export type ObservanceType = MessageName<'remembrance.observances'>;
@@ -36,7 +36,7 @@ const REPEATING_ID_PATTERN = /^(?:baj|monthlyRoj)-(.{10})$/;
 /** Returns the customary date in the id of a repeating observance, or null for any other `id`. */
 export function parseCustomaryDate(id: string): IsoDate | null {
   const date = REPEATING_ID_PATTERN.exec(id)?.[1];
-  return isIsoDate(date) && isInRange(date, SUPPORTED_RANGE) ? date : null;
+  return isSupportedDate(date) ? date : null;
 }
 
 /** Returns `id` without its customary date. */

@@ -1,6 +1,7 @@
 import type { MessageName } from '../../i18n/messageKey';
 import type { EventContent } from '../../types/event';
 import { addDays, buildDateRange, compareByDate } from '../calendar/isoDate';
+import { compareStrings } from '../text';
 import type { DeviceDay } from './deviceDay';
 import { getObservanceType, isFirstDaysId, parseCustomaryDate } from './observanceNames';
 import { getObservanceRojDate, lastsForWholeRoj } from './observanceTiming';
@@ -64,7 +65,7 @@ function listRepeats(
   // Selected by customary date, so that a date that was moved far away can still be restored.
   const repeats = listCandidateObservances(event, range)
     .filter(({ id }) => getObservanceType(id) === type)
-    .sort((first, second) => compareByDate({ date: first.customaryDate }, { date: second.customaryDate }));
+    .sort((first, second) => compareStrings(first.customaryDate, second.customaryDate));
   return [
     ...repeats.filter(observance => isPast(observance, day)),
     ...repeats.filter(observance => !isPast(observance, day)).slice(0, comingCount),

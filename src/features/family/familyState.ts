@@ -1,8 +1,9 @@
 // What one account knows about family sharing on this phone, and the changes that the server's responses cause.
-import { ValidationError } from 'yup';
 import { parseEventContent } from '../events/eventSchema';
 import { isDeepEqual, isPlainObject } from '../objects';
 import type { Timing } from '../reminders/leadTimes';
+import { compareStrings } from '../text';
+import { parseIfValid } from '../validation/schemaErrors';
 import type { Follower, ListOwner, SharedCalendar, ShareIds, SharesResponse } from './familyProtocol';
 import { selectSharedFields, type SharedEvent } from './sharedEvents';
 
@@ -51,15 +52,8 @@ export function buildKnownRevisions({ lists }: FamilyState): Record<string, numb
   return Object.fromEntries(completeLists.map(({ ownerId, revision }) => [ownerId, revision]));
 }
 
-function parseReadableEvent(input: unknown): SharedEvent[] {
-  try {
-    return [selectSharedFields(parseEventContent(input))];
-  } catch (error) {
-    if (ValidationError.isError(error)) {
-      return [];
-    }
-    throw error;
-  }
+function parseSharedEvent(input: unknown): SharedEvent {
+  return selectSharedFields(parseEventContent(input));
 }
 
 /** The whole list arrives for each change, so only the events that differ are validated. */
@@ -67,7 +61,9 @@ function parseEvents(inputs: unknown[], storedEvents: SharedEvent[]): SharedEven
   const storedEventsById = new Map<unknown, SharedEvent>(storedEvents.map(event => [event.id, event]));
   return inputs.flatMap(input => {
     const storedEvent = isPlainObject(input) && storedEventsById.get(input.id);
-    return storedEvent && isDeepEqual(storedEvent, input) ? storedEvent : parseReadableEvent(input);
+    return storedEvent && isDeepEqual(storedEvent, input)
+      ? storedEvent
+      : (parseIfValid(input, parseSharedEvent) ?? []);
   });
 }
 
@@ -128,7 +124,7 @@ export function applySharesResponse(state: FamilyState, response: SharesResponse
 
 /** The order decides which of two duplicates gives its id to their reminders, so it must be stable. */
 export function sortLists(lists: FollowedList[]): FollowedList[] {
-  return [...lists].sort((first, second) => (first.ownerId < second.ownerId ? -1 : 1));
+  return [...lists].sort((first, second) => compareStrings(first.ownerId, second.ownerId));
 }
 
 /** The user removed the share, so it needs no notice. No user follows their own list. */

@@ -3,6 +3,7 @@ import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
 import { formatPlaceName } from '../cities/cityText';
 import { groupItems } from '../collections';
+import { compareStrings } from '../text';
 
 export type TempleListRow = { key: string } & (
   | { kind: 'myTemplesHeader' }
@@ -14,7 +15,7 @@ export type TempleListRow = { key: string } & (
 /** Orders `temples` with those of `userCity` first, and the others alphabetically by city. */
 export function sortTemples(temples: readonly FireTemple[], userCity: string, t: Translator): FireTemple[] {
   const compareCities = (first: string, second: string) =>
-    formatPlaceName(first, t) < formatPlaceName(second, t) ? -1 : 1;
+    compareStrings(formatPlaceName(first, t), formatPlaceName(second, t));
   const sortedCities = [...new Set(temples.map(({ city }) => city))].sort(compareCities);
   const cities = new Set([userCity, ...sortedCities]);
   return [...cities].flatMap(city => temples.filter(temple => temple.city === city));

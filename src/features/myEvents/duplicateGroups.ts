@@ -1,5 +1,6 @@
 import type { EventContent } from '../../types/event';
 import { findLikelyDuplicates } from '../events/likelyDuplicates';
+import { listArrangedIds } from '../events/observanceEdits';
 import { isParsiRepeat } from '../events/recurrence';
 
 function countDetails(event: EventContent): number {
@@ -8,7 +9,7 @@ function countDetails(event: EventContent): number {
     event.isBeforeSunrise,
     event.reminders.length > 0,
     event.notes !== '',
-    Object.keys({ ...event.observanceDateOverrides, ...event.ceremonyDetails }).length > 0,
+    listArrangedIds(event).length > 0,
   ].filter(Boolean).length;
 }
 

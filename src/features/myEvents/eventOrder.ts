@@ -1,6 +1,6 @@
 import type { EventContent } from '../../types/event';
 import { getDeviceDate, listUpcomingOccurrences, type DeviceDay } from '../events/deviceDay';
-import { foldText } from '../text';
+import { compareStrings, foldText } from '../text';
 
 export const EVENT_ORDERS = ['name', 'nextDate'] as const;
 export type EventOrder = (typeof EVENT_ORDERS)[number];
@@ -8,11 +8,11 @@ export type EventOrder = (typeof EVENT_ORDERS)[number];
 /** Sorts after every date. */
 const PAST_EVENT_KEY = 'past';
 
-/** Computes each key once and compares code units, because `localeCompare` is a slow native call on Hermes. */
+/** Calls `getKey` once for each event. */
 function sortByKey<Event>(events: readonly Event[], getKey: (event: Event) => string): Event[] {
   return events
     .map(event => ({ event, key: getKey(event) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => compareStrings(first.key, second.key))
     .map(({ event }) => event);
 }
 

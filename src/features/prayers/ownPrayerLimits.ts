@@ -1,4 +1,4 @@
-import { countUtf8Bytes } from '../utf8';
+import { countUtf8Bytes } from '../text';
 
 export const MAX_PRAYER_TEXT_LENGTH = 20_000;
 

@@ -7,6 +7,7 @@ import type { Gah } from '../../types/times';
 import type { Occurrence } from '../agenda/occurrences';
 import type { HourFormat } from '../calendar/clockTime';
 import { DAY_MS } from '../calendar/durations';
+import { compareStrings } from '../text';
 import type { ScheduleOptions } from '../times/daySchedule';
 
 export const LOOKAHEAD_DAYS = 366;
@@ -39,7 +40,7 @@ export type Reminder = OccurrenceReminder | GahAlert;
 
 /** Orders by time and then by id, so that a plan does not depend on the order of the events. */
 export function compareByFireTime(first: ReminderTime, second: ReminderTime): number {
-  return first.fireAtMs - second.fireAtMs || Number(first.id > second.id) - Number(first.id < second.id);
+  return first.fireAtMs - second.fireAtMs || compareStrings(first.id, second.id);
 }
 
 export function getSourceId(occurrence: Occurrence): string {

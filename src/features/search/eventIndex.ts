@@ -1,7 +1,7 @@
 import { ENGLISH_TRANSLATOR } from '../../i18n/englishTranslator';
-import type { MessageKey } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
 import type { EventContent } from '../../types/event';
+import { getEventTypeName } from '../events/eventText';
 import { mapWithProgress, type Job } from '../transfer/job';
 import {
   createTextIndex,
@@ -27,13 +27,9 @@ type EventChange = { previous?: EventContent; current?: EventContent };
 const INDEXED_FIELDS = ['title', 'type', 'isTempleSalgreh', 'notes'] as const;
 
 /** An event is also found by the name of its type, in the language of `t` and in English. */
-function buildDocument(
-  { id, title, type, isTempleSalgreh, notes }: EventContent,
-  t: Translator,
-): SearchDocument {
-  const typeKey: MessageKey = isTempleSalgreh ? 'temples.salgreh' : `events.types.${type}`;
-  const typeNames = new Set([t(typeKey), ENGLISH_TRANSLATOR(typeKey)]);
-  return { id, name: title, keywords: [...typeNames, notes].join(' ') };
+function buildDocument(event: EventContent, t: Translator): SearchDocument {
+  const typeNames = new Set([getEventTypeName(event, t), getEventTypeName(event, ENGLISH_TRANSLATOR)]);
+  return { id: event.id, name: event.title, keywords: [...typeNames, event.notes].join(' ') };
 }
 
 function hasSameText(first: EventContent, second: EventContent): boolean {

@@ -1,4 +1,5 @@
 import MiniSearch, { type QueryCombination } from 'minisearch';
+import { memoize } from '../memoize';
 import { omitGenericWords } from './genericWords';
 import { listIndexTerms, splitTerms } from './searchTerms';
 import { foldSpelling } from './spelling';
@@ -38,16 +39,11 @@ function isDistinctive(term: string): boolean {
 
 export function createTextIndex(): TextIndex {
   // Most words occur many times, and folding them is slower than indexing them.
-  const variantsByTerm = new Map<string, string[]>();
+  const listTermAndKey = memoize((term: string) => [...new Set([term, getSpellingKey(term)])]);
 
   function listVariants(term: string, field?: string): string[] {
     // Keywords are mostly ordinary English, and their keys would double the index.
-    if (field === 'keywords') {
-      return [term];
-    }
-    const variants = variantsByTerm.get(term) ?? [...new Set([term, getSpellingKey(term)])];
-    variantsByTerm.set(term, variants);
-    return variants;
+    return field === 'keywords' ? [term] : listTermAndKey(term);
   }
 
   return new MiniSearch<SearchDocument>({

@@ -1,6 +1,6 @@
 // Plans the edits and deletions that the user makes on this phone.
 import type { EventContent } from '../../types/event';
-import { EventLimitError, MAX_EVENT_COUNT } from '../events/eventLimits';
+import { assertEventCount } from '../events/eventLimits';
 import { computeUpdatedAt } from './editTime';
 import { hasSameContent, hasSameContentAndSharing, hasSameField } from './eventContent';
 import {
@@ -36,19 +36,13 @@ export function planWrite(replica: Replica, edits: Edit[]): ReplicaChange {
 }
 
 /** Sync can take a phone past the limit, so only a save that adds an event is refused. */
-export function assertWithinLimit(
-  replica: Replica,
-  contents: EventContent[],
-  maxEventCount = MAX_EVENT_COUNT,
-): void {
+export function assertWithinLimit(replica: Replica, contents: EventContent[], maxEventCount?: number): void {
   const addedIds = new Set(contents.map(({ id }) => id).filter(id => !findCalendarEvent(replica, id)));
   if (addedIds.size === 0) {
     return;
   }
   const eventCount = listRecords(replica).filter(isCalendarEvent).length + addedIds.size;
-  if (eventCount > maxEventCount) {
-    throw new EventLimitError(eventCount);
-  }
+  assertEventCount(eventCount, maxEventCount);
 }
 
 /** Skips unchanged events, which would otherwise compete with real edits on other phones. */

@@ -1,6 +1,7 @@
-import { array, boolean, number, object, string, ValidationError } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
 import { isIsoDate } from '../calendar/isoDate';
 import { eventContentSchema, parseEventContent } from '../events/eventSchema';
+import { parseIfValid } from '../validation/schemaErrors';
 import type { EventVersion, PushResponse, SyncRecord } from './protocol';
 import type { PullPage } from './syncChanges';
 
@@ -49,22 +50,17 @@ export function parseEventVersion(input: unknown): EventVersion {
   return deleted ? { id, updatedAt, deleted } : { ...parseEventContent(input), updatedAt, deleted: false };
 }
 
+function parseSyncRecord(input: unknown): SyncRecord {
+  const version = parseEventVersion(input);
+  const { ownerId, revision, originalEventId, syncState } = serverFieldsSchema.validateSync(input, {
+    strict: true,
+  });
+  return { ...version, ownerId, revision, originalEventId, syncState };
+}
+
 /** Omits a record that is invalid here, such as one from a later release, so that it blocks no other. */
 function parseReadableRecords(inputs: unknown[]): SyncRecord[] {
-  return inputs.flatMap(input => {
-    try {
-      const version = parseEventVersion(input);
-      const { ownerId, revision, originalEventId, syncState } = serverFieldsSchema.validateSync(input, {
-        strict: true,
-      });
-      return { ...version, ownerId, revision, originalEventId, syncState };
-    } catch (error) {
-      if (ValidationError.isError(error)) {
-        return [];
-      }
-      throw error;
-    }
-  });
+  return inputs.flatMap(input => parseIfValid(input, parseSyncRecord) ?? []);
 }
 
 export function parsePushResponse(body: object): PushResponse {

@@ -1,5 +1,4 @@
 import type { MessageValues } from '../../i18n/translator';
-import { EventLimitError, MAX_EVENT_COUNT } from '../events/eventLimits';
 
 export const MEGABYTE = 1024 * 1024;
 
@@ -46,11 +45,5 @@ export class FileRefusalError extends Error {
 export function assertFileSize(byteCount: number, maxMegabytes: number): void {
   if (byteCount > maxMegabytes * MEGABYTE) {
     throw new FileRefusalError('tooLarge', { maxMegabytes });
-  }
-}
-
-export function assertEventCount(eventCount: number): void {
-  if (eventCount > MAX_EVENT_COUNT) {
-    throw new EventLimitError(eventCount);
   }
 }

@@ -13,3 +13,18 @@ export function collectSchemaErrors(schema: Schema, value: unknown): Record<stri
     return Object.fromEntries(error.inner.map(({ path, message }) => [path?.split('[')[0], message]));
   }
 }
+
+/** Returns the result of `parseInput`, or undefined when it throws a yup ValidationError for `input`. */
+export function parseIfValid<Value>(
+  input: unknown,
+  parseInput: (input: unknown) => Value,
+): Value | undefined {
+  try {
+    return parseInput(input);
+  } catch (error) {
+    if (!ValidationError.isError(error)) {
+      throw error;
+    }
+    return undefined;
+  }
+}

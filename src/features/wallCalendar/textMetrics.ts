@@ -1,3 +1,5 @@
+import { memoize } from '../memoize';
+
 /** Bounds the advance widths of the bundled bold fonts. The first pattern that matches applies. */
 const CHARACTER_WIDTHS = [
   { pattern: /[\u0300-\u036f\u0a81\u0a82\u0ac1-\u0ac8\u0acd]/, widthEm: 0 },
@@ -12,18 +14,15 @@ const CHARACTER_WIDTHS = [
 /** The width of an emoji. */
 const MAX_CHARACTER_WIDTH_EM = 1.3;
 
-const cachedWidthsEm = new Map<string, number>();
+const getCharacterWidthEm = memoize(
+  (character: string) =>
+    CHARACTER_WIDTHS.find(({ pattern }) => pattern.test(character))?.widthEm ?? MAX_CHARACTER_WIDTH_EM,
+);
 
 export function estimateWidthEm(text: string): number {
   let totalEm = 0;
   for (const character of text) {
-    let widthEm = cachedWidthsEm.get(character);
-    if (widthEm === undefined) {
-      widthEm =
-        CHARACTER_WIDTHS.find(({ pattern }) => pattern.test(character))?.widthEm ?? MAX_CHARACTER_WIDTH_EM;
-      cachedWidthsEm.set(character, widthEm);
-    }
-    totalEm += widthEm;
+    totalEm += getCharacterWidthEm(character);
   }
   return totalEm;
 }

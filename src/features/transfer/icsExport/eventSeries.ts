@@ -2,7 +2,7 @@ import type { Translator } from '../../../i18n/translator';
 import type { DateRange } from '../../../types/calendar';
 import type { CeremonyDetails, EventContent, EventOccurrence } from '../../../types/event';
 import { addDays, getYear } from '../../calendar/isoDate';
-import { listFamilyDates } from '../../events/observanceEdits';
+import { listArrangedIds, listFamilyDates } from '../../events/observanceEdits';
 import { parseCustomaryDate } from '../../events/observanceNames';
 import { getCeremonyDetails, getOccurrenceTime, isDawnObservance } from '../../events/observanceTiming';
 import { formatLabelWithoutAge, formatOccurrenceLabel } from '../../events/occurrenceLabel';
@@ -28,7 +28,7 @@ const MAX_COINCIDING_YEARS = 8;
 
 /** Returns the last year that can hold a first-year ceremony, an arranged one or coinciding repeats. */
 function getLastIrregularYear(event: EventContent): number {
-  const arrangedIds = Object.keys({ ...event.observanceDateOverrides, ...event.ceremonyDetails });
+  const arrangedIds = listArrangedIds(event);
   const arrangedDates = [
     ...arrangedIds.flatMap(id => parseCustomaryDate(id) ?? []),
     // The Uthamna before dawn is a day after a changed Uthamna.

@@ -5,10 +5,10 @@ import type { IsoDate } from '../../../types/calendar';
 import { parseMinuteOfDay } from '../../calendar/clockTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../calendar/durations';
 import { addDays } from '../../calendar/isoDate';
+import { memoize } from '../../memoize';
 import { ALL_DAY_START_MINUTE } from '../../reminders/leadTimes';
 import { EVENT_PROPERTY_NAME } from '../icsIdentity';
 import { removeControlCharacters, type JcalComponent, type JcalProperty } from '../jcal';
-import { memoize } from '../memoize';
 import type { Series } from './series';
 
 type Entry = Omit<Series, 'key'> & {

@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import { memoize } from '../../memoize';
 import { FileRefusalError } from '../fileRefusal';
 import { EVENT_PROPERTY_NAME } from '../icsIdentity';
 import { createLineSelector, splitComponents } from '../import/contentLines';
@@ -6,7 +7,6 @@ import { assertLineCount, assertRowCount } from '../import/importLimits';
 import { IMPORT_PHASES } from '../import/importProgress';
 import { listSubcomponents, type JcalComponent, type JcalProperty } from '../jcal';
 import type { Job } from '../job';
-import { memoize } from '../memoize';
 
 type CalendarContents = { events: JcalComponent[]; timeZones: JcalComponent[]; unreadableTitles: string[] };
 

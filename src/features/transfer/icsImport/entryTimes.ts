@@ -5,6 +5,7 @@ import { parseMinuteOfDay, serializeMinuteOfDay } from '../../calendar/clockTime
 import { roundToMinute } from '../../calendar/durations';
 import { isIsoDate } from '../../calendar/isoDate';
 import { convertToInstantMs, getLocalDate, getMinuteOfDay, isTimeZone } from '../../calendar/timeZone';
+import { memoize } from '../../memoize';
 import {
   getParameter,
   getText,
@@ -13,7 +14,6 @@ import {
   type JcalComponent,
   type RecurrenceRule,
 } from '../jcal';
-import { memoize } from '../memoize';
 import type { Converted } from '../import/importTypes';
 
 /** A date or date-time as the file states it. `timeZone` is a TZID, which need not be an IANA name. */

@@ -1,6 +1,6 @@
 // Reads a date as people type it, in English or Gujarati.
 import type { IsoDate } from '../../../types/calendar';
-import { addDays, isInRange, isIsoDate, SUPPORTED_RANGE } from '../../calendar/isoDate';
+import { addDays, isSupportedDate } from '../../calendar/isoDate';
 import { convertToAsciiDigits, foldText } from '../../text';
 import type { DateOrder } from '../spreadsheet/spreadsheetTypes';
 import type { FileDate } from './importTypes';
@@ -48,7 +48,7 @@ export function spellMonth(text: string): string {
 function buildFileDate(year = '', month = '', day = ''): FileDate | null {
   const buildDate = (fullYear: string, yearStatus: FileDate['yearStatus']) => {
     const date = `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-    return isIsoDate(date) && isInRange(date, SUPPORTED_RANGE) ? { date, yearStatus } : null;
+    return isSupportedDate(date) ? { date, yearStatus } : null;
   };
   if (NO_YEAR_VALUES.includes(year)) {
     return buildDate('2000', 'missing');

@@ -1,7 +1,7 @@
 // Each function moves a valid event to a day, and returns a valid event with a repeat that suits that day.
 import type { IsoDate, ParsiDay } from '../../../types/calendar';
 import type { EventContent } from '../../../types/event';
-import { buildYearlessStart, computeParsiIndexes, findLatestAnniversary } from '../../events/eventDay';
+import { buildDayAndMonthFields, buildYearlessStart, computeParsiIndexes } from '../../events/eventDay';
 
 /** A Gatha day has no monthly Roj until the family chooses one. */
 function fitMonthlyRepeat(event: EventContent): EventContent {
@@ -17,16 +17,7 @@ export function moveToDate(event: EventContent, date: IsoDate): EventContent {
 
 /** Ignores the year of `date`, without which there is no age and no Roj. */
 export function moveToDayAndMonth(event: EventContent, date: IsoDate, today: IsoDate): EventContent {
-  return {
-    ...event,
-    date: findLatestAnniversary(date, today),
-    isYearKnown: false,
-    isBeforeSunrise: false,
-    rojIndex: null,
-    mahIndex: null,
-    gathaIndex: null,
-    repeat: 'yearlyGregorian',
-  };
+  return { ...event, ...buildDayAndMonthFields(date, today) };
 }
 
 export function moveToParsiDay(event: EventContent, parsiDay: ParsiDay, today: IsoDate): EventContent {

@@ -1,7 +1,7 @@
 // Applies what the user chose in the preview. A valid event stays valid.
 import type { IsoDate } from '../../../types/calendar';
 import type { EventContent, EventRepeat, EventType } from '../../../types/event';
-import { isInRange, isIsoDate, SUPPORTED_RANGE } from '../../calendar/isoDate';
+import { isSupportedDate } from '../../calendar/isoDate';
 import {
   addDefaultReminders,
   addRojRepeat,
@@ -67,7 +67,7 @@ export function isValidCorrection(event: EventContent, { type, year }: Correctio
     return getCorrectedRepeat(event, type) !== 'none';
   }
   const date = `${year}${event.date.slice(4)}`;
-  return isIsoDate(date) && isInRange(date, SUPPORTED_RANGE) && !(isBirthOrDeath(type) && date > today);
+  return isSupportedDate(date) && !(isBirthOrDeath(type) && date > today);
 }
 
 /** `correction` must pass `isValidCorrection`. */

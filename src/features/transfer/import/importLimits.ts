@@ -1,6 +1,6 @@
 // These limits keep an import within a 256 MB heap.
 import { MAX_EVENT_COUNT } from '../../events/eventLimits';
-import { countUtf8Bytes } from '../../utf8';
+import { countUtf8Bytes } from '../../text';
 import { FileRefusalError, MEGABYTE } from '../fileRefusal';
 
 /** Applies to a file, and to the unpacked contents of an archive or a workbook. */

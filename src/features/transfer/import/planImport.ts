@@ -3,12 +3,11 @@ import type { IsoDate } from '../../../types/calendar';
 import type { EventContent } from '../../../types/event';
 import { groupItems } from '../../collections';
 import { keepChangedDates, listAffectedDates } from '../../events/changedDates';
-import { convertToParsiIndexes, getEventParsiDay } from '../../events/eventDay';
+import { getEventParsiDay, isSameParsiDay } from '../../events/eventDay';
 import { isEnteredByRoj } from '../../events/eventEdits';
+import { assertEventCount } from '../../events/eventLimits';
 import { createDuplicateIndex, type DuplicateIndex } from '../../events/likelyDuplicates';
-import { isDeepEqual } from '../../objects';
 import { getEventContent } from '../../sync/eventContent';
-import { assertEventCount } from '../fileRefusal';
 import { mapWithProgress, type Job } from '../job';
 import { splitRepeat } from '../splitRepeat';
 import { applyCandidateDay, buildAddition } from './buildAddition';
@@ -44,9 +43,8 @@ function hasSameStart(knownEvent: EventContent, event: EventContent): boolean {
   if (event.isYearKnown) {
     return knownEvent.date === event.date && knownEvent.isBeforeSunrise === event.isBeforeSunrise;
   }
-  const getParsiIndexes = (version: EventContent) => convertToParsiIndexes(getEventParsiDay(version));
   return isEnteredByRoj(event)
-    ? isDeepEqual(getParsiIndexes(knownEvent), getParsiIndexes(event))
+    ? isSameParsiDay(getEventParsiDay(knownEvent), getEventParsiDay(event))
     : knownEvent.date.endsWith(event.date.slice(4));
 }
 

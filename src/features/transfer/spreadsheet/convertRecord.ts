@@ -1,10 +1,9 @@
 import type { ParsiDay, Reckoning } from '../../../types/calendar';
 import type { EventContent } from '../../../types/event';
 import { getYear } from '../../calendar/isoDate';
-import { convertToParsiIndexes, getEventParsiDay } from '../../events/eventDay';
+import { getEventParsiDay, isSameParsiDay } from '../../events/eventDay';
 import { isEnteredByRoj } from '../../events/eventEdits';
 import { parseEventContent } from '../../events/eventSchema';
-import { isDeepEqual } from '../../objects';
 import { selectReading } from '../import/dateText';
 import { inferEventType } from '../import/eventType';
 import { deriveImportId } from '../import/importId';
@@ -106,8 +105,7 @@ function hasSameDate(event: EventContent, fileDate: FileDate | undefined): boole
 function mergeExportedEvent(candidate: Candidate, event: EventContent): FileEntry {
   const { fileDate, parsiDay, location } = candidate;
   const hasSameType = (inferEventType(...candidate.typeHints) ?? 'custom') === event.type;
-  const hasSameRoj =
-    !parsiDay || isDeepEqual(convertToParsiIndexes(parsiDay), convertToParsiIndexes(getEventParsiDay(event)));
+  const hasSameRoj = !parsiDay || isSameParsiDay(parsiDay, getEventParsiDay(event));
   if (hasSameType && hasSameRoj && hasSameDate(event, fileDate)) {
     return { event, adjustments: [], location };
   }

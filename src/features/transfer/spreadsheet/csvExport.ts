@@ -1,13 +1,11 @@
 // The file is in English in every language, because the import recognizes its headers and occasions by name.
 import Papa from 'papaparse';
-import { MAH_NAMES } from '../../../data/names';
 import { ENGLISH_TRANSLATOR } from '../../../i18n/englishTranslator';
 import type { EventContent } from '../../../types/event';
 import { formatDate } from '../../calendar/dateFormat';
-import { getDayNameRecord } from '../../calendar/parsiNames';
-import { getItemAt } from '../../collections';
+import { getDayName, getMahName } from '../../calendar/parsiNames';
 import { getEventParsiDay } from '../../events/eventDay';
-import { isEnteredByRoj } from '../../events/eventEdits';
+import { isEnteredByDayAndMonth, isEnteredByRoj } from '../../events/eventEdits';
 import { compactEvent } from '../compactEvent';
 import { createExportLimiter } from '../import/importLimits';
 import { mapWithProgress, type Job } from '../job';
@@ -26,13 +24,13 @@ function formatDateCell(event: EventContent): string {
 }
 
 function formatRojCells(event: EventContent): [roj: string, mah: string] {
-  if (!event.isYearKnown && !isEnteredByRoj(event)) {
+  if (isEnteredByDayAndMonth(event)) {
     return ['', ''];
   }
   const day = getEventParsiDay(event);
   return [
-    getDayNameRecord(day).english,
-    day.kind === 'roj' ? getItemAt(MAH_NAMES, day.mahIndex - 1).english : 'Gatha',
+    getDayName(day, ENGLISH_TRANSLATOR),
+    day.kind === 'roj' ? getMahName(day.mahIndex, ENGLISH_TRANSLATOR) : 'Gatha',
   ];
 }
 

@@ -18,10 +18,7 @@ const MAX_TEXT_LENGTH = 80;
 const MIN_CONSONANT_COUNT = 3;
 
 function getConsonants(spellingKey: string): string {
-  return spellingKey
-    .replace(/[aih\p{M}અ-ઔહ]/gu, '')
-    .replace(/[શષ]/g, 'સ')
-    .replaceAll('ઝ', 'જ');
+  return spellingKey.replace(/[aih\p{M}અ-ઔહ]/gu, '');
 }
 
 /** The returned function finds the index, from 1, of the one name that `terms` spell or number. */
