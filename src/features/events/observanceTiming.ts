@@ -32,6 +32,14 @@ export function isDawnObservance(occurrence: EventOccurrence): boolean {
   );
 }
 
+/** Returns the event's zone for a ceremony that has a time or a Gah. It is null for any other occurrence. */
+export function findCeremonyTimeZone(occurrence: EventOccurrence): string | null {
+  const hasTimeOfDay =
+    occurrence.basis === 'observance' &&
+    (isFirstDaysId(occurrence.observanceId) || getCeremonyDetails(occurrence)?.time !== undefined);
+  return hasTimeOfDay ? occurrence.event.timeZone : null;
+}
+
 /** The ceremonies before Chaharum belong to one part of the day. The others last as long as their Roj. */
 export function lastsForWholeRoj(observanceId: string): boolean {
   return observanceId === 'chaharum' || !isFirstDaysId(observanceId);

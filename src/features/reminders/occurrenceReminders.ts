@@ -33,11 +33,14 @@ function expandEvent(event: EventContent, range: DateRange): EventOccurrence[] {
   return entry.occurrences;
 }
 
-/** Returns the dates whose reminders can fire in `interval`. A local date is within one day of the UTC date. */
+/**
+ * Returns the dates whose reminders can fire in `interval`. A local date is within one day of the UTC date, and a
+ * reminder can move back by another day.
+ */
 function getOccurrenceRange({ startMs, endMs }: Interval, maxMinutesBefore: number): DateRange {
   return {
     startDate: convertFromEpochDay(Math.floor(startMs / DAY_MS) - 1),
-    endDate: convertFromEpochDay(Math.floor((endMs + maxMinutesBefore * MINUTE_MS) / DAY_MS) + 1),
+    endDate: convertFromEpochDay(Math.floor((endMs + maxMinutesBefore * MINUTE_MS) / DAY_MS) + 2),
   };
 }
 

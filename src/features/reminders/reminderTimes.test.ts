@@ -23,6 +23,29 @@ describe('a ceremony at dawn', () => {
   });
 });
 
+describe('a remembrance in Mumbai, on a phone in Toronto', () => {
+  function planCeremony(name, ceremonyDetails = {}) {
+    const fields = { type: 'remembrance', date: '2024-08-15', timeZone: 'Asia/Kolkata', reminders: [780, 0] };
+    const plan = buildPlan({
+      events: [buildEvent({ ...fields, ceremonyDetails })],
+      timeZone: 'America/Toronto',
+    });
+    return plan.filter(({ payload }) => payload.body.includes(name));
+  }
+
+  test('reminds of the dawn Uthamna on the evening before in Mumbai', () => {
+    expectFireTimes(planCeremony('Uthamna before dawn'), ['2024-08-17T19:00+05:30']);
+  });
+
+  test('reminds of a timed ceremony only before it', () => {
+    expectFireTimes(planCeremony('Dasmu', { dasmu: { time: '10:00' } }), ['2024-08-23T19:00-04:00']);
+  });
+
+  test("reminds of a ceremony that has no time by the phone's clock", () => {
+    expectFireTimes(planCeremony('Dasmu'), ['2024-08-23T19:00-04:00', '2024-08-24T08:00-04:00']);
+  });
+});
+
 describe.each(['birthday', 'remembrance'])('a %s that is stored with a time', type => {
   test.each([
     ['03:30', [60], '2024-08-19T19:00+05:30'],

@@ -1,12 +1,12 @@
 // Decides when the reminders of one occurrence fire.
-import type { EventContent } from '../../types/event';
+import type { EventContent, EventOccurrence } from '../../types/event';
 import type { Occurrence } from '../agenda/occurrences';
 import { getOccurrenceKey } from '../agenda/occurrenceText';
 import { parseMinuteOfDay } from '../calendar/clockTime';
 import { MINUTE_MS } from '../calendar/durations';
 import { convertToInstantMs, selectKnownTimeZone } from '../calendar/timeZone';
 import { isBirthOrDeath } from '../events/eventDay';
-import { isDawnObservance } from '../events/observanceTiming';
+import { findCeremonyTimeZone, isDawnObservance } from '../events/observanceTiming';
 import { ALL_DAY_START_MINUTE, EVENING_BEFORE_MINUTES } from './leadTimes';
 import type { OccurrenceReminder } from './reminder';
 import { moveToWakingHours } from './wakingHours';
@@ -55,8 +55,27 @@ function buildReminder(
   };
 }
 
-/** Builds the reminders of `occurrence` for `leadTimes`, which are in minutes. */
-export function buildReminders(
+/** Reminders that move to one instant become one. */
+function moveReminders(
+  reminders: OccurrenceReminder[],
+  moveInstant: (instantMs: number) => number,
+): OccurrenceReminder[] {
+  const reminderByFireTime = new Map(reminders.map(reminder => [moveInstant(reminder.fireAtMs), reminder]));
+  return [...reminderByFireTime].map(([fireAtMs, reminder]) => ({ ...reminder, fireAtMs }));
+}
+
+/** West of a ceremony, the phone's evening or morning can follow it. No reminder is later than the last one there. */
+function moveBeforeCeremony(fireAtMs: number, occurrence: EventOccurrence, deviceTimeZone: string): number {
+  const timeZone = selectKnownTimeZone(findCeremonyTimeZone(occurrence), deviceTimeZone);
+  if (timeZone === deviceTimeZone) {
+    return fireAtMs;
+  }
+  const minMinutesBefore = isDawnObservance(occurrence) ? EVENING_BEFORE_MINUTES : 0;
+  const latestMs = buildAllDayReminder(occurrence, minMinutesBefore, timeZone).fireAtMs;
+  return fireAtMs > latestMs ? moveToWakingHours(latestMs, deviceTimeZone) : fireAtMs;
+}
+
+function buildLeadTimeReminders(
   occurrence: Occurrence,
   leadTimes: number[],
   deviceTimeZone: string,
@@ -67,18 +86,30 @@ export function buildReminders(
     );
   }
   const reminders = leadTimes.map(minutes => buildReminder(occurrence, minutes, deviceTimeZone));
-  if (occurrence.kind === 'festival' || !hasTimeOfBirthOrDeath(occurrence.event)) {
-    return reminders;
-  }
-  const reminderByFireTime = new Map(
-    reminders.map(reminder => [moveToWakingHours(reminder.fireAtMs, deviceTimeZone), reminder]),
-  );
-  return [...reminderByFireTime].map(([fireAtMs, reminder]) => ({ ...reminder, fireAtMs }));
+  return occurrence.kind === 'event' && hasTimeOfBirthOrDeath(occurrence.event)
+    ? moveReminders(reminders, fireAtMs => moveToWakingHours(fireAtMs, deviceTimeZone))
+    : reminders;
+}
+
+/** Builds the reminders of `occurrence` for `leadTimes`, which are in minutes. */
+export function buildReminders(
+  occurrence: Occurrence,
+  leadTimes: number[],
+  deviceTimeZone: string,
+): OccurrenceReminder[] {
+  const reminders = buildLeadTimeReminders(occurrence, leadTimes, deviceTimeZone);
+  return occurrence.kind === 'event' && findCeremonyTimeZone(occurrence) !== null
+    ? moveReminders(reminders, fireAtMs => moveBeforeCeremony(fireAtMs, occurrence, deviceTimeZone))
+    : reminders;
 }
 
 /** Builds the reminder at the start of a timed occurrence, or else at 08:00 on its date. */
 export function buildExtraReminder(occurrence: Occurrence, deviceTimeZone: string): OccurrenceReminder {
-  return occurrence.kind === 'event' && hasTimeOfBirthOrDeath(occurrence.event)
+  if (occurrence.kind === 'festival') {
+    return buildAllDayReminder(occurrence, 0, deviceTimeZone);
+  }
+  const reminder = hasTimeOfBirthOrDeath(occurrence.event)
     ? buildAllDayReminder(occurrence, 0, deviceTimeZone)
     : buildReminder(occurrence, 0, deviceTimeZone);
+  return { ...reminder, fireAtMs: moveBeforeCeremony(reminder.fireAtMs, occurrence, deviceTimeZone) };
 }
