@@ -59,7 +59,8 @@
         <li>
           What is on your phones. Deleting in the app erases the account’s events from that phone. Any other
           phone keeps them until you sign out there. Your settings, My prayers and Naamgrahan stay until you
-          remove the app.
+          remove the app. An event that you deleted before you signed in stays in Recently removed for its 30
+          days.
         </li>
         <li>
           Your phone’s own backup, files that you exported, and copies that relatives made for themselves.

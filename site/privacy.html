@@ -33,11 +33,12 @@
       <p>Divo never sends us these, even when you have an account:</p>
       <ul>
         <li>Your city, your settings and your searches.</li>
-        <li>The prayers that you read, and the texts in My prayers.</li>
+        <li>The prayers that you read, your favourites, and the texts in My prayers.</li>
         <li>The list of names in your Naamgrahan.</li>
         <li>
           Your location. Divo reads it approximately, and only when you tap “Use my location”, to find the
-          nearest city. If no city is close, your position to about 10 km is saved with your settings.
+          nearest city. If no city is close, your position to about 10 km is saved with your settings, and so
+          is in your backups.
         </li>
         <li>
           Files that you import, such as a calendar, a contacts file or a spreadsheet. They are read on the
@@ -50,8 +51,9 @@
         greeting cards are all made on the phone.
       </p>
       <p>
-        If your phone’s own backup is turned on, it includes Divo’s events, settings and lists, but not your
-        password. That backup is kept by Google, Apple or your phone’s maker, and we cannot read it.
+        If your phone’s own backup is turned on, it includes Divo’s events, settings, names and prayers, and
+        the dates that you follow, but not your password. That backup is kept by Google, Apple or your phone’s
+        maker, and we cannot read it.
       </p>
 
       <h2>What we store if you have an account</h2>
@@ -62,7 +64,8 @@
         </li>
         <li>
           <strong>Your events:</strong> their titles, kinds, dates, times, time zones, places, notes and
-          reminders. They may name other people, and may show your religion.
+          reminders. They may name other people, and may show your religion. When you sign in, Divo asks
+          before it moves the events that are already on your phone.
         </li>
         <li>
           <strong>A record of changes:</strong> when each event was edited, and a random code for the phone
@@ -86,13 +89,13 @@
       <ul>
         <li>
           A relative who follows you sees the name that you gave, and the events that you share, with their
-          times and places. They cannot change them, and never receive your notes, reminders or private
-          events.
+          times and places. An event with a time, or a recent passing, also carries your phone’s time zone.
+          They cannot change them, and never receive your notes, reminders or private events.
         </li>
         <li>When you follow a relative, they see the name that you gave and your e-mail address.</li>
         <li>
-          For this we store those names, who follows whom, your open invitations, and the times at which you
-          entered a wrong code.
+          For this we store those names, who follows whom, your open invitations and whom they no longer
+          admit, and the times at which you entered a wrong code.
         </li>
         <li>
           Either of you can stop at any time, under More, then Family. The shared dates leave the follower’s
@@ -136,8 +139,8 @@
       <ul>
         <li>You can see, correct and delete your events in the app.</li>
         <li>
-          For a copy of your events and settings, open More, then “Backup, export and import”, then “Make a
-          backup”.
+          For a copy of your events, settings, Naamgrahan and My prayers, open More, then “Backup, export and
+          import”, then “Make a backup”.
         </li>
         <li>You can refuse location and notifications. The rest of Divo still works.</li>
         <li>You can <a href="delete-account.html">delete your account</a>, with or without the app.</li>
