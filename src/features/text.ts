@@ -30,6 +30,11 @@ export function compareStrings(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+/** Keeps the tab and the line feed, which RFC 5545 allows. A carriage return becomes a line feed. */
+export function removeControlCharacters(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(/[^\t\n -~\u0080-\uffff]/g, '');
+}
+
 /** Replaces Gujarati and Devanagari digits, whose code points end in 6 to F. */
 export function convertToAsciiDigits(text: string): string {
   return text.replace(/[૦-૯०-९]/g, digit => String((digit.charCodeAt(0) % 16) - 6));

@@ -1,6 +1,5 @@
 import type { AccountUser, Session } from '../features/sync/replica';
-import type { PendingEditPolicy } from '../features/sync/sessionChanges';
-import { planUserUpdate } from '../features/sync/userUpdate';
+import { planUserUpdate, type PendingEditPolicy } from '../features/sync/sessionChanges';
 import { AccountError, getFailureCode, type AccountServices, type Credentials } from '../services/account';
 import type { TaskDependencies } from '../store/taskDependencies';
 import { createWriteQueue } from '../store/writeQueue';

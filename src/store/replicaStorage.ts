@@ -7,7 +7,7 @@ import {
   type StoredEvent,
   type TrashEntry,
 } from '../features/sync/replica';
-import { recoverSession } from '../features/sync/sessionRecovery';
+import { recoverSession } from '../features/sync/sessionChanges';
 import { isExpired, type TrashChange } from '../features/sync/trash';
 import { JOURNAL_KEY_PREFIX } from '../services/keyValueStorage';
 import {

@@ -1,4 +1,4 @@
-// Plans the changes of sign-in and sign-out.
+// Plans the start, update, recovery and end of a session.
 import type { EventContent } from '../../types/event';
 import { isLocalCopy } from './conflictCopies';
 import { isUntouchedImport, UNTOUCHED_IMPORT_UPDATED_AT } from './editTime';
@@ -11,6 +11,7 @@ import {
   type Replica,
   type ReplicaChange,
   type Session,
+  type SignedInReplica,
   type StoredEvent,
 } from './replica';
 import { listAccountTrashEntries, listDeletedEvents } from './trash';
@@ -68,6 +69,27 @@ export function planSignIn(replica: Replica, user: AccountUser, createId: () => 
     .filter(({ id }) => !heldRecordsById.has(id))
     .map(content => buildSignInTombstone(session, content));
   return { session, savedRecords: [...tombstones, ...movedRecords], removedRecords: localRecords };
+}
+
+/** Stores the address that Firebase reports for the session's user. A confirmed one needs no correction. */
+export function planUserUpdate(
+  { session }: SignedInReplica,
+  { email, isEmailConfirmed }: AccountUser,
+): ReplicaChange {
+  if (session.email === email && session.isEmailConfirmed === isEmailConfirmed) {
+    return { session };
+  }
+  const requestedEmail = isEmailConfirmed ? undefined : session.requestedEmail;
+  return { session: { ...session, email, isEmailConfirmed, requestedEmail } };
+}
+
+/**
+ * Replaces a session whose record was lost. Sign-out removes every synced event, so one that remains
+ * names the signed-in user. Returns null when there is none. `createId` returns a random UUID.
+ */
+export function recoverSession(replica: Replica, createId: () => string): Session | null {
+  const userId = [...replica.records.values()].find(({ syncState }) => syncState === 'synced')?.ownerId;
+  return userId ? planSignIn(replica, { userId, email: '' }, createId).session : null;
 }
 
 export function planSignOut(replica: Replica, policy: PendingEditPolicy): ReplicaChange {

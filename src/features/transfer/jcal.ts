@@ -50,8 +50,3 @@ export function getParameter(component: JcalComponent, name: string, parameter: 
 export function listSubcomponents(component: JcalComponent): JcalComponent[] {
   return component[2];
 }
-
-/** RFC 5545 allows no control character in text other than a tab and a line feed. */
-export function removeControlCharacters(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replace(/[^\t\n -~\u0080-\uffff]/g, '');
-}

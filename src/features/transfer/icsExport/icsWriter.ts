@@ -7,8 +7,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../calendar/durations';
 import { addDays } from '../../calendar/isoDate';
 import { memoize } from '../../memoize';
 import { ALL_DAY_START_MINUTE } from '../../reminders/leadTimes';
+import { removeControlCharacters } from '../../text';
 import { EVENT_PROPERTY_NAME } from '../icsIdentity';
-import { removeControlCharacters, type JcalComponent, type JcalProperty } from '../jcal';
+import type { JcalComponent, JcalProperty } from '../jcal';
 import type { Series } from './series';
 
 type Entry = Omit<Series, 'key'> & {

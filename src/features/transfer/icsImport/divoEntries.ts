@@ -4,9 +4,10 @@ import type { EventContent } from '../../../types/event';
 import { buildDateRange } from '../../calendar/isoDate';
 import { parseEventContent } from '../../events/eventSchema';
 import { listOccurrenceDates } from '../../events/recurrence';
+import { removeControlCharacters } from '../../text';
 import { listEventSeries } from '../icsExport/eventSeries';
 import { buildUid, EVENT_PROPERTY_NAME, parseUid } from '../icsIdentity';
-import { getText, removeControlCharacters, type JcalComponent } from '../jcal';
+import { getText, type JcalComponent } from '../jcal';
 import { readDateTime } from './entryTimes';
 
 /** Returns the id of the event of which `entry` is a series. A year that another app moved is not a series. */

@@ -1,6 +1,6 @@
 import type { Translator } from '../../../i18n/translator';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../../events/eventLimits';
-import { removeControlCharacters } from '../jcal';
+import { removeControlCharacters } from '../../text';
 import { inferEventType } from './eventType';
 import type { Adjustment, Converted } from './importTypes';
 

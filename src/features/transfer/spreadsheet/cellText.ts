@@ -1,4 +1,4 @@
-import { removeControlCharacters } from '../jcal';
+import { removeControlCharacters } from '../../text';
 
 /** Text that a spreadsheet app could run, or that would look like such text after `escapeFormula`. */
 const FORMULA_PATTERN = /^'*[=+\-@＝＋－＠]/;
