@@ -61,3 +61,8 @@ export type RootStackParamList = {
   About: undefined;
   Privacy: undefined;
 };
+
+/** The name of a route that requires no parameters. */
+export type ParameterlessRoute = {
+  [Name in keyof RootStackParamList]: undefined extends RootStackParamList[Name] ? Name : never;
+}[keyof RootStackParamList];

@@ -13,7 +13,7 @@ import { Tile, TileGrid, type TileTone } from '../../components/molecules/Tile';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { MessageKey } from '../../i18n/messageKey';
 import { useTranslator } from '../../i18n/useTranslator';
-import type { ParameterlessRoute } from '../../types/parameterlessRoute';
+import type { ParameterlessRoute } from '../../types/routes';
 
 type Tool = {
   route: ParameterlessRoute;
