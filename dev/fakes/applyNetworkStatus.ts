@@ -12,10 +12,10 @@ export function applyNetworkStatus<Account extends AccountServices>(
   });
 
   function requireNetwork<Arguments extends unknown[], Result>(
-    send: (...values: Arguments) => Promise<Result>,
+    sendRequest: (...values: Arguments) => Promise<Result>,
   ) {
     return (...values: Arguments) =>
-      isOnline ? send(...values) : Promise.reject(new AccountError('unreachable'));
+      isOnline ? sendRequest(...values) : Promise.reject(new AccountError('unreachable'));
   }
 
   const { auth, syncApi } = account;

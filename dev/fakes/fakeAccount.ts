@@ -9,8 +9,8 @@ import {
 } from '../../src/services/account';
 import type { FakeBackend, FakeUser } from './fakeBackend';
 
-/** Stands between the phone and the backend for one request. `send` delivers it. */
-type Interceptor = (send: () => Promise<object>) => Promise<object>;
+/** Intercepts one request. `sendRequest` forwards it to the backend. */
+type Interceptor = (sendRequest: () => Promise<object>) => Promise<object>;
 
 type FakeAccountState = {
   installationId: string;
@@ -82,13 +82,13 @@ export function createFakeAccountServices(
   }
 
   async function callFunction(name: FunctionName, body: object, idToken: string): Promise<object> {
-    const send = async () =>
+    const sendRequest = async () =>
       backend
         .handleRequest(verifyIdToken(idToken), name, cloneThroughJson(body))
         .then(cloneThroughJson, throwAsAccountError);
     state.requestNames.push(name);
     const intercept = state.interceptors.shift();
-    return intercept ? intercept(send) : send();
+    return intercept ? intercept(sendRequest) : sendRequest();
   }
 
   return {

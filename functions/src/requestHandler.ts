@@ -90,8 +90,8 @@ export function createRequestHandler(operation: Operation, { auth, logError }: D
         response.set('Allow', 'POST');
         throw new RequestError(405, 'method-not-allowed', `method (${request.method}) must be POST`);
       }
-      const userId = await authenticateUser(request, auth);
-      response.json(await operation(userId, readBody(request)));
+      const caller = await authenticateUser(request, auth);
+      response.json(await operation(caller, readBody(request)));
     } catch (error) {
       if (error instanceof RequestError) {
         response.status(error.status).json({ error: { code: error.code, message: error.message } });

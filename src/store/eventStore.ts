@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { addOwnerTimeZone } from '../features/family/sharedTimeZone';
-import { planConflictResolution, planKeep, type ConflictChoice } from '../features/sync/conflictChanges';
-import { listEventsWithSharing, planDelete, planEdit, planSave } from '../features/sync/editChanges';
+import { planConflictResolution, planKeepEdit, type ConflictChoice } from '../features/sync/conflictChanges';
+import { listEventsWithSharing, planEdit, planEventDeletion, planSave } from '../features/sync/editChanges';
 import { applyReplicaChange, buildEventState, type EventState } from '../features/sync/eventState';
 import type { AccountUser, Replica, ReplicaChange, SignedInReplica } from '../features/sync/replica';
 import {
@@ -97,10 +97,10 @@ export function createEventStore(
       commitChange((replica, nowMs) => planBackupRestore(replica, { backup, replacedIds }, nowMs)),
     restoreTrashEntries: entryIds =>
       commitChange((replica, nowMs) => planTrashRestore(replica, entryIds, nowMs)),
-    deleteEvent: eventId => commitChange((replica, nowMs) => planDelete(replica, [eventId], nowMs)),
-    deleteEvents: eventIds => commitChange((replica, nowMs) => planDelete(replica, eventIds, nowMs)),
+    deleteEvent: eventId => commitChange((replica, nowMs) => planEventDeletion(replica, [eventId], nowMs)),
+    deleteEvents: eventIds => commitChange((replica, nowMs) => planEventDeletion(replica, eventIds, nowMs)),
     undoDeletion: eventIds => commitChange((replica, nowMs) => planDeletionUndo(replica, eventIds, nowMs)),
-    keepResurrectedEvent: eventId => commitChange(replica => planKeep(replica, eventId)),
+    keepResurrectedEvent: eventId => commitChange(replica => planKeepEdit(replica, eventId)),
     resolveConflict: (copyId, choice) =>
       commitChange((replica, nowMs) => planConflictResolution(replica, { copyId, choice }, nowMs)),
     startSession: user => commitChange(replica => planSignIn(replica, user, createUuid)),

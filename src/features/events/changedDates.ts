@@ -2,7 +2,7 @@ import type { IsoDate } from '../../types/calendar';
 import type { EventContent } from '../../types/event';
 import { addDays, compareByDate } from '../calendar/isoDate';
 import { listFamilyDates, updateArrangement } from './observanceEdits';
-import { getObservanceKind, parseCustomaryDate } from './observanceNames';
+import { parseCustomaryDate, removeCustomaryDate } from './observanceNames';
 import { listFirstYearCeremonies, listObservances } from './remembrance';
 
 /** An override after the day of death is corrected. `correctedId` is null when it cannot be kept. */
@@ -21,7 +21,10 @@ const DAY_FIELDS = [
 /** Less than half a Mah, so that at most one monthly Roj matches. */
 const MAX_SHIFT_DAYS = 14;
 
-function isDayCorrected(storedEvent: EventContent, event: EventContent): boolean {
+function isDayOfDeathCorrected(storedEvent: EventContent, event: EventContent): boolean {
+  if (event.type !== 'remembrance') {
+    return false;
+  }
   const isMonthlyRojReplaced =
     storedEvent.monthlyRojIndex !== null && storedEvent.monthlyRojIndex !== event.monthlyRojIndex;
   return isMonthlyRojReplaced || DAY_FIELDS.some(field => storedEvent[field] !== event[field]);
@@ -39,13 +42,13 @@ function findCorrectedId(id: string, event: EventContent): string | null {
           endDate: addDays(customaryDate, MAX_SHIFT_DAYS),
         });
   return (
-    observances.find(observance => getObservanceKind(observance.id) === getObservanceKind(id))?.id ?? null
+    observances.find(observance => removeCustomaryDate(observance.id) === removeCustomaryDate(id))?.id ?? null
   );
 }
 
 /** Lists the family's dates of `event` when it corrects the day of `storedEvent`, and otherwise none. */
 export function listAffectedDates(storedEvent: EventContent, event: EventContent): ChangedDate[] {
-  if (event.type !== 'remembrance' || !isDayCorrected(storedEvent, event)) {
+  if (!isDayOfDeathCorrected(storedEvent, event)) {
     return [];
   }
   return listFamilyDates(event)
@@ -69,7 +72,7 @@ export function keepChangedDates(event: EventContent, changedDates: ChangedDate[
 
 /** When `event` corrects the day of `storedEvent`, moves the time and place of each Baj to its corrected id. */
 export function moveCeremonyDetails(storedEvent: EventContent, event: EventContent): EventContent {
-  if (event.type !== 'remembrance' || !isDayCorrected(storedEvent, event)) {
+  if (!isDayOfDeathCorrected(storedEvent, event)) {
     return event;
   }
   const entries = Object.entries(event.ceremonyDetails).map(([id, details]) => [

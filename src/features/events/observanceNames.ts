@@ -40,7 +40,7 @@ export function parseCustomaryDate(id: string): IsoDate | null {
 }
 
 /** Returns `id` without its customary date. */
-export function getObservanceKind(id: string): string {
+export function removeCustomaryDate(id: string): string {
   return id.replace(/-.*/, '');
 }
 

@@ -47,7 +47,7 @@ function listBreakIndexes(word: string): number[] {
   return indexLists.find(indexes => indexes.length > 0) ?? [];
 }
 
-function splitAt(word: string, index: number): string[] {
+function breakWordAt(word: string, index: number): string[] {
   const head = word.slice(0, index);
   return [head.endsWith('-') ? head : `${head}-`, word.slice(index)];
 }
@@ -59,7 +59,7 @@ function splitWord(word: string, maxWidthEm: number): string[] {
   }
   const getMaxWidthEm = (parts: string[]) => Math.max(...parts.map(estimateWidthEm));
   const [halves] = listBreakIndexes(word)
-    .map(index => splitAt(word, index))
+    .map(index => breakWordAt(word, index))
     .sort((first, second) => getMaxWidthEm(first) - getMaxWidthEm(second));
   return halves?.flatMap(half => splitWord(half, maxWidthEm)) ?? [word];
 }

@@ -71,6 +71,6 @@ export function planConflictResolution(
 }
 
 /** Accepts an event that another phone brought back after this one had deleted it. */
-export function planKeep(replica: Replica, eventId: string): ReplicaChange {
+export function planKeepEdit(replica: Replica, eventId: string): ReplicaChange {
   return planVersionSave(replica, listKeepEdits(replica, eventId));
 }

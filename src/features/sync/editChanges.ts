@@ -93,7 +93,7 @@ export function planRecordDeletion(replica: Replica, records: StoredEvent[], now
   return planWrite(replica, edits);
 }
 
-export function planDelete(replica: Replica, eventIds: string[], nowMs: number): ReplicaChange {
+export function planEventDeletion(replica: Replica, eventIds: string[], nowMs: number): ReplicaChange {
   const records = eventIds.flatMap(id => findCalendarEvent(replica, id) ?? []);
   return {
     ...planRecordDeletion(replica, records, nowMs),

@@ -2,7 +2,7 @@
 import type { EventContent } from '../../types/event';
 import { MAX_EVENT_COUNT } from '../events/eventLimits';
 import { isCopyInCalendar, type ConflictCopyContent } from './conflictCopies';
-import { assertWithinLimit, planDelete, planWrite, type Edit } from './editChanges';
+import { assertWithinLimit, planEventDeletion, planWrite, type Edit } from './editChanges';
 import { UNKNOWN_EDIT_TIME_MS, UNTOUCHED_IMPORT_UPDATED_AT } from './editTime';
 import { hasSameContent } from './eventContent';
 import {
@@ -73,7 +73,7 @@ export function planImportUndo(
   { addedIds, replacedVersions }: { addedIds: string[]; replacedVersions: EventContent[] },
   nowMs: number,
 ): ReplicaChange {
-  const deletion = planDelete(replica, addedIds, nowMs);
+  const deletion = planEventDeletion(replica, addedIds, nowMs);
   const changes = [deletion, planVersionSave(replica, buildEdits(replacedVersions, nowMs))];
   return {
     ...deletion,

@@ -9,7 +9,7 @@ const FETCH_INTERVAL_MINUTES = 180;
 const ALARM_OFFSET_MS = 2000;
 const HEADLESS_OPTIONS = { stopOnTerminate: false, startOnBoot: true, enableHeadless: true };
 
-async function runAndFinish(task: Task, taskId: string): Promise<void> {
+async function runAndFinishTask(task: Task, taskId: string): Promise<void> {
   await task().catch(error => console.error(`Background task failed for taskId (${taskId})`, error));
   BackgroundFetch.finish(taskId);
 }
@@ -17,7 +17,7 @@ async function runAndFinish(task: Task, taskId: string): Promise<void> {
 function startPeriodicFetch(task: Task): void {
   BackgroundFetch.configure(
     { ...HEADLESS_OPTIONS, minimumFetchInterval: FETCH_INTERVAL_MINUTES },
-    taskId => void runAndFinish(task, taskId),
+    taskId => void runAndFinishTask(task, taskId),
     taskId => BackgroundFetch.finish(taskId),
   ).catch(error => console.warn('Background fetch is unavailable', error));
 }
@@ -45,7 +45,7 @@ function registerAndroidTask(task: Task): void {
       BackgroundFetch.finish(taskId);
       return;
     }
-    await runAndFinish(task, taskId);
+    await runAndFinishTask(task, taskId);
     ensurePeriodicFetch();
   });
   AppState.addEventListener('change', handleAppState);

@@ -79,7 +79,7 @@ export function buildAddition(candidate: Candidate, { today, reckoning, t }: Imp
   const isUpcoming = fileDate?.yearStatus === 'stated' && fileDate.date >= today;
   const namedType = inferEventType(...candidate.typeHints);
   const type = namedType ?? (candidate.isBirthdayByDefault && !isUpcoming ? 'birthday' : 'custom');
-  const unplacedEvent: EventContent = {
+  const undatedEvent: EventContent = {
     ...EVENT_DEFAULTS,
     id,
     title: text.title,
@@ -90,7 +90,7 @@ export function buildAddition(candidate: Candidate, { today, reckoning, t }: Imp
     reckoning,
     ...statedFields,
   };
-  const addition = applyCandidateDay(unplacedEvent, candidate, today);
+  const addition = applyCandidateDay(undatedEvent, candidate, today);
 
   const adjustments = [...text.adjustments, ...candidate.adjustments, ...addition.adjustments];
   if (type === 'birthday' && namedType === undefined) {
