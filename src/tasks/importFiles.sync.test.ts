@@ -19,7 +19,7 @@ const EDITED_EVENT = { ...EVENT, title: 'Edited' };
 
 describe('a restore', () => {
   /** Phone A makes a backup before and after an edit, which it has not synced yet. */
-  async function backUpTwice() {
+  async function createTwoBackups() {
     const { backend, phoneA, phoneB } = await createPhonePair([EVENT]);
     const olderBackup = await exportBackup(phoneA);
     phoneA.services.clock.advanceBy(MINUTE_MS);
@@ -28,7 +28,7 @@ describe('a restore', () => {
   }
 
   test('of a newer backup replaces what an older backup added', async () => {
-    const { olderBackup, newerBackup } = await backUpTwice();
+    const { olderBackup, newerBackup } = await createTwoBackups();
     const { phoneA, phoneB } = await createPhonePair([buildEvent({ title: 'Unrelated' })]);
     await restoreBackup(phoneA, olderBackup);
     await phoneA.runSync();
@@ -53,7 +53,7 @@ describe('a restore', () => {
   });
 
   test('undoes a mistaken edit on every phone', async () => {
-    const { phoneA, phoneB, olderBackup } = await backUpTwice();
+    const { phoneA, phoneB, olderBackup } = await createTwoBackups();
     await syncInOrder(phoneA, phoneB);
 
     await restoreBackup(phoneB, olderBackup, [EVENT.id]);
@@ -63,7 +63,7 @@ describe('a restore', () => {
   });
 
   test('moves the version that it replaces to the trash', async () => {
-    const { phoneA, olderBackup } = await backUpTwice();
+    const { phoneA, olderBackup } = await createTwoBackups();
 
     await restoreBackup(phoneA, olderBackup, [EVENT.id]);
 
@@ -71,7 +71,7 @@ describe('a restore', () => {
   });
 
   test('brings back an event whose deletion the phone has received', async () => {
-    const { phoneA, phoneB, olderBackup } = await backUpTwice();
+    const { phoneA, phoneB, olderBackup } = await createTwoBackups();
     await phoneA.eventStore.deleteEvent(EVENT.id);
     await syncInOrder(phoneA, phoneB);
 
@@ -82,7 +82,7 @@ describe('a restore', () => {
   });
 
   test("before signing in does not displace the account's version", async () => {
-    const { backend, phoneA, olderBackup } = await backUpTwice();
+    const { backend, phoneA, olderBackup } = await createTwoBackups();
     await phoneA.runSync();
     const newPhone = await createPhone(backend);
     newPhone.services.clock.advanceBy(5 * MINUTE_MS);

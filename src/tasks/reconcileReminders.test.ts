@@ -17,7 +17,7 @@ const fortyEvents = Array.from({ length: 40 }, (_, index) =>
 );
 
 /** Schedules the reminder of `event`, and then moves the clock to `offsetMs` after it is due. */
-async function launchAndAdvance(offsetMs) {
+async function launchAndAdvanceClock(offsetMs) {
   const phone = await launchReminders({ events: [event] });
   phone.clock.setNowMs(DUE_MS + offsetMs);
   phone.pushGateway.calls.length = 0;
@@ -121,7 +121,7 @@ describe('cold start', () => {
   });
 
   test('reschedules a reminder that the system still lists', async () => {
-    const { services, pushGateway } = await launchAndAdvance(-HOUR_MS);
+    const { services, pushGateway } = await launchAndAdvanceClock(-HOUR_MS);
 
     await startReminders(services);
 
@@ -129,7 +129,7 @@ describe('cold start', () => {
   });
 
   test('does not reschedule a reminder that is 5 seconds late', async () => {
-    const { services, pushGateway } = await launchAndAdvance(5000);
+    const { services, pushGateway } = await launchAndAdvanceClock(5000);
 
     await startReminders(services);
 
@@ -137,7 +137,7 @@ describe('cold start', () => {
   });
 
   test('fires in one minute a reminder that a force-stop lost hours ago', async () => {
-    const { services, pushGateway } = await launchAndAdvance(4 * HOUR_MS);
+    const { services, pushGateway } = await launchAndAdvanceClock(4 * HOUR_MS);
 
     await startReminders(services);
 
@@ -145,7 +145,7 @@ describe('cold start', () => {
   });
 
   test('schedules again when the log is corrupt', async () => {
-    const { services, pushGateway, storage } = await launchAndAdvance(-HOUR_MS);
+    const { services, pushGateway, storage } = await launchAndAdvanceClock(-HOUR_MS);
     storage.entries.set(
       'notificationLog',
       '{"version":1,"data":{"notifications":[{}],"deliveredReminders":[]}}',
@@ -161,7 +161,7 @@ describe('late delivery', () => {
   test.each([-30_000, 5000, 23 * HOUR_MS])(
     'does not reschedule a pending reminder %i ms after it is due',
     async offsetMs => {
-      const phone = await launchAndAdvance(offsetMs);
+      const phone = await launchAndAdvanceClock(offsetMs);
 
       await phone.reconcileReminders();
 
@@ -170,7 +170,7 @@ describe('late delivery', () => {
   );
 
   test('cancels a late reminder whose event was deleted', async () => {
-    const phone = await launchAndAdvance(5000);
+    const phone = await launchAndAdvanceClock(5000);
 
     await phone.eventStore.deleteEvent(event.id);
     await phone.reconcileReminders();
@@ -179,7 +179,7 @@ describe('late delivery', () => {
   });
 
   test('cancels a reminder that is more than 24 hours late', async () => {
-    const phone = await launchAndAdvance(25 * HOUR_MS);
+    const phone = await launchAndAdvanceClock(25 * HOUR_MS);
 
     await phone.reconcileReminders();
 
@@ -189,7 +189,7 @@ describe('late delivery', () => {
 
 describe('travel', () => {
   test('delivers once when the phone changes zone eastward past 08:00', async () => {
-    const phone = await launchAndAdvance(-HOUR_MS);
+    const phone = await launchAndAdvanceClock(-HOUR_MS);
 
     await changeTimeZone(phone, 'Asia/Singapore');
     phone.clock.advanceBy(MINUTE_MS);
@@ -201,7 +201,7 @@ describe('travel', () => {
   });
 
   test('does not deliver again when the phone changes zone westward and restarts', async () => {
-    const phone = await launchAndAdvance(0);
+    const phone = await launchAndAdvanceClock(0);
     phone.pushGateway.fireDueNotifications();
 
     await changeTimeZone(phone, 'Europe/London');

@@ -119,7 +119,7 @@ const ACTIONS = {
   },
   async signIn(model, phone, { login }) {
     if (!phone.getState().session) {
-      listVisibleRecords(phone).forEach(record => model.ledger.allowInAccount(record, login.email));
+      listVisibleRecords(phone).forEach(record => model.ledger.allowVersionInAccount(record, login.email));
       await phone.signIn(login);
     }
   },

@@ -125,7 +125,7 @@ export async function runUserAction(model, phone, step) {
   [...overwritten, ...trashed].forEach(({ id }) =>
     ledger.overruleClaims(findRecord(state, id), phones.indexOf(phone)),
   );
-  [...added, ...kept].forEach(version => ledger.allowInAccount(version, state.session?.email));
+  [...added, ...kept].forEach(version => ledger.allowVersionInAccount(version, state.session?.email));
   kept.forEach(version => ledger.addClaim(version, phones.indexOf(phone)));
   await commit();
   trashed.forEach(version => assertRecoverable(phone, version));

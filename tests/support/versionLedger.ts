@@ -11,7 +11,7 @@ export function createVersionLedger(serverClock) {
   }
 
   /** `email` is undefined for a phone that is signed out. */
-  function allowInAccount({ title }, email) {
+  function allowVersionInAccount({ title }, email) {
     versionsByTitle.get(title).emails.add(email);
   }
 
@@ -64,5 +64,5 @@ export function createVersionLedger(serverClock) {
     });
   }
 
-  return { createVersion, allowInAccount, addClaim, overruleClaims, listLeakedTitles, listViolations };
+  return { createVersion, allowVersionInAccount, addClaim, overruleClaims, listLeakedTitles, listViolations };
 }
