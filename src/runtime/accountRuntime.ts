@@ -131,7 +131,7 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
     return Promise.race([runManualSync(), timeout]);
   }
 
-  /** The credentials go first: a crash in between then looks like a revoked sign-in, which loses nothing. */
+  /** Erases the credentials first, so that a crash before `endSession` acts as a revoked sign-in and loses no data. */
   async function signOut(policy: PendingEditPolicy): Promise<void> {
     await getAccountServices().auth.signOut();
     if (policy === 'erase') {
@@ -142,7 +142,7 @@ export function createAccountRuntime(dependencies: TaskDependencies) {
     resetStatus();
   }
 
-  /** Can be repeated after any failure, a lost response included, because the credentials go last. */
+  /** Can be repeated after any failure, a lost response included, because the credentials are erased last. */
   async function deleteAccount(password: string): Promise<void> {
     const account = getAccountServices();
     const session = getSession();

@@ -68,7 +68,7 @@ export function createNotificationLogStore(storage: RecordStorage) {
     }
   }
 
-  /** Publishes `change` before it is written, because reminders must go on while the storage is full. */
+  /** Publishes `change` before it is written, because reminders must still be scheduled while the storage is full. */
   async function saveLog(change: Omit<NotificationLog, 'extraReminders'>): Promise<void> {
     setState(change);
     if (JSON.stringify(store.getState()) !== JSON.stringify(persistedStore.getState())) {

@@ -4,7 +4,7 @@ import { LOOKBACK_MS } from './reminder';
 
 const MAX_DELIVERY_DELAY_MS = DAY_MS;
 
-/** A trigger from another process or zone may be listed and yet never fire. It is given this long. */
+/** The timeout for a trigger from another process or zone, which may be listed and yet never fire. */
 const MAX_UNCONFIRMED_DELAY_MS = HOUR_MS;
 
 export type DeliveryState = {

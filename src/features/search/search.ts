@@ -43,6 +43,7 @@ function searchWithRetry<Result>(search: (tolerance: Tolerance) => Result[]): Re
 /** Indexes `events` for this one query, so it suits only a short list. */
 export function searchEventList(query: string, events: EventContent[], t: Translator): EventContent[] {
   const eventIndex = createEventIndex(t);
+  // Iterating the job runs it to completion.
   Array.from(eventIndex.indexEvents(events));
   return searchWithRetry(tolerance => eventIndex.search(query, tolerance));
 }

@@ -48,7 +48,7 @@ export type MergeResponse = { events: SyncRecord[]; rejectedEvents: { id: string
 
 type MergeResult = { counters: AccountCounters; changedEvents: ServerEvent[]; response: MergeResponse };
 
-/** The account as it stands partway through one push. */
+/** The intermediate state of the account during one push. */
 type Draft = MergeInput & { changedEvents: Map<string, ServerEvent>; conflictCopies: SyncRecord[] };
 
 function findEvent(draft: Draft, id: string): ServerEvent | undefined {

@@ -27,7 +27,7 @@ export function estimateWidthEm(text: string): number {
   return totalEm;
 }
 
-/** Estimates how many lines `text` takes when it wraps at `lineWidthEm`. It errs towards too many. */
+/** Estimates how many lines `text` takes when it wraps at `lineWidthEm`. It tends to overestimate. */
 export function estimateLineCount(text: string, lineWidthEm: number): number {
   let lineCount = 0;
   let remainingEm = 0;
