@@ -89,8 +89,8 @@
       <ul>
         <li>
           A relative who follows you sees the name that you gave, and the events that you share, with their
-          times and places. An event with a time, or a recent passing, also carries your phone’s time zone.
-          They cannot change them, and never receive your notes, reminders or private events.
+          times and places. They cannot change them, and never receive your notes, reminders or private
+          events. A shared event with a time, or a recent passing, also carries your phone’s time zone.
         </li>
         <li>When you follow a relative, they see the name that you gave and your e-mail address.</li>
         <li>
