@@ -69,6 +69,24 @@ test('renders only the first rows of a long list', async () => {
   expect(screen.getAllByRole('checkbox').length).toBeLessThan(30);
 });
 
+test('Back ends the selection and keeps the list open', async () => {
+  await openMyEvents();
+  await pressButton('Select');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Select' })).toBeVisible();
+});
+
+test('a widget link leaves the list during a selection', async () => {
+  const { services } = await openMyEvents();
+  await pressButton('Select');
+
+  await runAndSettle(() => services.links.emit('divo://today'));
+
+  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+});
+
 describe('a deletion', () => {
   test('spares a selected event that the filter hides', async () => {
     await openMyEvents();

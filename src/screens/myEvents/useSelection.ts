@@ -1,11 +1,24 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { EventContent } from '../../types/event';
 
 export type Selection = ReturnType<typeof useSelection>;
 
 /** Only `listedEvents` count as selected, so no action reaches an event that the filter hides. */
 export function useSelection(listedEvents: EventContent[]) {
+  const navigation = useAppNavigation();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const endSelection = () => setSelectedIds(null);
+
+  // Back ends the selection. A widget link or a notification tap still leaves the screen.
+  usePreventRemove(selectedIds !== null, ({ data: { action } }) => {
+    if (action.type === 'NAVIGATE') {
+      navigation.dispatch(action);
+    } else {
+      endSelection();
+    }
+  });
 
   function toggleEvent(eventId: string): void {
     setSelectedIds(previousIds => {
@@ -19,7 +32,7 @@ export function useSelection(listedEvents: EventContent[]) {
     selectedIds,
     selectedEvents: selectedIds ? listedEvents.filter(({ id }) => selectedIds.has(id)) : [],
     selectEvents: (events: EventContent[]) => setSelectedIds(new Set(events.map(({ id }) => id))),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
     toggleEvent,
   };
 }
