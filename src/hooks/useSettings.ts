@@ -4,7 +4,7 @@ import type { FestivalSettings } from '../features/festivals/festivalRules';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { StateUpdate } from '../store/persistedStore';
 import type { Settings } from '../types/settings';
-import { useToast } from './useToast';
+import { useWriteReporter } from './useWriteReporter';
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
   return useStore(useRuntime().settingsStore, settings => settings[key]);
@@ -23,16 +23,7 @@ export function useFestivalSettings(): FestivalSettings {
 
 /** Returns a function that saves a change. After a failed write it tells the user and resolves to false. */
 export function useUpdateSettings(): (change: StateUpdate<Settings>) => Promise<boolean> {
-  const { settingsStore, services } = useRuntime();
-  const showToast = useToast();
-  return async function updateSettings(change) {
-    try {
-      await settingsStore.updateState(change);
-    } catch {
-      showToast('settings.saveFailed');
-      return false;
-    }
-    services.haptics.playSelection();
-    return true;
-  };
+  const { settingsStore } = useRuntime();
+  const reportWrite = useWriteReporter('settings.saveFailed');
+  return change => reportWrite(settingsStore.updateState(change));
 }

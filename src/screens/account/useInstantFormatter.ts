@@ -1,7 +1,7 @@
 import { formatMinuteOfDay } from '../../features/calendar/clockTime';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getLocalDate, getMinuteOfDay } from '../../features/calendar/timeZone';
-import { useClockValue, useDeviceTimeZone, useHourFormat } from '../../hooks/useClock';
+import { useDeviceTimeZone, useDeviceToday, useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 
 /** Returns a function that gives a sentence such as "Edited today at 7:06 pm", in the phone's zone. */
@@ -9,7 +9,7 @@ export function useInstantFormatter(kind: 'lastSynced' | 'edited'): (instantMs: 
   const t = useTranslator();
   const timeZone = useDeviceTimeZone();
   const hourFormat = useHourFormat();
-  const today = useClockValue(nowMs => getLocalDate(nowMs, timeZone));
+  const today = useDeviceToday();
   return instantMs => {
     const date = getLocalDate(instantMs, timeZone);
     const time = formatMinuteOfDay(getMinuteOfDay(instantMs, timeZone), hourFormat, t);

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Row } from '../../components/atoms/Row';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/metrics';
 
 type Props = {
   isSaving: boolean;
@@ -17,7 +16,7 @@ type Props = {
 export function EditorFooter({ isSaving, onSave, onCancel, secondaryButton, children }: Props) {
   const t = useTranslator();
   return (
-    <View style={styles.footer}>
+    <>
       {children}
       <Row canWrap>
         <Button label={t('common.cancel')} variant="text" onPress={onCancel} />
@@ -26,8 +25,8 @@ export function EditorFooter({ isSaving, onSave, onCancel, secondaryButton, chil
         </View>
       </Row>
       {secondaryButton}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: spacing.xs }, save: { flexGrow: 1 } });
+const styles = StyleSheet.create({ save: { flexGrow: 1 } });

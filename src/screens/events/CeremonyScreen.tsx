@@ -1,7 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
@@ -22,7 +21,6 @@ import { findObservance, hasSchedule } from '../../features/events/remembranceSc
 import { useAppNavigation, type ScreenProps } from '../../hooks/useAppNavigation';
 import { useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/metrics';
 import type { CalendarEvent } from '../../types/event';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
 import { PrayerRow } from '../shared/PrayerRow';
@@ -71,10 +69,10 @@ function CeremonyPage({ event, observance }: Props) {
   }
 
   const footer = form.hasChanges && (
-    <View style={styles.footer}>
+    <>
       {form.saveError && <Notice isError message={t(form.saveError.key, form.saveError.values)} />}
       <Button label={t('editor.save')} isDisabled={!form.isValid} onPress={() => void saveAndLeave()} />
-    </View>
+    </>
   );
   return (
     <StackScreen title={getObservanceName(id, t)} footer={footer}>
@@ -131,5 +129,3 @@ export function CeremonyScreen({ route }: ScreenProps<'Ceremony'>) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { gap: spacing.xs } });

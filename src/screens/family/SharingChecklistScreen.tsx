@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
@@ -9,20 +9,17 @@ import { Notice } from '../../components/molecules/Notice';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { ListContent } from '../../components/organisms/ScrollContent';
 import { MAX_SHARED_EVENT_COUNT } from '../../features/family/familyLimits';
-import { hasStartedSharing, listSuggestedEvents } from '../../features/family/sharingDefaults';
-import { sortByName } from '../../features/myEvents/eventOrder';
+import { listSuggestedEvents } from '../../features/family/sharingDefaults';
 import { formatTypeAndDay } from '../../features/myEvents/eventRowText';
 import { formatValidationCode } from '../../features/validation/validationText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useOwnEvents } from '../../hooks/useEvents';
-import { useFamilyState } from '../../hooks/useFamily';
 import { useOperationStatus } from '../../hooks/useOperationStatus';
 import { useTranslator } from '../../i18n/useTranslator';
-import { useRuntime } from '../../runtime/RuntimeContext';
 import { spacing } from '../../theme/metrics';
 import type { EventContent } from '../../types/event';
 import { StackScreen } from '../shared/StackScreen';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useChecklist } from './useChecklist';
 
 type RowProps = {
   event: EventContent;
@@ -42,37 +39,6 @@ const ChecklistRow = memo(function ChecklistRow({ event, isChecked, onChange }: 
   );
 });
 
-/** Holds only the values that the checklist sets, so that the other events follow a sync in the meantime. */
-function useChecklist() {
-  const { eventStore, familyStore } = useRuntime();
-  const events = sortByName(useOwnEvents());
-  const [isCheckedById, setIsCheckedById] = useState(() => {
-    const suggestedEvents = hasStartedSharing(familyStore.getState(), events)
-      ? []
-      : listSuggestedEvents(events);
-    return new Map(suggestedEvents.map(({ id }) => [id, true]));
-  });
-  const storedAnswer = useFamilyState(state => state.choices.sharesNewEvents) ?? true;
-  const [sharesNewEvents, setSharesNewEvents] = useState(storedAnswer);
-  const [hasChangedSelection, setHasChangedSelection] = useState(false);
-  const isChecked = ({ id, isShared }: EventContent) => isCheckedById.get(id) ?? isShared;
-
-  function setChecked(changedEvents: EventContent[], isNowChecked: boolean): void {
-    setHasChangedSelection(true);
-    setIsCheckedById(
-      previous => new Map([...previous, ...changedEvents.map(({ id }) => [id, isNowChecked] as const)]),
-    );
-  }
-
-  async function saveChecklist(): Promise<void> {
-    await eventStore.saveSharing(isCheckedById);
-    await familyStore.updateChoices({ sharesNewEvents });
-  }
-
-  const hasChanges = hasChangedSelection || sharesNewEvents !== storedAnswer;
-  return { events, isChecked, setChecked, sharesNewEvents, setSharesNewEvents, hasChanges, saveChecklist };
-}
-
 export function SharingChecklistScreen({ route }: ScreenProps<'SharingChecklist'>) {
   const t = useTranslator();
   const { isInviting } = route.params;
@@ -89,7 +55,7 @@ export function SharingChecklistScreen({ route }: ScreenProps<'SharingChecklist'
   }
 
   const header = (
-    <View style={styles.stack}>
+    <View style={styles.header}>
       <AppText variant="secondary" color="textSecondary">
         {t('family.checklist.introduction')}
       </AppText>
@@ -124,7 +90,7 @@ export function SharingChecklistScreen({ route }: ScreenProps<'SharingChecklist'
     </View>
   );
   const footer = (
-    <View style={styles.stack}>
+    <>
       {isOverLimit && <Notice isError message={formatValidationCode('sharedListFull', t)} />}
       {hasFailed && <Notice isError message={t('account.failures.deviceError')} />}
       <Button
@@ -133,7 +99,7 @@ export function SharingChecklistScreen({ route }: ScreenProps<'SharingChecklist'
         isDisabled={isOverLimit}
         onPress={() => trackOperation(saveAndLeave())}
       />
-    </View>
+    </>
   );
   return (
     <StackScreen title={t('family.checklist.title')} footer={footer}>
@@ -150,6 +116,6 @@ export function SharingChecklistScreen({ route }: ScreenProps<'SharingChecklist'
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.xs },
+  header: { gap: spacing.xs },
   summary: { justifyContent: 'space-between' },
 });

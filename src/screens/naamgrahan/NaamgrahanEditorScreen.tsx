@@ -1,10 +1,9 @@
 import { StackActions } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
-import { Dialog } from '../../components/organisms/Dialog';
+import { DeleteButton } from '../../components/organisms/DeleteButton';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import {
   findLivingNamesake,
@@ -25,39 +24,6 @@ import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { NameFields } from './NameFields';
 import { useNameForm } from './useNameForm';
 import { useUpdateNaamgrahan, type ListChange } from './useUpdateNaamgrahan';
-
-function RemoveNameButton({ entry, onConfirm }: { entry: NaamgrahanEntry; onConfirm(): void }) {
-  const t = useTranslator();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = () => setIsConfirming(false);
-
-  function confirmRemoval(): void {
-    closeDialog();
-    onConfirm();
-  }
-
-  return (
-    <>
-      <Button
-        label={t('naamgrahan.removal.open')}
-        icon={Trash}
-        variant="destructive"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <Dialog
-          icon={Trash}
-          title={t('naamgrahan.removal.title')}
-          message={formatRecitedName(entry, t)}
-          onClose={closeDialog}
-        >
-          <Button label={t('naamgrahan.removal.confirm')} variant="destructive" onPress={confirmRemoval} />
-          <Button label={t('editor.deletion.cancel')} variant="text" onPress={closeDialog} />
-        </Dialog>
-      )}
-    </>
-  );
-}
 
 export function NaamgrahanEditorScreen({ route }: ScreenProps<'NaamgrahanEditor'>) {
   const t = useTranslator();
@@ -110,8 +76,12 @@ export function NaamgrahanEditorScreen({ route }: ScreenProps<'NaamgrahanEditor'
           />
         )}
         {storedEntry && (
-          <RemoveNameButton
-            entry={storedEntry}
+          <DeleteButton
+            label={t('naamgrahan.removal.open')}
+            title={t('naamgrahan.removal.title')}
+            message={formatRecitedName(storedEntry, t)}
+            confirmLabel={t('naamgrahan.removal.confirm')}
+            cancelLabel={t('editor.deletion.cancel')}
             onConfirm={() => void updateAndLeave(items => removeEntry(items, storedEntry.id))}
           />
         )}

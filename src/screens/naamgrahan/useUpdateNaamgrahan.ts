@@ -1,4 +1,4 @@
-import { useToast } from '../../hooks/useToast';
+import { useWriteReporter } from '../../hooks/useWriteReporter';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { NaamgrahanEntry } from '../../types/naamgrahan';
 
@@ -6,16 +6,7 @@ export type ListChange = (entries: NaamgrahanEntry[]) => NaamgrahanEntry[];
 
 /** Returns a function that saves a change. After a failed write it tells the user and resolves to false. */
 export function useUpdateNaamgrahan(): (applyChange: ListChange) => Promise<boolean> {
-  const { listStores, services } = useRuntime();
-  const showToast = useToast();
-  return async function updateNaamgrahan(applyChange) {
-    try {
-      await listStores.naamgrahan.updateState(({ items }) => ({ items: applyChange(items) }));
-    } catch {
-      showToast('naamgrahan.saveFailed');
-      return false;
-    }
-    services.haptics.playSelection();
-    return true;
-  };
+  const { naamgrahan } = useRuntime().listStores;
+  const reportWrite = useWriteReporter('naamgrahan.saveFailed');
+  return applyChange => reportWrite(naamgrahan.updateState(({ items }) => ({ items: applyChange(items) })));
 }

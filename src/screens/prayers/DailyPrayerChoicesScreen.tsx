@@ -9,7 +9,7 @@ import { buildChoice, listDailyOptions, type DailyOption } from '../../features/
 import { describePrayer, isSaidInGah } from '../../features/prayers/prayerCatalog';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useDailyPrayerChoices, useOwnPrayers } from '../../hooks/usePrayerLists';
-import { useToast } from '../../hooks/useToast';
+import { useWriteReporter } from '../../hooks/useWriteReporter';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { GAH_IDS, type GahId } from '../../types/times';
@@ -20,15 +20,17 @@ type ChoiceRow = 'obligatory' | 'extras' | 'fromBook' | DailyOption;
 
 function OptionRow({ gahId, option }: { gahId: GahId; option: DailyOption }) {
   const t = useTranslator();
-  const showToast = useToast();
-  const { listStores, services } = useRuntime();
+  const { listStores } = useRuntime();
+  const reportWrite = useWriteReporter('prayers.saveFailed');
   const { title, subtitle } = describePrayer(option.prayer, t);
 
   function saveChoice(isIncluded: boolean): void {
     const choice = buildChoice(gahId, option.prayerId, isIncluded);
-    listStores.dailyPrayerChoices
-      .updateState(({ items }) => ({ items: [...items.filter(({ id }) => id !== choice.id), choice] }))
-      .then(services.haptics.playSelection, () => showToast('prayers.saveFailed'));
+    void reportWrite(
+      listStores.dailyPrayerChoices.updateState(({ items }) => ({
+        items: [...items.filter(({ id }) => id !== choice.id), choice],
+      })),
+    );
   }
 
   return isSaidInGah(option.prayer, gahId) ? (

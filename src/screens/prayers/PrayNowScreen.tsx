@@ -1,7 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
@@ -68,7 +68,7 @@ function ExpiredFooter() {
   const t = useTranslator();
   const navigation = useAppNavigation();
   return (
-    <View style={styles.expiredFooter}>
+    <>
       <AppText variant="secondaryStrong" color="brand" isCentered>
         {t('prayers.daily.expired')}
       </AppText>
@@ -77,7 +77,7 @@ function ExpiredFooter() {
         label={t('prayers.daily.startCurrent')}
         onPress={() => navigation.replace('PrayNow')}
       />
-    </View>
+    </>
   );
 }
 
@@ -127,6 +127,5 @@ export function PrayNowScreen({ route }: ScreenProps<'PrayNow'>) {
 }
 
 const styles = StyleSheet.create({
-  expiredFooter: { gap: spacing.xs },
   periodCard: { gap: 0, marginHorizontal: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { AlertText } from '../../components/atoms/AlertText';
 import { Button } from '../../components/atoms/Button';
@@ -13,7 +12,6 @@ import { formatValidationMessage } from '../../features/validation/validationTex
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useOwnPrayers } from '../../hooks/usePrayerLists';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/metrics';
 import { OCCASION_IDS, type OwnPrayer } from '../../types/prayer';
 import { StackScreen } from '../shared/StackScreen';
 import { useOwnPrayerForm } from './useOwnPrayerForm';
@@ -47,14 +45,14 @@ export function PrayerEditorScreen({ route }: ScreenProps<'PrayerEditor'>) {
   // The error of a field may be behind the keyboard, so the footer points to it.
   const alertKey = submitCount > 0 && !formik.isValid ? 'prayers.editor.invalid' : failureKey;
   const footer = (
-    <View style={styles.footer}>
+    <>
       {alertKey && <AlertText message={t(alertKey)} />}
       <Button
         label={t('prayers.editor.save')}
         isBusy={formik.isSubmitting}
         onPress={() => void savePrayer()}
       />
-    </View>
+    </>
   );
   return (
     <StackScreen
@@ -104,5 +102,3 @@ export function PrayerEditorScreen({ route }: ScreenProps<'PrayerEditor'>) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { gap: spacing.xs } });

@@ -1,8 +1,6 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
-import { IconButton } from '../../components/atoms/IconButton';
+import { ArrowButton } from '../../components/atoms/ArrowButton';
 import { Row } from '../../components/atoms/Row';
 import { HeroCard } from '../../components/organisms/HeroCard';
 import { formatDate } from '../../features/calendar/dateFormat';
@@ -24,9 +22,8 @@ function StepButton({ period, direction, onChangeDate }: Props & { direction: 'p
   const t = useTranslator();
   const date = addPeriods(period, direction === 'next' ? 1 : -1);
   return (
-    <IconButton
-      isRepeatable
-      icon={direction === 'next' ? ChevronRight : ChevronLeft}
+    <ArrowButton
+      direction={direction === 'next' ? 'right' : 'left'}
       label={t(`print.units.${period.unit}.${direction}`)}
       isDisabled={!isInRange(date, SELECTABLE_RANGE)}
       onPress={() => onChangeDate(date)}

@@ -32,7 +32,7 @@ export function StackScreen({ title, actions, footer, children }: Props) {
         {actions}
       </Row>
       <View style={styles.body}>{children}</View>
-      {footer ? <View style={styles.bar}>{footer}</View> : null}
+      {footer ? <View style={[styles.bar, styles.footer]}>{footer}</View> : null}
     </ScreenFrame>
   );
 }
@@ -41,4 +41,5 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   title: { flex: 1, marginLeft: spacing.xxs },
   body: { flex: 1 },
+  footer: { gap: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { formatClockTime } from '../../features/calendar/clockTime';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getYear } from '../../features/calendar/isoDate';
 import { getLocalDate } from '../../features/calendar/timeZone';
-import { useClockValue, useDeviceTimeZone, useHourFormat } from '../../hooks/useClock';
+import { useDeviceTimeZone, useDeviceToday, useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 
 /** Returns a function that formats an instant in the phone's zone, with its year unless that is the current one. */
@@ -10,7 +10,7 @@ export function useFireTimeFormatter(): (fireAtMs: number) => { date: string; ti
   const t = useTranslator();
   const timeZone = useDeviceTimeZone();
   const hourFormat = useHourFormat();
-  const currentYear = useClockValue(nowMs => getYear(getLocalDate(nowMs, timeZone)));
+  const currentYear = getYear(useDeviceToday());
   return function formatFireTime(fireAtMs) {
     const date = getLocalDate(fireAtMs, timeZone);
     return {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
@@ -13,7 +12,6 @@ import {
   type ColumnRole,
 } from '../../features/transfer/spreadsheet/spreadsheetTypes';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/metrics';
 import { StackScreen } from '../shared/StackScreen';
 
 type Props = { columns: Column[]; onConfirm(roles: ColumnRole[]): void };
@@ -28,14 +26,14 @@ export function ColumnsStep({ columns, onConfirm }: Props) {
     <StackScreen
       title={t('transfer.import.title')}
       footer={
-        <View style={styles.footer}>
+        <>
           {!isComplete && <Notice message={t('transfer.columns.incomplete')} />}
           <Button
             label={t('transfer.import.continue')}
             isDisabled={!isComplete}
             onPress={() => onConfirm(roles)}
           />
-        </View>
+        </>
       }
     >
       <ScrollContent>
@@ -61,5 +59,3 @@ export function ColumnsStep({ columns, onConfirm }: Props) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ footer: { gap: spacing.xs } });

@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import type { Message } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/metrics';
 import { describeTransferError } from './transferText';
 
 type Props = { label: string; onConfirm(): Promise<void> };
@@ -25,11 +23,9 @@ export function ConfirmFooter({ label, onConfirm }: Props) {
   }
 
   return (
-    <View style={styles.footer}>
+    <>
       {errorMessage !== null && <Notice isError message={t(errorMessage.key, errorMessage.values)} />}
       <Button label={label} isBusy={isSaving} onPress={handlePress} />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ footer: { gap: spacing.xs } });

@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOperationStatus } from '../../hooks/useOperationStatus';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { ImportResult } from '../../tasks/importFiles';
@@ -13,21 +13,14 @@ export function ImportedStep({ result, onSaved, onClose }: StepCallbacks & { res
   const t = useTranslator();
   const navigation = useAppNavigation();
   const { eventStore } = useRuntime();
-  const [undoStatus, setUndoStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const { isBusy, hasFailed, trackOperation } = useOperationStatus();
   const { addedEvents, replacedVersions } = result;
   const outcome = replacedVersions.length > 0 ? 'save' : 'add';
 
-  function undoImport(): void {
-    setUndoStatus('busy');
-    eventStore
-      .undoImport(
-        addedEvents.map(({ id }) => id),
-        replacedVersions,
-      )
-      .then(
-        () => onSaved({ key: 'transfer.import.undone' }, { key: 'transfer.import.undoneMessage' }),
-        () => setUndoStatus('failed'),
-      );
+  async function undoImport(): Promise<void> {
+    const addedIds = addedEvents.map(({ id }) => id);
+    await eventStore.undoImport(addedIds, replacedVersions);
+    onSaved({ key: 'transfer.import.undone' }, { key: 'transfer.import.undoneMessage' });
   }
 
   return (
@@ -39,7 +32,7 @@ export function ImportedStep({ result, onSaved, onClose }: StepCallbacks & { res
       })}
       message={t('transfer.import.nextStep')}
     >
-      {undoStatus === 'failed' && <Notice isError message={t('transfer.failure.save')} />}
+      {hasFailed && <Notice isError message={t('transfer.failure.save')} />}
       <Button
         label={t('transfer.import.openAgenda')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Agenda' }, { pop: true })}
@@ -47,8 +40,8 @@ export function ImportedStep({ result, onSaved, onClose }: StepCallbacks & { res
       <Button
         variant="secondary"
         label={t('transfer.import.undo')}
-        isBusy={undoStatus === 'busy'}
-        onPress={undoImport}
+        isBusy={isBusy}
+        onPress={() => trackOperation(undoImport())}
       />
       <Button variant="text" label={t('common.done')} onPress={onClose} />
     </PromptStep>
