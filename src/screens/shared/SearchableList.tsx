@@ -14,6 +14,8 @@ type Props<Item> = FlatListProps<Item> & {
   buildIndex?(): void;
   /** Receives the trimmed text in a transition, so that rendering the results never delays typing. */
   onQueryChange(query: string): void;
+  /** Receives the text at once, for an action that may be pressed before that transition commits. */
+  onTextChange?(text: string): void;
 };
 
 /** A search field that stays above a virtualized list. */
@@ -22,6 +24,7 @@ export function SearchableList<Item>({
   autoFocus,
   buildIndex,
   onQueryChange,
+  onTextChange,
   ...listProps
 }: Props<Item>) {
   const [text, setText] = useState('');
@@ -39,6 +42,7 @@ export function SearchableList<Item>({
 
   function changeText(nextText: string): void {
     setText(nextText);
+    onTextChange?.(nextText);
     startTransition(() => {
       onQueryChange(nextText.trim());
       // A new key shows the new results from their top. An unscrolled list keeps its rows, which is faster.

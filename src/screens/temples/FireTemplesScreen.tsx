@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
@@ -36,10 +36,17 @@ export function FireTemplesScreen() {
   // A switch that is turned on later stays in its position, and shows the permission notice itself.
   const [initialFollowedIds] = useState(useSetting('followedTempleIds'));
   const [query, setQuery] = useState('');
+  const typedTextRef = useRef('');
   const rows =
     query === ''
       ? buildTempleRows(ownTemples, sortTemples(FIRE_TEMPLES, city.name, t), initialFollowedIds)
       : buildTempleRows(searchEventList(query, ownTemples, t), searchTemples(query, t), initialFollowedIds);
+
+  function addAgiary(): void {
+    navigate('EventEditor', {
+      initialValues: { ...AGIARY_EVENT_VALUES, title: typedTextRef.current.trim() },
+    });
+  }
 
   function renderRow({ item }: { item: TempleListRow }) {
     switch (item.kind) {
@@ -58,19 +65,13 @@ export function FireTemplesScreen() {
   return (
     <StackScreen
       title={t('temples.title')}
-      footer={
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('temples.addAgiary')}
-          onPress={() => navigate('EventEditor', { initialValues: { ...AGIARY_EVENT_VALUES, title: query } })}
-        />
-      }
+      footer={<Button variant="secondary" icon={Plus} label={t('temples.addAgiary')} onPress={addAgiary} />}
     >
       <SearchableList
         label={t('temples.searchLabel')}
         buildIndex={() => getAlmanacIndex(t)}
         onQueryChange={setQuery}
+        onTextChange={text => (typedTextRef.current = text)}
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={
