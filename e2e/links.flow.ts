@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { getButton, openApp, pressButton } from './support/app';
+import { getButton, getVisibleText, openApp, pressButton } from './support/app';
 
 function openLink(page: Page, url: string) {
   return page.evaluate(link => window.divo.fakes.links.emit(link), url);
@@ -17,12 +17,13 @@ test('a link to another festival shows it from the top', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Khordad Sal' })).toBeInViewport();
 });
 
-test('a link to Times returns from the Choghadiya to the Gahs', async ({ page }) => {
+test('a link to Times returns from the Choghadiya to the current Gah', async ({ page }) => {
   await openApp(page);
   await pressButton(page, /Choghadiya/);
-  await expect(page.getByRole('group', { name: /^Havan/ })).not.toBeInViewport();
+  const currentGahLabel = getVisibleText(page, 'Current Geh, until 12:43 pm');
+  await expect(currentGahLabel).not.toBeInViewport();
 
   await openLink(page, 'divo://times');
 
-  await expect(page.getByRole('group', { name: /^Havan/ })).toBeInViewport();
+  await expect(currentGahLabel).toBeInViewport();
 });

@@ -32,7 +32,7 @@ test('fires the reminder of a festival that was turned on', async ({ page }) => 
   await expect(getButton(page, /^Tap: Khordad Sal Tuesday, 20 August/)).toBeVisible();
 });
 
-test('fires a Geh alert, and opens Times on a tap', async ({ page }) => {
+test('fires a Geh alert, and opens the prayers of that Geh on a tap', async ({ page }) => {
   await openApp(page);
   await openNotifications(page);
 
@@ -40,7 +40,7 @@ test('fires a Geh alert, and opens Times on a tap', async ({ page }) => {
   await pressButton(page, 'Fire next reminder');
   await pressButton(page, /^Tap: Uzirin Geh/);
 
-  await expect(page.getByRole('heading', { name: 'Times', exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Prayers for Uzirin Geh', exact: true })).toBeVisible();
 });
 
 test('lists the reminders once permission is given', async ({ page }) => {
