@@ -8,6 +8,12 @@ const MAX_WORKER_COUNT = 4;
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 const baseURL = `http://127.0.0.1:${port}`;
 
+// The full browser also renders its own interface for each test, which the headless shell omits.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: 'build/playwright',
@@ -23,7 +29,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Kolkata',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: chromiumPath },
   },
   projects: [
     { name: 'flows', testMatch: '*.flow.ts' },
