@@ -34,6 +34,12 @@ test.each([...FORMULAS, '\t=1', '\r=1', '=1\n+1'])(
   },
 );
 
+test.each(['Name', 'Name of the baby'])('imports an event titled %j, which resembles a header', title => {
+  const event = buildEvent({ title, type: 'birthday' });
+
+  expect(importEvents(exportEvent(event))).toEqual([event]);
+});
+
 test.each(FORMULAS)('imports the text %j unchanged', text => {
   const event = buildEvent({ title: text, notes: text });
 

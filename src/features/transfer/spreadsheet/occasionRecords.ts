@@ -132,7 +132,8 @@ function findLaterHeader(cells: string[], header: Header): Header | undefined {
   const nameIndex = roles.indexOf('name');
   const nameCell = cells[nameIndex] ?? '';
   const isNameHeader = nameCell === headers[nameIndex] || /^names?( of .+)?$|(^| )નામ$/i.test(nameCell);
-  const layout = isNameHeader ? findLayout([cells]) : undefined;
+  const isExportedEvent = cells[roles.indexOf('divoData')]?.startsWith('{');
+  const layout = isNameHeader && !isExportedEvent ? findLayout([cells]) : undefined;
   return layout && buildHeader(cells, layout.roles);
 }
 
