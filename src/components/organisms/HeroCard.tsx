@@ -23,7 +23,7 @@ function FlamePattern() {
           <Path
             key={scale}
             d={FLAME_PATH}
-            transform={`scale(${scale})`}
+            transform={[scale, 0, 0, scale, 0, 0]}
             fill={colors.accentFill}
             opacity={0.05}
           />

@@ -86,6 +86,16 @@ const FIELD_GROUPS: FieldGroup[] = [
   { fields: ['notes'], Component: NotesField, isText: true },
 ];
 
+type GroupViewProps = GroupProps & { ref?: Ref<View>; group: FieldGroup };
+
+function FieldGroupView({ ref, group, form, notesRef, focusesTitle }: GroupViewProps) {
+  return (
+    <View ref={ref} collapsable={false} style={styles.fields}>
+      <group.Component form={form} notesRef={notesRef} focusesTitle={focusesTitle} />
+    </View>
+  );
+}
+
 type Props = {
   form: SubmittableEventForm;
   /** The title of the event that "Save and add another" has just saved. */
@@ -117,18 +127,14 @@ export function EventFields({ form, savedTitle, children }: Props) {
           />
         )}
         {groups.map(group => (
-          <View
+          <FieldGroupView
             key={group.fields[0]}
             ref={group === firstInvalidGroup ? errorRef : undefined}
-            collapsable={false}
-            style={styles.fields}
-          >
-            <group.Component
-              form={group.isText ? form : formWithoutText}
-              notesRef={notesRef}
-              focusesTitle={savedTitle !== undefined}
-            />
-          </View>
+            group={group}
+            form={group.isText ? form : formWithoutText}
+            notesRef={notesRef}
+            focusesTitle={savedTitle !== undefined}
+          />
         ))}
       </View>
       {children}
