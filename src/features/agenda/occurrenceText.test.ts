@@ -33,6 +33,18 @@ test.each([
   expect(formatOccurrenceDetails(listOccurrences(date, 1)[0], '12h', ENGLISH)).toBe(expectedText);
 });
 
+test('names the event’s time zone after the time of a ceremony', () => {
+  const remembrance = buildEvent({
+    type: 'remembrance',
+    date: '2024-03-01',
+    timeZone: 'Europe/London',
+    ceremonyDetails: { dasmu: { time: '10:00' } },
+  });
+  const dasmu = listOccurrences('2024-03-10', 1, [remembrance]).at(-1);
+
+  expect(formatOccurrenceDetails(dasmu, '12h', ENGLISH)).toBe('Dasmu · 10:00 am London time');
+});
+
 test.each([
   [{ time: null }, '12h', null],
   [{ time: '18:30' }, '24h', '18:30'],

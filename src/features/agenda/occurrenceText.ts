@@ -1,5 +1,5 @@
 import type { Translator } from '../../i18n/translator';
-import type { CalendarEvent, EventContent } from '../../types/event';
+import type { CalendarEvent, EventContent, EventOccurrence } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import { formatMinuteOfDay, parseMinuteOfDay, type HourFormat } from '../calendar/clockTime';
 import { formatPlaceName } from '../cities/cityText';
@@ -55,6 +55,16 @@ export function formatEventTime(
     : t('dates.timeInZone', { time: timeText, zone: formatTimeZone(timeZone, t) });
 }
 
+/** Like `formatEventTime`, but a ceremony has its own time. */
+export function formatOccurrenceTime(
+  occurrence: EventOccurrence,
+  hourFormat: HourFormat,
+  t: Translator,
+): string | null {
+  const { time } = getOccurrenceTime(occurrence);
+  return formatEventTime({ time, timeZone: occurrence.event.timeZone }, hourFormat, t);
+}
+
 /** Returns "From Freny" for a followed event, or null for one of the user's own. */
 export function formatEventOwner({ followedFrom }: CalendarEvent, t: Translator): string | null {
   return followedFrom ? t('family.fromOwner', { name: followedFrom.ownerName }) : null;
@@ -70,7 +80,7 @@ export function formatOccurrenceDetails(
     ? joinDetails(formatFestivalDay(occurrence, t), describeFestival(occurrence.rule, t).summary)
     : joinDetails(
         formatOccurrenceLabel(occurrence, t),
-        formatEventTime(getOccurrenceTime(occurrence), hourFormat, t),
+        formatOccurrenceTime(occurrence, hourFormat, t),
         getCeremonyDetails(occurrence)?.place,
         formatEventOwner(occurrence.event, t),
       );

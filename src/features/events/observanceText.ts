@@ -1,7 +1,8 @@
 import type { MessageName } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
-import type { CeremonyDetails, EventContent } from '../../types/event';
-import { formatMinuteOfDay, parseMinuteOfDay, type HourFormat } from '../calendar/clockTime';
+import type { EventContent } from '../../types/event';
+import { formatEventTime } from '../agenda/occurrenceText';
+import type { HourFormat } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { addDays } from '../calendar/isoDate';
 import { convertToParsiDate } from '../calendar/parsiDate';
@@ -60,14 +61,13 @@ export function formatObservanceGah({ id, date }: Observance, t: Translator): st
   }
 }
 
-/** Returns "3:45 pm · Doongerwadi", or an empty string when the family has given neither. */
+/** Returns "3:45 pm · Doongerwadi", with the event's zone if it has one. It is empty when neither is set. */
 export function formatTimeAndPlace(
-  details: CeremonyDetails | undefined,
+  { ceremonyDetails, timeZone }: EventContent,
+  observanceId: string,
   hourFormat: HourFormat,
   t: Translator,
 ): string {
-  return joinDetails(
-    details?.time && formatMinuteOfDay(parseMinuteOfDay(details.time), hourFormat, t),
-    details?.place,
-  );
+  const { time = null, place } = ceremonyDetails[observanceId] ?? {};
+  return joinDetails(formatEventTime({ time, timeZone }, hourFormat, t), place);
 }

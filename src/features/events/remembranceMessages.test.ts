@@ -28,6 +28,12 @@ test('the notice has the first four days, with their times and places', () => {
   ]);
 });
 
+test('the notice names the event’s time zone after a time', () => {
+  const notice = formatFirstDaysNotice({ ...EVENT, timeZone: 'Asia/Kolkata' }, OPTIONS);
+
+  expect(notice).toContain('8:30 am India time · Doongerwadi');
+});
+
 describe('the first year’s dates', () => {
   const lines = formatFirstYearDates(EVENT, OPTIONS).split('\n');
 

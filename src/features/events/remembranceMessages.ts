@@ -43,17 +43,14 @@ function buildHeading(event: EventContent, titleKey: MessageKey, t: Translator):
 
 /** Returns the notice of the first four days. A ceremony's own time replaces its Gah. */
 export function formatFirstDaysNotice(event: EventContent, { hourFormat, t }: TextOptions): string {
-  const ceremonyParagraphs = listFirstDays(event).map(observance => {
-    const details = event.ceremonyDetails[observance.id];
-    return [
-      t('common.labelAndValue', {
-        label: getObservanceName(observance.id, t),
-        value: formatObservanceDate(observance, 'short', t),
-      }),
-      details?.time === undefined && formatObservanceGah(observance, t),
-      formatTimeAndPlace(details, hourFormat, t),
-    ];
-  });
+  const ceremonyParagraphs = listFirstDays(event).map(observance => [
+    t('common.labelAndValue', {
+      label: getObservanceName(observance.id, t),
+      value: formatObservanceDate(observance, 'short', t),
+    }),
+    event.ceremonyDetails[observance.id]?.time === undefined && formatObservanceGah(observance, t),
+    formatTimeAndPlace(event, observance.id, hourFormat, t),
+  ]);
   return joinParagraphs([
     buildHeading(event, 'remembrance.sharedText.noticeTitle', t),
     ...ceremonyParagraphs,
@@ -71,7 +68,7 @@ function formatSections(
       date: formatObservanceDate(observance, 'medium', t),
       day: formatObservanceRoj(observance, event, t) ?? '',
     }),
-    formatTimeAndPlace(event.ceremonyDetails[observance.id], hourFormat, t),
+    formatTimeAndPlace(event, observance.id, hourFormat, t),
   ];
   return joinParagraphs([
     buildHeading(event, 'remembrance.sharedText.title', t),

@@ -46,7 +46,7 @@ export function buildBajRequest(
   const lines = [
     t('naamgrahan.request.baj', { ceremony, name: entry ? formatRecitedName(entry, t) : event.title }),
     t('naamgrahan.request.day', formatBothDates(observance.date, event.reckoning, t)),
-    formatTimeAndPlace(event.ceremonyDetails[observance.id], hourFormat, t),
+    formatTimeAndPlace(event, observance.id, hourFormat, t),
   ];
   return { title: t('naamgrahan.request.bajTitle', { ceremony }), lines: lines.filter(Boolean) };
 }

@@ -4,7 +4,7 @@ import type { EventOccurrence } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import type { NotificationPayload, PushPayload, ScheduledNotification } from '../../types/notification';
 import type { Settings } from '../../types/settings';
-import { formatEventOwner, formatEventTime, getOccurrenceTitle } from '../agenda/occurrenceText';
+import { formatEventOwner, formatOccurrenceTime, getOccurrenceTitle } from '../agenda/occurrenceText';
 import { formatClockTime } from '../calendar/clockTime';
 import { formatDate } from '../calendar/dateFormat';
 import { convertToParsiDate } from '../calendar/parsiDate';
@@ -15,7 +15,7 @@ import { getItemAt } from '../collections';
 import { getSunriseDate } from '../events/eventDay';
 import { isEnteredByDayAndMonth } from '../events/eventEdits';
 import { formatDeviceTime } from '../events/eventText';
-import { getCeremonyDetails, getObservanceRojDate, getOccurrenceTime } from '../events/observanceTiming';
+import { getCeremonyDetails, getObservanceRojDate } from '../events/observanceTiming';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import { isParsiRepeat } from '../events/recurrence';
 import { buildLink } from '../links/appLinks';
@@ -68,7 +68,7 @@ function listEventLines(
   const reckoning = isParsiRepeat(event.repeat) ? event.reckoning : settings.reckoning;
   const details = joinDetails(
     formatDay(date, t),
-    formatEventTime(getOccurrenceTime(occurrence), hourFormat, t),
+    formatOccurrenceTime(occurrence, hourFormat, t),
     formatDeviceTime(occurrence, timeZone, hourFormat, t),
     formatOccurrenceLabel(occurrence, t),
     getCeremonyDetails(occurrence)?.place,

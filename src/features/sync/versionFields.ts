@@ -47,10 +47,10 @@ function formatCeremonyLabel(event: EventContent, id: string, t: Translator): st
 }
 
 function formatCeremonies(event: EventContent, { hourFormat, t }: TextOptions): string {
-  return Object.entries(event.ceremonyDetails)
-    .map(([id, details]) => ({
+  return Object.keys(event.ceremonyDetails)
+    .map(id => ({
       label: formatCeremonyLabel(event, id, t),
-      value: formatTimeAndPlace(details, hourFormat, t),
+      value: formatTimeAndPlace(event, id, hourFormat, t),
     }))
     .filter(({ value }) => value !== '')
     .map(values => t('common.labelAndValue', values))

@@ -4,14 +4,13 @@ import type { EventOccurrence } from '../../types/event';
 import type { FestivalOccurrence } from '../../types/festival';
 import {
   formatEventOwner,
-  formatEventTime,
+  formatOccurrenceTime,
   formatFestivalDay,
   getOccurrenceTitle,
 } from '../agenda/occurrenceText';
 import type { HourFormat } from '../calendar/clockTime';
 import { formatMah } from '../calendar/parsiNames';
 import { isMahStart, type CalendarDay } from '../calendarPage/calendarDays';
-import { getOccurrenceTime } from '../events/observanceTiming';
 import { formatLabelWithoutAge } from '../events/occurrenceLabel';
 import { joinDetails } from '../text';
 
@@ -32,7 +31,7 @@ function buildEventEntry(occurrence: EventOccurrence, hourFormat: HourFormat, t:
   const label = formatLabelWithoutAge(occurrence, t);
   const detail = joinDetails(
     label,
-    formatEventTime(getOccurrenceTime(occurrence), hourFormat, t),
+    formatOccurrenceTime(occurrence, hourFormat, t),
     formatEventOwner(occurrence.event, t),
   );
   return { kind: 'event', title: occurrence.event.title, detail };

@@ -36,6 +36,7 @@ export function TimeFields({ form }: { form: EventForm }) {
         <>
           <TimeZoneField
             value={event.timeZone}
+            hint={t('editor.timeZone.hint')}
             error={errors.timeZone}
             onChange={timeZone => editFields({ timeZone })}
           />

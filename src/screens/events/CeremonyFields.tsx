@@ -2,15 +2,17 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { PickerField } from '../../components/molecules/PickerField';
 import { TextField } from '../../components/molecules/TextField';
+import { formatEventTime } from '../../features/agenda/occurrenceText';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getObservanceType, isFirstDaysId, type ObservanceType } from '../../features/events/observanceNames';
-import { formatTimeAndPlace } from '../../features/events/observanceText';
 import type { Observance } from '../../features/events/remembrance';
 import { useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
+import { spacing } from '../../theme/metrics';
 import type { EventContent } from '../../types/event';
 import { PaidustDayField } from '../shared/PaidustDayField';
 import { TimeZoneField } from '../shared/TimeZoneField';
@@ -82,7 +84,7 @@ function DayField({ event, observance: { id, customaryDate }, form: { values, er
 
 function TimeField({ observance, form: { values, editFields } }: Props) {
   const t = useTranslator();
-  const timeText = formatTimeAndPlace({ time: values.time }, useHourFormat(), t);
+  const timeText = formatEventTime({ time: values.time ?? null, timeZone: null }, useHourFormat(), t);
   const { openPicker, pickerSheet } = useDateTimePicker({
     title: t('events.fields.time'),
     mode: 'time',
@@ -95,7 +97,7 @@ function TimeField({ observance, form: { values, editFields } }: Props) {
         label={t('events.fields.time')}
         hint={t('remembrance.ceremony.timeHint')}
         icon={Clock}
-        valueText={timeText || t('remembrance.ceremony.noTime')}
+        valueText={timeText ?? t('remembrance.ceremony.noTime')}
         onPress={openPicker}
       />
       {values.time !== undefined && (
@@ -115,7 +117,7 @@ export function CeremonyFields(props: Props) {
   const t = useTranslator();
   const { values, errors, editFields } = props.form;
   return (
-    <>
+    <View style={styles.fields}>
       <DayField {...props} />
       <TimeField {...props} />
       <TextField
@@ -129,8 +131,16 @@ export function CeremonyFields(props: Props) {
         onChangeText={place => editFields({ place })}
       />
       {(values.time !== undefined || isFirstDaysId(props.observance.id)) && (
-        <TimeZoneField value={values.timeZone} onChange={timeZone => editFields({ timeZone })} />
+        <TimeZoneField
+          hint={t('remembrance.ceremony.timeZoneHint')}
+          value={values.timeZone}
+          onChange={timeZone => editFields({ timeZone })}
+        />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+});

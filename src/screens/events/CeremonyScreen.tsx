@@ -36,7 +36,7 @@ type Props = { event: CalendarEvent; observance: Observance };
 function CeremonyHero({ event, observance }: Props) {
   const t = useTranslator();
   const detailLines = [
-    formatTimeAndPlace(event.ceremonyDetails[observance.id], useHourFormat(), t),
+    formatTimeAndPlace(event, observance.id, useHourFormat(), t),
     formatObservanceGah(observance, t),
     formatObservanceRoj(observance, event, t),
   ];

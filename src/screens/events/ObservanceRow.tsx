@@ -24,7 +24,7 @@ export function ObservanceRow({ event, observance, isNext, isHighlighted }: Prop
   const today = useDeviceToday();
   const { id, date, isUndecided } = observance;
   const dateText = formatObservanceDate(observance, 'medium', t);
-  const timeAndPlace = formatTimeAndPlace(event.ceremonyDetails[id], useHourFormat(), t);
+  const timeAndPlace = formatTimeAndPlace(event, id, useHourFormat(), t);
   const detailLines = [
     formatObservanceGah(observance, t),
     formatObservanceRoj(observance, event, t) ?? t('remembrance.row.undecidedDay'),

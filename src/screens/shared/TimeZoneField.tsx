@@ -10,11 +10,12 @@ import { CitySearch } from './CitySearch';
 type Props = {
   /** Null means the phone's zone. */
   value: string | null;
+  hint: string;
   error?: string;
   onChange(timeZone: string | null): void;
 };
 
-export function TimeZoneField({ value, error, onChange }: Props) {
+export function TimeZoneField({ value, hint, error, onChange }: Props) {
   const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -27,7 +28,7 @@ export function TimeZoneField({ value, error, onChange }: Props) {
     <>
       <PickerField
         label={t('editor.timeZone.label')}
-        hint={t('editor.timeZone.hint')}
+        hint={hint}
         error={error}
         icon={Globe}
         valueText={value === null ? t('editor.timeZone.device') : formatTimeZone(value, t)}
