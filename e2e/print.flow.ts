@@ -27,7 +27,7 @@ async function openPrintedYear(page: Page, paper: Paper, language: Language, opt
   await selectOption(page, PAPER_LABELS[paper]);
   await page.getByRole('switch', { name: 'Add the family’s dates' }).click();
   // The handle outlives the English label.
-  const printButton = await getButton(page, 'Print or share').elementHandle();
+  const printButton = await getButton(page, 'Print or share a PDF').elementHandle();
   await page.evaluate(change => window.divo.runtime.settingsStore.updateState(change), { language });
   const [download] = await Promise.all([page.waitForEvent('download'), printButton?.click()]);
   const html = await readFile(await download.path(), 'utf8');

@@ -60,7 +60,7 @@ test('the printed calendar names the owner', async () => {
   await pressButton(/^Print a calendar/);
 
   await pressControl('switch', 'Add the family’s dates');
-  await pressButton('Print or share');
+  await pressButton('Print or share a PDF');
 
   expect(services.pdfRenderer.documents[0].body.markup).toContain('From Freny');
 });

@@ -98,7 +98,7 @@ export function MoreScreen() {
             />
             <ListRow
               icon={FolderSync}
-              title={t('more.transferTitle')}
+              title={t('transfer.title')}
               subtitle={t('more.subtitles.transfer')}
               onPress={() => navigate('Transfer')}
             />

@@ -11,7 +11,7 @@ async function openPrayers(options) {
 test('shows the number of daily prayers and the end of the Gah', async () => {
   await openPrayers();
 
-  expect(screen.getByText(/^9 prayers · Until 12:43/)).toBeOnTheScreen();
+  expect(screen.getByText(/^9 prayers · until 12:43/)).toBeOnTheScreen();
 });
 
 test('follows a change of Gah', async () => {

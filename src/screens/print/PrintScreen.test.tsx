@@ -21,7 +21,7 @@ async function openPrint(settings) {
 test('shares a PDF of this month', async () => {
   const { fileExchange } = await openPrint();
 
-  await pressButton('Print or share');
+  await pressButton('Print or share a PDF');
 
   expect(fileExchange.sharedFiles).toMatchObject([{ name: 'divo-calendar-2024-08.pdf' }]);
 });
@@ -39,9 +39,9 @@ test('saves a PDF of the next Parsi year', async () => {
 test("prints the family's dates only after the user adds them", async () => {
   const { pdfRenderer } = await openPrint();
 
-  await pressButton('Print or share');
+  await pressButton('Print or share a PDF');
   await pressControl('switch', 'Add the family’s dates');
-  await pressButton('Print or share');
+  await pressButton('Print or share a PDF');
 
   expect(pdfRenderer.documents.map(({ body }) => body.markup.includes('Freny'))).toEqual([false, true]);
 });
@@ -56,7 +56,7 @@ test('reports a failed conversion', async () => {
   const { pdfRenderer } = await openPrint();
   pdfRenderer.state.isFailing = true;
 
-  await pressButton('Print or share');
+  await pressButton('Print or share a PDF');
 
   expect(screen.getByText(/^The PDF could not be made/)).toBeOnTheScreen();
 });
@@ -65,7 +65,7 @@ test('reports a conversion that never finishes', async () => {
   const { pdfRenderer } = await openPrint();
   pdfRenderer.renderPdf = () => new Promise(() => {});
 
-  await pressButton('Print or share');
+  await pressButton('Print or share a PDF');
   await runAndSettle(() => jest.advanceTimersByTimeAsync(40_000));
 
   expect(screen.getByText(/^The PDF could not be made/)).toBeOnTheScreen();

@@ -15,7 +15,7 @@ async function openFromMore(name, options) {
 
 async function openAgiaryForm(options) {
   const app = await openFromMore(/^Geh timetable/, options);
-  await pressControl('radio', 'My Agiary’s');
+  await pressControl('radio', 'My Agiary’s times');
   return app;
 }
 
@@ -76,7 +76,7 @@ test("keeps the Agiary's times while the sun is selected", async () => {
   await pressButton('Save');
 
   await pressButton(/^Geh timetable/);
-  await pressControl('radio', 'My Agiary’s');
+  await pressControl('radio', 'My Agiary’s times');
 
   expect(screen.getByLabelText(HAVAN_LABEL)).toHaveDisplayValue('36');
 });
