@@ -31,7 +31,8 @@ export default defineConfig(({ mode }) => ({
   plugins: [babelPlugin, react()],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  // Babel adds the compiler's import after Vite's dependency scan, which would reload the first page.
+  optimizeDeps: { include: ['react/compiler-runtime'], rolldownOptions: { resolve: { extensions } } },
   build: {
     outDir: '../build/preview',
     emptyOutDir: true,
