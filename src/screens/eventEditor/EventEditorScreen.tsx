@@ -35,8 +35,9 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   const { storedEvent, isDeleted, writeEvent } = useStoredEvent(eventId);
   const { requestSave, changedDatesDialog } = useChangedDatesPrompt(storedEvent, saveEvent);
   const form = useEventForm({ storedEvent, initialValues, onSubmit: requestSave });
-  const { isSubmitting, submitForm } = form;
-  const { leaveScreen, discardDialog } = useLeaveGuard(form.hasChanges);
+  const { formWithText, isSubmitting, submitForm } = form;
+  const { isTempleSalgreh } = formWithText.event;
+  const { leaveScreen, discardDialog } = useLeaveGuard(formWithText.hasChanges);
 
   async function saveEvent(event: EventContent): Promise<void> {
     try {
@@ -83,7 +84,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   if (eventId !== undefined && !storedEvent) {
     return <MissingEventScreen />;
   }
-  const addAnotherButton = !storedEvent && !form.event.isTempleSalgreh && (
+  const addAnotherButton = !storedEvent && !isTempleSalgreh && (
     <Button
       label={t('editor.saveAndAddAnother')}
       variant="secondary"
@@ -94,7 +95,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   const defaultTitle = storedEvent ? t('editor.editTitle') : t('editor.newTitle');
   return (
     <StackScreen
-      title={form.event.isTempleSalgreh ? t('temples.editorTitle') : defaultTitle}
+      title={isTempleSalgreh ? t('temples.editorTitle') : defaultTitle}
       footer={
         <EditorFooter
           isSaving={isSubmitting}

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ComponentType, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ChipGroup } from '../../components/molecules/ChipGroup';
 import { Notice } from '../../components/molecules/Notice';
 import { TextField } from '../../components/molecules/TextField';
@@ -86,6 +87,9 @@ const FIELD_GROUPS: FieldGroup[] = [
   { fields: ['notes'], Component: NotesField, isText: true },
 ];
 
+/** The type, the title and the day fill a phone's screen. */
+const INITIAL_GROUP_COUNT = 2;
+
 type GroupViewProps = GroupProps & { ref?: Ref<View>; group: FieldGroup };
 
 function FieldGroupView({ ref, group, form, notesRef, focusesTitle }: GroupViewProps) {
@@ -107,8 +111,8 @@ type Props = {
 /** The scrolling body of the editor. */
 export function EventFields({ form, savedTitle, children }: Props) {
   const t = useTranslator();
-  const { errors, formWithoutText } = form;
-  const { event, changeType } = formWithoutText;
+  const { formWithText, formWithoutText } = form;
+  const { event, errors, changeType } = formWithoutText;
   const { scrollRef, contentRef, errorRef, notesRef, revealFocusedNotes } = useFormScroll(form);
   const groups = FIELD_GROUPS.filter(({ isHidden }) => !isHidden?.(event));
   const firstInvalidGroup = groups.find(({ fields }) => fields.some(field => errors[field]));
@@ -126,18 +130,19 @@ export function EventFields({ form, savedTitle, children }: Props) {
             onChange={changeType}
           />
         )}
-        {groups.map(group => (
-          <FieldGroupView
-            key={group.fields[0]}
-            ref={group === firstInvalidGroup ? errorRef : undefined}
-            group={group}
-            form={group.isText ? form : formWithoutText}
-            notesRef={notesRef}
-            focusesTitle={savedTitle !== undefined}
-          />
+        {groups.map((group, index) => (
+          <Deferred key={group.fields[0]} isInView={index < INITIAL_GROUP_COUNT}>
+            <FieldGroupView
+              ref={group === firstInvalidGroup ? errorRef : undefined}
+              group={group}
+              form={group.isText ? formWithText : formWithoutText}
+              notesRef={notesRef}
+              focusesTitle={savedTitle !== undefined}
+            />
+          </Deferred>
         ))}
       </View>
-      {children}
+      <Deferred>{children}</Deferred>
     </ScrollContent>
   );
 }

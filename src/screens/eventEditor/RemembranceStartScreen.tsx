@@ -21,7 +21,7 @@ const INITIAL_VALUES = { type: 'remembrance' } as const;
 export function RemembranceStartScreen() {
   const t = useTranslator();
   const [unconfirmedEvent, setUnconfirmedEvent] = useState<EventContent | null>(null);
-  const form = useEventForm({
+  const { formWithText: form, submitForm } = useEventForm({
     initialValues: INITIAL_VALUES,
     onSubmit: async event => setUnconfirmedEvent(event),
   });
@@ -29,7 +29,7 @@ export function RemembranceStartScreen() {
   const scrollRef = useRef<ScrollView>(null);
   const hasName = form.event.title.trim() !== '';
 
-  function submitForm(): void {
+  function submitAnswers(): void {
     Keyboard.dismiss();
     // On a small screen, the field that is still unanswered can be out of view.
     if (hasName) {
@@ -37,7 +37,7 @@ export function RemembranceStartScreen() {
     } else {
       scrollRef.current?.scrollTo({ y: 0 });
     }
-    void form.submitForm();
+    void submitForm();
   }
 
   function openSavedEvent(): void {
@@ -48,7 +48,7 @@ export function RemembranceStartScreen() {
   return (
     <StackScreen
       title={t('remembrance.start.title')}
-      footer={<Button label={t('remembrance.start.continue')} onPress={submitForm} />}
+      footer={<Button label={t('remembrance.start.continue')} onPress={submitAnswers} />}
     >
       <ScrollContent ref={scrollRef}>
         <RemembranceHero>

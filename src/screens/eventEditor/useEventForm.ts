@@ -117,7 +117,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
   }
 
   return {
-    ...buildForm(values),
+    formWithText: buildForm(values),
     /** For the fields that show neither the title nor the notes, so that a keystroke does not render them. */
     formWithoutText: buildForm(editsWithoutText),
     isSubmitting,

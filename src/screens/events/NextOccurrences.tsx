@@ -1,5 +1,6 @@
 import { AppText } from '../../components/atoms/AppText';
 import { DateBadge } from '../../components/atoms/Badge';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ListRow } from '../../components/molecules/ListRow';
 import { Section } from '../../components/molecules/Section';
 import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
@@ -13,6 +14,8 @@ import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 
 const OCCURRENCE_COUNT = 5;
+/** The number of rows that fit under the event's summary on a phone. */
+const INITIAL_ROW_COUNT = 3;
 
 export function NextOccurrences({ event }: { event: EventContent }) {
   const t = useTranslator();
@@ -22,14 +25,15 @@ export function NextOccurrences({ event }: { event: EventContent }) {
   const occurrences = listUpcomingOccurrences(event, day, OCCURRENCE_COUNT);
   return (
     <Section title={t('dates.nextDates')}>
-      {occurrences.map(occurrence => (
-        <ListRow
-          key={getOccurrenceKey(occurrence)}
-          leading={<DateBadge date={occurrence.date} color="personalEvent" />}
-          title={formatOccurrenceLabel(occurrence, t)}
-          subtitle={formatUpcomingDate(occurrence, day, hourFormat, t)}
-          onPress={() => navigation.navigate('DayDetail', { date: occurrence.date })}
-        />
+      {occurrences.map((occurrence, index) => (
+        <Deferred key={getOccurrenceKey(occurrence)} isInView={index < INITIAL_ROW_COUNT}>
+          <ListRow
+            leading={<DateBadge date={occurrence.date} color="personalEvent" />}
+            title={formatOccurrenceLabel(occurrence, t)}
+            subtitle={formatUpcomingDate(occurrence, day, hourFormat, t)}
+            onPress={() => navigation.navigate('DayDetail', { date: occurrence.date })}
+          />
+        </Deferred>
       ))}
       {occurrences.length === 0 && <AppText color="textSecondary">{t('events.detail.noNextDates')}</AppText>}
     </Section>
