@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import Sun from 'lucide-react-native/icons/sun';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Prompt } from '../../components/molecules/Prompt';
@@ -77,7 +78,7 @@ function FestivalDetail({ rule }: { rule: FestivalRule }) {
         <AppText>{description}</AppText>
         <ReminderControl rule={rule} />
         {rojIndex !== undefined && (
-          <NamedDayRow day={{ kind: 'roj', rojIndex }} subtitle={t('festivals.rojLink')} />
+          <NamedDayRow icon={Sun} day={{ kind: 'roj', rojIndex }} subtitle={t('festivals.rojLink')} />
         )}
         <PrayersSection prayers={listFestivalPrayers(rule.id)} />
         <NextDatesSection ranges={nextRanges} sourceReckoning={rule.reckoning} />

@@ -1,6 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
 import { getYear } from '../../features/calendar/isoDate';
@@ -54,7 +51,6 @@ function MahResultRow({ mahIndex }: { mahIndex: number }) {
   const range = getNextMahRange(mahIndex, useUpcomingOptions());
   return (
     <ListRow
-      icon={CalendarRange}
       title={formatMah(mahIndex, t)}
       subtitle={formatFestivalDates(range, t)}
       onPress={() => navigate('DayDetail', { date: range.startDate })}
@@ -67,7 +63,6 @@ function TimesResultRow({ title, section }: { title: string; section?: 'choghadi
   const { navigate } = useAppNavigation();
   return (
     <ListRow
-      icon={Clock}
       title={title}
       subtitle={t('search.results.times')}
       onPress={() => navigate('Times', { section })}
@@ -75,6 +70,7 @@ function TimesResultRow({ title, section }: { title: string; section?: 'choghadi
   );
 }
 
+/** A row has no icon that would only repeat its group's heading, because an SVG slows each keystroke. */
 export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }) {
   const t = useTranslator();
   switch (result.kind) {
@@ -100,6 +96,6 @@ export const SearchResultRow = memo(function SearchResultRow({ result }: { resul
       return <MoonDayRow moonDay={result.moonDay} />;
     case 'prayer':
     case 'ownPrayer':
-      return <PrayerRow icon={BookOpen} prayer={result.prayer} />;
+      return <PrayerRow prayer={result.prayer} />;
   }
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
 import { enterText, launchApp, pressButton, runAndSettle } from '../../../tests/support/launchApp';
 import { buildOwnPrayer } from '../../../tests/support/prayers';
@@ -72,6 +73,15 @@ describe('a group of eight results', () => {
     await launchAndSearch('rustom', { events });
 
     expect(screen.getAllByText('Rustom')).toHaveLength(6);
+  });
+
+  test('starts with the results that fit above the keyboard', async () => {
+    await launchAndSearch('', { events });
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'layout', { nativeEvent: { layout: { height: 330 } } });
+
+    await enterText('Search Divo', 'rustom');
+
+    expect(screen.getAllByText('Rustom')).toHaveLength(4);
   });
 
   test('shows all when it is expanded', async () => {

@@ -7,6 +7,9 @@ import { spacing } from '../../theme/metrics';
 /** The index is built after the first frames of a focused field, while the keyboard opens. */
 const INDEX_BUILD_DELAY_MS = 150;
 
+/** The height of a one-line `ListRow` with its spacing. */
+const MIN_ROW_HEIGHT = 68;
+
 type Props<Item> = FlatListProps<Item> & {
   label: string;
   autoFocus?: boolean;
@@ -30,6 +33,7 @@ export function SearchableList<Item>({
   const [text, setText] = useState('');
   const [listKey, setListKey] = useState(0);
   const [wasFocused, setWasFocused] = useState(autoFocus);
+  const [visibleRowCount, setVisibleRowCount] = useState<number>();
   const hasScrolledRef = useRef(false);
 
   useEffect(() => {
@@ -69,6 +73,11 @@ export function SearchableList<Item>({
         key={listProps.data?.length ? listKey : 'empty'}
         // Every keystroke renders the whole window, so it is kept short.
         windowSize={3}
+        // The keyboard leaves room for about half of FlatList's default of 10 rows.
+        initialNumToRender={visibleRowCount}
+        onLayout={({ nativeEvent }) =>
+          setVisibleRowCount(Math.ceil(nativeEvent.layout.height / MIN_ROW_HEIGHT))
+        }
         onScroll={() => (hasScrolledRef.current = true)}
         {...listProps}
       />
