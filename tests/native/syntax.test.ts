@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { setFlagsFromString } from 'node:v8';
 import { Language, Parser } from 'web-tree-sitter';
 import { ANDROID_SOURCE_DIRECTORY, IOS_SOURCE_DIRECTORIES, listFiles, readText } from './projectFiles';
+
+// V8 optimizes the Swift grammar on a background thread, and a Jest worker cannot exit until that ends.
+setFlagsFromString('--liftoff-only');
 
 function listErrorLines(node) {
   return node.isError || node.isMissing
