@@ -145,14 +145,14 @@ describe('a deletion', () => {
 });
 
 describe('an addition', () => {
-  async function addToAll(additionName) {
+  async function applyAdditionToAllEvents(additionName) {
     const { runtime } = await openMyEvents();
     await pressButtons('Select', 'Select all', 'Add…', additionName);
     return runtime;
   }
 
   test('gives a Roj birthday only to a birthday with a year', async () => {
-    const runtime = await addToAll(/^Add Roj birthdays/);
+    const runtime = await applyAdditionToAllEvents(/^Add Roj birthdays/);
 
     expect(getFieldByTitle(runtime, 'repeat')).toEqual({
       Rustom: 'yearlyGregorianAndParsi',
@@ -162,7 +162,7 @@ describe('an addition', () => {
   });
 
   test('gives the usual reminders only to events that have none', async () => {
-    const runtime = await addToAll(/^Add reminders/);
+    const runtime = await applyAdditionToAllEvents(/^Add reminders/);
 
     expect(getFieldByTitle(runtime, 'reminders')).toEqual({
       Rustom: [780, 0],
@@ -172,7 +172,7 @@ describe('an addition', () => {
   });
 
   test('is undone, except for an event that was edited since', async () => {
-    const runtime = await addToAll(/^Add reminders/);
+    const runtime = await applyAdditionToAllEvents(/^Add reminders/);
     await runAndSettle(() => runtime.eventStore.saveEvents([{ ...HOMI, reminders: [1440] }]));
 
     await pressButton('Undo');

@@ -41,7 +41,7 @@ export function SelectionFooter({ selection: { selectedEvents, endSelection } }:
   const closeOverlay = () => setOverlay(null);
 
   /** A failed write keeps the selection. */
-  function awaitWrite(write: Promise<void>): void {
+  function endSelectionAfterWrite(write: Promise<void>): void {
     closeOverlay();
     setIsWriting(true);
     write.then(endSelection, () => {
@@ -75,7 +75,7 @@ export function SelectionFooter({ selection: { selectedEvents, endSelection } }:
             <AdditionRow
               key={addition.id}
               addition={addition}
-              onPress={() => awaitWrite(applyAddition(addition))}
+              onPress={() => endSelectionAfterWrite(applyAddition(addition))}
             />
           ))}
         </Sheet>
@@ -90,7 +90,7 @@ export function SelectionFooter({ selection: { selectedEvents, endSelection } }:
           <Button
             label={t('myEvents.deletion.confirm', { count })}
             variant="destructive"
-            onPress={() => awaitWrite(deleteEvents())}
+            onPress={() => endSelectionAfterWrite(deleteEvents())}
           />
           <Button label={t('common.cancel')} variant="text" onPress={closeOverlay} />
         </Dialog>

@@ -22,7 +22,7 @@ export const NameRow = memo(function NameRow({ entry, index, isLast, isOrdering 
   if (!isOrdering) {
     return <ListRow title={title} onPress={() => navigate('NaamgrahanEditor', { entryId: entry.id })} />;
   }
-  const moveBy = (offset: -1 | 1) => void updateNaamgrahan(entries => moveEntry(entries, entry.id, offset));
+  const moveName = (offset: -1 | 1) => void updateNaamgrahan(entries => moveEntry(entries, entry.id, offset));
   return (
     <ListRow
       title={title}
@@ -32,13 +32,13 @@ export const NameRow = memo(function NameRow({ entry, index, isLast, isOrdering 
             icon={ArrowUp}
             label={t('naamgrahan.order.moveUp', { name })}
             isDisabled={index === 0}
-            onPress={() => moveBy(-1)}
+            onPress={() => moveName(-1)}
           />
           <IconButton
             icon={ArrowDown}
             label={t('naamgrahan.order.moveDown', { name })}
             isDisabled={isLast}
-            onPress={() => moveBy(1)}
+            onPress={() => moveName(1)}
           />
         </Row>
       }
