@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Seed } from '../../dev/preview/previewWindow';
 
-export type AppOptions = Seed & { now?: string };
+export type AppOptions = Seed & { now?: string; fontScale?: string };
 
 /** The emulated system text size, such as 2 for 200%. Empty for the default size. */
 export const FONT_SCALE = process.env.FONT_SCALE ?? '';
@@ -27,11 +27,11 @@ export async function offsetClickTimestamps(page: Page) {
 /** Opens the preview with `settings` and `events` stored. A reload keeps what the app has stored since. */
 export async function openApp(
   page: Page,
-  { now = '2024-08-15T10:00:00+05:30', settings, events }: AppOptions = {},
+  { now = '2024-08-15T10:00:00+05:30', fontScale = FONT_SCALE, settings, events }: AppOptions = {},
 ) {
   await page.addInitScript(`window.divoSeed = ${JSON.stringify({ settings, events })}`);
   await offsetClickTimestamps(page);
-  await page.goto(`/?now=${encodeURIComponent(now)}&fontScale=${FONT_SCALE}`);
+  await page.goto(`/?now=${encodeURIComponent(now)}&fontScale=${fontScale}`);
   await expect(page.locator('#phone').getByRole('button').first()).toBeVisible({ timeout: 60_000 });
 }
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AlertText } from '../components/atoms/AlertText';
@@ -8,7 +8,7 @@ import { Card } from '../components/atoms/Card';
 import { Touchable } from '../components/atoms/Touchable';
 import { useTranslator } from '../i18n/useTranslator';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { radius, spacing, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { LARGE_FONT_SCALE, radius, spacing, TOUCH_TARGET_SIZE } from '../theme/metrics';
 
 const TOAST_DURATION_MS = 6000;
 const ACTION_TOAST_DURATION_MS = 12_000;
@@ -19,6 +19,7 @@ export function Toast() {
   const { noticeStore, services } = useRuntime();
   const message = useStore(noticeStore, state => state.toastMessage);
   const insets = useSafeAreaInsets();
+  const isSideBySide = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
 
   useEffect(() => {
     if (message === null) {
@@ -37,7 +38,8 @@ export function Toast() {
       fill="text"
       style={[
         styles.toast,
-        action ? styles.withAction : styles.withoutAction,
+        action && isSideBySide && styles.sideBySide,
+        !action && styles.withoutAction,
         { bottom: insets.bottom + TAB_BAR_CLEARANCE },
       ]}
     >
@@ -46,7 +48,7 @@ export function Toast() {
         variant="secondaryStrong"
         color="background"
         isCentered={!action}
-        style={styles.message}
+        style={action && isSideBySide && styles.messageBesideAction}
       />
       {action && (
         <Touchable
@@ -67,18 +69,18 @@ export function Toast() {
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+  toast: { position: 'absolute', left: spacing.md, right: spacing.md },
+  sideBySide: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: spacing.xs,
+    paddingRight: spacing.xs,
   },
-  withAction: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
   withoutAction: { pointerEvents: 'none' },
-  message: { flex: 1 },
+  messageBesideAction: { flex: 1 },
   action: {
     minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     borderRadius: radius.md,
