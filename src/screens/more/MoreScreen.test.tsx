@@ -63,3 +63,13 @@ test('states in About that no priest has proofread the prayers', async () => {
 
   expect(screen.getByText(/AI model wrote out.*No priest has proofread them/)).toBeOnTheScreen();
 });
+
+test('changes the prayer script without the language', async () => {
+  const { runtime } = await launchApp();
+  await openTab('More');
+  await pressButton(/^Prayer script/);
+
+  await pressControl('radio', /^Gujarati/);
+
+  expect(runtime.settingsStore.getState()).toMatchObject({ prayerScript: 'gujarati', language: 'en' });
+});

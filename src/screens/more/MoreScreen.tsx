@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Flower from 'lucide-react-native/icons/flower-2';
@@ -23,6 +24,7 @@ import {
   LANGUAGE_OPTIONS,
   listMuktadOptions,
   listNameScriptOptions,
+  listPrayerScriptOptions,
   listReckoningOptions,
   listThemeOptions,
 } from '../shared/settingOptions';
@@ -48,6 +50,12 @@ export function MoreScreen() {
               title={t('settings.names.language')}
               settingKey="language"
               options={LANGUAGE_OPTIONS}
+            />
+            <SettingRow
+              icon={BookOpen}
+              title={t('settings.names.prayerScript')}
+              settingKey="prayerScript"
+              options={listPrayerScriptOptions(t)}
             />
             <ListRow
               icon={MapPin}

@@ -15,7 +15,8 @@ import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import type { Translator } from '../../i18n/translator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { LARGE_FONT_SCALE, radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
-import { PRAYER_SCRIPTS, type PrayerScript } from '../../types/prayer';
+import type { PrayerScript } from '../../types/prayer';
+import { listPrayerScriptOptions } from '../shared/settingOptions';
 import { convertToPercent, ProgressTrack } from './ProgressTrack';
 import { getLineText } from './VerseLine';
 
@@ -88,11 +89,7 @@ function ScriptButton() {
       {isOpen && (
         <OptionSheet
           title={t('prayers.reader.script')}
-          options={PRAYER_SCRIPTS.map(value => ({
-            value,
-            label: t(`prayers.scripts.${value}`),
-            description: t(`prayers.scriptSamples.${value}`),
-          }))}
+          options={listPrayerScriptOptions(t)}
           value={script}
           onSelect={prayerScript => void updateSettings({ prayerScript })}
           onClose={() => setIsOpen(false)}

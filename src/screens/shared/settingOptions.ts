@@ -3,6 +3,7 @@ import { getReckoningName } from '../../features/calendar/parsiNames';
 import type { Translator } from '../../i18n/translator';
 import { NAME_SCRIPTS, RECKONINGS, type Reckoning } from '../../types/calendar';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../types/language';
+import { PRAYER_SCRIPTS, type PrayerScript } from '../../types/prayer';
 import type { Settings } from '../../types/settings';
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
@@ -40,5 +41,13 @@ export function listNameScriptOptions(t: Translator): Option<Settings['nameScrip
     value,
     label: t(`settings.nameScripts.${value}`),
     description: t(`settings.nameScriptExamples.${value}`),
+  }));
+}
+
+export function listPrayerScriptOptions(t: Translator): Option<PrayerScript>[] {
+  return PRAYER_SCRIPTS.map(value => ({
+    value,
+    label: t(`prayers.scripts.${value}`),
+    description: t(`prayers.scriptSamples.${value}`),
   }));
 }
