@@ -26,8 +26,11 @@ export type LineRow = {
   verseNumber?: number;
 };
 
-export type PassageRow =
-  LineRow | { kind: 'caption' | 'instruction'; text: string } | { kind: 'namesLink'; hasNames: boolean };
+/** Only a row that is absent in some `ReadingContext` has a `conditionId`, which names when it is present. */
+export type Conditional = { conditionId?: string };
+
+export type PassageRow = Conditional &
+  (LineRow | { kind: 'caption' | 'instruction'; text: string } | { kind: 'namesLink'; hasNames: boolean });
 
 type LineContent = Pick<LineRow, 'text' | 'source' | 'isHighlighted'>;
 
@@ -48,6 +51,11 @@ function applyTone(rows: PassageRow[], tone: LineRow['tone'], caption: string): 
   return rows.map(row =>
     row.kind === 'line' ? { ...row, tone, caption: row.isFirst ? caption : undefined } : row,
   );
+}
+
+/** A row that already has a `conditionId` keeps it. */
+function markConditional(rows: PassageRow[], conditionId: string): PassageRow[] {
+  return rows.map(row => ({ conditionId, ...row }));
 }
 
 function findSlotValue({ slot }: SlotLine, { day, gahId }: ReadingContext): string | undefined {
@@ -74,7 +82,7 @@ function listEmptySlotRows({ day, gahId, t }: ReadingContext): PassageRow[] {
     day.kind === 'gatha' && t('prayers.reading.gathaDaySlots'),
     gahId === null && t('prayers.reading.gahSlot'),
   ];
-  return texts.flatMap(text => (text ? { kind: 'instruction', text } : []));
+  return texts.flatMap(text => (text ? { kind: 'instruction', text, conditionId: 'emptySlot' } : []));
 }
 
 function listVerseRows({ lines, isUndertone }: Verse, context: ReadingContext): PassageRow[] {
@@ -95,22 +103,27 @@ function listReferenceRows(textId: string, count: number, context: ReadingContex
     : [{ kind: 'caption', text: count > 1 ? countedTitle : title }, ...rows];
 }
 
+function listRowsOfVariant({ gahIds, passages }: GahVariant, context: ReadingContext): PassageRow[] {
+  return markConditional(listPassageRows(passages, context), gahIds.join());
+}
+
 /** Lists the variant for the Gah of `context`. Without one, lists every variant under its Gahs, as a book does. */
 function listVariantRows(variants: GahVariant[], context: ReadingContext): PassageRow[] {
   const { gahId, t } = context;
   const currentVariant = variants.find(({ gahIds }) => gahId !== null && gahIds.includes(gahId));
   if (currentVariant) {
-    return listPassageRows(currentVariant.passages, context);
+    return listRowsOfVariant(currentVariant, context);
   }
   return [
-    ...variants.flatMap(({ gahIds, passages }): PassageRow[] => {
+    ...variants.flatMap((variant): PassageRow[] => {
+      const { gahIds } = variant;
       const gahs = formatList(
         gahIds.map(id => getGahName(id, t)),
         t,
       );
       return [
         { kind: 'instruction', text: t('prayers.reading.variant', { gahs, count: gahIds.length }) },
-        ...listPassageRows(passages, context),
+        ...listRowsOfVariant(variant, context),
       ];
     }),
     { kind: 'instruction', text: t('prayers.reading.afterVariants') },
@@ -152,9 +165,9 @@ export function listPassageRows(passages: Passage[], context: ReadingContext): P
           ...listPassageRows(passage.passages, context),
         ]).flat();
       case 'gahVariants':
-        return listVariantRows(passage.variants, context);
+        return markConditional(listVariantRows(passage.variants, context), 'allVariants');
       case 'names':
-        return listNameRows(context);
+        return markConditional(listNameRows(context), 'names');
     }
   });
 }

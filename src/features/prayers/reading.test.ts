@@ -3,7 +3,8 @@ import { GAH_IDS } from '../../types/times';
 import { listContents } from './contents';
 import { listDailyPrayers } from './dailyPrayers';
 import { convertOwnPrayer } from './ownPrayers';
-import { getPrayer } from './prayerCatalog';
+import { getPrayer, listPrayers } from './prayerCatalog';
+import { findRowIndex } from './reading';
 
 const KHORSHED = [getPrayer('niyayesh-khorshed')];
 const TANDOROSTI = [getPrayer('doa-tandorosti')];
@@ -213,4 +214,45 @@ describe('contents', () => {
   test('lists at most 30 verses of a long text', () => {
     expect(listEntries([getPrayer('yasht-behram')]).filter(Number.isInteger).length).toBeLessThanOrEqual(30);
   });
+});
+
+describe('a bookmark from Havan', () => {
+  function resumeAtLine(text, context) {
+    const { key } = listRows(KHORSHED).find(row => row.text === text);
+    const rows = listRows(KHORSHED, context);
+    return rows.slice(findRowIndex(rows, key));
+  }
+
+  test.each([
+    { gahId: 'uzirin' },
+    { gahId: 'ushahin' },
+    { gahId: null },
+    { day: GATHA_DAY },
+    { livingNames: ['Behdin Homi', 'Behdin Freny'] },
+  ])('on an unconditional last row resumes there with %j', context => {
+    const prayers = listPrayers().filter(prayer => listRows([prayer]).at(-2).conditionId === undefined);
+
+    const misplacedPrayers = prayers.filter(prayer => {
+      const rows = listRows([prayer], context);
+      return findRowIndex(rows, listRows([prayer]).at(-2).key) !== rows.length - 2;
+    });
+
+    expect(misplacedPrayers.map(({ id }) => id)).toEqual([]);
+  });
+
+  test('in its variant resumes just before the variant of another Gah', () => {
+    const [, ...nextRows] = resumeAtLine(HAVAN_HOMAGE, { gahId: 'uzirin' });
+
+    expect(nextRows.find(({ kind }) => kind === 'line').text).toBe(UZIRIN_HOMAGE);
+  });
+
+  test('in its variant resumes on the same line when every variant is shown', () => {
+    expect(resumeAtLine(HAVAN_HOMAGE, { gahId: 'ushahin' })[0].text).toBe(HAVAN_HOMAGE);
+  });
+});
+
+test.each([...GAH_IDS, null])('every row of the book has its own key in %s', gahId => {
+  const keys = listRows(listPrayers(), { gahId, day: GATHA_DAY }).map(({ key }) => key);
+
+  expect(new Set(keys).size).toBe(keys.length);
 });

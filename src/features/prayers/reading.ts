@@ -2,6 +2,7 @@ import { getGahName } from '../calendar/parsiNames';
 import {
   buildLineRows,
   listPassageRows,
+  type Conditional,
   type LineRow,
   type PassageRow,
   type ReadingContext,
@@ -9,18 +10,20 @@ import {
 import { describePrayer, getPrayer, isSaidInGah, loadPassages, type Prayer } from './prayerCatalog';
 import type { Suggestion } from './prayerGroups';
 
-type RowContent =
-  | PassageRow
-  /** `caption` is the position of the prayer in a reading of several. */
-  | { kind: 'title'; text: string; caption?: string; isCompact: boolean }
-  /** The title of one text of a sequence. */
-  | { kind: 'heading'; text: string }
-  | { kind: 'notice'; text: string }
-  | { kind: 'fromBook'; prayerId: string }
-  | { kind: 'suggestion'; suggestion: Suggestion }
-  | { kind: 'end' };
+type RowContent = Conditional &
+  (
+    | PassageRow
+    /** `caption` is the position of the prayer in a reading of several. */
+    | { kind: 'title'; text: string; caption?: string; isCompact: boolean }
+    /** The title of one text of a sequence. */
+    | { kind: 'heading'; text: string }
+    | { kind: 'notice'; text: string }
+    | { kind: 'fromBook'; prayerId: string }
+    | { kind: 'suggestion'; suggestion: Suggestion }
+    | { kind: 'end' }
+  );
 
-/** `key` stays the same when other prayers are added to the reading or left out. */
+/** `key` stays the same when other prayers are added or left out, and in every `ReadingContext`. */
 export type ReadingRow = RowContent & { key: string };
 
 /** A line, or a part of a longer line that ends at a space. Short rows keep a pasted text virtualized. */
@@ -58,7 +61,8 @@ function listBodyRows(prayer: Prayer, context: ReadingContext): RowContent[] {
   const { recitationNote } = describePrayer(prayer, t);
   const rows: RowContent[] = [];
   if (gahId && !isSaidInGah(prayer, gahId)) {
-    rows.push({ kind: 'notice', text: t('prayers.reading.otherGah', { gah: getGahName(gahId, t) }) });
+    const text = t('prayers.reading.otherGah', { gah: getGahName(gahId, t) });
+    rows.push({ kind: 'notice', text, conditionId: 'otherGah' });
   }
   if (recitationNote) {
     rows.push({ kind: 'instruction', text: recitationNote });
@@ -74,6 +78,38 @@ function numberVerses(rows: RowContent[]): void {
   if (firstLines.length > 1) {
     firstLines.forEach((line, index) => (line.verseNumber = index + 1));
   }
+}
+
+/**
+ * Numbers the unconditional rows. The key of a conditional row extends that of the unconditional row before it.
+ * The rows are new objects, so they are modified instead of copied.
+ */
+function assignKeys(rows: RowContent[], keyPrefix: string): ReadingRow[] {
+  const rowCountByGroupKey = new Map<string, number>();
+  let unconditionalIndex = -1;
+  return rows.map(row => {
+    if (row.conditionId === undefined) {
+      unconditionalIndex += 1;
+      return Object.assign(row, { key: `${keyPrefix}:${unconditionalIndex}` });
+    }
+    const groupKey = `${keyPrefix}:${unconditionalIndex}/${row.conditionId}`;
+    const indexInGroup = rowCountByGroupKey.get(groupKey) ?? 0;
+    rowCountByGroupKey.set(groupKey, indexInGroup + 1);
+    return Object.assign(row, { key: `${groupKey}:${indexInGroup}` });
+  });
+}
+
+/** Returns the index of the row with `rowKey`, or else of the unconditional row that came before it, or else 0. */
+export function findRowIndex(rows: ReadingRow[], rowKey: string | undefined): number {
+  const index = rows.findIndex(({ key }) => key === rowKey);
+  if (index >= 0) {
+    return index;
+  }
+  const unconditionalKey = rowKey?.split('/')[0];
+  return Math.max(
+    0,
+    rows.findIndex(({ key }) => key === unconditionalKey),
+  );
 }
 
 /** Lists a row for each of `suggestions` that is not among `prayers`. */
@@ -106,10 +142,7 @@ export function buildReading(
     const rows = [title, ...listBodyRows(prayer, context)];
     numberVerses(rows);
     const earlierCount = prayers.slice(0, prayerIndex).filter(({ id }) => id === prayer.id).length;
-    // The rows are new objects, so they are modified instead of copied.
-    const keyedRows = rows.map((row, rowIndex) =>
-      Object.assign(row, { key: `${prayer.id}:${earlierCount}:${rowIndex}` }),
-    );
+    const keyedRows = assignKeys(rows, `${prayer.id}:${earlierCount}`);
     return prayer.id === 'doa-tandorosti'
       ? [...listSuggestionRows(suggestions, prayers), ...keyedRows]
       : keyedRows;

@@ -4,7 +4,7 @@ import { findBookmark, isUnfinished } from '../../features/prayers/bookmarks';
 import { listContents } from '../../features/prayers/contents';
 import type { Prayer } from '../../features/prayers/prayerCatalog';
 import type { Suggestion } from '../../features/prayers/prayerGroups';
-import { buildReading } from '../../features/prayers/reading';
+import { buildReading, findRowIndex } from '../../features/prayers/reading';
 import { useLivingNames } from '../../hooks/useNaamgrahan';
 import { useSetting } from '../../hooks/useSettings';
 import { useToast } from '../../hooks/useToast';
@@ -66,10 +66,7 @@ export function Reader({
       isAtEnd: false,
     };
   });
-  const rowIndex = Math.max(
-    0,
-    rows.findIndex(({ key }) => key === position.rowKey),
-  );
+  const rowIndex = findRowIndex(rows, position.rowKey);
   const rowKey = rows[rowIndex]?.key;
   const progress = position.isAtEnd ? 1 : rowIndex / rows.length;
   useFocusEffect(services.display.keepAwake);
