@@ -54,3 +54,19 @@ test('a changed date is in Agenda after a restart', async ({ page }) => {
 
   await expect(getButton(page, /^Homi/).nth(1)).toContainText('Dasmu');
 });
+
+test('the search field of the time zone stays still while its results change', async ({ page }) => {
+  await openApp(page, { now: NOW, events: [EVENT] });
+  await openEvent(page, EVENT);
+  await pressButton(page, /^Paidust/);
+  await pressButton(page, /^Time zone/);
+  const searchField = page.getByLabel('Search for a city');
+  const initialBox = await searchField.boundingBox();
+
+  await searchField.fill('Toron');
+  await getButton(page, /^Toronto/)
+    .first()
+    .waitFor();
+
+  expect((await searchField.boundingBox())?.y).toBe(initialBox?.y);
+});

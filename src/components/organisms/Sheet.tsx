@@ -10,16 +10,22 @@ import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Row';
 import { Overlay } from './Overlay';
 
-type Props = { title: string; onClose(): void; children: ReactNode };
+type Props = {
+  title: string;
+  /** Keeps the top of the sheet still while the height of `children` changes. */
+  isFullHeight?: boolean;
+  onClose(): void;
+  children: ReactNode;
+};
 
 /** A bottom sheet. Open while mounted. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, isFullHeight, onClose, children }: Props) {
   const t = useTranslator();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} alignment="flex-end" onClose={onClose}>
-      <View style={[styles.sheet, { backgroundColor: colors.background }]}>
+      <View style={[styles.sheet, isFullHeight && styles.fullHeight, { backgroundColor: colors.background }]}>
         <View style={[styles.handle, { backgroundColor: colors.surfacePressed }]} />
         <Row style={styles.header}>
           <AppText role="heading" variant="heading" color="brand" style={styles.title}>
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
+  fullHeight: { flex: 1 },
   handle: { alignSelf: 'center', width: 44, height: 5, marginTop: spacing.xs, borderRadius: radius.pill },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.xs },
   title: { flex: 1 },

@@ -35,7 +35,7 @@ export function TimeZoneField({ value, hint, error, onChange }: Props) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('editor.timeZone.sheetTitle')} onClose={() => setIsOpen(false)}>
+        <Sheet title={t('editor.timeZone.sheetTitle')} isFullHeight onClose={() => setIsOpen(false)}>
           {value !== null && (
             <Button
               label={t('editor.timeZone.useDevice')}
