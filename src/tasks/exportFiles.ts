@@ -15,6 +15,10 @@ import { runJob, type JobControl } from './runJob';
 /** Each kind is also a part of the file's name. */
 export type ExportKind = 'backup' | 'events' | 'spreadsheet' | 'festivals' | 'roj';
 
+type ExportContent = { text: string; omitsPastCeremonies?: boolean };
+
+export type ExportFile = TextFile & ExportContent;
+
 const ICS_TYPE = { extension: 'ics', mimeType: 'text/calendar' };
 const FILE_TYPES: Record<ExportKind, typeof ICS_TYPE> = {
   backup: { extension: 'json', mimeType: 'application/json' },
@@ -24,25 +28,26 @@ const FILE_TYPES: Record<ExportKind, typeof ICS_TYPE> = {
   roj: ICS_TYPE,
 };
 
-function createExportJob(
+function* buildExportContent(
   { eventStore, settingsStore, listStores, getTranslator }: TaskDependencies,
   kind: ExportKind,
   nowMs: number,
   deviceTimeZone: string,
-): Job<string> {
+): Job<ExportContent> {
   const { events, conflictCopies } = eventStore.getState();
   const settings = settingsStore.getState();
+  const lists = getLocalLists(listStores);
   switch (kind) {
     case 'backup':
-      return serializeBackup({ events, conflictCopies, settings, lists: getLocalLists(listStores) }, nowMs);
+      return { text: yield* serializeBackup({ events, conflictCopies, settings, lists }, nowMs) };
     case 'events':
-      return buildEventCalendar(events, nowMs, getTranslator(), deviceTimeZone);
+      return yield* buildEventCalendar(events, nowMs, getTranslator(), deviceTimeZone);
     case 'spreadsheet':
-      return buildEventCsv(events);
+      return { text: yield* buildEventCsv(events) };
     case 'festivals':
-      return buildFestivalCalendar(settings, nowMs, getTranslator());
+      return { text: yield* buildFestivalCalendar(settings, nowMs, getTranslator()) };
     case 'roj':
-      return buildDailyRojCalendar(settings, nowMs, getTranslator());
+      return { text: yield* buildDailyRojCalendar(settings, nowMs, getTranslator()) };
   }
 }
 
@@ -50,13 +55,10 @@ export async function buildExportFile(
   dependencies: TaskDependencies,
   kind: ExportKind,
   control: JobControl,
-): Promise<TextFile> {
+): Promise<ExportFile> {
   const nowMs = dependencies.services.clock.getNowMs();
   const deviceTimeZone = readDeviceTimeZone(dependencies);
   const { extension, mimeType } = FILE_TYPES[kind];
-  return {
-    name: `divo-${kind}-${getLocalDate(nowMs, deviceTimeZone)}.${extension}`,
-    mimeType,
-    text: await runJob(createExportJob(dependencies, kind, nowMs, deviceTimeZone), control),
-  };
+  const content = await runJob(buildExportContent(dependencies, kind, nowMs, deviceTimeZone), control);
+  return { name: `divo-${kind}-${getLocalDate(nowMs, deviceTimeZone)}.${extension}`, mimeType, ...content };
 }

@@ -61,8 +61,7 @@ export function formatOccurrenceTime(
   hourFormat: HourFormat,
   t: Translator,
 ): string | null {
-  const { time } = getOccurrenceTime(occurrence);
-  return formatEventTime({ time, timeZone: occurrence.event.timeZone }, hourFormat, t);
+  return formatEventTime(getOccurrenceTime(occurrence), hourFormat, t);
 }
 
 /** Returns "From Freny" for a followed event, or null for one of the user's own. */

@@ -15,12 +15,18 @@ export function getCeremonyDetails(occurrence: EventOccurrence): CeremonyDetails
     : undefined;
 }
 
+export function hasCeremonyTime({ ceremonyDetails }: EventContent): boolean {
+  return Object.values(ceremonyDetails).some(({ time }) => time !== undefined);
+}
+
 /** Returns a ceremony's own time, or else the event's. That never applies in the first four days, which go by Gah. */
 export function getOccurrenceTime(occurrence: EventOccurrence): Pick<EventContent, 'time' | 'timeZone'> {
-  const time = getCeremonyDetails(occurrence)?.time ?? null;
-  const usesEventTime =
-    occurrence.basis !== 'observance' || (time === null && !isFirstDaysId(occurrence.observanceId));
-  return usesEventTime ? occurrence.event : { time, timeZone: null };
+  const time = getCeremonyDetails(occurrence)?.time;
+  if (time !== undefined) {
+    return { time, timeZone: occurrence.event.timeZone };
+  }
+  const isInFirstDays = occurrence.basis === 'observance' && isFirstDaysId(occurrence.observanceId);
+  return isInFirstDays ? { time: null, timeZone: null } : occurrence.event;
 }
 
 /** Returns whether `occurrence` is a ceremony that begins by dawn, or by MORNING_REMINDER_TIME, on its date. */

@@ -10,7 +10,7 @@ import { listMonthlyRojDates, listYearlyGregorianDates, listYearlyParsiDates } f
 import { buildDateRange, compareByDate, getDayOfMonth, getMonth, isInRange } from '../calendar/isoDate';
 import { getItemAt, groupItems } from '../collections';
 import { getEventParsiDay, getMonthlyRojIndex } from './eventDay';
-import { listObservances } from './remembrance';
+import { buildObservanceOccurrence, listObservances } from './remembrance';
 
 export function isGregorianRepeat(repeat: EventRepeat): boolean {
   return repeat === 'yearlyGregorian' || repeat === 'yearlyGregorianAndParsi';
@@ -26,13 +26,7 @@ function buildRepeats(event: EventContent, basis: OccurrenceBasis, dates: IsoDat
 
 function listParsiRepeats(event: EventContent, range: DateRange): EventOccurrence[] {
   if (event.type === 'remembrance') {
-    return listObservances(event, range).map(({ id, date }) => ({
-      kind: 'event',
-      date,
-      event,
-      basis: 'observance',
-      observanceId: id,
-    }));
+    return listObservances(event, range).map(observance => buildObservanceOccurrence(event, observance));
   }
   const rojIndex = getMonthlyRojIndex(event);
   return event.repeat === 'monthlyRoj' && rojIndex !== null

@@ -1,5 +1,5 @@
 import type { DateRange, IsoDate } from '../../types/calendar';
-import type { EventContent } from '../../types/event';
+import type { EventContent, EventOccurrence } from '../../types/event';
 import { listMonthlyRojDates, listYearlyParsiDates } from '../calendar/dateSeries';
 import { addDays, compareByDate, countDaysBetween, isInRange } from '../calendar/isoDate';
 import { getItemAt } from '../collections';
@@ -144,4 +144,8 @@ export function listObservances(event: EventContent, range: DateRange): Observan
   return listCandidateObservances(event, range)
     .filter(({ date, isUndecided }) => !isUndecided && date >= event.date && isInRange(date, range))
     .sort(compareByDate);
+}
+
+export function buildObservanceOccurrence(event: EventContent, { id, date }: Observance): EventOccurrence {
+  return { kind: 'event', date, event, basis: 'observance', observanceId: id };
 }

@@ -52,6 +52,10 @@ describe('the first year’s dates', () => {
     ]);
   });
 
+  test('do not repeat the heading of the monthly Roj', () => {
+    expect(lines[lines.indexOf('Monthly Roj') + 1]).toBe('Wed, 24 Mar 2010 (Roj Dae-pa-Adar, Mah Avan)');
+  });
+
   test('end with the advice to ask the priest', () => {
     expect(lines.at(-1)).toBe(ENGLISH('remembrance.priestAdvice'));
   });
@@ -62,5 +66,5 @@ test('after the first year, the message begins with the next Baj', () => {
     '\n',
   );
 
-  expect(lines.slice(4, 6)).toEqual(['Yearly Baj', 'Baj: Sun, 19 Jan 2025 (Roj Dae-pa-Adar, Mah Shehrevar)']);
+  expect(lines.slice(4, 6)).toEqual(['Yearly Baj', 'Sun, 19 Jan 2025 (Roj Dae-pa-Adar, Mah Shehrevar)']);
 });

@@ -62,8 +62,9 @@ function formatSections(
   sections: ScheduleSection[],
   { hourFormat, t }: TextOptions,
 ): string {
-  const listLines = (observance: Observance) => [
-    t('remembrance.sharedText.observance', {
+  // The heading of the monthly Roj or the Baj already names each observance under it.
+  const listLines = (observance: Observance, sectionId: ScheduleSection['id']) => [
+    t(sectionId === 'firstYear' ? 'remembrance.sharedText.observance' : 'remembrance.sharedText.repeat', {
       observance: getObservanceName(observance.id, t),
       date: formatObservanceDate(observance, 'medium', t),
       day: formatObservanceRoj(observance, event, t) ?? '',
@@ -74,7 +75,7 @@ function formatSections(
     buildHeading(event, 'remembrance.sharedText.title', t),
     ...sections.map(({ id, observances }) => [
       t(`remembrance.sections.${id}`),
-      ...observances.flatMap(listLines),
+      ...observances.flatMap(observance => listLines(observance, id)),
     ]),
     [t('remembrance.priestAdvice')],
   ]);
@@ -98,6 +99,9 @@ export function formatFirstYearDates(event: EventContent, options: TextOptions):
 
 /** Returns the coming monthly Roj and Baj, for a remembrance whose first year is over or not known. */
 export function formatComingDates(event: EventContent, day: DeviceDay, options: TextOptions): string {
-  const sections = filterSections(listRepeatSections(event, day), observance => !isPast(observance, day));
+  const sections = filterSections(
+    listRepeatSections(event, day),
+    observance => !isPast(event, observance, day),
+  );
   return formatSections(event, sections, options);
 }

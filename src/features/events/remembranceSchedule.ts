@@ -2,11 +2,16 @@ import type { MessageName } from '../../i18n/messageKey';
 import type { EventContent } from '../../types/event';
 import { addDays, buildDateRange, compareByDate } from '../calendar/isoDate';
 import { compareStrings } from '../text';
-import type { DeviceDay } from './deviceDay';
+import { findDeviceStart, type DeviceDay } from './deviceDay';
 import { getObservanceType, isFirstDaysId, parseCustomaryDate } from './observanceNames';
 import { getObservanceRojDate, lastsForWholeRoj } from './observanceTiming';
 import { isParsiRepeat } from './recurrence';
-import { listCandidateObservances, listFirstYearCeremonies, type Observance } from './remembrance';
+import {
+  buildObservanceOccurrence,
+  listCandidateObservances,
+  listFirstYearCeremonies,
+  type Observance,
+} from './remembrance';
 
 export type ScheduleSection = { id: MessageName<'remembrance.sections'>; observances: Observance[] };
 
@@ -28,7 +33,16 @@ export function hasSchedule(event: EventContent): boolean {
   return event.type === 'remembrance' && isParsiRepeat(event.repeat);
 }
 
-export function isPast({ id, date }: Observance, { today, rojDate }: DeviceDay): boolean {
+export function isPast(
+  event: EventContent,
+  observance: Observance,
+  { timeZone, today, rojDate }: DeviceDay,
+): boolean {
+  const deviceStart = findDeviceStart(buildObservanceOccurrence(event, observance), timeZone);
+  if (deviceStart) {
+    return deviceStart.date < today;
+  }
+  const { id, date } = observance;
   return getObservanceRojDate(id, date) < rojDate || (date < today && !lastsForWholeRoj(id));
 }
 
@@ -37,11 +51,11 @@ export function listFirstDays(event: EventContent): Observance[] {
 }
 
 export function isInFirstDays(event: EventContent, day: DeviceDay): boolean {
-  return listFirstDays(event).some(observance => !isPast(observance, day));
+  return listFirstDays(event).some(observance => !isPast(event, observance, day));
 }
 
 export function isInFirstYear(event: EventContent, day: DeviceDay): boolean {
-  return listFirstYearCeremonies(event).some(observance => !isPast(observance, day));
+  return listFirstYearCeremonies(event).some(observance => !isPast(event, observance, day));
 }
 
 export function findObservance(event: EventContent, id: string): Observance | undefined {
@@ -67,8 +81,8 @@ function listRepeats(
     .filter(({ id }) => getObservanceType(id) === type)
     .sort((first, second) => compareStrings(first.customaryDate, second.customaryDate));
   return [
-    ...repeats.filter(observance => isPast(observance, day)),
-    ...repeats.filter(observance => !isPast(observance, day)).slice(0, comingCount),
+    ...repeats.filter(observance => isPast(event, observance, day)),
+    ...repeats.filter(observance => !isPast(event, observance, day)).slice(0, comingCount),
   ].sort(compareByDate);
 }
 
@@ -97,7 +111,7 @@ export function buildSchedule(event: EventContent, day: DeviceDay): Schedule {
     ...listRepeatSections(event, day),
   ];
   const observances = allSections.flatMap(section => section.observances).sort(compareByDate);
-  const comingObservances = observances.filter(observance => !isPast(observance, day));
+  const comingObservances = observances.filter(observance => !isPast(event, observance, day));
   const nextObservances = comingObservances.filter(({ date }) => date === comingObservances[0]?.date);
   const topSection: ScheduleSection = isInFirstDays(event, day)
     ? { id: 'firstDays', observances: observances.filter(({ id }) => isFirstDaysId(id)) }
@@ -107,11 +121,11 @@ export function buildSchedule(event: EventContent, day: DeviceDay): Schedule {
     topSection,
     laterSections: filterSections(
       allSections,
-      observance => isBelowTop(observance) && !isPast(observance, day),
+      observance => isBelowTop(observance) && !isPast(event, observance, day),
     ),
     pastSection: {
       id: 'past',
-      observances: observances.filter(observance => isBelowTop(observance) && isPast(observance, day)),
+      observances: observances.filter(observance => isBelowTop(observance) && isPast(event, observance, day)),
     },
     nextIds: nextObservances.map(({ id }) => id),
   };

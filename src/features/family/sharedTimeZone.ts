@@ -1,6 +1,7 @@
 import type { EventContent } from '../../types/event';
 import { getLocalDate } from '../calendar/timeZone';
 import { buildDayBeforeSunrise } from '../events/deviceDay';
+import { hasCeremonyTime } from '../events/observanceTiming';
 import { hasSchedule, isInFirstDays } from '../events/remembranceSchedule';
 
 type DeviceTime = { nowMs: number; timeZone: string };
@@ -8,7 +9,7 @@ type DeviceTime = { nowMs: number; timeZone: string };
 function hasTimedCeremony(event: EventContent, { nowMs, timeZone }: DeviceTime): boolean {
   return (
     hasSchedule(event) &&
-    (Object.values(event.ceremonyDetails).some(({ time }) => time !== undefined) ||
+    (hasCeremonyTime(event) ||
       isInFirstDays(event, buildDayBeforeSunrise(getLocalDate(nowMs, timeZone), timeZone)))
   );
 }

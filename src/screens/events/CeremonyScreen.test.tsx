@@ -27,6 +27,12 @@ test('says what the ceremony is', async () => {
   expect(screen.getByText(/^The Paidust is the funeral/)).toBeOnTheScreen();
 });
 
+test('shows the fields before the description', async () => {
+  await launchOnCeremony('Paidust');
+
+  expect(screen.getAllByText(/^(Place$|The Paidust is the funeral)/)[0]).toHaveTextContent('Place');
+});
+
 test('opens a prayer of the ceremony', async () => {
   await launchOnCeremony('Paidust');
 

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/molecules/ListRow';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { formatDeviceTime } from '../../features/events/eventText';
 import { getObservanceName, getObservanceType, isYearlyId } from '../../features/events/observanceNames';
 import { listObservancePrayers } from '../../features/events/observancePrayers';
 import {
@@ -16,10 +17,10 @@ import {
   formatObservanceRoj,
   formatTimeAndPlace,
 } from '../../features/events/observanceText';
-import type { Observance } from '../../features/events/remembrance';
+import { buildObservanceOccurrence, type Observance } from '../../features/events/remembrance';
 import { findObservance, hasSchedule } from '../../features/events/remembranceSchedule';
 import { useAppNavigation, type ScreenProps } from '../../hooks/useAppNavigation';
-import { useHourFormat } from '../../hooks/useClock';
+import { useDeviceTimeZone, useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { CalendarEvent } from '../../types/event';
 import { MissingEventScreen } from '../shared/MissingEventScreen';
@@ -35,8 +36,11 @@ type Props = { event: CalendarEvent; observance: Observance };
 
 function CeremonyHero({ event, observance }: Props) {
   const t = useTranslator();
+  const hourFormat = useHourFormat();
+  const deviceTimeZone = useDeviceTimeZone();
   const detailLines = [
-    formatTimeAndPlace(event, observance.id, useHourFormat(), t),
+    formatTimeAndPlace(event, observance.id, hourFormat, t),
+    formatDeviceTime(buildObservanceOccurrence(event, observance), deviceTimeZone, hourFormat, t),
     formatObservanceGah(observance, t),
     formatObservanceRoj(observance, event, t),
   ];
@@ -78,6 +82,7 @@ function CeremonyPage({ event, observance }: Props) {
     <StackScreen title={getObservanceName(id, t)} footer={footer}>
       <ScrollContent>
         <CeremonyHero event={event} observance={observance} />
+        {!event.followedFrom && <CeremonyFields event={event} observance={observance} form={form} />}
         <Card fill="surfaceRaised">
           <AppText>{t(`remembrance.descriptions.${getObservanceType(id)}`)}</AppText>
           <AppText variant="secondary" color="textSecondary">
@@ -90,11 +95,6 @@ function CeremonyPage({ event, observance }: Props) {
             title={t('remembrance.ceremony.requestBaj')}
             onPress={() => navigate('NaamgrahanShare', { eventId: event.id, observanceId: id })}
           />
-        )}
-        {!event.followedFrom && (
-          <Section title={t('remembrance.ceremony.arrangement')}>
-            <CeremonyFields event={event} observance={observance} form={form} />
-          </Section>
         )}
         <Section title={t('remembrance.ceremony.prayers')}>
           <AppText variant="secondary" color="textSecondary">

@@ -1,6 +1,7 @@
 import { AppText } from '../../components/atoms/AppText';
 import { ListRow } from '../../components/molecules/ListRow';
-import { formatDaysUntil } from '../../features/events/eventText';
+import { getDeviceDate } from '../../features/events/deviceDay';
+import { formatDaysUntil, formatDeviceTime } from '../../features/events/eventText';
 import { getObservanceName } from '../../features/events/observanceNames';
 import {
   formatObservanceDate,
@@ -8,10 +9,10 @@ import {
   formatObservanceRoj,
   formatTimeAndPlace,
 } from '../../features/events/observanceText';
-import { isDateChanged, type Observance } from '../../features/events/remembrance';
+import { buildObservanceOccurrence, isDateChanged, type Observance } from '../../features/events/remembrance';
 import { joinDetails } from '../../features/text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDeviceToday, useHourFormat } from '../../hooks/useClock';
+import { useDeviceTimeZone, useDeviceToday, useHourFormat } from '../../hooks/useClock';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
 
@@ -22,16 +23,22 @@ export function ObservanceRow({ event, observance, isNext, isHighlighted }: Prop
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   const today = useDeviceToday();
-  const { id, date, isUndecided } = observance;
+  const deviceTimeZone = useDeviceTimeZone();
+  const hourFormat = useHourFormat();
+  const { id, isUndecided } = observance;
+  const occurrence = buildObservanceOccurrence(event, observance);
+  const countdown =
+    isNext && !isUndecided && formatDaysUntil(getDeviceDate(occurrence, deviceTimeZone), today, t);
   const dateText = formatObservanceDate(observance, 'medium', t);
-  const timeAndPlace = formatTimeAndPlace(event, id, useHourFormat(), t);
+  const timeAndPlace = formatTimeAndPlace(event, id, hourFormat, t);
   const detailLines = [
+    formatDeviceTime(occurrence, deviceTimeZone, hourFormat, t),
     formatObservanceGah(observance, t),
     formatObservanceRoj(observance, event, t) ?? t('remembrance.row.undecidedDay'),
   ];
   return (
     <ListRow
-      title={joinDetails(getObservanceName(id, t), isNext && !isUndecided && formatDaysUntil(date, today, t))}
+      title={joinDetails(getObservanceName(id, t), countdown)}
       accessibilityHint={t('remembrance.row.hint')}
       isHighlighted={isHighlighted}
       onPress={() => navigate('Ceremony', { eventId: event.id, observanceId: id })}

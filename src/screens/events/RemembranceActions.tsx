@@ -27,7 +27,7 @@ export function ShareCard({ event }: { event: EventContent }) {
   const isFirstYear = isInFirstYear(event, day);
   return (
     <Card fill="surfaceRaised">
-      <AppText variant="secondary">{t('remembrance.scheduleAdvice')}</AppText>
+      <AppText variant="secondary">{t('remembrance.priestAdvice')}</AppText>
       {isInFirstDays(event, day) && (
         <Button
           label={t('remembrance.share.firstDays')}

@@ -92,7 +92,7 @@ test('names an observance in Agenda', async () => {
 test.each([
   ['Share the four days', OPTIONS, 'Uthamna before dawn: Tue, 26 Jan'],
   ['Share the first year', OPTIONS, 'Dasmu: Mon, 1 Feb 2010'],
-  ['Share the dates', {}, 'Baj: Sun, 19 Jan 2025'],
+  ['Share the dates', {}, 'Yearly Baj\nSun, 19 Jan 2025'],
 ])('"%s" shares its text', async (label, options, expectedLine) => {
   const { services } = await launchOnEvent(EVENT, options);
 
@@ -125,4 +125,10 @@ describe('after the first four days', () => {
 
     expect(getRow('Chaharum')).toBeOnTheScreen();
   });
+});
+
+test('the hint to tap a ceremony precedes the rows', async () => {
+  await launchOnEvent(EVENT, OPTIONS);
+
+  expect(screen.getAllByText(/^(Tap a ceremony|Paidust)/)[0]).toHaveTextContent(/^Tap a ceremony/);
 });

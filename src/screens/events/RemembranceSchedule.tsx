@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
@@ -32,6 +33,11 @@ export function RemembranceSchedule({ event, linkedId, linkedRowRef, onEdit, chi
 
   const renderSection = ({ id, observances }: ScheduleSection) => (
     <Section key={id} title={t(`remembrance.sections.${id}`)}>
+      {id === topSection.id && (
+        <AppText variant="secondary" color="textSecondary">
+          {t(onEdit ? 'remembrance.scheduleHint' : 'remembrance.readOnlyScheduleHint')}
+        </AppText>
+      )}
       {observances.map(observance => (
         <View
           key={observance.id}

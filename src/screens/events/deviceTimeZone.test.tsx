@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { launchOnEvent, launchOnNewEvent } from '../../../tests/support/eventActions';
-import { launchApp, openTab, pressControl } from '../../../tests/support/launchApp';
+import { launchApp, openTab, pressButton, pressControl } from '../../../tests/support/launchApp';
 
 function buildCeremony(fields) {
   return buildEvent({ type: 'navjote', repeat: 'none', ...fields });
@@ -80,5 +80,41 @@ describe('on 9 January in Los Angeles, for an event at 09:00 on the 10th in Mumb
     const { services } = await launchApp({ ...options, events: [event] });
 
     expect(services.pushGateway.listPending()[0].payload.body).toContain('Sat, 9 Jan, 7:30 pm your time');
+  });
+});
+
+describe('on 9 January in Los Angeles, for a Dasmu at 09:00 on the 10th in Mumbai', () => {
+  const options = { now: '2027-01-09T09:00-08:00', timeZone: 'America/Los_Angeles' };
+  const event = buildEvent({
+    type: 'remembrance',
+    date: '2027-01-01',
+    timeZone: 'Asia/Kolkata',
+    ceremonyDetails: { dasmu: { time: '09:00' } },
+  });
+
+  test('Today shows both times', async () => {
+    await launchApp({ ...options, events: [event] });
+
+    expect(screen.getByText('Dasmu · 9:00 am India time · today, 7:30 pm your time')).toBeOnTheScreen();
+  });
+
+  test('its row has the day and time on the phone', async () => {
+    await launchOnEvent(event, options);
+
+    expect(screen.getByRole('button', { name: 'Dasmu · today' })).toHaveTextContent(/7:30 pm your time/);
+  });
+
+  test('its page shows the time on the phone', async () => {
+    await launchOnEvent(event, options);
+
+    await pressButton('Dasmu · today');
+
+    expect(screen.getByText(/Sat, 9 Jan, 7:30 pm your time/)).toBeOnTheScreen();
+  });
+
+  test('it is past on the next day', async () => {
+    await launchOnEvent(event, { ...options, now: '2027-01-10T09:00-08:00' });
+
+    expect(screen.queryByRole('button', { name: /^Dasmu/ })).toBeNull();
   });
 });

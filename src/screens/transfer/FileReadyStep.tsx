@@ -6,12 +6,11 @@ import { Notice } from '../../components/molecules/Notice';
 import { useOperationStatus } from '../../hooks/useOperationStatus';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import type { TextFile } from '../../services/fileExchange';
-import type { ExportKind } from '../../tasks/exportFiles';
+import type { ExportFile, ExportKind } from '../../tasks/exportFiles';
 import { PromptStep } from './PromptStep';
 import type { StepCallbacks } from './useTransferFlow';
 
-type Props = StepCallbacks & { kind: ExportKind; file: TextFile };
+type Props = StepCallbacks & { kind: ExportKind; file: ExportFile };
 
 export function FileReadyStep({ kind, file, onSaved, onClose }: Props) {
   const t = useTranslator();
@@ -31,6 +30,7 @@ export function FileReadyStep({ kind, file, onSaved, onClose }: Props) {
       title={t(`transfer.fileReady.${fileType}.title`)}
       message={t(`transfer.fileReady.${fileType}.message`)}
     >
+      {file.omitsPastCeremonies && <Notice message={t('transfer.fileReady.pastCeremoniesOmitted')} />}
       {hasFailed && <Notice isError message={t('transfer.failure.write')} />}
       <Button
         icon={Download}

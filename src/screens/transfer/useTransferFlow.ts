@@ -8,8 +8,8 @@ import { useToast } from '../../hooks/useToast';
 import type { MessageKey } from '../../i18n/messageKey';
 import type { Message } from '../../i18n/translator';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import type { PickedFile, TextFile } from '../../services/fileExchange';
-import { buildExportFile, type ExportKind } from '../../tasks/exportFiles';
+import type { PickedFile } from '../../services/fileExchange';
+import { buildExportFile, type ExportFile, type ExportKind } from '../../tasks/exportFiles';
 import { previewImport, previewRestore, type ImportResult } from '../../tasks/importFiles';
 import type { JobControl } from '../../tasks/runJob';
 import { describeTransferError } from './transferText';
@@ -23,7 +23,7 @@ type Step =
   | { name: 'menu' }
   | { name: 'working'; titleKey: MessageKey }
   | ({ name: 'failed'; message: Message } & Retry)
-  | { name: 'fileReady'; kind: ExportKind; file: TextFile }
+  | { name: 'fileReady'; kind: ExportKind; file: ExportFile }
   | { name: 'paste'; text: string }
   | { name: 'importPreview'; plan: ImportPlan; onAnswer(answers: SpreadsheetAnswers): void }
   | { name: 'imported'; result: ImportResult }

@@ -6,7 +6,7 @@ import { buildEventCalendar } from './eventCalendar';
 const REMEMBRANCE = { type: 'remembrance', date: '2024-08-15', reminders: [1440, 0] };
 
 function listTriggers(overrides, seriesKey, deviceTimeZone = 'Asia/Kolkata') {
-  const text = finishJob(buildEventCalendar([buildEvent(overrides)], NOW_MS, ENGLISH, deviceTimeZone));
+  const { text } = finishJob(buildEventCalendar([buildEvent(overrides)], NOW_MS, ENGLISH, deviceTimeZone));
   const { component } = parseVevents(text).find(({ uid }) => uid.endsWith(`.${seriesKey}@divo`));
   return component
     .getAllSubcomponents('valarm')
@@ -51,3 +51,14 @@ test.each([
     expect(listTriggers(overrides, 'gregorian', 'America/Toronto')).toEqual(expectedTriggers);
   },
 );
+
+test('a ceremony at 15:40 in London has its alarm at 19:00 the evening before in India', () => {
+  const overrides = {
+    ...REMEMBRANCE,
+    reminders: [780],
+    timeZone: 'Europe/London',
+    ceremonyDetails: { uthamna: { time: '15:40' } },
+  };
+
+  expect(listTriggers(overrides, 'uthamna')).toEqual(['-P1DT1H10M']);
+});

@@ -1,10 +1,11 @@
 // Gives the alarms of an exported event the times at which Divo itself reminds.
-import type { EventContent } from '../../../types/event';
+import type { EventContent, EventOccurrence } from '../../../types/event';
 import { parseMinuteOfDay } from '../../calendar/clockTime';
 import { MINUTE_MS } from '../../calendar/durations';
-import { getUtcOffsetMs, selectKnownTimeZone } from '../../calendar/timeZone';
+import { convertToInstantMs, getUtcOffsetMs, selectKnownTimeZone } from '../../calendar/timeZone';
+import { isDawnObservance } from '../../events/observanceTiming';
 import { ALL_DAY_START_MINUTE } from '../../reminders/leadTimes';
-import { hasTimeOfBirthOrDeath, listDawnLeadTimes } from '../../reminders/reminderTimes';
+import { buildReminders, hasTimeOfBirthOrDeath, listDawnLeadTimes } from '../../reminders/reminderTimes';
 import { moveToWakingHours } from '../../reminders/wakingHours';
 import type { EventSeries } from './eventSeries';
 
@@ -25,16 +26,28 @@ function listWakingLeadTimes(event: EventContent, { nowMs, deviceTimeZone }: Dev
   return [...new Set(wallClockAlarmTimesMs)].map(alarmMs => (wallClockStartMs - alarmMs) / MINUTE_MS);
 }
 
+/** Lists the minutes from each reminder of `ceremony` to `startMs`. */
+function listCeremonyLeadTimes(ceremony: EventOccurrence, startMs: number, deviceTimeZone: string): number[] {
+  return buildReminders(ceremony, ceremony.event.reminders, deviceTimeZone)
+    .map(({ fireAtMs }) => Math.round((startMs - fireAtMs) / MINUTE_MS))
+    .filter(minutes => minutes >= 0);
+}
+
 /** Lists the minutes from each reminder of `event` to the start of `series`, or to 08:00 if it is all day. */
 export function listAlarmLeadTimes(event: EventContent, series: EventSeries, clock: DeviceClock): number[] {
   if (event.reminders.length === 0) {
     return [];
   }
+  if (series.ceremony && series.time !== null && series.timeZone !== null) {
+    const timeZone = selectKnownTimeZone(series.timeZone, clock.deviceTimeZone);
+    const startMs = convertToInstantMs(series.date, parseMinuteOfDay(series.time), timeZone);
+    return listCeremonyLeadTimes(series.ceremony, startMs, clock.deviceTimeZone);
+  }
   const countFromSeriesStart = (leadTimes: number[], referenceTime: string | null) =>
     leadTimes
       .map(minutes => minutes + getStartMinute(series.time) - getStartMinute(referenceTime))
       .filter(minutes => minutes >= 0);
-  if (series.isAtDawn) {
+  if (series.ceremony && isDawnObservance(series.ceremony)) {
     return countFromSeriesStart(listDawnLeadTimes(event.reminders), null);
   }
   const leadTimes = hasTimeOfBirthOrDeath(event) ? listWakingLeadTimes(event, clock) : event.reminders;

@@ -19,7 +19,7 @@ const TWENTY_YEAR_DAY_COUNT = 7305;
 const LARGE_FILE_TIMEOUT_MS = 60_000;
 
 function exportEvent(event, nowMs = NOW_MS) {
-  return finishJob(buildEventCalendar([event], nowMs, ENGLISH, 'Asia/Kolkata'));
+  return finishJob(buildEventCalendar([event], nowMs, ENGLISH, 'Asia/Kolkata')).text;
 }
 
 function exportLines(overrides) {
@@ -131,7 +131,7 @@ test.each([
   const catalog = { transfer: { ics: { [messageName]: 'a, b' } } };
   const t = createTranslator({ language: 'en', nameScript: 'english' }, catalog);
 
-  const text = finishJob(buildEventCalendar([buildEvent({ reminders: [0] })], NOW_MS, t, 'Asia/Kolkata'));
+  const { text } = finishJob(buildEventCalendar([buildEvent({ reminders: [0] })], NOW_MS, t, 'Asia/Kolkata'));
 
   expect(text.split('\r\n')).toContain(expectedLine);
 });
@@ -205,9 +205,34 @@ test(
       }),
     );
 
-    const text = finishJob(buildEventCalendar(events, NOW_MS, ENGLISH, 'Asia/Kolkata'));
+    const { text } = finishJob(buildEventCalendar(events, NOW_MS, ENGLISH, 'Asia/Kolkata'));
 
     expect(buildPlan(text).additions.map(({ event }) => event)).toEqual(events);
   },
   LARGE_FILE_TIMEOUT_MS,
 );
+
+test.each(['DTSTART;TZID=Europe/London:20240817T154000', 'TZID:Europe/London'])(
+  'a timed ceremony in London is exported with %s',
+  expectedLine => {
+    const lines = exportLines({
+      type: 'remembrance',
+      date: '2024-08-15',
+      timeZone: 'Europe/London',
+      ceremonyDetails: { uthamna: { time: '15:40' } },
+    });
+
+    expect(lines).toContain(expectedLine);
+  },
+);
+
+test('a remembrance with a timed ceremony in London imports again', () => {
+  const event = buildEvent({
+    type: 'remembrance',
+    date: '2024-08-15',
+    timeZone: 'Europe/London',
+    ceremonyDetails: { uthamna: { time: '23:40' } },
+  });
+
+  expect(buildPlan(exportEvent(event)).additions).toMatchObject([{ event }]);
+});

@@ -3,6 +3,7 @@ import type { EventContent } from '../../../types/event';
 import { DAY_MS } from '../../calendar/durations';
 import { getYear } from '../../calendar/isoDate';
 import { groupItems } from '../../collections';
+import { hasCeremonyTime } from '../../events/observanceTiming';
 import { compactEvent } from '../compactEvent';
 import { FileRefusalError } from '../fileRefusal';
 import { buildUid } from '../icsIdentity';
@@ -47,20 +48,23 @@ function* serializeWithinLimit(
   events: readonly EventContent[],
   clock: DeviceClock,
   t: Translator,
-): Job<string[]> {
+): Job<{ eventTexts: string[]; omitsPastCeremonies: boolean }> {
   try {
-    return yield* serializeEvents(events, { ...clock, t, includesEndedEntries: true });
+    const eventTexts = yield* serializeEvents(events, { ...clock, t, includesEndedEntries: true });
+    return { eventTexts, omitsPastCeremonies: false };
   } catch (error) {
     if (!(error instanceof FileRefusalError)) {
       throw error;
     }
-    return yield* serializeEvents(events, { ...clock, t, includesEndedEntries: false });
+    const eventTexts = yield* serializeEvents(events, { ...clock, t, includesEndedEntries: false });
+    return { eventTexts, omitsPastCeremonies: true };
   }
 }
 
 function* serializeTimeZones(events: readonly EventContent[], nowMs: number): Job<string[]> {
   const texts = [];
-  for (const [timeZone, zoneEvents] of groupItems(events, event => event.time && event.timeZone)) {
+  const timedEvents = events.filter(event => event.time !== null || hasCeremonyTime(event));
+  for (const [timeZone, zoneEvents] of groupItems(timedEvents, event => event.timeZone)) {
     if (timeZone) {
       const years = zoneEvents.map(event => getYear(event.date));
       const endYear = Math.max(new Date(nowMs).getUTCFullYear(), ...years) + TIME_ZONE_YEARS_AHEAD;
@@ -76,8 +80,13 @@ export function* buildEventCalendar(
   nowMs: number,
   t: Translator,
   deviceTimeZone: string,
-): Job<string> {
+): Job<{ text: string; omitsPastCeremonies: boolean }> {
   const timeZoneTexts = yield* serializeTimeZones(events, nowMs);
-  const eventTexts = yield* serializeWithinLimit(events, { nowMs, deviceTimeZone }, t);
-  return serializeCalendar(t('transfer.ics.eventCalendar'), [...timeZoneTexts, ...eventTexts]);
+  const { eventTexts, omitsPastCeremonies } = yield* serializeWithinLimit(
+    events,
+    { nowMs, deviceTimeZone },
+    t,
+  );
+  const text = serializeCalendar(t('transfer.ics.eventCalendar'), [...timeZoneTexts, ...eventTexts]);
+  return { text, omitsPastCeremonies };
 }

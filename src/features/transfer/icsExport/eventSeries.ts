@@ -21,7 +21,10 @@ import {
 
 export type EventSeries = Series &
   Pick<EventContent, 'time' | 'timeZone'> &
-  Pick<CeremonyDetails, 'place'> & { isAtDawn?: boolean };
+  Pick<CeremonyDetails, 'place'> & {
+    /** Set for a ceremony that has its own entry. */
+    ceremony?: EventOccurrence;
+  };
 
 /** A date and its Roj coincide until the next leap day, which is at most 8 years away. */
 const MAX_COINCIDING_YEARS = 8;
@@ -116,7 +119,7 @@ export function listEventSeries(event: EventContent, t: Translator): EventSeries
         time,
         timeZone,
         place: getCeremonyDetails(occurrence)?.place,
-        isAtDawn: isDawnObservance(occurrence),
+        ceremony: occurrence,
       };
     }),
   ];

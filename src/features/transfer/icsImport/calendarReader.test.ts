@@ -115,7 +115,7 @@ test('adds a birthday when Divo has only its Roj birthday', () => {
 
 test("skips an event of another phone's export that the user also entered on this phone", () => {
   const overrides = { repeat: 'yearlyGregorianAndParsi' };
-  const text = finishJob(buildEventCalendar([buildEvent(overrides)], NOW_MS, ENGLISH, 'Asia/Kolkata'));
+  const { text } = finishJob(buildEventCalendar([buildEvent(overrides)], NOW_MS, ENGLISH, 'Asia/Kolkata'));
 
   expect(importEvents(text, { existingEvents: [buildEvent(overrides)] })).toEqual([]);
 });
@@ -173,7 +173,7 @@ describe('an instance of a yearly event with a RECURRENCE-ID', () => {
 test('offers the date of an event that another phone corrected and exported', () => {
   const event = buildEvent();
   const correctedEvent = buildEvent({ id: event.id, date: '1965-08-20' });
-  const text = finishJob(buildEventCalendar([correctedEvent], NOW_MS, ENGLISH, 'Asia/Kolkata'));
+  const { text } = finishJob(buildEventCalendar([correctedEvent], NOW_MS, ENGLISH, 'Asia/Kolkata'));
 
   expect(buildPlan(text, { existingEvents: [event] }).differences).toEqual([
     { phoneVersion: event, fileVersion: correctedEvent },

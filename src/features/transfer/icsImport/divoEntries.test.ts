@@ -8,7 +8,7 @@ import { buildEventCalendar } from '../icsExport/eventCalendar';
 
 describe('an export of Divo that another app has written again', () => {
   const event = buildEvent({ date: '1980-07-16', isBeforeSunrise: true, repeat: 'yearlyGregorianAndParsi' });
-  const exportedText = finishJob(buildEventCalendar([event], NOW_MS, ENGLISH, 'Asia/Kolkata'));
+  const exportedText = finishJob(buildEventCalendar([event], NOW_MS, ENGLISH, 'Asia/Kolkata')).text;
   const strippedText = exportedText.replaceAll('\r\n ', '').replace(/X-DIVO.*\r\n/g, '');
 
   test('adds nothing on the same phone', () => {
