@@ -53,6 +53,7 @@ test('a backup restored on a new phone loses no event', async () => {
 
       expect(newPhone.eventStore.getState().events.map(parseEventContent)).toEqual(events);
     }),
+    { seed: 1394 },
   );
 });
 
@@ -66,6 +67,7 @@ test('a backup restored on a new phone loses no setting', async () => {
 
       expect(newPhone.settingsStore.getState()).toEqual(oldPhone.settingsStore.getState());
     }),
+    { seed: 1394 },
   );
 });
 

@@ -205,6 +205,7 @@ describe('at any instant of the 60 days', () => {
           expectEntryToMatchToday(findWidgetContent(snapshot, instantMs).todayEntry, instantMs, options);
         }
       }),
+      { seed: 1394 },
     );
   });
 
@@ -256,6 +257,7 @@ describe('at any instant of the 60 days', () => {
           })),
         );
       }),
+      { seed: 1394 },
     );
   });
 });

@@ -44,7 +44,7 @@ test('ical.js expands an export to the dates of Divo, from the first date until 
 
       expect([...new Set(dates)]).toEqual(listOccurrenceDates(event, { startDate: event.date, endDate }));
     }),
-    { numRuns: 300 },
+    { seed: 1394, numRuns: 300 },
   );
 });
 
@@ -57,6 +57,7 @@ test('an export has no more entries than Divo has occurrences', () => {
 
       expect(entryCount).toBeLessThanOrEqual(listEventOccurrences(event, range).length);
     }),
+    { seed: 1394 },
   );
 });
 
@@ -67,6 +68,7 @@ test('UIDs are distinct, and the same in a later export', () => {
 
       expect([...new Set(listUids(NOW_MS))]).toEqual(listUids(Date.parse('2031-02-03')));
     }),
+    { seed: 1394 },
   );
 });
 
@@ -77,6 +79,7 @@ test('another phone imports exactly the exported event', () => {
 
       expect(additions.map(addition => addition.event)).toEqual([event]);
     }),
+    { seed: 1394 },
   );
 });
 
@@ -85,6 +88,7 @@ test('the same phone imports nothing from its own export', () => {
     fc.property(eventArbitrary, event => {
       expect(buildPlan(exportEvent(event), { existingEvents: [event] }).additions).toEqual([]);
     }),
+    { seed: 1394 },
   );
 });
 

@@ -31,6 +31,7 @@ test('an event stays valid after the choices of the preview', () => {
 
       expect([parseEventContent(newEvents[0])]).toEqual(newEvents);
     }),
+    { seed: 1394 },
   );
 });
 

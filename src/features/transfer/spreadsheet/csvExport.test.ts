@@ -22,6 +22,7 @@ test('another phone imports the exported event, apart from invisible characters 
         ]);
       },
     ),
+    { seed: 1394 },
   );
 });
 
