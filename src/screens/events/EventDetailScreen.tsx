@@ -12,6 +12,7 @@ import { ListRow } from '../../components/molecules/ListRow';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
+import { getEventTypeName } from '../../features/events/eventText';
 import { hasSchedule } from '../../features/events/remembranceSchedule';
 import { describeRepeat } from '../../features/events/repeatLabel';
 import type { FollowedEvent } from '../../features/family/followedEvents';
@@ -108,7 +109,7 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
     'followedFrom' in event ? undefined : () => navigation.navigate('EventEditor', { eventId: event.id });
   return (
     <StackScreen
-      title={t(`events.types.${event.type}`)}
+      title={getEventTypeName(event, t)}
       footer={
         openEditor && (
           <Button label={t('events.detail.edit')} icon={Pencil} variant="secondary" onPress={openEditor} />

@@ -36,6 +36,14 @@ test('asks for no type, repeat or time for an Agiary', async () => {
   expect(screen.queryAllByText(/^(Birthday|Repeats?|Time)$/)).toHaveLength(0);
 });
 
+test('titles the page of a saved Agiary as a Salgreh', async () => {
+  await startAgiary();
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Salgreh' })).toBeVisible();
+});
+
 test('lists a saved Agiary for the query that it came from', async () => {
   await startAgiary();
 

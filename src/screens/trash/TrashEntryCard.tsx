@@ -3,7 +3,7 @@ import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { getLocalDate } from '../../features/calendar/timeZone';
-import { formatFirstDate } from '../../features/events/eventText';
+import { formatFirstDate, getEventTypeName } from '../../features/events/eventText';
 import { findCalendarEvent, type TrashEntry } from '../../features/sync/replica';
 import { joinDetails } from '../../features/text';
 import { useEventState } from '../../hooks/useAccount';
@@ -28,7 +28,7 @@ export function TrashEntryCard({ entry }: { entry: TrashEntry }) {
         <>
           <AppText variant="bodyStrong">{content.title}</AppText>
           <AppText variant="secondary">
-            {joinDetails(t(`events.types.${content.type}`), formatFirstDate(content, t))}
+            {joinDetails(getEventTypeName(content, t), formatFirstDate(content, t))}
           </AppText>
         </>
       )}

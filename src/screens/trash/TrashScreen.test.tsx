@@ -79,3 +79,11 @@ test('shows how an entry differs from the version that it would replace', async 
 
   expect(screen.getByLabelText('Dinner')).toHaveTextContent(/Notes \(differs\)None.*moves here/);
 });
+
+test('names a removed Agiary as a Salgreh', async () => {
+  await deleteInEditor({ ...EVENT, type: 'custom', repeat: 'yearlyParsi', isTempleSalgreh: true });
+
+  await openTrash();
+
+  expect(screen.getByText(/^Salgreh/)).toBeVisible();
+});
