@@ -1,4 +1,5 @@
 import type { Passage } from '../../../types/prayer';
+import { CLOSING_PRAYERS } from './closingPrayers';
 import { SAROSH_YASNEMCHA } from './saroshYasnemcha';
 
 export const BAJ_CLOSING: Passage[] = [
@@ -13,8 +14,5 @@ export const BAJ_CLOSING: Passage[] = [
   { kind: 'reference', textId: 'yatha-ahu-vairyo', count: 2 },
   ...SAROSH_YASNEMCHA,
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
 ];

@@ -1,5 +1,6 @@
 import type { Passage } from '../../../types/prayer';
 import { BAJ_SAROSH_UNDERTONE } from './bajSaroshUndertone';
+import { CLOSING_PRAYERS } from './closingPrayers';
 import { ROZ_NEK_NAM_WITH_KHSHNAOTHRA } from './rozNekNamWithKhshnaothra';
 import { SAROSH_YASHT_KARDA_OPENING } from './saroshYashtKardaOpening';
 import { SAROSH_YASNEMCHA } from './saroshYasnemcha';
@@ -10,10 +11,7 @@ export const SAROSH_YASHT_CLOSING: Passage[] = [
   { kind: 'reference', textId: 'yatha-ahu-vairyo', count: 2 },
   ...SAROSH_YASNEMCHA,
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
   ...ROZ_NEK_NAM_WITH_KHSHNAOTHRA,
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
   {

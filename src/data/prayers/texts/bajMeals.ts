@@ -1,5 +1,6 @@
 import type { Passage } from '../../../types/prayer';
 import { BA_NAME_YAZAD } from '../shared/baNameYazad';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 
 export const BAJ_MEALS: Passage[] = [
   ...BA_NAME_YAZAD,
@@ -20,9 +21,6 @@ export const BAJ_MEALS: Passage[] = [
   { kind: 'reference', textId: 'ashem-vohu', count: 4 },
   { kind: 'reference', textId: 'yatha-ahu-vairyo', count: 2 },
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
   { kind: 'instruction', id: 'retieKusti' },
 ];

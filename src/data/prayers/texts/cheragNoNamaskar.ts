@@ -1,4 +1,5 @@
 import type { Passage } from '../../../types/prayer';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 import { NEMASE_TE_ATARSH } from '../shared/nemaseTeAtarsh';
 import { PATET_FORMULA } from '../shared/patetFormula';
 
@@ -21,8 +22,5 @@ export const CHERAG_NO_NAMASKAR: Passage[] = [
   },
   ...PATET_FORMULA,
   { kind: 'repetition', count: 3, passages: CHERAG_NO_NAMASKAR_REFRAIN },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
 ];

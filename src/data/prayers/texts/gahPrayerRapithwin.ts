@@ -1,4 +1,5 @@
 import type { Passage } from '../../../types/prayer';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 import { FRAVARANE } from '../shared/fravarane';
 import { GAH_CLOSING_HOMAGE } from '../shared/gahClosingHomage';
 import { GAH_OPENING_HOMAGE } from '../shared/gahOpeningHomage';
@@ -82,8 +83,5 @@ export const GAH_PRAYER_RAPITHWIN: Passage[] = [
   { kind: 'verse', lines: ['Yasnemcha vahmemcha', 'aojascha zavarecha āfrināmi,'] },
   ...KHSHNUMAN_RAPITHWIN,
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
 ];

@@ -1,5 +1,6 @@
 import type { Passage } from '../../../types/prayer';
 import { AHUNEM_VAIRIM } from '../shared/ahunemVairim';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 
 const HOSHBAM_REFRAIN: Passage[] = [
   {
@@ -151,8 +152,5 @@ export const HOSHBAM: Passage[] = [
     ],
   },
   { kind: 'repetition', count: 3, passages: HOSHBAM_REFRAIN },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
 ];

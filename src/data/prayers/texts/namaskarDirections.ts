@@ -1,4 +1,5 @@
 import type { Passage } from '../../../types/prayer';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 
 const DIRECTIONS_ORDER_MORNING: Passage[] = [{ kind: 'instruction', id: 'startFacingEast' }];
 
@@ -38,8 +39,5 @@ export const NAMASKAR_DIRECTIONS: Passage[] = [
   },
   { kind: 'repetition', count: 4, passages: NAMASKAR_DIRECTIONS_REFRAIN },
   { kind: 'instruction', id: 'faceFirstDirection' },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
 ];

@@ -1,4 +1,5 @@
 import type { Passage } from '../../../types/prayer';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 
 const NAMASKAR_DOKHMA_REFRAIN: Passage[] = [
   { kind: 'verse', lines: ['Nemase-te.', 'Idha iristanãm urvãno yazamaide,', 'yāo ashaonãm fravashayo.'] },
@@ -8,8 +9,5 @@ const NAMASKAR_DOKHMA_REFRAIN: Passage[] = [
 export const NAMASKAR_DOKHMA: Passage[] = [
   { kind: 'verse', lines: ['Az hamā gunāh patet pashemānum.'] },
   { kind: 'repetition', count: 3, passages: NAMASKAR_DOKHMA_REFRAIN },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
 ];

@@ -1,4 +1,5 @@
 import type { Passage } from '../../../types/prayer';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 
 const NAMASKAR_MUKTAD_REFRAIN: Passage[] = [
   { kind: 'verse', lines: ['Ashāunãm vanghuhish surāo spentāo', 'fravashayo yazamaide.'] },
@@ -8,8 +9,5 @@ const NAMASKAR_MUKTAD_REFRAIN: Passage[] = [
 export const NAMASKAR_MUKTAD: Passage[] = [
   { kind: 'verse', lines: ['Az hamā gunāh patet pashemānum.'] },
   { kind: 'repetition', count: 3, passages: NAMASKAR_MUKTAD_REFRAIN },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
 ];

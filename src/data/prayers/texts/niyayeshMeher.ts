@@ -1,5 +1,6 @@
 import type { Passage } from '../../../types/prayer';
 import { AHURA_MAZDA_KHODAE_UNDERTONE } from '../shared/ahuraMazdaKhodaeUndertone';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 import { FRAVARANE } from '../shared/fravarane';
 import { GAH_DEDICATION } from '../shared/gahDedication';
 import { KHORSHED_MEHER_HOMAGE } from '../shared/khorshedMeherHomage';
@@ -120,10 +121,7 @@ export const NIYAYESH_MEHER: Passage[] = [
   { kind: 'verse', lines: ['Yasnemcha vahmemcha', 'aojascha zavarecha āfrināmi,'] },
   ...KHSHNUMAN_MEHER,
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
   ...ROZ_NEK_NAM_WITH_KHSHNAOTHRA,
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
   { kind: 'verse', lines: ['Gorje khoreh awazāyād,', 'Meher ferāgayod', 'dāvare rāst be-rasād.'] },

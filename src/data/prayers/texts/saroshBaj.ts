@@ -1,5 +1,6 @@
 import type { Passage } from '../../../types/prayer';
 import { AHUNEM_VAIRIM } from '../shared/ahunemVairim';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 import { FRAVARANE } from '../shared/fravarane';
 import { GAH_DEDICATION } from '../shared/gahDedication';
 import { PATET_FORMULA } from '../shared/patetFormula';
@@ -27,8 +28,5 @@ export const SAROSH_BAJ: Passage[] = [
   { kind: 'reference', textId: 'yatha-ahu-vairyo', count: 2 },
   ...SAROSH_YASNEMCHA,
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
 ];

@@ -1,5 +1,6 @@
 import type { Passage } from '../../../types/prayer';
 import { AHURA_MAZDA_KHODAE_UNDERTONE } from '../shared/ahuraMazdaKhodaeUndertone';
+import { CLOSING_PRAYERS } from '../shared/closingPrayers';
 import { FRAVARANE } from '../shared/fravarane';
 import { GAH_DEDICATION } from '../shared/gahDedication';
 import { KHSHNAOTHRA_TAROIDITE } from '../shared/khshnaothraTaroidite';
@@ -356,10 +357,7 @@ export const YASHT_ARDIBEHESHT: Passage[] = [
     ],
   },
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
-  { kind: 'reference', textId: 'ahmai-raeshcha', count: 1 },
-  { kind: 'reference', textId: 'hazangrem', count: 1 },
-  { kind: 'reference', textId: 'jasa-me-avanghe-mazda-closing', count: 1 },
-  { kind: 'reference', textId: 'kerfeh-mozd', count: 1 },
+  ...CLOSING_PRAYERS,
   ...ROZ_NEK_NAM_WITH_KHSHNAOTHRA,
   { kind: 'reference', textId: 'ashem-vohu', count: 1 },
   { kind: 'verse', lines: ['Gorje khoreh awazāyād,', 'Ardibehesht Ameshāspand be-rasād.'] },
