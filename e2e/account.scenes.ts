@@ -53,7 +53,7 @@ async function storeVariant(page: Page, overrides: Partial<StoredEvent>) {
 async function deleteEventOffline(page: Page) {
   await page.evaluate(async eventId => {
     window.divo.fakes.network.emit(false);
-    await window.divo.runtime.eventStore.deleteEvent(eventId);
+    await window.divo.runtime.eventStore.deleteEvents([eventId]);
   }, EVENT.id);
 }
 

@@ -59,7 +59,7 @@ test('applies concurrent changes in the order of the calls', async () => {
   await Promise.all([
     store.saveEvents([EVENT]),
     store.saveEvents([OTHER_EVENT]),
-    store.deleteEvent(EVENT.id),
+    store.deleteEvents([EVENT.id]),
   ]);
 
   expect(await loadTitles(services)).toEqual(['Second']);
@@ -67,7 +67,7 @@ test('applies concurrent changes in the order of the calls', async () => {
 
 test.each([
   ['save', store => store.saveEvents([OTHER_EVENT])],
-  ['deletion', store => store.deleteEvent(EVENT.id)],
+  ['deletion', store => store.deleteEvents([EVENT.id])],
 ])('a %s whose write fails rejects and changes nothing', async (_, changeStore) => {
   const { storage, store } = await createStoreWith([EVENT]);
   storage.failures.write = true;
@@ -80,7 +80,7 @@ test.each([
 test('completes an interrupted deletion at the next launch', async () => {
   const { services, storage, store } = await createStoreWith([EVENT]);
   const restoreStorage = crashAfterWrites(storage, 1);
-  await store.deleteEvent(EVENT.id);
+  await store.deleteEvents([EVENT.id]);
   restoreStorage();
 
   expect(await loadTitles(services)).toEqual([]);
@@ -90,7 +90,7 @@ test('completes an interrupted deletion at the next launch', async () => {
 test('keeps an event that was saved again after an interrupted deletion', async () => {
   const { services, storage, store } = await createStoreWith([EVENT]);
   const restoreStorage = crashAfterWrites(storage, 1);
-  await store.deleteEvent(EVENT.id);
+  await store.deleteEvents([EVENT.id]);
   restoreStorage();
 
   await store.saveEvents([EVENT]);

@@ -18,13 +18,13 @@ const EVENT = buildEvent({ title: 'Original', notes: 'Order sev', reminders: [78
 async function deleteWhileSignedOut() {
   const phone = await createPhone(createBackend());
   await phone.saveEvent(EVENT);
-  await phone.eventStore.deleteEvent(EVENT.id);
+  await phone.eventStore.deleteEvents([EVENT.id]);
   return phone;
 }
 
 async function deleteOnPhoneA() {
   const { phoneA, phoneB } = await createPhonePair([EVENT]);
-  await phoneA.eventStore.deleteEvent(EVENT.id);
+  await phoneA.eventStore.deleteEvents([EVENT.id]);
   await syncInOrder(phoneA, phoneB);
   return { phoneA, phoneB };
 }
@@ -89,7 +89,7 @@ test('keeps an event that another phone deleted', async () => {
 
 test('keeps a deleted event whose deletion the server rejects', async () => {
   const { phoneA } = await createPhonePair([EVENT]);
-  await phoneA.eventStore.deleteEvent(EVENT.id);
+  await phoneA.eventStore.deleteEvents([EVENT.id]);
   phoneA.interceptRequests(async () => ({
     events: [],
     rejectedEvents: [{ id: EVENT.id, reason: 'Refused' }],

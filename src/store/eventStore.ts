@@ -39,7 +39,6 @@ export type EventStore = ReadonlyStore<EventState> & {
   /** Adds the events and conflict copies that the phone lacks, and replaces the events in `replacedIds`. */
   restoreBackup(backup: BackupRecords, replacedIds: ReadonlySet<string>): Promise<void>;
   restoreTrashEntries(entryIds: string[]): Promise<void>;
-  deleteEvent(eventId: string): Promise<void>;
   deleteEvents(eventIds: string[]): Promise<void>;
   undoDeletion(eventIds: string[]): Promise<void>;
   keepResurrectedEvent(eventId: string): Promise<void>;
@@ -97,7 +96,6 @@ export function createEventStore(
       commitChange((replica, nowMs) => planBackupRestore(replica, { backup, replacedIds }, nowMs)),
     restoreTrashEntries: entryIds =>
       commitChange((replica, nowMs) => planTrashRestore(replica, entryIds, nowMs)),
-    deleteEvent: eventId => commitChange((replica, nowMs) => planEventDeletion(replica, [eventId], nowMs)),
     deleteEvents: eventIds => commitChange((replica, nowMs) => planEventDeletion(replica, eventIds, nowMs)),
     undoDeletion: eventIds => commitChange((replica, nowMs) => planDeletionUndo(replica, eventIds, nowMs)),
     keepResurrectedEvent: eventId => commitChange(replica => planKeepEdit(replica, eventId)),

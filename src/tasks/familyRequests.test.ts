@@ -237,7 +237,7 @@ describe('isShared', () => {
 
   test('is false after a deletion is undone', async () => {
     const { owner } = await createRelatives([EVENT]);
-    await owner.eventStore.deleteEvent(EVENT.id);
+    await owner.eventStore.deleteEvents([EVENT.id]);
 
     await owner.eventStore.undoDeletion([EVENT.id]);
 

@@ -72,7 +72,7 @@ describe('a restore', () => {
 
   test('brings back an event whose deletion the phone has received', async () => {
     const { phoneA, phoneB, olderBackup } = await createTwoBackups();
-    await phoneA.eventStore.deleteEvent(EVENT.id);
+    await phoneA.eventStore.deleteEvents([EVENT.id]);
     await syncInOrder(phoneA, phoneB);
 
     await restoreBackup(phoneB, olderBackup);
@@ -159,7 +159,7 @@ describe('an untouched import', () => {
     const { backend, phoneA } = await createPhonePair();
     const [misspeltEvent, deletedEvent] = await importCalendar(phoneA, CALENDAR_TEXT);
     await phoneA.saveEvent({ ...misspeltEvent, title: 'Freny' });
-    await phoneA.eventStore.deleteEvent(deletedEvent.id);
+    await phoneA.eventStore.deleteEvents([deletedEvent.id]);
     const newPhone = await createPhone(backend);
     newPhone.services.clock.advanceBy(MINUTE_MS);
     await importCalendar(newPhone, CALENDAR_TEXT);
@@ -223,7 +223,7 @@ describe('an untouched import', () => {
       const backend = createBackend();
       const [phoneA, phoneB] = [await createPhone(backend), await createPhone(backend)];
       const [, deletedEvent] = await importCalendar(phoneA, CALENDAR_TEXT);
-      await phoneA.eventStore.deleteEvent(deletedEvent.id);
+      await phoneA.eventStore.deleteEvents([deletedEvent.id]);
       await importCalendar(phoneB, CALENDAR_TEXT);
       return { phoneA, phoneB };
     }

@@ -72,7 +72,7 @@ test('does not schedule a displayed reminder again after travel westward', async
 
 test('does not display the lost reminder of a deleted event', async () => {
   const phone = await launchOnAndroid();
-  await phone.eventStore.deleteEvent(EVENT.id);
+  await phone.eventStore.deleteEvents([EVENT.id]);
 
   await fireAlarmInNewProcess(phone);
 

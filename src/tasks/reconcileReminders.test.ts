@@ -172,7 +172,7 @@ describe('late delivery', () => {
   test('cancels a late reminder whose event was deleted', async () => {
     const phone = await launchAndAdvanceClock(5000);
 
-    await phone.eventStore.deleteEvent(event.id);
+    await phone.eventStore.deleteEvents([event.id]);
     await phone.reconcileReminders();
 
     expect(phone.pushGateway.listPending()).toEqual([]);

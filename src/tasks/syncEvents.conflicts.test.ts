@@ -118,7 +118,7 @@ test('saving an unchanged form does not undo a version that was pulled meanwhile
 
 test('restores a deleted event from a phone whose clock is behind', async () => {
   const { phoneA, phoneB } = await createPhonePair([EVENT]);
-  await phoneA.eventStore.deleteEvent(EVENT.id);
+  await phoneA.eventStore.deleteEvents([EVENT.id]);
   await syncInOrder(phoneA, phoneB);
   phoneB.services.clock.advanceBy(-DAY_MS);
 
@@ -145,7 +145,7 @@ test('treats a phone restored from a system backup as another device', async () 
 describe("a deletion that loses to another phone's edit", () => {
   async function deleteBeforeEdit() {
     const { phoneA, phoneB } = await createPhonePair([EVENT]);
-    await phoneA.eventStore.deleteEvent(EVENT.id);
+    await phoneA.eventStore.deleteEvents([EVENT.id]);
     phoneB.services.clock.advanceBy(MINUTE_MS);
     await phoneB.saveEvent(EDIT_B);
     return { phoneA, phoneB };
@@ -192,7 +192,7 @@ describe("a deletion that loses to another phone's edit", () => {
     const { phoneA, phoneB } = await deleteBeforeEdit();
     await syncInOrder(phoneB, phoneA);
 
-    await phoneA.eventStore.deleteEvent(EVENT.id);
+    await phoneA.eventStore.deleteEvents([EVENT.id]);
     await syncInOrder(phoneA, phoneB);
 
     expect(summarizePhone(phoneB)).toEqual({ events: [], copies: [] });

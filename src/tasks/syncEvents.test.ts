@@ -22,7 +22,7 @@ describe('edge cases', () => {
     const { phoneA, phoneB } = await createPhonePair([EVENT]);
     await phoneB.saveEvent(EDIT_B);
     phoneA.services.clock.advanceBy(5 * MINUTE_MS);
-    await phoneA.eventStore.deleteEvent(EVENT.id);
+    await phoneA.eventStore.deleteEvents([EVENT.id]);
 
     await syncInOrder(phoneA, phoneB, phoneA);
 
@@ -131,7 +131,7 @@ describe('push and pull', () => {
 
   test('removes a tombstone from storage once the server confirms it', async () => {
     const { phoneA } = await createPhonePair([EVENT]);
-    await phoneA.eventStore.deleteEvent(EVENT.id);
+    await phoneA.eventStore.deleteEvents([EVENT.id]);
 
     await phoneA.runSync();
 
@@ -172,7 +172,7 @@ describe('push and pull', () => {
   test.each([0, 1, 2, 3])('completes a pull that crashed after %i writes', async writeCount => {
     const events = buildSampleEvents(4);
     const { phoneA, phoneB } = await createPhonePair(events, createBackend({ pageSize: 2 }));
-    await Promise.all(events.slice(1).map(({ id }) => phoneA.eventStore.deleteEvent(id)));
+    await Promise.all(events.slice(1).map(({ id }) => phoneA.eventStore.deleteEvents([id])));
     await phoneA.saveEvent(EVENT);
     await phoneA.runSync();
     const restoreStorage = crashAfterWrites(phoneB.services.storage, writeCount);

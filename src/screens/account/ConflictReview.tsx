@@ -107,7 +107,7 @@ export function ResurrectionReview({ event, onChoice }: ReviewProps & { event: P
         <Button
           label={t('account.conflict.deleteAgain')}
           variant="destructive"
-          onPress={() => onChoice('deleteAgain', eventStore.deleteEvent(event.id))}
+          onPress={() => onChoice('deleteAgain', eventStore.deleteEvents([event.id]))}
         />
       </VersionCard>
     </Section>

@@ -111,7 +111,7 @@ describe("a deletion that lost to another phone's edit", () => {
     otherPhone.services.clock.advanceBy(1000);
     await otherPhone.saveEvent({ ...EVENT, title: 'Dinner in Navsari' });
     await otherPhone.runSync();
-    await runAndSettle(() => runtime.eventStore.deleteEvent(EVENT.id));
+    await runAndSettle(() => runtime.eventStore.deleteEvents([EVENT.id]));
     await openOwnAgenda();
   }
 

@@ -62,7 +62,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
   async function deleteEvent({ id }: EventContent): Promise<void> {
     setIsDeleting(true);
     try {
-      await eventStore.deleteEvent(id);
+      await eventStore.deleteEvents([id]);
     } catch {
       setIsDeleting(false);
       setWriteError({ key: 'editor.deletion.failed' });

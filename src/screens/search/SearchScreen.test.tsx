@@ -97,7 +97,7 @@ test('drops an event that is deleted while its result shows', async () => {
   const event = buildEvent({ title: 'Rustom' });
   const { runtime } = await launchAndSearch('rustom', { events: [event] });
 
-  await runAndSettle(() => runtime.eventStore.deleteEvent(event.id));
+  await runAndSettle(() => runtime.eventStore.deleteEvents([event.id]));
 
   expect(await screen.findByRole('heading', { name: 'Nothing found' })).toBeVisible();
 });
