@@ -1,6 +1,7 @@
 import { buildPrivacyLinks } from '../../src/config/privacyLinks';
 import type { AccountServices } from '../../src/services/account';
 import type { Services } from '../../src/services/services';
+import { createUrlEmitter } from '../../src/services/urlEmitter';
 import { createEmitter } from './emitter';
 import { createFakeBackgroundScheduler } from './fakeBackgroundScheduler';
 import { createFakeClock } from './fakeClock';
@@ -36,7 +37,7 @@ export function createFakeServices({ now = '2024-08-15T10:00:00+05:30', timeZone
     haptics: { playSelection() {}, playSuccess() {} },
     // Never idle, so that a test mounts only the tabs that it opens.
     idleScheduler: { scheduleTask() {} },
-    links: createEmitter<string>(),
+    links: createUrlEmitter(),
     location: createFakeLocation(),
     network: createEmitter<boolean>(),
     pdfRenderer: createFakePdfRenderer(),

@@ -5,8 +5,8 @@ import type {
   SystemSettingsPage,
 } from '../../src/services/pushGateway';
 import type { Clock } from '../../src/services/system';
+import { createUrlEmitter } from '../../src/services/urlEmitter';
 import type { NotificationPayload } from '../../src/types/notification';
-import { createEmitter } from './emitter';
 
 type FakeNotification = { id: string; fireAtMs: number; payload: NotificationPayload };
 
@@ -27,7 +27,7 @@ export function createFakePushGateway(clock: Clock) {
   const pending = new Map<string, FakeNotification>();
   const delivered: FakeNotification[] = [];
   const calls: RecordedCall[] = [];
-  const taps = createEmitter<string>();
+  const taps = createUrlEmitter();
 
   function listPending(): FakeNotification[] {
     return [...pending.values()].sort((first, second) => first.fireAtMs - second.fireAtMs);

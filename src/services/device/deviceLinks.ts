@@ -1,34 +1,21 @@
 import { Linking } from 'react-native';
 import type { LinkService } from '../system';
+import { createUrlEmitter } from '../urlEmitter';
 
 /**
  * Call it while the bundle loads. On iOS, the launch URL arrives as an event at the first render (see
  * ios/Divo/LinkForwarder.swift), so an event that precedes the subscriber is buffered for it.
  */
 export function createDeviceLinks(): LinkService {
-  let listener: ((url: string) => void) | null = null;
-  let bufferedUrl: string | null = null;
-
-  Linking.addEventListener('url', ({ url }) => {
-    if (listener) {
-      listener(url);
-    } else {
-      bufferedUrl = url;
-    }
-  });
+  const urls = createUrlEmitter();
+  Linking.addEventListener('url', ({ url }) => urls.emit(url));
 
   return {
-    subscribe(newListener) {
-      listener = newListener;
-      if (bufferedUrl === null) {
-        Linking.getInitialURL().then(url => url && newListener(url), console.error);
-      } else {
-        newListener(bufferedUrl);
-        bufferedUrl = null;
+    subscribe(listener) {
+      if (!urls.hasBufferedUrl()) {
+        Linking.getInitialURL().then(url => url && urls.emit(url), console.error);
       }
-      return () => {
-        listener = null;
-      };
+      return urls.subscribe(listener);
     },
   };
 }

@@ -1,11 +1,11 @@
 import notifee, { EventType, type Event, type Notification } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { PushGateway } from '../pushGateway';
+import { createUrlEmitter } from '../urlEmitter';
 
 /** Registers notifee's event handlers. A tap that precedes the subscriber is buffered for it. */
 export function startTapListener(): PushGateway['subscribeToTaps'] {
-  let listener: ((url: string) => void) | null = null;
-  let bufferedUrl: string | null = null;
+  const urls = createUrlEmitter();
   let hasReceivedTap = false;
 
   function handleTap(notification: Notification | undefined): void {
@@ -14,11 +14,7 @@ export function startTapListener(): PushGateway['subscribeToTaps'] {
       return;
     }
     hasReceivedTap = true;
-    if (listener) {
-      listener(url);
-    } else {
-      bufferedUrl = url;
-    }
+    urls.emit(url);
   }
 
   function handleEvent({ type, detail }: Event): void {
@@ -38,17 +34,10 @@ export function startTapListener(): PushGateway['subscribeToTaps'] {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(async event => handleEvent(event));
 
-  return function subscribeToTaps(newListener) {
-    listener = newListener;
-    if (bufferedUrl !== null) {
-      listener(bufferedUrl);
-      bufferedUrl = null;
-    }
+  return function subscribeToTaps(listener) {
     if (Platform.OS === 'android') {
       readLaunchTap().catch(console.error);
     }
-    return () => {
-      listener = null;
-    };
+    return urls.subscribe(listener);
   };
 }
