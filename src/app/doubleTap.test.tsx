@@ -8,7 +8,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  runAndSettle,
+  performAction,
 } from '../../tests/support/launchApp';
 
 const FIRST_TAP = { timeStamp: 1000, nativeEvent: { pageX: 200, pageY: 700 } };
@@ -16,7 +16,7 @@ const SECOND_TAP = { timeStamp: 1350, nativeEvent: { pageX: 210, pageY: 690 } };
 
 function tapControl(role, name, tap) {
   const [control] = screen.getAllByRole(role, { name });
-  return runAndSettle(() => void fireEvent.press(control, tap));
+  return performAction(() => void fireEvent.press(control, tap));
 }
 
 test('chooses no city from a double tap on "Choose my city"', async () => {

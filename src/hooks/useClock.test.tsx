@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildSampleEvents } from '../../dev/sampleEvents';
-import { launchApp, openTab, pressButton, runAndSettle } from '../../tests/support/launchApp';
+import { launchApp, openTab, pressButton, performAction } from '../../tests/support/launchApp';
 
 const OPTIONS = { now: '2024-08-15T10:00+05:30', events: buildSampleEvents(20) };
 
@@ -11,7 +11,7 @@ function listHostElements() {
 /** Advances the clock by one minute, and lists the host elements that received a new props object. */
 async function listElementsRenderedByTick({ clock }) {
   const previousProps = new Set(listHostElements().map(element => element.props));
-  await runAndSettle(() => clock.advanceBy(60_000));
+  await performAction(() => clock.advanceBy(60_000));
   return listHostElements()
     .filter(element => !previousProps.has(element.props))
     .map(({ type, props }) => (type === 'Text' ? props.children : type));

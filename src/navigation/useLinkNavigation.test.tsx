@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { buildEvent } from '../../dev/sampleEvents';
 import { launchOnNewEvent } from '../../tests/support/eventActions';
-import { enterText, launchApp, openTab, pressButton, runAndSettle } from '../../tests/support/launchApp';
+import { enterText, launchApp, openTab, pressButton, performAction } from '../../tests/support/launchApp';
 
 async function openLink(services, url) {
-  await runAndSettle(() => services.links.emit(url));
-  await runAndSettle(() => services.clock.advanceBy(1000));
+  await performAction(() => services.links.emit(url));
+  await performAction(() => services.clock.advanceBy(1000));
 }
 
 function listModalLabels() {
@@ -45,6 +46,24 @@ test('the link of a row in the Events widget opens that event', async () => {
   await openLink(services, services.widgetBridge.state.content.eventsEntry.rows[0].link);
 
   expect(screen.getByText('Order the sev')).toBeOnTheScreen();
+});
+
+test('a link that precedes the first render opens its screen', async () => {
+  const services = createFakeServices();
+  services.links.emit('divo://times');
+
+  await launchApp({ services });
+
+  expect(screen.getByRole('heading', { name: 'Times' })).toBeOnTheScreen();
+});
+
+test('a notification tap that precedes the first render opens its screen', async () => {
+  const services = createFakeServices();
+  services.pushGateway.tapNotification({ payload: { url: 'divo://times' } });
+
+  await launchApp({ services });
+
+  expect(screen.getByRole('heading', { name: 'Times' })).toBeOnTheScreen();
 });
 
 test('a link does not skip onboarding', async () => {

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { buildEvent } from '../../dev/sampleEvents';
-import { launchApp, openTab, runAndSettle } from '../../tests/support/launchApp';
+import { launchApp, openTab, performAction } from '../../tests/support/launchApp';
 
 async function launchAndPreload() {
   const services = { ...createFakeServices(), idleScheduler: { scheduleTask: task => task() } };
   const app = await launchApp({ services });
-  await runAndSettle(() => jest.advanceTimersByTimeAsync(1000));
+  await performAction(() => jest.advanceTimersByTimeAsync(1000));
   return app;
 }
 
@@ -18,7 +18,7 @@ test('a preloaded tab is mounted but hidden', async () => {
 
 test('a preloaded tab shows an event that was saved while it was hidden', async () => {
   const { runtime } = await launchAndPreload();
-  await runAndSettle(() =>
+  await performAction(() =>
     runtime.eventStore.saveEvents([buildEvent({ title: 'Meher', date: '2024-08-15' })]),
   );
 

@@ -1,8 +1,8 @@
 import { buildLink } from '../../src/features/links/appLinks';
-import { launchApp, openTab, pressButton, pressControl, runAndSettle } from './launchApp';
+import { launchApp, openTab, pressButton, pressControl, performAction } from './launchApp';
 
 export function openEvent(services, { id }) {
-  return runAndSettle(() => services.links.emit(buildLink({ screen: 'event', id })));
+  return performAction(() => services.links.emit(buildLink({ screen: 'event', id })));
 }
 
 /** Launches the app with `event` stored, and opens its detail screen. */

@@ -10,7 +10,7 @@ const SETTLE_DURATION_MS = 100;
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 
 /** Runs `action`, and then every render, promise and short timer that it causes. */
-export async function runAndSettle(action) {
+export async function performAction(action) {
   await act(async () => void (await action()));
   await act(() => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS));
 }
@@ -19,8 +19,8 @@ export async function runAndSettle(action) {
 export async function renderApp(services) {
   const runtime = createAppRuntime(services);
   render(<App runtime={runtime} />);
-  await runAndSettle(() => {});
-  await runAndSettle(() => {});
+  await performAction(() => {});
+  await performAction(() => {});
   return { runtime, services };
 }
 
@@ -43,7 +43,7 @@ export function restartApp(services) {
 
 export function pressControl(role, name) {
   const control = screen.getByRole(role, { name });
-  return runAndSettle(() => void fireEvent.press(control));
+  return performAction(() => void fireEvent.press(control));
 }
 
 export function pressButton(name) {
@@ -56,5 +56,5 @@ export function openTab(name) {
 
 export function enterText(label, text) {
   const input = screen.getByLabelText(label);
-  return runAndSettle(() => void fireEvent.changeText(input, text));
+  return performAction(() => void fireEvent.changeText(input, text));
 }

@@ -9,7 +9,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 import { createBackend, createPhone, listServerRecords } from '../../../tests/support/syncPhone';
 
@@ -32,7 +32,7 @@ async function submitCredentials({ email, password }, buttonName = 'Sign in') {
 async function launchWithRevokedSignIn() {
   const app = await launchSignedIn([]);
   app.backend.usersByEmail.get(TEST_LOGIN.email).password = 'new-password';
-  await runAndSettle(() => app.runtime.eventStore.saveEvents([EVENT]));
+  await performAction(() => app.runtime.eventStore.saveEvents([EVENT]));
   await openTab('Agenda');
   await pressButton('Open Account');
   return app;
@@ -194,7 +194,7 @@ describe('signed in', () => {
   test('sign-out says how many changes could not be synced', async () => {
     const { services, runtime } = await launchSignedIn([]);
     services.network.emit(false);
-    await runAndSettle(() => runtime.eventStore.saveEvents([EVENT, buildEvent()]));
+    await performAction(() => runtime.eventStore.saveEvents([EVENT, buildEvent()]));
     await openAccount();
 
     await pressButton('Sign out');
@@ -208,7 +208,7 @@ describe('signed in', () => {
     await openAccount();
     await pressButton('Sign out');
 
-    await runAndSettle(() => services.clock.advanceBy(5_000));
+    await performAction(() => services.clock.advanceBy(5_000));
     await pressButton('Yes, sign out');
 
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();

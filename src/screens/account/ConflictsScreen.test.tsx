@@ -8,7 +8,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 const EVENT = buildEvent({ title: 'Dinner', date: '2024-08-16', repeat: 'none' });
@@ -22,7 +22,7 @@ async function launchWithConflict() {
   const { otherPhone, runtime, services } = await launchSignedIn([EVENT]);
   await otherPhone.saveEvent({ ...EVENT, title: 'Dinner in Navsari' });
   await otherPhone.runSync();
-  await runAndSettle(() =>
+  await performAction(() =>
     runtime.eventStore.saveEvents([{ ...EVENT, title: 'Dinner in Udvada', time: '19:30', reminders: [60] }]),
   );
   await openOwnAgenda();
@@ -58,7 +58,7 @@ test.each([
   await pressButton('Compare versions');
   const button = within(screen.getByLabelText(versionName)).getByRole('button', { name: 'Use this one' });
 
-  await runAndSettle(() => void fireEvent.press(button));
+  await performAction(() => void fireEvent.press(button));
   await pressButton('Done');
 
   expect(screen.getByText(/^Dinner/)).toHaveTextContent(expectedTitle);
@@ -81,13 +81,13 @@ describe('a choice for the first of two conflicts', () => {
     const { otherPhone, runtime } = await launchSignedIn(events);
     await otherPhone.eventStore.saveEvents(events.map(event => ({ ...event, notes: 'In Navsari' })));
     await otherPhone.runSync();
-    await runAndSettle(() =>
+    await performAction(() =>
       runtime.eventStore.saveEvents(events.map(event => ({ ...event, notes: 'In Udvada' }))),
     );
     await openOwnAgenda();
     await pressButton('Compare versions');
     const [button] = screen.getAllByRole('button', { name: 'Use this one' });
-    await runAndSettle(() => void fireEvent.press(button));
+    await performAction(() => void fireEvent.press(button));
   }
 
   test('leaves no choice for a second tap to land on', async () => {
@@ -111,7 +111,7 @@ describe("a deletion that lost to another phone's edit", () => {
     otherPhone.services.clock.advanceBy(1000);
     await otherPhone.saveEvent({ ...EVENT, title: 'Dinner in Navsari' });
     await otherPhone.runSync();
-    await runAndSettle(() => runtime.eventStore.deleteEvents([EVENT.id]));
+    await performAction(() => runtime.eventStore.deleteEvents([EVENT.id]));
     await openOwnAgenda();
   }
 
@@ -173,7 +173,7 @@ test('pull to refresh in Agenda brings an event from another phone', async () =>
   await otherPhone.saveEvent(EVENT);
   await otherPhone.runSync();
 
-  await runAndSettle(() => fireEvent(screen.getByRole('radio', { name: 'Mine' }), 'refresh'));
+  await performAction(() => fireEvent(screen.getByRole('radio', { name: 'Mine' }), 'refresh'));
 
   expect(screen.getByText('Dinner')).toBeVisible();
 });

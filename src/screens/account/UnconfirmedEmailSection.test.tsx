@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../../dev/testLogin';
 import { openAccount } from '../../../tests/support/accountApp';
-import { enterText, launchApp, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+import { enterText, launchApp, pressButton, performAction } from '../../../tests/support/launchApp';
 import { createBackend, createPhone } from '../../../tests/support/syncPhone';
 
 const MISTYPED_EMAIL = 'name@gmial.example';
@@ -19,7 +19,7 @@ async function openNewAccount() {
 
 function openLastLinkAndReturn({ backend, services }) {
   backend.sentEmails.at(-1).openLink();
-  return runAndSettle(() => services.appState.emit(true));
+  return performAction(() => services.appState.emit(true));
 }
 
 test('shows a new address as unconfirmed', async () => {

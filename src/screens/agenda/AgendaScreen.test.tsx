@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
   pressControl,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 const BIRTHDAY = buildEvent({ title: 'Freny', date: '1964-08-16', repeat: 'yearlyGregorian' });
@@ -107,7 +107,7 @@ describe('paging', () => {
         layoutMeasurement: { height: 500 },
       },
     });
-    await runAndSettle(() => fireEvent(list, 'endReached'));
+    await performAction(() => fireEvent(list, 'endReached'));
 
     expect(screen.getByText('Shown up to 10 February 2025')).toBeVisible();
   });
@@ -156,7 +156,7 @@ describe('between midnight and sunrise', () => {
   test('removes the previous date at sunrise', async () => {
     const { services } = await openAgenda({ now });
 
-    await runAndSettle(() => services.clock.setNowMs(Date.parse('2024-08-16T06:21+05:30')));
+    await performAction(() => services.clock.setNowMs(Date.parse('2024-08-16T06:21+05:30')));
 
     expect(listDateHeaders()[0]).toBe('Sat, 17 Aug');
   });

@@ -9,7 +9,7 @@ import {
   openTab,
   pressButton,
   pressControl,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 const YEAR_ERROR = 'Enter a year from 1900 to 2100, or from 1270 to 1468 YZ.';
@@ -99,7 +99,7 @@ test.each([
 ])('after a swipe of %i shows %s', async (translationX, expectedTitle) => {
   await openCalendar();
 
-  await runAndSettle(() => fireGestureHandler(getByGestureTestId('page-swipe'), [{ translationX }]));
+  await performAction(() => fireGestureHandler(getByGestureTestId('page-swipe'), [{ translationX }]));
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });

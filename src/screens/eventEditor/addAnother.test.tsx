@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { getStoredEvents, launchOnNewEvent } from '../../../tests/support/eventActions';
-import { enterText, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { enterText, pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 
 async function startAnniversary() {
   const app = await launchOnNewEvent();
@@ -42,7 +42,7 @@ test('keeps the form when the save fails', async () => {
 
 test('also saves while the keyboard is open', async () => {
   const { runtime } = await startAnniversary();
-  await runAndSettle(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
+  await performAction(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
 
   await pressButton('Save and add another');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { getStoredEvents, launchOnEvent, pickValue } from '../../../tests/support/eventActions';
-import { enterText, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+import { enterText, pressButton, performAction } from '../../../tests/support/launchApp';
 
 const EVENT = buildEvent();
 
@@ -35,7 +35,7 @@ test('says that the event was deleted while the editor was open', async () => {
   const { runtime } = await startEditing();
   await enterText('Title', 'Rustom Mama');
 
-  await runAndSettle(() => runtime.eventStore.deleteEvents([EVENT.id]));
+  await performAction(() => runtime.eventStore.deleteEvents([EVENT.id]));
 
   expect(screen.getByText(/Saving brings it back/)).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ test('says that the event was deleted while the editor was open', async () => {
 test('restores an event that was deleted while the editor was open', async () => {
   const { runtime } = await startEditing();
   await enterText('Title', 'Rustom Mama');
-  await runAndSettle(() => runtime.eventStore.deleteEvents([EVENT.id]));
+  await performAction(() => runtime.eventStore.deleteEvents([EVENT.id]));
 
   await pressButton('Save');
 

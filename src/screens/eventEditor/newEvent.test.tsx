@@ -12,7 +12,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 import { MAX_EVENT_COUNT } from '../../features/events/eventLimits';
 
@@ -156,7 +156,7 @@ test('makes one event from a double tap on Save', async () => {
   const { runtime } = await startEvent();
   const saveButton = screen.getByRole('button', { name: 'Save' });
 
-  await runAndSettle(() => {
+  await performAction(() => {
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
   });
@@ -226,7 +226,7 @@ describe('Cancel', () => {
 test('asks before a widget link discards changes', async () => {
   const { services } = await startEvent();
 
-  await runAndSettle(() => services.links.emit('divo://today'));
+  await performAction(() => services.links.emit('divo://today'));
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { createFakeBackend } from '../../../dev/fakes/fakeBackend';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { seedStorage } from '../../../dev/seedStorage';
 import { launchOnEvent, pickValue } from '../../../tests/support/eventActions';
-import { enterText, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+import { enterText, pressButton, performAction } from '../../../tests/support/launchApp';
 import { createAppRuntime } from '../../runtime/createAppRuntime';
 
 const CREDENTIALS = { email: 'freny@example.com', password: 'sagan-ni-sev' };
@@ -18,7 +18,7 @@ async function launchTwoPhones() {
   const otherPhone = createAppRuntime(createServices());
   await seedStorage(otherPhone.services, {});
   await otherPhone.loadState();
-  await runAndSettle(() => phone.account.signUp(CREDENTIALS));
+  await performAction(() => phone.account.signUp(CREDENTIALS));
   await otherPhone.account.signIn(CREDENTIALS);
   await otherPhone.account.syncNow();
   return { phone, otherPhone };
@@ -30,7 +30,7 @@ async function editTitleWhileSyncing(otherPhoneChange) {
   await enterText('Title', 'Rustom Mama');
   await otherPhone.eventStore.saveEvents([{ ...EVENT, ...otherPhoneChange }]);
   await otherPhone.account.syncNow();
-  await runAndSettle(phone.account.syncNow);
+  await performAction(phone.account.syncNow);
   phone.services.clock.advanceBy(1000);
   await pressButton('Save');
   return phone.eventStore.getState();

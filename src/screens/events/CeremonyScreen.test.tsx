@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { getStoredEvents, launchOnEvent, pickValue } from '../../../tests/support/eventActions';
-import { enterText, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { enterText, pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 
 const EVENT = buildEvent({ type: 'remembrance', title: 'Homi', date: '2010-01-23', reminders: [0] });
 
@@ -115,7 +115,7 @@ describe('changing a date', () => {
   test('keeps a change that arrives while the screen is open', async () => {
     const { runtime } = await pickDasmuDate('2010-02-02');
     const syncedFields = { notes: 'Bring sandalwood', ceremonyDetails: { dasmu: { place: 'Home' } } };
-    await runAndSettle(() => runtime.eventStore.saveEvents([{ ...EVENT, ...syncedFields }]));
+    await performAction(() => runtime.eventStore.saveEvents([{ ...EVENT, ...syncedFields }]));
 
     await pressButton('Save');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { TEST_LOGIN } from '../../../dev/testLogin';
 import { launchSignedIn } from '../../../tests/support/accountApp';
-import { pressButton, runAndSettle } from '../../../tests/support/launchApp';
+import { pressButton, performAction } from '../../../tests/support/launchApp';
 
 const EVENT = buildEvent({ title: 'Jashan', type: 'custom', date: '2024-08-16', repeat: 'none' });
 const OTHER_EVENT = buildEvent({
@@ -13,7 +13,7 @@ const OTHER_EVENT = buildEvent({
 });
 
 function editEvent({ runtime }) {
-  return runAndSettle(() => runtime.eventStore.saveEvents([{ ...EVENT, notes: 'In Udvada' }]));
+  return performAction(() => runtime.eventStore.saveEvents([{ ...EVENT, notes: 'In Udvada' }]));
 }
 
 async function launchWithStoppedSync() {

@@ -13,7 +13,7 @@ import {
   openTab,
   pressButton,
   pressControl,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 const OPTIONS = { now: '2010-01-24T10:00:00+05:30' };
@@ -121,7 +121,7 @@ describe('after the first four days', () => {
   test('the link of an old reminder shows its row', async () => {
     const { services } = await launchOnEvent(EVENT, options);
 
-    await runAndSettle(() => services.links.emit(`divo://event/${EVENT.id}?observance=chaharum`));
+    await performAction(() => services.links.emit(`divo://event/${EVENT.id}?observance=chaharum`));
 
     expect(getRow('Chaharum')).toBeOnTheScreen();
   });

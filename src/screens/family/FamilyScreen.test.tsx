@@ -10,7 +10,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 import { createBackend, createPhone, listTitles } from '../../../tests/support/syncPhone';
 
@@ -179,7 +179,7 @@ describe('entering a code', () => {
     services.network.emit(false);
     await submitCode(await createCode(owner));
 
-    await runAndSettle(() => services.network.emit(true));
+    await performAction(() => services.network.emit(true));
     await pressButton('Follow their dates');
 
     expect(screen.getByRole('button', { name: /^From Freny/ })).toBeVisible();

@@ -8,7 +8,7 @@ import {
   openTab,
   pressButton,
   pressControl,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 import { createFailingInterceptor, forwardRequest } from '../../../tests/support/syncPhone';
 
@@ -29,7 +29,7 @@ async function launchAsFollower(event = EVENT) {
 async function launchOnFollowedEvent(event) {
   const app = await launchAsFollower(event);
   const { links, pushGateway } = app.services;
-  await runAndSettle(() => links.emit(pushGateway.listPending()[0].payload.url));
+  await performAction(() => links.emit(pushGateway.listPending()[0].payload.url));
   return app;
 }
 
@@ -70,7 +70,7 @@ test('pull to refresh reports that the followed lists were not updated', async (
   await openTab('Agenda');
   services.account.state.interceptors.push(forwardRequest, createFailingInterceptor('serverError'));
 
-  await runAndSettle(() => fireEvent(screen.getByRole('radio', { name: 'Mine' }), 'refresh'));
+  await performAction(() => fireEvent(screen.getByRole('radio', { name: 'Mine' }), 'refresh'));
 
   expect(screen.getByText(/^Divo could not update the dates that you follow/)).toBeVisible();
 });
@@ -101,7 +101,7 @@ test('a correction that arrives after every lead time still reminds', async () =
   await owner.saveEvent({ ...EVENT, date: '2024-08-15', time: '10:30' });
   await owner.runSync();
 
-  await runAndSettle(() => services.appState.emit(true));
+  await performAction(() => services.appState.emit(true));
 
   expect(listFireTimes(services)).toEqual([Date.parse('2024-08-15T10:30+05:30')]);
 });
@@ -116,7 +116,7 @@ test('a late correction also reminds when the event is merged with an own one', 
   await owner.saveEvent({ ...event, observanceDateOverrides: { dasmu: '2024-08-16' } });
   await owner.runSync();
 
-  await runAndSettle(() => services.appState.emit(true));
+  await performAction(() => services.appState.emit(true));
 
   expect(listFireTimes(services)).toContain(Date.parse('2024-08-16T08:00+05:30'));
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { launchApp, pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 
 async function openFestival(festivalId, options) {
   const { services } = await launchApp(options);
-  await runAndSettle(() => services.links.emit(`divo://festival/${festivalId}`));
+  await performAction(() => services.links.emit(`divo://festival/${festivalId}`));
   return services;
 }
 

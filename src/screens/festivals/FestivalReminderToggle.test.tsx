@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { launchApp, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { launchApp, pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 import {
   buildFestivalSettings,
   expectFireTimes,
@@ -13,7 +13,7 @@ async function openKhordadSal({ settings, permission = 'granted' }) {
   const services = createFakeServices();
   services.pushGateway.state.permission = permission;
   await launchApp({ services, settings });
-  await runAndSettle(() => services.links.emit('divo://festival/khordad-sal'));
+  await performAction(() => services.links.emit('divo://festival/khordad-sal'));
   return services.pushGateway;
 }
 
@@ -54,7 +54,7 @@ test('turns on and shows the notice when permission is denied', async () => {
 test('opens the festival when its notification is tapped', async () => {
   const { pushGateway } = (await launchApp({ settings: REMINDER_ON })).services;
 
-  await runAndSettle(() => pushGateway.tapNotification(pushGateway.listPending()[0]));
+  await performAction(() => pushGateway.tapNotification(pushGateway.listPending()[0]));
 
   expect(screen.getByRole('heading', { name: 'Khordad Sal' })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { launchApp, pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 
 const ROJ_ADAR_DATE = '2024-08-23';
 const ROJ_SAROSH_DATE = '2024-08-31';
@@ -72,7 +72,7 @@ test.each([
 test('is also the page of the Roj’s monthly celebration', async () => {
   const { services } = await launchApp();
 
-  await runAndSettle(() => services.links.emit('divo://festival/adar-roj'));
+  await performAction(() => services.links.emit('divo://festival/adar-roj'));
 
   expect(screen.getByRole('switch', { name: 'Remind me of the Salgreh' })).toBeVisible();
 });

@@ -6,7 +6,7 @@ import {
   openTab,
   pressButton,
   pressControl,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 const RUSTOM = buildEvent({ title: 'Rustom', date: '1964-08-20', repeat: 'yearlyGregorian' });
@@ -82,7 +82,7 @@ test('a widget link leaves the list during a selection', async () => {
   const { services } = await openMyEvents();
   await pressButton('Select');
 
-  await runAndSettle(() => services.links.emit('divo://today'));
+  await performAction(() => services.links.emit('divo://today'));
 
   expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
 });
@@ -173,7 +173,7 @@ describe('an addition', () => {
 
   test('is undone, except for an event that was edited since', async () => {
     const runtime = await applyAdditionToAllEvents(/^Add reminders/);
-    await runAndSettle(() => runtime.eventStore.saveEvents([{ ...HOMI, reminders: [1440] }]));
+    await performAction(() => runtime.eventStore.saveEvents([{ ...HOMI, reminders: [1440] }]));
 
     await pressButton('Undo');
 

@@ -10,7 +10,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 const EVENT = buildEvent({ type: 'remembrance', title: 'Osti Freny Mistry', date: '2010-01-23' });
@@ -26,7 +26,7 @@ const NAME_LINES = [
 ];
 
 function storeNames({ runtime }, items) {
-  return runAndSettle(() => runtime.listStores.naamgrahan.updateState({ items }));
+  return performAction(() => runtime.listStores.naamgrahan.updateState({ items }));
 }
 
 async function openNaamgrahan() {
@@ -169,10 +169,10 @@ describe('a remembrance', () => {
     const app = await launchOnEvent(EVENT);
     await storeNames(app, SAMPLE_NAAMGRAHAN);
     let backupText;
-    await runAndSettle(async () => (backupText = await exportBackup(app.runtime)));
+    await performAction(async () => (backupText = await exportBackup(app.runtime)));
     await moveNamesakeToDeparted();
 
-    await runAndSettle(() => restoreBackup(app.runtime, backupText));
+    await performAction(() => restoreBackup(app.runtime, backupText));
     await openLivingNames();
 
     expect(listNames()).toEqual(['1. Khurd Zal']);

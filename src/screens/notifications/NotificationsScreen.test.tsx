@@ -6,7 +6,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 const birthday = buildEvent({ date: '1964-08-20', repeat: 'yearlyGregorian', reminders: [780] });
@@ -15,7 +15,7 @@ async function openNotifications({ system, settings, events = [birthday] } = {})
   const services = createFakeServices();
   Object.assign(services.pushGateway.state, system);
   await launchApp({ services, settings, events });
-  await runAndSettle(() => services.links.emit('divo://notifications'));
+  await performAction(() => services.links.emit('divo://notifications'));
   return services;
 }
 
@@ -82,7 +82,7 @@ describe('settings', () => {
 
   test('alerts for Second Havan with the Rapithwin switch', async () => {
     const { pushGateway, clock } = await openNotifications({ events: [] });
-    await runAndSettle(() => clock.setNowMs(Date.parse('2025-03-12T10:00+05:30')));
+    await performAction(() => clock.setNowMs(Date.parse('2025-03-12T10:00+05:30')));
 
     await pressControl('switch', 'Rapithwin or Second Havan');
 
@@ -106,7 +106,7 @@ describe('permission', () => {
     await pressButton('Allow notifications');
 
     await restartApp(services);
-    await runAndSettle(() => services.links.emit('divo://notifications'));
+    await performAction(() => services.links.emit('divo://notifications'));
 
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe('permission', () => {
     const { pushGateway, appState } = await openNotifications({ system: { permission: 'denied' } });
 
     pushGateway.state.permission = 'granted';
-    await runAndSettle(() => appState.emit(true));
+    await performAction(() => appState.emit(true));
 
     expect(screen.queryByRole('button', { name: 'Open settings' })).toBeNull();
   });

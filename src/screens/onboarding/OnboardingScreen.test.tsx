@@ -5,7 +5,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 async function openCityList() {
@@ -55,7 +55,7 @@ test('ignores a location that arrives after a city was chosen', async () => {
   await pressButton('Use my location');
   await pressButton(/^Surat/);
 
-  await runAndSettle(() => resolveLocation(services.location.state.result));
+  await performAction(() => resolveLocation(services.location.state.result));
   await pressButton('Not now');
 
   expectCity('Surat');

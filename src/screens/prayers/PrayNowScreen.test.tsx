@@ -6,13 +6,13 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 import { buildAgiaryTimetable } from '../../../tests/support/timetables';
 import { HOUR_MS } from '../../features/calendar/durations';
 
 function openPrayLink(services) {
-  return runAndSettle(() => services.links.emit('divo://pray'));
+  return performAction(() => services.links.emit('divo://pray'));
 }
 
 async function openPrayNow(options) {
@@ -72,7 +72,7 @@ describe('period', () => {
   test('keeps the Gah and the Roj with which the recitation began', async () => {
     const { services } = await openPrayNow({ now: '2024-08-16T06:00:00+05:30' });
 
-    await runAndSettle(() => services.clock.advanceBy(HOUR_MS));
+    await performAction(() => services.clock.advanceBy(HOUR_MS));
 
     expect(screen.getByRole('heading', { name: 'Prayers for Ushahin Geh' })).toBeOnTheScreen();
     expect(screen.getByText('Roj Hormazd, Mah Farvardin')).toBeOnTheScreen();
@@ -80,7 +80,7 @@ describe('period', () => {
 
   test('offers the current Gah an hour after the end of its own', async () => {
     const { services } = await openPrayNow();
-    await runAndSettle(() => services.clock.advanceBy(4 * HOUR_MS));
+    await performAction(() => services.clock.advanceBy(4 * HOUR_MS));
 
     await pressButton('Go to the present Geh');
 
@@ -90,14 +90,14 @@ describe('period', () => {
   test('says that the reading has expired in the same Gah of the next day', async () => {
     const { services } = await openPrayNow();
 
-    await runAndSettle(() => services.clock.advanceBy(24 * HOUR_MS));
+    await performAction(() => services.clock.advanceBy(24 * HOUR_MS));
 
     expect(screen.getByText('These prayers are for a Geh that has ended.')).toBeOnTheScreen();
   });
 
   test('does not return to the previous Gah after an alert opened the new one', async () => {
     const { services } = await openPrayNow();
-    await runAndSettle(() => services.clock.advanceBy(3 * HOUR_MS));
+    await performAction(() => services.clock.advanceBy(3 * HOUR_MS));
     await openPrayLink(services);
 
     await pressButton('Back');
@@ -107,7 +107,7 @@ describe('period', () => {
 
   test('opens the new Gah from its alert while the previous one is open', async () => {
     const { services } = await openPrayNow();
-    await runAndSettle(() => services.clock.advanceBy(3 * HOUR_MS));
+    await performAction(() => services.clock.advanceBy(3 * HOUR_MS));
 
     await openPrayLink(services);
 
@@ -123,7 +123,7 @@ describe('bookmark', () => {
   ])('after a restart %d hours later, "%s" opens at %s', async (hourCount, buttonName, expectedTitle) => {
     const { services } = await openPrayNow();
     await jumpToPrayer('Meher Niyayesh');
-    await runAndSettle(() => services.clock.advanceBy(hourCount * HOUR_MS));
+    await performAction(() => services.clock.advanceBy(hourCount * HOUR_MS));
     await restartApp(services);
     await openTab('Prayers');
 

@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
   restartApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 import { buildLongestOwnPrayers, buildOwnPrayer } from '../../../tests/support/prayers';
 
@@ -13,7 +13,7 @@ const TEXT_LABEL = 'Words of the prayer';
 
 async function openGroup(name, items = [], settings) {
   const app = await launchApp({ settings });
-  await runAndSettle(() => app.runtime.listStores.ownPrayers.updateState({ items }));
+  await performAction(() => app.runtime.listStores.ownPrayers.updateState({ items }));
   await openTab('Prayers');
   await pressButton(name);
   return app;

@@ -5,7 +5,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 import { HOUR_MS } from '../../features/calendar/durations';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
@@ -100,7 +100,7 @@ test.each([
   const { services } = await openPrayer('Niyayeshes', /^Meher Niyayesh/);
   await jumpToEntry('Passage 45');
 
-  await runAndSettle(() => services.clock.advanceBy(hourCount * HOUR_MS));
+  await performAction(() => services.clock.advanceBy(hourCount * HOUR_MS));
 
   expect(screen.getByText(expectedLine)).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ describe('Tandorosti', () => {
     const { runtime } = await openPrayer('Illness', /^Doa Tandorosti/);
     const homi = { id: '1', title: 'ervad', name: 'Homi', isLiving: true, relative: null, eventId: null };
     const items = [homi, { ...homi, id: '2', name: 'Dara', isLiving: false }];
-    await runAndSettle(() => runtime.listStores.naamgrahan.updateState({ items }));
+    await performAction(() => runtime.listStores.naamgrahan.updateState({ items }));
 
     await jumpToEntry('Passage 3');
 

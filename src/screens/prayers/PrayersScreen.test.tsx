@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, openTab, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+import { launchApp, openTab, pressButton, performAction } from '../../../tests/support/launchApp';
 import { HOUR_MS } from '../../features/calendar/durations';
 
 async function openPrayers(options) {
@@ -17,7 +17,7 @@ test('shows the number of daily prayers and the end of the Gah', async () => {
 test('follows a change of Gah', async () => {
   const { services } = await openPrayers();
 
-  await runAndSettle(() => services.clock.advanceBy(3 * HOUR_MS));
+  await performAction(() => services.clock.advanceBy(3 * HOUR_MS));
 
   expect(screen.getByRole('heading', { name: 'Rapithwin Geh' })).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ test.each([
   ['pateti', /^Patet Pashemani/, 'From your book'],
 ])('the page of %s leads to its prayer', async (festivalId, name, expectedText) => {
   const { services } = await launchApp();
-  await runAndSettle(() => services.links.emit(`divo://festival/${festivalId}`));
+  await performAction(() => services.links.emit(`divo://festival/${festivalId}`));
 
   await pressButton(name);
 

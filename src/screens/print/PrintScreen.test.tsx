@@ -6,7 +6,7 @@ import {
   openTab,
   pressButton,
   pressControl,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 const EVENT = buildEvent({ title: 'Freny', date: '1964-08-18', repeat: 'yearlyGregorian' });
@@ -66,7 +66,7 @@ test('reports a conversion that never finishes', async () => {
   pdfRenderer.renderPdf = () => new Promise(() => {});
 
   await pressButton('Print or share a PDF');
-  await runAndSettle(() => jest.advanceTimersByTimeAsync(40_000));
+  await performAction(() => jest.advanceTimersByTimeAsync(40_000));
 
   expect(screen.getByText(/^The PDF could not be made/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { buildEvent, buildSampleEvents } from '../../../dev/sampleEvents';
-import { enterText, launchApp, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+import { enterText, launchApp, pressButton, performAction } from '../../../tests/support/launchApp';
 import { buildOwnPrayer } from '../../../tests/support/prayers';
 
 async function launchAndSearch(query, options) {
@@ -53,7 +53,7 @@ test('points to the user’s book for an omitted prayer', async () => {
 test('finds an own prayer by a word of its text', async () => {
   const { runtime } = await launchAndSearch('second line');
 
-  await runAndSettle(() => runtime.listStores.ownPrayers.updateState({ items: [buildOwnPrayer()] }));
+  await performAction(() => runtime.listStores.ownPrayers.updateState({ items: [buildOwnPrayer()] }));
 
   expect(screen.getByRole('button', { name: /^Mamaiji’s prayer/ })).toBeVisible();
 });
@@ -97,7 +97,7 @@ test('drops an event that is deleted while its result shows', async () => {
   const event = buildEvent({ title: 'Rustom' });
   const { runtime } = await launchAndSearch('rustom', { events: [event] });
 
-  await runAndSettle(() => runtime.eventStore.deleteEvents([event.id]));
+  await performAction(() => runtime.eventStore.deleteEvents([event.id]));
 
   expect(await screen.findByRole('heading', { name: 'Nothing found' })).toBeVisible();
 });

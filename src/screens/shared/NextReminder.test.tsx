@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
-import { launchApp, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { launchApp, pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 
 const JASHAN = buildEvent({
   type: 'custom',
@@ -12,7 +12,7 @@ const JASHAN = buildEvent({
 
 async function openLink(path, options) {
   const { services } = await launchApp(options);
-  await runAndSettle(() => services.links.emit(`divo://${path}`));
+  await performAction(() => services.links.emit(`divo://${path}`));
 }
 
 test('a festival that is turned on after its lead time shows the extra reminder', async () => {

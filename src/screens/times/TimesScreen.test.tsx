@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
   pressControl,
-  runAndSettle,
+  performAction,
 } from '../../../tests/support/launchApp';
 
 async function openTimes(options) {
@@ -107,7 +107,7 @@ test.each(['2026-06-21', '2026-12-21'])('hides the periods in Tromsø on %s', as
 test('counts down to the end of the current Geh', async () => {
   const { services } = await openTimes({ now: '2024-08-15T10:00+05:30' });
 
-  await runAndSettle(() => services.clock.advanceBy(60_000));
+  await performAction(() => services.clock.advanceBy(60_000));
 
   expect(screen.getByText('2 hr 42 min left')).toBeOnTheScreen();
 });

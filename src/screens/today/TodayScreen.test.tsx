@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { TROMSO } from '../../../tests/support/cities';
-import { launchApp, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+import { launchApp, pressButton, performAction } from '../../../tests/support/launchApp';
 
 const NEW_YEAR = 'Roj Hormazd, Mah Farvardin, 1394 YZ';
 
@@ -40,7 +40,7 @@ test('shows Ushahin one second before sunrise', async () => {
 test('changes the Roj and Geh by itself at the minute shown', async () => {
   const { services } = await launchApp({ now: '2024-08-15T06:19:59+05:30' });
 
-  await runAndSettle(() => services.clock.advanceBy(1000));
+  await performAction(() => services.clock.advanceBy(1000));
 
   expectButton(NEW_YEAR);
   expectButton('Havan Geh, until 12:43 pm');
@@ -51,7 +51,7 @@ test('updates on return to the foreground', async () => {
   services.appState.emit(false);
   services.clock.setNowMs(Date.parse('2024-08-15T10:00+05:30'));
 
-  await runAndSettle(() => services.appState.emit(true));
+  await performAction(() => services.appState.emit(true));
 
   expectButton(NEW_YEAR);
 });
@@ -79,7 +79,7 @@ test('follows the 24-hour setting of the phone', async () => {
   const { services } = await launchApp({ now: '2024-08-15T17:00+05:30' });
   services.deviceSettings.state.hourFormat = '24h';
 
-  await runAndSettle(() => services.appState.emit(true));
+  await performAction(() => services.appState.emit(true));
 
   expectButton('Uzirin Geh, until 19:06');
 });

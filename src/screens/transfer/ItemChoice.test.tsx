@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_NAAMGRAHAN } from '../../../dev/sampleNaamgrahan';
 import { exportBackup } from '../../../tests/support/fileActions';
-import { pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 import { openTransfer } from '../../../tests/support/transferApp';
 
 const [BACKUP_ENTRY] = SAMPLE_NAAMGRAHAN;
@@ -10,7 +10,7 @@ const [BACKUP_ENTRY] = SAMPLE_NAAMGRAHAN;
 async function openRestorePreview() {
   const { runtime, files } = await openTransfer();
   const store = runtime.listStores.naamgrahan;
-  await runAndSettle(async () => {
+  await performAction(async () => {
     await store.updateState({ items: [BACKUP_ENTRY] });
     files.queueFile(await exportBackup(runtime));
     await store.updateState({ items: [{ ...BACKUP_ENTRY, name: 'Dinsha' }] });
@@ -38,7 +38,7 @@ test('restores the backup’s version of a name when it is chosen', async () => 
 test('does not bring back a deleted name that the user unticks', async () => {
   const { runtime, files } = await openTransfer();
   const store = runtime.listStores.naamgrahan;
-  await runAndSettle(async () => {
+  await performAction(async () => {
     await store.updateState({ items: SAMPLE_NAAMGRAHAN });
     files.queueFile(await exportBackup(runtime));
     await store.updateState({ items: [] });

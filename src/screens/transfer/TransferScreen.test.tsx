@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
-import { pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 import { buildIcs, readFixture } from '../../../tests/support/transfer';
 import { openTransfer } from '../../../tests/support/transferApp';
 
@@ -99,7 +99,7 @@ test('a file that finishes loading after Cancel opens no preview', async () => {
   await pressButton(/^Import from a file/);
 
   await pressButton('Cancel');
-  await runAndSettle(() => finishRead(readFixture('google-style.ics')));
+  await performAction(() => finishRead(readFixture('google-style.ics')));
 
   expect(screen.getByRole('button', { name: /^Make a backup/ })).toBeVisible();
 });
@@ -140,7 +140,7 @@ test('Back from a preview stores nothing', async () => {
 test('a widget link leaves an open preview', async () => {
   const { services } = await openImportPreview();
 
-  await runAndSettle(() => services.links.emit('divo://today'));
+  await performAction(() => services.links.emit('divo://today'));
 
   expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
 });
@@ -246,7 +246,7 @@ describe('events that differ from the backup', () => {
   test("take the backup's version where the user chooses it", async () => {
     const { getEvents } = await openRestorePreview({ events: EDITED_EVENTS });
 
-    await runAndSettle(() => void fireEvent.press(getFirstEventOption('In the backup')));
+    await performAction(() => void fireEvent.press(getFirstEventOption('In the backup')));
     await pressButton('Restore');
 
     expect(listFirstTitles(getEvents())).toEqual(['Freny Mistry', 'Homi Daruwalla edited']);
@@ -264,7 +264,7 @@ describe('events that differ from the backup', () => {
   test('appear in the preview when they are stored while it is open', async () => {
     const { runtime } = await openRestorePreview();
 
-    await runAndSettle(() => runtime.eventStore.saveEvents(EDITED_EVENTS));
+    await performAction(() => runtime.eventStore.saveEvents(EDITED_EVENTS));
 
     expect(getFirstEventOption('On this phone')).toBeChecked();
   });

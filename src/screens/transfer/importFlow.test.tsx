@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
-import { enterText, pressButton, pressControl, runAndSettle } from '../../../tests/support/launchApp';
+import { enterText, pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 import { buildIcs } from '../../../tests/support/transfer';
 import { openTransfer } from '../../../tests/support/transferApp';
 
@@ -78,7 +78,7 @@ test('a widget link asks before it discards the choices', async () => {
   const { services } = await importFile(FAMILY_TEXT);
   await pressButton('Untick all');
 
-  await runAndSettle(() => services.links.emit('divo://today'));
+  await performAction(() => services.links.emit('divo://today'));
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });

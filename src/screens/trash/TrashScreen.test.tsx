@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/sampleEvents';
 import { getStoredEvents, launchOnEvent } from '../../../tests/support/eventActions';
-import { openTab, pressButton, runAndSettle } from '../../../tests/support/launchApp';
+import { openTab, pressButton, performAction } from '../../../tests/support/launchApp';
 
 const EVENT = buildEvent({ title: 'Dinner', date: '2024-08-20', repeat: 'none', reminders: [0] });
 
@@ -73,7 +73,7 @@ test('Restore moves an event back to the calendar', async () => {
 
 test('shows how an entry differs from the version that it would replace', async () => {
   const { runtime } = await deleteInEditor();
-  await runAndSettle(() => runtime.eventStore.saveEvents([{ ...EVENT, notes: 'At the Gymkhana' }]));
+  await performAction(() => runtime.eventStore.saveEvents([{ ...EVENT, notes: 'At the Gymkhana' }]));
 
   await openTrash();
 
