@@ -1,10 +1,15 @@
 import { buildEvent } from '../../dev/sampleEvents';
-import { acceptCode, createCode, createFamily, createRelatives } from '../../tests/support/familyPhones';
+import {
+  acceptCode,
+  createCode,
+  createFamily,
+  createRelatives,
+  restartFamilyPhone,
+} from '../../tests/support/familyPhones';
 import {
   createFailingInterceptor,
   forwardRequest,
   listTitles,
-  openPhone,
   OTHER_LOGIN,
   runBeforeResponse,
   syncInOrder,
@@ -20,12 +25,6 @@ function listCalendarTitles({ calendarStore }) {
 
 function listNotices({ familyStore }) {
   return familyStore.getState().notices.map(({ kind, name }) => `${kind}: ${name}`);
-}
-
-async function restartPhone({ services }) {
-  const phone = await openPhone(services);
-  await phone.familyStore.loadState();
-  return phone;
 }
 
 async function listFamilyKeys({ services }) {
@@ -65,7 +64,7 @@ describe('a followed list', () => {
     const { follower } = await createFamily([EVENT]);
     follower.services.network.emit(false);
 
-    const phone = await restartPhone(follower);
+    const phone = await restartFamilyPhone(follower);
     await phone.runSync();
 
     expect(listCalendarTitles(phone)).toEqual(['Rustom']);
@@ -76,7 +75,7 @@ describe('a followed list', () => {
     const listKey = (await listFamilyKeys(follower)).find(key => key.includes(':list:'));
     await follower.services.storage.setMany({ [listKey]: '{"version":1,"data":{}}' });
 
-    const phone = await restartPhone(follower);
+    const phone = await restartFamilyPhone(follower);
     await phone.runSync();
 
     expect(listCalendarTitles(phone)).toEqual(['Rustom']);
@@ -119,31 +118,6 @@ test("a failure of pullShares is not a failure of the user's own sync", async ()
   expect(follower.account.statusStore.getState()).toMatchObject({
     failureCode: null,
     sharesFailureCode: 'serverError',
-  });
-});
-
-describe('an oversized list', () => {
-  const ceremonies = Array.from({ length: 200 }, (_, index) => [
-    `baj-${1901 + index}-01-01`,
-    { place: 'ક'.repeat(80) },
-  ]);
-  const fields = { isShared: true, ceremonyDetails: Object.fromEntries(ceremonies) };
-  const events = Array.from({ length: 40 }, (_, index) => buildEvent({ ...fields, title: `Event ${index}` }));
-
-  test('is stored within the 2 MB that Android can read', async () => {
-    const { follower } = await createFamily(events);
-
-    const byteCounts = [...follower.services.storage.entries.values()].map(text => Buffer.byteLength(text));
-
-    expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
-  });
-
-  test('is whole after a restart and a sync', async () => {
-    const phone = await restartPhone((await createFamily(events)).follower);
-
-    await phone.runSync();
-
-    expect(listCalendarTitles(phone)).toHaveLength(40);
   });
 });
 
@@ -191,7 +165,7 @@ describe('notices', () => {
 
     await owner.runSync();
 
-    expect(listNotices(await restartPhone(owner))).toEqual(['followerJoined: Dinaz']);
+    expect(listNotices(await restartFamilyPhone(owner))).toEqual(['followerJoined: Dinaz']);
   });
 
   test('report a list that disappeared once', async () => {

@@ -1,4 +1,4 @@
-import { createBackend, createPhone, OTHER_LOGIN, syncInOrder } from './syncPhone';
+import { createBackend, createPhone, openPhone, OTHER_LOGIN, syncInOrder } from './syncPhone';
 
 /** Returns the signed-in phones of Freny, who has `events`, and of her relative Dinaz. */
 export async function createRelatives(events = [], backend = createBackend()) {
@@ -27,4 +27,10 @@ export async function createFamily(events) {
   await acceptCode(relatives.follower, await createCode(relatives.owner));
   await syncInOrder(relatives.follower, relatives.owner);
   return relatives;
+}
+
+export async function restartFamilyPhone({ services }) {
+  const phone = await openPhone(services);
+  await phone.familyStore.loadState();
+  return phone;
 }

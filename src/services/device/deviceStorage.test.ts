@@ -63,6 +63,15 @@ test('lists only the written keys after a large write', async () => {
   expect(await storage.getAllKeys()).toEqual(KEYS);
 });
 
+test('journals a large write of long values in records that Android can read', async () => {
+  const longEntries = KEYS.slice(0, 300).map(key => [key, 'ક'.repeat(5000)]);
+
+  await createDeviceStorage().setMany(Object.fromEntries(longEntries));
+
+  const byteCounts = [...database.entries.values()].map(text => Buffer.byteLength(text));
+  expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
+});
+
 test('keeps a value that is written after a large write', async () => {
   const storage = createDeviceStorage();
   await storage.setMany(ENTRIES);

@@ -1,14 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { v4 as createUuid } from 'uuid';
 import { JOURNAL_KEY_PREFIX, type KeyValueStorage } from '../keyValueStorage';
+import { splitByValueLimit } from '../storageLimits';
 
 /** The entries of each journal record, by its key. */
 type Journal = Map<string, Record<string, string>>;
 
-/**
- * The library binds one SQL variable for each key, and SQLite accepts only 999 before Android 12. This
- * size also keeps a journal record of the largest events under Android's limit of 2 MB for one value.
- */
+/** The library binds one SQL variable for each key, and SQLite accepts only 999 before Android 12. */
 const BATCH_SIZE = 250;
 
 function splitIntoBatches<Item>(items: Item[]): Item[][] {
@@ -32,7 +30,7 @@ async function readJournal(database: KeyValueStorage): Promise<Journal> {
 }
 
 /**
- * A write of several batches stays atomic: it is committed as one journal record for each batch. Reads
+ * A write of several batches stays atomic: it is committed as journal records, in one call. Reads
  * include the journal, so they work on a full disk, and the next write replays it.
  */
 export function createDeviceStorage(): KeyValueStorage {
@@ -86,7 +84,9 @@ export function createDeviceStorage(): KeyValueStorage {
         await database.setMany(entries);
         return;
       }
-      const records = batches.map(batch => [JOURNAL_KEY_PREFIX + createUuid(), JSON.stringify(batch)]);
+      const records = batches
+        .flatMap(splitByValueLimit)
+        .map(batch => [JOURNAL_KEY_PREFIX + createUuid(), JSON.stringify(batch)]);
       await database.setMany(Object.fromEntries(records));
       journalRead = undefined;
     },
