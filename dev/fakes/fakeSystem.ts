@@ -1,4 +1,6 @@
 import type { HourFormat } from '../../src/features/calendar/clockTime';
+import { isInRange } from '../../src/features/calendar/isoDate';
+import type { PickerRequest } from '../../src/services/dateTimePicker';
 import type { LocationResult } from '../../src/services/location';
 import type { Language } from '../../src/types/language';
 
@@ -21,7 +23,15 @@ export function createFakeLocation() {
 /** Each `open` resolves to the next of `queuedValues`, or is cancelled when there is none. */
 export function createFakeDateTimePicker() {
   const queuedValues: string[] = [];
-  return { kind: 'dialog' as const, queuedValues, open: async () => queuedValues.shift() ?? null };
+  return {
+    kind: 'dialog' as const,
+    queuedValues,
+    /** Cancels when no value is queued, or when the queued date is outside `range`. */
+    async open({ mode, range }: PickerRequest) {
+      const value = queuedValues.shift();
+      return value !== undefined && (mode === 'time' || isInRange(value, range)) ? value : null;
+    },
+  };
 }
 
 export function createFakeDisplay() {

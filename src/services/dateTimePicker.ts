@@ -1,9 +1,12 @@
 import type { ComponentType } from 'react';
+import type { DateRange } from '../types/calendar';
 
 /** `value` is `YYYY-MM-DD` in date mode and `HH:mm` in time mode. */
 export type PickerRequest = {
   mode: 'date' | 'time';
   value: string;
+  /** The dates that date mode offers. A native picker clamps `value` to them. */
+  range: DateRange;
   /** Opens Android's calendar on its list of years, for a date that is usually decades away. */
   startsOnYear?: boolean;
 };

@@ -1,10 +1,10 @@
 import type { DateRange, IsoDate } from '../../types/calendar';
 import { DAY_MS } from './durations';
 
-/** The dates that the engine handles. */
+/** The dates that the engine converts, and that an event can have. */
 export const SUPPORTED_RANGE: DateRange = { startDate: '1700-01-01', endDate: '2200-12-31' };
 
-/** The dates that pickers and calendar navigation offer. */
+/** The dates that Calendar, Times and printing navigate to. */
 export const SELECTABLE_RANGE: DateRange = { startDate: '1900-01-01', endDate: '2100-12-31' };
 
 const ISO_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;

@@ -53,6 +53,15 @@ describe('date to Roj', () => {
     expect(screen.getByText('Sunday, 27 July 1969')).toBeOnTheScreen();
   });
 
+  test.each(['1700-01-01', '2200-12-31'])('picks and saves %s, a limit of the year field', async date => {
+    const app = await openConverter();
+    await pickValue(app.services, /^Date:/, date);
+
+    await saveAsEvent();
+
+    expect(getStoredEvents(app.runtime)).toMatchObject([{ date }]);
+  });
+
   test('carries no year from an untouched date', async () => {
     await openConverter();
 

@@ -2,14 +2,27 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Sheet } from '../../components/organisms/Sheet';
+import { SUPPORTED_RANGE } from '../../features/calendar/isoDate';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { PickerRequest } from '../../services/dateTimePicker';
+import type { DateRange } from '../../types/calendar';
 
-type Options = PickerRequest & { title: string; onPick(value: string): void };
+type Options = Omit<PickerRequest, 'range'> & {
+  title: string;
+  range?: DateRange;
+  onPick(value: string): void;
+};
 
 /** Returns a function that opens the platform's picker, and a sheet that the caller must render. */
-export function useDateTimePicker({ title, mode, value, startsOnYear, onPick }: Options): {
+export function useDateTimePicker({
+  title,
+  mode,
+  value,
+  range = SUPPORTED_RANGE,
+  startsOnYear,
+  onPick,
+}: Options): {
   openPicker(): void;
   pickerSheet: ReactNode;
 } {
@@ -23,7 +36,7 @@ export function useDateTimePicker({ title, mode, value, startsOnYear, onPick }: 
       setDraftValue(value);
       return;
     }
-    const pickedValue = await picker.open({ mode, value, startsOnYear });
+    const pickedValue = await picker.open({ mode, value, range, startsOnYear });
     if (pickedValue !== null) {
       onPick(pickedValue);
     }
@@ -32,7 +45,7 @@ export function useDateTimePicker({ title, mode, value, startsOnYear, onPick }: 
   const pickerSheet = picker.kind === 'inline' && draftValue !== null && (
     <Sheet title={title} onClose={() => setDraftValue(null)}>
       <View style={styles.picker}>
-        <picker.Picker mode={mode} value={draftValue} onChange={setDraftValue} />
+        <picker.Picker mode={mode} value={draftValue} range={range} onChange={setDraftValue} />
       </View>
       <Button
         label={t('common.done')}

@@ -20,6 +20,7 @@ export function DayStepper({ schedule: { date, parsiDate }, onChange }: Props) {
     title: t('times.day.pickerTitle'),
     mode: 'date',
     value: date,
+    range: SELECTABLE_RANGE,
     onPick: onChange,
   });
   return (

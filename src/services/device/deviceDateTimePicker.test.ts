@@ -5,10 +5,12 @@ import { createDeviceDateTimePicker } from './deviceDateTimePicker';
 jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndroid: { open: jest.fn() } }));
 jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock'));
 
+const RANGE = { startDate: '1700-01-01', endDate: '2200-12-31' };
+
 function openOnAndroid(request, respond) {
   jest.replaceProperty(Platform, 'OS', 'android');
   DateTimePickerAndroid.open.mockImplementation(respond);
-  return createDeviceDateTimePicker().open(request);
+  return createDeviceDateTimePicker().open({ range: RANGE, ...request });
 }
 
 test.each([
@@ -25,6 +27,17 @@ test('passes a date as noon in UTC', async () => {
 
   expect(DateTimePickerAndroid.open).toHaveBeenLastCalledWith(
     expect.objectContaining({ value: new Date('1969-07-27T12:00Z'), timeZoneName: 'UTC' }),
+  );
+});
+
+test('limits the dialog to the requested range', async () => {
+  await openOnAndroid({ mode: 'date', value: '1969-07-27' }, ({ onDismiss }) => onDismiss());
+
+  expect(DateTimePickerAndroid.open).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      minimumDate: new Date('1700-01-01T12:00Z'),
+      maximumDate: new Date('2200-12-31T12:00Z'),
+    }),
   );
 });
 

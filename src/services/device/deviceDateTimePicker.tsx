@@ -1,13 +1,12 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
-import { SELECTABLE_RANGE } from '../../features/calendar/isoDate';
 import { useTranslator } from '../../i18n/useTranslator';
 import { useTheme } from '../../theme/useTheme';
 import type { DateTimePicker, InlinePickerProps, PickerRequest } from '../dateTimePicker';
 
 // The pickers run in UTC at noon, because the device zone shifts old dates by a day.
-function convertToNativeDate({ mode, value }: PickerRequest): Date {
+function convertToNativeDate({ mode, value }: Pick<PickerRequest, 'mode' | 'value'>): Date {
   return new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
 }
 
@@ -21,8 +20,8 @@ function buildNativeProps(request: PickerRequest) {
     mode: request.mode,
     value: convertToNativeDate(request),
     timeZoneName: 'UTC',
-    minimumDate: convertToNativeDate({ mode: 'date', value: SELECTABLE_RANGE.startDate }),
-    maximumDate: convertToNativeDate({ mode: 'date', value: SELECTABLE_RANGE.endDate }),
+    minimumDate: convertToNativeDate({ mode: 'date', value: request.range.startDate }),
+    maximumDate: convertToNativeDate({ mode: 'date', value: request.range.endDate }),
   };
 }
 
