@@ -1,7 +1,7 @@
 // Decides the type, the year and the repeat of a candidate, for every kind of file.
 import { RECKONINGS, type IsoDate, type ParsiDay, type Reckoning } from '../../../types/calendar';
 import type { EventContent, EventRepeat, EventType } from '../../../types/event';
-import { addDays, getYear } from '../../calendar/isoDate';
+import { addDays, getYear, isSupportedDate } from '../../calendar/isoDate';
 import { computeParsiIndexes, convertToParsiIndexes, isBirthOrDeath } from '../../events/eventDay';
 import { EVENT_DEFAULTS } from '../../events/eventSchema';
 import { isDeepEqual } from '../../objects';
@@ -16,12 +16,22 @@ const PLACEHOLDER_YEARS = [1900, 1904];
 /** How far ahead a two-digit year can put a wedding or a Navjote. */
 const MAX_PLANNING_DAYS = 3 * 365;
 
-function resolveCentury({ date, yearStatus }: FileDate, type: EventType, today: IsoDate): IsoDate {
+function resolveCentury(
+  { date, yearStatus }: FileDate,
+  type: EventType,
+  today: IsoDate,
+  laterDates: FileDate[] = [],
+): IsoDate {
   if (yearStatus !== 'twoDigit') {
     return date;
   }
   const latestDate = isBirthOrDeath(type) ? today : addDays(today, MAX_PLANNING_DAYS);
-  return date > latestDate ? `19${date.slice(2)}` : date;
+  const isOutOfOrder = laterDates.some(
+    laterDate => laterDate.yearStatus !== 'missing' && date > resolveCentury(laterDate, 'custom', today),
+  );
+  const earlierDate = `19${date.slice(2)}`;
+  // 1900, unlike 2000, has no 29 February.
+  return (date > latestDate || isOutOfOrder) && isSupportedDate(earlierDate) ? earlierDate : date;
 }
 
 function isYearDoubtful(date: IsoDate, type: EventType, today: IsoDate): boolean {
@@ -46,7 +56,7 @@ export function applyCandidateDay(event: EventContent, candidate: Candidate, tod
     return { event: moveToParsiDay(event, candidate.parsiDay, today), adjustments: [] };
   }
   const { fileDate, parsiDay, statedFields } = candidate;
-  const date = resolveCentury(fileDate, event.type, today);
+  const date = resolveCentury(fileDate, event.type, today, candidate.laterDates);
   if (fileDate.yearStatus === 'missing') {
     return { event: moveToDayAndMonth(event, date, today), adjustments: [] };
   }

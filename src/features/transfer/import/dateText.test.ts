@@ -20,9 +20,12 @@ test.each([
   expect(parseDate(text)).toEqual({ date: '1951-07-23', yearStatus: 'stated' });
 });
 
-test.each(['29 Feb', 'February 29th', '29/2', '--0229', '1604-02-29'])('reads %s with no year', text => {
-  expect(parseDate(text)).toEqual({ date: '2000-02-29', yearStatus: 'missing' });
-});
+test.each(['29 Feb', 'February 29th', '29/2', '--0229', '1604-02-29', '29 Feb (72)'])(
+  'reads %s with no year',
+  text => {
+    expect(parseDate(text)).toEqual({ date: '2000-02-29', yearStatus: 'missing' });
+  },
+);
 
 test.each([
   '',

@@ -27,6 +27,8 @@ const MONTH_SPELLINGS = [
 /** An ordinal ending, "of" or a weekday, after `foldText`. */
 const FILLER_PATTERN = /^(st|nd|rd|th|of|the|(sun|mon|tue|wed|thu|fri|sat)[a-z]*|[મલજથઠ]િ|તા|.+વાર)$/;
 const TIME_PATTERN = /([t ]\d{1,2}:\d\d|(?<=\d{8})t\d\d).*$/;
+/** An age, as in "23 July (75)". */
+const AGE_PATTERN = /\(\d{1,3}\)$/;
 const TOKEN_PATTERN = /\d+|[\p{L}\p{M}]+/gu;
 const MAX_TEXT_LENGTH = 60;
 
@@ -93,7 +95,8 @@ export function parseDateText(text: string, epochDate: IsoDate = SPREADSHEET_EPO
   if (isoMonth) {
     return buildSingleReading(buildFileDate('', isoMonth, isoDay));
   }
-  const tokens = convertToAsciiDigits(foldText(text)).replace(TIME_PATTERN, '').match(TOKEN_PATTERN) ?? [];
+  const dateText = convertToAsciiDigits(foldText(text)).replace(TIME_PATTERN, '').replace(AGE_PATTERN, '');
+  const tokens = dateText.match(TOKEN_PATTERN) ?? [];
   const numbers = tokens.filter(token => /\d/.test(token));
   const [word, ...otherWords] = tokens.filter(token => !/\d/.test(token) && !FILLER_PATTERN.test(token));
   if (word === undefined && numbers.length <= 1) {

@@ -4,7 +4,7 @@ import type { EventType } from '../../../types/event';
 const TYPE_PATTERNS: [EventType, RegExp][] = [
   [
     'remembrance',
-    /\b(deaths?|deathdate|died|demise|expired|passing|passed|memorial|in memory|remembrances?|punya ?tithi|d\W?o\W?d)\b|મરણ|અવસાન|મૃત્યુ|પુણ્યત|ગુજર્ય|મરહ[ુૂ]મન[િી] યાદ|⚰/i,
+    /\b(deaths?|deathdate|died|demise|expired|passing|passed|memorial|in (loving )?memor(y|iam)|remembrances?|punya ?tithi|d\W?o\W?d)\b|મરણ|અવસાન|મૃત્યુ|પુણ્યત|ગુજર્ય|મરહ[ુૂ]મન[િી] યાદ|⚰/i,
   ],
   ['navjote', /\b(na[vo]|now)jote?s?\b|નવજોત/i],
   ['anniversary', /\b(weddings?|marriages?|married|lagan|lagna)\b|લગ્ન|લગન|💍/i],

@@ -7,7 +7,7 @@ import { FileRefusalError, MEGABYTE } from '../fileRefusal';
 export const MAX_IMPORT_MEGABYTES = 40;
 /** The rows of a spreadsheet, the entries of a calendar or the dates of contacts. */
 const MAX_ROW_COUNT = 30_000;
-const MAX_CELL_COUNT = 2_000_000;
+export const MAX_CELL_COUNT = 2_000_000;
 /** The lines of a calendar or of one contact that are kept for parsing. */
 export const MAX_LINE_COUNT = 400_000;
 

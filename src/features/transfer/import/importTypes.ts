@@ -64,6 +64,8 @@ export type Candidate = CandidateDay & {
   /** The texts that may name the occasion, most reliable first. */
   typeHints: string[];
   isBirthdayByDefault?: boolean;
+  /** Dates that cannot precede `fileDate`. They decide the century of a two-digit year. */
+  laterDates?: FileDate[];
   statedFields: Partial<
     Pick<EventContent, 'time' | 'timeZone' | 'repeat' | 'reminders' | 'reckoning' | 'isBeforeSunrise'>
   >;

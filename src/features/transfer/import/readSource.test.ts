@@ -11,6 +11,7 @@ test.each([
   ['UTF-16 text', Buffer.from('\uFEFFName\tBorn', 'utf16le').toString(), 'notUtf8'],
   ['a letter', 'Dear Mani,\nSee you soon.', 'noDateColumn'],
   ['a quote that is not closed', 'Name,Born\n"Soli,1951-07-23\nMani,1955-02-14', 'unpairedQuote'],
+  ['ditto marks that enclose a row', 'Soli\t1951-07-23\t"\nMani\t1955-02-14\t"', 'unpairedQuote'],
   ['a truncated contact', 'BEGIN:VCARD\nFN:Soli', 'damagedContacts'],
   ['contacts with no date', 'BEGIN:VCARD\nFN:Soli\nEND:VCARD', 'noContactDates'],
   ['30,001 rows', 'a,b\n'.repeat(30_001), 'tooManyRows'],

@@ -145,6 +145,8 @@ export function guessLayout(rows: string[][]): Layout {
     const filledRows = sampleRows.filter(cells => cells[columnIndex]);
     const tests: [ColumnRole, (cell: string, nextCell: string) => unknown][] = [
       ['date', cell => selectReading(parseDateText(cell))],
+      // A comma splits "July 23, 1951" into two cells.
+      ['year', cell => roles[columnIndex - 1] === 'date' && /^\p{N}{4}$/u.test(cell)],
       ['name', cell => /\p{L}/u.test(cell)],
       ['occasion', cell => inferEventType(cell)],
       ['roj', (cell, nextCell) => parseParsiDay(cell, nextCell) ?? parseParsiDay(cell, '')],

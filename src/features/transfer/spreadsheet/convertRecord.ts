@@ -28,9 +28,12 @@ const RECKONING_PATTERNS: [Reckoning, RegExp][] = [
 ];
 
 const SUNRISE_PATTERNS: [isBeforeSunrise: boolean, RegExp][] = [
-  [true, /^(y|yes|true|1|x|✓|હા)$/i],
-  [false, /^(n|no|false|0|ના)$/i],
+  [true, /^(y|true|1|x|હા)$|^(yes|before)\b|^[✓✔✅☑]/i],
+  [false, /^(n|no\.?|false|0|ના)$|^after\b/i],
 ];
+
+/** A spreadsheet app writes November 2010 as "Nov-10", which can also mean 10 November. */
+const MONTH_AND_YEAR_PATTERN = /^[a-z]+(-| ?['‘’])\d\d$/i;
 
 function findValue<Value>(patterns: [Value, RegExp][], text: string): Value | undefined {
   return patterns.find(([, pattern]) => pattern.test(text))?.[0];
@@ -39,7 +42,7 @@ function findValue<Value>(patterns: [Value, RegExp][], text: string): Value | un
 function listAdjustments(record: OccasionRecord, { fileDate }: CandidateDay): Adjustment[] {
   const adjustments: Adjustment[] = [];
   const [, month, day] = fileDate?.date.split('-') ?? [];
-  if (record.dateHints?.hasDaylessFormat && day === '01') {
+  if ((record.dateHints?.hasDaylessFormat && day === '01') || MONTH_AND_YEAR_PATTERN.test(record.dateText)) {
     adjustments.push('uncertainDay');
   }
   const isStoredDate = record.dateText === fileDate?.date;
@@ -155,8 +158,9 @@ export function convertRecord(record: OccasionRecord, order: DateOrder | undefin
     return skipRecord('invalidRoj', rojText);
   }
   const exportedEvent = readExportedEvent(record);
+  const laterDates = record.laterReadings.flatMap(readings => selectReading(readings, order) ?? []);
   return listDays(fileDate, parsiDay).map((day, index) => {
-    const candidate = buildCandidate(record, day);
+    const candidate = { ...buildCandidate(record, day), laterDates };
     if (rojText && !parsiDay) {
       candidate.adjustments.push('ignoredRoj');
     }

@@ -41,7 +41,7 @@ test.each(['Name', 'Name of the baby'])('imports an event titled %j, which resem
   expect(importEvents(exportEvent(event))).toEqual([event]);
 });
 
-test.each(FORMULAS)('imports the text %j unchanged', text => {
+test.each([...FORMULAS, '"', '1. Soli', '-'])('imports the text %j unchanged', text => {
   const event = buildEvent({ title: text, notes: text });
 
   expect(importEvents(exportEvent(event))).toEqual([event]);

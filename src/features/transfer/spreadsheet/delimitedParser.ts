@@ -1,26 +1,51 @@
 // Parses CSV, TSV and text pasted from a spreadsheet.
 import Papa from 'papaparse';
 import { FileRefusalError } from '../fileRefusal';
-import { assertCellCount, assertRowCount } from '../import/importLimits';
+import { assertCellCount, assertRowCount, MAX_CELL_COUNT } from '../import/importLimits';
 import { readCell } from './cellText';
-import { findLayout } from './columnRoles';
+import { findLayout, guessLayout, hasRequiredColumns } from './columnRoles';
 import type { Row, Table } from './spreadsheetTypes';
 
+const DASH_DELIMITER = ' - ';
+/** The forms of DASH_DELIMITER in a typed list. A short dash with no space is a part of a name or a date. */
+const DASH_PATTERN = /:-|—|[ \u00A0][-–]|[-–][ \u00A0]/;
 /** The earlier one wins a tie, since the later ones also occur inside cells. */
-const DELIMITERS = ['\t', ';', '|', ' - ', ': ', ','];
+const DELIMITERS = ['\t', ';', '|', DASH_DELIMITER, ': ', ','];
 const SAMPLE_LENGTH = 20_000;
+
+function normalizeDashes(text: string, delimiter: string): string {
+  if (delimiter !== DASH_DELIMITER) {
+    return text;
+  }
+  const parts = text.split(DASH_PATTERN, MAX_CELL_COUNT + 1);
+  assertCellCount(parts.length);
+  return parts.join(DASH_DELIMITER);
+}
+
+/** Returns 2 for a known header, 1 for cells that look like names and days, and otherwise 0. */
+function rankLayout(rows: string[][]): number {
+  return findLayout(rows) ? 2 : Number(hasRequiredColumns(guessLayout(rows).roles));
+}
+
+/** The number of rows that `delimiter` splits decides between layouts of the same rank. */
+function scoreDelimiter(sample: string, delimiter: string): number {
+  const { data } = Papa.parse<string[]>(normalizeDashes(sample, delimiter), {
+    delimiter,
+    skipEmptyLines: 'greedy',
+  });
+  return rankLayout(data) * SAMPLE_LENGTH + data.filter(cells => cells.length > 1).length;
+}
 
 /** Papa Parse's own guess needs the same number of cells in each row, so a title above the header defeats it. */
 function findDelimiter(text: string): string {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
-  const scores = DELIMITERS.map(delimiter => {
-    const { data } = Papa.parse<string[]>(sample, {
-      delimiter,
-      skipEmptyLines: 'greedy',
-    });
-    return findLayout(data) ? Infinity : data.filter(cells => cells.length > 1).length;
-  });
+  const scores = DELIMITERS.map(delimiter => scoreDelimiter(sample, delimiter));
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+/** Copied cells can have unescaped quotes, so two ditto marks (") enclose the tabs and line breaks between them. */
+function containsRows(cell: string): boolean {
+  return cell.includes('\n') && (cell.startsWith('\t') || cell.endsWith('\t'));
 }
 
 function assertSeparatorCount(text: string, separator: string): void {
@@ -33,16 +58,17 @@ function assertSeparatorCount(text: string, separator: string): void {
 /** Throws FileRefusalError. */
 export function parseDelimitedText(fileText: string): Table {
   const delimiter = findDelimiter(fileText);
-  [delimiter, '\n', '\r'].forEach(separator => assertSeparatorCount(fileText, separator));
+  const text = normalizeDashes(fileText, delimiter);
+  [delimiter, '\n', '\r'].forEach(separator => assertSeparatorCount(text, separator));
   const rows: Row[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(fileText.replace(/\r\n?/g, '\n'), {
+  Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
     delimiter,
     newline: '\n',
     step({ data, errors }) {
       rowNumber++;
       // After an unpaired quote, the following rows would be read as a part of one cell.
-      if (errors.length > 0) {
+      if (errors.length > 0 || data.some(containsRows)) {
         throw new FileRefusalError('unpairedQuote', { rowNumber });
       }
       const cells = data.map(readCell);

@@ -7,6 +7,7 @@ import { formatTitle } from '../import/importText';
 import type { RowLocation, SkippedEntry, SkipReason } from '../import/importTypes';
 import { mapWithProgress, type Job } from '../job';
 import { findLayout, isDateRole, isEnumeration, normalizeHeader } from './columnRoles';
+import { resolveListNotation } from './listNotation';
 import {
   DETAIL_ROLES,
   type ColumnRole,
@@ -45,6 +46,8 @@ export type OccasionRecord = DayCells &
     /** The occasion that the sheet's name, the header of its names, its title or a heading above the row names. */
     sectionType?: EventType;
     dateHints?: DateHints;
+    /** For a birth, the dates of the row's other occasions. */
+    laterReadings: DateReadings[];
   };
 
 /** Chat apps put this line around a table. */
@@ -53,6 +56,8 @@ const CODE_FENCE = '```';
 const BLANK_PATTERN = /^([-–—?.]+|0\/0\/00|#?n\.?\/?a\.?|nil|none|null|unknown|not known)$/i;
 /** The occasions that the Gujarati screens name with two words, only one of which implies the type. */
 const GUJARATI_HEADING_PATTERN = /^(લગ્નની સાલગ્રેહ|મરહુમની યાદ)$/;
+/** The words of a heading that name neither an occasion nor a person. */
+const HEADING_WORD_PATTERN = /^\W*(of|in|the|family|friends|relatives|away|loving|memory|memoriam)\W*$/i;
 
 /** A detail belongs to the occasion that its header names, or else to the nearest date on its left. */
 function groupColumns(roles: ColumnRole[], headers: string[]): ColumnGroup[] {
@@ -102,12 +107,17 @@ function attachSharedRoj(days: DayCells[]): DayCells[] {
     : days;
 }
 
+function listLaterReadings(day: DayCells, rowDays: DayCells[]): DateReadings[] {
+  const laterDays = rowDays.filter(({ group }) => group.type && group.type !== 'birthday');
+  return day.group.type === 'birthday' ? laterDays.map(({ readings }) => readings) : [];
+}
+
 /** Tells "Family birthdays" or "Baj" from an entry with no date, such as "Papa's Baj". */
 function isHeading(text: string): boolean {
   return (
     /\b(\w*days|\w+ries|deaths|weddings|navjotes|dates|list)\b|યાદી/i.test(text) ||
     GUJARATI_HEADING_PATTERN.test(text) ||
-    text.split(' ').every(word => inferEventType(word))
+    text.split(' ').every(word => inferEventType(word) ?? HEADING_WORD_PATTERN.test(word))
   );
 }
 
@@ -153,6 +163,7 @@ export function* listOccasionRecords(
   function readRow({ rowNumber, cells }: Row): (OccasionRecord | SkippedEntry)[] {
     const { headers, roles, groups, isRojShared } = header;
     const listCells = (role: ColumnRole) => cells.filter((cell, index) => cell && roles[index] === role);
+    const getText = (role: ColumnRole) => listCells(role).join(' ').replace(BLANK_PATTERN, '');
     const filledCells = cells.filter(Boolean);
     const isTitle = rowNumber < (headerRow?.rowNumber ?? 0);
     const rowText = isTitle || filledCells.length === 1 ? filledCells.join(' ') : '';
@@ -171,7 +182,7 @@ export function* listOccasionRecords(
     }
 
     const location = { rowNumber, sheetName };
-    const name = appendSurname(listCells('name').join(' '), listCells('surname').join(' '));
+    const name = appendSurname(listCells('name').join(' '), getText('surname'));
     const skipRow = (reason: SkipReason) => [{ title: formatTitle(name), date: null, reason, location }];
     // A separator inside a cell that has no quotes moves the later cells to the wrong columns.
     if (headers.length > 0 && cells.slice(headers.length).some(Boolean)) {
@@ -192,14 +203,15 @@ export function* listOccasionRecords(
       // Where each occasion has its own column, a Type column or a heading is about something else.
       ...(groups.length > 1 && day.group.type
         ? { occasion: '' }
-        : { occasion: listCells('occasion').join(' ').normalize('NFKC'), sectionType }),
-      reckoning: listCells('reckoning').join(' ') || (headers[day.group.indexesByRole.roj ?? -1] ?? ''),
+        : { occasion: getText('occasion').normalize('NFKC'), sectionType }),
+      reckoning: getText('reckoning') || (headers[day.group.indexesByRole.roj ?? -1] ?? ''),
       notes: listCells('notes').join('\n'),
       divoData: listCells('divoData').join(''),
       location,
       dateHints,
+      laterReadings: listLaterReadings(day, days),
     }));
   }
 
-  return (yield* mapWithProgress(rows, readRow, IMPORT_PHASES.parse)).flat();
+  return (yield* mapWithProgress(resolveListNotation(rows, layout), readRow, IMPORT_PHASES.parse)).flat();
 }

@@ -48,6 +48,7 @@ test('lists an unreadable row with its number in the spreadsheet', () => {
 test.each([
   ['Soli,,', 'missingDate'],
   ["Papa's Baj,,", 'missingDate'],
+  ['Our anniversary,,', 'missingDate'],
   [',23/07/1951,', 'missingName'],
   ['Soli,0/0/00,', 'missingDate'],
   ['Soli,1951,', 'invalidDate'],
@@ -79,6 +80,7 @@ test.each([
   ['a surname that the name includes', 'Full name,Surname,Born\nSoli Vakil,Vakil,23/07/1951'],
   ['a date of entry', 'Name,Date added,Born\nSoli Vakil,15/03/2020,23/07/1951'],
   ['a date format in words', 'Name,Born (day/month/year)\nSoli Vakil,23/07/1951'],
+  ['placeholders in empty cells', 'Name,Surname,Occasion,Date\nSoli Vakil,-,N/A,23/07/1951'],
   ['a repeated header', 'Name,Born\nName,Born\nSoli Vakil,23/07/1951'],
 ])('reads a table with %s', (_, text) => {
   expect(describeEvents(text)).toEqual(['Soli Vakil birthday 1951-07-23']);
@@ -97,6 +99,15 @@ test('takes the occasion from the heading above a row', () => {
 
   expect(describeEvents(text)).toEqual(['Jal remembrance 2006-01-17', 'Soli anniversary 1978-11-04']);
 });
+
+test.each(['Passed away', 'In loving memory of:', 'In Memoriam', 'Baj of the family'])(
+  'reads the heading %j',
+  heading => {
+    expect(describeEvents(`Birthdays\nName,Date\n${heading}\nJal,2006-01-17`)).toEqual([
+      'Jal remembrance 2006-01-17',
+    ]);
+  },
+);
 
 test.each(['Label', 'Type'])('reads the event of a Google contact, with its occasion under "%s"', word => {
   const text = `Name,Birthday,Phone 1 - ${word},Event 1 - ${word},Event 1 - Value\nSoli,1951-07-23,Mobile,Anniversary,1978-11-04`;
@@ -143,6 +154,30 @@ test('takes no occasion from a header that names two', () => {
 test('does not read an age as a year', () => {
   expect(importEvents('Name,Birthday,Turning this year\nJal,1 Feb,76')).toMatchObject([
     { isYearKnown: false },
+  ]);
+});
+
+test.each(['Nov-10', 'November ’10'])('reports that %s may be a month and a year', dateText => {
+  expect(buildPlan(`Name,Died\nJal,${dateText}`).additions[0].adjustments).toContain('uncertainDay');
+});
+
+test.each([
+  ['Died', '20/05/98', '1921-03-14'],
+  ['Died', '20/05/10', '1921-03-14'],
+  ['Married', '20/05/1948', '1921-03-14'],
+  ['Navjote', '20/05/27', '2021-03-14'],
+  ['Navjote', '20 May', '2021-03-14'],
+])('with %s %s, reads the birth date 14/03/21 as %s', (header, laterDate, expectedDate) => {
+  expect(importEvents(`Name,Born,${header}\nJal,14/03/21,${laterDate}`)[0].date).toBe(expectedDate);
+});
+
+test('does not move 29/02/00 to 1900', () => {
+  expect(importEvents('Name,Born,Died\nJal,29/02/00,20/05/98')[0].date).toBe('2000-02-29');
+});
+
+test.each(['Yes.', 'Yes (4 am)', 'before', '✔️'])('reads %j as before sunrise', answer => {
+  expect(importEvents(`Name,Born,Before sunrise\nJal,1930-02-01,${answer}`)).toMatchObject([
+    { isBeforeSunrise: true },
   ]);
 });
 
@@ -200,6 +235,12 @@ test('suggests roles for the columns of a table with no header', () => {
   const { columns } = buildPlan('1,Behram,Baj,17/01/2006,Adar,Dae').spreadsheet;
 
   expect(columns.map(({ role }) => role)).toEqual(['ignored', 'name', 'occasion', 'date', 'roj', 'mah']);
+});
+
+test('suggests a year column for a date that a comma splits', () => {
+  const { columns } = buildPlan('Soli, July 23, 1951').spreadsheet;
+
+  expect(columns.map(({ role }) => role)).toEqual(['name', 'date', 'year']);
 });
 
 test('asks about the columns of a table with no header', () => {

@@ -1,0 +1,31 @@
+import { parseDelimitedText } from './delimitedParser';
+
+function parseCells(text) {
+  return parseDelimitedText(text).rows.map(({ cells }) => cells);
+}
+
+test.each([' – ', '—', '- ', ' -', ':- ', '\u00A0-\u00A0'])('splits a typed row at %j', dash => {
+  expect(parseCells(`Soli${dash}23-07-1951\nMary-Ann - 9 Sep`)).toEqual([
+    ['Soli', '23-07-1951'],
+    ['Mary-Ann', '9 Sep'],
+  ]);
+});
+
+test('keeps a dash in a table with another delimiter', () => {
+  expect(parseCells('Name,Born\nSoli – Pune,23/07/1951')[1]).toEqual(['Soli – Pune', '23/07/1951']);
+});
+
+test('prefers the delimiter that separates the name from the date', () => {
+  expect(parseCells('Soli, 23 - 07 - 1951')).toEqual([['Soli', '23 - 07 - 1951']]);
+});
+
+test('does not take the delimiter from a title that resembles a header', () => {
+  expect(parseCells('Family names - Birthdays\nName,Born\nSoli,23/07/1951')[2]).toEqual([
+    'Soli',
+    '23/07/1951',
+  ]);
+});
+
+test('keeps a line break in a pasted cell', () => {
+  expect(parseCells('Soli\t23/07/1951\t"Pune\nSurat\n"')).toEqual([['Soli', '23/07/1951', 'Pune\nSurat']]);
+});
