@@ -5,6 +5,9 @@ import which from 'which';
 /** All workers share one set of Firebase emulators. */
 const MAX_WORKER_COUNT = 4;
 
+/** The emulator starts a process for a function's first request, which is slow on a busy computer. */
+const STEP_TIMEOUT_MS = 45_000;
+
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 const baseURL = `http://127.0.0.1:${port}`;
 
@@ -21,11 +24,11 @@ export default defineConfig({
   forbidOnly: true,
   workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 120_000,
-  expect: { timeout: 20_000 },
+  expect: { timeout: STEP_TIMEOUT_MS },
   reporter: 'list',
   use: {
     baseURL,
-    actionTimeout: 30_000,
+    actionTimeout: STEP_TIMEOUT_MS,
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Kolkata',
     contextOptions: { reducedMotion: 'reduce' },
