@@ -26,7 +26,7 @@ test('a search for "funeral" leads to a notice with the Paidust’s time and pla
   await pressButton(page, 'Share the four days');
 
   expect(await page.evaluate(() => window.divo.fakes.sharing.sharedTexts[0])).toContain(
-    'Paidust: Sun, 24 Jan\n3:45 pm · Doongerwadi',
+    'Paidust: Sun, 24 Jan\n3:45\u00a0pm · Doongerwadi',
   );
 });
 

@@ -42,14 +42,14 @@ test('names the event’s time zone after the time of a ceremony', () => {
   });
   const dasmu = listOccurrences('2024-03-10', 1, [remembrance]).at(-1);
 
-  expect(formatOccurrenceDetails(dasmu, '12h', ENGLISH)).toBe('Dasmu · 10:00 am London time');
+  expect(formatOccurrenceDetails(dasmu, '12h', ENGLISH)).toBe('Dasmu · 10:00\u00a0am London time');
 });
 
 test.each([
   [{ time: null }, '12h', null],
   [{ time: '18:30' }, '24h', '18:30'],
-  [{ time: '18:30', timeZone: 'Asia/Calcutta' }, '12h', '6:30 pm India time'],
-  [{ time: '18:30', timeZone: 'America/Los_Angeles' }, '12h', '6:30 pm Los Angeles time'],
+  [{ time: '18:30', timeZone: 'Asia/Calcutta' }, '12h', '6:30\u00a0pm India time'],
+  [{ time: '18:30', timeZone: 'America/Los_Angeles' }, '12h', '6:30\u00a0pm Los Angeles time'],
 ])('formats the event time %j in the %s format', (fields, hourFormat, expectedText) => {
   expect(formatEventTime(buildEvent(fields), hourFormat, ENGLISH)).toBe(expectedText);
 });

@@ -50,8 +50,8 @@ test.each([
 });
 
 test.each([
-  ['2024-08-15T00:05Z', '12:05 am'],
-  ['2024-08-15T12:05Z', '12:05 pm'],
+  ['2024-08-15T00:05Z', '12:05\u00a0am'],
+  ['2024-08-15T12:05Z', '12:05\u00a0pm'],
 ])('formats %s on the 12-hour clock as %s', (instant, expectedTime) => {
   expect(formatClockTime(Date.parse(instant), 'UTC', '12h', ENGLISH)).toBe(expectedTime);
 });

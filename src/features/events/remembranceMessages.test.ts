@@ -19,7 +19,7 @@ const EVENT = buildEvent({
 test('the notice has the first four days, with their times and places', () => {
   expect(formatFirstDaysNotice(EVENT, OPTIONS).split('\n\n')).toEqual([
     'Prayers for Homi\nDay of passing: Saturday, 23 January 2010\nRoj Dae-pa-Adar, Mah Shehrevar (Shenshai)',
-    'Paidust: Sun, 24 Jan\n8:30 am · Doongerwadi',
+    'Paidust: Sun, 24 Jan\n8:30\u00a0am · Doongerwadi',
     'Sarosh: Sun, 24 Jan\nEvening, as Aiwisruthrem Geh begins',
     'Uthamna: Mon, 25 Jan\nAfternoon, in Uzirin Geh\nBennett Bungli',
     'Sarosh: Mon, 25 Jan\nEvening, as Aiwisruthrem Geh begins',
@@ -31,7 +31,7 @@ test('the notice has the first four days, with their times and places', () => {
 test('the notice names the event’s time zone after a time', () => {
   const notice = formatFirstDaysNotice({ ...EVENT, timeZone: 'Asia/Kolkata' }, OPTIONS);
 
-  expect(notice).toContain('8:30 am India time · Doongerwadi');
+  expect(notice).toContain('8:30\u00a0am India time · Doongerwadi');
 });
 
 describe('the first year’s dates', () => {
@@ -41,7 +41,7 @@ describe('the first year’s dates', () => {
     expect(lines.slice(4, 7)).toEqual([
       'The first year',
       'Dasmu: Tue, 2 Feb 2010 (Roj Rashne, Mah Shehrevar)',
-      '10:00 am',
+      '10:00\u00a0am',
     ]);
   });
 

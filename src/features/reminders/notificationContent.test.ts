@@ -27,7 +27,7 @@ test('names the time and the zone of a timed event', () => {
   });
 
   expect(getFirstPayload({ events: [event] }).body).toContain(
-    'Tuesday, 20 August · 6:30 pm London time · 11:00 pm your time · Navjote',
+    'Tuesday, 20 August · 6:30\u00a0pm London time · 11:00\u00a0pm your time · Navjote',
   );
 });
 
@@ -64,7 +64,7 @@ test('names the period, the city and the Roj of a Gah', () => {
   expect(getFirstPayload({ settings: { gahAlertIds: ['rapithwin'] } })).toEqual({
     channel: 'gahAlerts',
     title: 'Rapithwin Geh',
-    body: '12:43 pm to 3:43 pm in Mumbai\nThursday, 15 August · Roj Hormazd, Mah Farvardin',
+    body: '12:43\u00a0pm to 3:43\u00a0pm in Mumbai\nThursday, 15 August · Roj Hormazd, Mah Farvardin',
     url: 'divo://pray',
   });
 });

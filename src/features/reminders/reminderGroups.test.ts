@@ -21,7 +21,7 @@ test('the reminders of one evening are one notification, with times and places',
 
   expect(listPayloadsAt('2024-08-16T19:00+05:30', event)).toMatchObject([
     {
-      body: 'Saturday, 17 August · 3:40 pm · Uthamna · Doongerwadi\nSaturday, 17 August · Sarosh\nRoj Ardibehesht, Mah Farvardin',
+      body: 'Saturday, 17 August · 3:40\u00a0pm · Uthamna · Doongerwadi\nSaturday, 17 August · Sarosh\nRoj Ardibehesht, Mah Farvardin',
       url: `divo://event/${event.id}?observance=uthamna`,
     },
   ]);

@@ -61,7 +61,7 @@ test.each(VERSIONED_FIELDS)('shows a difference in %s', field => {
 
 test.each([
   [{ paidust: { date: '2010-01-24' } }, 'Paidust: 24 January 2010'],
-  [{ uthamna: { time: '15:40' } }, 'Uthamna: 3:40 pm'],
+  [{ uthamna: { time: '15:40' } }, 'Uthamna: 3:40\u00a0pm'],
   [{ sarosh3: { place: 'Home' } }, 'Sarosh · 25 January 2010: Home'],
   [{ 'baj-2012-01-23': { place: 'Home' } }, 'Baj · 23 January 2012: Home'],
 ])('shows the ceremony details %j', (ceremonyDetails, expectedText) => {

@@ -57,7 +57,7 @@ describe('Today entries', () => {
       yearText: '1394 YZ',
       cityName: 'Mumbai',
       gahName: 'Havan',
-      gahDetailText: 'until 12:43 pm',
+      gahDetailText: 'until 12:43\u00a0pm',
       festivalText: 'Navroze',
       nextDayText: null,
     });
@@ -69,7 +69,7 @@ describe('Today entries', () => {
       dayName: 'Vahishtoisht',
       mahText: 'Gatha day 5',
       gahName: 'Ushahin',
-      nextDayText: 'Hormazd from 6:20 am',
+      nextDayText: 'Hormazd from 6:20\u00a0am',
     });
   });
 
@@ -148,7 +148,7 @@ describe('Events entries', () => {
     });
 
     expect(getRows([event])).toMatchObject([
-      { dateText: 'Today', detailText: 'Navjote · 5:30 am your time' },
+      { dateText: 'Today', detailText: 'Navjote · 5:30\u00a0am your time' },
     ]);
   });
 

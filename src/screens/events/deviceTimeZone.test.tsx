@@ -79,7 +79,9 @@ describe('on 9 January in Los Angeles, for an event at 09:00 on the 10th in Mumb
   test('the reminder shows the time on the phone', async () => {
     const { services } = await launchApp({ ...options, events: [event] });
 
-    expect(services.pushGateway.listPending()[0].payload.body).toContain('Sat, 9 Jan, 7:30 pm your time');
+    expect(services.pushGateway.listPending()[0].payload.body).toContain(
+      'Sat, 9 Jan, 7:30\u00a0pm your time',
+    );
   });
 });
 

@@ -37,8 +37,8 @@ test('lists eight day slots from sunrise to sunset (acceptance check 5)', async 
 
   expect(screen.getByLabelText('Sunrise 6:20 am')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sunset 7:06 pm')).toBeOnTheScreen();
-  expect(listSlotLabels()[0]).toContain('6:20 am to');
-  expect(listSlotLabels()[7]).toContain('to 7:06 pm');
+  expect(listSlotLabels()[0]).toContain('6:20\u00a0am to');
+  expect(listSlotLabels()[7]).toContain('to 7:06\u00a0pm');
 });
 
 test('does not label the times of the stored city approximate', async () => {

@@ -36,7 +36,7 @@ test('a saved fixed time reaches the widgets', async () => {
   await pressButton(/^Rapithwin begins at:/);
   await pressButton('Save');
 
-  expect(services.widgetBridge.state.content.todayEntry.gahDetailText).toBe('until 12:45 pm');
+  expect(services.widgetBridge.state.content.todayEntry.gahDetailText).toBe('until 12:45\u00a0pm');
 });
 
 test('a saved offset moves the pending Geh alerts', async () => {

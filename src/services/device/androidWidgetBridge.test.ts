@@ -80,7 +80,7 @@ describe.each(['small', 'medium'])('the %s Today widget', size => {
 
     const widget = await addWidget('TodayWidget', size);
 
-    expect(listTexts(widget)).toEqual([...dayTexts, 'Havan', 'until 12:43 pm']);
+    expect(listTexts(widget)).toEqual([...dayTexts, 'Havan', 'until 12:43\u00a0pm']);
   });
 
   test('shows the new Geh after a Gah boundary (acceptance check 11)', async () => {
@@ -90,13 +90,13 @@ describe.each(['small', 'medium'])('the %s Today widget', size => {
 
     await fireAlarmInNewProcess();
 
-    expect(listTexts(widget)).toEqual([...dayTexts, 'Rapithwin', 'until 3:43 pm']);
+    expect(listTexts(widget)).toEqual([...dayTexts, 'Rapithwin', 'until 3:43\u00a0pm']);
   });
 
   test('names the coming Roj before sunrise', async () => {
     await openApp('2024-08-15T05:00:00+05:30');
 
-    expect(listTexts(await addWidget('TodayWidget', size))).toContain('Hormazd from 6:20 am');
+    expect(listTexts(await addWidget('TodayWidget', size))).toContain('Hormazd from 6:20\u00a0am');
   });
 
   test('has labelled links to Today and Times', async () => {
@@ -104,7 +104,7 @@ describe.each(['small', 'medium'])('the %s Today widget', size => {
 
     expect(listLinks(await addWidget('TodayWidget', size))).toEqual([
       ['divo://today', 'Roj Hormazd, Mah Farvardin, 1394 YZ, Navroze, Thu, 15 Aug, Mumbai'],
-      ['divo://times', 'Geh, Havan, until 12:43 pm'],
+      ['divo://times', 'Geh, Havan, until 12:43\u00a0pm'],
     ]);
   });
 });
