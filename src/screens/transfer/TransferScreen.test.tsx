@@ -3,6 +3,7 @@ import { buildEvent } from '../../../dev/sampleEvents';
 import { pressButton, pressControl, performAction } from '../../../tests/support/launchApp';
 import { buildIcs, readFixture } from '../../../tests/support/transfer';
 import { openTransfer } from '../../../tests/support/transferApp';
+import { MAX_EVENT_COUNT } from '../../features/events/eventLimits';
 
 async function openImportPreview(text = readFixture('google-style.ics')) {
   const app = await openTransfer();
@@ -111,6 +112,16 @@ test('says why a file is refused', async () => {
   await pressButton(/^Restore a backup/);
 
   expect(screen.getByText(/larger than 40 MB/)).toBeVisible();
+});
+
+test('offers a backup in place of an export that is too large to import', async () => {
+  const { runtime } = await openTransfer();
+  const events = Array.from({ length: MAX_EVENT_COUNT + 1 }, () => buildEvent({ repeat: 'none' }));
+  await performAction(() => runtime.eventStore.restoreBackup({ events, conflictCopies: [] }, new Set()));
+  await pressButton(/^Export a spreadsheet/);
+  await screen.findByText(/could not import it again/);
+
+  expect(screen.getByRole('button', { name: 'Make a backup' })).toBeOnTheScreen();
 });
 
 test('the import preview says why an event is skipped', async () => {

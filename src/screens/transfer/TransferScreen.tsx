@@ -43,7 +43,11 @@ function TransferStep({ flow }: { flow: ReturnType<typeof useTransferFlow> }) {
           title={t('transfer.failure.title')}
           message={t(step.message.key, step.message.values)}
         >
-          <Button label={t(step.retryLabelKey)} onPress={step.onRetry} />
+          {step.message.key === 'transfer.refusals.exportTooLarge' ? (
+            <Button label={t('transfer.menu.makeBackup')} onPress={() => void flow.startExport('backup')} />
+          ) : (
+            <Button label={t(step.retryLabelKey)} onPress={step.onRetry} />
+          )}
           <Button variant="text" label={t('common.cancel')} onPress={returnToMenu} />
         </PromptStep>
       );
