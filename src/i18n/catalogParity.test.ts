@@ -49,6 +49,12 @@ describe('the Gujarati catalog', () => {
     );
   });
 
+  test('has no breaking space between a number or a placeholder and its postposition', () => {
+    const pattern = /[\d}] (થી|માં|માંથી|ને|નો|ની|નું|ના|નાં)(?!\p{Script=Gujarati})/u;
+
+    expect(messages.filter(([, message]) => pattern.test(message))).toEqual([]);
+  });
+
   test('has no message in Latin letters alone, apart from date patterns and samples of a script', () => {
     const isLatin = text => /[a-z]/i.test(text) && !/\p{Script=Gujarati}/u.test(text);
 
