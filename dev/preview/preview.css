@@ -37,6 +37,10 @@ body,
 #panel {
   display: none;
 }
+/* In Yoga, a long word does not widen its text beyond a row. */
+:where([dir='auto']) {
+  min-width: 0;
+}
 .picker {
   margin: 24px;
   padding: 12px;
