@@ -64,7 +64,7 @@ function WeekRow({ day, isToday, onOpen }: DayProps) {
       onPress={() => onOpen(date)}
     >
       {listLines(day, t).map(({ kind, text }, index) => (
-        <Row key={index}>
+        <Row key={index} style={styles.entry}>
           <DayMarker kind={kind} isHighlighted={isToday} />
           <AppText
             variant="secondaryStrong"
@@ -90,4 +90,8 @@ export function WeekList({ days, today, ...dayProps }: PageProps) {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.xs }, line: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({
+  list: { gap: spacing.xs },
+  entry: { alignItems: 'baseline' },
+  line: { flex: 1 },
+});

@@ -15,7 +15,7 @@ import { listDailyPrayers } from '../../features/prayers/dailyPrayers';
 import { useAppNavigation, type ScreenProps } from '../../hooks/useAppNavigation';
 import { useDailyPrayerChoices, useOwnPrayers } from '../../hooks/usePrayerLists';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/metrics';
+import { LARGE_FONT_SCALE, spacing } from '../../theme/metrics';
 import type { Bookmark, PrayerPeriod } from '../../types/prayer';
 import { GAH_IDS, type GahId } from '../../types/times';
 import { StackScreen } from '../shared/StackScreen';
@@ -69,7 +69,7 @@ function ExpiredFooter() {
   const navigation = useAppNavigation();
   return (
     <>
-      <AppText variant="secondaryStrong" color="brand" isCentered>
+      <AppText variant="secondaryStrong" color="brand" maxFontSizeMultiplier={LARGE_FONT_SCALE} isCentered>
         {t('prayers.daily.expired')}
       </AppText>
       <Button

@@ -7,7 +7,7 @@ import { Row } from '../../components/atoms/Row';
 import { ScreenFrame } from '../../components/organisms/ScreenFrame';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
-import { spacing } from '../../theme/metrics';
+import { LARGE_FONT_SCALE, spacing } from '../../theme/metrics';
 
 type Props = {
   title: string;
@@ -26,7 +26,14 @@ export function StackScreen({ title, actions, footer, children }: Props) {
     <ScreenFrame>
       <Row style={styles.bar}>
         <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigation.goBack} />
-        <AppText role="heading" variant="heading" color="brand" style={styles.title}>
+        {/* The header does not scroll, so a larger title would leave little room for the body. */}
+        <AppText
+          role="heading"
+          variant="heading"
+          color="brand"
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {actions}

@@ -8,6 +8,7 @@ import { buildDaySchedule } from '../../features/times/daySchedule';
 import { useCityTimeFormatter, useToday } from '../../hooks/useClock';
 import { useScheduleOptions } from '../../hooks/useDaySchedule';
 import { useTranslator } from '../../i18n/useTranslator';
+import { spacing } from '../../theme/metrics';
 import type { Timetable } from '../../types/times';
 import { FallbackNotice } from '../shared/TimetableNotice';
 
@@ -22,7 +23,7 @@ export function TimetablePreview({ timetable }: { timetable: Timetable }) {
   return (
     <Section title={t('timetable.previewTitle')}>
       <FallbackNotice schedule={schedule} />
-      <Card fill="surfaceRaised">
+      <Card fill="surfaceRaised" style={styles.card}>
         {schedule.gahs.map(({ id, startMs }) => (
           <Row key={id} accessible canWrap style={styles.row}>
             <AppText>{getGahName(id, t)}</AppText>
@@ -34,4 +35,7 @@ export function TimetablePreview({ timetable }: { timetable: Timetable }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: { justifyContent: 'space-between', rowGap: 0 },
+});

@@ -41,6 +41,6 @@ export function AdditionRow({ event, messages, isSelected, onSelect, onCorrect }
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end' },
+  row: { justifyContent: 'flex-end', rowGap: 0 },
   checkbox: { flexGrow: 1, flexShrink: 1 },
 });
