@@ -17,6 +17,10 @@ test.each(['{{value}}', '{{- value}}', '$t(common.back)', '$& $1', '<b>&amp;</b>
   },
 );
 
+test('keeps a placeholder that has no value', () => {
+  expect(ENGLISH('common.labelAndValue', { value: 'Rustom' })).toBe('{{label}}: Rustom');
+});
+
 test('selects the form and inserts the values on each call with the same key', () => {
   const catalog = {
     day_one: '{{name}}: one day',

@@ -38,15 +38,8 @@ export function createSunTimesStore(storage: RecordStorage) {
     initialState: { cityId: null, fetchedAtMs: 0, sunTimesByDate: {} },
   });
 
-  // A schedule also reads the next date, so consecutive schedules ask for each date twice in a row.
-  let lastResult: { city: City; date: IsoDate; sunTimes: SunTimes } | undefined;
-
   function getSunTimes(city: City, date: IsoDate): SunTimes {
-    if (lastResult?.city !== city || lastResult.date !== date) {
-      const sunTimes = findCachedSunTimes(store.getState(), city, date) ?? computeSunTimes(city, date);
-      lastResult = { city, date, sunTimes };
-    }
-    return lastResult.sunTimes;
+    return findCachedSunTimes(store.getState(), city, date) ?? computeSunTimes(city, date);
   }
 
   return { ...store, getSunTimes };

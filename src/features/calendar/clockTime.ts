@@ -7,12 +7,12 @@ export type HourFormat = '12h' | '24h';
 
 /** A 12-hour time has one message for each part of the day, because some languages name it. */
 const DAY_PERIODS = [
-  { id: 'afterMidnight', endHour: 4 },
-  { id: 'earlyMorning', endHour: 6 },
-  { id: 'morning', endHour: 12 },
-  { id: 'afternoon', endHour: 16 },
-  { id: 'evening', endHour: 20 },
-  { id: 'night', endHour: 24 },
+  { key: 'dates.clock.afterMidnight', endHour: 4 },
+  { key: 'dates.clock.earlyMorning', endHour: 6 },
+  { key: 'dates.clock.morning', endHour: 12 },
+  { key: 'dates.clock.afternoon', endHour: 16 },
+  { key: 'dates.clock.evening', endHour: 20 },
+  { key: 'dates.clock.night', endHour: 24 },
 ] as const;
 
 /** Converts `HH:mm` to minutes after midnight. */
@@ -37,7 +37,7 @@ export function formatMinuteOfDay(minuteOfDay: number, hourFormat: HourFormat, t
   const hour = Math.floor(minuteOfDay / 60);
   const periodIndex = DAY_PERIODS.findIndex(({ endHour }) => hour < endHour);
   const time = `${hour % 12 || 12}:${formatTwoDigits(minuteOfDay % 60)}`;
-  return t(`dates.clock.${getItemAt(DAY_PERIODS, periodIndex).id}`, { time });
+  return t(getItemAt(DAY_PERIODS, periodIndex).key, { time });
 }
 
 /** Formats the wall-clock time of `instantMs`, rounded to the nearest minute. */

@@ -1,7 +1,6 @@
 import type { Choghadiya, ChoghadiyaId, Interval } from '../../types/times';
 import { getItemAt } from '../collections';
 import type { SolarDay } from './gah';
-import { divideInterval } from './interval';
 
 export type ChoghadiyaQuality = 'good' | 'neutral' | 'bad';
 
@@ -30,17 +29,23 @@ const NIGHT_CYCLE: Cycle = {
   firstIdByWeekday: ['shubh', 'chal', 'kaal', 'udveg', 'amrit', 'rog', 'labh'],
 };
 
+/** Divides half a day into adjacent slots of equal duration, to the millisecond. */
 function listSlots(
-  interval: Interval,
+  { startMs, endMs }: Interval,
   { sequence, firstIdByWeekday }: Cycle,
   weekdayIndex: number,
 ): Choghadiya[] {
   const firstIndex = sequence.indexOf(getItemAt(firstIdByWeekday, weekdayIndex));
-  return divideInterval(interval, SLOTS_PER_HALF_DAY).map(({ startMs, endMs }, index) => ({
-    id: getItemAt(sequence, (firstIndex + index) % sequence.length),
-    startMs,
-    endMs,
-  }));
+  const slotDurationMs = (endMs - startMs) / SLOTS_PER_HALF_DAY;
+  const slots = [];
+  for (let index = 0; index < SLOTS_PER_HALF_DAY; index++) {
+    slots.push({
+      id: getItemAt(sequence, (firstIndex + index) % sequence.length),
+      startMs: startMs + Math.round(slotDurationMs * index),
+      endMs: startMs + Math.round(slotDurationMs * (index + 1)),
+    });
+  }
+  return slots;
 }
 
 /** Lists the 8 day slots and then the 8 night slots. `weekdayIndex` is the weekday of the sunrise. */

@@ -1,19 +1,6 @@
 import type { Interval } from '../../types/times';
 import { roundToMinute } from '../calendar/durations';
 
-/** Divides `interval` into `partCount` adjacent parts of equal duration, to the millisecond. */
-export function divideInterval(interval: Interval, partCount: number): Interval[] {
-  const partDurationMs = (interval.endMs - interval.startMs) / partCount;
-  const parts = [];
-  for (let index = 0; index < partCount; index++) {
-    parts.push({
-      startMs: interval.startMs + Math.round(partDurationMs * index),
-      endMs: interval.startMs + Math.round(partDurationMs * (index + 1)),
-    });
-  }
-  return parts;
-}
-
 /** Returns `interval` without the parts that are outside `limits`. The two must overlap. */
 export function clipInterval<Item extends Interval>(interval: Item, limits: Interval): Item {
   return {

@@ -7,6 +7,7 @@ import { DAY_MS } from '../calendar/durations';
 import { addDays, convertToEpochDay } from '../calendar/isoDate';
 import { getItemAt } from '../collections';
 import { getDayStartMs } from './daySchedule';
+import { memoizeByCityAndDate } from './memoizeByCityAndDate';
 import { computeSunTimes } from './sunTimes';
 
 export type MoonDay = 'amas' | 'poonam';
@@ -42,9 +43,9 @@ export function getMoonPhaseName(phase: number, t: Translator): string {
   return t(`times.moonPhases.${phaseId}`);
 }
 
-function isWaxingAtSunrise(date: IsoDate, city: City): boolean {
-  return getMoonIllumination(new Date(getDayStartMs(computeSunTimes(city, date)))).waxing;
-}
+const isWaxingAtSunrise = memoizeByCityAndDate(
+  (city, date) => getMoonIllumination(new Date(getDayStartMs(computeSunTimes(city, date)))).waxing,
+);
 
 /** Returns whether the true conjunction (Amas) or opposition (Poonam) is between the sunrise of `date` and the next. */
 export function findMoonDay(date: IsoDate, city: City): MoonDay | null {
@@ -52,8 +53,8 @@ export function findMoonDay(date: IsoDate, city: City): MoonDay | null {
   if (Math.min(halfCyclePhase, 0.5 - halfCyclePhase) * SYNODIC_MONTH_DAYS > MOON_DAY_MARGIN_DAYS) {
     return null;
   }
-  const isWaxingAtEnd = isWaxingAtSunrise(addDays(date, 1), city);
-  if (isWaxingAtSunrise(date, city) === isWaxingAtEnd) {
+  const isWaxingAtEnd = isWaxingAtSunrise(city, addDays(date, 1));
+  if (isWaxingAtSunrise(city, date) === isWaxingAtEnd) {
     return null;
   }
   return isWaxingAtEnd ? 'amas' : 'poonam';

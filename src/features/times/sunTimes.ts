@@ -1,12 +1,12 @@
 import { getTimes } from 'suncalc';
-import type { IsoDate } from '../../types/calendar';
-import type { City } from '../../types/city';
 import { convertToInstantMs } from '../calendar/timeZone';
+import { memoizeByCityAndDate } from './memoizeByCityAndDate';
 
 /** `sunriseMs` or `sunsetMs` is null when the sun does not cross the horizon. */
 export type SunTimes = { sunriseMs: number | null; solarNoonMs: number; sunsetMs: number | null };
 
-export function computeSunTimes(city: City, date: IsoDate): SunTimes {
+/** Memoized, because consecutive schedules, the widgets and the moon days all read the same dates. */
+export const computeSunTimes = memoizeByCityAndDate((city, date): SunTimes => {
   // Local noon selects the solar day. The `utcOffset` argument would move a sunset after midnight
   // to the following date.
   const localNoon = new Date(convertToInstantMs(date, 12 * 60, city.timeZone));
@@ -16,4 +16,4 @@ export function computeSunTimes(city: City, date: IsoDate): SunTimes {
     solarNoonMs: solarNoon.getTime(),
     sunsetMs: sunset?.getTime() ?? null,
   };
-}
+});

@@ -13,6 +13,7 @@ import {
   getDeviceDate,
   isUpcoming,
   lastsUntilSunrise,
+  MAX_ZONE_SHIFT_DAYS,
   type DeviceDay,
 } from '../events/deviceDay';
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
@@ -62,19 +63,37 @@ function listCandidateOccurrences(range: DateRange, options: EventsOptions): Eve
   return [...occurrences, ...listUpcomingEvents(events, laterDay, 2 * ROW_COUNT)];
 }
 
+/** Returns the first `ROW_COUNT` of `candidates` that are upcoming on `day`. */
+function takeUpcomingOccurrences(candidates: EventOccurrence[], day: DeviceDay): EventOccurrence[] {
+  // An earlier date is past in every zone, which is much faster to check than `isUpcoming`.
+  const minDate = addDays(day.today, -MAX_ZONE_SHIFT_DAYS);
+  const occurrences = [];
+  for (const candidate of candidates) {
+    if (candidate.date >= minDate && isUpcoming(candidate, day)) {
+      occurrences.push(candidate);
+      if (occurrences.length === ROW_COUNT) {
+        break;
+      }
+    }
+  }
+  return occurrences;
+}
+
 /** Returns what `listUpcomingEvents` would for all events, without expanding them for each date. */
 function selectOccurrences(
   candidates: EventOccurrence[],
   day: DeviceDay,
   { events }: EventsOptions,
 ): EventOccurrence[] {
-  const occurrences = candidates.filter(occurrence => isUpcoming(occurrence, day));
+  const occurrences = takeUpcomingOccurrences(candidates, day);
   const lastOccurrence = occurrences[ROW_COUNT - 1];
   if (lastOccurrence && countDaysBetween(day.today, lastOccurrence.date) <= MAX_DAYS_WITHOUT_YEAR) {
-    return occurrences.slice(0, ROW_COUNT);
+    return occurrences;
   }
   // Only a few events remain, and `listUpcomingEvents` decides which of their distant repeats to list.
-  const remainingIds = new Set(occurrences.map(({ event }) => event.id));
+  const remainingIds = new Set(
+    candidates.filter(candidate => isUpcoming(candidate, day)).map(({ event }) => event.id),
+  );
   return listUpcomingEvents(
     events.filter(({ id }) => remainingIds.has(id)),
     day,

@@ -152,6 +152,22 @@ describe('Events entries', () => {
     ]);
   });
 
+  test('show an event whose own date is two days before that of the phone', () => {
+    const event = buildEvent({
+      date: '2024-08-13',
+      repeat: 'none',
+      time: '23:30',
+      timeZone: 'Pacific/Pago_Pago',
+    });
+
+    const { eventsEntry } = getContentAt('2024-08-15T10:00+14:00', {
+      events: [event, ...['2024-08-20', '2024-08-21', '2024-08-22'].map(date => buildEvent({ date }))],
+      deviceTimeZone: 'Pacific/Kiritimati',
+    });
+
+    expect(eventsEntry.rows[0]).toMatchObject({ dateText: 'Today', link: `divo://event/${event.id}` });
+  });
+
   test('name remembrance days by their ceremony', () => {
     const rows = getRows([buildEvent({ type: 'remembrance', date: '2024-08-14' })]);
 
