@@ -1,6 +1,7 @@
 import type { Translator } from '../../i18n/translator';
 import type { DateRange, IsoDate } from '../../types/calendar';
 import type { EventContent, EventOccurrence } from '../../types/event';
+import type { Interval } from '../../types/times';
 import { listDeviceDayOccurrences, listUpcomingEvents } from '../agenda/occurrences';
 import { formatEventOwner, formatOccurrenceDetails } from '../agenda/occurrenceText';
 import { formatMinuteOfDay, type HourFormat } from '../calendar/clockTime';
@@ -19,6 +20,7 @@ import {
 import { formatOccurrenceLabel } from '../events/occurrenceLabel';
 import type { FestivalSettings } from '../festivals/festivalRules';
 import { buildLink } from '../links/appLinks';
+import { memoize } from '../memoize';
 import { joinDetails } from '../text';
 import { getDayStartMs, type ScheduleOptions } from '../times/daySchedule';
 import { listTimelineDays, type TimelineDay } from './timelineDays';
@@ -101,17 +103,6 @@ function selectOccurrences(
   );
 }
 
-function formatRowDate(date: IsoDate, today: IsoDate, t: Translator): string {
-  const dayCount = countDaysBetween(today, date);
-  if (dayCount < 0) {
-    return t('widgets.untilSunrise');
-  }
-  if (dayCount > 1) {
-    return formatDate(date, dayCount > MAX_DAYS_WITHOUT_YEAR ? 'compact' : 'short', t);
-  }
-  return t(dayCount === 0 ? 'dates.today' : 'dates.tomorrow');
-}
-
 /** A row has room for one time, so an event in another zone shows only that of the phone. */
 function formatRowDetails(
   occurrence: EventOccurrence,
@@ -129,21 +120,37 @@ function formatRowDetails(
   );
 }
 
-function buildRows(candidates: EventOccurrence[], day: DeviceDay, options: EventsOptions): EventRow[] {
-  return selectOccurrences(candidates, day, options).map(occurrence => ({
+/** An occurrence has a row on many consecutive dates, so the returned function formats its texts once. */
+function createRowBuilder(options: EventsOptions): (occurrence: EventOccurrence, today: IsoDate) => EventRow {
+  const { deviceTimeZone, t } = options;
+  const getShortDateText = memoize((date: IsoDate) => formatDate(date, 'short', t));
+  const getDetailText = memoize((occurrence: EventOccurrence) => formatRowDetails(occurrence, options));
+
+  function formatRowDate(date: IsoDate, today: IsoDate): string {
+    const dayCount = countDaysBetween(today, date);
+    if (dayCount < 0) {
+      return t('widgets.untilSunrise');
+    }
+    if (dayCount > 1) {
+      return dayCount > MAX_DAYS_WITHOUT_YEAR ? formatDate(date, 'compact', t) : getShortDateText(date);
+    }
+    return t(dayCount === 0 ? 'dates.today' : 'dates.tomorrow');
+  }
+
+  return (occurrence, today) => ({
     title: occurrence.event.title,
-    dateText: formatRowDate(getDeviceDate(occurrence, day.timeZone), day.today, options.t),
-    detailText: formatRowDetails(occurrence, options),
+    dateText: formatRowDate(getDeviceDate(occurrence, deviceTimeZone), today),
+    detailText: getDetailText(occurrence),
     link: buildLink({ screen: 'event', id: occurrence.event.id }),
-  }));
+  });
 }
 
-/** Returns one entry, or two when an event of the previous Roj lasts until a sunrise on `date`. */
-function listDayEntries(
+/** Returns one part, or two when an event of the previous Roj lasts until a sunrise on `date`. */
+function listDayParts(
   { date, startMs, endMs }: TimelineDay,
   candidates: EventOccurrence[],
   options: EventsOptions,
-): EventsEntry[] {
+): (Interval & { day: DeviceDay })[] {
   const { city, deviceTimeZone, getSunTimes } = options;
   const earlyDay = buildDayBeforeSunrise(date, deviceTimeZone);
   const hasRunningEvent = candidates.some(
@@ -154,15 +161,18 @@ function listDayEntries(
   return [
     { startMs, endMs: Math.min(boundaryMs, endMs), day: earlyDay },
     { startMs: Math.max(boundaryMs, startMs), endMs, day: buildDayAfterSunrise(date, deviceTimeZone) },
-  ]
-    .filter(part => part.startMs < part.endMs)
-    .map(({ day, ...interval }) => ({ ...interval, rows: buildRows(candidates, day, options) }));
+  ].filter(part => part.startMs < part.endMs);
 }
 
 /** Lists the next three personal events for each date of `range`, which is in `options.deviceTimeZone`. */
 export function listEventsEntries(range: DateRange, options: EventsOptions): EventsEntry[] {
   const candidates = listCandidateOccurrences(range, options);
-  return listTimelineDays(range, options.deviceTimeZone).flatMap(day =>
-    listDayEntries(day, candidates, options),
-  );
+  const buildRow = createRowBuilder(options);
+  return listTimelineDays(range, options.deviceTimeZone)
+    .flatMap(timelineDay => listDayParts(timelineDay, candidates, options))
+    .map(({ startMs, endMs, day }) => ({
+      startMs,
+      endMs,
+      rows: selectOccurrences(candidates, day, options).map(occurrence => buildRow(occurrence, day.today)),
+    }));
 }
