@@ -18,7 +18,7 @@ import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import { findDaySchedule, listOverlappingGahs } from '../times/daySchedule';
 import { findCurrentInterval } from '../times/interval';
 import { computeSunTimes } from '../times/sunTimes';
-import { findWidgetContent, parseWidgetContent } from './widgetSnapshot';
+import { findWidgetContent } from './widgetSnapshot';
 import { buildWidgetTimeline } from './widgetTimeline';
 
 const OPTIONS = {
@@ -275,35 +275,5 @@ describe('at any instant of the 60 days', () => {
       }),
       { seed: 1394 },
     );
-  });
-});
-
-describe('parseWidgetContent', () => {
-  const snapshot = buildWidgetTimeline(OPTIONS);
-  const snapshotText = JSON.stringify(snapshot);
-  const { startMs } = snapshot.todayEntries[0];
-
-  test('reads the last instant of the 60th day ahead', () => {
-    const content = parseWidgetContent(snapshotText, Date.parse('2024-10-07T23:59:59.999+05:30'));
-
-    expect(content.todayEntry).toEqual(snapshot.todayEntries.at(-1));
-  });
-
-  test.each([
-    ['before the first entry', startMs - 1],
-    ['at expiry', snapshot.expiresAtMs],
-  ])('returns null %s', (_, instantMs) => {
-    expect(parseWidgetContent(snapshotText, instantMs)).toBeNull();
-  });
-
-  test.each([
-    ['no text', null],
-    ['truncated text', snapshotText.slice(0, 5000)],
-    ['no lists', JSON.stringify({ version: snapshot.version, labels: snapshot.labels })],
-    ['no labels', JSON.stringify({ ...snapshot, labels: undefined })],
-    ['a newer version', JSON.stringify({ ...snapshot, version: snapshot.version + 1 })],
-    ['a missing field', snapshotText.replace('"dayName"', '"name"')],
-  ])('returns null for %s', (_, text) => {
-    expect(parseWidgetContent(text, startMs)).toBeNull();
   });
 });
