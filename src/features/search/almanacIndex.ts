@@ -1,6 +1,6 @@
 import { memoizeByTranslator } from '../../i18n/memoizeByTranslator';
 import type { Translator } from '../../i18n/translator';
-import { getItemAt } from '../collections';
+import { getItemAt, groupItems } from '../collections';
 import { listAlmanacEntries, type AlmanacEntry, type AlmanacResult } from './almanacEntries';
 import { splitTerms } from './searchTerms';
 import {
@@ -39,17 +39,17 @@ function buildDocument(
   };
 }
 
-/** Lists matches of a whole name, then of a whole alias, then of whole words. An entry can repeat. */
-function listExactMatches(entries: IndexedEntry[], queryTerms: string[]): IndexedEntry[] {
-  const joinedQuery = queryTerms.join('');
-  // One letter is the start of a word, and not an initial as in "D B Mehta".
-  if (joinedQuery.length <= 1) {
-    return [];
-  }
+/** Maps each joined name and alias to its entries. Those that have it as a name come first. */
+function groupByJoinedName(entries: IndexedEntry[]): Map<string, { entry: IndexedEntry }[]> {
+  const names = entries.flatMap(entry => entry.joinedNames.map(joinedName => ({ joinedName, entry })));
+  const aliases = entries.flatMap(entry => entry.joinedAliases.map(joinedName => ({ joinedName, entry })));
+  return groupItems([...names, ...aliases], ({ joinedName }) => joinedName);
+}
+
+/** Lists the `entries` that have each of `queryTerms` as a whole word. An entry can repeat. */
+function listWordMatches(entries: IndexedEntry[], queryTerms: string[]): IndexedEntry[] {
   const wordMatches = entries.filter(({ terms }) => queryTerms.every(term => terms.has(term)));
   return [
-    ...entries.filter(({ joinedNames }) => joinedNames.includes(joinedQuery)),
-    ...entries.filter(({ joinedAliases }) => joinedAliases.includes(joinedQuery)),
     // "Adar roj" names Adar, and only matches a word of Dae-pa-Adar.
     ...wordMatches.filter(({ joinedNames, joinedAliases }) =>
       queryTerms.some(term => joinedNames.includes(term) || joinedAliases.includes(term)),
@@ -60,12 +60,30 @@ function listExactMatches(entries: IndexedEntry[], queryTerms: string[]): Indexe
 
 export function buildAlmanacIndex(t: Translator): AlmanacIndex {
   const entries = listAlmanacEntries(t).map(buildIndexedEntry);
+  const entriesByJoinedName = groupByJoinedName(entries);
   const textIndex = createTextIndex();
   textIndex.addAll(entries.map(buildDocument));
 
+  const getEntry = (entryIndex: number) => getItemAt(entries, entryIndex);
+
+  /** Lists matches of a whole name or alias, and then the matches of whole words among `matchIndexes`. */
+  function listExactMatches(queryTerms: string[], matchIndexes: number[]): IndexedEntry[] {
+    const joinedQuery = queryTerms.join('');
+    // One letter is the start of a word, and not an initial as in "D B Mehta".
+    if (joinedQuery.length <= 1) {
+      return [];
+    }
+    const nameMatches = (entriesByJoinedName.get(joinedQuery) ?? []).map(({ entry }) => entry);
+    const sortedIndexes = [...matchIndexes].sort((first, second) => first - second);
+    return [...nameMatches, ...listWordMatches(sortedIndexes.map(getEntry), queryTerms)];
+  }
+
   function searchEntries(termQuery: TermQuery): AlmanacResult[] {
-    const scoredMatches = searchTextIndex(textIndex, termQuery).map(id => getItemAt(entries, Number(id)));
-    const matches = new Set([...listExactMatches(entries, termQuery.terms), ...scoredMatches]);
+    const matchIndexes = searchTextIndex(textIndex, termQuery).map(Number);
+    const matches = new Set([
+      ...listExactMatches(termQuery.terms, matchIndexes),
+      ...matchIndexes.map(getEntry),
+    ]);
     return Array.from(matches, ({ result }) => result);
   }
 

@@ -91,16 +91,14 @@ export function searchWords<Result>(
 ): Result[] {
   const allTerms = splitTerms(query);
   const specificTerms = omitGenericWords(allTerms);
-  const [strictQuery, fallbackQuery]: [TermQuery, TermQuery] =
-    tolerance === 'low'
-      ? [
-          { terms: allTerms, operator: 'AND', tolerance },
-          { terms: specificTerms, operator: 'AND', tolerance },
-        ]
-      : [
-          { terms: specificTerms, operator: 'AND', tolerance },
-          { terms: specificTerms.filter(isDistinctive), operator: 'OR', tolerance: 'low' },
-        ];
-  const results = search(strictQuery);
-  return results.length > 0 || allTerms.length === 1 ? results : search(fallbackQuery);
+  const terms = tolerance === 'low' ? allTerms : specificTerms;
+  const results = search({ terms, operator: 'AND', tolerance });
+  if (results.length > 0 || terms.length === 1) {
+    return results;
+  }
+  if (tolerance === 'high') {
+    return search({ terms: terms.filter(isDistinctive), operator: 'OR', tolerance: 'low' });
+  }
+  const hasGenericWords = specificTerms.length < allTerms.length;
+  return hasGenericWords ? search({ terms: specificTerms, operator: 'AND', tolerance }) : [];
 }
