@@ -35,7 +35,7 @@ function listTypeOptions(t: Translator) {
   }));
 }
 
-function TitleField({ form: { event, errors, editFields }, focusesTitle }: GroupProps) {
+function TitleField({ form: { event, errors, editText }, focusesTitle }: GroupProps) {
   const t = useTranslator();
   return (
     <TextField
@@ -47,12 +47,12 @@ function TitleField({ form: { event, errors, editFields }, focusesTitle }: Group
       returnKeyType="done"
       value={event.title}
       error={errors.title}
-      onChangeText={title => editFields({ title })}
+      onChangeText={title => editText('title', title)}
     />
   );
 }
 
-function NotesField({ form: { event, errors, editFields }, notesRef }: GroupProps) {
+function NotesField({ form: { event, errors, editText }, notesRef }: GroupProps) {
   const t = useTranslator();
   return (
     <TextField
@@ -62,7 +62,7 @@ function NotesField({ form: { event, errors, editFields }, notesRef }: GroupProp
       multiline
       value={event.notes}
       error={errors.notes}
-      onChangeText={notes => editFields({ notes })}
+      onChangeText={notes => editText('notes', notes)}
     />
   );
 }

@@ -61,7 +61,7 @@ export function RemembranceStartScreen() {
           returnKeyType="done"
           value={form.event.title}
           error={form.errors.title && !hasName ? t('validation.firstNameRequired') : form.errors.title}
-          onChangeText={title => form.editFields({ title })}
+          onChangeText={title => form.editText('title', title)}
         />
         <DateField
           label={t('editor.day.dateOfPassing')}

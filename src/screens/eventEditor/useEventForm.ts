@@ -78,7 +78,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
     return dayErrors;
   }
 
-  const { values, errors, submitCount, isSubmitting, setValues, submitForm } = useFormik<EventEdits>({
+  const formik = useFormik<EventEdits>({
     initialValues: {},
     validate(edits) {
       const event = buildResult(edits);
@@ -87,6 +87,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
     onSubmit: edits => onSubmit(parseEventContent(buildResult(edits))),
   });
 
+  const { values, errors, submitCount, isSubmitting, setValues, setFieldError, submitForm } = formik;
   const { title, notes, ...otherEdits } = values;
   const editsWithoutText = useStableValue(otherEdits);
   const visibleErrors = useStableValue<FieldErrors>(
@@ -100,6 +101,13 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
 
   const editFields = (edits: EventEdits) => void setValues(previousEdits => ({ ...previousEdits, ...edits }));
 
+  /** Validates only `field`, because no rule of another field depends on it. */
+  function editText(field: 'title' | 'notes', text: string): void {
+    const edits = { [field]: text };
+    void setValues(previousEdits => ({ ...previousEdits, ...edits }), false);
+    setFieldError(field, collectSchemaErrors(eventContentSchema.pick([field]), edits)[field]);
+  }
+
   function buildForm(edits: EventEdits) {
     const event = buildResult(edits);
     return {
@@ -111,6 +119,7 @@ export function useEventForm({ storedEvent, initialValues, onSubmit }: Options) 
       sunriseAnswer: isSunriseAnswerMissing(event, edits, storedEvent) ? null : event.isBeforeSunrise,
       hasChanges,
       editFields,
+      editText,
       changeType: (type: EventType) =>
         void setValues(previousEdits => changeEventType(previousEdits, event.type, type)),
     };
