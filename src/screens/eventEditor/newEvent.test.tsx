@@ -152,6 +152,23 @@ test.each([
   expect(getStoredEvents(runtime)).toEqual([]);
 });
 
+test('shows the error of a title as it is typed', async () => {
+  await launchOnNewEvent();
+
+  await enterText('Title', 'a'.repeat(81));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Keep the title to 80 characters or fewer.');
+});
+
+test('removes only the error of the title when a title is typed', async () => {
+  await launchOnNewEvent();
+  await pressButton('Save');
+
+  await enterText('Title', 'Freny');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a date.');
+});
+
 test('makes one event from a double tap on Save', async () => {
   const { runtime } = await startEvent();
   const saveButton = screen.getByRole('button', { name: 'Save' });
