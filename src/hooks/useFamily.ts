@@ -4,7 +4,7 @@ import type { FamilyState } from '../features/family/familyState';
 import type { FollowedEvent } from '../features/family/followedEvents';
 import { countSharedEvents } from '../features/family/sharingDefaults';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { useOwnEvents } from './useEvents';
+import { useEventState } from './useAccount';
 import { useStoreWhileFocused } from './useStoreWhileFocused';
 
 export function useFamilyState<Value>(selectValue: (state: FamilyState) => Value): Value {
@@ -18,7 +18,6 @@ export function useFollowedEvents(): FollowedEvent[] {
 
 /** Returns whether a new birthday, anniversary, Navjote or remembrance starts as shared. */
 export function useSharesNewEvents(): boolean {
-  const events = useOwnEvents();
   const isChosen = useFamilyState(state => state.choices.sharesNewEvents === true);
-  return isChosen && countSharedEvents(events) < MAX_SHARED_EVENT_COUNT;
+  return useEventState(({ events }) => isChosen && countSharedEvents(events) < MAX_SHARED_EVENT_COUNT);
 }

@@ -1,12 +1,14 @@
 import type { FollowedEvent } from '../../features/family/followedEvents';
-import { useOwnEvents } from '../../hooks/useEvents';
 import { useFollowedEvents } from '../../hooks/useFamily';
+import { useStoreWhileFocused } from '../../hooks/useStoreWhileFocused';
+import { useRuntime } from '../../runtime/RuntimeContext';
 import type { PersonalEvent } from '../../types/event';
 
 /** Finds one of the user's own events. */
 export function useEvent(eventId: string | undefined): PersonalEvent | undefined {
-  const events = useOwnEvents();
-  return events.find(event => event.id === eventId);
+  return useStoreWhileFocused(useRuntime().eventStore, ({ events }) =>
+    events.find(({ id }) => id === eventId),
+  );
 }
 
 /** Also finds a followed event that is hidden or merged. */
