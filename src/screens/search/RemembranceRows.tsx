@@ -1,5 +1,3 @@
-import Flower from 'lucide-react-native/icons/flower-2';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { ListRow } from '../../components/molecules/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTranslator } from '../../i18n/useTranslator';
@@ -9,7 +7,6 @@ export function RemembranceStartRow() {
   const { navigate } = useAppNavigation();
   return (
     <ListRow
-      icon={Flower}
       title={t('remembrance.start.title')}
       subtitle={t('remembrance.start.subtitle')}
       onPress={() => navigate('RemembranceStart')}
@@ -22,7 +19,6 @@ export function NaamgrahanRow() {
   const { navigate } = useAppNavigation();
   return (
     <ListRow
-      icon={ScrollText}
       title={t('naamgrahan.title')}
       subtitle={t('naamgrahan.subtitle')}
       onPress={() => navigate('Naamgrahan')}

@@ -2,13 +2,12 @@ import { memo } from 'react';
 import { ListRow } from '../../components/molecules/ListRow';
 import { getYear } from '../../features/calendar/isoDate';
 import { formatGahTitle, formatMah } from '../../features/calendar/parsiNames';
-import { listUpcomingOccurrences } from '../../features/events/deviceDay';
+import { listUpcomingOccurrences, type DeviceDay } from '../../features/events/deviceDay';
 import { getNextMahRange } from '../../features/festivals/festivalOccurrences';
 import { findFestivalRule } from '../../features/festivals/festivalRules';
 import { formatFestivalDates } from '../../features/festivals/festivalText';
 import type { SearchResult } from '../../features/search/search';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDeviceDay } from '../../hooks/useDaySchedule';
 import { useFestivalSettings } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import type { EventContent } from '../../types/event';
@@ -21,9 +20,8 @@ import { MoonDayRow } from './MoonDayRow';
 import { NaamgrahanRow, RemembranceStartRow } from './RemembranceRows';
 
 /** Shows the next occurrence, or the only one of an event that is over. */
-function EventResultRow({ event }: { event: EventContent }) {
+function EventResultRow({ event, day }: { event: EventContent; day: DeviceDay }) {
   const t = useTranslator();
-  const day = useDeviceDay();
   const occurrence = listUpcomingOccurrences(event, day, 1)[0] ?? {
     kind: 'event',
     date: event.date,
@@ -70,12 +68,14 @@ function TimesResultRow({ title, section }: { title: string; section?: 'choghadi
   );
 }
 
+type Props = { result: SearchResult; deviceDay: DeviceDay };
+
 /** A row has no icon that would only repeat its group's heading, because an SVG slows each keystroke. */
-export const SearchResultRow = memo(function SearchResultRow({ result }: { result: SearchResult }) {
+export const SearchResultRow = memo(function SearchResultRow({ result, deviceDay }: Props) {
   const t = useTranslator();
   switch (result.kind) {
     case 'event':
-      return <EventResultRow event={result.event} />;
+      return <EventResultRow event={result.event} day={deviceDay} />;
     case 'festival':
       return <FestivalResultRow festivalId={result.festivalId} />;
     case 'temple':

@@ -8,6 +8,7 @@ import { getAlmanacIndex } from '../../features/search/almanacIndex';
 import { addOwnPrayerResults } from '../../features/search/ownPrayerSearch';
 import { searchEverything } from '../../features/search/search';
 import { buildSearchRows, type SearchGroupId, type SearchRow } from '../../features/search/searchRows';
+import { useDeviceDay } from '../../hooks/useDaySchedule';
 import { useOwnPrayers } from '../../hooks/usePrayerLists';
 import { useTranslator } from '../../i18n/useTranslator';
 import { StackScreen } from '../shared/StackScreen';
@@ -29,6 +30,7 @@ export function SearchScreen() {
   const t = useTranslator();
   const eventIndex = useEventIndex();
   const ownPrayers = useOwnPrayers();
+  const deviceDay = useDeviceDay();
   const [query, setQuery] = useState('');
   const [expandedGroupIds, setExpandedGroupIds] = useState<SearchGroupId[]>([]);
   const results =
@@ -45,7 +47,7 @@ export function SearchScreen() {
       case 'groupHeader':
         return <Section title={t(`search.groups.${item.groupId}`)} />;
       case 'result':
-        return <SearchResultRow result={item.result} />;
+        return <SearchResultRow result={item.result} deviceDay={deviceDay} />;
       case 'expandButton':
         return (
           <Button

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View, type FlatListProps } from 'react-native';
 import { SearchField } from '../../components/molecules/SearchField';
 import { ListContent } from '../../components/organisms/ScrollContent';
@@ -34,7 +34,7 @@ export function SearchableList<Item>({
   const [listKey, setListKey] = useState(0);
   const [wasFocused, setWasFocused] = useState(autoFocus);
   const [visibleRowCount, setVisibleRowCount] = useState<number>();
-  const hasScrolledRef = useRef(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   useEffect(() => {
     if (!wasFocused || !buildIndex) {
@@ -50,8 +50,8 @@ export function SearchableList<Item>({
     startTransition(() => {
       onQueryChange(nextText.trim());
       // A new key shows the new results from their top. An unscrolled list keeps its rows, which is faster.
-      if (hasScrolledRef.current) {
-        hasScrolledRef.current = false;
+      if (hasScrolled) {
+        setHasScrolled(false);
         setListKey(key => key + 1);
       }
     });
@@ -71,14 +71,14 @@ export function SearchableList<Item>({
       {/* A list that mounts empty adds its first rows in slow batches, so it is mounted again with them. */}
       <ListContent
         key={listProps.data?.length ? listKey : 'empty'}
-        // Every keystroke renders the whole window, so it is kept short.
-        windowSize={3}
+        // Every keystroke renders the whole window, so it is kept short until the user scrolls.
+        windowSize={hasScrolled ? 5 : 2.5}
         // The keyboard leaves room for about half of FlatList's default of 10 rows.
         initialNumToRender={visibleRowCount}
         onLayout={({ nativeEvent }) =>
           setVisibleRowCount(Math.ceil(nativeEvent.layout.height / MIN_ROW_HEIGHT))
         }
-        onScroll={() => (hasScrolledRef.current = true)}
+        onScroll={() => setHasScrolled(true)}
         {...listProps}
       />
     </>
