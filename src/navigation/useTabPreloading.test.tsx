@@ -10,10 +10,6 @@ async function launchAndPreload() {
   return app;
 }
 
-function queryNextMonthCell() {
-  return screen.queryByLabelText(/^Sunday, 15 September 2024/, { includeHiddenElements: true });
-}
-
 test('a preloaded tab is mounted but hidden', async () => {
   await launchAndPreload();
 
@@ -29,18 +25,4 @@ test('a preloaded tab shows an event that was saved while it was hidden', async 
   await openTab('Agenda');
 
   expect(screen.getAllByText('Meher')[0]).toBeVisible();
-});
-
-test('a preloaded Calendar omits the neighbouring months', async () => {
-  await launchAndPreload();
-
-  expect(queryNextMonthCell()).toBeNull();
-});
-
-test('a preloaded Calendar draws the neighbouring months when it is opened', async () => {
-  await launchAndPreload();
-
-  await openTab('Calendar');
-
-  expect(queryNextMonthCell()).toBeOnTheScreen();
 });

@@ -12,7 +12,6 @@ import type { AgendaFilter, AgendaRow } from '../../features/agenda/agendaRows';
 import { getOccurrenceKey } from '../../features/agenda/occurrenceText';
 import { formatDate } from '../../features/calendar/dateFormat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useHasBeenFocused } from '../../hooks/useHasBeenFocused';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
@@ -24,8 +23,6 @@ import { useAgenda } from './useAgenda';
 
 /** The rows that fit under the header of a tall phone. */
 const INITIAL_ROW_COUNT = 7;
-/** Most launches never open the tab, so it preloads only one screen of rows. */
-const PRELOADED_WINDOW_SIZE = 1;
 /** The scroll offset past which the list offers a way back to today. */
 const FAR_SCROLL_OFFSET = 900;
 
@@ -45,7 +42,6 @@ export function AgendaScreen() {
   const t = useTranslator();
   const { navigate } = useAppNavigation();
   const refreshProps = useSyncRefresh();
-  const windowProps = useHasBeenFocused() ? {} : { windowSize: PRELOADED_WINDOW_SIZE };
   const { rows, endDate, filter, selectFilter, loadNextPage } = useAgenda();
   // A list shorter than the screen reports its end at once, and would fill up with later years unasked.
   const [hasScrolled, setHasScrolled] = useState(false);
@@ -65,7 +61,6 @@ export function AgendaScreen() {
     >
       <ListContent
         {...refreshProps}
-        {...windowProps}
         ref={listRef}
         testID="agenda-list"
         data={rows}

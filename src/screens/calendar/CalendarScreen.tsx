@@ -9,7 +9,6 @@ import { addPages, getPageRange, hasPage, type PageUnit } from '../../features/c
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCalendarDays } from '../../hooks/useCalendarDays';
 import { useToday } from '../../hooks/useClock';
-import { useHasBeenFocused } from '../../hooks/useHasBeenFocused';
 import { useTranslator } from '../../i18n/useTranslator';
 import { LARGE_FONT_SCALE } from '../../theme/metrics';
 import type { DateRange, IsoDate } from '../../types/calendar';
@@ -38,18 +37,15 @@ export function CalendarScreen() {
   const [pageIndex, setPageIndex] = useState(0);
   const date = selectedDate ?? today;
   const range = getPageRange(date, unit);
-  const pageOffsets = useHasBeenFocused() ? PAGE_OFFSETS : [0];
-  const pages = pageOffsets
-    .filter(offset => hasPage(date, offset, unit))
-    .map(offset => {
-      const pageRange = getPageRange(addPages(date, offset, unit), unit);
-      const index = pageIndex + offset;
-      return {
-        key: `${unit}:${pageRange.startDate}:${index}`,
-        index,
-        content: <CalendarPage {...pageRange} unit={unit} today={today} />,
-      };
-    });
+  const pages = PAGE_OFFSETS.filter(offset => hasPage(date, offset, unit)).map(offset => {
+    const pageRange = getPageRange(addPages(date, offset, unit), unit);
+    const index = pageIndex + offset;
+    return {
+      key: `${unit}:${pageRange.startDate}:${index}`,
+      index,
+      content: <CalendarPage {...pageRange} unit={unit} today={today} />,
+    };
+  });
 
   /** The page that contains today keeps following today, also after a change of `unit`. */
   function showPage(pageDate: IsoDate): void {
