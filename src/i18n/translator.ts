@@ -20,24 +20,10 @@ export type Translator = Locale & ((key: MessageKey, values?: MessageValues) => 
 /** Matches `{{name}}`, and `{{name, number}}` for a number with digit grouping. */
 export const PLACEHOLDER_PATTERN = /\{\{(\w+)(, number)?\}\}/g;
 
-type Placeholder = { name: string; isNumber: boolean; startIndex: number; endIndex: number };
-
-/** `placeholders` is parsed at the first use of `text` with values. */
-type Template = { text: string; placeholders?: Placeholder[] };
-
-function parsePlaceholders(text: string): Placeholder[] {
-  return Array.from(text.matchAll(PLACEHOLDER_PATTERN), match => ({
-    name: String(match[1]),
-    isNumber: match[2] !== undefined,
-    startIndex: match.index,
-    endIndex: match.index + match[0].length,
-  }));
-}
-
 export function createTranslator({ language, nameScript }: Locale, catalog: Catalog): Translator {
   const i18next = createInstance();
   void i18next.init({ lng: language, resources: { [language]: { translation: catalog } }, initAsync: false });
-  const cachedTemplates = new Map<string, Template>();
+  const cachedTemplates = new Map<string, string>();
   let numberFormat: Intl.NumberFormat | undefined;
 
   /** Only a plural or a missing message needs the key resolution of `i18next.t`. */
@@ -48,13 +34,10 @@ export function createTranslator({ language, nameScript }: Locale, catalog: Cata
   }
 
   /** i18next is slow without a JIT compiler, so it runs once for each `key` and `count`. */
-  function getTemplate(key: MessageKey, values?: MessageValues): Template {
+  function getTemplate(key: MessageKey, values?: MessageValues): string {
     const cacheKey = values?.count === undefined ? key : `${key}:${values.count}:${values.ordinal}`;
-    let template = cachedTemplates.get(cacheKey);
-    if (!template) {
-      template = { text: readTemplate(key, values) };
-      cachedTemplates.set(cacheKey, template);
-    }
+    const template = cachedTemplates.get(cacheKey) ?? readTemplate(key, values);
+    cachedTemplates.set(cacheKey, template);
     return template;
   }
 
@@ -67,24 +50,15 @@ export function createTranslator({ language, nameScript }: Locale, catalog: Cata
     return numberFormat.format(value);
   }
 
-  /** Without a JIT compiler, this loop is faster than `replace` with a callback. */
-  function fillTemplate(template: Template, values: MessageValues): string {
-    const { text } = template;
-    template.placeholders ??= parsePlaceholders(text);
-    let message = '';
-    let index = 0;
-    for (const { name, isNumber, startIndex, endIndex } of template.placeholders) {
-      const value = values[name] ?? text.slice(startIndex, endIndex);
-      message += text.slice(index, startIndex);
-      message += isNumber && typeof value === 'number' ? formatNumber(value) : value;
-      index = endIndex;
-    }
-    return message + text.slice(index);
-  }
-
   function translateMessage(key: MessageKey, values?: MessageValues): string {
     const template = getTemplate(key, values);
-    return values ? fillTemplate(template, values) : template.text;
+    if (!values) {
+      return template;
+    }
+    return template.replace(PLACEHOLDER_PATTERN, (placeholder, name: string, numberSuffix?: string) => {
+      const value = values[name] ?? placeholder;
+      return numberSuffix && typeof value === 'number' ? formatNumber(value) : String(value);
+    });
   }
 
   return Object.assign(translateMessage, { language, nameScript });
