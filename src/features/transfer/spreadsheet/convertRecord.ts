@@ -28,8 +28,8 @@ const RECKONING_PATTERNS: [Reckoning, RegExp][] = [
 ];
 
 const SUNRISE_PATTERNS: [isBeforeSunrise: boolean, RegExp][] = [
-  [true, /^(y|true|1|x|હા)$|^(yes|before)\b|^[✓✔✅☑]/i],
-  [false, /^(n|no\.?|false|0|ના)$|^after\b/i],
+  [true, /^(y|true|1|x|before( sunrise)?\.?|હા)$|^yes\b|^[✓✔✅☑]/i],
+  [false, /^(n|no\.?|false|0|after( sunrise)?\.?|ના)$/i],
 ];
 
 /** A spreadsheet app writes November 2010 as "Nov-10", which can also mean 10 November. */

@@ -8,18 +8,32 @@ import type { Row, Table } from './spreadsheetTypes';
 
 const DASH_DELIMITER = ' - ';
 /** The forms of DASH_DELIMITER in a typed list. A short dash with no space is a part of a name or a date. */
-const DASH_PATTERN = /:-|—|[ \u00A0][-–]|[-–][ \u00A0]/;
+const DASH_PATTERN = /:-|—|[ \u00A0][-–][ \u00A0]/;
+/** Applies only to a line without DASH_PATTERN, because it also matches the stray space in "23-07- 51". */
+const ONE_SPACE_DASH_PATTERN = /[ \u00A0][-–]|[-–][ \u00A0]/;
+/** A bullet, or the dashes around a heading. */
+const OUTER_DASH_PATTERN = /^\s*[-–—]+\s|\s[-–—]+\s*$/g;
 /** The earlier one wins a tie, since the later ones also occur inside cells. */
 const DELIMITERS = ['\t', ';', '|', DASH_DELIMITER, ': ', ','];
 const SAMPLE_LENGTH = 20_000;
+
+function splitAtDashes(line: string): string[] {
+  const innerText = line.replace(OUTER_DASH_PATTERN, '');
+  const pattern = DASH_PATTERN.test(innerText) ? DASH_PATTERN : ONE_SPACE_DASH_PATTERN;
+  return innerText.split(pattern, MAX_CELL_COUNT + 1);
+}
 
 function normalizeDashes(text: string, delimiter: string): string {
   if (delimiter !== DASH_DELIMITER) {
     return text;
   }
-  const parts = text.split(DASH_PATTERN, MAX_CELL_COUNT + 1);
-  assertCellCount(parts.length);
-  return parts.join(DASH_DELIMITER);
+  let cellCount = 0;
+  return text.replace(/.+/g, line => {
+    const cells = splitAtDashes(line);
+    cellCount += cells.length;
+    assertCellCount(cellCount);
+    return cells.join(DASH_DELIMITER);
+  });
 }
 
 /** Returns 2 for a known header, 1 for cells that look like names and days, and otherwise 0. */
@@ -58,8 +72,9 @@ function assertSeparatorCount(text: string, separator: string): void {
 /** Throws FileRefusalError. */
 export function parseDelimitedText(fileText: string): Table {
   const delimiter = findDelimiter(fileText);
+  ['\n', '\r'].forEach(separator => assertSeparatorCount(fileText, separator));
   const text = normalizeDashes(fileText, delimiter);
-  [delimiter, '\n', '\r'].forEach(separator => assertSeparatorCount(text, separator));
+  assertSeparatorCount(text, delimiter);
   const rows: Row[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
@@ -68,7 +83,7 @@ export function parseDelimitedText(fileText: string): Table {
     step({ data, errors }) {
       rowNumber++;
       // After an unpaired quote, the following rows would be read as a part of one cell.
-      if (errors.length > 0 || data.some(containsRows)) {
+      if (errors.length > 0 || (delimiter === '\t' && data.some(containsRows))) {
         throw new FileRefusalError('unpairedQuote', { rowNumber });
       }
       const cells = data.map(readCell);

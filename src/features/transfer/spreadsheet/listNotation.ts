@@ -2,7 +2,7 @@
 import type { Layout, Row } from './spreadsheetTypes';
 
 const DITTO_PATTERN = /^(["“”]|''|,,|-+ ?do ?-+|ditto)$/i;
-const LIST_MARKER_PATTERN = /^(\p{N}{1,3}[.)](?!\p{N})|•|[*-]\s)\s*/u;
+const LIST_MARKER_PATTERN = /^(\p{N}{1,3}[.)](?!\p{N})|\p{N}{1,3}-\s|•|[*-]\s)\s*/u;
 
 /** Returns the rows of a Divo export unchanged, because its cells are literal. */
 export function resolveListNotation(rows: Row[], { roles }: Layout): Row[] {

@@ -175,10 +175,16 @@ test('does not move 29/02/00 to 1900', () => {
   expect(importEvents('Name,Born,Died\nJal,29/02/00,20/05/98')[0].date).toBe('2000-02-29');
 });
 
-test.each(['Yes.', 'Yes (4 am)', 'before', '✔️'])('reads %j as before sunrise', answer => {
+test.each(['Yes.', 'Yes (4 am)', 'before', 'Before sunrise', '✔️'])('reads %j as before sunrise', answer => {
   expect(importEvents(`Name,Born,Before sunrise\nJal,1930-02-01,${answer}`)).toMatchObject([
     { isBeforeSunrise: true },
   ]);
+});
+
+test.each(['Before sunset', 'After midnight'])('does not read %j as a side of sunrise', answer => {
+  const { additions } = buildPlan(`Name,Died,Before sunrise\nJal,2006-01-17,${answer}`);
+
+  expect(additions[0].adjustments).toEqual(['assumedAfterSunrise']);
 });
 
 test('takes the reckoning from the header of the Roj', () => {
