@@ -20,14 +20,15 @@ function resolveCentury(
   { date, yearStatus }: FileDate,
   type: EventType,
   today: IsoDate,
-  laterDates: FileDate[] = [],
+  laterDates: Candidate['laterDates'] = [],
 ): IsoDate {
   if (yearStatus !== 'twoDigit') {
     return date;
   }
   const latestDate = isBirthOrDeath(type) ? today : addDays(today, MAX_PLANNING_DAYS);
   const isOutOfOrder = laterDates.some(
-    laterDate => laterDate.yearStatus !== 'missing' && date > resolveCentury(laterDate, 'custom', today),
+    later =>
+      later.fileDate.yearStatus !== 'missing' && date > resolveCentury(later.fileDate, later.type, today),
   );
   const earlierDate = `19${date.slice(2)}`;
   // 1900, unlike 2000, has no 29 February.

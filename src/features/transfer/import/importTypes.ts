@@ -1,6 +1,6 @@
 import type { Translator } from '../../../i18n/translator';
 import type { IsoDate, ParsiDay, Reckoning } from '../../../types/calendar';
-import type { EventContent } from '../../../types/event';
+import type { EventContent, EventType } from '../../../types/event';
 import type { SpreadsheetSummary, Table } from '../spreadsheet/spreadsheetTypes';
 
 /** The joined calendars of a zip archive, and the names of its other files that may hold dates. */
@@ -65,7 +65,7 @@ export type Candidate = CandidateDay & {
   typeHints: string[];
   isBirthdayByDefault?: boolean;
   /** Dates that cannot precede `fileDate`. They decide the century of a two-digit year. */
-  laterDates?: FileDate[];
+  laterDates?: { type: EventType; fileDate: FileDate }[];
   statedFields: Partial<
     Pick<EventContent, 'time' | 'timeZone' | 'repeat' | 'reminders' | 'reckoning' | 'isBeforeSunrise'>
   >;

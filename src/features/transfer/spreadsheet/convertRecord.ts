@@ -158,7 +158,10 @@ export function convertRecord(record: OccasionRecord, order: DateOrder | undefin
     return skipRecord('invalidRoj', rojText);
   }
   const exportedEvent = readExportedEvent(record);
-  const laterDates = record.laterReadings.flatMap(readings => selectReading(readings, order) ?? []);
+  const laterDates = record.laterReadings.flatMap(({ type, readings }) => {
+    const laterDate = selectReading(readings, order);
+    return laterDate ? { type, fileDate: laterDate } : [];
+  });
   return listDays(fileDate, parsiDay).map((day, index) => {
     const candidate = { ...buildCandidate(record, day), laterDates };
     if (rojText && !parsiDay) {

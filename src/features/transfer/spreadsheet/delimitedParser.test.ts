@@ -27,6 +27,13 @@ test.each(['--- Deaths ---', '— Deaths —'])('reads the heading %j as one cel
   expect(parseCells(`${heading}\nJal - 17/01/2006`)[0]).toEqual(['Deaths']);
 });
 
+test.each(['Soli,—,23/07/1951', 'Soli, -, 23/07/1951'])(
+  'keeps the dash of the comma row %j as a cell',
+  row => {
+    expect(parseCells(row)).toEqual([['Soli', expect.stringMatching(/^[-—]$/), '23/07/1951']]);
+  },
+);
+
 test('keeps a dash in a table with another delimiter', () => {
   expect(parseCells('Name,Born\nSoli – Pune,23/07/1951')[1]).toEqual(['Soli – Pune', '23/07/1951']);
 });

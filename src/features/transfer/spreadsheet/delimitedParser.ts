@@ -13,11 +13,16 @@ const DASH_PATTERN = /:-|—|[ \u00A0][-–][ \u00A0]/;
 const ONE_SPACE_DASH_PATTERN = /[ \u00A0][-–]|[-–][ \u00A0]/;
 /** A bullet, or the dashes around a heading. */
 const OUTER_DASH_PATTERN = /^\s*[-–—]+\s|\s[-–—]+\s*$/g;
+/** A dash that stands for an empty cell of a comma-separated row. */
+const DASH_CELL_PATTERN = /, ?[-–—] ?,/;
 /** The earlier one wins a tie, since the later ones also occur inside cells. */
 const DELIMITERS = ['\t', ';', '|', DASH_DELIMITER, ': ', ','];
 const SAMPLE_LENGTH = 20_000;
 
 function splitAtDashes(line: string): string[] {
+  if (DASH_CELL_PATTERN.test(line)) {
+    return [line];
+  }
   const innerText = line.replace(OUTER_DASH_PATTERN, '');
   const pattern = DASH_PATTERN.test(innerText) ? DASH_PATTERN : ONE_SPACE_DASH_PATTERN;
   return innerText.split(pattern, MAX_CELL_COUNT + 1);

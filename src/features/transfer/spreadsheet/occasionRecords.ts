@@ -47,7 +47,7 @@ export type OccasionRecord = DayCells &
     sectionType?: EventType;
     dateHints?: DateHints;
     /** For a birth, the dates of the row's other occasions. */
-    laterReadings: DateReadings[];
+    laterReadings: { type: EventType; readings: DateReadings }[];
   };
 
 /** Chat apps put this line around a table. */
@@ -107,9 +107,13 @@ function attachSharedRoj(days: DayCells[]): DayCells[] {
     : days;
 }
 
-function listLaterReadings(day: DayCells, rowDays: DayCells[]): DateReadings[] {
-  const laterDays = rowDays.filter(({ group }) => group.type && group.type !== 'birthday');
-  return day.group.type === 'birthday' ? laterDays.map(({ readings }) => readings) : [];
+function listLaterReadings(day: DayCells, rowDays: DayCells[]): OccasionRecord['laterReadings'] {
+  if (day.group.type !== 'birthday') {
+    return [];
+  }
+  return rowDays.flatMap(({ group: { type }, readings }) =>
+    type && type !== 'birthday' ? { type, readings } : [],
+  );
 }
 
 /** Tells "Family birthdays" or "Baj" from an entry with no date, such as "Papa's Baj". */

@@ -171,6 +171,12 @@ test.each([
   expect(importEvents(`Name,Born,${header}\nJal,14/03/21,${laterDate}`)[0].date).toBe(expectedDate);
 });
 
+test('puts a birth before a death whose two-digit year could be next year', () => {
+  const events = importEvents('Name,Born,Died\nJal,14/03/05,20/05/25');
+
+  expect(events.map(({ date }) => date)).toEqual(['1905-03-14', '1925-05-20']);
+});
+
 test('does not move 29/02/00 to 1900', () => {
   expect(importEvents('Name,Born,Died\nJal,29/02/00,20/05/98')[0].date).toBe('2000-02-29');
 });
