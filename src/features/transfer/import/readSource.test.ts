@@ -12,6 +12,12 @@ test.each([
   ['a letter', 'Dear Mani,\nSee you soon.', 'noDateColumn'],
   ['a quote that is not closed', 'Name,Born\n"Soli,1951-07-23\nMani,1955-02-14', 'unpairedQuote'],
   ['ditto marks that enclose a row', 'Soli\t1951-07-23\t"\nMani\t1955-02-14\t"', 'unpairedQuote'],
+  ['ditto marks in a dash list', 'Mani - " - 3 Feb 1955\nJal - " - 4 Feb 1956', 'unpairedQuote'],
+  [
+    'ditto marks in the first column of a comma list',
+    'Baj,Soli,1951-07-23\n",Mani,1955-02-14\n",Jal,1956-02-04',
+    'unpairedQuote',
+  ],
   ['a truncated contact', 'BEGIN:VCARD\nFN:Soli', 'damagedContacts'],
   ['contacts with no date', 'BEGIN:VCARD\nFN:Soli\nEND:VCARD', 'noContactDates'],
   ['30,001 rows', 'a,b\n'.repeat(30_001), 'tooManyRows'],

@@ -62,9 +62,17 @@ function findDelimiter(text: string): string {
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-/** Copied cells can have unescaped quotes, so two ditto marks (") enclose the tabs and line breaks between them. */
-function containsRows(cell: string): boolean {
-  return cell.includes('\n') && (cell.startsWith('\t') || cell.endsWith('\t'));
+/** Two ditto marks (") are parsed as one quoted cell, which begins and ends with the separators beside them. */
+function containsRows(cell: string, delimiter: string): boolean {
+  if (cell.startsWith(delimiter)) {
+    return cell.endsWith('\n') || (cell.includes('\n') && cell.endsWith(delimiter));
+  }
+  return cell.startsWith('\n') && cell.endsWith(delimiter);
+}
+
+/** A Divo export escapes every quote, so it has no ditto marks. */
+function isDivoExport([headerRow]: Row[]): boolean {
+  return findLayout([headerRow?.cells ?? []])?.roles.includes('divoData') ?? false;
 }
 
 function assertSeparatorCount(text: string, separator: string): void {
@@ -87,8 +95,9 @@ export function parseDelimitedText(fileText: string): Table {
     newline: '\n',
     step({ data, errors }) {
       rowNumber++;
+      const hasJoinedRows = data.some(cell => containsRows(cell, delimiter)) && !isDivoExport(rows);
       // After an unpaired quote, the following rows would be read as a part of one cell.
-      if (errors.length > 0 || (delimiter === '\t' && data.some(containsRows))) {
+      if (errors.length > 0 || hasJoinedRows) {
         throw new FileRefusalError('unpairedQuote', { rowNumber });
       }
       const cells = data.map(readCell);
