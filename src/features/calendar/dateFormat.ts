@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
-import { memoizeByTranslator } from '../../i18n/memoizeByTranslator';
 import type { MessageName } from '../../i18n/messageKey';
 import type { Translator } from '../../i18n/translator';
 import type { IsoDate } from '../../types/calendar';
+import { memoizeByObject } from '../memoize';
 import { countDaysBetween } from './isoDate';
 
 dayjs.extend(utc);
@@ -33,7 +33,7 @@ export const WEEKDAY_IDS = [
   'saturday',
 ] as const;
 
-const getDayjsLocale = memoizeByTranslator(t => ({
+const getDayjsLocale = memoizeByObject((t: Translator) => ({
   // dayjs registers a locale by its name, so a language code would replace its built-in English.
   name: 'catalog',
   months: MONTH_IDS.map(id => t(`dates.months.${id}`)),

@@ -1,6 +1,6 @@
-import { memoizeByTranslator } from '../../i18n/memoizeByTranslator';
 import type { Translator } from '../../i18n/translator';
 import { getItemAt, groupItems } from '../collections';
+import { memoizeByObject } from '../memoize';
 import { listAlmanacEntries, type AlmanacEntry, type AlmanacResult } from './almanacEntries';
 import { splitTerms } from './searchTerms';
 import {
@@ -91,4 +91,4 @@ export function buildAlmanacIndex(t: Translator): AlmanacIndex {
 }
 
 /** Returns the index of the bundled content, which is built on the first call for each translator. */
-export const getAlmanacIndex = memoizeByTranslator(buildAlmanacIndex);
+export const getAlmanacIndex = memoizeByObject(buildAlmanacIndex);

@@ -1,4 +1,5 @@
 import type { OwnPrayer } from '../../types/prayer';
+import { memoizeByObject } from '../memoize';
 import { convertOwnPrayer } from '../prayers/ownPrayers';
 import { foldText } from '../text';
 import type { SearchResult } from './search';
@@ -8,14 +9,14 @@ import { createTextIndex, searchTextIndex, searchWords, type TextIndex } from '.
 /** The texts are scanned, because indexing their words would delay the first keystroke. */
 type OwnPrayerIndex = { titleIndex: TextIndex; foldedTexts: string[] };
 
-/** Every change to the own prayers creates a new list, and so a new index. */
-const indexesByList = new WeakMap<OwnPrayer[], OwnPrayerIndex>();
-
 function buildIndex(ownPrayers: OwnPrayer[]): OwnPrayerIndex {
   const titleIndex = createTextIndex();
   titleIndex.addAll(ownPrayers.map(({ id, title }) => ({ id, name: title })));
   return { titleIndex, foldedTexts: ownPrayers.map(({ text }) => foldText(text)) };
 }
+
+/** Every change to the own prayers creates a new list, and so a new index. */
+const getIndex = memoizeByObject(buildIndex);
 
 function buildResult(ownPrayer: OwnPrayer): SearchResult {
   return { kind: 'ownPrayer', prayer: convertOwnPrayer(ownPrayer) };
@@ -31,8 +32,7 @@ export function addOwnPrayerResults(
   if (ownPrayers.length === 0 || terms.length === 0) {
     return results;
   }
-  const index = indexesByList.get(ownPrayers) ?? buildIndex(ownPrayers);
-  indexesByList.set(ownPrayers, index);
+  const index = getIndex(ownPrayers);
   const titleMatchIds = searchWords(query, 'low', termQuery => searchTextIndex(index.titleIndex, termQuery));
   const titleMatches = ownPrayers.filter(({ id }) => titleMatchIds.includes(id));
   const textMatches = ownPrayers.filter(

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
+import { memoizeByObject } from '../../features/memoize';
 import { createEventIndex, type EventIndexReader } from '../../features/search/eventIndex';
 import { useEvents } from '../../hooks/useEvents';
-import { memoizeByTranslator } from '../../i18n/memoizeByTranslator';
 import { useTranslator } from '../../i18n/useTranslator';
 import { runJob } from '../../tasks/runJob';
 
 /** Each runtime has its own translator. Reopening Search indexes only what has changed since. */
-const getEventIndex = memoizeByTranslator(createEventIndex);
+const getEventIndex = memoizeByObject(createEventIndex);
 
 /**
  * Indexes the events in time slices that leave the thread free for input. Returns null until that has

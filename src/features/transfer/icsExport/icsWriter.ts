@@ -1,11 +1,10 @@
 import ICAL from 'ical.js';
-import { memoizeByTranslator } from '../../../i18n/memoizeByTranslator';
 import type { Translator } from '../../../i18n/translator';
 import type { IsoDate } from '../../../types/calendar';
 import { parseMinuteOfDay } from '../../calendar/clockTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../calendar/durations';
 import { addDays } from '../../calendar/isoDate';
-import { memoize } from '../../memoize';
+import { memoize, memoizeByObject } from '../../memoize';
 import { ALL_DAY_START_MINUTE } from '../../reminders/leadTimes';
 import { removeControlCharacters } from '../../text';
 import { EVENT_PROPERTY_NAME } from '../icsIdentity';
@@ -67,7 +66,7 @@ function joinLines(lines: string[]): string {
   return lines.join(LINE_ENDING) + LINE_ENDING;
 }
 
-const getAlarmDescriptionLine = memoizeByTranslator(t =>
+const getAlarmDescriptionLine = memoizeByObject((t: Translator) =>
   serializeProperty(buildTextProperty('description', t('transfer.ics.alarmDescription'))),
 );
 
