@@ -113,7 +113,7 @@ export function buildSchedule(event: EventContent, day: DeviceDay): Schedule {
   const observances = allSections.flatMap(section => section.observances).sort(compareByDate);
   const comingObservances = observances.filter(observance => !isPast(event, observance, day));
   const nextObservances = comingObservances.filter(({ date }) => date === comingObservances[0]?.date);
-  const topSection: ScheduleSection = isInFirstDays(event, day)
+  const topSection: ScheduleSection = comingObservances.some(({ id }) => isFirstDaysId(id))
     ? { id: 'firstDays', observances: observances.filter(({ id }) => isFirstDaysId(id)) }
     : { id: 'next', observances: nextObservances };
   const isBelowTop = (observance: Observance) => !topSection.observances.includes(observance);

@@ -14,7 +14,7 @@ import { Touchable } from '../../components/atoms/Touchable';
 import { Section } from '../../components/molecules/Section';
 import { getGahName } from '../../features/calendar/parsiNames';
 import { listOverlappingGahs, type DaySchedule } from '../../features/times/daySchedule';
-import { useCurrentGah, useCurrentSchedule } from '../../hooks/useDaySchedule';
+import { useCurrentGah, useRojDate } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { radius, spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
@@ -76,7 +76,7 @@ function GahRow({ gah, isCurrent }: RowProps) {
 export function GahList({ schedule }: { schedule: DaySchedule }) {
   const t = useTranslator();
   const currentStartMs = useCurrentGah()?.startMs;
-  const isRunningDay = useCurrentSchedule().date === schedule.date;
+  const isRunningDay = useRojDate() === schedule.date;
   const gahs =
     isRunningDay && schedule.nextHavan?.startMs === currentStartMs
       ? listOverlappingGahs(schedule)

@@ -10,7 +10,7 @@ import { Prompt } from '../../components/molecules/Prompt';
 import { ScrollContent } from '../../components/organisms/ScrollContent';
 import { formatPlaceName } from '../../features/cities/cityText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useCurrentSchedule, useDaySchedule } from '../../hooks/useDaySchedule';
+import { useDaySchedule, useRojDate } from '../../hooks/useDaySchedule';
 import { useSetting } from '../../hooks/useSettings';
 import { useTranslator } from '../../i18n/useTranslator';
 import { spacing } from '../../theme/metrics';
@@ -67,7 +67,7 @@ function DayTimes({ date, startsOnChoghadiya, onChangeDate }: DayTimesProps) {
 
 export function TimesScreen({ navigation, route }: ScreenProps<'Times'>) {
   const t = useTranslator();
-  const currentDate = useCurrentSchedule().date;
+  const currentDate = useRojDate();
   const date = route.params?.date ?? currentDate;
   const section = route.params?.section;
   const [isMethodOpen, setIsMethodOpen] = useState(false);
