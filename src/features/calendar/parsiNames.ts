@@ -38,6 +38,10 @@ export function formatMah(mahIndex: number, t: Translator): string {
   return t('dates.parsi.mah', { mah: getMahName(mahIndex, t) });
 }
 
+export function formatMahOrGathas(day: ParsiDay, t: Translator): string {
+  return day.kind === 'roj' ? formatMah(day.mahIndex, t) : t('dates.parsi.gathas');
+}
+
 /** Returns "Roj Hormazd" or "Gatha Ahunavad". */
 export function formatNamedDay(day: NamedDay, t: Translator): string {
   return t(`dates.parsi.namedDays.${day.kind}`, { name: getDayName(day, t) });

@@ -11,8 +11,12 @@ import { getEventParsiYear } from './eventDay';
 import { formatOccurrenceLabel } from './occurrenceLabel';
 
 /** Returns "Saturday, 23 January 2010, before sunrise", or "23 January" when the year is not known. */
-export function formatFirstDate({ date, isBeforeSunrise, isYearKnown }: EventContent, t: Translator): string {
-  const dateText = formatDate(date, isYearKnown ? 'full' : 'dayAndMonth', t);
+export function formatFirstDate(
+  { date, isBeforeSunrise, isYearKnown }: EventContent,
+  t: Translator,
+  style: 'full' | 'long' = 'full',
+): string {
+  const dateText = formatDate(date, isYearKnown ? style : 'dayAndMonth', t);
   return isBeforeSunrise ? t('events.dateBeforeSunrise', { date: dateText }) : dateText;
 }
 

@@ -1,13 +1,12 @@
 // The time of day of each observance.
 import type { IsoDate } from '../../types/calendar';
 import type { CeremonyDetails, EventContent, EventOccurrence } from '../../types/event';
+import { parseMinuteOfDay } from '../calendar/clockTime';
 import { addDays } from '../calendar/isoDate';
+import { ALL_DAY_START_MINUTE } from '../reminders/leadTimes';
 import { isFirstDaysId } from './observanceNames';
 
 const DAWN_OBSERVANCE_IDS = ['dawnUthamna', 'chaharum'];
-
-/** The time of the reminder on the morning itself, which is too late for a ceremony that has begun by then. */
-const MORNING_REMINDER_TIME = '08:00';
 
 export function getCeremonyDetails(occurrence: EventOccurrence): CeremonyDetails | undefined {
   return occurrence.basis === 'observance'
@@ -29,11 +28,11 @@ export function getOccurrenceTime(occurrence: EventOccurrence): Pick<EventConten
   return isInFirstDays ? { time: null, timeZone: null } : occurrence.event;
 }
 
-/** Returns whether `occurrence` is a ceremony that begins by dawn, or by MORNING_REMINDER_TIME, on its date. */
+/** Returns whether `occurrence` is a ceremony that begins by dawn, or by the morning's reminder, on its date. */
 export function isDawnObservance(occurrence: EventOccurrence): boolean {
   const time = getCeremonyDetails(occurrence)?.time;
   return (
-    (time !== undefined && time <= MORNING_REMINDER_TIME) ||
+    (time !== undefined && parseMinuteOfDay(time) <= ALL_DAY_START_MINUTE) ||
     (occurrence.basis === 'observance' && DAWN_OBSERVANCE_IDS.includes(occurrence.observanceId))
   );
 }

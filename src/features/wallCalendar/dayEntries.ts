@@ -9,7 +9,7 @@ import {
   getOccurrenceTitle,
 } from '../agenda/occurrenceText';
 import type { HourFormat } from '../calendar/clockTime';
-import { formatMah } from '../calendar/parsiNames';
+import { formatMahOrGathas } from '../calendar/parsiNames';
 import { isMahStart, type CalendarDay } from '../calendarPage/calendarDays';
 import { formatLabelWithoutAge } from '../events/occurrenceLabel';
 import { joinDetails } from '../text';
@@ -18,8 +18,7 @@ import { joinDetails } from '../text';
 export type DayEntry = { kind: 'mah' | 'festival' | 'event'; title: string; detail: string | null };
 
 function buildMahEntry(day: ParsiDay, t: Translator): DayEntry {
-  const title = day.kind === 'roj' ? formatMah(day.mahIndex, t) : t('dates.parsi.gathas');
-  return { kind: 'mah', title, detail: null };
+  return { kind: 'mah', title: formatMahOrGathas(day, t), detail: null };
 }
 
 function buildFestivalEntry(festival: FestivalOccurrence, t: Translator): DayEntry {

@@ -3,7 +3,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { WEEKDAY_IDS } from '../../features/calendar/dateFormat';
 import { getWeekdayIndex } from '../../features/calendar/isoDate';
-import { formatMah } from '../../features/calendar/parsiNames';
+import { formatMahOrGathas } from '../../features/calendar/parsiNames';
 import { isMahStart, type CalendarDay } from '../../features/calendarPage/calendarDays';
 import { DAYS_PER_WEEK } from '../../features/calendarPage/pageRange';
 import { getItemAt } from '../../features/collections';
@@ -52,7 +52,7 @@ function MahLabel({ day: { date, parsiDate } }: { day: CalendarDay }) {
   return (
     <View aria-hidden style={[styles.mahLabel, anchor, { backgroundColor: colors.accentFill }]}>
       <AppText variant="label" color="onAccentFill" allowFontScaling={false}>
-        {parsiDate.kind === 'roj' ? formatMah(parsiDate.mahIndex, t) : t('dates.parsi.gathas')}
+        {formatMahOrGathas(parsiDate, t)}
       </AppText>
     </View>
   );

@@ -1,10 +1,11 @@
-import { useFormik, yupToFormErrors } from 'formik';
+import { useFormik } from 'formik';
 import {
   buildInitialValues,
   convertToTimetable,
   type TimetableValues,
 } from '../../features/times/timetableForm';
 import { agiaryTimesSchema, timetableSchema } from '../../features/times/timetableSchema';
+import { collectSchemaErrors } from '../../features/validation/schemaErrors';
 import { useToday } from '../../hooks/useClock';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 
@@ -16,10 +17,7 @@ export function useTimetableForm() {
   const formik = useFormik<TimetableValues>({
     initialValues: buildInitialValues(settings, useToday()),
     validate: values =>
-      agiaryTimesSchema
-        .nullable()
-        .validate(convertToTimetable(values, settings).agiaryTimes, { abortEarly: false })
-        .then(() => ({}), yupToFormErrors),
+      collectSchemaErrors(agiaryTimesSchema.nullable(), convertToTimetable(values, settings).agiaryTimes),
     onSubmit: values => updateSettings({ timetable: convertToTimetable(values, settings) }),
   });
   const timetable = convertToTimetable(formik.values, settings);

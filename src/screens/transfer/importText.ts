@@ -1,9 +1,9 @@
 import { formatEventTime } from '../../features/agenda/occurrenceText';
 import type { HourFormat } from '../../features/calendar/clockTime';
-import { formatDate } from '../../features/calendar/dateFormat';
 import { formatParsiDay } from '../../features/calendar/parsiNames';
 import { getEventParsiDay } from '../../features/events/eventDay';
 import { isEnteredByRoj } from '../../features/events/eventEdits';
+import { formatFirstDate } from '../../features/events/eventText';
 import { isParsiRepeat } from '../../features/events/recurrence';
 import { describeRepeat } from '../../features/events/repeatLabel';
 import { formatList, joinDetails } from '../../features/text';
@@ -21,11 +21,6 @@ import { formatAdjustment } from './transferText';
 /** A correction answers these. */
 const ASSUMPTIONS: Adjustment[] = ['conflictingOccasions', 'assumedBirthday', 'assumedAfterSunrise'];
 
-function formatStartDate({ date, isYearKnown, isBeforeSunrise }: EventContent, t: Translator): string {
-  const dateText = formatDate(date, isYearKnown ? 'long' : 'dayAndMonth', t);
-  return isBeforeSunrise ? t('events.dateBeforeSunrise', { date: dateText }) : dateText;
-}
-
 /** Returns "Birthday · 14 March 1956" and, on a second line, the Roj of an event that repeats on it. */
 export function describeImportedEvent(event: EventContent, hourFormat: HourFormat, t: Translator): string {
   const { type, repeat, time } = event;
@@ -33,7 +28,7 @@ export function describeImportedEvent(event: EventContent, hourFormat: HourForma
     type === 'custom' && repeat !== 'none'
       ? describeRepeat(repeat, type, t).label
       : t(`events.types.${type}`),
-    !isEnteredByRoj(event) && formatStartDate(event, t),
+    !isEnteredByRoj(event) && formatFirstDate(event, t, 'long'),
     time !== null && formatEventTime(event, hourFormat, t),
   );
   return isParsiRepeat(repeat) ? `${details}\n${formatParsiDay(getEventParsiDay(event), t)}` : details;
